@@ -1,0 +1,11 @@
+import { paddleTasks } from "@/ocr/paddle/tasks";
+
+/** All that a worker thread can be asked to do. */
+export const tasks = { ...paddleTasks };
+
+type Tasks = typeof tasks;
+export type TaskName = keyof Tasks;
+export type TaskInput<Name extends TaskName> = Parameters<Tasks[Name]>[0];
+export type TaskOutput<Name extends TaskName> = Awaited<
+  ReturnType<Tasks[Name]>
+>;
