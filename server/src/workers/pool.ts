@@ -1,3 +1,10 @@
+import { Piscina } from "piscina";
+import { createFairQueue } from "@/workers/fairQueue";
+import {
+  type TaskMessage,
+  type TaskReply,
+  unwrapReply,
+} from "@/workers/protocol";
 import type { TaskInput, TaskName, TaskOutput } from "@/workers/tasks";
 
 /** One request's share of the worker threads. */
@@ -9,4 +16,50 @@ export type Workers = {
     name: Name,
     input: TaskInput<Name>,
   ) => Promise<TaskOutput<Name>>;
+};
+
+export type Pool = {
+  size: number;
+  /** Aborting drops the share's queued tasks and lets its running ones end. */
+  share: (signal: AbortSignal) => Workers;
+  close: () => Promise<void>;
+};
+
+type PoolOptions = {
+  workerFile: string;
+  size: number;
+  /** A task that runs for longer has hung, and its thread is replaced. */
+  taskTimeoutMs?: number;
+};
+
+export const createPool = ({
+  workerFile,
+  size,
+  taskTimeoutMs = 120_000,
+}: PoolOptions): Pool => {
+  const queue = createFairQueue(size);
+  const threads = new Piscina<TaskMessage, TaskReply>({
+    filename: workerFile,
+    minThreads: size,
+    maxThreads: size,
+    recordTiming: false,
+    // An idle thread must still turn its event loop, to free native memory.
+    atomics: "disabled",
+  });
+
+  const runOnThread = async (message: TaskMessage) => {
+    const signal = AbortSignal.timeout(taskTimeoutMs);
+    return unwrapReply(await threads.run(message, { signal }));
+  };
+
+  const share = (signal: AbortSignal): Workers => {
+    const inTurn = queue.openLane(signal);
+    return {
+      size,
+      run: <Name extends TaskName>(name: Name, input: TaskInput<Name>) =>
+        inTurn(() => runOnThread({ name, input })) as Promise<TaskOutput<Name>>,
+    };
+  };
+
+  return { size, share, close: () => threads.destroy() };
 };

@@ -1,0 +1,4 @@
+import { serveTasks } from "@/workers/protocol";
+import { tasks } from "@/workers/tasks";
+
+export default serveTasks(tasks);
