@@ -26,6 +26,10 @@ export const wordSchema = z.object({
     .boolean()
     .optional()
     .describe("The PDF already held this word as text."),
+  isInvisible: z
+    .boolean()
+    .optional()
+    .describe("That text is not drawn: an earlier OCR run left it."),
 });
 
 /** Degrees that the page must turn clockwise for its text to be upright. */

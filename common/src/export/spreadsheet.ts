@@ -1,0 +1,35 @@
+import Papa from "papaparse";
+
+import { linesOf, tablesOf } from "../page/contents";
+import type { PageLayout, Table } from "../page/layout";
+import { cellTexts, lineText } from "./text";
+
+/** Without it Excel opens UTF-8 as the system's old code page. */
+const BYTE_ORDER_MARK = "\ufeff";
+
+/**
+ * What a spreadsheet would calculate: any cell that starts with one of its
+ * signs, except a signed amount such as "-1,234.50" or a dash that means nil.
+ */
+const FORMULA =
+  /^(?![-+] ?[$€£¥]? ?[.,]?\d(?:[\d.,]| \d{3})* ?[%$€£¥]?$|-+$)\s*[-+=@]/;
+
+const writeRows = (rows: string[][], delimiter: string, newline: string) =>
+  Papa.unparse(rows, { delimiter, newline, escapeFormulae: FORMULA });
+
+/** For the clipboard: a spreadsheet pastes this as cells. */
+export const toTabSeparated = (table: Table): string =>
+  writeRows(cellTexts(table), "\t", "\n");
+
+/**
+ * The pages' tables, with an empty row between them. Pages without any table
+ * give a row for each line.
+ */
+export const toCsv = (pages: PageLayout[]): string => {
+  const tables = pages.flatMap(tablesOf).map(cellTexts);
+  const sheets = tables.length
+    ? tables
+    : [pages.flatMap(linesOf).map((line) => [lineText(line)])];
+  const parts = sheets.map((rows) => `${writeRows(rows, ",", "\r\n")}\r\n`);
+  return BYTE_ORDER_MARK + parts.join("\r\n");
+};
