@@ -1,0 +1,82 @@
+import { mkdir, readdir, readFile, rm, writeFile } from "node:fs/promises";
+import { createRequire } from "node:module";
+import path from "node:path";
+import { fileURLToPath } from "node:url";
+
+import { build } from "esbuild";
+
+const root = fileURLToPath(new URL("src/workbench", import.meta.url));
+const { resolve } = createRequire(import.meta.url);
+
+/** Makes `folder:package/path` a module of that folder's files, by name. */
+const folderPlugin = {
+  name: "folder",
+  setup: ({ onResolve, onLoad }) => {
+    onResolve({ filter: /^folder:/ }, (request) => ({
+      path: request.path.slice("folder:".length),
+      namespace: "folder",
+    }));
+    onLoad({ filter: /./, namespace: "folder" }, async (request) => {
+      const [name, folder] = request.path.split("/");
+      const resolveDir = path.join(
+        resolve(`${name}/package.json`),
+        "..",
+        folder,
+      );
+      const files = (await readdir(resolveDir)).filter((file) =>
+        /\.(bcmap|pfb|ttf|wasm)$/.test(file),
+      );
+      const entries = files.map((file) => `"${file}": require("./${file}")`);
+      return { contents: `export default {${entries}}`, resolveDir };
+    });
+  },
+};
+
+const shared = {
+  absWorkingDir: root,
+  bundle: true,
+  format: "esm",
+  minify: true,
+  target: ["chrome100", "safari16.4"],
+  // Metro would compile a .js file into the app; it ships a .txt as it is.
+  outExtension: { ".js": ".txt" },
+  write: false,
+  logLevel: "error",
+};
+
+const taskOptions = {
+  entryPoints: { tasks: "tasks/tasks.ts" },
+  splitting: true,
+  chunkNames: "[name]-[hash]",
+  publicPath: "chunk:/",
+  loader: Object.fromEntries(
+    [".bcmap", ".pfb", ".ttf", ".wasm"].map((type) => [type, "binary"]),
+  ),
+  // Libraries resolve paths against their own URL, which a blob's cannot do.
+  define: { "import.meta.url": '"https://workbench.invalid/"' },
+  // Libraries reach for these only when they find themselves in Node.
+  external: ["node:*", "fs", "path", "crypto"],
+  plugins: [folderPlugin],
+};
+
+/** Bundles the workers' code, and the page that runs them on a phone. */
+export const buildWorkbench = async (outdir = path.join(root, "dist")) => {
+  const entryPoints = { page: "host/page.ts", worker: "worker/main.ts" };
+  const results = await Promise.all([
+    build({ ...shared, outdir, entryPoints }),
+    build({ ...shared, outdir, ...taskOptions }),
+  ]);
+  const outputs = results.flatMap((result) => result.outputFiles);
+
+  // Another Metro may be reading the folder, so only what changed is touched.
+  await mkdir(outdir, { recursive: true });
+  for (const output of outputs) {
+    const before = await readFile(output.path, "utf8").catch(() => "");
+    if (before !== output.text) await writeFile(output.path, output.contents);
+  }
+  for (const name of await readdir(outdir)) {
+    const file = path.join(outdir, name);
+    const isStale = outputs.every((output) => output.path !== file);
+    if (isStale) await rm(file, { force: true });
+  }
+};

@@ -1,0 +1,39 @@
+export type Bytes = Uint8Array<ArrayBuffer>;
+
+/** A file that a task reads, a range at a time. */
+export type ByteSource = {
+  name: string;
+  size: number;
+  read: (offset: number, length: number) => Promise<Bytes>;
+};
+
+/** Appends to a file. Awaiting it keeps a fast task from outrunning the disk. */
+export type WriteBytes = (chunk: Bytes) => Promise<void>;
+
+/** Takes the share of the work that is done, from 0 to 1. */
+export type ReportProgress = (fraction: number) => void;
+
+/** The most that crosses the bridge at once, so the UI thread stays free. */
+export const CHUNK_SIZE = 1024 * 1024;
+
+export const readChunks = async function* (source: ByteSource) {
+  for (let offset = 0; offset < source.size; offset += CHUNK_SIZE) {
+    yield source.read(offset, Math.min(CHUNK_SIZE, source.size - offset));
+  }
+};
+
+export const readAll = async (source: ByteSource): Promise<Bytes> => {
+  const bytes = new Uint8Array(source.size);
+  let length = 0;
+  for await (const chunk of readChunks(source)) {
+    bytes.set(chunk, length);
+    length += chunk.length;
+  }
+  return bytes.subarray(0, length);
+};
+
+export const writeAll = async (write: WriteBytes, bytes: Uint8Array) => {
+  for (let offset = 0; offset < bytes.length; offset += CHUNK_SIZE) {
+    await write(bytes.slice(offset, offset + CHUNK_SIZE));
+  }
+};

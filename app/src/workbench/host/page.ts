@@ -1,0 +1,34 @@
+import type { PageCommand, PageEvent } from "../bridge/protocol";
+import { decodeMessage, encodeMessage } from "../bridge/textCodec";
+import { startBrowserWorker } from "./startBrowserWorker";
+import type { WorkerHandle } from "./types";
+
+declare const ReactNativeWebView: { postMessage: (text: string) => void };
+
+const workers = new Map<number, WorkerHandle>();
+
+const send = (event: PageEvent) =>
+  ReactNativeWebView.postMessage(encodeMessage(event));
+
+/** All that the hidden page does: it runs workers and relays their messages. */
+const obey = (event: Event) => {
+  const { data } = event as MessageEvent<string>;
+  const command = decodeMessage(data) as PageCommand;
+  const { id } = command;
+  if (command.type === "start") {
+    const worker = startBrowserWorker(command.code, {
+      onMessage: (message) => send({ type: "message", id, message }),
+      onCrash: () => send({ type: "crash", id }),
+    });
+    workers.set(id, worker);
+  } else if (command.type === "message") {
+    workers.get(id)?.post(command.message);
+  } else {
+    workers.get(id)?.stop();
+    workers.delete(id);
+  }
+};
+
+// iOS sends to the window and Android to the document; capturing hears both.
+window.addEventListener("message", obey, { capture: true });
+send({ type: "ready" });

@@ -1,0 +1,22 @@
+const SIGNATURES = {
+  jpeg: /^\xff\xd8\xff/,
+  png: /^\x89PNG/,
+  gif: /^GIF8/,
+  bmp: /^BM/,
+  webp: /^RIFF.{4}WEBP/s,
+  tiff: /^(II\*\0|MM\0\*)/,
+  heic: /^.{4}ftyp(hei[cx]|hev[cx]|m[is]f1)/s,
+  pdf: /%PDF-/,
+};
+
+export type FileFormat = keyof typeof SIGNATURES;
+
+/** PDF allows its signature anywhere in this many bytes. */
+export const HEADER_LENGTH = 1024;
+
+/** What a file holds, which its name does not always say. */
+export const sniffFormat = (bytes: Uint8Array) => {
+  const header = String.fromCharCode(...bytes.subarray(0, HEADER_LENGTH));
+  const formats = Object.keys(SIGNATURES) as FileFormat[];
+  return formats.find((format) => SIGNATURES[format].test(header));
+};

@@ -1,0 +1,50 @@
+/** The workbench's build turns such a file into its bytes. */
+declare module "*.wasm" {
+  const bytes: Uint8Array<ArrayBuffer>;
+  export default bytes;
+}
+
+/** The workbench's build turns a package's folder into its files, by name. */
+declare module "folder:*" {
+  const files: Partial<Record<string, Uint8Array<ArrayBuffer>>>;
+  export default files;
+}
+
+declare module "heic-decode" {
+  type Frame = { width: number; height: number };
+  type Pixels = Frame & { data: Uint8ClampedArray<ArrayBuffer> };
+  export const all: (input: {
+    buffer: Uint8Array;
+  }) => Promise<
+    (Frame & { decode: () => Promise<Pixels> })[] & { dispose: () => void }
+  >;
+}
+
+declare module "gifenc" {
+  type Palette = number[][];
+  type Format = "rgb565" | "rgba4444";
+  export const quantize: (
+    rgba: Uint8ClampedArray,
+    maxColors: number,
+    options?: { format?: Format; oneBitAlpha?: boolean },
+  ) => Palette;
+  export const applyPalette: (
+    rgba: Uint8ClampedArray,
+    palette: Palette,
+    format?: Format,
+  ) => Uint8Array;
+  export const GIFEncoder: () => {
+    writeFrame: (
+      indexes: Uint8Array,
+      width: number,
+      height: number,
+      options: {
+        palette: Palette;
+        transparent?: boolean;
+        transparentIndex?: number;
+      },
+    ) => void;
+    finish: () => void;
+    bytes: () => Uint8Array<ArrayBuffer>;
+  };
+}

@@ -1,0 +1,85 @@
+import "pdfjs-dist/legacy/build/pdf.worker.mjs";
+
+import {
+  getDocument,
+  PasswordResponses,
+  PDFDataRangeTransport,
+} from "pdfjs-dist/legacy/build/pdf.mjs";
+
+import { type ByteSource, CHUNK_SIZE } from "../bytes";
+import { WorkbenchError } from "../errors";
+
+declare const fonts: FontFaceSet;
+
+const DATA_FOLDERS = {
+  cMapUrl: () => import("folder:pdfjs-dist/cmaps"),
+  standardFontDataUrl: () => import("folder:pdfjs-dist/standard_fonts"),
+  wasmUrl: () => import("folder:pdfjs-dist/wasm"),
+};
+
+/** Gives pdf.js its fonts and decoders from the bundle, not from a server. */
+class BundledData {
+  async fetch(request: { kind: keyof typeof DATA_FOLDERS; filename: string }) {
+    const { default: files } = await DATA_FOLDERS[request.kind]();
+    const bytes = files[request.filename];
+    if (!bytes) throw new Error(`pdf.js has no ${request.filename}`);
+    return bytes.slice();
+  }
+}
+
+/** pdf.js makes its filters of SVG elements, which a worker cannot have. */
+class NoFilters {
+  addFilter = () => "none";
+  addAlphaFilter = () => "none";
+  addLuminosityFilter = () => "none";
+  destroy = () => undefined;
+}
+
+/** As much of a document as pdf.js needs to draw. */
+const ownerDocument = {
+  fonts,
+  createElement: () => new OffscreenCanvas(1, 1),
+} as unknown as HTMLDocument;
+
+const explain = (error: unknown, name: string) => {
+  const { name: type, code } = error as Error & { code?: number };
+  if (type !== "PasswordException") {
+    return new WorkbenchError("unreadablePdf", { name });
+  }
+  const isMissing = code === PasswordResponses.NEED_PASSWORD;
+  return new WorkbenchError(isMissing ? "passwordNeeded" : "wrongPassword", {
+    name,
+  });
+};
+
+/** Opens a PDF for drawing, reading only the parts that are used. */
+export const openPdf = async (source: ByteSource, password?: string) => {
+  const range = new PDFDataRangeTransport(source.size, null);
+  let readFailure: unknown;
+  range.requestDataRange = (start, end) =>
+    void source.read(start, end - start).then(
+      (bytes) => range.onDataRange(start, bytes),
+      (error: unknown) => {
+        readFailure = error;
+        return loading.destroy();
+      },
+    );
+
+  const loading = getDocument({
+    range,
+    rangeChunkSize: CHUNK_SIZE / 4,
+    disableAutoFetch: true,
+    disableStream: true,
+    password,
+    ownerDocument,
+    BinaryDataFactory: BundledData,
+    FilterFactory: NoFilters,
+    useSystemFonts: false,
+    verbosity: 0,
+  });
+  try {
+    return await loading.promise;
+  } catch (error) {
+    throw readFailure ?? explain(error, source.name);
+  }
+};

@@ -1,0 +1,39 @@
+import { createWorkerPool } from "./bridge/createWorkerPool";
+import { readChunk, startWorker } from "./host/platform";
+import type { tasks } from "./tasks/tasks";
+
+export type TaskName = keyof typeof tasks;
+
+type Task<Name extends TaskName> =
+  Awaited<ReturnType<(typeof tasks)[Name]>> extends Record<
+    Name,
+    (input: infer Input) => infer Result
+  >
+    ? { input: Input; result: Awaited<Result> }
+    : never;
+
+export type TaskInput<Name extends TaskName> = Task<Name>["input"];
+export type TaskResult<Name extends TaskName> = Task<Name>["result"];
+
+const pool = createWorkerPool({ startWorker, readChunk });
+
+/** Runs a task off the UI thread. Aborting ends it, even in an endless loop. */
+export const runTask = async <Name extends TaskName>(
+  name: Name,
+  input: TaskInput<Name>,
+  signal?: AbortSignal,
+) => {
+  const { result, finish } = await pool.start(name, input, signal);
+  finish();
+  return result as TaskResult<Name>;
+};
+
+/**
+ * Runs a task that keeps state, such as an open document. The functions in its
+ * result can be called until the signal aborts.
+ */
+export const openTask = async <Name extends TaskName>(
+  name: Name,
+  input: TaskInput<Name>,
+  signal: AbortSignal,
+) => (await pool.start(name, input, signal)).result as TaskResult<Name>;
