@@ -1,7 +1,8 @@
+import { documentTasks } from "@/documents/tasks";
 import { paddleTasks } from "@/ocr/paddle/tasks";
 
 /** All that a worker thread can be asked to do. */
-export const tasks = { ...paddleTasks };
+export const tasks = { ...documentTasks, ...paddleTasks };
 
 type Tasks = typeof tasks;
 export type TaskName = keyof Tasks;

@@ -1,0 +1,119 @@
+import type { Point, TextRun, Word } from "@right-click/common/page/words";
+import { meetWithoutSpace } from "@right-click/common/page/scripts";
+import type { Glyph } from "@/documents/pdf/glyphs";
+
+/** A stretch of text, measured along its direction and across it. */
+type Span = { start: number; end: number; top: number; bottom: number };
+type Piece = Span & {
+  text: string;
+  direction: Point;
+  isVertical: boolean;
+  isInvisible: boolean;
+};
+
+/** Gaps, in heights of the text, that end a word and a run. */
+const WORD_GAP = 0.3;
+const RUN_GAP = 0.9;
+
+const dot = ([ax, ay]: Point, [bx, by]: Point) => ax * bx + ay * by;
+const turnClockwise = ([x, y]: Point): Point => [-y, x];
+
+/** Vertical writing sets upright Chinese or Japanese glyphs one below another. */
+const isStacked = (upper?: Glyph, lower?: Glyph) => {
+  if (!upper || !lower || !meetWithoutSpace(upper.text, lower.text))
+    return false;
+  const { direction, em } = upper.style;
+  const step: Point = [
+    lower.centre[0] - upper.centre[0],
+    lower.centre[1] - upper.centre[1],
+  ];
+  const drop = dot(step, turnClockwise(direction));
+  return (
+    Math.abs(dot(step, direction)) < 0.4 * em &&
+    drop > 0.4 * em &&
+    drop < 1.15 * em
+  );
+};
+
+const toPiece = (glyph: Glyph, isVertical: boolean): Piece => {
+  const { text, centre, style } = glyph;
+  const direction = isVertical
+    ? turnClockwise(style.direction)
+    : style.direction;
+  const [length, height] = isVertical
+    ? [style.em, style.em]
+    : [glyph.length, glyph.height];
+  const along = dot(centre, direction);
+  const across = dot(centre, turnClockwise(direction));
+  return {
+    text,
+    direction,
+    isVertical,
+    isInvisible: style.isInvisible,
+    start: along - length / 2,
+    end: along + length / 2,
+    top: across - height / 2,
+    bottom: across + height / 2,
+  };
+};
+
+/** In heights of the text, either way round; infinite off the line. */
+const gapBetween = (a: Piece, b: Piece) => {
+  const height = Math.min(a.bottom - a.top, b.bottom - b.top);
+  const sharedHeight = Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top);
+  if (dot(a.direction, b.direction) < 0.999 || sharedHeight < height / 2)
+    return Infinity;
+  return Math.max(b.start - a.end, a.start - b.end) / height;
+};
+
+const extend = (word: Piece, piece: Piece) => {
+  word.text += piece.text;
+  word.start = Math.min(word.start, piece.start);
+  word.end = Math.max(word.end, piece.end);
+  word.top = Math.min(word.top, piece.top);
+  word.bottom = Math.max(word.bottom, piece.bottom);
+};
+
+const toWord = ({
+  text,
+  direction: [x, y],
+  start,
+  end,
+  top,
+  bottom,
+  isInvisible,
+}: Piece): Word => {
+  const at = (along: number, across: number): Point => [
+    along * x - across * y,
+    along * y + across * x,
+  ];
+  return {
+    text: text.normalize(),
+    box: [at(start, top), at(end, top), at(end, bottom), at(start, bottom)],
+    confidence: 1,
+    isFromTextLayer: true,
+    ...(isInvisible && { isInvisible }),
+  };
+};
+
+/** Groups glyphs into words, and words into runs along a baseline. */
+export const toRuns = (glyphs: Glyph[]): TextRun[] => {
+  const runs: Piece[][] = [];
+  glyphs.forEach((glyph, index) => {
+    const isVertical =
+      isStacked(glyphs[index - 1], glyph) ||
+      isStacked(glyph, glyphs[index + 1]);
+    const piece = toPiece(glyph, isVertical);
+    const run = runs.at(-1) ?? [];
+    const word = run.at(-1);
+    const gap = word ? gapBetween(word, piece) : Infinity;
+    if (!word || gap > RUN_GAP) runs.push([piece]);
+    else if (gap > WORD_GAP || (glyph.followsSpace && !isVertical))
+      run.push(piece);
+    else extend(word, piece);
+  });
+  return runs.map((run) => ({
+    words: run.map(toWord),
+    ...(run[0].isVertical && { isVertical: true }),
+  }));
+};

@@ -1,0 +1,122 @@
+import type { Point } from "@right-click/common/page/words";
+import { applyToPoint, compose } from "transformation-matrix";
+import type { OpenPage } from "@/documents/pdf/openPage";
+import { readMatrix } from "@/documents/pdf/pageObjects";
+
+/** What the glyphs of one text object share. */
+export type TextStyle = {
+  object: number;
+  font: number;
+  /** The font's size on the page. */
+  em: number;
+  isInvisible: boolean;
+  /** The unit vector along which it is written, on the page as shown. */
+  direction: Point;
+};
+
+export type Glyph = {
+  text: string;
+  style: TextStyle;
+  centre: Point;
+  /** Its extent along its direction, and across it. */
+  length: number;
+  height: number;
+  followsSpace: boolean;
+  /** The font does not say which character this is. */
+  isUnmapped: boolean;
+};
+
+const INVISIBLE_MODE = 3;
+/** PDFium's mark for a hyphen at the end of a line. */
+const LINE_END_HYPHEN = 2;
+/** Ligatures, radicals and Arabic letter forms, which stand for plain letters. */
+const PRESENTATION_FORM = /[\u2f00-\u2fdf\ufb00-\ufdff\ufe70-\ufefc]/;
+
+const characterOf = (code: number) => {
+  if (code === LINE_END_HYPHEN || code === 0xad) return "-";
+  const text = code > 0x10ffff ? "\ufffd" : String.fromCodePoint(code);
+  return PRESENTATION_FORM.test(text) ? text.normalize("NFKC") : text;
+};
+
+const styleAt = (
+  { pdfium, toShown }: OpenPage,
+  textPage: number,
+  index: number,
+): TextStyle => {
+  const object = pdfium.FPDFText_GetTextObject(textPage, index);
+  const { a, b, c, d } = compose(
+    toShown,
+    readMatrix(pdfium, (matrix) =>
+      pdfium.FPDFText_GetMatrix(textPage, index, matrix),
+    ),
+  );
+  const size = pdfium.FPDFText_GetFontSize(textPage, index);
+  const stretch = Math.hypot(a, b) * (size < 0 ? -1 : 1);
+  return {
+    object,
+    font: pdfium.FPDFTextObj_GetFont(object),
+    em: Math.abs(size) * Math.hypot(c, d),
+    isInvisible:
+      pdfium.FPDFTextObj_GetTextRenderMode(object) === INVISIBLE_MODE,
+    direction: [a / stretch, b / stretch],
+  };
+};
+
+/** Recovers a turned glyph's own size from the upright box around it. */
+const measure = (
+  page: OpenPage,
+  box: number[],
+  { direction, em }: TextStyle,
+) => {
+  const [left, top] = applyToPoint(page.toShown, [box[0], box[1]]);
+  const [right, bottom] = applyToPoint(page.toShown, [box[2], box[3]]);
+  const wide = Math.abs(right - left);
+  const tall = Math.abs(bottom - top);
+  const cos = Math.abs(direction[0]);
+  const sin = Math.abs(direction[1]);
+  const isDiagonal = Math.abs(cos - sin) < 0.2;
+  const height = isDiagonal
+    ? em
+    : (tall * cos - wide * sin) / (cos ** 2 - sin ** 2);
+  const centre: Point = [(left + right) / 2, (top + bottom) / 2];
+  return { centre, height, length: (wide + tall) / (cos + sin) - height };
+};
+
+/** The characters that lie within the page's crop box, in the file's order. */
+export const glyphsOf = (page: OpenPage): Glyph[] => {
+  const { pdfium } = page;
+  const textPage = pdfium.FPDFText_LoadPage(page.page);
+  const glyphs: Glyph[] = [];
+  let style: TextStyle | undefined;
+  let followsSpace = false;
+  const count = pdfium.FPDFText_CountChars(textPage);
+  for (let index = 0; index < count; index++) {
+    const text = characterOf(pdfium.FPDFText_GetUnicode(textPage, index));
+    if (!text.trim()) {
+      followsSpace = true;
+      continue;
+    }
+    if (style?.object !== pdfium.FPDFText_GetTextObject(textPage, index))
+      style = styleAt(page, textPage, index);
+    const box = pdfium.floats(4, (at) =>
+      pdfium.FPDFText_GetLooseCharBox(textPage, index, at),
+    );
+    const { centre, length, height } = measure(page, box, style);
+    const [x, y] = centre;
+    if (!(x >= 0 && x <= page.width && y >= 0 && y <= page.height)) continue;
+    const isUnmapped =
+      pdfium.FPDFText_HasUnicodeMapError(textPage, index) === 1;
+    glyphs.push({
+      text,
+      style,
+      centre,
+      length,
+      height,
+      followsSpace,
+      isUnmapped,
+    });
+    followsSpace = false;
+  }
+  pdfium.FPDFText_ClosePage(textPage);
+  return glyphs;
+};
