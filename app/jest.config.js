@@ -1,0 +1,21 @@
+const untranspiled = [
+  "(jest-)?react-native",
+  "@react-native",
+  "@react-navigation",
+  "@shopify/flash-list",
+  "@?expo",
+  "mime",
+  "standard-navigation",
+  "uuid",
+];
+
+module.exports = {
+  preset: "jest-expo",
+  roots: ["<rootDir>/src", "<rootDir>/tests"],
+  resolver: "react-native-worklets/jest/resolver.js",
+  moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
+  setupFiles: ["react-native-gesture-handler/jestSetup"],
+  setupFilesAfterEnv: ["<rootDir>/tests/support/setup.ts"],
+  transformIgnorePatterns: [`/node_modules/(?!${untranspiled.join("|")})`],
+  testTimeout: 60_000,
+};

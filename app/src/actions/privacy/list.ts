@@ -1,0 +1,3 @@
+import type { ActionList } from "@/actions/types";
+
+export const privacyActions: ActionList = [];

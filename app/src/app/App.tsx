@@ -1,0 +1,42 @@
+import { hide, preventAutoHideAsync } from "expo-splash-screen";
+import { StatusBar } from "expo-status-bar";
+import { useEffect, useState } from "react";
+import { AppNavigator } from "@/app/AppNavigator";
+import { screens } from "@/app/screens";
+import { prepare, startupTasks } from "@/app/startup";
+import { attempt } from "@/common/toast/toast";
+import { AppProviders } from "@/context/AppProviders";
+import { useAppTheme } from "@/context/ThemeContext";
+
+void preventAutoHideAsync();
+
+const Shell = () => {
+  const { dark } = useAppTheme();
+
+  useEffect(() => {
+    hide();
+    startupTasks.forEach(attempt);
+  }, []);
+
+  return (
+    <>
+      <StatusBar style={dark ? "light" : "dark"} />
+      <AppNavigator screens={screens} first="Browser" />
+    </>
+  );
+};
+
+export const App = () => {
+  const [isReady, setReady] = useState(false);
+
+  useEffect(() => {
+    void prepare().then(() => setReady(true));
+  }, []);
+
+  if (!isReady) return null;
+  return (
+    <AppProviders>
+      <Shell />
+    </AppProviders>
+  );
+};

@@ -1,0 +1,48 @@
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { type ComponentType, useMemo } from "react";
+import { navigationRef } from "@/app/navigation";
+import { useAppTheme } from "@/context/ThemeContext";
+
+interface AppNavigatorProps {
+  screens: Record<string, ComponentType<never>>;
+  first: string;
+  firstParams?: object;
+}
+
+const Stack = createNativeStackNavigator();
+
+export const AppNavigator = ({
+  screens,
+  first,
+  firstParams,
+}: AppNavigatorProps) => {
+  const { dark, colors } = useAppTheme();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark,
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
+    [dark, colors],
+  );
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      initialState={{ routes: [{ name: first, params: firstParams }] }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {Object.entries(screens).map(([name, component]) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component as ComponentType}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};

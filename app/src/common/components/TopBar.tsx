@@ -1,0 +1,52 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { Text } from "react-native-paper";
+import { makeStyles } from "@/hooks/makeStyles";
+
+interface TopBarProps {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  actions?: ReactNode;
+}
+
+const useStyles = makeStyles(({ colors, layout }) => ({
+  bar: {
+    flexDirection: "row",
+    alignItems: "center",
+    minHeight: layout.isWide ? 72 : 60,
+    paddingHorizontal: layout.padding - 8,
+  },
+  titles: { flex: 1, paddingHorizontal: 8 },
+  title: {
+    fontSize: layout.titleSize,
+    lineHeight: layout.titleSize * 1.3,
+    letterSpacing: -0.4,
+  },
+  subtitle: { color: colors.onSurfaceVariant },
+}));
+
+export const TopBar = ({ title, subtitle, leading, actions }: TopBarProps) => {
+  const styles = useStyles();
+  return (
+    <View style={styles.bar}>
+      {leading}
+      <View style={styles.titles}>
+        <Text
+          role="heading"
+          variant="titleLarge"
+          numberOfLines={1}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="bodySmall" numberOfLines={1} style={styles.subtitle}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {actions}
+    </View>
+  );
+};

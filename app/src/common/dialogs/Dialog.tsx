@@ -1,0 +1,63 @@
+import type { PropsWithChildren, ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+import { Text } from "react-native-paper";
+import { Overlay } from "@/common/dialogs/Overlay";
+import { makeStyles } from "@/hooks/makeStyles";
+
+interface DialogProps extends PropsWithChildren {
+  title: string;
+  message?: string;
+  buttons: ReactNode;
+  onDismiss: () => void;
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  card: {
+    width: "90%",
+    maxWidth: 440,
+    maxHeight: "85%",
+    margin: "auto",
+    borderRadius: 24,
+    backgroundColor: colors.elevation.level3,
+  },
+  content: { gap: 16, padding: 24, paddingBottom: 8 },
+  message: { color: colors.onSurfaceVariant },
+  buttons: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
+    gap: 8,
+    padding: 16,
+  },
+}));
+
+export const Dialog = ({
+  title,
+  message,
+  buttons,
+  onDismiss,
+  children,
+}: DialogProps) => {
+  const styles = useStyles();
+  return (
+    <Overlay label={title} onDismiss={onDismiss}>
+      <View style={styles.card}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          <Text role="heading" aria-level={2} variant="titleLarge">
+            {title}
+          </Text>
+          {message ? (
+            <Text variant="bodyMedium" style={styles.message}>
+              {message}
+            </Text>
+          ) : null}
+          {children}
+        </ScrollView>
+        <View style={styles.buttons}>{buttons}</View>
+      </View>
+    </Overlay>
+  );
+};

@@ -1,0 +1,50 @@
+import { createContext, type PropsWithChildren, use } from "react";
+import { useWindowDimensions } from "react-native";
+
+export interface Layout {
+  breakpoint: "phone" | "tablet" | "desktop";
+  /** Whether two panes fit side by side. */
+  isWide: boolean;
+  padding: number;
+  titleSize: number;
+}
+
+export const MAX_CONTENT_WIDTH = 1200;
+export const MAX_FORM_WIDTH = 720;
+export const CARD_RADIUS = 16;
+export const TOUCH_TARGET = 44;
+
+const phone: Layout = {
+  breakpoint: "phone",
+  isWide: false,
+  padding: 12,
+  titleSize: 22,
+};
+const tablet: Layout = {
+  breakpoint: "tablet",
+  isWide: true,
+  padding: 16,
+  titleSize: 26,
+};
+const desktop: Layout = {
+  breakpoint: "desktop",
+  isWide: true,
+  padding: 20,
+  titleSize: 30,
+};
+
+const layoutFor = (width: number) => {
+  if (width >= 1024) return desktop;
+  return width >= 768 ? tablet : phone;
+};
+
+const LayoutContext = createContext(phone);
+
+/** Changes only at a breakpoint, so resizing a window restyles nothing. */
+export const useLayout = () => use(LayoutContext);
+
+export const LayoutProvider = ({ children }: PropsWithChildren) => (
+  <LayoutContext value={layoutFor(useWindowDimensions().width)}>
+    {children}
+  </LayoutContext>
+);

@@ -1,0 +1,30 @@
+import type { PropsWithChildren } from "react";
+import { useColorScheme } from "react-native";
+import { PaperProvider, useTheme } from "react-native-paper";
+import { type AppTheme, darkTheme, lightTheme } from "@/assets/themes";
+import { Icon, type IconName } from "@/common/components/Icon";
+import { settings } from "@/storage/settings";
+
+/** Paper's own icons would be read aloud as part of their button's name. */
+const paperSettings = {
+  icon: (icon: { name: string; size: number; color?: string }) => (
+    <Icon name={icon.name as IconName} size={icon.size} color={icon.color} />
+  ),
+};
+
+export const useAppTheme = () => useTheme<AppTheme>();
+
+export const ThemeProvider = ({ children }: PropsWithChildren) => {
+  const systemScheme = useColorScheme();
+  const choice = settings.use(({ theme }) => theme);
+  const isDark = (choice === "system" ? systemScheme : choice) === "dark";
+
+  return (
+    <PaperProvider
+      theme={isDark ? darkTheme : lightTheme}
+      settings={paperSettings}
+    >
+      {children}
+    </PaperProvider>
+  );
+};

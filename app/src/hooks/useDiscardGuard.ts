@@ -1,0 +1,29 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { t } from "i18next";
+import { useRef } from "react";
+import { confirm } from "@/common/dialogs/confirm";
+import { attempt } from "@/common/toast/toast";
+
+/** Asks before a screen closes on unsaved changes. Returns the way to leave once they are saved. */
+export const useDiscardGuard = (hasChanges: boolean) => {
+  const navigation = useNavigation();
+  const isSaved = useRef(false);
+
+  usePreventRemove(hasChanges, ({ data }) =>
+    attempt(async () => {
+      const mayLeave =
+        isSaved.current ||
+        (await confirm({
+          title: t("common.discard.title"),
+          confirmLabel: t("common.discard.confirm"),
+          isDestructive: true,
+        }));
+      if (mayLeave) navigation.dispatch(data.action);
+    }),
+  );
+
+  return () => {
+    isSaved.current = true;
+    navigation.goBack();
+  };
+};

@@ -1,0 +1,123 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { t } from "i18next";
+import { z } from "zod";
+import { create, useStore } from "zustand";
+import { createStore } from "zustand/vanilla";
+
+export interface StoredValueOptions<Value> {
+  name: string;
+  schema: z.ZodType<Value>;
+  fallback: Value;
+  /** The first turns version 1 into 2, and so on. Only ever append. */
+  migrations?: readonly ((older: unknown) => unknown)[];
+}
+
+export interface StoredValue<Value> {
+  get: () => Value;
+  /** A hook. `select` must return a value that is already there, not a new object. */
+  use: <Part>(select: (value: Value) => Part) => Part;
+  subscribe: (onChange: (value: Value) => void) => () => void;
+  /** Resolves once the change is stored. If it rejects, nothing has changed. */
+  update: (change: (value: Value) => Value) => Promise<void>;
+}
+
+const envelopeSchema = z.object({
+  version: z.int().positive(),
+  data: z.unknown(),
+});
+
+const loaders: (() => Promise<unknown>)[] = [];
+
+/** The keys whose data could not be read. They refuse every write. */
+export const useUnreadableKeys = create<string[]>(() => []);
+
+const markUnreadable = (key: string, isUnreadable: boolean) =>
+  useUnreadableKeys.setState((keys) => {
+    if (keys.includes(key) === isUnreadable) return keys;
+    return isUnreadable
+      ? [...keys, key]
+      : keys.filter((other) => other !== key);
+  }, true);
+
+/** Reads every stored value. The app waits for this before its first screen. */
+export const loadStoredValues = () =>
+  Promise.allSettled(loaders.map((load) => load()));
+
+/** Moves unreadable data to keys of its own, so that saving works again. */
+export const setAsideUnreadable = async () => {
+  for (const key of useUnreadableKeys.getState()) {
+    const text = await AsyncStorage.getItem(key);
+    if (text !== null)
+      await AsyncStorage.setItem(`${key}.unreadable.${Date.now()}`, text);
+    await AsyncStorage.removeItem(key);
+  }
+  await loadStoredValues();
+};
+
+/** One value in async-storage, kept as `{ version, data }`. */
+export const defineValue = <Value>({
+  name,
+  schema,
+  fallback,
+  migrations = [],
+}: StoredValueOptions<Value>): StoredValue<Value> => {
+  const key = `rightclick.${name}`;
+  const version = migrations.length + 1;
+  const store = createStore(() => fallback);
+  let knownText: string | null = null;
+  let lastTurn: Promise<unknown> = Promise.resolve();
+
+  const parse = (text: string) => {
+    const saved = envelopeSchema.parse(JSON.parse(text));
+    if (saved.version > version)
+      throw new RangeError(`${key} has version ${saved.version}`);
+    return schema.parse(
+      migrations
+        .slice(saved.version - 1)
+        .reduce((data, migrate) => migrate(data), saved.data),
+    );
+  };
+
+  const adopt = (value: Value, text: string | null) => {
+    knownText = text;
+    store.setState(value, true);
+  };
+
+  const read = async () => {
+    try {
+      const text = await AsyncStorage.getItem(key);
+      if (text !== knownText)
+        adopt(text === null ? fallback : parse(text), text);
+      markUnreadable(key, false);
+    } catch (cause) {
+      markUnreadable(key, true);
+      throw new Error(t("common.unreadableData"), { cause });
+    }
+  };
+
+  const inTurn = (work: () => Promise<void>) => {
+    const turn = lastTurn.then(work, work);
+    lastTurn = turn;
+    return turn;
+  };
+
+  loaders.push(() => inTurn(read));
+
+  const useValue = <Part>(select: (value: Value) => Part) =>
+    useStore(store, select);
+
+  return {
+    get: store.getState,
+    use: useValue,
+    subscribe: store.subscribe,
+    update: (change) =>
+      inTurn(async () => {
+        // Another browser tab may have saved since this one last looked.
+        await read();
+        const value = schema.parse(change(store.getState()));
+        const text = JSON.stringify({ version, data: value });
+        await AsyncStorage.setItem(key, text);
+        adopt(value, text);
+      }),
+  };
+};

@@ -1,0 +1,32 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import "@/i18n/i18n";
+import { loadStoredValues } from "@/storage/storedValue";
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  jest.requireActual(
+    "@react-native-async-storage/async-storage/jest/async-storage-mock",
+  ),
+);
+jest.mock("react-native-keyboard-controller", () =>
+  jest.requireActual("react-native-keyboard-controller/jest"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 400, height });
+  return {
+    ...jest.requireActual(
+      "@shopify/flash-list/dist/recyclerview/utils/measureLayout",
+    ),
+    measureParentSize: box(900),
+    measureFirstChildLayout: box(900),
+    measureItemLayout: box(60),
+  };
+});
+
+beforeEach(async () => {
+  await AsyncStorage.clear();
+  await loadStoredValues();
+});
