@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { pageLayoutSchema } from "../page/layout";
 import { rotationSchema } from "../page/words";
 import { pageRangesSchema } from "./pageRanges";
 
@@ -34,6 +35,11 @@ export const ocrFieldsSchema = z.strictObject({
 export const ocrReplySchema = z.object({
   text: z.string(),
   pages: z.int().describe("How many pages were read."),
+  unreadPages: z
+    .array(z.object({ number: z.int(), code: z.string(), message: z.string() }))
+    .optional()
+    .describe("Present only when some pages failed while others were read."),
+  layout: z.array(pageLayoutSchema).optional().describe("Sent when asked for."),
 });
 
 export type OcrFormat = z.infer<typeof ocrFormatSchema>;

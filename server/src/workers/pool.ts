@@ -16,6 +16,10 @@ export type Workers = {
     name: Name,
     input: TaskInput<Name>,
   ) => Promise<TaskOutput<Name>>;
+  /** Only so many decoded pages are in memory at once, whoever sent them. */
+  withPageRoom: <Result>(job: () => Promise<Result>) => Promise<Result>;
+  /** For a job that needs the memory of all those pages together. */
+  withAllRoom: Workers["withPageRoom"];
 };
 
 export type Pool = {
@@ -37,7 +41,9 @@ export const createPool = ({
   size,
   taskTimeoutMs = 120_000,
 }: PoolOptions): Pool => {
-  const queue = createFairQueue(size);
+  const pagesInMemory = size + 2;
+  const threadQueue = createFairQueue(size);
+  const memoryQueue = createFairQueue(pagesInMemory);
   const threads = new Piscina<TaskMessage, TaskReply>({
     filename: workerFile,
     minThreads: size,
@@ -53,11 +59,14 @@ export const createPool = ({
   };
 
   const share = (signal: AbortSignal): Workers => {
-    const inTurn = queue.openLane(signal);
+    const inTurn = threadQueue.openLane(signal);
+    const withRoom = memoryQueue.openLane(signal);
     return {
       size,
       run: <Name extends TaskName>(name: Name, input: TaskInput<Name>) =>
         inTurn(() => runOnThread({ name, input })) as Promise<TaskOutput<Name>>,
+      withPageRoom: (job) => withRoom(job),
+      withAllRoom: (job) => withRoom(job, pagesInMemory),
     };
   };
 

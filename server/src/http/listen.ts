@@ -1,0 +1,25 @@
+import { once } from "node:events";
+import { createServer, type RequestListener, type ServerResponse } from "node:http";
+import type { AddressInfo } from "node:net";
+
+/** Longer than a proxy's usual 60 s, so it never reuses a closing connection. */
+const keepAliveTimeout = 65_000;
+
+export const listen = async (app: RequestListener, host: string, port: number) => {
+  const server = createServer({ keepAliveTimeout }, app);
+  const running = new Set<ServerResponse>();
+  server.on("request", (_request, response) => {
+    running.add(response);
+    response.on("close", () => running.delete(response));
+  });
+  await once(server.listen(port, host), "listening");
+
+  /** Takes no new connections, and lets the running requests finish. */
+  const drain = async () => {
+    server.close();
+    for (const response of running) await once(response, "close");
+    server.closeAllConnections();
+  };
+
+  return { port: (server.address() as AddressInfo).port, drain };
+};

@@ -1,0 +1,25 @@
+#!/usr/bin/env node
+import { parseArgs } from "node:util";
+import { help } from "@/cli/help";
+import { readConfig } from "@/config";
+import { serve } from "@/serve";
+import { version } from "../../package.json";
+
+const main = async () => {
+  const { values } = parseArgs({
+    options: {
+      help: { type: "boolean", short: "h" },
+      version: { type: "boolean", short: "v" },
+    },
+  });
+  if (values.help) return console.log(help);
+  if (values.version) return console.log(version);
+  await serve(readConfig(process.env));
+};
+
+try {
+  await main();
+} catch (error) {
+  console.error(error instanceof Error ? error.message : error);
+  process.exit(1);
+}
