@@ -1,7 +1,7 @@
 module.exports = {
   roots: ["<rootDir>/tests"],
   transform: {
-    "\\.ts$": [
+    "\\.(ts|mjs)$": [
       "babel-jest",
       {
         presets: ["@babel/preset-typescript"],
@@ -9,4 +9,5 @@ module.exports = {
       },
     ],
   },
+  transformIgnorePatterns: ["node_modules/(?!image-meta/)"],
 };

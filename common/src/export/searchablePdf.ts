@@ -1,33 +1,62 @@
 import { PDFDocument } from "@cantoo/pdf-lib";
 
+import { linesOf, wordsOf } from "../page/contents";
 import type { PageLayout } from "../page/layout";
+import { createTextWriter } from "./pdf/invisibleText";
+import { removeInvisibleText } from "./pdf/oldInvisibleText";
+import { addPicturePage, type Picture } from "./pdf/picturePage";
+import { updatePdf } from "./pdf/update";
 
-/** One page's picture. A JPEG's EXIF orientation is honoured. */
-export type Picture = {
-  format: "jpeg" | "png";
-  bytes: Uint8Array;
-  /** Dots per inch across the layout's width, where the source states it. */
-  dpi?: number;
-};
+export type { Picture };
+
+type PdfSource = { pdf: Uint8Array; password?: string };
 
 export type SearchableSource =
-  | { pdf: Uint8Array; password?: string }
+  | PdfSource
   /** One for each of the pages, in their order. */
   | { pictures: Picture[] };
+
+const fromPictures = async (pages: PageLayout[], pictures: Picture[]) => {
+  const document = await PDFDocument.create({ updateMetadata: false });
+  const write = createTextWriter(document);
+  for (const [index, layout] of pages.entries()) {
+    const page = await addPicturePage(document, pictures[index], layout);
+    write(page, layout, linesOf(layout));
+  }
+  return document.save({ objectsPerTick: Infinity });
+};
+
+/** The words that the page's drawn text does not hold. */
+const undrawnLines = (layout: PageLayout) =>
+  linesOf(layout).map(({ words }) => ({
+    words: words.filter((word) => !word.isFromTextLayer || word.isInvisible),
+  }));
+
+/**
+ * A page with anything new gets all its invisible text afresh: an older layer
+ * was either not believed or has been corrected, and would double the words.
+ */
+const fromPdf = (pages: PageLayout[], { pdf, password = "" }: PdfSource) => {
+  const changed = pages.filter((layout) =>
+    wordsOf(layout).some((word) => !word.isFromTextLayer),
+  );
+  if (!changed.length) return pdf;
+  return updatePdf(pdf, password, (document) => {
+    const write = createTextWriter(document);
+    return changed.map((layout) => {
+      const page = document.getPage(layout.number - 1);
+      removeInvisibleText(page);
+      write(page, layout, undrawnLines(layout));
+      return page.ref;
+    });
+  });
+};
 
 /** The source as a PDF with the pages' words laid invisibly over it. */
 export const toSearchablePdf = async (
   pages: PageLayout[],
   source: SearchableSource,
-): Promise<Uint8Array> => {
-  if ("pdf" in source) return source.pdf;
-  const document = await PDFDocument.create();
-  for (const [index, { format, bytes }] of source.pictures.entries()) {
-    const { width, height } = pages[index];
-    const image = await (format === "jpeg"
-      ? document.embedJpg(bytes)
-      : document.embedPng(bytes));
-    document.addPage([width, height]).drawImage(image, { width, height });
-  }
-  return document.save();
-};
+): Promise<Uint8Array> =>
+  "pdf" in source
+    ? fromPdf(pages, source)
+    : fromPictures(pages, source.pictures);

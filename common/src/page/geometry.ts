@@ -1,0 +1,51 @@
+import type { Point, Quad } from "./words";
+
+export const distance = (a: Point, b: Point): number =>
+  Math.sqrt((b[0] - a[0]) ** 2 + (b[1] - a[1]) ** 2);
+
+/** The point `share` of the way from `a` to `b`. */
+export const between = (a: Point, b: Point, share: number): Point => [
+  a[0] + (b[0] - a[0]) * share,
+  a[1] + (b[1] - a[1]) * share,
+];
+
+export const centreOf = (box: Quad): Point =>
+  between(between(box[0], box[2], 0.5), between(box[1], box[3], 0.5), 0.5);
+
+/** Along the text, however the box is turned. */
+export const widthOf = (box: Quad): number =>
+  (distance(box[0], box[1]) + distance(box[3], box[2])) / 2;
+
+export const heightOf = (box: Quad): number =>
+  (distance(box[0], box[3]) + distance(box[1], box[2])) / 2;
+
+/** The direction of the box's top edge, in radians clockwise from the right. */
+export const angleOf = (box: Quad): number =>
+  Math.atan2(box[1][1] - box[0][1], box[1][0] - box[0][0]);
+
+/** Turns a point clockwise about the origin. */
+export const turnBy = (angle: number): ((point: Point) => Point) => {
+  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
+  return ([x, y]) => [x * cos - y * sin, x * sin + y * cos];
+};
+
+/** The smallest rectangle at `angle` that holds all the boxes. */
+export const enclose = (boxes: Quad[], angle: number): Quad => {
+  const [level, restore] = [turnBy(-angle), turnBy(angle)];
+  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const box of boxes) {
+    for (const corner of box) {
+      const point = level(corner);
+      left = Math.min(left, point[0]);
+      right = Math.max(right, point[0]);
+      top = Math.min(top, point[1]);
+      bottom = Math.max(bottom, point[1]);
+    }
+  }
+  return [
+    restore([left, top]),
+    restore([right, top]),
+    restore([right, bottom]),
+    restore([left, bottom]),
+  ];
+};
