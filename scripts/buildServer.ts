@@ -14,13 +14,14 @@ const externalPackages: Plugin = {
 
 /** Paths are relative to the server's folder. */
 export const buildServer = ({
-  entryPoints = ["src/main.ts", "src/worker.ts"],
+  entryPoints = ["src/main.ts", "src/worker.ts", "src/cutout/maskProcess.ts"],
   outdir = "dist",
 } = {}) =>
   build({
     absWorkingDir: inProject("server"),
     entryPoints,
     outdir,
+    entryNames: "[name]",
     bundle: true,
     platform: "node",
     target: "node20",

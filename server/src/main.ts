@@ -1,8 +1,8 @@
 #!/usr/bin/env node
 import { parseArgs } from "node:util";
-import { help } from "@/cli/help";
-import { readConfig } from "@/config";
-import { serve } from "@/serve";
+import { help } from "@/startup/help";
+import { readConfig } from "@/startup/config";
+import { serve } from "@/startup/serve";
 import { version } from "../../package.json";
 
 const main = async () => {

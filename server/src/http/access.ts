@@ -54,11 +54,17 @@ const requireToken = (token: string): RequestHandler[] => {
     limit: wrongTokensPerMinute,
     skip: async (request): Promise<boolean> => {
       if (!bearerOf(request)) return true;
-      const guesses = await limitGuesses.getKey(ipKeyGenerator(request.ip ?? ""));
-      return holdsToken(request) && (guesses?.totalHits ?? 0) < wrongTokensPerMinute;
+      const guesses = await limitGuesses.getKey(
+        ipKeyGenerator(request.ip ?? ""),
+      );
+      return (
+        holdsToken(request) && (guesses?.totalHits ?? 0) < wrongTokensPerMinute
+      );
     },
     handler: (_request, _response, next) =>
-      next(new ApiError("too_many_requests", "Too many wrong tokens were tried.")),
+      next(
+        new ApiError("too_many_requests", "Too many wrong tokens were tried."),
+      ),
     validate: { xForwardedForHeader: false, forwardedHeader: false },
   });
 

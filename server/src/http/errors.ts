@@ -18,10 +18,17 @@ const toApiError = (error: unknown) => {
   );
 };
 
-export const replyWithError: ErrorRequestHandler = (error, _request, response, next) => {
+export const replyWithError: ErrorRequestHandler = (
+  error,
+  _request,
+  response,
+  next,
+) => {
   if (response.destroyed) return;
   if (response.headersSent) return next(error);
   const { status, code, message } = toApiError(error);
   if (code === "busy") response.set("Retry-After", String(retryAfterSeconds));
-  response.status(status).json({ error: { code, message } } satisfies ErrorReply);
+  response
+    .status(status)
+    .json({ error: { code, message } } satisfies ErrorReply);
 };

@@ -1,11 +1,19 @@
 import { once } from "node:events";
-import { createServer, type RequestListener, type ServerResponse } from "node:http";
+import {
+  createServer,
+  type RequestListener,
+  type ServerResponse,
+} from "node:http";
 import type { AddressInfo } from "node:net";
 
 /** Longer than a proxy's usual 60 s, so it never reuses a closing connection. */
 const keepAliveTimeout = 65_000;
 
-export const listen = async (app: RequestListener, host: string, port: number) => {
+export const listen = async (
+  app: RequestListener,
+  host: string,
+  port: number,
+) => {
   const server = createServer({ keepAliveTimeout }, app);
   const running = new Set<ServerResponse>();
   server.on("request", (_request, response) => {

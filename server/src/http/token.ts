@@ -2,7 +2,7 @@ import { randomBytes } from "node:crypto";
 import { existsSync } from "node:fs";
 import { mkdir, readFile, writeFile } from "node:fs/promises";
 import { dirname } from "node:path";
-import type { Config } from "@/config";
+import type { Config } from "@/startup/config";
 import { isLoopback } from "@/http/loopback";
 
 const readOrMakeToken = async (file: string) => {

@@ -69,7 +69,8 @@ const parseForm = (request: IncomingMessage, room: number, hold: HoldBytes) =>
       .on("close", () => {
         if (!file) return reject(missingFile());
         file.then(
-          (bytes) => resolve({ file: bytes, fields: Object.fromEntries(fields) }),
+          (bytes) =>
+            resolve({ file: bytes, fields: Object.fromEntries(fields) }),
           reject,
         );
       });
@@ -81,8 +82,13 @@ const parseForm = (request: IncomingMessage, room: number, hold: HoldBytes) =>
       .pipe(form);
   });
 
-export const receiveUpload = async (request: IncomingMessage, hold: HoldBytes) => {
-  const declared = Number(request.headers["content-length"] ?? limits.fileBytes);
+export const receiveUpload = async (
+  request: IncomingMessage,
+  hold: HoldBytes,
+) => {
+  const declared = Number(
+    request.headers["content-length"] ?? limits.fileBytes,
+  );
   if (declared > limits.fileBytes + formOverheadBytes) throw tooLarge();
   try {
     return await parseForm(request, Math.min(declared, limits.fileBytes), hold);

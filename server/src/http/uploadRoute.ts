@@ -7,11 +7,17 @@ import { log } from "@/log";
 import type { Pool, Workers } from "@/workers/pool";
 
 /** An upload that has been let in, with its share of the threads. */
-export type Job<Fields> = { file: Uint8Array; fields: Fields; workers: Workers };
+export type Job<Fields> = {
+  file: Uint8Array;
+  fields: Fields;
+  workers: Workers;
+  /** Aborts when the reply is sent or the caller hangs up. */
+  signal: AbortSignal;
+};
 
 export type UploadRoute<Fields> = {
   fieldsSchema: z.ZodType<Fields>;
-  reply: (job: Job<Fields>, response: Response) => Promise<void>;
+  reply: (job: Job<Fields>, response: Response) => Promise<Response>;
 };
 
 const describeIssue = (issue: z.core.$ZodIssue) =>
@@ -35,20 +41,26 @@ const parseFields = <Fields>(
 export const createUploadHandlers = (pool: Pool) => {
   const admit = createAdmission();
 
-  return <Fields>({ fieldsSchema, reply }: UploadRoute<Fields>): RequestHandler =>
+  return <Fields>({
+      fieldsSchema,
+      reply,
+    }: UploadRoute<Fields>): RequestHandler =>
     async (request, response) => {
       const startedAt = performance.now();
       const ended = new AbortController();
+      const { signal } = ended;
       response.on("close", () => {
         ended.abort();
-        const status = response.writableFinished ? response.statusCode : "hung up";
+        const status = response.writableFinished
+          ? response.statusCode
+          : "hung up";
         const ms = Math.round(performance.now() - startedAt);
         log.info({ path: request.path, status, ms });
       });
 
-      const upload = await receiveUpload(request, admit(ended.signal));
+      const upload = await receiveUpload(request, admit(signal));
       const fields = parseFields(fieldsSchema, upload.fields);
-      const workers = pool.share(ended.signal);
-      await reply({ file: upload.file, fields, workers }, response);
+      const workers = pool.share(signal);
+      await reply({ file: upload.file, fields, workers, signal }, response);
     };
 };

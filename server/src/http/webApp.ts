@@ -32,6 +32,8 @@ export const serveWebApp = express.static(webBuild, {
   setHeaders: (response, path) =>
     response.setHeader(
       "Cache-Control",
-      hashedName.test(path) ? "public, max-age=31536000, immutable" : "no-cache",
+      hashedName.test(path)
+        ? "public, max-age=31536000, immutable"
+        : "no-cache",
     ),
 });

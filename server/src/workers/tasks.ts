@@ -1,8 +1,15 @@
+import { cutoutTasks } from "@/cutout/tasks";
 import { documentTasks } from "@/documents/tasks";
 import { paddleTasks } from "@/ocr/paddle/tasks";
+import { searchableTasks } from "@/searchable/tasks";
 
 /** All that a worker thread can be asked to do. */
-export const tasks = { ...documentTasks, ...paddleTasks };
+export const tasks = {
+  ...cutoutTasks,
+  ...documentTasks,
+  ...searchableTasks,
+  ...paddleTasks,
+};
 
 type Tasks = typeof tasks;
 export type TaskName = keyof Tasks;

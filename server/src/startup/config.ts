@@ -16,19 +16,36 @@ const webAddress = z
   .transform((url) => url.replace(/\/+$/, ""));
 
 export const environmentSchema = z.object({
-  PORT: z.coerce.number().int().min(0).max(65_535).default(3000)
+  PORT: z.coerce
+    .number()
+    .int()
+    .min(0)
+    .max(65_535)
+    .default(3000)
     .describe("The port to listen on (3000)"),
-  HOST: z.string().default("127.0.0.1")
+  HOST: z
+    .string()
+    .default("127.0.0.1")
     .describe("The address to listen on (127.0.0.1); 0.0.0.0 lets phones in"),
-  API_TOKEN: z.string().regex(/^[!-~]+$/, "must be ASCII, without spaces").optional()
+  API_TOKEN: z
+    .string()
+    .regex(/^[!-~]+$/, "must be ASCII, without spaces")
+    .optional()
     .describe("The token to require; beyond loopback one is made if unset"),
-  PUBLIC_URL: webAddress.optional()
+  PUBLIC_URL: webAddress
+    .optional()
     .describe("The address that a proxy in front of this server has"),
-  MODELS_DIR: z.string().optional()
+  MODELS_DIR: z
+    .string()
+    .optional()
     .describe("A folder of models to use as it is, with nothing downloaded"),
-  HF_ENDPOINT: webAddress.default("https://huggingface.co")
+  HF_ENDPOINT: webAddress
+    .default("https://huggingface.co")
     .describe("The hub, or its mirror, that models are downloaded from"),
-  WORKERS: z.coerce.number().int().min(1)
+  WORKERS: z.coerce
+    .number()
+    .int()
+    .min(1)
     .default(Math.min(availableParallelism(), maxDefaultWorkers))
     .describe(`Worker threads (one a core, up to ${maxDefaultWorkers})`),
 });

@@ -1,4 +1,4 @@
-import { environmentSchema } from "@/config";
+import { environmentSchema } from "@/startup/config";
 import { description, name } from "../../../package.json";
 
 const variables = Object.entries(environmentSchema.shape).map(

@@ -1,9 +1,11 @@
 import { isIPv6 } from "node:net";
 import { networkInterfaces } from "node:os";
 import { renderUnicodeCompact } from "uqr";
-import type { Config } from "@/config";
+import type { Config } from "@/startup/config";
 
-type Listening = Pick<Config, "host" | "port" | "publicUrl"> & { token?: string };
+type Listening = Pick<Config, "host" | "port" | "publicUrl"> & {
+  token?: string;
+};
 
 const isEveryAddress = (host: string) => host === "0.0.0.0" || host === "::";
 
@@ -35,7 +37,11 @@ export const banner = ({ host, port, publicUrl, token }: Listening) => {
 
   const reachable = isEveryAddress(host) ? networkHosts() : [];
   const urls = reachable.map((address) => toUrl(address, port));
-  const addresses = publicUrl ? [publicUrl] : urls.length > 0 ? urls : [localUrl];
+  const addresses = publicUrl
+    ? [publicUrl]
+    : urls.length > 0
+      ? urls
+      : [localUrl];
   return [
     ...pairingLines(addresses, token),
     `  Browser:   ${publicUrl ?? localUrl}/#pair?${new URLSearchParams({ token })}`,

@@ -1,9 +1,0 @@
-import { join } from "node:path";
-import { fileURLToPath } from "node:url";
-
-export const inProject = (...parts: string[]) =>
-  join(fileURLToPath(new URL("..", import.meta.url)), ...parts);
-
-/** Tests and benchmarks read models from here; users never do. */
-export const testModelsDir =
-  process.env.MODELS_DIR ?? inProject(".cache", "test-models");

@@ -1,0 +1,6 @@
+// The server runs in this very process, so the signals that npm passes on reach it.
+import "./install.js";
+import { run } from "./run.js";
+
+run("npm", "run", "--silent", "build");
+await import(new URL("../server/dist/main.js", import.meta.url).href);

@@ -1,0 +1,11 @@
+import { readdirSync } from "node:fs";
+import { inProject } from "./paths";
+import { run } from "./run";
+
+// Node 20's runner takes no globs, and finds no TypeScript files by itself.
+const files = readdirSync(inProject("server/tests"), { recursive: true })
+  .map((path) => `server/tests/${path}`)
+  .filter((path) => path.endsWith(".test.ts"));
+
+// One file at a time: each uses every core, and they share server/dist.
+run("tsx", "--test", "--test-concurrency=1", "--test-reporter=spec", ...files);

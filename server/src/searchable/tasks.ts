@@ -1,0 +1,36 @@
+import {
+  type Picture,
+  type SearchableSource,
+  toSearchablePdf,
+} from "@right-click/common/export/searchablePdf";
+import type { PageLayout } from "@right-click/common/page/layout";
+import type { ImageFormat } from "@/documents/format";
+import { type ImagePage, withImage } from "@/documents/image/openImage";
+
+/** As PNG these would grow tenfold, to keep detail that they never held. */
+const photoFormats: ImageFormat[] = ["HEIC", "AVIF"];
+
+/** A JPEG goes in as it is. Other pictures are encoded as a viewer shows them. */
+const encodePicture = (page: ImagePage) =>
+  withImage(page, async ({ image, isGrey }): Promise<Picture> => {
+    const { density: dpi, bitsPerSample } = await image.metadata();
+    if (page.format === "JPEG")
+      return { format: "jpeg", bytes: page.bytes, dpi };
+    image.toColourspace(isGrey ? "b-w" : "srgb");
+    if (photoFormats.includes(page.format)) {
+      image.flatten({ background: "white" }).jpeg({ quality: 92 });
+      return { format: "jpeg", bytes: await image.toBuffer(), dpi };
+    }
+    image.png(bitsPerSample === 1 ? { colours: 2, effort: 1 } : {});
+    return { format: "png", bytes: await image.toBuffer(), dpi };
+  });
+
+const writeSearchablePdf = ({
+  pages,
+  source,
+}: {
+  pages: PageLayout[];
+  source: SearchableSource;
+}) => toSearchablePdf(pages, source);
+
+export const searchableTasks = { encodePicture, writeSearchablePdf };

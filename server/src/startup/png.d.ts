@@ -1,0 +1,5 @@
+/** The build puts a picture's bytes into the bundle. */
+declare module "*.png" {
+  const bytes: Uint8Array;
+  export default bytes;
+}

@@ -1,0 +1,34 @@
+import { fileURLToPath } from "node:url";
+import { banner } from "@/startup/banner";
+import type { Config } from "@/startup/config";
+import { chooseEngine } from "@/startup/chooseEngine";
+import { createApp } from "@/http/app";
+import { listen } from "@/http/listen";
+import { chooseToken } from "@/http/token";
+import { log } from "@/log";
+import { createPool } from "@/workers/pool";
+
+const workerFile = fileURLToPath(new URL("worker.js", import.meta.url));
+
+/** Later signals change nothing: npm passes on a Ctrl-C that has arrived already. */
+const stopSignal = () =>
+  new Promise((resolve) =>
+    process.on("SIGINT", resolve).on("SIGTERM", resolve),
+  );
+
+/** Resolves once the server has been told to stop and its requests are done. */
+export const serve = async (config: Config) => {
+  const token = await chooseToken(config);
+  const pool = createPool({ workerFile, size: config.workerCount });
+  const engine = await chooseEngine(config.models, pool);
+  const app = createApp({ config, token, pool, engine });
+  const { port, drain } = await listen(app, config.host, config.port);
+  const stopped = stopSignal();
+  console.log(engine.advice ?? "Reading with PP-OCRv6.");
+  console.log(banner({ ...config, port, token }));
+
+  await stopped;
+  log.info("stopping once the running requests finish");
+  await drain();
+  await pool.close();
+};
