@@ -1,8 +1,12 @@
 import { common } from "@/i18n/strings/common";
+import { files } from "@/i18n/strings/files";
+import { jobs } from "@/i18n/strings/jobs";
 import { settings } from "@/i18n/strings/settings";
 
 /** Each name starts its feature's keys: `t("common.cancel")`. */
 export const features = {
   common,
+  files,
+  jobs,
   settings,
 };

@@ -1,0 +1,60 @@
+import { z } from "zod";
+import { ancestorsOf } from "@/files/paths";
+
+export const fileChangeSchema = z.union([
+  z.object({
+    kind: z.enum(["created", "changed", "removed"]),
+    path: z.string(),
+  }),
+  z.object({
+    kind: z.enum(["moved", "trashed", "restored"]),
+    from: z.string(),
+    to: z.string(),
+  }),
+]);
+
+export type FileChange = z.infer<typeof fileChangeSchema>;
+
+/**
+ * The changes of one call happened together, as when two names swap. The
+ * operation waits for a listener's promise, so that must change no files.
+ */
+type Listener = (changes: FileChange[]) => unknown;
+
+const listeners = new Set<Listener>();
+const departuresOf = new WeakMap<FileChange[], Map<string, string | null>>();
+
+export const onFileChanges = (listener: Listener) => {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
+};
+
+/** Waits for listeners to store what they keep; their failure undoes nothing. */
+export const announce = async (changes: FileChange[]) => {
+  if (changes.length === 0) return;
+  await Promise.allSettled([...listeners].map(async (hear) => hear(changes)));
+};
+
+export const pathsOf = (change: FileChange) =>
+  "path" in change ? [change.path] : [change.from, change.to];
+
+/** Indexed once, since many paths are followed through the same changes. */
+const indexDepartures = (changes: FileChange[]) => {
+  const departures = new Map<string, string | null>();
+  for (const change of changes) {
+    if ("from" in change) departures.set(change.from, change.to);
+    else if (change.kind === "removed") departures.set(change.path, null);
+  }
+  departuresOf.set(changes, departures);
+  return departures;
+};
+
+/** Where an item is after the changes, or null if it is gone for good. */
+export const followPath = (path: string, changes: FileChange[]) => {
+  const departures = departuresOf.get(changes) ?? indexDepartures(changes);
+  for (const ancestor of ancestorsOf(path).reverse()) {
+    const to = departures.get(ancestor);
+    if (to !== undefined) return to && to + path.slice(ancestor.length);
+  }
+  return path;
+};

@@ -1,0 +1,114 @@
+import memoize from "lodash/memoize";
+import type { FileChange } from "@/files/changes";
+import { FileError } from "@/files/errors";
+import { assertMovable, assertUnlocked } from "@/files/marks";
+import { type Plan, transact } from "@/files/moves/transaction";
+import { planTrashing } from "@/files/moves/trashSlots";
+import { assertValidName, freeName, nameKey } from "@/files/names";
+import {
+  isInTrash,
+  isReserved,
+  joinPath,
+  nameOf,
+  parentOf,
+} from "@/files/paths";
+import { occupantsOf } from "@/files/read";
+import { inTurn } from "@/files/task";
+import type { Move, Task } from "@/files/types";
+
+type Build = (path: string, task: Task) => Promise<void>;
+
+/** An item on its way into a folder: moved there, built there, or both. */
+export type Arrival = {
+  folder: string;
+  /** Gets "-2" if it is taken. */
+  name: string;
+  isDir: boolean;
+  /** The item that goes to the trash to make room, once this one is whole. */
+  replaces?: string;
+} & ({ origin: string; build?: Build } | { origin?: undefined; build: Build });
+
+export const assertCanHold = (folder: string, name: string) => {
+  assertValidName(name);
+  assertUnlocked(folder);
+  if (isReserved(joinPath(folder, name))) {
+    throw new FileError("forbiddenName", name);
+  }
+};
+
+const assertAllowed = ({ folder, name, origin, replaces }: Arrival) => {
+  assertCanHold(folder, name);
+  if (origin) assertMovable(origin);
+  if (replaces) assertMovable(replaces);
+};
+
+const claimName = ({ name, isDir }: Arrival, taken: Set<string>) => {
+  const free = freeName(name, taken, isDir);
+  taken.add(nameKey(free));
+  return free;
+};
+
+const changeOf = ({ origin }: Arrival, to: string): FileChange => {
+  if (!origin) return { kind: "created", path: to };
+  return { kind: isInTrash(origin) ? "restored" : "moved", from: origin, to };
+};
+
+/** `places` says where each arrival is waiting. */
+const planArrivals = async (
+  arrivals: Arrival[],
+  places: string[],
+): Promise<Plan> => {
+  arrivals.forEach(assertAllowed);
+  const replaced = new Set(arrivals.flatMap(({ replaces }) => replaces ?? []));
+  const takenIn = memoize(async (folder: string) => {
+    const { names } = await occupantsOf(folder);
+    const staying = [...names].filter(
+      (name) => !replaced.has(joinPath(folder, name)),
+    );
+    return new Set(staying.map(nameKey));
+  });
+
+  const { steps, changes } = await planTrashing([...replaced]);
+  const originals: Move[] = [];
+  for (const [index, arrival] of arrivals.entries()) {
+    const { folder, origin, build } = arrival;
+    const to = joinPath(folder, claimName(arrival, await takenIn(folder)));
+    steps.push({ from: places[index], to });
+    changes.push(changeOf(arrival, to));
+    if (origin && build) originals.push({ from: origin, to });
+  }
+  return { steps, changes, originals };
+};
+
+/** Puts every arrival in place, whole, or changes nothing. */
+export const bringIn = async (arrivals: Arrival[], task: Task = {}) => {
+  arrivals.forEach(assertAllowed);
+  const places = arrivals.map(({ origin }) => origin ?? "");
+  const near = arrivals.find(({ build }) => build)?.folder;
+
+  const fill = (staging: string) => {
+    const taken = new Set<string>();
+    return inTurn(
+      [...arrivals.entries()],
+      task,
+      async ([at, arrival], part) => {
+        if (!arrival.build) return;
+        places[at] = joinPath(staging, claimName(arrival, taken));
+        await arrival.build(places[at], part);
+      },
+    );
+  };
+
+  return transact(
+    {
+      stage: near ? { near, fill } : undefined,
+      plan: () => planArrivals(arrivals, places),
+    },
+    task,
+  );
+};
+
+export const destinationOf = (path: string) => ({
+  folder: parentOf(path),
+  name: nameOf(path),
+});

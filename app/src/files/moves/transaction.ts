@@ -1,0 +1,136 @@
+import { v4 as uuid } from "uuid";
+import { announce, type FileChange } from "@/files/changes";
+import { disk } from "@/files/disk";
+import { FileError, isFileError } from "@/files/errors";
+import { journal, type JournalEntry } from "@/files/moves/journal";
+import { moveTree, removeOriginals } from "@/files/moves/trees";
+import { nameOf, reservedFolder } from "@/files/paths";
+import { exists } from "@/files/read";
+import { partOf, stopIfCancelled } from "@/files/task";
+import type { Move, Task } from "@/files/types";
+import { exclusively } from "@/files/volumes/mutex";
+
+export type Plan = { steps: Move[]; changes: FileChange[]; originals?: Move[] };
+
+type Transaction = {
+  /** Slow writing, done out of sight in a folder on the source of `near`. */
+  stage?: { near: string; fill: (staging: string) => Promise<unknown> };
+  /** Runs while nothing else changes files, so what it sees stays true. */
+  plan: () => Promise<Plan>;
+};
+
+const NO_PLAN = { steps: [], originals: [], changes: [] };
+
+export const whileNothingMoves = <T>(work: () => Promise<T>) =>
+  exclusively("moves", work);
+
+const close = async (id: string, { staging }: JournalEntry) => {
+  if (staging && (await exists(staging))) await disk.remove(staging);
+  await journal.erase(id);
+};
+
+/** If this fails too, the entry stays for `resumeInterrupted`. */
+const rollBack = async (id: string, entry: JournalEntry, lastBegun: number) => {
+  for (let step = lastBegun; step >= 0; step--) {
+    const { from, to } = entry.steps[step];
+    await journal.markStep(id, step);
+    await moveTree({ from: to, to: from });
+  }
+  await journal.write(id, { ...entry, ...NO_PLAN });
+  await close(id, entry);
+};
+
+const makeSteps = async (
+  id: string,
+  entry: JournalEntry,
+  lastBegun: number,
+  task: Task,
+) => {
+  const { steps } = entry;
+  try {
+    for (let step = Math.max(lastBegun, 0); step < steps.length; step++) {
+      stopIfCancelled(task.signal);
+      if (step > lastBegun) {
+        const { to } = steps[step];
+        if (await exists(to)) throw new FileError("exists", nameOf(to));
+        await journal.markStep(id, step);
+        lastBegun = step;
+      }
+      await moveTree(steps[step], partOf(task, step, steps.length));
+      task.onProgress?.((step + 1) / steps.length);
+    }
+  } catch (error) {
+    await Promise.allSettled([rollBack(id, entry, lastBegun)]);
+    throw error;
+  }
+  await journal.markStep(id, steps.length);
+};
+
+const finish = async (id: string, entry: JournalEntry, copiedAtMs: number) => {
+  try {
+    for (const move of entry.originals) await removeOriginals(move, copiedAtMs);
+  } catch (error) {
+    // Only a source that is away is worth another try later.
+    if (!isFileError(error, "noAccess")) await close(id, entry);
+    throw new FileError("originalsKept", "", error);
+  } finally {
+    await announce(entry.changes);
+  }
+  // The work is done; a staging folder that stays is swept at the next start.
+  await journal.write(id, { ...entry, ...NO_PLAN });
+  await Promise.allSettled([close(id, entry)]);
+};
+
+/** Makes all of a plan's steps or none, even if the app is killed midway. */
+export const transact = ({ stage, plan }: Transaction, task: Task = {}) => {
+  const id = uuid();
+  const staging = stage ? reservedFolder(stage.near, id) : null;
+  const startedAtMs = Date.now();
+  let entry: JournalEntry = { ...NO_PLAN, staging };
+
+  const abandon = async (error: unknown): Promise<never> => {
+    await Promise.allSettled([close(id, entry)]);
+    throw error;
+  };
+
+  const fillStaging = async () => {
+    if (!staging) return;
+    await journal.write(id, entry);
+    await disk.createFolder(staging);
+    await stage?.fill(staging);
+  };
+
+  const writePlan = async () => {
+    entry = { ...entry, ...(await plan()) };
+    await journal.write(id, entry);
+  };
+
+  return exclusively(id, async () => {
+    await fillStaging().catch(abandon);
+    return whileNothingMoves(async () => {
+      await writePlan().catch(abandon);
+      await makeSteps(id, entry, -1, stage ? { signal: task.signal } : task);
+      await finish(id, entry, startedAtMs);
+      return entry.changes;
+    });
+  });
+};
+
+const resume = (id: string) =>
+  exclusively(id, () =>
+    whileNothingMoves(async () => {
+      const found = await journal.read(id);
+      if (!found) return;
+      if (found.step < 0) return close(id, found.entry);
+      await makeSteps(id, found.entry, found.step, {});
+      await finish(id, found.entry, -Infinity);
+    }),
+  );
+
+/**
+ * Finishes what a kill or a lost drive interrupted, or undoes it where it can't
+ * be finished. Work whose source is still away waits for the next call.
+ */
+export const resumeInterrupted = async () => {
+  await Promise.allSettled((await journal.ids()).map(resume));
+};

@@ -1,0 +1,31 @@
+import { requireNativeModule } from "expo";
+
+export type Document = {
+  uri: string;
+  name: string;
+  isDir: boolean;
+  size: number;
+  /** 0 where the provider has none. */
+  modifiedMs: number;
+  canRename: boolean;
+  canMove: boolean;
+};
+
+type Ios = {
+  makeBookmark(uri: string): Promise<string>;
+  /** Opens the folder for the rest of this run, and gives its URI. */
+  resolveBookmark(bookmark: string): Promise<string>;
+};
+
+/** `rename` and `move` give the new URI, or null if the provider refused. */
+type Android = {
+  describe(uri: string): Promise<Document>;
+  listChildren(uri: string): Promise<Document[]>;
+  rename(uri: string, name: string): Promise<string | null>;
+  move(uri: string, from: string, to: string): Promise<string | null>;
+  release(uri: string): Promise<void>;
+};
+
+/** The app's own native module, in `modules/folder-grants`. */
+export const folderGrants = () =>
+  requireNativeModule<Ios & Android>("FolderGrants");

@@ -1,0 +1,146 @@
+import { FileError, type FileErrorCode, isFileError } from "@/files/errors";
+import type { Bytes } from "@/files/types";
+import type { Item, Location, Volume } from "@/files/volumes/types";
+
+const CODES: Record<string, FileErrorCode | undefined> = {
+  NotFoundError: "notFound",
+  TypeMismatchError: "notFound",
+  QuotaExceededError: "full",
+  NotAllowedError: "noAccess",
+  SecurityError: "noAccess",
+  NoModificationAllowedError: "readOnly",
+  // The API rejects a name that the drive forbids with a plain TypeError.
+  TypeError: "forbiddenName",
+};
+
+const lastName = (at: Location) => at.at(-1) ?? "";
+
+const isNamed = (error: unknown, name: string) =>
+  (error as Error).name === name;
+
+const explained = async <T>(at: Location, call: Promise<T>) => {
+  try {
+    return await call;
+  } catch (cause) {
+    if (isFileError(cause)) throw cause;
+    const code = CODES[(cause as Error).name] ?? "failed";
+    throw new FileError(code, lastName(at), cause);
+  }
+};
+
+/** A volume on OPFS, or on a real folder through File System Access. */
+export const createHandleVolume = (root: FileSystemDirectoryHandle): Volume => {
+  const folderAt = async (at: Location) => {
+    let folder = root;
+    for (const name of at) folder = await folder.getDirectoryHandle(name);
+    return folder;
+  };
+
+  const parentAt = (at: Location) => folderAt(at.slice(0, -1));
+
+  const fileAt = async (at: Location) =>
+    (await (await parentAt(at)).getFileHandle(lastName(at))).getFile();
+
+  const handleAt = async (at: Location) => {
+    if (at.length === 0) return root;
+    const parent = await parentAt(at);
+    return parent.getFileHandle(lastName(at)).catch((error: unknown) => {
+      if (!isNamed(error, "TypeMismatchError")) throw error;
+      return parent.getDirectoryHandle(lastName(at));
+    });
+  };
+
+  const findHandle = async (at: Location) => {
+    try {
+      return await explained(at, handleAt(at));
+    } catch (error) {
+      if (!isFileError(error, "notFound")) throw error;
+      // An unplugged drive answers "not found" for everything on it.
+      await root
+        .keys()
+        .next()
+        .catch((cause: unknown) => {
+          throw new FileError("noAccess", root.name, cause);
+        });
+      return null;
+    }
+  };
+
+  /** The API opens or overwrites what is there, so each creation looks first. */
+  const parentOfNew = async (at: Location) => {
+    if (await findHandle(at)) throw new FileError("exists", lastName(at));
+    return parentAt(at);
+  };
+
+  const list = async (at: Location) => {
+    const items: Item[] = [];
+    for await (const { name, kind } of (await folderAt(at)).values()) {
+      items.push({ name, isDir: kind === "directory" });
+    }
+    return items;
+  };
+
+  const stat = async (at: Location) => {
+    const handle = await findHandle(at);
+    if (!handle) return null;
+    const file = handle.kind === "file" ? await handle.getFile() : null;
+    return {
+      name: handle.name,
+      isDir: !file,
+      details: { size: file?.size ?? 0, modifiedMs: file && file.lastModified },
+    };
+  };
+
+  const read = async (at: Location, start: number, length: number) => {
+    const slice = (await fileAt(at)).slice(start, start + length);
+    return new Uint8Array(await slice.arrayBuffer());
+  };
+
+  const createFile = async (at: Location) => {
+    const parent = await parentOfNew(at);
+    const file = await parent.getFileHandle(lastName(at), { create: true });
+    return file.createWritable();
+  };
+
+  const createFolder = async (at: Location) => {
+    const parent = await parentOfNew(at);
+    await parent.getDirectoryHandle(lastName(at), { create: true });
+  };
+
+  const move = async (from: Location, to: Location) => {
+    const handle = await explained(from, handleAt(from));
+    const parent = await parentOfNew(to);
+    if (!handle.move) return false;
+    try {
+      await handle.move(parent, lastName(to));
+      return true;
+    } catch (error) {
+      if (isNamed(error, "NotSupportedError")) return false;
+      throw error;
+    }
+  };
+
+  const remove = async (at: Location) =>
+    (await parentAt(at)).removeEntry(lastName(at), { recursive: true });
+
+  return {
+    systemPath: null,
+    list: (at) => explained(at, list(at)),
+    stat: (at) => explained(at, stat(at)),
+    read: (at, start, length) => explained(at, read(at, start, length)),
+    createFolder: (at) => explained(at, createFolder(at)),
+    move: (from, to) => explained(to, move(from, to)),
+    remove: (at) => explained(at, remove(at)),
+    expose: (at) => explained(at, fileAt(at)),
+    write: async (at, stream) => {
+      const writable = await explained(at, createFile(at));
+      try {
+        await stream((chunk) => explained(at, writable.write(chunk as Bytes)));
+      } catch (error) {
+        await writable.abort();
+        throw error;
+      }
+      await explained(at, writable.close());
+    },
+  };
+};

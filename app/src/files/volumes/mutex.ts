@@ -1,0 +1,13 @@
+import type { Mutex } from "@/files/volumes/types";
+
+const lastInLine = new Map<string, Promise<unknown>>();
+
+export const exclusively: Mutex = async (name, work) => {
+  const turn = (lastInLine.get(name) ?? Promise.resolve()).then(work, work);
+  lastInLine.set(name, turn);
+  try {
+    return await turn;
+  } finally {
+    if (lastInLine.get(name) === turn) lastInLine.delete(name);
+  }
+};

@@ -1,0 +1,5 @@
+import type { Mutex } from "@/files/volumes/types";
+
+/** Web Locks hold across tabs, which share one workspace. */
+export const exclusively: Mutex = async (name, work) =>
+  navigator.locks.request(`files:${name}`, work);

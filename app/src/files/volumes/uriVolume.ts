@@ -1,0 +1,115 @@
+import { Directory, File, FileMode } from "expo-file-system";
+import { messageOf } from "@/common/messageOf";
+import { FileError, type FileErrorCode, isFileError } from "@/files/errors";
+import type { Item, Location, Volume } from "@/files/volumes/types";
+
+export type Found = Required<Item> & { uri: string };
+
+/** What differs between `file://` and `content://` folders. */
+export type UriTree = Pick<Volume, "list" | "move" | "systemPath"> & {
+  /** Always waits on a native thread, which lets the screen draw meanwhile. */
+  find(at: Location): Promise<Found | null>;
+  isPresent(): Promise<boolean>;
+  create(at: Location, isDir: boolean): Promise<void>;
+  append(uri: string, chunk: Uint8Array, isFirst: boolean): void;
+  onRemoved?(at: Location): Promise<void>;
+};
+
+/** Native errors carry their cause only in words. */
+const CAUSES: [RegExp, FileErrorCode][] = [
+  [/ENOSPC|no space left|enough space|out of space/i, "full"],
+  [/EROFS|read.only/i, "readOnly"],
+  [/EINVAL|ENAMETOOLONG|name.* is invalid/i, "forbiddenName"],
+];
+
+export const readRange = (uri: string, start: number, length: number) => {
+  const handle = new File(uri).open(FileMode.ReadOnly);
+  try {
+    handle.offset = start;
+    return handle.readBytes(length);
+  } finally {
+    handle.close();
+  }
+};
+
+export const createUriVolume = (tree: UriTree): Volume => {
+  const assertPresent = async () => {
+    if (!(await tree.isPresent())) throw new FileError("noAccess");
+  };
+
+  const explained = async <T>(at: Location, call: () => T | Promise<T>) => {
+    try {
+      return await call();
+    } catch (cause) {
+      await assertPresent();
+      if (isFileError(cause)) throw cause;
+      const known = CAUSES.find(([words]) => words.test(messageOf(cause)));
+      throw new FileError(known?.[1] ?? "failed", at.at(-1), cause);
+    }
+  };
+
+  const get = async (at: Location) => {
+    const found = await tree.find(at);
+    if (!found) throw new FileError("notFound", at.at(-1));
+    return found;
+  };
+
+  /** A folder moved onto another would nest in it, so each creation looks first. */
+  const assertVacant = async (at: Location) => {
+    if (await tree.find(at)) throw new FileError("exists", at.at(-1));
+    await get(at.slice(0, -1));
+  };
+
+  const create = (at: Location, isDir: boolean) =>
+    explained(at, async () => {
+      await assertVacant(at);
+      return tree.create(at, isDir);
+    });
+
+  return {
+    systemPath: tree.systemPath,
+    createFolder: (at) => create(at, true),
+    expose: (at) => explained(at, async () => (await get(at)).uri),
+
+    list: (at) =>
+      explained(at, async () => {
+        await get(at);
+        return tree.list(at);
+      }),
+
+    stat: (at) =>
+      explained(at, async () => {
+        const found = await tree.find(at);
+        if (!found) await assertPresent();
+        return found;
+      }),
+
+    read: (at, start, length) =>
+      explained(at, async () => readRange((await get(at)).uri, start, length)),
+
+    write: async (at, stream) => {
+      await create(at, false);
+      let isFirst = true;
+      await stream((chunk) =>
+        explained(at, async () => {
+          tree.append((await get(at)).uri, chunk, isFirst);
+          isFirst = false;
+        }),
+      );
+    },
+
+    move: (from, to) =>
+      explained(to, async () => {
+        await get(from);
+        await assertVacant(to);
+        return tree.move(from, to);
+      }),
+
+    remove: (at) =>
+      explained(at, async () => {
+        const { uri, isDir } = await get(at);
+        (isDir ? new Directory(uri) : new File(uri)).delete();
+        await tree.onRemoved?.(at);
+      }),
+  };
+};

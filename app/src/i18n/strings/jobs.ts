@@ -1,0 +1,16 @@
+import { defineStrings } from "@/i18n/defineStrings";
+
+export const jobs = defineStrings({
+  en: {
+    tray: "Jobs",
+    queued: "Waiting",
+    percent: "{{percent}}%",
+    dismiss: "Dismiss",
+  },
+  es: {
+    tray: "Tareas",
+    queued: "En espera",
+    percent: "{{percent}} %",
+    dismiss: "Descartar",
+  },
+});

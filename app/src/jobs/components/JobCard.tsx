@@ -1,0 +1,20 @@
+import { type PropsWithChildren, useLayoutEffect } from "react";
+import { JobView } from "@/jobs/components/JobView";
+import { useJobsOnScreen } from "@/jobs/components/JobTray";
+import { isOpen, type Job } from "@/jobs/jobs";
+
+/** Shows a job inside a screen, and keeps it out of the tray meanwhile. */
+export const JobCard = ({
+  job,
+  children,
+}: PropsWithChildren<{ job: Job | undefined }>) => {
+  const id = job?.id;
+
+  useLayoutEffect(() => {
+    if (!id) return;
+    useJobsOnScreen.setState({ [id]: true });
+    return () => useJobsOnScreen.setState({ [id]: false });
+  }, [id]);
+
+  return job && isOpen(job) ? <JobView job={job}>{children}</JobView> : null;
+};

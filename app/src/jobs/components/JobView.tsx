@@ -1,0 +1,105 @@
+import type { PropsWithChildren } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { ProgressBar, Text } from "react-native-paper";
+import { Button } from "@/common/components/Button";
+import { Icon } from "@/common/components/Icon";
+import { CARD_RADIUS } from "@/context/LayoutContext";
+import { useAppTheme } from "@/context/ThemeContext";
+import { makeStyles } from "@/hooks/makeStyles";
+import { cancelJob, dismissJob, type Job, retryJob } from "@/jobs/jobs";
+
+const useStyles = makeStyles(({ colors }) => ({
+  card: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    gap: 8,
+    padding: 12,
+    paddingStart: 16,
+    borderRadius: CARD_RADIUS,
+    backgroundColor: colors.elevation.level2,
+  },
+  failedCard: { backgroundColor: colors.errorContainer },
+  failedText: { color: colors.onErrorContainer },
+  body: { flexGrow: 1, flexShrink: 1, flexBasis: 180, gap: 6 },
+  line: { flexDirection: "row", alignItems: "center", gap: 8 },
+  title: { flex: 1 },
+  status: { color: colors.onSurfaceVariant, fontVariant: ["tabular-nums"] },
+  track: { height: 4, borderRadius: 2, overflow: "hidden" },
+}));
+
+const ActiveJob = ({ job }: { job: Job }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const percent = Math.round(job.progress * 100);
+  const isQueued = job.status === "queued";
+  return (
+    <View style={styles.card}>
+      <View style={styles.body}>
+        <View style={styles.line}>
+          <Text variant="labelLarge" numberOfLines={2} style={styles.title}>
+            {job.title}
+          </Text>
+          <Text variant="bodyMedium" style={styles.status}>
+            {isQueued && t("jobs.queued")}
+            {percent > 0 && t("jobs.percent", { percent })}
+          </Text>
+        </View>
+        <View
+          role="progressbar"
+          aria-label={job.title}
+          aria-valuenow={percent}
+          style={styles.track}
+        >
+          <View aria-hidden style={styles.track}>
+            <ProgressBar
+              progress={job.progress}
+              indeterminate={!isQueued && percent === 0}
+            />
+          </View>
+        </View>
+      </View>
+      <Button onPress={() => cancelJob(job.id)}>{t("common.cancel")}</Button>
+    </View>
+  );
+};
+
+const FailedJob = ({ job, children }: PropsWithChildren<{ job: Job }>) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const ink = useAppTheme().colors.onErrorContainer;
+  return (
+    <View role="alert" style={[styles.card, styles.failedCard]}>
+      <View style={styles.body}>
+        <View style={styles.line}>
+          <Icon name="alert-circle-outline" size={20} color={ink} />
+          <Text variant="labelLarge" style={[styles.title, styles.failedText]}>
+            {job.title}
+          </Text>
+        </View>
+        <Text variant="bodyMedium" style={styles.failedText}>
+          {job.error}
+        </Text>
+      </View>
+      {children}
+      <View style={styles.line}>
+        <Button textColor={ink} onPress={() => dismissJob(job.id)}>
+          {t("jobs.dismiss")}
+        </Button>
+        <Button mode="contained" onPress={() => retryJob(job.id)}>
+          {t("common.retry")}
+        </Button>
+      </View>
+    </View>
+  );
+};
+
+/** Progress with Cancel, or the error with Retry and any remedies given as children. */
+export const JobView = ({ job, children }: PropsWithChildren<{ job: Job }>) =>
+  job.status === "failed" ? (
+    <FailedJob job={job}>{children}</FailedJob>
+  ) : (
+    <ActiveJob job={job} />
+  );

@@ -1,0 +1,130 @@
+import { v4 as uuid } from "uuid";
+import { create } from "zustand";
+import type { Task } from "@/files/types";
+
+const MAX_RUNNING = 3;
+/** Finer steps of progress would only cost renders. */
+const PROGRESS_STEP = 0.01;
+
+export type Job = {
+  id: string;
+  kind: string;
+  title: string;
+  inputs: string[];
+  status: "queued" | "running" | "done" | "failed" | "cancelled";
+  progress: number;
+  error: string | null;
+  /** What was thrown, for a screen that can offer a remedy. */
+  cause: unknown;
+};
+
+export type JobRequest<Result> = Pick<Job, "kind" | "title" | "inputs"> & {
+  run: (task: Required<Task>) => Promise<Result>;
+  /** Called after whichever attempt succeeds. */
+  onDone?: (result: Result) => void;
+};
+
+type Work = {
+  attempt: (task: Required<Task>) => Promise<() => void>;
+  controller: AbortController;
+};
+
+const QUEUED = {
+  status: "queued",
+  progress: 0,
+  error: null,
+  cause: null,
+} as const;
+
+export const useJobs = create<{ jobs: Job[] }>(() => ({ jobs: [] }));
+
+const works = new Map<string, Work>();
+
+const allJobs = () => useJobs.getState().jobs;
+
+const findJob = (id: string) => allJobs().find((job) => job.id === id);
+
+const update = (id: string, patch: Partial<Job>) =>
+  useJobs.setState({
+    jobs: allJobs().map((job) => (job.id === id ? { ...job, ...patch } : job)),
+  });
+
+export const isActive = ({ status }: Job) =>
+  status === "queued" || status === "running";
+
+/** Under way, or failed and waiting for the user. */
+export const isOpen = (job: Job) => isActive(job) || job.status === "failed";
+
+/** Only a failed job can run again, so the others let go of their work. */
+const end = (id: string, patch: Partial<Job>) => {
+  if (patch.status !== "failed") works.delete(id);
+  update(id, patch);
+  startNext();
+};
+
+const execute = async (id: string, { attempt, controller }: Work) => {
+  const { signal } = controller;
+  let shown = 0;
+  const onProgress = (progress: number) => {
+    if (signal.aborted || Math.abs(progress - shown) < PROGRESS_STEP) return;
+    shown = progress;
+    update(id, { progress });
+  };
+
+  update(id, { status: "running" });
+  let reportDone;
+  try {
+    reportDone = await attempt({ signal, onProgress });
+  } catch (cause) {
+    if (signal.aborted) return end(id, { status: "cancelled" });
+    const error = cause instanceof Error ? cause.message : String(cause);
+    return end(id, { status: "failed", error, cause });
+  }
+  end(id, { status: "done", progress: 1 });
+  reportDone();
+};
+
+const startNext = () => {
+  const running = allJobs().filter(({ status }) => status === "running");
+  const next = allJobs().find(({ status }) => status === "queued");
+  const work = next && works.get(next.id);
+  if (work && running.length < MAX_RUNNING) void execute(next.id, work);
+};
+
+export const startJob = <Result>({
+  run,
+  onDone,
+  ...details
+}: JobRequest<Result>) => {
+  const id = uuid();
+  const attempt = async (task: Required<Task>) => {
+    const result = await run(task);
+    return () => onDone?.(result);
+  };
+  works.set(id, { attempt, controller: new AbortController() });
+  useJobs.setState({ jobs: [...allJobs(), { id, ...details, ...QUEUED }] });
+  startNext();
+  return id;
+};
+
+/** A running job counts as cancelled once its work has wound down. */
+export const cancelJob = (id: string) => {
+  works.get(id)?.controller.abort();
+  if (findJob(id)?.status === "queued") end(id, { status: "cancelled" });
+};
+
+export const retryJob = (id: string) => {
+  if (findJob(id)?.status !== "failed") return;
+  update(id, QUEUED);
+  startNext();
+};
+
+/** Forgets a job, cancelling it if it is under way. */
+export const dismissJob = (id: string) => {
+  cancelJob(id);
+  works.delete(id);
+  useJobs.setState({ jobs: allJobs().filter((job) => job.id !== id) });
+};
+
+export const useJob = (id: string | null) =>
+  useJobs(({ jobs }) => jobs.find((job) => job.id === id));
