@@ -1,18 +1,12 @@
-import { build, type Plugin } from "esbuild";
+import { build } from "esbuild";
+import { dependencies } from "../package.json";
 import { inProject } from "./paths";
 
-/** Bundles our own workspaces, and leaves other packages for Node to load. */
-const externalPackages: Plugin = {
-  name: "external-packages",
-  setup: (bundler) =>
-    bundler.onResolve({ filter: /^[\w@]/ }, ({ path, kind }) =>
-      kind === "entry-point" || /^@(right-click)?\//.test(path)
-        ? undefined
-        : { external: true },
-    ),
-};
+/** Bundled CommonJS packages call `require`, which a module does not have. */
+const defineRequire =
+  'const require = (await import("node:module")).createRequire(import.meta.url);';
 
-/** Paths are relative to the server's folder. */
+/** Bundles all but the packages that are installed along with the product. */
 export const buildServer = ({
   entryPoints = ["src/main.ts", "src/worker.ts", "src/cutout/maskProcess.ts"],
   outdir = "dist",
@@ -26,6 +20,7 @@ export const buildServer = ({
     platform: "node",
     target: "node20",
     format: "esm",
+    external: Object.keys(dependencies),
+    banner: { js: defineRequire },
     loader: { ".png": "binary" },
-    plugins: [externalPackages],
   });

@@ -16,6 +16,7 @@ if (
     "install",
     "--no-save",
     "--include=dev",
+    "--ignore-scripts",
     "--no-audit",
     "--no-fund",
   );
