@@ -1,7 +1,19 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import "@/i18n/i18n";
 import { loadStoredValues } from "@/storage/storedValue";
+import { resetPhone } from "./drives/fakePhone";
 
+jest.mock(
+  "expo-file-system",
+  () => jest.requireActual("./drives/fakePhone").expoFileSystem,
+);
+jest.mock(
+  "react-native-blob-util",
+  () => jest.requireActual("./drives/fakePhone").blobUtil,
+);
+jest.mock("@/files/volumes/folderGrants", () => ({
+  folderGrants: () => jest.requireActual("./drives/fakePhone").folderGrants,
+}));
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual(
     "@react-native-async-storage/async-storage/jest/async-storage-mock",
@@ -27,6 +39,7 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
 });
 
 beforeEach(async () => {
+  resetPhone();
   await AsyncStorage.clear();
   await loadStoredValues();
 });
