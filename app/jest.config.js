@@ -4,9 +4,12 @@ const untranspiled = [
   "@react-navigation",
   "@shopify/flash-list",
   "@?expo",
+  "birpc",
   "mime",
+  "p-limit",
   "standard-navigation",
   "uuid",
+  "yocto-queue",
 ];
 
 module.exports = {

@@ -7,6 +7,7 @@ import { prepare, startupTasks } from "@/app/startup";
 import { attempt } from "@/common/toast/toast";
 import { AppProviders } from "@/context/AppProviders";
 import { useAppTheme } from "@/context/ThemeContext";
+import { WorkbenchHost } from "@/workbench/host/platform";
 
 void preventAutoHideAsync();
 
@@ -21,6 +22,7 @@ const Shell = () => {
   return (
     <>
       <StatusBar style={dark ? "light" : "dark"} />
+      <WorkbenchHost />
       <AppNavigator screens={screens} first="Browser" />
     </>
   );

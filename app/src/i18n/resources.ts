@@ -2,6 +2,7 @@ import { common } from "@/i18n/strings/common";
 import { files } from "@/i18n/strings/files";
 import { jobs } from "@/i18n/strings/jobs";
 import { settings } from "@/i18n/strings/settings";
+import { workbench } from "@/i18n/strings/workbench";
 
 /** Each name starts its feature's keys: `t("common.cancel")`. */
 export const features = {
@@ -9,4 +10,5 @@ export const features = {
   files,
   jobs,
   settings,
+  workbench,
 };

@@ -37,3 +37,15 @@ export const writeAll = async (write: WriteBytes, bytes: Uint8Array) => {
     await write(bytes.slice(offset, offset + CHUNK_SIZE));
   }
 };
+
+/** Saves a task's output. The app puts the start of the name before `ending`. */
+export type SaveOutput = (
+  ending: string,
+  fill: (write: WriteBytes) => Promise<void>,
+) => Promise<unknown>;
+
+export const saveBytes = (
+  save: SaveOutput,
+  ending: string,
+  bytes: Uint8Array,
+) => save(ending, (write) => writeAll(write, bytes));

@@ -1,16 +1,10 @@
-/** Each code has a message for users in the `workbench` strings. */
-export type WorkbenchErrorCode =
-  | "cancelled"
-  | "crashed"
-  | "imageTooLarge"
-  | "passwordNeeded"
-  | "unreadableImage"
-  | "unreadablePdf"
-  | "wrongPassword";
+import type { workbench } from "@/i18n/strings/workbench";
+
+export type WorkbenchErrorCode = keyof typeof workbench.en.errors;
 
 type Details = Record<string, string | number>;
 
-/** A failure that a user can act on. It crosses the bridge whole. */
+/** A failure that a user can act on. `runTask` puts it in their language. */
 export class WorkbenchError extends Error {
   override name = "WorkbenchError";
 

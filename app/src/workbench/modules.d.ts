@@ -20,18 +20,27 @@ declare module "heic-decode" {
   >;
 }
 
+declare module "@pdf-lib/upng" {
+  const UPNG: {
+    encode: (
+      frames: ArrayBuffer[],
+      width: number,
+      height: number,
+      colours: number,
+    ) => ArrayBuffer;
+  };
+  export default UPNG;
+}
+
 declare module "gifenc" {
   type Palette = number[][];
-  type Format = "rgb565" | "rgba4444";
   export const quantize: (
     rgba: Uint8ClampedArray,
     maxColors: number,
-    options?: { format?: Format; oneBitAlpha?: boolean },
   ) => Palette;
   export const applyPalette: (
     rgba: Uint8ClampedArray,
     palette: Palette,
-    format?: Format,
   ) => Uint8Array;
   export const GIFEncoder: () => {
     writeFrame: (

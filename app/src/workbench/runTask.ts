@@ -1,4 +1,7 @@
+import { t } from "i18next";
+
 import { createWorkerPool } from "./bridge/createWorkerPool";
+import { WorkbenchError } from "./errors";
 import { readChunk, startWorker } from "./host/platform";
 import type { tasks } from "./tasks/tasks";
 
@@ -17,13 +20,26 @@ export type TaskResult<Name extends TaskName> = Task<Name>["result"];
 
 const pool = createWorkerPool({ startWorker, readChunk });
 
+const translate = (error: unknown): never => {
+  if (error instanceof WorkbenchError) {
+    error.message = t(`workbench.errors.${error.code}`, {
+      defaultValue: error.message,
+      replace: error.details,
+    });
+  }
+  throw error;
+};
+
+const start: typeof pool.start = (...call) =>
+  pool.start(...call).catch(translate);
+
 /** Runs a task off the UI thread. Aborting ends it, even in an endless loop. */
 export const runTask = async <Name extends TaskName>(
   name: Name,
   input: TaskInput<Name>,
   signal?: AbortSignal,
 ) => {
-  const { result, finish } = await pool.start(name, input, signal);
+  const { result, finish } = await start(name, input, signal);
   finish();
   return result as TaskResult<Name>;
 };
@@ -36,4 +52,4 @@ export const openTask = async <Name extends TaskName>(
   name: Name,
   input: TaskInput<Name>,
   signal: AbortSignal,
-) => (await pool.start(name, input, signal)).result as TaskResult<Name>;
+) => (await start(name, input, signal)).result as TaskResult<Name>;

@@ -1,7 +1,7 @@
 import type { Bytes } from "../bytes";
 import { WorkbenchError } from "../errors";
+import { centredRect, type Rect, type Size } from "./geometry";
 
-export type Size = { width: number; height: number };
 export type Picture = ImageBitmap | OffscreenCanvas;
 export type Pen = OffscreenCanvasRenderingContext2D;
 
@@ -16,33 +16,40 @@ export const createPen = ({ width, height }: Size): Pen => {
   return pen;
 };
 
-/** Draws a whole picture at a size, over a colour if one is given. */
-export const redraw = (picture: Picture, size: Size, backdrop?: string) => {
+export const penOf = (canvas: OffscreenCanvas) =>
+  canvas.getContext("2d") as Pen;
+
+export const pixelsOf = (canvas: OffscreenCanvas) =>
+  penOf(canvas).getImageData(0, 0, canvas.width, canvas.height);
+
+export const hasTransparency = ({ data }: ImageData) => {
+  for (let at = 3; at < data.length; at += 4) if (data[at] < 255) return true;
+  return false;
+};
+
+/** Paints behind what the canvas already holds. */
+export const fillBehind = (
+  canvas: OffscreenCanvas,
+  fill: string | CanvasGradient = "white",
+) => {
+  const pen = penOf(canvas);
+  pen.globalCompositeOperation = "destination-over";
+  pen.fillStyle = fill;
+  pen.fillRect(0, 0, canvas.width, canvas.height);
+  return canvas;
+};
+
+/** Draws a part of a picture at a size, which is the part's own by default. */
+export const drawRegion = (picture: Picture, from: Rect, size: Size = from) => {
   const pen = createPen(size);
-  if (backdrop) {
-    pen.fillStyle = backdrop;
-    pen.fillRect(0, 0, size.width, size.height);
-  }
-  pen.drawImage(picture, 0, 0, size.width, size.height);
+  const { x, y, width, height } = from;
+  pen.drawImage(picture, x, y, width, height, 0, 0, size.width, size.height);
   return pen.canvas;
 };
 
-export const scaleSize = ({ width, height }: Size, scale: number): Size => ({
-  width: Math.max(1, Math.round(width * scale)),
-  height: Math.max(1, Math.round(height * scale)),
-});
-
-/** The same shape with no side over `maxSide`, and never enlarged. */
-export const fitWithin = (size: Size, maxSide: number) =>
-  scaleSize(size, Math.min(1, maxSide / Math.max(size.width, size.height)));
-
-export const pixelsOf = (canvas: OffscreenCanvas) =>
-  (canvas.getContext("2d") as Pen).getImageData(
-    0,
-    0,
-    canvas.width,
-    canvas.height,
-  );
+/** Fills a size with the middle of a picture, keeping its shape. */
+export const drawCovering = (picture: Picture, size: Size) =>
+  drawRegion(picture, centredRect(picture, size.width / size.height), size);
 
 export const encodeCanvas = async (
   canvas: OffscreenCanvas,
@@ -50,13 +57,24 @@ export const encodeCanvas = async (
 ): Promise<Bytes> =>
   new Uint8Array(await (await canvas.convertToBlob(options)).arrayBuffer());
 
-/** What an `Image` can show on any platform. WebKit makes a PNG instead. */
+/** What an `Image` can show on any platform. WebKit writes WebP as PNG. */
 export const toDataUri = async (
   canvas: OffscreenCanvas,
-  type: "image/jpeg" | "image/webp",
+  type: "image/jpeg" | "image/png" | "image/webp",
 ) => {
   const reader = new FileReader();
   reader.readAsDataURL(await canvas.convertToBlob({ type, quality: 0.9 }));
   await new Promise((resolve) => (reader.onload = resolve));
   return reader.result as string;
+};
+
+/** Draws a whole picture at a size, over a colour if one is given. */
+export const redraw = (
+  picture: Picture,
+  size: Size = picture,
+  backdrop?: string,
+) => {
+  const { width, height } = picture;
+  const canvas = drawRegion(picture, { x: 0, y: 0, width, height }, size);
+  return backdrop ? fillBehind(canvas, backdrop) : canvas;
 };

@@ -1,19 +1,32 @@
+import { imageMeta } from "image-meta";
+
 import { type Bytes, type ByteSource, readAll } from "../bytes";
 import { WorkbenchError } from "../errors";
 import type { Picture } from "./canvas";
+import { checkSize } from "./decode/checkSize";
+import { withoutMetadata } from "./metadata/withoutMetadata";
+import { orient } from "./orient";
 import { sniffFormat } from "./sniffFormat";
 
-const decodeWithBrowser = (bytes: Bytes) =>
-  createImageBitmap(new Blob([bytes]));
+/** Browsers disagree on the orientation of a PNG or WebP, so it is done here. */
+const decodeWithBrowser = async (file: Bytes) => {
+  const { bytes, orientation } = withoutMetadata(file) ?? {
+    bytes: file,
+    orientation: 1,
+  };
+  checkSize(imageMeta(bytes));
+  const picture = await createImageBitmap(new Blob([bytes]));
+  return orientation === 1 ? picture : orient(picture, orientation);
+};
 
 const decodeByFormat = async function* (bytes: Bytes) {
   const format = sniffFormat(bytes);
   if (format === "tiff") {
-    yield* (await import("./decodeTiff")).decodeTiffPages(bytes);
+    yield* (await import("./decode/decodeTiff")).decodeTiffPages(bytes);
   } else if (format === "heic") {
     // WebKit reads HEIC itself, and far faster.
     yield decodeWithBrowser(bytes).catch(async () =>
-      (await import("./decodeHeic")).decodeHeic(bytes),
+      (await import("./decode/decodeHeic")).decodeHeic(bytes),
     );
   } else {
     yield decodeWithBrowser(bytes);
@@ -24,20 +37,23 @@ const decodeByFormat = async function* (bytes: Bytes) {
 export const decodePages = async function* (
   name: string,
   bytes: Bytes,
-): AsyncGenerator<Picture> {
+): AsyncGenerator<Picture, void> {
+  let isEmpty = true;
   try {
-    yield* decodeByFormat(bytes);
+    for await (const page of decodeByFormat(bytes)) {
+      isEmpty = false;
+      yield page;
+    }
   } catch (error) {
     if (error instanceof WorkbenchError) throw error;
     throw new WorkbenchError("unreadableImage", { name });
   }
+  if (isEmpty) throw new WorkbenchError("unreadableImage", { name });
 };
 
+export const decodeFirstPage = async (name: string, bytes: Bytes) =>
+  (await decodePages(name, bytes).next()).value as Picture;
+
 /** The image as a viewer shows it: upright, in sRGB, and its first page. */
-export const decodeImage = async (source: ByteSource) => {
-  const { name } = source;
-  for await (const page of decodePages(name, await readAll(source))) {
-    return page;
-  }
-  throw new WorkbenchError("unreadableImage", { name });
-};
+export const decodeImage = async (source: ByteSource) =>
+  decodeFirstPage(source.name, await readAll(source));

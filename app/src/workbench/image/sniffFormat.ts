@@ -1,3 +1,5 @@
+import { tagAt } from "../binary";
+
 const SIGNATURES = {
   jpeg: /^\xff\xd8\xff/,
   png: /^\x89PNG/,
@@ -12,11 +14,11 @@ const SIGNATURES = {
 export type FileFormat = keyof typeof SIGNATURES;
 
 /** PDF allows its signature anywhere in this many bytes. */
-export const HEADER_LENGTH = 1024;
+const HEADER_LENGTH = 1024;
 
 /** What a file holds, which its name does not always say. */
 export const sniffFormat = (bytes: Uint8Array) => {
-  const header = String.fromCharCode(...bytes.subarray(0, HEADER_LENGTH));
+  const header = tagAt(bytes, 0, HEADER_LENGTH);
   const formats = Object.keys(SIGNATURES) as FileFormat[];
   return formats.find((format) => SIGNATURES[format].test(header));
 };

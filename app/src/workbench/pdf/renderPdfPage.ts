@@ -1,6 +1,7 @@
 import type { PDFPageProxy } from "pdfjs-dist/legacy/build/pdf.mjs";
 
-import { createPen, scaleSize, type Size } from "../image/canvas";
+import { createPen } from "../image/canvas";
+import { scaleSize, type Size } from "../image/geometry";
 
 /** In points, as a viewer shows the page. */
 export const pageSize = (page: PDFPageProxy): Size => {

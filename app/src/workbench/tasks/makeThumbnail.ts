@@ -1,9 +1,11 @@
 import type { ByteSource } from "../bytes";
-import { fitWithin, redraw, toDataUri } from "../image/canvas";
+import { isPdfName } from "../fileKinds";
+import { redraw, toDataUri } from "../image/canvas";
 import { decodeImage } from "../image/decodeImage";
+import { fitWithin } from "../image/geometry";
 import { pageSize, renderPdfPage } from "../pdf/renderPdfPage";
 
-type Input = { source: ByteSource; isPdf: boolean; maxSide: number };
+type Input = { source: ByteSource; maxSide: number };
 
 const drawImage = async ({ source, maxSide }: Input) => {
   const picture = await decodeImage(source);
@@ -22,6 +24,8 @@ const drawFirstPage = async ({ source, maxSide }: Input) => {
 
 export const makeThumbnail = async (input: Input) =>
   toDataUri(
-    await (input.isPdf ? drawFirstPage(input) : drawImage(input)),
+    await (isPdfName(input.source.name)
+      ? drawFirstPage(input)
+      : drawImage(input)),
     "image/webp",
   );

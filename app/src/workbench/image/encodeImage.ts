@@ -1,0 +1,50 @@
+import { type Bytes, saveBytes, type SaveOutput } from "../bytes";
+import { encodeCanvas, fillBehind, hasTransparency, pixelsOf } from "./canvas";
+import { encodeBmp } from "./encode/encodeBmp";
+import { EXTENSIONS, type ImageFormat } from "./formats";
+import { sniffFormat } from "./sniffFormat";
+
+type Encode = (canvas: OffscreenCanvas, quality: number) => Promise<Bytes>;
+
+/** High enough that saving an edited photo again does not show. */
+const DEFAULT_QUALITY = 92;
+
+const ENCODERS: Record<ImageFormat, Encode> = {
+  png: (canvas) => encodeCanvas(canvas, { type: "image/png" }),
+  jpeg: (canvas, quality) =>
+    encodeCanvas(fillBehind(canvas), {
+      type: "image/jpeg",
+      quality: quality / 100,
+    }),
+  bmp: async (canvas) => encodeBmp(pixelsOf(fillBehind(canvas))),
+  tiff: async (canvas) =>
+    (await import("./encode/encodeTiff")).encodeTiff(pixelsOf(canvas)),
+  gif: async (canvas) => (await import("./encode/encodeGif")).encodeGif(canvas),
+};
+
+/** Where the format has no transparency, this paints the canvas's white. */
+export const encodeImage = (
+  canvas: OffscreenCanvas,
+  format: ImageFormat,
+  quality = DEFAULT_QUALITY,
+) => ENCODERS[format](canvas, quality);
+
+/** The source's own format, or the nearest where that cannot be written. */
+export const formatLike = (source: Bytes, canvas: OffscreenCanvas) => {
+  const format = sniffFormat(source) ?? "";
+  if (format in EXTENSIONS) return format as ImageFormat;
+  return hasTransparency(pixelsOf(canvas)) ? "png" : "jpeg";
+};
+
+export const saveImage = async (
+  save: SaveOutput,
+  suffix: string,
+  canvas: OffscreenCanvas,
+  format: ImageFormat,
+  quality?: number,
+) =>
+  saveBytes(
+    save,
+    suffix + EXTENSIONS[format],
+    await encodeImage(canvas, format, quality),
+  );

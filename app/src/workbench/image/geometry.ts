@@ -1,0 +1,37 @@
+export type Size = { width: number; height: number };
+export type Point = { x: number; y: number };
+export type Rect = Point & Size;
+
+export const scaleSize = ({ width, height }: Size, scale: number): Size => ({
+  width: Math.max(1, Math.round(width * scale)),
+  height: Math.max(1, Math.round(height * scale)),
+});
+
+/** The same shape with no side over `maxSide`, and never enlarged. */
+export const fitWithin = (size: Size, maxSide: number) =>
+  scaleSize(size, Math.min(1, maxSide / Math.max(size.width, size.height)));
+
+/** The largest rectangle of a ratio (width over height) in a size's middle. */
+export const centredRect = (size: Size, ratio: number): Rect => {
+  const width = Math.min(size.width, size.height * ratio);
+  const height = Math.min(size.height, size.width / ratio);
+  return {
+    x: (size.width - width) / 2,
+    y: (size.height - height) / 2,
+    width,
+    height,
+  };
+};
+
+/** The ends of a gradient as CSS lays it: 0° runs up and 90° to the right. */
+export const gradientLine = ({ width, height }: Size, degrees: number) => {
+  const radians = (degrees * Math.PI) / 180;
+  const [across, down] = [Math.sin(radians), -Math.cos(radians)];
+  const reach = (Math.abs(width * across) + Math.abs(height * down)) / 2;
+  return {
+    x1: width / 2 - across * reach,
+    y1: height / 2 - down * reach,
+    x2: width / 2 + across * reach,
+    y2: height / 2 + down * reach,
+  };
+};

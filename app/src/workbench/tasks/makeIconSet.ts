@@ -1,0 +1,72 @@
+import {
+  type ByteSource,
+  type ReportProgress,
+  saveBytes,
+  type SaveOutput,
+} from "../bytes";
+import { WorkbenchError } from "../errors";
+import { androidIcons } from "../icons/androidIcons";
+import { iosIcons, macIcons } from "../icons/appleIcons";
+import { encodeIco } from "../icons/encodeIco";
+import {
+  createIconPainter,
+  type IconFiles,
+  type IconPainter,
+  toJson,
+} from "../icons/iconPainter";
+import {
+  ICON_SOURCE_SIDE,
+  type IconPlatform,
+  isIconSource,
+} from "../icons/platforms";
+import { redraw } from "../image/canvas";
+import { decodeImage } from "../image/decodeImage";
+import { fitWithin } from "../image/geometry";
+
+type Input = {
+  source: ByteSource;
+  platforms: IconPlatform[];
+  save: SaveOutput;
+  onProgress?: ReportProgress;
+};
+
+const FILES: Record<IconPlatform, (painter: IconPainter) => IconFiles> = {
+  ios: iosIcons,
+  macos: macIcons,
+  android: androidIcons,
+  windows: (painter) => ({
+    "app.ico": encodeIco(painter, [16, 24, 32, 48, 64, 256]),
+  }),
+  web: (painter) => ({
+    "favicon.ico": encodeIco(painter, [16, 32, 48]),
+    "apple-touch-icon.png": painter.opaquePng(180),
+    "icon-192.png": painter.png(192),
+    "icon-512.png": painter.png(512),
+    "manifest.webmanifest": toJson({
+      icons: [192, 512].map((side) => ({
+        src: `icon-${side}.png`,
+        sizes: `${side}x${side}`,
+        type: "image/png",
+      })),
+    }),
+  }),
+};
+
+export const makeIconSet = async (input: Input) => {
+  const { source, platforms, save, onProgress } = input;
+  const picture = await decodeImage(source);
+  const { width, height } = picture;
+  if (!isIconSource(picture)) {
+    throw new WorkbenchError("notIconSource", { width, height });
+  }
+  const largest = redraw(picture, fitWithin(picture, ICON_SOURCE_SIDE));
+  const painter = createIconPainter(largest.transferToImageBitmap());
+  for (const [index, platform] of platforms.entries()) {
+    for (const [path, file] of Object.entries(FILES[platform](painter))) {
+      const bytes =
+        typeof file === "string" ? new TextEncoder().encode(file) : await file;
+      await saveBytes(save, `${platform}/${path}`, bytes);
+    }
+    onProgress?.((index + 1) / platforms.length);
+  }
+};
