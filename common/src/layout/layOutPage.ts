@@ -1,22 +1,56 @@
+import { centreOf, turnBy } from "../page/geometry";
 import type { Block, PageLayout } from "../page/layout";
-import type { PageWords, Quad, TextRun } from "../page/words";
+import type { PageWords } from "../page/words";
+import { toBlocks, type Draft } from "./blocks";
+import { splitIntoColumns } from "./columns";
+import { splitByDirection } from "./directions";
+import { attachDropCapitals } from "./dropCapitals";
+import { createBreakTest } from "./hyphens";
+import { lowest } from "./lists";
+import { toParagraphs } from "./paragraphs";
+import { toPhrases } from "./phrases";
+import type { Span } from "./piece";
+import { findProse } from "./prose";
+import { toRows } from "./rows";
+import { straighten } from "./straighten";
+import { splitOffTables } from "./tables";
 
-const toParagraph = ({ words }: TextRun): Block => {
-  const [first, last] = [words[0].box, words[words.length - 1].box];
-  const box: Quad = [first[0], last[1], last[2], first[3]];
-  const confidence = Math.min(...words.map((word) => word.confidence));
-  return { type: "paragraph", box, lines: [{ box, confidence, words }] };
+const toDrafts = (runs: Span[][]): Draft[] => {
+  straighten(runs);
+  const pieces = attachDropCapitals(toPhrases(runs));
+  return splitIntoColumns(pieces, findProse(pieces))
+    .flatMap((column) => splitOffTables(toRows(column)))
+    .flatMap((stretch): Draft[] =>
+      "grid" in stretch
+        ? [stretch]
+        : toParagraphs(stretch.rows).map((lines) => ({ lines })),
+    );
+};
+
+/** Text that reads another way comes first if it heads the page, else last. */
+const arrange = ([main = [], ...others]: Block[][], rotation: number) => {
+  const upright = turnBy((rotation * Math.PI) / 180);
+  const top = lowest(
+    main.flatMap((block) => block.box),
+    (corner) => upright(corner)[1],
+  );
+  const isAbove = (block: Block) => upright(centreOf(block.box))[1] < top;
+  const rest = others.flat();
+  return [
+    ...rest.filter(isAbove),
+    ...main,
+    ...rest.filter((block) => !isAbove(block)),
+  ];
 };
 
 /** Arranges a page's words as a person would read them. */
 export const layOutPage = (
-  { runs, ...page }: PageWords,
+  { width, height, rotation, runs }: PageWords,
   number: number,
-): PageLayout => ({
-  number,
-  ...page,
-  blocks: runs
-    .filter((run) => run.words.length)
-    .map(toParagraph)
-    .sort((a, b) => a.box[0][1] - b.box[0][1]),
-});
+): PageLayout => {
+  const isBroken = createBreakTest(runs.flatMap((run) => run.words));
+  const blocks = splitByDirection(runs).map((direction) =>
+    toBlocks(toDrafts(direction.runs), { angle: direction.angle, isBroken }),
+  );
+  return { number, width, height, rotation, blocks: arrange(blocks, rotation) };
+};

@@ -7,6 +7,9 @@ const startsUnspaced = new RegExp(`^[${UNSPACED}]`);
 const endsUnspaced = new RegExp(`[${UNSPACED}]$`);
 const rightToLeftLetter = new RegExp(`[${RIGHT_TO_LEFT}]`);
 
+export const isUnspaced = (text: string): boolean =>
+  meetWithoutSpace(text, text);
+
 /** Whether a line break between the two texts stands for no space. */
 export const meetWithoutSpace = (before: string, after: string): boolean =>
   endsUnspaced.test(before) || startsUnspaced.test(after);

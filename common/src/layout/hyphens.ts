@@ -1,0 +1,44 @@
+import type { Word } from "../page/words";
+import { hasLowerCase, startsInLowerCase } from "./wording";
+
+/** Words that English joins to the next with a hyphen wherever they stand. */
+const HYPHENATED_STEMS = new Set(["self", "well", "half", "ill", "cross"]);
+const PUNCTUATION_AROUND = /^[!-@“‘«¿¡[]+|[!-@”’»\]…]+$/g;
+
+const bare = (text: string) =>
+  text.toLowerCase().replace(PUNCTUATION_AROUND, "");
+
+/**
+ * Makes a test of whether two words at a line break are the halves of one. How
+ * the page spells the word elsewhere decides, where it does.
+ */
+export const createBreakTest = (words: Word[]) => {
+  let counts: Map<string, number> | undefined;
+  const timesSeen = (text: string) => {
+    if (!counts) {
+      counts = new Map();
+      for (const word of words.map((each) => bare(each.text)))
+        counts.set(word, (counts.get(word) ?? 0) + 1);
+    }
+    return counts.get(text) ?? 0;
+  };
+  return (before: string, after: string): boolean => {
+    if (/.[¬\u00ad]$/.test(before)) return true;
+    if (!/[^\d\s!-/][-‐]$/.test(before) || /^[\d!-/]/.test(after)) return false;
+    const [head, tail] = [bare(before.slice(0, -1)), bare(after)];
+    if (timesSeen(head + tail)) return true;
+    if (timesSeen(`${head}-${tail}`) || HYPHENATED_STEMS.has(head))
+      return false;
+    if (
+      !startsInLowerCase(after) &&
+      (hasLowerCase(before) || hasLowerCase(after))
+    )
+      return false;
+    const isWordOfItsOwn = (half: string) =>
+      half.length > 3 && timesSeen(half) > 1;
+    return (
+      !(isWordOfItsOwn(head) && isWordOfItsOwn(tail)) &&
+      !/-(?:of|the|to|in|and|by|a)$/.test(head)
+    );
+  };
+};

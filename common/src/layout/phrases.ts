@@ -1,0 +1,116 @@
+import { highest, lowest, median, pairsOf, splitBefore } from "./lists";
+import { chainsOf, findNeighbours, type Neighbours } from "./neighbours";
+import {
+  areLevel,
+  joinPieces,
+  overlapOf,
+  sizeRatio,
+  toPiece,
+  type Extent,
+  type Piece,
+  type Span,
+} from "./piece";
+import { isFigure, startsListItem } from "./wording";
+
+/** Gaps, in sizes. No space between words is wider, even in justified text. */
+const WIDEST_SPACE = 2.5;
+/** Nothing but a space is narrower. */
+const NARROWEST_GUTTER = 0.4;
+/** How many lines up and down are asked what a gap is. */
+const LOOK = 5;
+
+/**
+ * Looks along a gap, up and down, until text crosses it. Counts the lines that
+ * start or end at it, and the directions in which the very next line crosses.
+ */
+const survey = (gap: Extent, piece: Piece, { within }: Neighbours) => {
+  const slack = piece.size / 2;
+  let [edges, crossings] = [0, 0];
+  for (const others of [
+    within(piece, -LOOK, -0.5).reverse(),
+    within(piece, 0.5, LOOK),
+  ]) {
+    const crossing = others.find(
+      (other) =>
+        other.left < gap.left + slack / 2 &&
+        other.right > gap.right - slack / 2 &&
+        overlapOf(other, gap) > 0,
+    );
+    const distance = crossing ? Math.abs(crossing.y - piece.y) : Infinity;
+    const open = others.filter(
+      (other) => Math.abs(other.y - piece.y) < distance - slack,
+    );
+    const starts = open.filter(
+      (other) => Math.abs(other.left - gap.right) < slack,
+    ).length;
+    const ends = open.filter(
+      (other) => Math.abs(other.right - gap.left) < slack,
+    ).length;
+    edges += Math.max(starts, ends);
+    if (crossing && !starts && !ends) crossings++;
+  }
+  return { edges, crossings };
+};
+
+/** Cuts runs that bridge a gutter or two cells, as the lines around them show. */
+const cutBridges = (pieces: Piece[]): Piece[] => {
+  const neighbours = findNeighbours(pieces);
+  return pieces.flatMap((piece) => {
+    const { spans, size } = piece;
+    const parts = splitBefore(spans, (span, group, index) => {
+      if (span.left - spans[index - 1].right < NARROWEST_GUTTER * size)
+        return false;
+      // Text of the other direction is out of order, so compare whole parts.
+      const left = highest(group, (each) => each.right);
+      const right = lowest(spans.slice(index), (each) => each.left);
+      if (right - left > WIDEST_SPACE * size) return true;
+      const spaces = pairsOf(spans).map(([a, b]) => b.left - a.right);
+      const isWide = spans.length < 4 || right - left > 1.3 * median(spaces);
+      return isWide && survey({ left, right }, piece, neighbours).edges >= 2;
+    });
+    return parts.length === 1 ? piece : parts.map(toPiece);
+  });
+};
+
+const CURRENCY_SIGN = /^[$€£¥]$/;
+
+const belongTogether = (piece: Piece, next: Piece, neighbours: Neighbours) => {
+  const gap = (next.left - piece.right) / Math.max(piece.size, next.size);
+  // Accounts set the sign at the far side of the column from its amount.
+  if (CURRENCY_SIGN.test(piece.text)) return isFigure(next.text);
+  if (gap > 2 * WIDEST_SPACE) return false;
+  if (
+    piece.spans.length === 1 &&
+    !isFigure(next.text) &&
+    startsListItem(`${piece.text} `)
+  ) {
+    return !/^[-–]$/.test(piece.text) || gap < WIDEST_SPACE / 2;
+  }
+  if (gap > WIDEST_SPACE || sizeRatio(piece, next) > 1.8) return false;
+  const { edges, crossings } = survey(
+    { left: piece.right, right: next.left },
+    piece,
+    neighbours,
+  );
+  if (edges >= 2) return false;
+  if (isFigure(piece.text) && isFigure(next.text))
+    return gap < NARROWEST_GUTTER;
+  return gap < [0.8, 1.2, WIDEST_SPACE][crossings];
+};
+
+/** Joins runs that were split within a line, and bullets to their text. */
+const joinSplits = (pieces: Piece[]): Piece[] => {
+  const neighbours = findNeighbours(pieces);
+  return chainsOf(neighbours.sorted, (piece) => {
+    const next = neighbours.after(piece);
+    return next &&
+      areLevel(piece, next) &&
+      belongTogether(piece, next, neighbours)
+      ? next
+      : undefined;
+  }).map(joinPieces);
+};
+
+/** Recuts runs, so that each piece is one line of one column or cell. */
+export const toPhrases = (runs: Span[][]): Piece[] =>
+  joinSplits(cutBridges(runs.map(toPiece)));

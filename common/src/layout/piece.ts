@@ -1,0 +1,67 @@
+import type { Word } from "../page/words";
+import { highest, lowest, sum } from "./lists";
+
+/** A word on the levelled page, where text reads towards greater x. */
+export type Span = {
+  word: Word;
+  left: number;
+  right: number;
+  /** The height of the word's middle at each of its ends. */
+  leftY: number;
+  rightY: number;
+  size: number;
+};
+
+export type Extent = { left: number; right: number };
+
+/** Words that stand together on a baseline: a line of a column, or a cell. */
+export type Piece = Extent & {
+  spans: Span[];
+  text: string;
+  y: number;
+  /** The height of its boxes. Every distance is measured in these. */
+  size: number;
+};
+
+export const lengthOf = ({ left, right }: Extent): number => right - left;
+
+/** Negative when the two lie apart. */
+export const overlapOf = (a: Extent, b: Extent): number =>
+  Math.min(a.right, b.right) - Math.max(a.left, b.left);
+
+export const extentOf = (parts: Extent[]): Extent => ({
+  left: lowest(parts, (part) => part.left),
+  right: highest(parts, (part) => part.right),
+});
+
+export const toPiece = (spans: Span[]): Piece => {
+  const weight = (span: Span) => span.word.text.length;
+  const total = sum(spans, weight);
+  const { left, right } = extentOf(spans);
+  return {
+    left,
+    right,
+    spans,
+    text: spans.map((span) => span.word.text).join(" "),
+    y:
+      sum(spans, (span) => weight(span) * (span.leftY + span.rightY)) /
+      total /
+      2,
+    size: sum(spans, (span) => weight(span) * span.size) / total,
+  };
+};
+
+export const joinPieces = (pieces: Piece[]): Piece =>
+  pieces.length === 1
+    ? pieces[0]
+    : toPiece(pieces.flatMap((piece) => piece.spans));
+
+export const byY = (a: Piece, b: Piece): number => a.y - b.y || a.left - b.left;
+export const byLeft = (a: Extent, b: Extent): number => a.left - b.left;
+
+/** How many times larger the larger one's letters are. */
+export const sizeRatio = (a: Piece, b: Piece): number =>
+  Math.max(a.size / b.size, b.size / a.size);
+
+export const areLevel = (a: Piece, b: Piece, tolerance = 0.5): boolean =>
+  Math.abs(a.y - b.y) < tolerance * Math.min(a.size, b.size);

@@ -1,0 +1,111 @@
+import { fitDrift, type Bounds, type Stroke } from "./driftField";
+import { highest, lastOf, lowest, pairsOf } from "./lists";
+import { findNeighbours } from "./neighbours";
+import {
+  extentOf,
+  lengthOf,
+  sizeRatio,
+  toPiece,
+  type Piece,
+  type Span,
+} from "./piece";
+
+/**
+ * The widest gap, in sizes, that each pass trusts a row to cross. Each pass
+ * leaves the page flatter, so that the next can look further for the right row.
+ */
+const REACHES = [0, 0, 2.5, 4, 7, 12, 30];
+
+const middleOf = (span: Span): Stroke["from"] => [
+  (span.left + span.right) / 2,
+  (span.leftY + span.rightY) / 2,
+];
+
+/** A short box says little about direction: a detector draws it level. */
+const strokesWithin = (piece: Piece): Stroke[] => {
+  const trust = Math.min(1, lengthOf(piece) / piece.size / 6) ** 3;
+  return piece.spans.map(({ left, leftY, right, rightY }) => ({
+    from: [left, leftY],
+    to: [right, rightY],
+    trust,
+  }));
+};
+
+const strokesAlongRows = (pieces: Piece[], reach: number): Stroke[] => {
+  const { after } = findNeighbours(pieces);
+  return pieces.flatMap((piece) => {
+    const next = reach ? after(piece) : undefined;
+    const strokes = strokesWithin(piece);
+    if (
+      next &&
+      next.left - piece.right < reach * piece.size &&
+      sizeRatio(piece, next) < 1.5
+    ) {
+      strokes.push({
+        from: middleOf(lastOf(piece.spans)),
+        to: middleOf(next.spans[0]),
+        trust: 0.5,
+      });
+    }
+    return strokes;
+  });
+};
+
+const EDGES = [(piece: Piece) => piece.left, (piece: Piece) => piece.right];
+
+/** Three lines that start or end on one straight edge show a margin. */
+const strokesDownMargins = (pieces: Piece[]): Stroke[] => {
+  const { under } = findNeighbours(pieces);
+  return pieces.flatMap((top) => {
+    const middle = under(top);
+    const bottom = middle && under(middle);
+    if (!bottom) return [];
+    return EDGES.flatMap((edge): Stroke[] => {
+      const slopes = pairsOf([top, middle, bottom]).map(
+        ([a, b]) => (edge(b) - edge(a)) / (b.y - a.y),
+      );
+      const isMargin =
+        Math.abs(slopes[0] - slopes[1]) < 0.25 &&
+        Math.abs(slopes[0] + slopes[1]) < 0.8;
+      return isMargin
+        ? [
+            {
+              from: [top.y, edge(top)],
+              to: [bottom.y, edge(bottom)],
+              trust: 0.1,
+            },
+          ]
+        : [];
+    });
+  });
+};
+
+/**
+ * Moves the words of a photographed page to where they would lie if it were
+ * flat. Only their places in the layout move, not their boxes.
+ */
+export const straighten = (runs: Span[][]): void => {
+  const spans = runs.flat();
+  if (spans.every(({ word }) => word.isFromTextLayer && !word.isInvisible))
+    return;
+  const { left, right } = extentOf(spans);
+  const xs: Bounds = [left, right];
+  const ys: Bounds = [
+    lowest(spans, (span) => span.leftY),
+    highest(spans, (span) => span.leftY),
+  ];
+  for (const reach of REACHES) {
+    const sag = fitDrift(strokesAlongRows(runs.map(toPiece), reach), xs, ys);
+    for (const span of spans) {
+      span.leftY -= sag(span.left, span.leftY);
+      span.rightY -= sag(span.right, span.rightY);
+    }
+  }
+  for (let pass = 0; pass < 2; pass++) {
+    const lean = fitDrift(strokesDownMargins(runs.map(toPiece)), ys, xs);
+    for (const span of spans) {
+      span.left -= lean(span.leftY, span.left);
+      span.right -= lean(span.rightY, span.right);
+    }
+  }
+};

@@ -1,0 +1,86 @@
+import { best } from "./lists";
+import {
+  byLeft,
+  extentOf,
+  lengthOf,
+  overlapOf,
+  type Extent,
+  type Piece,
+} from "./piece";
+import type { Row } from "./rows";
+
+type Column = Extent & { rows: Set<Row> };
+
+/** Loose boxes touch the next column without being in it. */
+export const columnsUnder = <Found extends Extent>(
+  piece: Piece,
+  columns: Found[],
+): Found[] =>
+  columns.filter(
+    (column) =>
+      overlapOf(piece, column) >
+      Math.min(0.3 * piece.size, lengthOf(column) / 2, lengthOf(piece) / 2),
+  );
+
+/**
+ * Short cells at the left and at the right of one column look like two. They
+ * are one if no row has both, and a cell reaches over both or one is a title.
+ */
+const areOneColumn = (a: Column, b: Column, rows: Row[]) => {
+  if ([...a.rows].some((row) => b.rows.has(row))) return false;
+  const isTitleOf = (title: Column, body: Column) =>
+    title.rows.size === 1 &&
+    !rows
+      .slice(
+        0,
+        rows.findIndex((row) => title.rows.has(row)),
+      )
+      .some((row) => body.rows.has(row));
+  const bridges = (piece: Piece) => columnsUnder(piece, [a, b]).length === 2;
+  return (
+    isTitleOf(a, b) ||
+    isTitleOf(b, a) ||
+    rows.some((row) => row.pieces.length > 1 && row.pieces.some(bridges))
+  );
+};
+
+/** Grows columns from the narrowest cells up, so that spanning titles join none. */
+export const findColumns = (rows: Row[]): Extent[] => {
+  const cells = rows
+    .filter((row) => row.pieces.length > 1)
+    .flatMap((row) => row.pieces.map((piece) => ({ piece, row })))
+    .sort((a, b) => lengthOf(a.piece) - lengthOf(b.piece));
+  const columns: Column[] = [];
+  for (const { piece, row } of cells) {
+    const under = columnsUnder(piece, columns);
+    if (under.length > 1) continue;
+    if (under.length === 0 || under[0].rows.has(row)) {
+      if (!under.length)
+        columns.push({ ...extentOf([piece]), rows: new Set([row]) });
+    } else Object.assign(under[0], extentOf([under[0], piece])).rows.add(row);
+  }
+  const merged: Column[] = [];
+  for (const column of columns.sort(byLeft)) {
+    const previous = merged.at(-1);
+    if (previous && areOneColumn(previous, column, rows)) {
+      Object.assign(previous, extentOf([previous, column]));
+      column.rows.forEach((row) => previous.rows.add(row));
+    } else merged.push(column);
+  }
+  return merged;
+};
+
+/** A row's pieces by column. One that spans several stands in the first. */
+export const toCells = (row: Row, columns: Extent[]): Piece[][] => {
+  const cells = columns.map((): Piece[] => []);
+  let least = 0;
+  for (const piece of row.pieces) {
+    const under = columnsUnder(piece, columns);
+    const column =
+      under.find((each) => !cells[columns.indexOf(each)].length) ??
+      best(columns, (each) => overlapOf(piece, each));
+    least = Math.max(least, columns.indexOf(column ?? columns[0]));
+    cells[least].push(piece);
+  }
+  return cells;
+};

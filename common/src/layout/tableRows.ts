@@ -1,0 +1,76 @@
+import { lastOf, pairsOf, quantile, splitBefore } from "./lists";
+import { joinPieces, type Extent, type Piece } from "./piece";
+import type { Row } from "./rows";
+import { columnsUnder, toCells } from "./tableColumns";
+import { isFigure, startsInLowerCase } from "./wording";
+
+/** One baseline of a table: what each column has on it. */
+type TableLine = {
+  row: Row;
+  cells: (Piece | undefined)[];
+  isSpanning: boolean;
+};
+
+const carriesOn = (above: Piece, below: Piece) =>
+  startsInLowerCase(below.text) ||
+  /^[(&]/.test(below.text) ||
+  /\S[-,&/]$| &$/.test(above.text);
+
+/**
+ * Whether a line holds the rest of the cells above it. `isTight` says that the
+ * table sets its rows further apart than this line is from the last.
+ */
+const isWrapped = (
+  line: TableLine,
+  above: TableLine[],
+  isTight: boolean,
+): boolean => {
+  if (line.isSpanning || lastOf(above).isSpanning) return false;
+  const tops = line.cells.map(
+    (_, column) => above.findLast(({ cells }) => cells[column])?.cells[column],
+  );
+  const stacks = line.cells.flatMap((below, column) => {
+    const top = tops[column];
+    return below && top ? [[top, below]] : [];
+  });
+  if (stacks.some((stack) => stack.every((piece) => isFigure(piece.text))))
+    return false;
+  const [filled, filledAbove] = [line.cells, tops].map(
+    (cells) => cells.filter(Boolean).length,
+  );
+  const goesOn =
+    stacks.length > 0 && stacks.every(([top, below]) => carriesOn(top, below));
+  if (isTight) return goesOn || stacks.length < Math.max(filled, filledAbove);
+  // A label that wraps has its figures on its last line.
+  if (stacks.length < filled) return goesOn && filledAbove === 1;
+  return (
+    filled < filledAbove &&
+    (goesOn || (!line.cells[0] && filled <= filledAbove / 2))
+  );
+};
+
+/** The table's rows, each with its cells, each with its lines. */
+export const toGrid = (rows: Row[], columns: Extent[]): Piece[][][] => {
+  const lines = rows.map((row): TableLine => ({
+    row,
+    cells: toCells(row, columns).map((pieces) =>
+      pieces.length ? joinPieces(pieces) : undefined,
+    ),
+    isSpanning: row.pieces.some(
+      (piece) => columnsUnder(piece, columns).length > 1,
+    ),
+  }));
+  const rowPitch = quantile(
+    pairsOf(rows).map(([a, b]) => b.y - a.y),
+    0.75,
+  );
+  return splitBefore(lines, (line, above) => {
+    const pitch = line.row.y - lastOf(above).row.y;
+    if (pitch > 1.7 * line.row.size) return true;
+    return !isWrapped(line, above, pitch < 0.8 * rowPitch);
+  }).map((group) =>
+    columns.map((_, column) =>
+      group.flatMap(({ cells }) => cells[column] ?? []),
+    ),
+  );
+};

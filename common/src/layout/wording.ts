@@ -1,0 +1,23 @@
+import { BULLET, ORDINAL } from "../page/listMarkers";
+import { isUnspaced } from "../page/scripts";
+import type { Piece } from "./piece";
+
+export const startsInLowerCase = (text: string): boolean =>
+  text[0] !== text[0].toUpperCase();
+
+export const hasLowerCase = (text: string): boolean =>
+  text !== text.toUpperCase();
+
+export const endsSentence = (text: string): boolean =>
+  /[.!?:。！？：؟।]["'”’»)」』）\s]*$/.test(text);
+
+/** An amount, a date or a range: it has digits, and hardly any letters. */
+export const isFigure = (text: string): boolean =>
+  /\d/.test(text) && text.replace(/[\d\s!-/:-@€£¥–—−]/g, "").length <= 2;
+
+export const startsListItem = (text: string): boolean =>
+  BULLET.test(text) || ORDINAL.test(text);
+
+/** Two characters of Chinese or Japanese say about as much as a word. */
+export const wordCount = ({ text, spans }: Piece): number =>
+  isUnspaced(text) ? text.replaceAll(" ", "").length / 2 : spans.length;
