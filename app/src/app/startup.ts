@@ -1,5 +1,6 @@
 import { loadAsync } from "expo-font";
 import { fontFiles } from "@/assets/fonts";
+import { listenForPairing } from "@/features/Server/services/pairing";
 import { applyLanguage } from "@/i18n/i18n";
 import { settings } from "@/storage/settings";
 import { loadStoredValues } from "@/storage/storedValue";
@@ -11,4 +12,4 @@ export const prepare = async () => {
 };
 
 /** Started together once the first screen is up. A failure is shown as a toast. */
-export const startupTasks: readonly (() => unknown)[] = [];
+export const startupTasks: readonly (() => unknown)[] = [listenForPairing];

@@ -1,0 +1,16 @@
+import { defineStrings } from "@/i18n/defineStrings";
+
+export const toolkit = defineStrings({
+  en: {
+    title: "Convert Toolkit",
+    ocr: "OCR",
+    merge: "Merge",
+    office: "Office→PDF",
+  },
+  es: {
+    title: "Convertir",
+    ocr: "OCR",
+    merge: "Unir",
+    office: "Office→PDF",
+  },
+});
