@@ -1,4 +1,5 @@
-import type { Quad, Rotation, TextRun } from "@right-click/common/page/words";
+import type { Rotation, TextRun } from "@right-click/common/page/words";
+import type { Ribbon } from "@/ocr/ribbon";
 import type { Raster } from "@/pixels/raster";
 import type { Workers } from "@/workers/pool";
 
@@ -6,12 +7,15 @@ export type ReadingHints = {
   /** A Tesseract language code, such as "deu", in place of the guess. */
   language?: string;
   rotation?: Rotation;
-  /** Places whose words are known already and need no reading. */
-  known?: Quad[];
 };
 
 /** Boxes are in the raster's pixels. */
-export type Reading = { rotation: Rotation; runs: TextRun[] };
+export type Reading = {
+  rotation: Rotation;
+  runs: TextRun[];
+  /** Every line that was found, read or not, facing the way it was read. */
+  lines: Ribbon[];
+};
 
 /**
  * Finds the words in a picture. It runs on the main thread and only directs:

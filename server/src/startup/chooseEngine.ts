@@ -8,6 +8,7 @@ import {
   obtainModels,
 } from "@/models/obtainModels";
 import type { Engine } from "@/ocr/engine";
+import { createPaddleEngine } from "@/ocr/paddle/engine";
 import samplePage from "@/startup/samplePage.png";
 import type { Pool } from "@/workers/pool";
 
@@ -18,9 +19,7 @@ export type ChosenEngine = {
 };
 
 // Until the engines land: replace each of these three with its import.
-const readNothing: Engine = async () => ({ rotation: 0, runs: [] });
-
-const createPaddleEngine: (folders: object) => Engine = () => readNothing;
+const readNothing: Engine = async () => ({ rotation: 0, runs: [], lines: [] });
 
 const createTesseractEngine: (folder: string) => Engine = () => readNothing;
 

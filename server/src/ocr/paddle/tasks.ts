@@ -1,1 +1,5 @@
-export const paddleTasks = {};
+import { markText } from "@/ocr/paddle/detect/markText";
+import { traceLines } from "@/ocr/paddle/detect/traceLines";
+import { readLines } from "@/ocr/paddle/read/readLines";
+
+export const paddleTasks = { markText, traceLines, readLines };
