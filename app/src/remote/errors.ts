@@ -37,7 +37,7 @@ export class RemoteError extends Error {
 
   constructor(
     readonly code: RemoteErrorCode,
-    serverMessage?: string,
+    serverMessage = "",
   ) {
     const worded = WORDED_CODES.find((known) => known === code);
     super(
