@@ -10,6 +10,8 @@ const browsers = [
   "/Applications/Google Chrome.app/Contents/MacOS/Google Chrome",
 ];
 
+const nginx = ["nginx", "/usr/sbin/nginx"];
+
 /** Where Debian keeps a font, and where a Mac's user does. */
 const font = (path: string) => [
   `/usr/share/fonts/${path}`,
@@ -24,13 +26,13 @@ const programsByPackage = {
   "fonts-noto-core": font("truetype/noto/NotoSansArabic-Regular.ttf"),
   imagemagick: ["convert"],
   "libheif-examples": ["heif-enc"],
-  nginx: ["nginx", "/usr/sbin/nginx"],
+  nginx,
   "poppler-utils": ["pdftotext"],
   "python3-pip": ["pip3"],
   qpdf: ["qpdf"],
 };
 
-export const findProgram = (...names: string[]) => {
+const findProgram = (...names: string[]) => {
   const folders = process.env.PATH?.split(delimiter) ?? [];
   return names
     .flatMap((name) => folders.map((folder) => resolve(folder, name)))
@@ -38,6 +40,8 @@ export const findProgram = (...names: string[]) => {
 };
 
 export const findBrowser = () => findProgram(...browsers);
+
+export const findNginx = () => findProgram(...nginx);
 
 export const installSystemPrograms = () => {
   const missing = Object.entries(programsByPackage)

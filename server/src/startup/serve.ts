@@ -4,7 +4,7 @@ import type { Config } from "@/startup/config";
 import { chooseEngine } from "@/startup/chooseEngine";
 import { createApp } from "@/http/app";
 import { listen } from "@/http/listen";
-import { chooseToken } from "@/http/token";
+import { chooseToken } from "@/startup/token";
 import { log } from "@/log";
 import { createPool } from "@/workers/pool";
 
@@ -28,7 +28,8 @@ export const serve = async (config: Config) => {
   console.log(banner({ ...config, port, token }));
 
   await stopped;
+  const drained = drain();
   log.info("stopping once the running requests finish");
-  await drain();
+  await drained;
   await pool.close();
 };

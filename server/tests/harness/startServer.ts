@@ -2,6 +2,7 @@ import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { buildServer } from "../../../scripts/buildServer";
 import { inProject, testModelsDir } from "../../../scripts/paths";
+import { watchOutput } from "./watchOutput";
 
 export type TestServer = Awaited<ReturnType<typeof startServer>>;
 
@@ -28,23 +29,14 @@ export const startServer = async (env: NodeJS.ProcessEnv = {}) => {
     },
   });
   const exited = once(child, "close");
-  let output = "";
-  const url = await new Promise<string>((resolve, reject) => {
-    const collect = (chunk: Buffer) => {
-      output += chunk.toString();
-      const address = /Ready at (\S+)\n/.exec(output);
-      if (address) resolve(address[1]);
-    };
-    child.stdout.on("data", collect);
-    child.stderr.on("data", collect);
-    child.on("close", () => reject(new Error(`Server stopped:\n${output}`)));
-  });
+  const { output, printed } = watchOutput(child);
+  const [, url] = await printed(/Ready at (\S+)\n/);
 
   return {
     url,
     pid: child.pid,
-    /** All that it has printed so far. */
-    output: () => output,
+    output,
+    printed,
     post: (path: string, file: Uint8Array, fields?: Record<string, string>) =>
       fetch(url + path, { method: "POST", body: toForm(file, fields) }),
     /** Resolves to the exit code. */
