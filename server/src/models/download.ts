@@ -1,6 +1,6 @@
 import { createHash, randomUUID } from "node:crypto";
-import { createReadStream, createWriteStream, existsSync } from "node:fs";
-import { mkdir, rename, rm } from "node:fs/promises";
+import { createReadStream, existsSync } from "node:fs";
+import { mkdir, rename, rm, writeFile } from "node:fs/promises";
 import { dirname } from "node:path";
 import { pipeline } from "node:stream/promises";
 
@@ -47,7 +47,7 @@ export const download = async (
   const partial = `${target}.${randomUUID()}.part`;
   await mkdir(dirname(target), { recursive: true });
   try {
-    await pipeline(fetchChunks(url, onBytes), createWriteStream(partial));
+    await writeFile(partial, fetchChunks(url, onBytes));
     if (!(await hasHash(partial, sha256))) {
       throw new Error(`${url} failed its SHA-256 check`);
     }

@@ -1,4 +1,5 @@
 import { Piscina } from "piscina";
+import { log } from "@/log";
 import { createFairQueue } from "@/workers/fairQueue";
 import {
   type TaskMessage,
@@ -52,6 +53,8 @@ export const createPool = ({
     // An idle thread must still turn its event loop, to free native memory.
     atomics: "disabled",
   });
+  // A thread that fails between tasks is replaced, and must not end the server.
+  threads.on("error", (err: unknown) => log.error({ err }, "worker failed"));
 
   const runOnThread = async (message: TaskMessage) => {
     const signal = AbortSignal.timeout(taskTimeoutMs);

@@ -2,12 +2,11 @@ import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
+const root = mkdtempSync(join(tmpdir(), "right-click-"));
+process.once("exit", () => rmSync(root, { recursive: true }));
+
 /** An empty folder that goes when the process ends. */
-export const temporaryFolder = () => {
-  const folder = mkdtempSync(join(tmpdir(), "right-click-"));
-  process.once("exit", () => rmSync(folder, { recursive: true }));
-  return folder;
-};
+export const temporaryFolder = () => mkdtempSync(join(root, "test-"));
 
 /** Variables that point the server's cache and token at a new, empty home. */
 export const emptyHome = () => {
