@@ -4,17 +4,21 @@ import { lengthOf, overlapOf, type Extent, type Piece } from "./piece";
 /** A strip of white down the page, beside the pieces from `first` to `last`. */
 export type Channel = Extent & { first: number; last: number };
 
-/** In sizes. Boxes are loose and margins waver, so a sliver still counts. */
-const NARROWEST = 0.1;
+/** Boxes are loose and margins waver, so a piece's very ends block nothing. */
+const coreOf = (piece: Piece): Extent => {
+  const slack = Math.min(0.4 * piece.size, lengthOf(piece) / 4);
+  return { left: piece.left + slack, right: piece.right - slack };
+};
 
 /** What is left of a strip beside a piece: by choice, the side at its margin. */
-const narrow = (strip: Extent, piece: Piece): Extent | undefined =>
-  overlapOf(strip, piece) <= 0
-    ? strip
-    : [
-        { left: piece.right, right: strip.right },
-        { left: strip.left, right: piece.left },
-      ].find((part) => lengthOf(part) > NARROWEST * piece.size);
+const narrow = (strip: Extent, piece: Piece): Extent | undefined => {
+  if (overlapOf(strip, piece) <= 0) return strip;
+  const core = coreOf(piece);
+  return [
+    { left: Math.max(strip.left, core.right), right: strip.right },
+    { left: strip.left, right: Math.min(strip.right, core.left) },
+  ].find((part) => lengthOf(part) > piece.size / 4);
+};
 
 const trace = (sorted: Piece[], start: number, gap: Extent): Channel => {
   let strip = gap;
@@ -34,9 +38,11 @@ export const findChannels = (sorted: Piece[]): Channel[] => {
   const { within } = findNeighbours(sorted);
   const channels: Channel[] = [];
   sorted.forEach((piece, index) => {
-    const gap = { left: -Infinity, right: piece.left };
+    const gap = { left: -Infinity, right: coreOf(piece).left };
     for (const other of within(piece, -1, 1)) {
-      if (other.right < piece.left) gap.left = Math.max(gap.left, other.right);
+      if (other.left < piece.left && other.right < gap.right) {
+        gap.left = Math.max(gap.left, coreOf(other).right);
+      }
     }
     const isKnown = (channel: Channel) =>
       channel.first <= index &&

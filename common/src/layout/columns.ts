@@ -1,50 +1,96 @@
 import { findChannels, type Channel } from "./channels";
-import { banksOf, gutterStrength, isLeftOf, type Prose } from "./gutters";
-import { best, median, shareOf, sum } from "./lists";
+import {
+  banksOf,
+  formsRows,
+  gutterStrength,
+  cutsTable,
+  isLeftOf,
+} from "./gutters";
+import { best, lastOf, median, splitBefore, sum } from "./lists";
 import { byY, type Piece } from "./piece";
+import type { Prose } from "./prose";
 import { toBands, toRows } from "./rows";
-import { isFigure } from "./wording";
+import { wordCount } from "./wording";
 
 /** White across the whole width, in sizes, that can end a set of columns. */
 const SECTION_GAP = 1;
 
+/** The part of a band of the page that lies beside a channel. */
+type Section = { pieces: Piece[]; isWholeBand: boolean; strength: number };
+
 /**
  * A channel runs on past its columns into whatever happens to leave it free: a
- * running head, a page number, or a table as wide as the page.
+ * running head, a paragraph's short last line, or a table as wide as the page.
  */
-const isOutside = (band: Piece[], channel: Channel, prose: Prose) => {
-  if (toRows(band).length === 1)
-    return !band.some((piece) => (prose.get(piece) ?? 0) > 0);
-  const [left, right] = banksOf(band, channel);
+const isOutside = (
+  { pieces, isWholeBand, strength }: Section,
+  channel: Channel,
+) => {
+  if (strength) return false;
+  const rowCount = toRows(pieces).length;
   return (
-    left.length > 1 &&
-    shareOf(right, (piece) => isFigure(piece.text)) > 0.5 &&
-    !gutterStrength(band, channel, prose)
+    rowCount <= (isWholeBand ? 1 : 3) || cutsTable(banksOf(pieces, channel))
   );
 };
 
-const weigh = (sorted: Piece[], channel: Channel, prose: Prose) => {
+const weigh = (
+  sorted: Piece[],
+  bandOf: Map<Piece, Piece[]>,
+  channel: Channel,
+  prose: Prose,
+) => {
   const beside = sorted.slice(channel.first, channel.last + 1);
-  const bands = toBands(
+  const sections = splitBefore(
     beside,
-    SECTION_GAP * median(beside.map((piece) => piece.size)),
+    (piece, [first]) => bandOf.get(piece) !== bandOf.get(first),
+  ).map((pieces): Section => ({
+    pieces,
+    isWholeBand: pieces.length === bandOf.get(pieces[0])?.length,
+    strength: gutterStrength(pieces, channel, prose),
+  }));
+  while (sections.length > 1 && isOutside(sections[0], channel))
+    sections.shift();
+  while (sections.length > 1 && isOutside(lastOf(sections), channel))
+    sections.pop();
+  // Only running text carries on below a gap; labels are read band by band.
+  const hasColumns = beside.some(
+    (piece) => prose.get(piece)?.isCallout === false && wordCount(piece) >= 5,
   );
-  let { first, last } = channel;
-  while (bands.length > 1 && isOutside(bands[0], channel, prose)) {
-    first += sum(bands.splice(0, 1), (band) => band.length);
-  }
-  while (
-    bands.length > 1 &&
-    isOutside(bands[bands.length - 1], channel, prose)
-  ) {
-    last -= sum(bands.splice(-1), (band) => band.length);
-  }
+  const strongest = best(sections, ({ strength }) => strength);
+  const kept = sections.filter((each) => hasColumns || each === strongest);
+  const pieces = kept.flatMap((section) => section.pieces);
+  const strength =
+    sum(kept, (section) => section.strength) ||
+    (kept.length > 1 ? gutterStrength(pieces, channel, prose) : 0);
   return {
-    ...channel,
-    first,
-    last,
-    strength: gutterStrength(bands.flat(), channel, prose),
+    channel,
+    pieces,
+    strength: strength && !formsRows(pieces, channel, prose) ? strength : 0,
   };
+};
+
+/** Above, left, right and below. A passage stays whole where the gutter ends. */
+const cut = (
+  sorted: Piece[],
+  beside: Piece[],
+  channel: Channel,
+  prose: Prose,
+) => {
+  const members = new Set(beside);
+  const isLeft = isLeftOf(channel);
+  const passages = new Set(beside.map((piece) => prose.get(piece)));
+  const isBeside = (piece: Piece) =>
+    members.has(piece) ||
+    (prose.has(piece) &&
+      passages.has(prose.get(piece)) &&
+      (piece.left > channel.left || piece.right < channel.right));
+  const first = sorted.indexOf(beside[0]);
+  const parts: Piece[][] = [[], [], [], []];
+  sorted.forEach((piece, index) => {
+    if (isBeside(piece)) parts[isLeft(piece) ? 1 : 2].push(piece);
+    else parts[index < first ? 0 : 3].push(piece);
+  });
+  return parts;
 };
 
 /**
@@ -54,17 +100,21 @@ const weigh = (sorted: Piece[], channel: Channel, prose: Prose) => {
 export const splitIntoColumns = (pieces: Piece[], prose: Prose): Piece[][] => {
   if (!pieces.length) return [];
   const sorted = [...pieces].sort(byY);
+  const bands = toBands(
+    sorted,
+    SECTION_GAP * median(sorted.map((piece) => piece.size)),
+  );
+  const bandOf = new Map(
+    bands.flatMap((band) => band.map((piece) => [piece, band] as const)),
+  );
   const gutter = best(
-    findChannels(sorted).map((channel) => weigh(sorted, channel, prose)),
+    findChannels(sorted).map((channel) =>
+      weigh(sorted, bandOf, channel, prose),
+    ),
     ({ strength }) => strength,
   );
   if (!gutter?.strength) return [sorted];
-  const beside = sorted.slice(gutter.first, gutter.last + 1);
-  const isLeft = isLeftOf(gutter);
-  return [
-    sorted.slice(0, gutter.first),
-    beside.filter(isLeft),
-    beside.filter((piece) => !isLeft(piece)),
-    sorted.slice(gutter.last + 1),
-  ].flatMap((part) => splitIntoColumns(part, prose));
+  return cut(sorted, gutter.pieces, gutter.channel, prose).flatMap((part) =>
+    splitIntoColumns(part, prose),
+  );
 };

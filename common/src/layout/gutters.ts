@@ -1,12 +1,14 @@
 import { BULLET } from "../page/listMarkers";
 import type { Channel } from "./channels";
-import { best, highest, median, pairsOf, shareOf } from "./lists";
+import { best, highest, median, pairsOf, quantile, shareOf } from "./lists";
 import { findNeighbours } from "./neighbours";
 import { areLevel, type Piece } from "./piece";
+import type { Prose } from "./prose";
 import { toBands, toRows } from "./rows";
 import { isFigure } from "./wording";
 
-export type Prose = Map<Piece, number>;
+/** The pieces that border on a channel, from the top down. */
+type Banks = [left: Piece[], right: Piece[]];
 
 /** A passage with more lines than this is no cell of a table. */
 const LONGEST_CELL = 6;
@@ -14,11 +16,7 @@ const LONGEST_CELL = 6;
 export const isLeftOf = (channel: Channel) => (piece: Piece) =>
   piece.left + piece.right < channel.left + channel.right;
 
-/** The pieces that border on the channel, on its left and on its right. */
-export const banksOf = (
-  pieces: Piece[],
-  channel: Channel,
-): [Piece[], Piece[]] => {
+export const banksOf = (pieces: Piece[], channel: Channel): Banks => {
   const isLeft = isLeftOf(channel);
   const bank = (side: Piece[], nearness: (piece: Piece) => number) =>
     toRows(side).flatMap((row) => best(row.pieces, nearness) ?? []);
@@ -31,14 +29,17 @@ export const banksOf = (
   ];
 };
 
+const holdsFigures = (bank: Piece[]): boolean =>
+  shareOf(bank, (piece) => isFigure(piece.text)) > 0.4;
+
 /** The part of a bank that has the other bank across from it. */
 const facing = (bank: Piece[], other: Piece[]) => {
   const { within } = findNeighbours(other);
-  return bank.filter((piece) => within(piece, -1.2, 1.2).length);
+  return bank.filter((piece) => within(piece, -1.5, 1.5).length);
 };
 
 /** The share of the shorter bank's lines that have a partner on their baseline. */
-const alignment = (left: Piece[], right: Piece[]) => {
+const alignment = ([left, right]: Banks) => {
   const [few, many] =
     left.length < right.length ? [left, right] : [right, left];
   const { within } = findNeighbours(many);
@@ -47,24 +48,47 @@ const alignment = (left: Piece[], right: Piece[]) => {
   );
 };
 
-/** Cells of wrapped text start together, again and again, after white across. */
-const startTogether = (left: Piece[], right: Piece[], pieces: Piece[]) => {
-  const spaces = [left, right]
+/** A table starts with labels, so figures beside rows are more of those rows. */
+export const cutsTable = (banks: Banks): boolean =>
+  banks[0].length > 1 && holdsFigures(banks[1]) && alignment(banks) > 0.6;
+
+/** Cells of wrapped text start together, row after row, under a thin strip of white. */
+export const formsRows = (
+  pieces: Piece[],
+  channel: Channel,
+  prose: Prose,
+): boolean => {
+  if (
+    pieces.some(
+      (piece) => (prose.get(piece)?.lineCount ?? 0) > 2 * LONGEST_CELL,
+    )
+  )
+    return false;
+  const spaces = banksOf(pieces, channel)
     .flatMap(pairsOf)
     .map(([a, b]) => b.y - a.y - b.size);
-  const usual = Math.min(
-    ...spaces
-      .sort((a, b) => a - b)
-      .slice(spaces.length / 4, spaces.length / 4 + 1),
-  );
+  const leading = quantile(spaces, 0.25);
   const bands = toBands(
     pieces,
-    usual + 0.25 * median(pieces.map((piece) => piece.size)),
+    leading + median(pieces.map((piece) => piece.size)) / 4,
   );
-  return (
-    bands.length >= 3 &&
-    bands.every((band) => toRows(band).length <= 2 * LONGEST_CELL)
-  );
+  const isRow = (band: Piece[]) => {
+    const [left, right] = banksOf(band, channel);
+    if (
+      !left.length ||
+      !right.length ||
+      Math.max(left.length, right.length) > LONGEST_CELL
+    )
+      return false;
+    const middles = [left, right].map((bank) =>
+      median(bank.map((piece) => piece.y)),
+    );
+    return (
+      areLevel(left[0], right[0]) ||
+      Math.abs(middles[0] - middles[1]) < left[0].size
+    );
+  };
+  return bands.length >= 3 && shareOf(bands, isRow) > 0.7;
 };
 
 const isLineNumbering = (bank: Piece[]) =>
@@ -81,31 +105,25 @@ export const gutterStrength = (
   channel: Channel,
   prose: Prose,
 ): number => {
-  const banks = banksOf(pieces, channel);
-  const [left, right] = [
-    facing(banks[0], banks[1]),
-    facing(banks[1], banks[0]),
-  ];
+  const whole = banksOf(pieces, channel);
+  const banks: Banks = [facing(whole[0], whole[1]), facing(whole[1], whole[0])];
+  const [left, right] = banks;
   const lines = Math.min(left.length, right.length);
   if (lines < 2) return 0;
-  const [leftProse, rightProse] = [left, right].map((bank) =>
+  const shares = banks.map((bank) =>
     shareOf(bank, (piece) => prose.has(piece)),
   );
-  const longest = highest(
-    [...left, ...right],
-    (piece) => prose.get(piece) ?? 0,
-  );
-  if (longest <= LONGEST_CELL && startTogether(left, right, pieces)) return 0;
-  const proseLines = lines * Math.min(leftProse, rightProse);
-  if (Math.min(leftProse, rightProse) > 0.4 || proseLines > LONGEST_CELL)
-    return 2 * lines;
+  const [least, most] = [Math.min(...shares), Math.max(...shares)];
+  if (least > 0.4 || lines * least > LONGEST_CELL) return 2 * lines;
   if (shareOf(right, (piece) => BULLET.test(piece.text)) > 0.5) return lines;
-  if (rightProse > 0.5 && isLineNumbering(left)) return 1;
-  const aligned = alignment(left, right);
-  const isMostlyProse = Math.max(leftProse, rightProse) > 0.6;
-  if (isMostlyProse && longest > LONGEST_CELL && aligned < 0.8) return lines;
-  const hasFigures = [left, right].some(
-    (bank) => shareOf(bank, (piece) => isFigure(piece.text)) > 0.4,
+  if (shares[1] > 0.5 && isLineNumbering(left)) return 1;
+  // What stands beside prose belongs to it only if it keeps to its baselines.
+  const longest = highest(
+    banks.flat(),
+    (piece) => prose.get(piece)?.lineCount ?? 0,
   );
-  return aligned < 0.5 && (isMostlyProse || !hasFigures) ? lines / 2 : 0;
+  const aligned = alignment(banks);
+  if (most > 0.6 && aligned < (longest > LONGEST_CELL ? 0.8 : 0.6))
+    return lines;
+  return aligned < 0.5 && !banks.some(holdsFigures) ? lines / 2 : 0;
 };

@@ -65,3 +65,6 @@ export const sizeRatio = (a: Piece, b: Piece): number =>
 
 export const areLevel = (a: Piece, b: Piece, tolerance = 0.5): boolean =>
   Math.abs(a.y - b.y) < tolerance * Math.min(a.size, b.size);
+
+export const areCentred = (a: Piece, b: Piece): boolean =>
+  Math.abs(a.left + a.right - b.left - b.right) < a.size + b.size;

@@ -1,6 +1,14 @@
-import { highest, pairsOf, shareOf, splitBefore, lastOf, sum } from "./lists";
+import {
+  highest,
+  lastOf,
+  pairsOf,
+  quantile,
+  shareOf,
+  splitBefore,
+  sum,
+} from "./lists";
 import { chainsOf, findNeighbours } from "./neighbours";
-import { lengthOf, overlapOf, type Piece } from "./piece";
+import { areCentred, lengthOf, overlapOf, type Piece } from "./piece";
 import {
   endsSentence,
   hasLowerCase,
@@ -9,31 +17,56 @@ import {
   wordCount,
 } from "./wording";
 
+/** Lines of running text. A callout is centred, as in a speech balloon. */
+export type Passage = { lineCount: number; isCallout: boolean };
+
+/** The pieces that are running text, as against cells and labels. */
+export type Prose = Map<Piece, Passage>;
+
 /** Whether the sentence on one line seems to go on in the next. */
 const runsOn = (line: Piece, next: Piece, width: number) => {
   if (isFigure(line.text) || lengthOf(line) < 0.7 * width) return false;
-  if (hasLowerCase(next.text)) return startsInLowerCase(next.text);
-  // Without letter case to go by, the sign is a full line of several words.
+  if (startsInLowerCase(next.text)) return true;
+  // A capital may be a name's or a noun's, so the sign is a full, wordy line.
+  const leastWords = hasLowerCase(next.text) ? 7 : 3;
   return (
     !endsSentence(line.text) &&
-    lengthOf(line) > 0.85 * width &&
-    wordCount(line) >= 3
+    lengthOf(line) > 0.92 * width &&
+    wordCount(line) >= leastWords
   );
 };
 
-const isProse = (lines: Piece[]) => {
-  const width = highest(lines, lengthOf);
+const isRunningText = (lines: Piece[]) => {
+  const width =
+    lines.length > 4
+      ? quantile(lines.map(lengthOf), 0.8)
+      : highest(lines, lengthOf);
   return (
     sum(lines, wordCount) >= Math.max(7, 2.3 * lines.length) &&
     shareOf(pairsOf(lines), ([line, next]) => runsOn(line, next, width)) >= 0.3
   );
 };
 
-/**
- * The pieces that are lines of running text, as against cells and labels, each
- * with the number of lines in its passage.
- */
-export const findProse = (pieces: Piece[]): Map<Piece, number> => {
+/** A centred column of cells does not close with the end of a sentence. */
+const isCallout = (lines: Piece[]) =>
+  lines.length > 1 &&
+  endsSentence(lastOf(lines).text) &&
+  !lines.some((line) => isFigure(line.text)) &&
+  shareOf(pairsOf(lines), ([a, b]) => areCentred(a, b)) > 0.6 &&
+  shareOf(pairsOf(lines), ([a, b]) => Math.abs(a.left - b.left) > a.size / 4) >=
+    0.5;
+
+const startsPassage = (line: Piece, passage: Piece[]) => {
+  const previous = lastOf(passage);
+  const pitch = previous.y - (passage.at(-2)?.y ?? -Infinity);
+  return (
+    line.y - previous.y > 1.4 * pitch ||
+    (Math.abs(line.left - previous.left) > 5 * line.size &&
+      !areCentred(line, previous))
+  );
+};
+
+export const findProse = (pieces: Piece[]): Prose => {
   const { sorted, under } = findNeighbours(pieces);
   const stacks = chainsOf(sorted, (piece) => {
     const next = under(piece);
@@ -42,21 +75,13 @@ export const findProse = (pieces: Piece[]): Map<Piece, number> => {
       ? next
       : undefined;
   });
-  const passages = stacks.flatMap((stack) =>
-    splitBefore(stack, (line, group) => {
-      const previous = lastOf(group);
-      const pitch =
-        group.length > 1 ? previous.y - group[group.length - 2].y : Infinity;
-      return (
-        line.y - previous.y > 1.4 * pitch ||
-        lengthOf(line) > 1.5 * highest(group, lengthOf) ||
-        Math.abs(line.left - previous.left) > 5 * line.size
-      );
-    }),
-  );
-  return new Map(
-    passages
-      .filter(isProse)
-      .flatMap((lines) => lines.map((line) => [line, lines.length] as const)),
-  );
+  const prose: Prose = new Map();
+  for (const lines of stacks.flatMap((stack) =>
+    splitBefore(stack, startsPassage),
+  )) {
+    const passage = { lineCount: lines.length, isCallout: isCallout(lines) };
+    if (!passage.isCallout && !isRunningText(lines)) continue;
+    for (const line of lines) prose.set(line, passage);
+  }
+  return prose;
 };

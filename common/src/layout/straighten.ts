@@ -1,6 +1,6 @@
 import { fitDrift, type Bounds, type Stroke } from "./driftField";
-import { highest, lastOf, lowest, pairsOf } from "./lists";
-import { findNeighbours } from "./neighbours";
+import { highest, lastOf, lowest } from "./lists";
+import { chainsOf, findNeighbours } from "./neighbours";
 import {
   extentOf,
   lengthOf,
@@ -53,31 +53,31 @@ const strokesAlongRows = (pieces: Piece[], reach: number): Stroke[] => {
 
 const EDGES = [(piece: Piece) => piece.left, (piece: Piece) => piece.right];
 
-/** Three lines that start or end on one straight edge show a margin. */
+/** Lines that must start or end on one straight edge to show a margin. */
+const MARGIN_LINES = 4;
+
 const strokesDownMargins = (pieces: Piece[]): Stroke[] => {
-  const { under } = findNeighbours(pieces);
-  return pieces.flatMap((top) => {
-    const middle = under(top);
-    const bottom = middle && under(middle);
-    if (!bottom) return [];
-    return EDGES.flatMap((edge): Stroke[] => {
-      const slopes = pairsOf([top, middle, bottom]).map(
-        ([a, b]) => (edge(b) - edge(a)) / (b.y - a.y),
-      );
-      const isMargin =
-        Math.abs(slopes[0] - slopes[1]) < 0.25 &&
-        Math.abs(slopes[0] + slopes[1]) < 0.8;
-      return isMargin
-        ? [
-            {
-              from: [top.y, edge(top)],
-              to: [bottom.y, edge(bottom)],
-              trust: 0.1,
-            },
-          ]
-        : [];
-    });
-  });
+  const { sorted, under } = findNeighbours(pieces);
+  return chainsOf(sorted, under).flatMap((stack) =>
+    stack.slice(MARGIN_LINES - 1).flatMap((bottom, index) => {
+      const lines = stack.slice(index, index + MARGIN_LINES);
+      const [top] = lines;
+      return EDGES.flatMap((edge): Stroke[] => {
+        const slope = (edge(bottom) - edge(top)) / (bottom.y - top.y);
+        const isOnEdge = (line: Piece) =>
+          Math.abs(edge(top) + slope * (line.y - top.y) - edge(line)) <
+          line.size / 6;
+        if (Math.abs(slope) > 0.35 || !lines.every(isOnEdge)) return [];
+        return [
+          {
+            from: [top.y, edge(top)],
+            to: [bottom.y, edge(bottom)],
+            trust: 0.02,
+          },
+        ];
+      });
+    }),
+  );
 };
 
 /**

@@ -66,7 +66,7 @@ export const toGrid = (rows: Row[], columns: Extent[]): Piece[][][] => {
   );
   return splitBefore(lines, (line, above) => {
     const pitch = line.row.y - lastOf(above).row.y;
-    if (pitch > 1.7 * line.row.size) return true;
+    if (pitch > Math.min(1.2 * rowPitch, 2.2 * line.row.size)) return true;
     return !isWrapped(line, above, pitch < 0.8 * rowPitch);
   }).map((group) =>
     columns.map((_, column) =>
