@@ -37,6 +37,10 @@ type PoolOptions = {
   taskTimeoutMs?: number;
 };
 
+// ONNX Runtime reports to Microsoft unless told not to. It reads the process's
+// own environment, which only the main thread can change.
+process.env.ORT_DISABLE_TELEMETRY = "1";
+
 export const createPool = ({
   workerFile,
   size,

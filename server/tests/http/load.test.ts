@@ -9,7 +9,8 @@ import { startServer } from "../harness/startServer";
 import { drawText } from "../support/pictures";
 
 const TMPDIR = temporaryFolder();
-const server = await startServer({ WORKERS: "2", TMPDIR });
+// With CI set, ONNX Runtime would leave out its telemetry's files by itself.
+const server = await startServer({ WORKERS: "2", TMPDIR, CI: undefined });
 after(() => server.stop());
 
 const ticket = (number: number) => `Ticket number ${1000 + number}`;
@@ -60,7 +61,7 @@ test("SIGTERM lets a running request finish, and takes no new one", async () => 
   const running = await hold();
   const exitCode = server.stop("SIGTERM");
   await server.printed(/stopping/);
-  await assert.rejects(hold());
+  await assert.rejects(fetch(`${server.url}/health`));
   assert.equal((await (await running.finish()).json()).text, ticket(0));
   assert.equal(await exitCode, 0);
 });
