@@ -7,6 +7,7 @@ import { listen } from "@/http/listen";
 import { chooseToken } from "@/startup/token";
 import { log } from "@/log";
 import { createPool } from "@/workers/pool";
+import { keepFreeingSharedMemory } from "@/workers/sharedMemory";
 
 const workerFile = fileURLToPath(new URL("worker.js", import.meta.url));
 
@@ -18,6 +19,7 @@ const stopSignal = () =>
 
 /** Resolves once the server has been told to stop and its requests are done. */
 export const serve = async (config: Config) => {
+  keepFreeingSharedMemory();
   const token = await chooseToken(config);
   const pool = createPool({ workerFile, size: config.workerCount });
   const engine = await chooseEngine(config.models, pool);

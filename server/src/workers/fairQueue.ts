@@ -4,7 +4,11 @@ export type Lane = <Result>(
   slots?: number,
 ) => Promise<Result>;
 
-type Turn = { slots: number; start: () => void; cancel: (reason: unknown) => void };
+type Turn = {
+  slots: number;
+  start: () => void;
+  cancel: (reason: unknown) => void;
+};
 type LaneState = { waiting: Turn[]; slotsHeld: number };
 
 /**

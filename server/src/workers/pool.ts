@@ -77,5 +77,6 @@ export const createPool = ({
     };
   };
 
-  return { size, share, close: () => threads.destroy() };
+  // Closing waits for running tasks: ONNX Runtime aborts if it is interrupted.
+  return { size, share, close: () => threads.close() };
 };
