@@ -1,3 +1,4 @@
+import { existsSync } from "node:fs";
 import { mkdir, readdir, readFile, rm, writeFile } from "node:fs/promises";
 import { createRequire } from "node:module";
 import path from "node:path";
@@ -8,25 +9,27 @@ import { build } from "esbuild";
 const root = fileURLToPath(new URL("src/workbench", import.meta.url));
 const { resolve } = createRequire(import.meta.url);
 
-/** Makes `folder:package/path` a module of that folder's files, by name. */
+/** By path, since packages do not export their data files. */
+const findInPackages = (folder) =>
+  resolve
+    .paths(folder)
+    .map((modules) => path.join(modules, folder))
+    .find(existsSync);
+
+/** Makes `folder:package/path?pattern` a module of the matching files' bytes. */
 const folderPlugin = {
   name: "folder",
   setup: ({ onResolve, onLoad }) => {
-    onResolve({ filter: /^folder:/ }, (request) => ({
-      path: request.path.slice("folder:".length),
-      namespace: "folder",
-    }));
+    onResolve({ filter: /^folder:/ }, (request) => {
+      const [folder, pattern] = request.path.slice("folder:".length).split("?");
+      return { path: folder, suffix: `?${pattern}`, namespace: "folder" };
+    });
     onLoad({ filter: /./, namespace: "folder" }, async (request) => {
-      const [name, folder] = request.path.split("/");
-      const resolveDir = path.join(
-        resolve(`${name}/package.json`),
-        "..",
-        folder,
-      );
-      const files = (await readdir(resolveDir)).filter((file) =>
-        /\.(bcmap|pfb|ttf|wasm)$/.test(file),
-      );
-      const entries = files.map((file) => `"${file}": require("./${file}")`);
+      const resolveDir = findInPackages(request.path);
+      const pattern = new RegExp(request.suffix.slice(1));
+      const entries = (await readdir(resolveDir))
+        .filter((file) => pattern.test(file))
+        .map((file) => `"${file}": require("./${file}")`);
       return { contents: `export default {${entries}}`, resolveDir };
     });
   },
@@ -50,7 +53,10 @@ const taskOptions = {
   chunkNames: "[name]-[hash]",
   publicPath: "chunk:/",
   loader: Object.fromEntries(
-    [".bcmap", ".pfb", ".ttf", ".wasm"].map((type) => [type, "binary"]),
+    [".bcmap", ".pfb", ".ttf", ".wasm", ".woff2"].map((type) => [
+      type,
+      "binary",
+    ]),
   ),
   // Libraries resolve paths against their own URL, which a blob's cannot do.
   define: { "import.meta.url": '"https://workbench.invalid/"' },

@@ -4,9 +4,9 @@ declare module "*.wasm" {
   export default bytes;
 }
 
-/** The workbench's build turns a package's folder into its files, by name. */
+/** The workbench's build turns `package/path?pattern` into those files, by name. */
 declare module "folder:*" {
-  const files: Partial<Record<string, Uint8Array<ArrayBuffer>>>;
+  const files: Record<string, Uint8Array<ArrayBuffer>>;
   export default files;
 }
 

@@ -8,6 +8,8 @@ import { withoutMetadata } from "./metadata/withoutMetadata";
 import { orient } from "./orient";
 import { sniffFormat } from "./sniffFormat";
 
+type DecodePage = () => Promise<Picture>;
+
 /** Browsers disagree on the orientation of a PNG or WebP, so it is done here. */
 const decodeWithBrowser = async (file: Bytes) => {
   const { bytes, orientation } = withoutMetadata(file) ?? {
@@ -19,40 +21,37 @@ const decodeWithBrowser = async (file: Bytes) => {
   return orientation === 1 ? picture : orient(picture, orientation);
 };
 
-const decodeByFormat = async function* (bytes: Bytes) {
+/** WebKit reads HEIC itself, and far faster than the library. */
+const decodeHeic = (bytes: Bytes) =>
+  decodeWithBrowser(bytes).catch(async () =>
+    (await import("./decode/decodeHeic")).decodeHeic(bytes),
+  );
+
+const listByFormat = async (bytes: Bytes): Promise<DecodePage[]> => {
   const format = sniffFormat(bytes);
   if (format === "tiff") {
-    yield* (await import("./decode/decodeTiff")).decodeTiffPages(bytes);
-  } else if (format === "heic") {
-    // WebKit reads HEIC itself, and far faster.
-    yield decodeWithBrowser(bytes).catch(async () =>
-      (await import("./decode/decodeHeic")).decodeHeic(bytes),
-    );
-  } else {
-    yield decodeWithBrowser(bytes);
+    return (await import("./decode/decodeTiff")).listTiffPages(bytes);
   }
+  return [() => (format === "heic" ? decodeHeic : decodeWithBrowser)(bytes)];
 };
 
-/** Every page of an image, upright and in sRGB. Only a TIFF has several. */
-export const decodePages = async function* (
-  name: string,
-  bytes: Bytes,
-): AsyncGenerator<Picture, void> {
-  let isEmpty = true;
-  try {
-    for await (const page of decodeByFormat(bytes)) {
-      isEmpty = false;
-      yield page;
-    }
-  } catch (error) {
+/** A decoder for each page, upright and in sRGB. Only a TIFF has several. */
+export const listPages = async (name: string, bytes: Bytes) => {
+  const refuse = (error?: unknown): never => {
     if (error instanceof WorkbenchError) throw error;
     throw new WorkbenchError("unreadableImage", { name });
-  }
-  if (isEmpty) throw new WorkbenchError("unreadableImage", { name });
+  };
+  const pages = await listByFormat(bytes).catch(refuse);
+  if (pages.length === 0) refuse();
+  return pages.map((decode) => () => decode().catch(refuse));
+};
+
+export const decodePages = async function* (name: string, bytes: Bytes) {
+  for (const decode of await listPages(name, bytes)) yield decode();
 };
 
 export const decodeFirstPage = async (name: string, bytes: Bytes) =>
-  (await decodePages(name, bytes).next()).value as Picture;
+  (await listPages(name, bytes))[0]();
 
 /** The image as a viewer shows it: upright, in sRGB, and its first page. */
 export const decodeImage = async (source: ByteSource) =>

@@ -35,3 +35,11 @@ export const gradientLine = ({ width, height }: Size, degrees: number) => {
     y2: height / 2 + down * reach,
   };
 };
+
+const PRINT_DPI = 200;
+/** Every phone can make a canvas this large. */
+const MAX_CANVAS_SIDE = 4096;
+
+/** The scale at which a page of this size, in points, becomes a picture. */
+export const pixelsPerPoint = ({ width, height }: Size) =>
+  Math.min(PRINT_DPI / 72, MAX_CANVAS_SIDE / Math.max(width, height));

@@ -31,7 +31,8 @@ const asStored = (file: Bytes): Page | undefined => {
   };
 };
 
-const readPages = async function* (
+/** Each page of an image, in a form that a PDF can hold. */
+export const picturesOf = async function* (
   name: string,
   file: Bytes,
 ): AsyncGenerator<Page, void, void> {
@@ -51,7 +52,7 @@ const readPages = async function* (
 export const imageAsPdf = async (name: string, file: Bytes) => {
   const document = await PDFDocument.create({ updateMetadata: false });
   try {
-    for await (const { picture, size } of readPages(name, file)) {
+    for await (const { picture, size } of picturesOf(name, file)) {
       await addPicturePage(document, picture, size);
     }
   } catch (error) {

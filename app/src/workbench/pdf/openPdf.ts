@@ -12,9 +12,10 @@ import { WorkbenchError } from "../errors";
 declare const fonts: FontFaceSet;
 
 const DATA_FOLDERS = {
-  cMapUrl: () => import("folder:pdfjs-dist/cmaps"),
-  standardFontDataUrl: () => import("folder:pdfjs-dist/standard_fonts"),
-  wasmUrl: () => import("folder:pdfjs-dist/wasm"),
+  cMapUrl: () => import("folder:pdfjs-dist/cmaps?bcmap$"),
+  standardFontDataUrl: () =>
+    import("folder:pdfjs-dist/standard_fonts?(pfb|ttf)$"),
+  wasmUrl: () => import("folder:pdfjs-dist/wasm?wasm$"),
 };
 
 /** Gives pdf.js its fonts and decoders from the bundle, not from a server. */

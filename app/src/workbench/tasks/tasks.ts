@@ -11,6 +11,7 @@ export const tasks = {
   makeIconSet: () => import("./makeIconSet"),
   makeThumbnail: () => import("./makeThumbnail"),
   mergePdf: () => import("./mergePdf"),
+  officeToPdf: () => import("./officeToPdf"),
   openPdfPages: () => import("./openPdfPages"),
   pdfToImages: () => import("./pdfToImages"),
   previewImage: () => import("./previewImage"),

@@ -1,4 +1,4 @@
-import UTIF from "utif2";
+import UTIF, { type IFD } from "utif2";
 
 import type { Bytes } from "../../bytes";
 import { orient } from "../orient";
@@ -8,21 +8,19 @@ import { readTiffPixels, valueOf, valuesOf } from "./tiffPixels";
 
 const REDUCED_COPY = 1;
 
-export const decodeTiffPages = async function* ({ buffer }: Bytes) {
-  for (const page of UTIF.decode(buffer)) {
-    if (valueOf(page, "subfileType", 0) & REDUCED_COPY) continue;
-    checkSize({
-      width: valueOf(page, "width"),
-      height: valueOf(page, "height"),
-    });
-    const profile = valuesOf(page, "iccProfile");
-    const stored = await fromPixels(
-      readTiffPixels(buffer, page),
-      profile && new Uint8Array(profile),
-    );
-    const orientation = valueOf(page, "orientation");
-    // Otherwise a long scan would hold every page in memory.
-    page.data = new Uint8Array();
-    yield orientation === 1 ? stored : orient(stored, orientation);
-  }
+const decodePage = async (file: ArrayBuffer, page: IFD) => {
+  checkSize({ width: valueOf(page, "width"), height: valueOf(page, "height") });
+  const profile = valuesOf(page, "iccProfile");
+  const stored = await fromPixels(
+    // UTIF leaves the samples on the page it is given, so it gets a copy.
+    readTiffPixels(file, { ...page }),
+    profile && new Uint8Array(profile),
+  );
+  const orientation = valueOf(page, "orientation");
+  return orientation === 1 ? stored : orient(stored, orientation);
 };
+
+export const listTiffPages = ({ buffer }: Bytes) =>
+  UTIF.decode(buffer)
+    .filter((page) => !(valueOf(page, "subfileType", 0) & REDUCED_COPY))
+    .map((page) => () => decodePage(buffer, page));

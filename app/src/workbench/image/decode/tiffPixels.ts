@@ -121,10 +121,10 @@ export const readTiffPixels = (file: ArrayBuffer, page: IFD) => {
   const photometric = valueOf(page, "photometric", WHITE_IS_ZERO);
   const compression = valueOf(page, "compression");
   const isJpeg = JPEG_COMPRESSIONS.includes(compression);
-  const isKnown =
-    photometric in COLOUR_COUNTS ||
-    photometric === PALETTE ||
-    (photometric === YCBCR && isJpeg);
+  const kinds = isJpeg ? [RGB, YCBCR] : [RGB, PALETTE, CMYK];
+  const isKnown = [WHITE_IS_ZERO, BLACK_IS_ZERO, ...kinds].includes(
+    photometric,
+  );
   if (!isKnown || !COMPRESSIONS.includes(compression) || bits > 16) {
     throw new Error("This kind of TIFF is not supported");
   }
