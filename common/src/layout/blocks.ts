@@ -1,11 +1,10 @@
 import { angleOf, enclose } from "../page/geometry";
 import type { Block, Line } from "../page/layout";
-import { lastOf, lowest, median, splitBefore, sum } from "./lists";
-import { lengthOf, sizeRatio, type Piece } from "./piece";
+import { createHeadingTest, type HeadingTest } from "./headings";
+import { lastOf, splitBefore, sum } from "./lists";
+import { lengthOf, overlapOf, sizeRatio, type Piece } from "./piece";
 import {
   endsSentence,
-  hasLowerCase,
-  isFigure,
   startsInLowerCase,
   startsListItem,
   wordCount,
@@ -24,63 +23,46 @@ const linesIn = (draft: Draft | undefined) =>
 
 /** A sentence that a column's foot cuts short goes on at the head of the next. */
 const carriesOver = (before: Piece[], after: Piece[]) => {
-  if (before.length < 2 || !after.length) return false;
   const [last, first] = [lastOf(before), after[0]];
+  if (
+    before.length < 2 ||
+    first.left < last.right - last.size ||
+    endsSentence(last.text)
+  )
+    return false;
+  const isFull =
+    wordCount(last) > 3 &&
+    lengthOf(last) > 0.95 * lengthOf(before[before.length - 2]);
   return (
-    first.left > last.right - last.size &&
-    sizeRatio(last, first) < 1.3 &&
-    !endsSentence(last.text) &&
-    startsInLowerCase(first.text)
+    startsInLowerCase(first.text) ||
+    (isFull && after.length > 1 && !startsListItem(first.text))
   );
 };
 
-const joinAcrossColumns = (drafts: Draft[]): Draft[] =>
+const continues = (
+  before: Piece[],
+  after: Piece[],
+  headingLevel: HeadingTest,
+) => {
+  if (!before.length || !after.length) return false;
+  const [last, first] = [lastOf(before), after[0]];
+  if (sizeRatio(last, first) > 1.25) return false;
+  const isNextLine =
+    overlapOf(last, first) > 0 && first.y - last.y < 1.5 * last.size;
+  return isNextLine
+    ? Boolean(headingLevel([...before, ...after]))
+    : carriesOver(before, after);
+};
+
+/** Joins paragraphs across columns, and the lines of a title. */
+const joinDrafts = (drafts: Draft[], headingLevel: HeadingTest): Draft[] =>
   splitBefore(
     drafts,
-    (draft, group) => !carriesOver(linesIn(lastOf(group)), linesIn(draft)),
+    (draft, group) =>
+      !continues(linesIn(lastOf(group)), linesIn(draft), headingLevel),
   ).map((group) =>
     group.length > 1 ? { lines: group.flatMap(linesIn) } : group[0],
   );
-
-const letterWidth = (line: Piece) => lengthOf(line) / line.text.length;
-
-/** Makes a function that gives the level of a heading, and nothing for text. */
-const createHeadingTest = (drafts: Draft[]) => {
-  const all = drafts.flatMap((draft) =>
-    "lines" in draft ? draft.lines : draft.grid.flat(2),
-  );
-  const ofEachWord = (measure: (line: Piece) => number) =>
-    all.flatMap((line) => line.spans.map(() => measure(line)));
-  const [bodySize, bodyWidth] = [
-    median(ofEachWord((line) => line.size)),
-    median(ofEachWord(letterWidth)),
-  ];
-  return (lines: Piece[], next: Piece[]) => {
-    const { text } = lastOf(lines);
-    if (
-      lines.length > 3 ||
-      sum(lines, wordCount) > 16 ||
-      isFigure(text) ||
-      /[.,;。]$/.test(text)
-    )
-      return undefined;
-    // Boxes are loose, so letters must be wider as well as taller.
-    const scale = lowest(lines, (line) =>
-      Math.min(line.size / bodySize, (1.15 * letterWidth(line)) / bodyWidth),
-    );
-    if (scale > 1.7) return 1;
-    if (scale > 1.25) return 2;
-    const isTitled =
-      /^\d+(?:\.\d+)+\.? /.test(text) ||
-      (!hasLowerCase(text) && /[A-Z]{4}/.test(text));
-    return isTitled &&
-      lines.length === 1 &&
-      next.length > 1 &&
-      hasLowerCase(next[0].text)
-      ? 3
-      : undefined;
-  };
-};
 
 const toLines = (pieces: Piece[], { angle, isBroken }: Context): Line[] =>
   pieces.map(({ spans }, index) => {
@@ -104,13 +86,17 @@ const toLines = (pieces: Piece[], { angle, isBroken }: Context): Line[] =>
 
 /** Names each draft's kind and gives it its boxes on the page. */
 export const toBlocks = (drafts: Draft[], context: Context): Block[] => {
-  const headingLevel = createHeadingTest(drafts);
+  const headingLevel = createHeadingTest(
+    drafts.flatMap((draft) =>
+      "grid" in draft ? draft.grid.flat(2) : draft.lines,
+    ),
+  );
   const boxOf = (lines: Line[]) =>
     enclose(
       lines.map((line) => line.box),
       context.angle,
     );
-  return joinAcrossColumns(drafts).map((draft, index, joined): Block => {
+  return joinDrafts(drafts, headingLevel).map((draft, index, joined): Block => {
     if ("grid" in draft) {
       const rows = draft.grid.map((cells) =>
         cells.map((cell) => ({ lines: toLines(cell, context) })),

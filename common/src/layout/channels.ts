@@ -47,7 +47,8 @@ export const findChannels = (sorted: Piece[]): Channel[] => {
     const isKnown = (channel: Channel) =>
       channel.first <= index &&
       index <= channel.last &&
-      overlapOf(channel, gap) > 0;
+      overlapOf(channel, gap) > 0 &&
+      channel.right > piece.left - 3 * piece.size;
     if (gap.left > -Infinity && !channels.some(isKnown))
       channels.push(trace(sorted, index, gap));
   });

@@ -13,7 +13,7 @@ import { toBands, toRows } from "./rows";
 import { wordCount } from "./wording";
 
 /** White across the whole width, in sizes, that can end a set of columns. */
-const SECTION_GAP = 1;
+const SECTION_GAP = 0.75;
 
 /** The part of a band of the page that lies beside a channel. */
 type Section = { pieces: Piece[]; isWholeBand: boolean; strength: number };
@@ -53,9 +53,10 @@ const weigh = (
   while (sections.length > 1 && isOutside(lastOf(sections), channel))
     sections.pop();
   // Only running text carries on below a gap; labels are read band by band.
-  const hasColumns = beside.some(
+  const wordyLines = beside.filter(
     (piece) => prose.get(piece)?.isCallout === false && wordCount(piece) >= 5,
   );
+  const hasColumns = wordyLines.length > 3;
   const strongest = best(sections, ({ strength }) => strength);
   const kept = sections.filter((each) => hasColumns || each === strongest);
   const pieces = kept.flatMap((section) => section.pieces);
@@ -83,7 +84,9 @@ const cut = (
     members.has(piece) ||
     (prose.has(piece) &&
       passages.has(prose.get(piece)) &&
-      (piece.left > channel.left || piece.right < channel.right));
+      (prose.get(piece)?.isCallout ||
+        piece.left > channel.left ||
+        piece.right < channel.right));
   const first = sorted.indexOf(beside[0]);
   const parts: Piece[][] = [[], [], [], []];
   sorted.forEach((piece, index) => {

@@ -2,10 +2,10 @@ import { BULLET } from "../page/listMarkers";
 import type { Channel } from "./channels";
 import { best, highest, median, pairsOf, quantile, shareOf } from "./lists";
 import { findNeighbours } from "./neighbours";
-import { areLevel, type Piece } from "./piece";
+import { areLevel, lengthOf, type Piece } from "./piece";
 import type { Prose } from "./prose";
 import { toBands, toRows } from "./rows";
-import { isFigure } from "./wording";
+import { isFigure, startsInLowerCase } from "./wording";
 
 /** The pieces that border on a channel, from the top down. */
 type Banks = [left: Piece[], right: Piece[]];
@@ -28,6 +28,9 @@ export const banksOf = (pieces: Piece[], channel: Channel): Banks => {
     ),
   ];
 };
+
+const isBulleted = (bank: Piece[]) =>
+  shareOf(bank, (piece) => BULLET.test(piece.text)) > 0.4;
 
 const holdsFigures = (bank: Piece[]): boolean =>
   shareOf(bank, (piece) => isFigure(piece.text)) > 0.4;
@@ -52,6 +55,35 @@ const alignment = ([left, right]: Banks) => {
 export const cutsTable = (banks: Banks): boolean =>
   banks[0].length > 1 && holdsFigures(banks[1]) && alignment(banks) > 0.6;
 
+/** The lines that follow a short line or an empty one, as a cell's first does. */
+const openingsOf = (bank: Piece[]) => {
+  const width = highest(bank, lengthOf);
+  return bank.filter((line, index) => {
+    const previous = bank[index - 1];
+    if (startsInLowerCase(line.text)) return false;
+    return (
+      !previous ||
+      line.y - previous.y > 1.8 * line.size ||
+      lengthOf(previous) < 0.85 * width
+    );
+  });
+};
+
+/** Paragraphs of two columns seldom start on one baseline; cells always do. */
+const openTogether = (banks: Banks, prose: Prose) => {
+  const [left, right] = banks.map(openingsOf);
+  const isShared = (line: Piece) =>
+    [left, right].every((openings) =>
+      openings.some((other) => areLevel(line, other, 0.28)),
+    );
+  const ofProse = [...left, ...right].filter((line) => prose.has(line));
+  return (
+    left.filter(isShared).length >=
+      Math.max(3, banks[0].length / LONGEST_CELL) &&
+    shareOf(ofProse, isShared) >= 0.7
+  );
+};
+
 /** Cells of wrapped text start together, row after row, under a thin strip of white. */
 export const formsRows = (
   pieces: Piece[],
@@ -64,9 +96,9 @@ export const formsRows = (
     )
   )
     return false;
-  const spaces = banksOf(pieces, channel)
-    .flatMap(pairsOf)
-    .map(([a, b]) => b.y - a.y - b.size);
+  const banks = banksOf(pieces, channel);
+  if (openTogether(banks, prose) && !isBulleted(banks[1])) return true;
+  const spaces = banks.flatMap(pairsOf).map(([a, b]) => b.y - a.y - b.size);
   const leading = quantile(spaces, 0.25);
   const bands = toBands(
     pieces,
@@ -115,7 +147,9 @@ export const gutterStrength = (
   );
   const [least, most] = [Math.min(...shares), Math.max(...shares)];
   if (least > 0.4 || lines * least > LONGEST_CELL) return 2 * lines;
-  if (shareOf(right, (piece) => BULLET.test(piece.text)) > 0.5) return lines;
+  const isCallout = (bank: Piece[]) =>
+    bank.every((piece) => prose.get(piece)?.isCallout);
+  if (isBulleted(right) || banks.some(isCallout)) return lines;
   if (shares[1] > 0.5 && isLineNumbering(left)) return 1;
   // What stands beside prose belongs to it only if it keeps to its baselines.
   const longest = highest(

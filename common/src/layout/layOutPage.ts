@@ -18,12 +18,13 @@ import { splitOffTables } from "./tables";
 const toDrafts = (runs: Span[][]): Draft[] => {
   straighten(runs);
   const pieces = attachDropCapitals(toPhrases(runs));
-  return splitIntoColumns(pieces, findProse(pieces))
+  const prose = findProse(pieces);
+  return splitIntoColumns(pieces, prose)
     .flatMap((column) => splitOffTables(toRows(column)))
     .flatMap((stretch): Draft[] =>
       "grid" in stretch
         ? [stretch]
-        : toParagraphs(stretch.rows).map((lines) => ({ lines })),
+        : toParagraphs(stretch.rows, prose).map((lines) => ({ lines })),
     );
 };
 

@@ -1,7 +1,8 @@
 import { BULLET } from "../page/listMarkers";
 import { isUnspaced } from "../page/scripts";
-import { highest, lastOf, pairsOf, quantile, splitBefore } from "./lists";
+import { lastOf, pairsOf, quantile, splitBefore } from "./lists";
 import {
+  areCentred,
   extentOf,
   joinPieces,
   lengthOf,
@@ -9,6 +10,7 @@ import {
   sizeRatio,
   type Piece,
 } from "./piece";
+import type { Prose } from "./prose";
 import type { Row } from "./rows";
 import {
   endsSentence,
@@ -45,53 +47,59 @@ const toPassages = (rows: Row[]): Piece[][] => {
 const firstWordWidth = (line: Piece) =>
   isUnspaced(line.text) ? line.size : lengthOf(line.spans[0]);
 
+/** A dash that starts a line within a sentence is no bullet. */
+const startsBullet = (line: Piece, paragraph: Piece[]) =>
+  BULLET.test(line.text) &&
+  (!/^[-–]/.test(line.text) ||
+    startsListItem(paragraph[0].text) ||
+    endsSentence(lastOf(paragraph).text));
+
 const startsParagraph = (
   line: Piece,
   paragraph: Piece[],
   around: Piece[],
+  prose: Prose,
 ): boolean => {
+  if (startsBullet(line, paragraph)) return true;
   const previous = lastOf(paragraph);
-  if (
-    BULLET.test(line.text) &&
-    !(
-      /^[-–]/.test(line.text) &&
-      !startsListItem(paragraph[0].text) &&
-      !endsSentence(previous.text)
-    )
-  )
-    return true;
+  const hasEnded = endsSentence(previous.text);
+  const shift = (line.left - previous.left) / line.size;
+  const isCentred = areCentred(line, previous) && Math.abs(shift) > 1;
   const margins = extentOf(around);
-  const isCentred =
-    Math.abs(line.left + line.right - previous.left - previous.right) <
-      line.size && Math.abs(line.left - previous.left) > line.size;
   const room = isCentred
     ? lengthOf(margins) - lengthOf(previous)
     : margins.right - previous.right;
   // A typesetter would have put the word there, if it were the same paragraph.
   const wouldFit = room > firstWordWidth(line) + line.size;
-  const hasEnded = endsSentence(previous.text);
   if (startsListItem(line.text))
     return wouldFit || hasEnded || startsListItem(paragraph[0].text);
   if (/\S[-¬]$/.test(previous.text)) return false;
+  if (prose.get(line)?.isCallout && prose.get(line) === prose.get(previous))
+    return hasEnded;
   if (startsInLowerCase(line.text) && !hasEnded && wordCount(previous) > 2) {
     return room > lengthOf(margins) / 2 + firstWordWidth(line);
   }
   // Short lines, as of an address, were broken on purpose.
-  if (wouldFit || highest(around, wordCount) < 4) return true;
-  const isIndented = line.left - previous.left > 0.6 * line.size && !isCentred;
-  const isOutdented = previous.left - line.left > 0.6 * line.size && !isCentred;
-  if (paragraph.length > 1) return hasEnded && (isIndented || isOutdented);
-  return hasEnded && isIndented && !startsListItem(previous.text);
+  const isRunning =
+    (prose.has(previous) && !isCentred) ||
+    (!hasEnded && wordCount(previous) >= 8);
+  if (wouldFit || !isRunning) return true;
+  if (!hasEnded || isCentred) return false;
+  // A first line may be indented, or may hang out as a list item's does.
+  return paragraph.length > 1
+    ? Math.abs(shift) > 0.6
+    : shift > 0.6 && !startsListItem(previous.text);
 };
 
 /** Groups the rows of a column into paragraphs of lines. */
-export const toParagraphs = (rows: Row[]): Piece[][] =>
+export const toParagraphs = (rows: Row[], prose: Prose): Piece[][] =>
   toPassages(rows).flatMap((lines) =>
     splitBefore(lines, (line, paragraph, index) =>
       startsParagraph(
         line,
         paragraph,
         lines.slice(Math.max(0, index - 4), index + 3),
+        prose,
       ),
     ),
   );

@@ -1,4 +1,4 @@
-import { highest, lowest, median, pairsOf, splitBefore } from "./lists";
+import { highest, lastOf, lowest, median, pairsOf, splitBefore } from "./lists";
 import { chainsOf, findNeighbours, type Neighbours } from "./neighbours";
 import {
   areLevel,
@@ -52,20 +52,34 @@ const survey = (gap: Extent, piece: Piece, { within }: Neighbours) => {
   return { edges, crossings };
 };
 
+const spacesOf = ({ spans, size }: Piece) =>
+  pairsOf(spans).map(([a, b]) => (b.left - a.right) / size);
+
+const DECIMAL_AMOUNT = /^[-($€£]*\d[\d,]*\.\d+[)%]?$/;
+
+/** Two amounts with nothing between them are two cells, however close. */
+const areAmounts = (a: Span, b: Span) =>
+  DECIMAL_AMOUNT.test(a.word.text) && DECIMAL_AMOUNT.test(b.word.text);
+
 /** Cuts runs that bridge a gutter or two cells, as the lines around them show. */
 const cutBridges = (pieces: Piece[]): Piece[] => {
   const neighbours = findNeighbours(pieces);
+  const usualSpace = median(pieces.flatMap(spacesOf));
+  const leastGap = Math.max(NARROWEST_GUTTER, Math.min(1.5 * usualSpace, 0.9));
   return pieces.flatMap((piece) => {
     const { spans, size } = piece;
     const parts = splitBefore(spans, (span, group, index) => {
-      if (span.left - spans[index - 1].right < NARROWEST_GUTTER * size)
-        return false;
+      const previous = spans[index - 1];
+      const isInitial = index === 1 && previous.size > 2 * span.size;
+      if (isInitial || areAmounts(previous, span)) return true;
+      if (span.left - previous.right < leastGap * size) return false;
       // Text of the other direction is out of order, so compare whole parts.
       const left = highest(group, (each) => each.right);
       const right = lowest(spans.slice(index), (each) => each.left);
       if (right - left > WIDEST_SPACE * size) return true;
-      const spaces = pairsOf(spans).map(([a, b]) => b.left - a.right);
-      const isWide = spans.length < 4 || right - left > 1.3 * median(spaces);
+      // In a justified line, every space is wide.
+      const usual = spans.length > 4 ? median(spacesOf(piece)) : 0;
+      const isWide = right - left > 1.3 * usual * size;
       return isWide && survey({ left, right }, piece, neighbours).edges >= 2;
     });
     return parts.length === 1 ? piece : parts.map(toPiece);
@@ -93,6 +107,7 @@ const belongTogether = (piece: Piece, next: Piece, neighbours: Neighbours) => {
     neighbours,
   );
   if (edges >= 2) return false;
+  if (areAmounts(lastOf(piece.spans), next.spans[0])) return crossings === 2;
   if (isFigure(piece.text) && isFigure(next.text))
     return gap < NARROWEST_GUTTER;
   return gap < [0.8, 1.2, WIDEST_SPACE][crossings];

@@ -1,3 +1,4 @@
+import { isUnspaced } from "../page/scripts";
 import type { Word } from "../page/words";
 import { highest, lowest, sum } from "./lists";
 
@@ -51,10 +52,27 @@ export const toPiece = (spans: Span[]): Piece => {
   };
 };
 
+/** Chinese and Japanese need no space where a line was cut in two. */
+const closeUp = (piece: Piece, before: Piece | undefined): Span[] => {
+  const isClosedUp =
+    before &&
+    piece.left - before.right < piece.size &&
+    isUnspaced(before.text.slice(-1)) &&
+    isUnspaced(piece.text[0]);
+  if (!isClosedUp) return piece.spans;
+  const [first, ...rest] = piece.spans;
+  return [
+    { ...first, word: { ...first.word, isJoinedToPrevious: true } },
+    ...rest,
+  ];
+};
+
 export const joinPieces = (pieces: Piece[]): Piece =>
   pieces.length === 1
     ? pieces[0]
-    : toPiece(pieces.flatMap((piece) => piece.spans));
+    : toPiece(
+        pieces.flatMap((piece, index) => closeUp(piece, pieces[index - 1])),
+      );
 
 export const byY = (a: Piece, b: Piece): number => a.y - b.y || a.left - b.left;
 export const byLeft = (a: Extent, b: Extent): number => a.left - b.left;

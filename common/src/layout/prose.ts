@@ -47,20 +47,22 @@ const isRunningText = (lines: Piece[]) => {
   );
 };
 
-/** A centred column of cells does not close with the end of a sentence. */
+/** Unlike a centred column of cells, it is one text that ends with its last line. */
 const isCallout = (lines: Piece[]) =>
   lines.length > 1 &&
   endsSentence(lastOf(lines).text) &&
+  shareOf(lines.slice(0, -1), ({ text }) => /[^.]\.$/.test(text)) < 0.4 &&
   !lines.some((line) => isFigure(line.text)) &&
   shareOf(pairsOf(lines), ([a, b]) => areCentred(a, b)) > 0.6 &&
   shareOf(pairsOf(lines), ([a, b]) => Math.abs(a.left - b.left) > a.size / 4) >=
     0.5;
 
-const startsPassage = (line: Piece, passage: Piece[]) => {
-  const previous = lastOf(passage);
-  const pitch = previous.y - (passage.at(-2)?.y ?? -Infinity);
+const startsPassage = (stack: Piece[], index: number) => {
+  const stepTo = (at: number) =>
+    at > 0 && at < stack.length ? stack[at].y - stack[at - 1].y : Infinity;
+  const [previous, line] = [stack[index - 1], stack[index]];
   return (
-    line.y - previous.y > 1.4 * pitch ||
+    stepTo(index) > 1.4 * Math.min(stepTo(index - 1), stepTo(index + 1)) ||
     (Math.abs(line.left - previous.left) > 5 * line.size &&
       !areCentred(line, previous))
   );
@@ -77,7 +79,7 @@ export const findProse = (pieces: Piece[]): Prose => {
   });
   const prose: Prose = new Map();
   for (const lines of stacks.flatMap((stack) =>
-    splitBefore(stack, startsPassage),
+    splitBefore(stack, (_line, _passage, index) => startsPassage(stack, index)),
   )) {
     const passage = { lineCount: lines.length, isCallout: isCallout(lines) };
     if (!passage.isCallout && !isRunningText(lines)) continue;

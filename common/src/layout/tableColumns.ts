@@ -1,13 +1,15 @@
-import { best } from "./lists";
+import { best, splitBefore } from "./lists";
 import {
   byLeft,
   extentOf,
   lengthOf,
   overlapOf,
+  toPiece,
   type Extent,
   type Piece,
 } from "./piece";
 import type { Row } from "./rows";
+import { isFigure } from "./wording";
 
 type Column = Extent & { rows: Set<Row> };
 
@@ -27,6 +29,9 @@ export const columnsUnder = <Found extends Extent>(
  * are one if no row has both, and a cell reaches over both or one is a title.
  */
 const areOneColumn = (a: Column, b: Column, rows: Row[]) => {
+  const isStray =
+    b.rows.size === 1 && a.rows.size > 5 && b.left - a.right < rows[0].size;
+  if (isStray) return true;
   if ([...a.rows].some((row) => b.rows.has(row))) return false;
   const isTitleOf = (title: Column, body: Column) =>
     title.rows.size === 1 &&
@@ -68,6 +73,37 @@ export const findColumns = (rows: Row[]): Extent[] => {
     } else merged.push(column);
   }
   return merged;
+};
+
+/**
+ * Cuts pieces at the spaces between columns, where cells are set so close that
+ * they were taken for one. A title over several columns stays whole: its parts
+ * would neither be figures nor fill the row.
+ */
+export const cutAtColumns = (row: Row, columns: Extent[]): Row => {
+  const columnOf = (span: Extent) =>
+    best(columns, (column) => overlapOf(span, column));
+  const cuts = row.pieces.map((piece) =>
+    columnsUnder(piece, columns).length > 1
+      ? splitBefore(
+          piece.spans,
+          (span, part) =>
+            columns.some((column) => overlapOf(span, column) > 0) &&
+            columnOf(span) !== columnOf(part[0]),
+        ).map(toPiece)
+      : [piece],
+  );
+  const fillsRow = cuts.flat().length >= Math.max(3, 0.8 * columns.length);
+  const areCells = (parts: Piece[]) =>
+    parts.every((part) => columnsUnder(part, columns).length === 1) &&
+    (fillsRow || parts.some((part) => isFigure(part.text)));
+  if (row.pieces.length === 1) return row;
+  return {
+    ...row,
+    pieces: cuts.flatMap((parts, index) =>
+      areCells(parts) ? parts : row.pieces[index],
+    ),
+  };
 };
 
 /** A row's pieces by column. One that spans several stands in the first. */

@@ -1,8 +1,8 @@
-import { lastOf, pairsOf, quantile, splitBefore } from "./lists";
+import { lastOf, median, pairsOf, quantile, splitBefore } from "./lists";
 import { joinPieces, type Extent, type Piece } from "./piece";
 import type { Row } from "./rows";
-import { columnsUnder, toCells } from "./tableColumns";
-import { isFigure, startsInLowerCase } from "./wording";
+import { columnsUnder, cutAtColumns, toCells } from "./tableColumns";
+import { isFigure, startsInLowerCase, wordCount } from "./wording";
 
 /** One baseline of a table: what each column has on it. */
 type TableLine = {
@@ -40,34 +40,52 @@ const isWrapped = (
   );
   const goesOn =
     stacks.length > 0 && stacks.every(([top, below]) => carriesOn(top, below));
-  if (isTight) return goesOn || stacks.length < Math.max(filled, filledAbove);
+  const oneGoesOn = stacks.some(([top, below]) => carriesOn(top, below));
+  if (isTight)
+    return oneGoesOn || stacks.length < Math.max(filled, filledAbove);
   // A label that wraps has its figures on its last line.
   if (stacks.length < filled) return goesOn && filledAbove === 1;
+  if (filled < filledAbove)
+    return goesOn || (!line.cells[0] && filled <= filledAbove / 2);
+  // Every cell wraps, if each is a phrase that began with a capital.
   return (
-    filled < filledAbove &&
-    (goesOn || (!line.cells[0] && filled <= filledAbove / 2))
+    oneGoesOn &&
+    stacks.every(([top]) => wordCount(top) > 1) &&
+    above[0].cells.every((first) => !first || !startsInLowerCase(first.text)) &&
+    stacks.some(([top]) => wordCount(top) > 3)
   );
+};
+
+/** Lines with figures start rows; without any, the wider steps do. */
+const measureRowPitch = (rows: Row[]) => {
+  const steps = pairsOf(rows);
+  const pitchOf = ([a, b]: [Row, Row]) => b.y - a.y;
+  const toFigures = steps.filter(([, row]) =>
+    row.pieces.some(({ text }) => isFigure(text)),
+  );
+  return toFigures.length > 1
+    ? median(toFigures.map(pitchOf))
+    : quantile(steps.map(pitchOf), 0.8);
 };
 
 /** The table's rows, each with its cells, each with its lines. */
 export const toGrid = (rows: Row[], columns: Extent[]): Piece[][][] => {
-  const lines = rows.map((row): TableLine => ({
-    row,
-    cells: toCells(row, columns).map((pieces) =>
-      pieces.length ? joinPieces(pieces) : undefined,
-    ),
-    isSpanning: row.pieces.some(
-      (piece) => columnsUnder(piece, columns).length > 1,
-    ),
-  }));
-  const rowPitch = quantile(
-    pairsOf(rows).map(([a, b]) => b.y - a.y),
-    0.75,
-  );
+  const lines = rows
+    .map((row) => cutAtColumns(row, columns))
+    .map((row): TableLine => ({
+      row,
+      cells: toCells(row, columns).map((pieces) =>
+        pieces.length ? joinPieces(pieces) : undefined,
+      ),
+      isSpanning: row.pieces.some(
+        (piece) => columnsUnder(piece, columns).length > 1,
+      ),
+    }));
+  const rowPitch = measureRowPitch(rows);
   return splitBefore(lines, (line, above) => {
     const pitch = line.row.y - lastOf(above).row.y;
     if (pitch > Math.min(1.2 * rowPitch, 2.2 * line.row.size)) return true;
-    return !isWrapped(line, above, pitch < 0.8 * rowPitch);
+    return !isWrapped(line, above, pitch < 0.85 * rowPitch);
   }).map((group) =>
     columns.map((_, column) =>
       group.flatMap(({ cells }) => cells[column] ?? []),
