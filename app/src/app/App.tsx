@@ -2,11 +2,13 @@ import { hide, preventAutoHideAsync } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useState } from "react";
 import { AppNavigator } from "@/app/AppNavigator";
+import { NeedsHttps, needsHttps } from "@/app/NeedsHttps";
 import { screens } from "@/app/screens";
 import { prepare, startupTasks } from "@/app/startup";
 import { attempt } from "@/common/toast/toast";
 import { AppProviders } from "@/context/AppProviders";
 import { useAppTheme } from "@/context/ThemeContext";
+import { JobTray } from "@/jobs/components/JobTray";
 import { WorkbenchHost } from "@/workbench/host/platform";
 
 void preventAutoHideAsync();
@@ -24,6 +26,7 @@ const Shell = () => {
       <StatusBar style={dark ? "light" : "dark"} />
       <WorkbenchHost />
       <AppNavigator screens={screens} first="Browser" />
+      <JobTray />
     </>
   );
 };
@@ -36,9 +39,5 @@ export const App = () => {
   }, []);
 
   if (!isReady) return null;
-  return (
-    <AppProviders>
-      <Shell />
-    </AppProviders>
-  );
+  return <AppProviders>{needsHttps ? <NeedsHttps /> : <Shell />}</AppProviders>;
 };

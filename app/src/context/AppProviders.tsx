@@ -5,6 +5,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { DialogHost } from "@/common/dialogs/showDialog";
 import { queryClient } from "@/common/queryClient";
+import { SheetHost } from "@/common/sheet/SheetHost";
 import { ToastHost } from "@/common/toast/ToastHost";
 import { LayoutProvider } from "@/context/LayoutContext";
 import { ThemeProvider } from "@/context/ThemeContext";
@@ -16,7 +17,7 @@ export const AppProviders = ({ children }: PropsWithChildren) => (
         <QueryClientProvider client={queryClient}>
           <LayoutProvider>
             <ThemeProvider>
-              {children}
+              <SheetHost>{children}</SheetHost>
               <DialogHost />
               <ToastHost />
             </ThemeProvider>

@@ -33,7 +33,7 @@ const desktop: Layout = {
   titleSize: 30,
 };
 
-const layoutFor = (width: number) => {
+export const layoutFor = (width: number) => {
   if (width >= 1024) return desktop;
   return width >= 768 ? tablet : phone;
 };

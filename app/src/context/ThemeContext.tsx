@@ -1,8 +1,9 @@
-import type { PropsWithChildren } from "react";
+import { type PropsWithChildren, useEffect } from "react";
 import { useColorScheme } from "react-native";
 import { PaperProvider, useTheme } from "react-native-paper";
 import { type AppTheme, darkTheme, lightTheme } from "@/assets/themes";
 import { Icon, type IconName } from "@/common/components/Icon";
+import { themeSystemParts } from "@/context/themeSystemParts";
 import { settings } from "@/storage/settings";
 
 /** Paper's own icons would be read aloud as part of their button's name. */
@@ -19,11 +20,11 @@ export const ThemeProvider = ({ children }: PropsWithChildren) => {
   const choice = settings.use(({ theme }) => theme);
   const isDark = (choice === "system" ? systemScheme : choice) === "dark";
 
+  const theme = isDark ? darkTheme : lightTheme;
+  useEffect(() => themeSystemParts(choice, theme), [choice, theme]);
+
   return (
-    <PaperProvider
-      theme={isDark ? darkTheme : lightTheme}
-      settings={paperSettings}
-    >
+    <PaperProvider theme={theme} settings={paperSettings}>
       {children}
     </PaperProvider>
   );

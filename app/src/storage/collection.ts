@@ -33,16 +33,21 @@ const stampsOf = <Fields>({ records, tombstones }: Snapshot<Fields>) => [
   ...tombstones,
 ];
 
-/** Each id keeps its newer side, record or tombstone. A tie keeps `ours`. */
-const mergeSnapshots = <Fields>(
+/** A tie goes by content, so that two devices settle it the same way. */
+const isNewer = (stamp: Stamp, rival: Stamp) => {
+  const lead = Date.parse(stamp.updatedAt) - Date.parse(rival.updatedAt);
+  return lead === 0 ? JSON.stringify(stamp) > JSON.stringify(rival) : lead > 0;
+};
+
+/** Each id keeps its newer side, record or tombstone. */
+export const mergeSnapshots = <Fields>(
   ours: Snapshot<Fields>,
   theirs: Snapshot<Fields>,
 ): Snapshot<Fields> => {
   const newest = new Map(stampsOf(ours).map((stamp) => [stamp.id, stamp]));
   for (const stamp of stampsOf(theirs)) {
     const rival = newest.get(stamp.id);
-    if (!rival || Date.parse(stamp.updatedAt) > Date.parse(rival.updatedAt))
-      newest.set(stamp.id, stamp);
+    if (!rival || isNewer(stamp, rival)) newest.set(stamp.id, stamp);
   }
   const dead = new Set([...ours.tombstones, ...theirs.tombstones]);
   const winners = [...newest.values()];

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
@@ -8,6 +9,7 @@ import { IconButton } from "@/common/components/IconButton";
 import { TopBar } from "@/common/components/TopBar";
 import { MAX_CONTENT_WIDTH, MAX_FORM_WIDTH } from "@/context/LayoutContext";
 import { makeStyles } from "@/hooks/makeStyles";
+import { useBackHandler } from "@/hooks/useBackHandler";
 
 interface ScreenProps extends PropsWithChildren {
   title: string;
@@ -55,6 +57,7 @@ export const Screen = ({
 }: ScreenProps) => {
   const { t } = useTranslation();
   const styles = useStyles();
+  useBackHandler(useIsFocused(), goBack);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <SafeAreaView role="main" style={[styles.column, isWide && styles.wide]}>

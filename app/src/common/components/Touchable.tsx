@@ -1,8 +1,9 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, type Ref, useState } from "react";
 import {
   Pressable,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from "react-native";
 import { TOUCH_TARGET } from "@/context/LayoutContext";
@@ -14,6 +15,7 @@ export interface TouchableProps extends Omit<
 > {
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
+  ref?: Ref<View>;
 }
 
 const useStyles = makeStyles(({ colors }) => ({

@@ -3,12 +3,11 @@ import { Modal, Pressable, StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { makeStyles } from "@/hooks/makeStyles";
+import { useBackHandler } from "@/hooks/useBackHandler";
 
 interface OverlayProps extends PropsWithChildren {
   label: string;
   onDismiss: () => void;
-  /** Leaves the screen behind undimmed, as a menu at the pointer does. */
-  isClear?: boolean;
 }
 
 const useStyles = makeStyles(({ colors }) => ({
@@ -17,13 +16,9 @@ const useStyles = makeStyles(({ colors }) => ({
 }));
 
 /** A layer over the screen that holds the focus. Escape, Back or a tap outside dismisses it. */
-export const Overlay = ({
-  label,
-  onDismiss,
-  isClear,
-  children,
-}: OverlayProps) => {
+export const Overlay = ({ label, onDismiss, children }: OverlayProps) => {
   const styles = useStyles();
+  useBackHandler(true, onDismiss);
   return (
     <Modal
       aria-label={label}
@@ -41,7 +36,7 @@ export const Overlay = ({
           aria-hidden
           tabIndex={-1}
           onPress={onDismiss}
-          style={[StyleSheet.absoluteFill, !isClear && styles.dimmed]}
+          style={[StyleSheet.absoluteFill, styles.dimmed]}
         />
         <KeyboardAvoidingView
           behavior="padding"

@@ -9,6 +9,8 @@ interface OpenDialog {
 const useDialogs = create<OpenDialog[]>(() => []);
 let nextId = 0;
 
+export const useHasDialog = () => useDialogs((open) => open.length > 0);
+
 /** Shows a dialog from anywhere, and resolves with what it passes to `close`. */
 export const showDialog = <Answer = void,>(
   render: (close: (answer: Answer) => void) => ReactNode,

@@ -26,6 +26,11 @@ export const common = defineStrings({
       title: "Discard your changes?",
       confirm: "Discard",
     },
+    https: {
+      title: "This page needs HTTPS",
+      message:
+        "Over plain HTTP, a web browser lets the app keep files only on the computer that runs the server. Open it there at localhost, or put the server behind an HTTPS proxy as docs/hosting.md describes, or use the phone app, which needs no HTTPS.",
+    },
     unreadableData:
       "Some saved data is damaged or comes from a newer version. It has been left as it is.",
   },
@@ -53,6 +58,11 @@ export const common = defineStrings({
     discard: {
       title: "¿Descartar los cambios?",
       confirm: "Descartar",
+    },
+    https: {
+      title: "Esta página necesita HTTPS",
+      message:
+        "Con HTTP sin cifrar, el navegador solo deja que la app guarde archivos en el ordenador que ejecuta el servidor. Ábrela allí en localhost, pon el servidor tras un proxy HTTPS como explica docs/hosting.md, o usa la app del teléfono, que no necesita HTTPS.",
     },
     unreadableData:
       "Algunos datos guardados están dañados o son de una versión más reciente. Se han dejado como estaban.",

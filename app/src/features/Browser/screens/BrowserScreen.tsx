@@ -1,7 +1,64 @@
-import { useTranslation } from "react-i18next";
-import { Screen } from "@/common/components/Screen";
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect } from "react";
+import { AppState, View } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+import { useLayout } from "@/context/LayoutContext";
+import { BrowserBar } from "@/features/Browser/components/BrowserBar";
+import { FolderView } from "@/features/Browser/components/FolderView";
+import { GrantCard } from "@/features/Browser/components/GrantCard";
+import { PathBar } from "@/features/Browser/components/PathBar";
+import { SelectionBar } from "@/features/Browser/components/SelectionBar";
+import { Sidebar } from "@/features/Browser/components/Sidebar";
+import { UnreadableDataNotice } from "@/features/Browser/components/UnreadableDataNotice";
+import { useListing } from "@/features/Browser/hooks/useListing";
+import {
+  canStepBack,
+  stepBack,
+  useBrowser,
+} from "@/features/Browser/services/browserStore";
+import { useBrowserStyles } from "@/features/Browser/styles/useBrowserStyles";
+import { useSource } from "@/files/sources";
+import { useBackHandler } from "@/hooks/useBackHandler";
 
 export const BrowserScreen = () => {
-  const { t } = useTranslation();
-  return <Screen title={t("common.loading")} />;
+  const styles = useBrowserStyles();
+  const { isWide } = useLayout();
+  const listing = useListing();
+  const { folder, shown, refresh } = listing;
+  const source = useSource(folder);
+  const isGranted = source?.access === "granted";
+  const isSelecting = useBrowser(({ selected }) => selected !== null);
+  const hasWayBack = useBrowser(canStepBack);
+  useBackHandler(useIsFocused() && hasWayBack, stepBack);
+
+  // Other apps may have changed the folder meanwhile.
+  useEffect(() => {
+    const subscription = AppState.addEventListener(
+      "change",
+      (state) => state === "active" && refresh(),
+    );
+    return () => subscription.remove();
+  }, [refresh]);
+
+  return (
+    <View style={styles.screen}>
+      {isWide && <Sidebar />}
+      <SafeAreaView
+        role="main"
+        edges={isWide ? ["top", "bottom", "right"] : undefined}
+        style={styles.main}
+      >
+        <BrowserBar folder={folder} shown={shown} isGranted={isGranted} />
+        {isGranted && <PathBar folder={folder} refresh={refresh} />}
+        <UnreadableDataNotice />
+        {source && !isGranted ? (
+          <GrantCard source={source} />
+        ) : (
+          <FolderView listing={listing} />
+        )}
+
+        {isSelecting && <SelectionBar shown={shown} />}
+      </SafeAreaView>
+    </View>
+  );
 };

@@ -1,0 +1,40 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="theme-color" content="#f8fafc" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      html {
+        color-scheme: light dark;
+        background: light-dark(#f8fafc, #0f172a);
+        -webkit-font-smoothing: antialiased;
+      }
+      body {
+        overflow: hidden;
+        overscroll-behavior: none;
+      }
+      #root {
+        display: flex;
+        overflow: clip;
+      }
+      :focus-visible {
+        outline: 2px solid var(--focus-ring);
+        outline-offset: -2px;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>This app needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,29 @@
+import dayjs from "dayjs";
+import "dayjs/locale/es";
+import localizedFormat from "dayjs/plugin/localizedFormat";
+import i18next, { t } from "i18next";
+import prettyBytes from "pretty-bytes";
+import type { FileEntry } from "@/files/types";
+
+dayjs.extend(localizedFormat);
+
+export const formatSize = (bytes: number) =>
+  prettyBytes(bytes, {
+    locale: i18next.language === "en" ? false : i18next.language,
+  });
+
+/** "Jan 6, 2027 9:41 AM", in the device's time zone. */
+export const formatTime = (isoTime: string) =>
+  dayjs(isoTime).locale(i18next.language).format("ll LT");
+
+/** Each is empty until the entry's details arrive. */
+export const detailsOf = ({ isDir, size, modifiedAt }: FileEntry) => {
+  const fileSize = size === null ? "" : formatSize(size);
+  return {
+    size: isDir ? t("browser.folder") : fileSize,
+    modified: modifiedAt ? formatTime(modifiedAt) : "",
+  };
+};
+
+export const describeEntry = (entry: FileEntry) =>
+  Object.values(detailsOf(entry)).filter(Boolean).join(" · ");

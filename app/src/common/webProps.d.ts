@@ -1,0 +1,9 @@
+import type { MouseEvent } from "react";
+
+/** What react-native-web adds to a View. Phones ignore these. */
+declare module "react-native" {
+  interface ViewProps {
+    inert?: boolean;
+    onContextMenu?: (event: MouseEvent<HTMLElement>) => void;
+  }
+}

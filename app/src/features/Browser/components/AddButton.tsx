@@ -1,0 +1,54 @@
+import { useTranslation } from "react-i18next";
+import { ScrollView } from "react-native";
+import { IconButton } from "@/common/components/IconButton";
+import { MenuRow } from "@/common/components/MenuRow";
+import { anchorOf } from "@/common/sheet/anchorOf";
+import { closeSheetAnd, openSheet } from "@/common/sheet/sheetStore";
+import { useAppTheme } from "@/context/ThemeContext";
+import { defaultLabel } from "@/features/ActionMenu/services/menu";
+import {
+  background,
+  findAction,
+  runByKey,
+} from "@/features/Browser/services/selections";
+import { useBrowserStyles } from "@/features/Browser/styles/useBrowserStyles";
+
+const ADDING_KEYS = [
+  "newFolder",
+  "newFile",
+  "importFiles",
+  "importPhotos",
+  "scan",
+];
+
+const AddMenu = () => (
+  <ScrollView contentContainerStyle={useBrowserStyles().sheetContent}>
+    {ADDING_KEYS.flatMap((key) => findAction(key) ?? []).map((action) => (
+      <MenuRow
+        key={action.key}
+        icon={action.icon}
+        label={defaultLabel(action)}
+        onPress={closeSheetAnd(() => runByKey(action.key, background()))}
+      />
+    ))}
+  </ScrollView>
+);
+
+/** The floating button, with each way to put something new in the open folder. */
+export const AddButton = () => {
+  const { t } = useTranslation();
+  const styles = useBrowserStyles();
+  const { colors } = useAppTheme();
+  const label = t("common.add");
+  return (
+    <IconButton
+      icon="plus"
+      label={label}
+      color={colors.onPrimary}
+      style={styles.addButton}
+      onPress={(event) =>
+        openSheet({ label, content: <AddMenu />, anchor: anchorOf(event) })
+      }
+    />
+  );
+};

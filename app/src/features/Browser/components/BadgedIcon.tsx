@@ -1,0 +1,38 @@
+import { View } from "react-native";
+import { EntryIcon } from "@/common/components/EntryIcon";
+import { Icon, type IconName } from "@/common/components/Icon";
+import { useEntryStyles } from "@/features/Browser/styles/useEntryStyles";
+import { useClipboard } from "@/files/clipboard";
+import type { FileEntry } from "@/files/types";
+
+/** An entry's icon, faded while it is hidden or cut, with its lock and hidden badges. */
+export const BadgedIcon = ({
+  entry,
+  size,
+}: {
+  entry: FileEntry;
+  size: number;
+}) => {
+  const styles = useEntryStyles();
+  const isCut = useClipboard(
+    ({ mode, paths }) => mode === "cut" && paths.includes(entry.path),
+  );
+  const badge = (name: IconName) => (
+    <View style={styles.badge}>
+      <Icon name={name} size={11} color={styles.badgeIcon.color} />
+    </View>
+  );
+  return (
+    <View>
+      <View style={(isCut || entry.hidden) && styles.faded}>
+        <EntryIcon entry={entry} size={size} />
+      </View>
+      {(entry.hidden || entry.locked) && (
+        <View style={styles.badges}>
+          {entry.hidden && badge("eye-off")}
+          {entry.locked && badge("lock")}
+        </View>
+      )}
+    </View>
+  );
+};

@@ -1,0 +1,63 @@
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Text } from "react-native-paper";
+import { CheckMark } from "@/common/components/CheckMark";
+import { IconButton } from "@/common/components/IconButton";
+import { Touchable } from "@/common/components/Touchable";
+import { detailsOf } from "@/common/format";
+import { useLayout } from "@/context/LayoutContext";
+import { BadgedIcon } from "@/features/Browser/components/BadgedIcon";
+import { type EntryProps, useEntry } from "@/features/Browser/hooks/useEntry";
+import { useEntryStyles } from "@/features/Browser/styles/useEntryStyles";
+
+export const EntryRow = memo((props: EntryProps) => {
+  const { entry, isMatch, onMenu } = props;
+  const { t } = useTranslation();
+  const styles = useEntryStyles();
+  const isDesktop = useLayout().breakpoint === "desktop";
+  const { detail, isSelected, highlight, cursorRing, press } = useEntry(props);
+  const columns = isDesktop && !isMatch && detailsOf(entry);
+
+  return (
+    <View style={[styles.row, highlight]}>
+      <Touchable {...press} style={[styles.rowBody, cursorRing]}>
+        <BadgedIcon entry={entry} size={isDesktop ? 38 : 44} />
+        <View style={styles.texts}>
+          <Text variant="bodyLarge" numberOfLines={1} ellipsizeMode="middle">
+            {entry.name}
+          </Text>
+          {!columns && (
+            <Text variant="bodySmall" numberOfLines={1} style={styles.detail}>
+              {detail || " "}
+            </Text>
+          )}
+        </View>
+        {columns && (
+          <>
+            <Text
+              variant="bodyMedium"
+              style={[styles.detail, styles.modifiedColumn]}
+            >
+              {columns.modified}
+            </Text>
+            <Text
+              variant="bodyMedium"
+              style={[styles.detail, styles.sizeColumn]}
+            >
+              {columns.size}
+            </Text>
+          </>
+        )}
+        {isSelected !== undefined && <CheckMark isChecked={isSelected} />}
+      </Touchable>
+      {isSelected === undefined && (
+        <IconButton
+          icon="dots-vertical"
+          label={t("browser.actionsFor", { name: entry.name })}
+          onPress={(event) => onMenu(entry, event)}
+        />
+      )}
+    </View>
+  );
+});

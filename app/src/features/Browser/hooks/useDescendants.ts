@@ -1,0 +1,53 @@
+import throttle from "lodash/throttle";
+import { useEffect, useState } from "react";
+import { showError } from "@/common/toast/toast";
+import { onFileChanges } from "@/files/changes";
+import { useMarks } from "@/files/marks";
+import { parentOf } from "@/files/paths";
+import { walk } from "@/files/read";
+import type { FileEntry } from "@/files/types";
+
+const SHOW_EVERY_MS = 100;
+const NOTHING = { entries: [] as FileEntry[], isComplete: false };
+
+/** All that lies in a folder's subfolders, as it is found. One walk serves a whole search. */
+export const useDescendants = (folder: string, isWanted: boolean) => {
+  const [found, setFound] = useState(NOTHING);
+  const [revision, setRevision] = useState(0);
+  const marks = useMarks();
+
+  useEffect(
+    () =>
+      isWanted
+        ? onFileChanges(() => setRevision((count) => count + 1))
+        : undefined,
+    [isWanted],
+  );
+
+  useEffect(() => {
+    if (!isWanted) return;
+    const controller = new AbortController();
+    const { signal } = controller;
+    const listings: FileEntry[][] = [];
+    const show = (isComplete: boolean) =>
+      signal.aborted || setFound({ entries: listings.flat(), isComplete });
+    const showSoFar = throttle(() => show(false), SHOW_EVERY_MS);
+    const collect = (entries: FileEntry[]) => {
+      if (entries.length === 0 || parentOf(entries[0].path) === folder) return;
+      listings.push(entries);
+      showSoFar();
+    };
+    walk(folder, collect, signal)
+      .catch((error: unknown) => signal.aborted || showError(error))
+      .finally(() => {
+        showSoFar.cancel();
+        show(true);
+      });
+    return () => {
+      controller.abort();
+      setFound(NOTHING);
+    };
+  }, [folder, isWanted, revision, marks]);
+
+  return found;
+};

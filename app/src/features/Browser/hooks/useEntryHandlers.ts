@@ -1,0 +1,59 @@
+import { type RefObject, useMemo } from "react";
+import { anchorOf } from "@/common/sheet/anchorOf";
+import { openSheet, useSheet } from "@/common/sheet/sheetStore";
+import type { EntryProps } from "@/features/Browser/hooks/useEntry";
+import {
+  select,
+  setCursor,
+  toggleSelected,
+  useBrowser,
+} from "@/features/Browser/services/browserStore";
+import { openEntry } from "@/features/Browser/services/openEntry";
+import {
+  browserMenu,
+  selectionAt,
+} from "@/features/Browser/services/selections";
+import type { FileEntry } from "@/files/types";
+
+/** On web, a press is a mouse or a keyboard event. */
+type WebPress = Partial<
+  Pick<MouseEvent, "shiftKey" | "ctrlKey" | "metaKey" | "type">
+>;
+
+/** Selects from the item last selected up to this one. */
+const selectUpTo = (shown: FileEntry[], entry: FileEntry) => {
+  const selected = [...(useBrowser.getState().selected ?? [])];
+  const paths = shown.map(({ path }) => path);
+  const ends = [selected.at(-1) ?? entry.path, entry.path]
+    .map((path) => paths.indexOf(path))
+    .filter((index) => index >= 0);
+  select([
+    ...selected,
+    ...paths.slice(Math.min(...ends), Math.max(...ends) + 1),
+  ]);
+};
+
+/** They keep their identity, so that a new listing redraws only the rows that changed. */
+export const useEntryHandlers = (shown: RefObject<FileEntry[]>) =>
+  useMemo(
+    (): Pick<EntryProps, "onPress" | "onMenu"> => ({
+      onPress: (entry, { nativeEvent }) => {
+        // The press that has just opened the menu ends here too.
+        if (useSheet.getState().isOpen) return;
+        const { shiftKey, ctrlKey, metaKey, type } = nativeEvent as WebPress;
+        if (type !== "keyup") setCursor(null);
+        if (shiftKey) return selectUpTo(shown.current, entry);
+        if (ctrlKey || metaKey || useBrowser.getState().selected)
+          return toggleSelected(entry.path);
+        openEntry(entry);
+      },
+      onMenu: (entry, event) =>
+        openSheet(
+          browserMenu(
+            selectionAt(shown.current, entry),
+            event && anchorOf(event),
+          ),
+        ),
+    }),
+    [shown],
+  );

@@ -1,0 +1,52 @@
+import { useDeferredValue, useMemo } from "react";
+import { foldForSearch, matcherFor } from "@/common/searchText";
+import { useDescendants } from "@/features/Browser/hooks/useDescendants";
+import { useBrowser } from "@/features/Browser/services/browserStore";
+import { sortEntries } from "@/features/Browser/services/sortEntries";
+import { useFolder } from "@/files/useFolder";
+import { settings } from "@/storage/settings";
+
+/** What the Browser shows: the open folder in order, or a search's matches, nearest first. */
+export const useListing = () => {
+  const folder = useBrowser((state) => state.folder);
+  const isSearching = useBrowser(({ query }) => query !== null);
+  const typed = useDeferredValue(
+    useBrowser(({ query }) => query?.trim() ?? ""),
+  );
+  const query = isSearching ? typed : "";
+  const { sortBy, sortDescending, showHidden } = settings.use((all) => all);
+  const { entries, error, refresh } = useFolder(folder);
+  const descendants = useDescendants(folder, isSearching);
+
+  const children = useMemo(
+    () =>
+      sortEntries(
+        (entries ?? []).filter(({ hidden }) => showHidden || !hidden),
+        sortBy,
+        sortDescending,
+      ),
+    [entries, showHidden, sortBy, sortDescending],
+  );
+
+  const matches = useMemo(() => {
+    if (!query) return null;
+    const isMatch = matcherFor(query);
+    return [...children, ...descendants.entries].filter(
+      ({ name, path }) =>
+        isMatch(foldForSearch(name)) &&
+        (showHidden || !path.includes("/.", folder.length)),
+    );
+  }, [query, children, descendants, showHidden, folder]);
+
+  return {
+    folder,
+    query,
+    shown: matches ?? children,
+    hiddenCount: (entries?.length ?? 0) - children.length,
+    isLoading: !error && (query ? !descendants.isComplete : entries === null),
+    error,
+    refresh,
+  };
+};
+
+export type Listing = ReturnType<typeof useListing>;

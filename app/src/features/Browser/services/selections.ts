@@ -1,0 +1,72 @@
+import { listActions } from "@/actions/listActions";
+import { runAction } from "@/actions/runAction";
+import type { Selection } from "@/actions/types";
+import type { Point } from "@/common/sheet/sheetStore";
+import { fits } from "@/features/ActionMenu/services/menu";
+import { menuSheet } from "@/features/ActionMenu/services/menuSheet";
+import {
+  select,
+  stopSelecting,
+  useBrowser,
+} from "@/features/Browser/services/browserStore";
+import { marksOf } from "@/files/marks";
+import { isHiddenName } from "@/files/names";
+import { nameOf, parentOf } from "@/files/paths";
+import { displayPath } from "@/files/sources";
+import type { FileEntry } from "@/files/types";
+
+/** A source's root goes by the source's name. */
+export const folderTitle = (folder: string) => nameOf(displayPath(folder));
+
+export const selectionOf = (entries: FileEntry[]): Selection => ({
+  entries,
+  folder: parentOf(entries[0].path),
+  isBackground: false,
+});
+
+/** The open folder itself, which is what empty space stands for. */
+export const background = (): Selection => {
+  const { folder } = useBrowser.getState();
+  const entry = {
+    path: folder,
+    name: folderTitle(folder),
+    isDir: true,
+    size: null,
+    modifiedAt: null,
+    hidden: isHiddenName(nameOf(folder)),
+    ...marksOf(folder),
+  };
+  return { entries: [entry], folder, isBackground: true };
+};
+
+/** A selected item, or empty space, stands for all that is selected. Any other item stands alone. */
+export const selectionAt = (shown: FileEntry[], target?: FileEntry) => {
+  const { selected } = useBrowser.getState();
+  if (target && !selected?.has(target.path)) return selectionOf([target]);
+  const entries = shown.filter(({ path }) => selected?.has(path));
+  return entries.length > 0 ? selectionOf(entries) : background();
+};
+
+export const browserMenu = (selection: Selection, anchor?: Point) => {
+  const canSelect = !selection.isBackground && !useBrowser.getState().selected;
+  const onSelect = () => select(selection.entries.map(({ path }) => path));
+  return menuSheet(
+    {
+      selection,
+      onRun: stopSelecting,
+      onSelect: canSelect ? onSelect : undefined,
+    },
+    anchor,
+  );
+};
+
+export const findAction = (key: string) =>
+  listActions().find((action) => action.key === key);
+
+/** For keys and buttons, which work whatever the menu has been edited to show. */
+export const runByKey = (key: string, selection: Selection) => {
+  const action = findAction(key);
+  if (!action || !fits(action, selection)) return;
+  stopSelecting();
+  runAction(action, selection);
+};

@@ -1,0 +1,66 @@
+import { useTranslation } from "react-i18next";
+import { navigate } from "@/app/navigation";
+import { Button } from "@/common/components/Button";
+import { EmptyState } from "@/common/components/EmptyState";
+import { IconButton } from "@/common/components/IconButton";
+import { Row } from "@/common/components/Row";
+import { Screen } from "@/common/components/Screen";
+import { Section } from "@/common/components/Section";
+import { attempt, showUndoToast } from "@/common/toast/toast";
+import { suffixOf } from "@/features/Templates/services/templateForm";
+import { type Template, templates } from "@/storage/templates";
+
+export const TemplatesScreen = () => {
+  const { t } = useTranslation();
+  const all = templates.useAll();
+
+  const remove = async (template: Template) => {
+    await templates.remove(template.id);
+    showUndoToast(t("common.deletedNamed", { name: template.name }), () =>
+      templates.save(template),
+    );
+  };
+
+  return (
+    <Screen
+      title={t("templates.title")}
+      footer={
+        <Button
+          mode="contained"
+          icon="plus"
+          onPress={() => navigate("TemplateEditor", {})}
+        >
+          {t("templates.add")}
+        </Button>
+      }
+    >
+      {all.length === 0 ? (
+        <EmptyState
+          icon="file-document-edit-outline"
+          title={t("templates.empty")}
+          message={t("templates.about")}
+        />
+      ) : (
+        <Section>
+          {all.map((template) => (
+            <Row
+              key={template.id}
+              icon="file-document-outline"
+              title={template.name}
+              description={suffixOf(template)}
+              aria-label={t("common.editNamed", { name: template.name })}
+              onPress={() => navigate("TemplateEditor", { template })}
+              actions={
+                <IconButton
+                  icon="trash-can-outline"
+                  label={t("common.deleteNamed", { name: template.name })}
+                  onPress={() => attempt(() => remove(template))}
+                />
+              }
+            />
+          ))}
+        </Section>
+      )}
+    </Screen>
+  );
+};

@@ -1,0 +1,168 @@
+import { defineStrings } from "@/i18n/defineStrings";
+
+export const browser = defineStrings({
+  en: {
+    appName: "Right Click",
+    places: "Places",
+    locations: "Locations",
+    manage: "Manage",
+    addFolder: "Add Folder",
+    path: "Path",
+    up: "Up one folder",
+    folder: "Folder",
+    locked: "locked",
+    hidden: "hidden",
+    items_one: "{{count}} item",
+    items_other: "{{count}} items",
+    actionsFor: "Actions for {{name}}",
+    folderActions: "Folder actions",
+    select: "Select",
+    selectAll: "Select all",
+    selectNone: "Select none",
+    stopSelecting: "Stop selecting",
+    selected_one: "{{count}} selected",
+    selected_other: "{{count}} selected",
+    search: "Search",
+    searchIn: "Search {{name}}",
+    stopSearching: "Stop searching",
+    noMatch: "No name matches “{{query}}”",
+    viewOptions: "View options",
+    showAs: { list: "Show as list", grid: "Show as grid" },
+    showHidden: "Show Hidden",
+    refresh: "Refresh",
+    sort: {
+      title: "Sort by",
+      name: "Name",
+      modified: "Date",
+      size: "Size",
+      kind: "Kind",
+      order: "Order",
+      ascending: "Ascending",
+      descending: "Descending",
+    },
+    empty: {
+      title: "No files yet",
+      message: "Add a file, then long-press it to see all that you can do.",
+      hidden_one:
+        "{{count}} hidden item is here. Turn on Show Hidden in the view options to see it.",
+      hidden_other:
+        "{{count}} hidden items are here. Turn on Show Hidden in the view options to see them.",
+    },
+    import: "Import",
+    importPhotos: "Import Photos",
+    importing_one: "Importing {{count}} item",
+    importing_other: "Importing {{count}} items",
+    imported_one: "Imported {{count}} item",
+    imported_other: "Imported {{count}} items",
+    onlyFiles: "Only files can be imported, not links or text",
+    drop: "Drop to import into {{name}}",
+    download: "Download",
+    grant: {
+      title: "{{name}} needs access",
+      button: "Grant Access",
+      missing:
+        "Choose a drive, or a folder on it. The app sees only what you choose.",
+      lapsed:
+        "Access has ended, or the drive is not connected. Connect it and grant access again.",
+      unsupported:
+        "This web browser cannot open folders. Use Chrome or Edge on a computer, or import files into the workspace.",
+      noStorage:
+        "This web browser gives the app no storage. Leave private browsing, or allow site data, and reload.",
+    },
+    forget: {
+      named: "Disconnect {{name}}",
+      question: "Disconnect “{{name}}”?",
+      message: "The app gives up its access. The files stay where they are.",
+      confirm: "Disconnect",
+    },
+    setAside: {
+      button: "Start Afresh",
+      question: "Start that data afresh?",
+      message:
+        "A copy of it is kept, and your files are not touched. If it comes from a newer version, update the app instead.",
+    },
+  },
+  es: {
+    appName: "Right Click",
+    places: "Lugares",
+    locations: "Ubicaciones",
+    manage: "Gestionar",
+    addFolder: "Añadir carpeta",
+    path: "Ruta",
+    up: "Subir una carpeta",
+    folder: "Carpeta",
+    locked: "bloqueado",
+    hidden: "oculto",
+    items_one: "{{count}} elemento",
+    items_other: "{{count}} elementos",
+    actionsFor: "Acciones para {{name}}",
+    folderActions: "Acciones de la carpeta",
+    select: "Seleccionar",
+    selectAll: "Seleccionar todo",
+    selectNone: "No seleccionar nada",
+    stopSelecting: "Dejar de seleccionar",
+    selected_one: "{{count}} seleccionado",
+    selected_other: "{{count}} seleccionados",
+    search: "Buscar",
+    searchIn: "Buscar en {{name}}",
+    stopSearching: "Dejar de buscar",
+    noMatch: "Ningún nombre coincide con «{{query}}»",
+    viewOptions: "Opciones de vista",
+    showAs: { list: "Ver como lista", grid: "Ver como cuadrícula" },
+    showHidden: "Mostrar ocultos",
+    refresh: "Actualizar",
+    sort: {
+      title: "Ordenar por",
+      name: "Nombre",
+      modified: "Fecha",
+      size: "Tamaño",
+      kind: "Tipo",
+      order: "Orden",
+      ascending: "Ascendente",
+      descending: "Descendente",
+    },
+    empty: {
+      title: "Aún no hay archivos",
+      message:
+        "Añade un archivo y mantenlo pulsado para ver todo lo que puedes hacer.",
+      hidden_one:
+        "Aquí hay {{count}} elemento oculto. Activa Mostrar ocultos en las opciones de vista para verlo.",
+      hidden_other:
+        "Aquí hay {{count}} elementos ocultos. Activa Mostrar ocultos en las opciones de vista para verlos.",
+    },
+    import: "Importar",
+    importPhotos: "Importar fotos",
+    importing_one: "Importando {{count}} elemento",
+    importing_other: "Importando {{count}} elementos",
+    imported_one: "Se importó {{count}} elemento",
+    imported_other: "Se importaron {{count}} elementos",
+    onlyFiles: "Solo se pueden importar archivos, no enlaces ni texto",
+    drop: "Suelta para importar en {{name}}",
+    download: "Descargar",
+    grant: {
+      title: "{{name}} necesita acceso",
+      button: "Conceder acceso",
+      missing:
+        "Elige una unidad o una de sus carpetas. La app solo ve lo que elijas.",
+      lapsed:
+        "El acceso ha caducado o la unidad no está conectada. Conéctala y vuelve a conceder acceso.",
+      unsupported:
+        "Este navegador no puede abrir carpetas. Usa Chrome o Edge en un ordenador, o importa archivos al espacio de trabajo.",
+      noStorage:
+        "Este navegador no da almacenamiento a la app. Sal de la navegación privada o permite los datos del sitio, y recarga.",
+    },
+    forget: {
+      named: "Desconectar {{name}}",
+      question: "¿Desconectar «{{name}}»?",
+      message:
+        "La app renuncia a su acceso. Los archivos se quedan donde están.",
+      confirm: "Desconectar",
+    },
+    setAside: {
+      button: "Empezar de cero",
+      question: "¿Empezar de cero con esos datos?",
+      message:
+        "Se guarda una copia y tus archivos no se tocan. Si son de una versión más reciente, actualiza la app.",
+    },
+  },
+});

@@ -1,0 +1,18 @@
+import { defineStrings } from "@/i18n/defineStrings";
+
+export const preview = defineStrings({
+  en: {
+    none: "No preview",
+    kinds: "Images, PDFs and text can be shown here.",
+    openElsewhere: "Open in Another App",
+    empty: "This file is empty",
+    cut: "Only the first {{size}} is shown.",
+  },
+  es: {
+    none: "Sin vista previa",
+    kinds: "Aquí se pueden ver imágenes, PDF y texto.",
+    openElsewhere: "Abrir en otra app",
+    empty: "Este archivo está vacío",
+    cut: "Solo se muestran los primeros {{size}}.",
+  },
+});
