@@ -53,7 +53,7 @@ export const readDocument = async (
   // One page more than there are threads keeps them busy and bounds the memory.
   const pages = await pLimit(workers.size + 1).map(
     choosePages(pageCount, ranges),
-    readPage,
+    (number) => workers.withPageRoom(() => readPage(number)),
   );
 
   const failure = pages.find((page) => page.failure)?.failure;

@@ -1,32 +1,31 @@
 import { createHash } from "node:crypto";
 import { layOutPage } from "@right-click/common/layout/layOutPage";
 import type { PageLayout } from "@right-click/common/page/layout";
-import type { ErrorCode } from "@right-click/common/api/errors";
+import type { TextRun } from "@right-click/common/page/words";
 import { ApiError } from "@/apiError";
 import type { Format } from "@/documents/format";
 import { toPageWords, transformRuns } from "@/documents/pageWords";
-import type { Picture, Source, SourcePage } from "@/documents/source";
+import { unreadableScript } from "@/documents/refusals";
+import type { Source, SourcePage } from "@/documents/source";
 import type { Engine, Reading, ReadingHints } from "@/ocr/engine";
 import type { Raster } from "@/pixels/raster";
 import type { Workers } from "@/workers/pool";
 
 type PageResult = { layout: PageLayout; failure?: ApiError };
 
-/** Faults of one page. Any other error ends the whole reading. */
-const PAGE_FAULTS: ErrorCode[] = [
-  "damaged_file",
-  "page_too_large",
-  "unreadable_script",
-];
+type Outcome = { page: SourcePage; read: TextRun[]; failure?: ApiError };
 
 /** Stands in for the size of a page that would not load. */
 const A4 = { width: 595, height: 842 };
+/** Hashing more than this would hold up the main thread. */
+const MAX_REMEMBERED_BYTES = 8_000_000;
 
-const asPageFault = (error: unknown) => {
-  if (error instanceof ApiError && PAGE_FAULTS.includes(error.code))
-    return error;
-  throw error;
+const asUnloadedPage = (error: unknown): Outcome => {
+  if (!(error instanceof ApiError)) throw error;
+  return { page: A4, read: [], failure: error };
 };
+
+const isInvisible = ({ words }: TextRun) => words[0].isInvisible;
 
 /** Makes the function that reads one page of a document, by its number. */
 export const createPageReader = (
@@ -48,40 +47,33 @@ export const createPageReader = (
     return reading;
   };
 
-  const readPicture = async (
-    { raster, toPage }: Picture,
-    { layer }: SourcePage,
-  ) => {
-    const { runs } = await (layer?.trusted.length
+  const readPage = async (page: SourcePage): Promise<Outcome> => {
+    if (!page.picture) return { page, read: [] };
+    const { raster, toPage } = page.picture;
+    const isSmallPart =
+      page.layer?.trusted.length && raster.data.length <= MAX_REMEMBERED_BYTES;
+    const { runs, unreadScript } = await (isSmallPart
       ? readOnce(raster)
       : engine(raster, hints, workers));
-    return transformRuns(runs, toPage);
+    const read = transformRuns(runs, toPage);
+    if (!unreadScript) return { page, read };
+    if (!page.layer?.doubted.some(isInvisible))
+      return { page, read, failure: unreadableScript(unreadScript) };
+    // With no reading to judge it by, another tool's OCR is taken as it is.
+    const trusted = [
+      ...page.layer.trusted,
+      ...page.layer.doubted.filter(isInvisible),
+    ];
+    return { page: { ...page, layer: { trusted, doubted: [] } }, read };
   };
 
   return async (number: number): Promise<PageResult> => {
-    let page: SourcePage = A4;
-    try {
-      page = await workers.run("loadPage", { ...source, index: number - 1 });
-      const read = page.picture ? await readPicture(page.picture, page) : [];
-      return {
-        layout: layOutPage(toPageWords(page, read, hints.rotation), number),
-      };
-    } catch (error) {
-      const failure = asPageFault(error);
-      // With no reading to judge it by, another tool's OCR is all there is.
-      const hidden =
-        page.layer?.doubted.filter(({ words }) => words[0].isInvisible) ?? [];
-      const layer = {
-        trusted: [...(page.layer?.trusted ?? []), ...hidden],
-        doubted: [],
-      };
-      return {
-        layout: layOutPage(
-          toPageWords({ ...page, layer }, [], hints.rotation),
-          number,
-        ),
-        failure,
-      };
-    }
+    const { page, read, failure } = await workers
+      .run("loadPage", { ...source, index: number - 1 })
+      .then(readPage, asUnloadedPage);
+    return {
+      layout: layOutPage(toPageWords(page, read, hints.rotation), number),
+      failure,
+    };
   };
 };

@@ -20,3 +20,9 @@ export const checkPageCount = (count: number) => {
     `The file has more pages than the limit of ${limits.pages}.`,
   );
 };
+
+export const unreadableScript = (script: string) =>
+  new ApiError(
+    "unreadable_script",
+    `The page has text in ${script}, which this server cannot read. A Tesseract .traineddata file in MODELS_DIR adds a script.`,
+  );

@@ -11,10 +11,11 @@ export type ReadingHints = {
 
 /** Boxes are in the raster's pixels. */
 export type Reading = {
-  rotation: Rotation;
   runs: TextRun[];
   /** Every line that was found, read or not, facing the way it was read. */
   lines: Ribbon[];
+  /** Writing on the page that nothing here can read, such as "the Thai script". */
+  unreadScript?: string;
 };
 
 /**

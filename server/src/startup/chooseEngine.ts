@@ -9,6 +9,8 @@ import {
 } from "@/models/obtainModels";
 import type { Engine } from "@/ocr/engine";
 import { createPaddleEngine } from "@/ocr/paddle/engine";
+import { createTesseractEngine } from "@/ocr/tesseract/engine";
+import { withOtherScripts } from "@/ocr/tesseract/otherScripts";
 import samplePage from "@/startup/samplePage.png";
 import type { Pool } from "@/workers/pool";
 
@@ -17,13 +19,6 @@ export type ChosenEngine = {
   advice?: string;
   read: Engine;
 };
-
-// Until the engines land: replace each of these three with its import.
-const readNothing: Engine = async () => ({ rotation: 0, runs: [], lines: [] });
-
-const createTesseractEngine: (folder: string) => Engine = () => readNothing;
-
-const withOtherScripts: (engine: Engine, folder: string) => Engine = (e) => e;
 
 const models = Object.values(ocrModels);
 

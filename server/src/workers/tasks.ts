@@ -1,6 +1,7 @@
 import { cutoutTasks } from "@/cutout/tasks";
 import { documentTasks } from "@/documents/tasks";
 import { paddleTasks } from "@/ocr/paddle/tasks";
+import { tesseractTasks } from "@/ocr/tesseract/tasks";
 import { searchableTasks } from "@/searchable/tasks";
 
 /** All that a worker thread can be asked to do. */
@@ -8,7 +9,7 @@ export const tasks = {
   ...cutoutTasks,
   ...documentTasks,
   ...searchableTasks,
-  ...paddleTasks,
+  ...paddleTasks, ...tesseractTasks,
 };
 
 type Tasks = typeof tasks;

@@ -1,0 +1,54 @@
+import {
+  angleOf,
+  centreOf,
+  heightOf,
+  turnBy,
+  widthOf,
+} from "@right-click/common/page/geometry";
+import type { TextRun, Word } from "@right-click/common/page/words";
+
+export const wordsIn = (runs: TextRun[]) => runs.flatMap(({ words }) => words);
+
+/** Makes a search for the words of `runs` that lie where a given word does. */
+export const searchByPlace = (runs: TextRun[]) => {
+  const placed = wordsIn(runs).map((word) => ({
+    word,
+    centre: centreOf(word.box),
+    width: widthOf(word.box),
+    height: heightOf(word.box),
+  }));
+  return ({ box }: Pick<Word, "box">): Word[] => {
+    const [x, y] = centreOf(box);
+    const [width, height] = [widthOf(box), heightOf(box)];
+    const level = turnBy(-angleOf(box));
+    return placed
+      .filter((other) => {
+        const [along, across] = level([
+          other.centre[0] - x,
+          other.centre[1] - y,
+        ]);
+        const sharedWidth = (width + other.width) / 2 - Math.abs(along);
+        return (
+          Math.abs(across) < Math.max(height, other.height) / 2 &&
+          sharedWidth > 0.4 * Math.min(width, other.width)
+        );
+      })
+      .map(({ word }) => word);
+  };
+};
+
+/** Splits runs around the words that fail the test. */
+export const keepWords = (
+  runs: TextRun[],
+  shouldKeep: (word: Word) => boolean,
+): TextRun[] =>
+  runs.flatMap((run) => {
+    const pieces: Word[][] = [[]];
+    for (const word of run.words) {
+      if (shouldKeep(word)) pieces[pieces.length - 1].push(word);
+      else pieces.push([]);
+    }
+    return pieces
+      .filter((words) => words.length > 0)
+      .map((words) => ({ ...run, words }));
+  });

@@ -1,0 +1,115 @@
+import {
+  heightOf,
+  type Mark,
+  middleOf,
+  widthOf,
+} from "@/ocr/tesseract/detect/marks";
+import { quantile, sumOf } from "@/ocr/tesseract/statistics";
+import { T } from "@/ocr/tesseract/tune";
+
+/** A line's letters from their ascenders to their descenders, straight or bent. */
+export type Band = {
+  marks: Mark[];
+  left: number;
+  right: number;
+  height: number;
+  middleAt: (x: number) => number;
+};
+
+/** The course of a line is smoothed over this many of its heights each way. */
+const SMOOTHING = T("smooth", 5);
+/** Keeps a few letters of unequal height from passing for a slope. */
+const STIFFNESS = T("stiff", 3);
+
+/** Fits a line through the marks around `x`, and gives its height there. */
+const courseOf = (marks: Mark[], size: number) => (x: number) => {
+  let [total, meanX, meanY, xx, xy] = [0, 0, 0, 0, 0];
+  for (const mark of marks) {
+    const dx = ((mark.left + mark.right) / 2 - x) / size;
+    const isOdd = heightOf(mark) < 0.5 * size || heightOf(mark) > 1.7 * size;
+    const weight =
+      (Math.exp(-((dx / SMOOTHING) ** 2) / 2) + 1e-9) *
+      (widthOf(mark) / size) *
+      (isOdd ? 0.05 : 1);
+    total += weight;
+    meanX += weight * dx;
+    meanY += weight * middleOf(mark);
+    xx += weight * dx * dx;
+    xy += weight * dx * middleOf(mark);
+  }
+  const slope =
+    (xy - (meanX * meanY) / total) /
+    (xx - meanX ** 2 / total + STIFFNESS * total);
+  return (meanY - slope * meanX) / total;
+};
+
+const toBand = (marks: Mark[]): Band => {
+  const size = quantile(marks.map(heightOf), 0.7);
+  const course = courseOf(marks, size);
+  const middles = marks.map((mark) => course((mark.left + mark.right) / 2));
+  const top = quantile(
+    marks.map((mark, index) => mark.top - middles[index]),
+    T("qt", 0.07),
+  );
+  const bottom = quantile(
+    marks.map((mark, index) => mark.bottom - middles[index]),
+    T("qb", 0.95),
+  );
+  return {
+    marks,
+    left: Math.min(...marks.map(({ left }) => left)),
+    right: Math.max(...marks.map(({ right }) => right)),
+    height: bottom - top,
+    middleAt: (x) => course(x) + (top + bottom) / 2,
+  };
+};
+
+/** Whether `part` lies within the line of `band`, or just past one of its ends. */
+const belongsTo = (part: Band, band: Band) => {
+  const gap = Math.max(part.left - band.right, band.left - part.right);
+  if (gap > T("join", 0.8) * band.height || part.height > 1.5 * band.height)
+    return false;
+  if (part.marks.length > 2 && part.height < 0.4 * band.height) return false;
+  const x = Math.max(
+    part.left,
+    Math.min(part.right, (band.left + band.right) / 2),
+  );
+  if (
+    Math.abs(part.marks[0].top - band.marks[0].top) >
+    band.right - band.left + 3 * band.height
+  )
+    return false;
+  const offset = Math.abs(
+    part.middleAt(x) -
+      band.middleAt(Math.max(band.left, Math.min(band.right, x))),
+  );
+  const isAccent = part.height < 0.45 * band.height && gap < 0;
+  return offset < (isAccent ? 0.75 : 0.5) * band.height;
+};
+
+const inkOf = ({ marks }: Band) => sumOf(marks, ({ area }) => area);
+
+/** Turns chains into bands, with dots, accents and broken-off ends joined to their lines. */
+export const toBands = (chains: Mark[][]): Band[] => {
+  const bands: Band[] = [];
+  const parts = chains
+    .map(toBand)
+    .map((band) => ({ band, ink: inkOf(band) }))
+    .sort((a, b) => b.ink - a.ink);
+  for (const { band: part } of parts) {
+    const home = bands.findIndex(
+      (band) =>
+        band.right - band.left > 1.5 * band.height &&
+        band.marks.length > 1 &&
+        belongsTo(part, band),
+    );
+    if (home < 0) bands.push(part);
+    else if (
+      part.left < bands[home].left ||
+      part.right > bands[home].right ||
+      part.marks.length > 2
+    )
+      bands[home] = toBand([...bands[home].marks, ...part.marks]);
+  }
+  return bands;
+};

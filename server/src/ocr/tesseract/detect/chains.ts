@@ -1,0 +1,86 @@
+import {
+  type Box,
+  heightOf,
+  type Mark,
+  widthOf,
+} from "@/ocr/tesseract/detect/marks";
+import { quantile } from "@/ocr/tesseract/statistics";
+import { T } from "@/ocr/tesseract/tune";
+
+/** Marks that follow one another. `top` and `bottom` are those of its right end. */
+type Chain = Box & { marks: Mark[] };
+
+/** In heights of the text: wider than a space, narrower than most gutters. */
+const MAX_GAP = T("gap", 1.8);
+const MAX_HEIGHT_RATIO = T("ratio", 2.6);
+/** The last few marks say where a line is heading, so a bent one is followed. */
+const MEMORY = 6;
+
+const fitOf = (chain: Chain, mark: Mark) => {
+  const shared =
+    Math.min(chain.bottom, mark.bottom) - Math.max(chain.top, mark.top);
+  if (shared <= 0) return 0;
+  const low = Math.min(heightOf(chain), heightOf(mark));
+  const high = Math.max(heightOf(chain), heightOf(mark));
+  const gap = (mark.left - chain.right) / high;
+  if (shared < 0.5 * low || high > MAX_HEIGHT_RATIO * low || gap > MAX_GAP)
+    return 0;
+  return (
+    shared / high +
+    Math.min(chain.marks.length, MEMORY) / (2 * MEMORY) +
+    (MAX_GAP - Math.max(0, gap)) / 4
+  );
+};
+
+const append = (chain: Chain, mark: Mark) => {
+  chain.marks.push(mark);
+  const recent = chain.marks.slice(-MEMORY);
+  chain.right = Math.max(chain.right, mark.right);
+  chain.top = quantile(
+    recent.map(({ top }) => top),
+    0.3,
+  );
+  chain.bottom = quantile(
+    recent.map(({ bottom }) => bottom),
+    0.6,
+  );
+};
+
+/** Sweeps from left to right, and adds each mark to the line that it best continues. */
+export const chainMarks = (marks: Mark[]): Mark[][] => {
+  const chains: Chain[] = [];
+  let open: Chain[] = [];
+  marks
+    .toSorted((a, b) => a.left - b.left)
+    .forEach((mark, index) => {
+      if (index % 64 === 0)
+        open = open.filter(
+          (chain) =>
+            mark.left - chain.right <
+            MAX_GAP * MAX_HEIGHT_RATIO * heightOf(chain),
+        );
+      let best: Chain | undefined;
+      let bestFit = 0;
+      for (const chain of open) {
+        const fit = fitOf(chain, mark);
+        if (fit > bestFit) [best, bestFit] = [chain, fit];
+      }
+      if (best) return append(best, mark);
+      const chain = { ...mark, marks: [mark] };
+      chains.push(chain);
+      open.push(chain);
+    });
+  return chains.map((chain) => chain.marks);
+};
+
+/** Whether a mark could be a letter or a word, and not a speck, a rule or a frame. */
+export const isLetterLike = (mark: Mark) => {
+  const [width, height] = [widthOf(mark), heightOf(mark)];
+  return (
+    height >= 4 &&
+    mark.area >= 6 &&
+    width < 20 * height &&
+    height < 20 * width &&
+    mark.area > 0.08 * width * height
+  );
+};

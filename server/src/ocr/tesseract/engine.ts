@@ -1,0 +1,88 @@
+import type { Rotation } from "@right-click/common/page/words";
+import type { Engine } from "@/ocr/engine";
+import { angleOf, reversed, type Ribbon } from "@/ocr/ribbon";
+import { facing, guessReading } from "@/ocr/tesseract/guess";
+import {
+  findLanguages,
+  isLatinOrCjk,
+  type Language,
+  languageNamed,
+} from "@/ocr/tesseract/languages";
+import {
+  lineReader,
+  type ReadLines,
+  readRuns,
+} from "@/ocr/tesseract/lineReader";
+import { withOtherScripts } from "@/ocr/tesseract/otherScripts";
+import { sumOf } from "@/ocr/tesseract/statistics";
+import { T } from "@/ocr/tesseract/tune";
+
+/** Lines that read worse than this may have been chained the wrong way. */
+const POOR_FIT = T("poor", 0.6);
+
+/** The lines that run as they would on a page that needs this turn. */
+const linesAt = (rotation: Rotation, sets: Ribbon[][]) => {
+  const alignment = (ribbon: Ribbon) =>
+    Math.cos(angleOf(ribbon) + (rotation * Math.PI) / 180);
+  return sets
+    .flatMap((ribbons) => [ribbons, ribbons.map(reversed)])
+    .map((ribbons) => ({
+      ribbons,
+      mean: sumOf(ribbons, alignment) / ribbons.length || 0,
+    }))
+    .reduce((best, other) => (other.mean > best.mean ? other : best)).ribbons;
+};
+
+const guessLines = async (
+  sets: Ribbon[][],
+  languages: Language[],
+  read: ReadLines,
+  rotation?: Rotation,
+) => {
+  const attempt = async (ribbons: Ribbon[], directions?: boolean[]) => {
+    const guess = await guessReading(ribbons, languages, read, directions);
+    if (process.env.V)
+      console.log(
+        "  guess",
+        guess.language.code,
+        guess.isReversed,
+        guess.fit.toFixed(2),
+      );
+    return { ...guess, lines: facing(ribbons, guess) };
+  };
+  if (rotation !== undefined) return attempt(linesAt(rotation, sets), [false]);
+  const [likely, crosswise] = sets;
+  const first = await attempt(likely);
+  if (first.fit >= POOR_FIT || !crosswise) return first;
+  const second = await attempt(crosswise);
+  return second.fit > Math.max(first.fit + 0.15, POOR_FIT) ? second : first;
+};
+
+const readingIn =
+  (languages: Language[]): Engine =>
+  async (page, { rotation }, workers) => {
+    const read = lineReader(page, workers);
+    const sets = await workers.run("findTextLines", page);
+    const { lines, language } = await guessLines(
+      sets,
+      languages,
+      read,
+      rotation,
+    );
+    return { lines, runs: await readRuns(lines, language, read) };
+  };
+
+/** The engine that needs no download. `folder` may hold more .traineddata files. */
+export const createTesseractEngine = (folder?: string): Engine => {
+  const languages = findLanguages(folder);
+  const untold = withOtherScripts(
+    readingIn(languages.filter(({ code }) => isLatinOrCjk(code))),
+    folder,
+  );
+  return async (page, hints, workers) => {
+    const engine = hints.language
+      ? readingIn([languageNamed(hints.language, languages)])
+      : untold;
+    return engine(page, hints, workers);
+  };
+};

@@ -1,0 +1,129 @@
+import { aspectOf, partOf, reversed, type Ribbon } from "@/ocr/ribbon";
+import type { Language } from "@/ocr/tesseract/languages";
+import type { LineWord } from "@/ocr/tesseract/read/readWithTesseract";
+import type { ReadLines } from "@/ocr/tesseract/lineReader";
+import { sumOf } from "@/ocr/tesseract/statistics";
+import { letterCount } from "@/ocr/tesseract/toRuns";
+import { T } from "@/ocr/tesseract/tune";
+
+/** A way to read some lines. */
+export type Guess = { language: Language; isReversed: boolean };
+
+/** `fit` runs from 0 for junk to 1 for sure words of the language. */
+export type TriedGuess = Guess & { fit: number };
+
+/** In heights of a line. */
+const PROBE_LENGTH = 12;
+const FEW_PROBES = T("few", 3);
+const MANY_PROBES = T("many", 8);
+/** No other guess can do much better than this. */
+const CONVINCING = T("conv", 0.85);
+/** A guess this far behind the best on a few lines is given up. */
+const CLEAR_LEAD = T("lead", 0.15);
+/** The first language is the commonest, so another must beat it by this much. */
+const HEAD_START = T("head", 0.01);
+
+export const facing = (ribbons: Ribbon[], { isReversed }: Guess) =>
+  isReversed ? ribbons.map(reversed) : ribbons;
+
+/** Stretches of the longer lines, from all over the page. */
+export const probesOf = (
+  ribbons: Ribbon[],
+  count: number,
+  length = PROBE_LENGTH,
+) => {
+  const longest = ribbons.toSorted((a, b) => aspectOf(b) - aspectOf(a));
+  const long = longest.filter(
+    (ribbon, rank) =>
+      rank < count ||
+      aspectOf(ribbon) > Math.min(length, aspectOf(longest[0]) / 2),
+  );
+  const step = Math.max(1, long.length / count);
+  return Array.from({ length: Math.min(count, long.length) }, (_, index) => {
+    const ribbon = long[Math.floor(index * step)];
+    return partOf(ribbon, 0, Math.min(1, length / aspectOf(ribbon)));
+  });
+};
+
+/** How well the words account for the length of their lines. */
+export const fitOf = (ribbons: Ribbon[], lines: LineWord[][]) => {
+  let [explained, inked] = [0, T("prior", 1)];
+  lines.forEach((words, index) => {
+    const aspect = aspectOf(ribbons[index]);
+    const lengthOf = ({ from, to }: LineWord) => (to - from) * aspect;
+    const worthOf = (word: LineWord) => {
+      if (letterCount(word) === 0) return 0;
+      return word.isInDictionary || !/\p{L}/u.test(word.text)
+        ? 1
+        : T("nodict", 0.8);
+    };
+    explained += sumOf(
+      words,
+      (word) => lengthOf(word) * word.confidence * worthOf(word),
+    );
+    inked += Math.max(sumOf(words, lengthOf), 0.6 * (aspect - 1));
+  });
+  return explained / inked;
+};
+
+/**
+ * Finds the language of some lines, and which way round they run, by reading
+ * samples in each way: a few for every guess, more for those that lead.
+ */
+export const guessReading = async (
+  ribbons: Ribbon[],
+  languages: Language[],
+  read: ReadLines,
+  directions = [false, true],
+): Promise<TriedGuess> => {
+  const [few, many] = [FEW_PROBES, MANY_PROBES].map((count) =>
+    probesOf(ribbons, count),
+  );
+  const attempt = async (
+    guess: Guess,
+    probes: Ribbon[],
+  ): Promise<TriedGuess> => {
+    const fit = fitOf(
+      probes,
+      await read(facing(probes, guess), guess.language),
+    );
+    if (process.env.G)
+      console.log(
+        "  ",
+        guess.language.code,
+        guess.isReversed,
+        probes.length,
+        fit.toFixed(2),
+      );
+    return {
+      ...guess,
+      fit: fit + (guess.language === languages[0] ? HEAD_START : 0),
+    };
+  };
+  const race = async (guesses: Guess[], probes: Ribbon[]) =>
+    Promise.all(guesses.map((guess) => attempt(guess, probes)));
+  const leadersOf = (tried: TriedGuess[]) =>
+    tried
+      .toSorted((a, b) => b.fit - a.fit)
+      .filter(({ fit }, _, [best]) => fit > best.fit - CLEAR_LEAD);
+
+  const [language, ...others] = languages;
+  const firsts = await race(
+    directions.map((isReversed) => ({ language, isReversed })),
+    few,
+  );
+  const ways = leadersOf(firsts);
+  if (ways.length === 1 && ways[0].fit > CONVINCING) return ways[0];
+
+  const likelyWays = ways[0].fit > 0.5 ? ways : firsts;
+  const rest = await race(
+    likelyWays.flatMap(({ isReversed }) =>
+      others.map((other) => ({ language: other, isReversed })),
+    ),
+    few,
+  );
+  const leaders = leadersOf([...firsts, ...rest]).slice(0, 4);
+  return leaders.length > 1 && many.length > few.length
+    ? leadersOf(await race(leaders, many))[0]
+    : leaders[0];
+};

@@ -1,0 +1,91 @@
+import type { Reading } from "@/ocr/engine";
+import { aspectOf, type Ribbon } from "@/ocr/ribbon";
+import { wordsIn } from "@/ocr/runs";
+import { type Guess, probesOf, type TriedGuess } from "@/ocr/tesseract/guess";
+import type { Language } from "@/ocr/tesseract/languages";
+import { quantile, sumOf } from "@/ocr/tesseract/statistics";
+import { isWellRead } from "@/ocr/tesseract/suspects";
+import { T } from "@/ocr/tesseract/tune";
+import type { Raster } from "@/pixels/raster";
+import type { Workers } from "@/workers/pool";
+
+/** Lines are readable in some language, in a script that has no data, or just poor. */
+export type Verdict = { guess?: Guess; unreadScript?: string };
+
+type Inquiry = {
+  page: Raster;
+  first: Reading;
+  suspects: Ribbon[];
+  languages: Language[];
+  guessAmong: (languages: Language[]) => Promise<TriedGuess>;
+};
+
+/** The detector's scale: 1 is a clear lead, but it is rash below this. */
+const SURE_OF_SCRIPT = T("osd", 4);
+/** Ideographs score lower, as they resemble one another's scripts. */
+const SURE_OF_IDEOGRAPHS = 0.6;
+const GOOD_FIT = T("good", 0.72);
+/** Enough if the detector names the same script. */
+const FAIR_FIT = T("fair", 0.4);
+
+const CJK_SCRIPTS = ["Chinese", "Japanese"];
+
+const hasReadCjk = ({ runs }: Reading) =>
+  wordsIn(runs).some(
+    (word) =>
+      isWellRead(word) &&
+      /[\p{Script=Han}\p{Script=Hiragana}]/u.test(word.text),
+  );
+
+/** Whether nearly all of the page is long, even lines that nothing could read. */
+const isUnreadPrint = (suspects: Ribbon[], { lines }: Reading) => {
+  const isLong = (line: Ribbon) => aspectOf(line) >= 7;
+  const long = suspects.filter(isLong);
+  const height = quantile(
+    long.map((line) => line.height),
+    0.5,
+  );
+  const even = long.filter(
+    (line) => Math.abs(line.height - height) < 0.25 * height,
+  );
+  return (
+    even.length >= 3 &&
+    sumOf(even, aspectOf) > 0.6 * sumOf(lines.filter(isLong), aspectOf)
+  );
+};
+
+/** Asks Tesseract's script detector, and holds its answer against trial readings. */
+export const identify = async (
+  { page, first, suspects, languages, guessAmong }: Inquiry,
+  workers: Workers,
+): Promise<Verdict> => {
+  const { name, confidence } = (await workers.run("detectScript", {
+    page,
+    ribbons: probesOf(suspects, 8, 16),
+  })) ?? { name: "", confidence: 0 };
+  const isCjk = CJK_SCRIPTS.includes(name);
+  const isSure = confidence >= (isCjk ? SURE_OF_IDEOGRAPHS : SURE_OF_SCRIPT);
+  if (process.env.V) console.log("  osd", name, confidence.toFixed(1));
+  if (isSure && (name === "Latin" || (isCjk && hasReadCjk(first)))) return {};
+
+  const ofScript = languages.filter(({ script }) => script === name);
+  const added = languages.filter(({ script }) => !script);
+  const guess = await guessAmong(
+    isSure && ofScript.length > 0 ? [...ofScript, ...added] : languages,
+  );
+  if (process.env.V)
+    console.log(
+      "  other",
+      guess.language.code,
+      guess.isReversed,
+      guess.fit.toFixed(2),
+    );
+  if (guess.fit >= (guess.language.script === name ? FAIR_FIT : GOOD_FIT))
+    return { guess };
+  if (name === "Latin" || (isSure && ofScript.length > 0) || hasReadCjk(first))
+    return {};
+  if (isSure) return { unreadScript: `the ${name} script` };
+  return isUnreadPrint(suspects, first)
+    ? { unreadScript: "an unknown script or in handwriting" }
+    : {};
+};

@@ -1,0 +1,62 @@
+import type { Engine, Reading } from "@/ocr/engine";
+import { angleOf, aspectOf, reversed, type Ribbon } from "@/ocr/ribbon";
+import { facing, guessReading } from "@/ocr/tesseract/guess";
+import {
+  findLanguages,
+  isLatinOrCjk,
+  type Language,
+  languageNamed,
+} from "@/ocr/tesseract/languages";
+import { lineReader, readRuns } from "@/ocr/tesseract/lineReader";
+import { mergeScripts } from "@/ocr/tesseract/mergeScripts";
+import { suspectLines, withoutJunk } from "@/ocr/tesseract/suspects";
+import { identify, type Verdict } from "@/ocr/tesseract/identify";
+
+/** Makes all lines run the way the longest does; a misreading may have turned some. */
+const aligned = (lines: Ribbon[], all: Ribbon[]) => {
+  const longest = all.reduce((best, line) =>
+    aspectOf(line) > aspectOf(best) ? line : best,
+  );
+  return lines.map((line) =>
+    Math.cos(angleOf(line) - angleOf(longest)) < 0 ? reversed(line) : line,
+  );
+};
+
+/**
+ * Lets Tesseract read the scripts that `engine` lacks. A page that `engine`
+ * reads well costs nothing more. `folder` may hold more .traineddata files.
+ */
+export const withOtherScripts = (engine: Engine, folder?: string): Engine => {
+  const languages = findLanguages(folder);
+  const others = languages.filter(({ code }) => !isLatinOrCjk(code));
+  return async (page, hints, workers): Promise<Reading> => {
+    if (hints.language && isLatinOrCjk(hints.language))
+      return engine(page, hints, workers);
+    const told = hints.language && languageNamed(hints.language, languages);
+    const first = await engine(page, hints, workers);
+    const doubted = told ? first.lines : suspectLines(first);
+    if (doubted.length === 0) return first;
+    const suspects = aligned(doubted, doubted);
+    const read = lineReader(page, workers);
+    const directions = hints.rotation === undefined ? undefined : [false];
+    const guessAmong = (languages: Language[]) =>
+      guessReading(suspects, languages, read, directions);
+    const { guess, unreadScript }: Verdict = told
+      ? { guess: await guessAmong([told]) }
+      : await identify(
+          { page, first, suspects, languages: others, guessAmong },
+          workers,
+        );
+    if (unreadScript)
+      return { ...first, runs: withoutJunk(first, suspects), unreadScript };
+    if (!guess) return first;
+    const lines = facing(aligned(first.lines, suspects), guess);
+    return {
+      lines,
+      runs: mergeScripts(
+        await readRuns(lines, guess.language, read),
+        first.runs,
+      ),
+    };
+  };
+};

@@ -1,0 +1,80 @@
+import { aspectOf, type Ribbon } from "@/ocr/ribbon";
+import { sampleRibbon } from "@/ocr/sampleRibbon";
+import type { Plane } from "@/ocr/tesseract/detect/inkMask";
+import { T } from "@/ocr/tesseract/tune";
+import type { Raster } from "@/pixels/raster";
+
+export const LINE_HEIGHT = T("h", 48);
+/** Light is evened out in stretches of this many pixels. */
+const STRETCH = 2 * LINE_HEIGHT;
+
+const greyOf = (planes: Float32Array, size: number) => {
+  if (planes.length === size) return Uint8Array.from(planes);
+  const grey = new Uint8Array(size);
+  for (let at = 0; at < size; at++)
+    grey[at] =
+      0.114 * planes[at] +
+      0.587 * planes[size + at] +
+      0.299 * planes[2 * size + at];
+  return grey;
+};
+
+/** Gives the brightness that a share of the pixels between two columns lie below. */
+const levelsOf = ({ data, width, height }: Plane, from: number, to: number) => {
+  const counts = new Uint32Array(256);
+  for (let y = 0; y < height; y++)
+    for (let x = from; x < to; x++) counts[data[y * width + x]] += 1;
+  return (share: number) => {
+    let left = share * (to - from) * height;
+    return counts.findIndex((count) => (left -= count) < 0);
+  };
+};
+
+/** A ribbon as Tesseract was taught to expect it: straight, black on white. */
+export const lineImage = (page: Raster, ribbon: Ribbon): Plane => {
+  const height = LINE_HEIGHT;
+  const width = Math.max(
+    height,
+    Math.round(aspectOf(ribbon) * height * T("wide", 1)),
+  );
+  const data = greyOf(
+    sampleRibbon(page, ribbon, height, width),
+    width * height,
+  );
+  const line = { data, width, height };
+
+  const overall = levelsOf(line, 0, width);
+  const isLightOnDark =
+    overall(0.98) - overall(0.5) > overall(0.5) - overall(0.02);
+  if (isLightOnDark) data.forEach((value, at) => (data[at] = 255 - value));
+
+  const contrast = overall(0.98) - overall(0.02);
+  const stops = Array.from(
+    { length: Math.ceil(width / STRETCH) + 1 },
+    (_, stop) => {
+      const level = levelsOf(
+        line,
+        Math.max(0, (stop - 1) * STRETCH),
+        Math.min(width, (stop + 1) * STRETCH),
+      );
+      const paper = level(T("paper", 0.65));
+      return {
+        paper,
+        ink: Math.min(
+          level(T("inkq", 0.01)),
+          paper - Math.max(8, contrast / 2),
+        ),
+      };
+    },
+  );
+  for (let x = 0; x < width; x++) {
+    const [before, after] = stops.slice(Math.floor(x / STRETCH));
+    const share = (x % STRETCH) / STRETCH;
+    const paper = before.paper + (after.paper - before.paper) * share;
+    const ink = before.ink + (after.ink - before.ink) * share;
+    for (let at = x; at < data.length; at += width)
+      data[at] =
+        255 * Math.max(0, Math.min(1, (data[at] - ink) / (paper - ink)));
+  }
+  return line;
+};

@@ -1,0 +1,84 @@
+import type { Ribbon } from "@/ocr/ribbon";
+import type { Language } from "@/ocr/tesseract/languages";
+import {
+  ENGINE_MODE,
+  type Session,
+  withSession,
+} from "@/ocr/tesseract/read/core";
+import { lineImage } from "@/ocr/tesseract/read/lineImage";
+import { T } from "@/ocr/tesseract/tune";
+import type { Raster } from "@/pixels/raster";
+
+/** `from` and `to` are shares of the way along the ribbon. */
+export type LineWord = {
+  text: string;
+  from: number;
+  to: number;
+  confidence: number;
+  isInDictionary: boolean;
+};
+
+type Job = { page: Raster; ribbons: Ribbon[]; language: Language };
+
+const WORD_LEVEL = "5";
+const RAW_LINE_MODE = String(T("psm", 7));
+
+/** Tesseract boxes each Korean syllable apart; only its plain text has the true spaces. */
+const wordsShown = (session: Session, imageWidth: number) => {
+  const rows = session
+    .GetTSVText(0)
+    .split("\n")
+    .map((row) => row.split("\t"));
+  const line = session.GetUTF8Text();
+  const words: Omit<LineWord, "isInDictionary">[] = [];
+  let position = 0;
+  for (const row of rows) {
+    const text = row[0] === WORD_LEVEL && row[11].trim();
+    if (!text) continue;
+    const [left, , width, , percent] = row.slice(6, 11).map(Number);
+    const word = {
+      text,
+      from: left / imageWidth,
+      to: (left + width) / imageWidth,
+      confidence: percent / 100,
+    };
+    const previous = line.startsWith(text, position) && words.pop();
+    position = line.indexOf(text, position) + text.length;
+    words.push(
+      previous
+        ? {
+            text: previous.text + text,
+            from: Math.min(previous.from, word.from),
+            to: Math.max(previous.to, word.to),
+            confidence: Math.min(previous.confidence, word.confidence),
+          }
+        : word,
+    );
+  }
+  return words;
+};
+
+const isInDictionary = (session: Session, text: string) => {
+  const letters = text.replace(/^\P{L}+|[^\p{L}\p{M}]+$/gu, "");
+  return letters !== "" && session.IsValidWord(letters) > 0;
+};
+
+/** Reads each ribbon as one line, and gives its words in reading order. */
+export const readWithTesseract = ({ page, ribbons, language }: Job) =>
+  withSession(language, ENGINE_MODE.lstm, (session, show) => {
+    session.SetVariable("tessedit_pageseg_mode", RAW_LINE_MODE);
+    session.SetVariable("tessedit_do_invert", "0");
+    session.SetVariable("preserve_interword_spaces", "1");
+    session.SetVariable(
+      "tessedit_char_blacklist",
+      language.unusedLetters ?? "",
+    );
+    return ribbons.map((ribbon): LineWord[] => {
+      const image = lineImage(page, ribbon);
+      show(image);
+      return wordsShown(session, image.width).map((word) => ({
+        ...word,
+        isInDictionary: isInDictionary(session, word.text),
+      }));
+    });
+  });

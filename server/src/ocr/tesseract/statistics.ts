@@ -1,0 +1,8 @@
+export const sumOf = <Item>(items: Item[], valueOf: (item: Item) => number) =>
+  items.reduce((sum, item) => sum + valueOf(item), 0);
+
+/** The value that `share` (0 to 1) of the values lie below. */
+export const quantile = (values: ArrayLike<number>, share: number) =>
+  Float32Array.from(values).sort()[
+    Math.min(values.length - 1, Math.floor(values.length * share))
+  ];
