@@ -39,7 +39,7 @@ export const reservedFolder = (path: string, purpose: string) =>
   joinPath(rootOf(path), RESERVED_PREFIX + purpose);
 
 export const isReserved = (path: string) =>
-  path.startsWith(RESERVED_PREFIX, path.indexOf("/", 1) + 1);
+  segmentsOf(path).at(1)?.toLowerCase().startsWith(RESERVED_PREFIX) ?? false;
 
 export const trashOf = (path: string) => reservedFolder(path, "trash");
 

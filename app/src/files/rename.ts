@@ -42,7 +42,9 @@ const orderSteps = (folder: string, renames: Rename[]) => {
   return [...asides, ...finals];
 };
 
-const planRenames = async (renames: Rename[]) => {
+/** Changes nothing, and throws what `renameAll` would refuse with. */
+export const planRenames = async (wanted: Rename[]) => {
+  const renames = wanted.filter(({ path, name }) => name !== nameOf(path));
   for (const { path, name } of renames) {
     assertNotRoot(path);
     assertUnlocked(path);
@@ -71,10 +73,8 @@ const planRenames = async (renames: Rename[]) => {
 };
 
 /** Renames all the items or none. Names may swap, or change only in case. */
-export const renameAll = (renames: Rename[], task?: Task) => {
-  const changing = renames.filter(({ path, name }) => name !== nameOf(path));
-  return transact({ plan: () => planRenames(changing) }, task);
-};
+export const renameAll = (renames: Rename[], task?: Task) =>
+  transact({ plan: () => planRenames(renames) }, task);
 
 /** Adds or drops the leading dot; a name that is taken gets "-2". */
 export const setHidden = async (

@@ -106,6 +106,7 @@ export const deleteForever = (
         changes.push({ kind: "removed", path });
       });
       await closeSlotsOf(items);
+      return changes;
     } finally {
       await announce(changes);
     }

@@ -1,8 +1,11 @@
 import { v4 as uuid } from "uuid";
 import { create } from "zustand";
+import { messageOf } from "@/common/messageOf";
+import { isFileError } from "@/files/errors";
 import type { Task } from "@/files/types";
 
-const MAX_RUNNING = 3;
+/** Kinds queue apart, so that a delete never waits for a long OCR. */
+const MAX_RUNNING_OF_A_KIND = 2;
 /** Finer steps of progress would only cost renders. */
 const PROGRESS_STEP = 0.01;
 
@@ -76,19 +79,22 @@ const execute = async (id: string, { attempt, controller }: Work) => {
   try {
     reportDone = await attempt({ signal, onProgress });
   } catch (cause) {
-    if (signal.aborted) return end(id, { status: "cancelled" });
-    const error = cause instanceof Error ? cause.message : String(cause);
-    return end(id, { status: "failed", error, cause });
+    if (signal.aborted || isFileError(cause, "cancelled"))
+      return end(id, { status: "cancelled" });
+    return end(id, { status: "failed", error: messageOf(cause), cause });
   }
   end(id, { status: "done", progress: 1 });
   reportDone();
 };
 
+const hasRoom = ({ kind }: Job) =>
+  allJobs().filter((job) => job.kind === kind && job.status === "running")
+    .length < MAX_RUNNING_OF_A_KIND;
+
 const startNext = () => {
-  const running = allJobs().filter(({ status }) => status === "running");
-  const next = allJobs().find(({ status }) => status === "queued");
+  const next = allJobs().find((job) => job.status === "queued" && hasRoom(job));
   const work = next && works.get(next.id);
-  if (work && running.length < MAX_RUNNING) void execute(next.id, work);
+  if (work) void execute(next.id, work);
 };
 
 export const startJob = <Result>({

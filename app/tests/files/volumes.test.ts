@@ -1,8 +1,6 @@
 import { toStream } from "@/files/content";
+import { failsWith } from "./support/failsWith";
 import { addDrive, VOLUME_KINDS } from "./support/volumes";
-
-const failsWith = (call: Promise<unknown>, code: string) =>
-  expect(call).rejects.toMatchObject({ code });
 
 describe.each(VOLUME_KINDS)("the Volume contract: %s", (kind) => {
   const open = (files = {}) => addDrive(kind, "a", files);

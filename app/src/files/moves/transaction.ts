@@ -67,17 +67,21 @@ const makeSteps = async (
 };
 
 const finish = async (id: string, entry: JournalEntry, copiedAtMs: number) => {
+  const { originals } = entry;
+  await announce(entry.changes);
+  await journal.write(id, { ...entry, ...NO_PLAN, originals });
   try {
-    for (const move of entry.originals) await removeOriginals(move, copiedAtMs);
+    for (const move of originals) await removeOriginals(move, copiedAtMs);
   } catch (error) {
     // Only a source that is away is worth another try later.
     if (!isFileError(error, "noAccess")) await close(id, entry);
     throw new FileError("originalsKept", "", error);
   } finally {
-    await announce(entry.changes);
+    await announce(
+      originals.map(({ from }) => ({ kind: "changed", path: from })),
+    );
   }
   // The work is done; a staging folder that stays is swept at the next start.
-  await journal.write(id, { ...entry, ...NO_PLAN });
   await Promise.allSettled([close(id, entry)]);
 };
 

@@ -1,6 +1,6 @@
 import { del, get, set } from "idb-keyval";
 import { v4 as uuid } from "uuid";
-import { createHandleVolume } from "@/files/volumes/handleVolume";
+import { createHandleVolume, isPresent } from "@/files/volumes/handleVolume";
 import { type Grants, WORKSPACE_TOKEN } from "@/files/volumes/types";
 
 const READ_WRITE = { mode: "readwrite" } as const;
@@ -15,10 +15,7 @@ const isUsable = async (handle: FileSystemDirectoryHandle, mayAsk: boolean) => {
   const state = await (mayAsk
     ? handle.requestPermission(READ_WRITE)
     : handle.queryPermission(READ_WRITE));
-  if (state !== "granted") return false;
-  // A grant outlives a folder that was deleted or unplugged.
-  const [firstName] = await Promise.allSettled([handle.keys().next()]);
-  return firstName.status === "fulfilled";
+  return state === "granted" && isPresent(handle);
 };
 
 /** Handles are kept in IndexedDB, each under its token. */

@@ -18,18 +18,30 @@ const lastName = (at: Location) => at.at(-1) ?? "";
 const isNamed = (error: unknown, name: string) =>
   (error as Error).name === name;
 
-const explained = async <T>(at: Location, call: Promise<T>) => {
-  try {
-    return await call;
-  } catch (cause) {
-    if (isFileError(cause)) throw cause;
-    const code = CODES[(cause as Error).name] ?? "failed";
-    throw new FileError(code, lastName(at), cause);
-  }
-};
+/** A handle, and its grant, outlive a folder that was deleted or unplugged. */
+export const isPresent = (folder: FileSystemDirectoryHandle) =>
+  folder
+    .keys()
+    .next()
+    .then(
+      () => true,
+      () => false,
+    );
 
 /** A volume on OPFS, or on a real folder through File System Access. */
 export const createHandleVolume = (root: FileSystemDirectoryHandle): Volume => {
+  const explained = async <T>(at: Location, call: Promise<T>) => {
+    try {
+      return await call;
+    } catch (cause) {
+      if (isFileError(cause)) throw cause;
+      // An unplugged drive answers "not found" for everything on it.
+      if (!(await isPresent(root))) throw new FileError("noAccess", "", cause);
+      const code = CODES[(cause as Error).name] ?? "failed";
+      throw new FileError(code, lastName(at), cause);
+    }
+  };
+
   const folderAt = async (at: Location) => {
     let folder = root;
     for (const name of at) folder = await folder.getDirectoryHandle(name);
@@ -50,21 +62,11 @@ export const createHandleVolume = (root: FileSystemDirectoryHandle): Volume => {
     });
   };
 
-  const findHandle = async (at: Location) => {
-    try {
-      return await explained(at, handleAt(at));
-    } catch (error) {
-      if (!isFileError(error, "notFound")) throw error;
-      // An unplugged drive answers "not found" for everything on it.
-      await root
-        .keys()
-        .next()
-        .catch((cause: unknown) => {
-          throw new FileError("noAccess", root.name, cause);
-        });
-      return null;
-    }
-  };
+  const findHandle = (at: Location) =>
+    explained(at, handleAt(at)).catch((error: unknown) => {
+      if (isFileError(error, "notFound")) return null;
+      throw error;
+    });
 
   /** The API opens or overwrites what is there, so each creation looks first. */
   const parentOfNew = async (at: Location) => {
