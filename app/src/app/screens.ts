@@ -7,6 +7,7 @@ import { ServerScreen } from "@/features/Server/screens/ServerScreen";
 import { SettingsScreen } from "@/features/Settings/screens/SettingsScreen";
 import { TemplateEditorScreen } from "@/features/Templates/screens/TemplateEditorScreen";
 import { TemplatesScreen } from "@/features/Templates/screens/TemplatesScreen";
+import { TrashScreen } from "@/features/Trash/screens/TrashScreen";
 
 /** Every screen, by the name that `navigate` takes. */
 export const screens = {
@@ -19,4 +20,5 @@ export const screens = {
   Settings: SettingsScreen,
   TemplateEditor: TemplateEditorScreen,
   Templates: TemplatesScreen,
+  Trash: TrashScreen,
 };

@@ -1,12 +1,38 @@
+import { copy } from "@/actions/file/copy";
+import { copyPath } from "@/actions/file/copyPath";
+import { cut } from "@/actions/file/cut";
+import { moveToTrash } from "@/actions/file/delete";
 import { downloadOnWeb } from "@/actions/file/download";
+import { duplicate } from "@/actions/file/duplicate";
+import { forceDelete } from "@/actions/file/forceDelete";
 import { importFiles } from "@/actions/file/importFiles";
 import { importPhotos } from "@/actions/file/importPhotos";
+import { moveTo } from "@/actions/file/moveTo";
 import { newFile } from "@/actions/file/newFile";
+import { newFolder } from "@/actions/file/newFolder";
+import { openWith } from "@/actions/file/openWith";
+import { paste } from "@/actions/file/paste";
+import { properties } from "@/actions/file/properties";
+import { rename } from "@/actions/file/rename";
+import { share } from "@/actions/file/share";
 import type { ActionList } from "@/actions/types";
 
 export const fileActions: ActionList = [
   newFile,
+  newFolder,
+  cut,
+  copy,
+  paste,
+  duplicate,
+  moveTo,
+  rename,
+  moveToTrash,
+  share,
+  openWith,
   importFiles,
   importPhotos,
   downloadOnWeb,
+  copyPath,
+  properties,
+  forceDelete,
 ];

@@ -1,3 +1,7 @@
+import { hide } from "@/actions/privacy/hide";
+import { lock } from "@/actions/privacy/lock";
+import { show } from "@/actions/privacy/show";
+import { unlock } from "@/actions/privacy/unlock";
 import type { ActionList } from "@/actions/types";
 
-export const privacyActions: ActionList = [];
+export const privacyActions: ActionList = [hide, show, lock, unlock];

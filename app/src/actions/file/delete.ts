@@ -1,0 +1,19 @@
+import type { Action } from "@/actions/types";
+import {
+  pathsOfEntries,
+  runOperation,
+} from "@/features/FileActions/services/operations";
+import { trashItems } from "@/files/trash";
+
+export const moveToTrash: Action = {
+  key: "delete",
+  group: "file",
+  icon: "delete-outline",
+  label: "fileActions.labels.delete",
+  appliesTo: "any",
+  isDestructive: true,
+  run: ({ entries }) => {
+    const paths = pathsOfEntries(entries);
+    runOperation("delete", paths, (task) => trashItems(paths, task));
+  },
+};

@@ -1,0 +1,13 @@
+import type { Action } from "@/actions/types";
+import { askToDeleteForever } from "@/features/FileActions/services/deleteForever";
+import { pathsOfEntries } from "@/features/FileActions/services/operations";
+
+export const forceDelete: Action = {
+  key: "forceDelete",
+  group: "file",
+  icon: "delete-forever-outline",
+  label: "fileActions.labels.forceDelete",
+  appliesTo: "any",
+  isDestructive: true,
+  run: ({ entries }) => askToDeleteForever(pathsOfEntries(entries)),
+};

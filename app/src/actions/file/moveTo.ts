@@ -1,0 +1,35 @@
+import { t } from "i18next";
+import type { Action } from "@/actions/types";
+import {
+  pathsOfEntries,
+  runOperation,
+  subjectOf,
+} from "@/features/FileActions/services/operations";
+import { askAboutConflicts } from "@/features/FileActions/services/transfer";
+import { pickFolder } from "@/features/FilePicker/services/pick";
+import { assertMovable } from "@/files/marks";
+import { parentOf } from "@/files/paths";
+import { moveItems } from "@/files/transfer";
+
+export const moveTo: Action = {
+  key: "moveTo",
+  group: "file",
+  icon: "folder-move-outline",
+  label: "fileActions.labels.moveTo",
+  appliesTo: "any",
+  run: async ({ entries, folder }) => {
+    const paths = pathsOfEntries(entries);
+    paths.forEach(assertMovable);
+    const target = await pickFolder({
+      title: t("fileActions.moveTitle", subjectOf(paths)),
+      confirmLabel: t("fileActions.moveHere"),
+      startIn: folder,
+      excluded: paths,
+      accepts: (place) => paths.some((path) => parentOf(path) !== place),
+    });
+    if (!target) return;
+    runOperation("move", paths, (task) =>
+      moveItems(paths, target, { ...task, onConflict: askAboutConflicts() }),
+    );
+  },
+};

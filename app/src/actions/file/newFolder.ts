@@ -1,0 +1,31 @@
+import { t } from "i18next";
+import type { Action } from "@/actions/types";
+import { prompt } from "@/common/dialogs/prompt";
+import { createNamedFolder } from "@/features/FileActions/services/newFolder";
+import { assertUnlocked } from "@/files/marks";
+import { freeName, nameKey } from "@/files/names";
+import { occupantsOf } from "@/files/read";
+
+export const newFolder: Action = {
+  key: "newFolder",
+  group: "file",
+  icon: "folder-plus-outline",
+  label: "fileActions.labels.newFolder",
+  appliesTo: "folder",
+  scope: "background",
+  run: async ({ folder }) => {
+    assertUnlocked(folder);
+    const { names } = await occupantsOf(folder);
+    await prompt({
+      title: t("fileActions.labels.newFolder"),
+      label: t("common.name"),
+      initialValue: freeName(
+        t("fileActions.untitledFolder"),
+        new Set([...names].map(nameKey)),
+        true,
+      ),
+      confirmLabel: t("common.create"),
+      submit: (name) => createNamedFolder(folder, name),
+    });
+  },
+};

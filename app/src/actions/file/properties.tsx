@@ -1,0 +1,16 @@
+import type { Action } from "@/actions/types";
+import { showDialog } from "@/common/dialogs/showDialog";
+import { PropertiesDialog } from "@/features/FileActions/components/PropertiesDialog";
+
+export const properties: Action = {
+  key: "properties",
+  group: "file",
+  icon: "information-outline",
+  label: "fileActions.labels.properties",
+  appliesTo: "any",
+  scope: "both",
+  run: ({ entries }) =>
+    showDialog((close) => (
+      <PropertiesDialog entries={entries} onClose={close} />
+    )),
+};

@@ -1,0 +1,19 @@
+import type { Action } from "@/actions/types";
+import {
+  pathsOfEntries,
+  runOperation,
+} from "@/features/FileActions/services/operations";
+import { setHidden } from "@/files/rename";
+
+export const hide: Action = {
+  key: "hide",
+  group: "privacy",
+  icon: "eye-off-outline",
+  label: "fileActions.labels.hide",
+  appliesTo: "any",
+  when: ({ entries }) => entries.some(({ hidden }) => !hidden),
+  run: ({ entries }) => {
+    const paths = pathsOfEntries(entries);
+    runOperation("hide", paths, (task) => setHidden(paths, true, task));
+  },
+};

@@ -1,0 +1,22 @@
+import { t } from "i18next";
+import type { Action } from "@/actions/types";
+import { showToast } from "@/common/toast/toast";
+import {
+  pathsOfEntries,
+  subjectOf,
+} from "@/features/FileActions/services/operations";
+import { setLocked } from "@/files/marks";
+
+export const lock: Action = {
+  key: "lock",
+  group: "privacy",
+  icon: "lock-outline",
+  label: "fileActions.labels.lock",
+  appliesTo: "any",
+  when: ({ entries }) => entries.some(({ locked }) => !locked),
+  run: async ({ entries }) => {
+    const paths = pathsOfEntries(entries);
+    await setLocked(paths, true);
+    showToast(t("fileActions.done.lock", subjectOf(paths)));
+  },
+};

@@ -1,0 +1,19 @@
+import type { Action } from "@/actions/types";
+import {
+  pathsOfEntries,
+  runOperation,
+} from "@/features/FileActions/services/operations";
+import { setHidden } from "@/files/rename";
+
+export const show: Action = {
+  key: "show",
+  group: "privacy",
+  icon: "eye-outline",
+  label: "fileActions.labels.show",
+  appliesTo: "any",
+  when: ({ entries }) => entries.some(({ hidden }) => hidden),
+  run: ({ entries }) => {
+    const paths = pathsOfEntries(entries);
+    runOperation("show", paths, (task) => setHidden(paths, false, task));
+  },
+};

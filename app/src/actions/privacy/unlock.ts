@@ -1,0 +1,22 @@
+import { t } from "i18next";
+import type { Action } from "@/actions/types";
+import { showToast } from "@/common/toast/toast";
+import {
+  pathsOfEntries,
+  subjectOf,
+} from "@/features/FileActions/services/operations";
+import { setLocked } from "@/files/marks";
+
+export const unlock: Action = {
+  key: "unlock",
+  group: "privacy",
+  icon: "lock-open-variant-outline",
+  label: "fileActions.labels.unlock",
+  appliesTo: "any",
+  when: ({ entries }) => entries.some(({ locked }) => locked),
+  run: async ({ entries }) => {
+    const paths = pathsOfEntries(entries);
+    await setLocked(paths, false);
+    showToast(t("fileActions.done.unlock", subjectOf(paths)));
+  },
+};

@@ -1,0 +1,78 @@
+import xorBy from "lodash/xorBy";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/common/components/Button";
+import { CheckMark } from "@/common/components/CheckMark";
+import { Row } from "@/common/components/Row";
+import { describeEntry } from "@/common/format";
+import { EntryList } from "@/features/FilePicker/components/EntryList";
+import { PickerFrame } from "@/features/FilePicker/components/PickerFrame";
+import type { FilesRequest } from "@/features/FilePicker/services/pick";
+import type { FileEntry } from "@/files/types";
+
+type FilesPickerProps = FilesRequest & {
+  title: string;
+  onClose: (files: FileEntry[]) => void;
+};
+
+/** Files come back in the order that they were ticked, from any folders. */
+export const FilesPicker = ({
+  title,
+  startIn,
+  multiple,
+  accepts = () => true,
+  onClose,
+}: FilesPickerProps) => {
+  const { t } = useTranslation();
+  const [folder, setFolder] = useState(startIn ?? null);
+  const [chosen, setChosen] = useState<FileEntry[]>([]);
+
+  const renderFile = (file: FileEntry) => {
+    const row = {
+      icon: "file-outline" as const,
+      title: file.name,
+      description: describeEntry(file),
+    };
+    if (!multiple) return <Row {...row} onPress={() => onClose([file])} />;
+    const isChosen = chosen.some(({ path }) => path === file.path);
+    return (
+      <Row
+        {...row}
+        role="checkbox"
+        aria-checked={isChosen}
+        accessory={<CheckMark isChecked={isChosen} />}
+        onPress={() => setChosen(xorBy(chosen, [file], "path"))}
+      />
+    );
+  };
+
+  return (
+    <PickerFrame
+      title={title}
+      folder={folder}
+      onOpen={setFolder}
+      onCancel={() => onClose([])}
+      confirm={
+        multiple && (
+          <Button
+            mode="contained"
+            disabled={chosen.length === 0}
+            onPress={() => onClose(chosen)}
+          >
+            {t("picker.useFiles", { count: chosen.length })}
+          </Button>
+        )
+      }
+    >
+      {folder && (
+        <EntryList
+          folder={folder}
+          emptyText={t("picker.noFiles")}
+          isOffered={(entry) => entry.isDir || accepts(entry)}
+          renderFile={renderFile}
+          onOpen={setFolder}
+        />
+      )}
+    </PickerFrame>
+  );
+};

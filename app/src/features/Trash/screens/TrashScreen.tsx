@@ -1,0 +1,88 @@
+import { FlashList } from "@shopify/flash-list";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/common/components/Button";
+import { EmptyState } from "@/common/components/EmptyState";
+import { ErrorState } from "@/common/components/ErrorState";
+import { Screen } from "@/common/components/Screen";
+import { Spinner } from "@/common/components/Spinner";
+import { attempt } from "@/common/toast/toast";
+import { askToDeleteForever } from "@/features/FileActions/services/deleteForever";
+import {
+  pathsOfEntries,
+  runOperation,
+} from "@/features/FileActions/services/operations";
+import { TrashRow } from "@/features/Trash/components/TrashRow";
+import { useTrash } from "@/features/Trash/hooks/useTrash";
+import { restoreItems, type TrashedEntry } from "@/files/trash";
+
+const restore = (entries: TrashedEntry[]) =>
+  runOperation("restore", pathsOfEntries(entries), (task) =>
+    restoreItems(entries, task),
+  );
+
+const destroy = (entries: TrashedEntry[]) =>
+  attempt(() => askToDeleteForever(pathsOfEntries(entries)));
+
+export const TrashScreen = () => {
+  const { t } = useTranslation();
+  const { data: entries = [], error, isPending, refetch } = useTrash();
+  const hasEntries = entries.length > 0;
+
+  const renderContent = () => {
+    if (error)
+      return <ErrorState error={error} onRetry={() => attempt(refetch)} />;
+    if (isPending) return <Spinner />;
+    if (!hasEntries) {
+      return (
+        <EmptyState
+          icon="delete-outline"
+          title={t("trash.emptyTitle")}
+          message={t("trash.emptyMessage")}
+        />
+      );
+    }
+    return (
+      <FlashList
+        data={entries}
+        keyExtractor={({ path }) => path}
+        renderItem={({ item }) => (
+          <TrashRow
+            entry={item}
+            onRestore={() => restore([item])}
+            onDelete={() => destroy([item])}
+          />
+        )}
+      />
+    );
+  };
+
+  return (
+    <Screen
+      title={t("trash.title")}
+      subtitle={
+        hasEntries
+          ? t("fileActions.items", { count: entries.length })
+          : undefined
+      }
+      scrolls={false}
+      footer={
+        hasEntries && (
+          <>
+            <Button onPress={() => restore(entries)}>
+              {t("trash.restoreAll")}
+            </Button>
+            <Button
+              mode="contained"
+              icon="delete-forever-outline"
+              onPress={() => destroy(entries)}
+            >
+              {t("trash.empty")}
+            </Button>
+          </>
+        )
+      }
+    >
+      {renderContent()}
+    </Screen>
+  );
+};

@@ -1,0 +1,24 @@
+import { defineStrings } from "@/i18n/defineStrings";
+
+export const trash = defineStrings({
+  en: {
+    title: "Trash",
+    emptyTitle: "The trash is empty",
+    emptyMessage: "What you delete stays here until you empty the trash.",
+    empty: "Empty Trash",
+    restoreAll: "Restore All",
+    restoreNamed: "Restore {{name}}",
+    deleteNamed: "Delete {{name}} permanently",
+    from: "From {{folder}}",
+  },
+  es: {
+    title: "Papelera",
+    emptyTitle: "La papelera está vacía",
+    emptyMessage: "Lo que elimines se queda aquí hasta que la vacíes.",
+    empty: "Vaciar papelera",
+    restoreAll: "Restaurar todo",
+    restoreNamed: "Restaurar {{name}}",
+    deleteNamed: "Eliminar {{name}} para siempre",
+    from: "De {{folder}}",
+  },
+});
