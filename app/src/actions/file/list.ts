@@ -18,8 +18,10 @@ import { share } from "@/actions/file/share";
 import type { ActionList } from "@/actions/types";
 
 export const fileActions: ActionList = [
-  newFile,
   newFolder,
+  newFile,
+  importFiles,
+  importPhotos,
   cut,
   copy,
   paste,
@@ -28,10 +30,8 @@ export const fileActions: ActionList = [
   rename,
   moveToTrash,
   share,
-  openWith,
-  importFiles,
-  importPhotos,
   downloadOnWeb,
+  openWith,
   copyPath,
   properties,
   forceDelete,

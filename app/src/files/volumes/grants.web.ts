@@ -37,9 +37,10 @@ export const grants: Grants = {
   open: async (token, { mayAsk } = { mayAsk: false }) => {
     const handle = await handleOf(token);
     if (!handle) return null;
-    const isOpen =
-      token === WORKSPACE_TOKEN || (await isUsable(handle, mayAsk));
-    return isOpen ? createHandleVolume(handle) : null;
+    // Otherwise the browser may clear the workspace when its disk runs low.
+    if (token === WORKSPACE_TOKEN) void navigator.storage.persist();
+    else if (!(await isUsable(handle, mayAsk))) return null;
+    return createHandleVolume(handle);
   },
 
   locate: async (inner, outer) => {

@@ -28,6 +28,7 @@ const sourceIcons: Record<Source["kind"], IconName> = {
 };
 
 const links = [
+  { screen: "Trash", icon: "delete-outline", label: "trash.title" },
   {
     screen: "Templates",
     icon: "file-document-edit-outline",

@@ -17,6 +17,7 @@ import {
   useBrowser,
 } from "@/features/Browser/services/browserStore";
 import { useBrowserStyles } from "@/features/Browser/styles/useBrowserStyles";
+import { PasteBar } from "@/features/FileActions/components/PasteBar";
 import { useSource } from "@/files/sources";
 import { useBackHandler } from "@/hooks/useBackHandler";
 
@@ -57,6 +58,7 @@ export const BrowserScreen = () => {
           <FolderView listing={listing} />
         )}
 
+        {isGranted && <PasteBar folder={folder} />}
         {isSelecting && <SelectionBar shown={shown} />}
       </SafeAreaView>
     </View>
