@@ -9,7 +9,7 @@ import {
 import { best, lastOf, median, splitBefore, sum } from "./lists";
 import { byY, type Piece } from "./piece";
 import type { Prose } from "./prose";
-import { toBands, toRows } from "./rows";
+import { toBands } from "./rows";
 import { wordCount } from "./wording";
 
 /** White across the whole width, in sizes, that can end a set of columns. */
@@ -27,10 +27,9 @@ const isOutside = (
   channel: Channel,
 ) => {
   if (strength) return false;
-  const rowCount = toRows(pieces).length;
-  return (
-    rowCount <= (isWholeBand ? 1 : 3) || cutsTable(banksOf(pieces, channel))
-  );
+  const banks = banksOf(pieces, channel);
+  const lines = Math.max(banks[0].length, banks[1].length);
+  return lines <= (isWholeBand ? 1 : 3) || cutsTable(banks);
 };
 
 const weigh = (

@@ -1,5 +1,5 @@
 import { angleOf, centreOf, heightOf, turnBy, widthOf } from "../page/geometry";
-import { isRightToLeft } from "../page/scripts";
+import { isRightToLeft, isUnspaced } from "../page/scripts";
 import type { TextRun, Word } from "../page/words";
 import { best, sum } from "./lists";
 import type { Span } from "./piece";
@@ -97,8 +97,14 @@ export const splitByDirection = (runs: TextRun[]): Direction[] => {
     const angle = rest.some((heading) => follows(heading, main))
       ? main
       : rest[0].angle;
+    const others = rest.filter(
+      (heading) => !heading.isStub && !follows(heading, angle),
+    );
     const belongs = (heading: Heading) =>
-      heading.isStub || follows(heading, angle);
+      follows(heading, angle) ||
+      (heading.isStub &&
+        (isUnspaced(heading.words[0].text) ||
+          !others.some((other) => follows(heading, other.angle))));
     directions.push({ angle, runs: level(rest.filter(belongs), angle) });
     rest = rest.filter((heading) => !belongs(heading));
   }

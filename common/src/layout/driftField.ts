@@ -20,8 +20,8 @@ const STIFFNESS = 0.003;
 /** Falls off slowly, so that empty parts take after the nearest text. */
 const kernelOf = (reach: number) =>
   Float64Array.from(
-    { length: NODES },
-    (_, steps) => (1 + (steps / reach) ** 2) ** -2,
+    { length: 2 * NODES },
+    (_, at) => (1 + ((at - NODES) / reach) ** 2) ** -2,
   );
 const KERNELS = [kernelOf(REACH.along), kernelOf(REACH.across)];
 
@@ -29,12 +29,12 @@ const KERNELS = [kernelOf(REACH.along), kernelOf(REACH.across)];
 const blurRows = (grid: Float64Array, kernel: Float64Array) => {
   const blurred = new Float64Array(grid.length);
   for (let row = 0; row < NODES; row++) {
-    for (let from = 0; from < NODES; from++) {
-      const value = grid[row * NODES + from];
-      if (!value) continue;
-      for (let to = 0; to < NODES; to++) {
-        blurred[to * NODES + row] += value * kernel[Math.abs(to - from)];
+    for (let to = 0; to < NODES; to++) {
+      let total = 0;
+      for (let from = 0; from < NODES; from++) {
+        total += grid[row * NODES + from] * kernel[NODES + from - to];
       }
+      blurred[to * NODES + row] = total;
     }
   }
   return blurred;

@@ -1,32 +1,30 @@
 import { BULLET } from "../page/listMarkers";
 import type { Channel } from "./channels";
-import { best, highest, median, pairsOf, quantile, shareOf } from "./lists";
+import { highest, median, pairsOf, quantile, shareOf } from "./lists";
 import { findNeighbours } from "./neighbours";
-import { areLevel, lengthOf, type Piece } from "./piece";
-import type { Prose } from "./prose";
-import { toBands, toRows } from "./rows";
+import { areLevel, lengthOf, overlapOf, type Piece } from "./piece";
+import { LONGEST_CELL, type Prose } from "./prose";
+import { toBands } from "./rows";
 import { isFigure, startsInLowerCase } from "./wording";
 
 /** The pieces that border on a channel, from the top down. */
 type Banks = [left: Piece[], right: Piece[]];
 
-/** A passage with more lines than this is no cell of a table. */
-const LONGEST_CELL = 6;
-
 export const isLeftOf = (channel: Channel) => (piece: Piece) =>
   piece.left + piece.right < channel.left + channel.right;
 
+/** Takes the pieces from the top down. */
 export const banksOf = (pieces: Piece[], channel: Channel): Banks => {
   const isLeft = isLeftOf(channel);
-  const bank = (side: Piece[], nearness: (piece: Piece) => number) =>
-    toRows(side).flatMap((row) => best(row.pieces, nearness) ?? []);
-  return [
-    bank(pieces.filter(isLeft), (piece) => piece.right),
-    bank(
-      pieces.filter((piece) => !isLeft(piece)),
-      (piece) => -piece.left,
-    ),
-  ];
+  const banks: Banks = [[], []];
+  for (const piece of pieces) {
+    const bank = banks[isLeft(piece) ? 0 : 1];
+    const rival = bank.at(-1);
+    if (!rival || !areLevel(rival, piece, 0.6)) bank.push(piece);
+    else if (overlapOf(piece, channel) > overlapOf(rival, channel))
+      bank[bank.length - 1] = piece;
+  }
+  return banks;
 };
 
 const isBulleted = (bank: Piece[]) =>
@@ -159,5 +157,8 @@ export const gutterStrength = (
   const aligned = alignment(banks);
   if (most > 0.6 && aligned < (longest > LONGEST_CELL ? 0.8 : 0.6))
     return lines;
-  return aligned < 0.5 && !banks.some(holdsFigures) ? lines / 2 : 0;
+  // Two lines are too few to tell: they may be titles, centred in their cells.
+  return lines > 2 && aligned < 0.5 && !banks.some(holdsFigures)
+    ? lines / 2
+    : 0;
 };

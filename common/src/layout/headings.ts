@@ -1,8 +1,15 @@
 import { lastOf, lowest, median, sum } from "./lists";
 import { lengthOf, type Piece } from "./piece";
-import { hasLowerCase, isFigure, wordCount } from "./wording";
+import {
+  hasLowerCase,
+  isFigure,
+  isInCapitals,
+  startsInLowerCase,
+  startsListItem,
+  wordCount,
+} from "./wording";
 
-const SECTION_NUMBER = /^\d{1,2}(?:(?:\.\d+)+\.?)? [^a-z\d]/;
+const SECTION_NUMBER = /^\d{1,2}(?:\.\d+)*\.? [^a-z\d]/;
 
 const letterWidth = (line: Piece) => lengthOf(line) / line.text.length;
 
@@ -13,16 +20,11 @@ export type HeadingTest = ReturnType<typeof createHeadingTest>;
  * page's usual text, and nothing for a paragraph.
  */
 export const createHeadingTest = (page: Piece[]) => {
-  const usual = (measure: (line: Piece) => number) =>
-    median(
-      page.flatMap((line) =>
-        Array<number>(line.spans.length).fill(measure(line)),
-      ),
-    );
-  const [bodySize, bodyWidth] = [
-    usual((line) => line.size),
-    usual(letterWidth),
-  ];
+  // The wordier half of the lines, since labels and titles are short.
+  const words = median(page.map(wordCount));
+  const body = page.filter((line) => wordCount(line) >= words);
+  const bodySize = median(body.map((line) => line.size));
+  const bodyWidth = median(body.map(letterWidth));
   return (lines: Piece[], following: Piece[] = []) => {
     const { text } = lastOf(lines);
     if (lines.length > 4 || sum(lines, wordCount) > 24) return undefined;
@@ -34,10 +36,12 @@ export const createHeadingTest = (page: Piece[]) => {
     if (scale > 1.7) return 1;
     if (scale > 1.3) return 2;
     const standsOut =
-      scale > 1.15 ||
-      SECTION_NUMBER.test(text) ||
-      (!hasLowerCase(text) && /[A-Z]{4}/.test(text));
-    const headsText = following.length > 1 && hasLowerCase(following[0].text);
+      scale > 1.15 || SECTION_NUMBER.test(text) || isInCapitals(text);
+    const opening = following.length > 1 ? following[0].text : "";
+    const headsText =
+      hasLowerCase(opening) &&
+      !startsInLowerCase(opening) &&
+      !startsListItem(opening);
     return standsOut &&
       headsText &&
       lines.length === 1 &&

@@ -1,4 +1,4 @@
-import type { Word } from "../page/words";
+import type { TextRun } from "../page/words";
 import { hasLowerCase, startsInLowerCase } from "./wording";
 
 /** Words that English joins to the next with a hyphen wherever they stand. */
@@ -8,20 +8,24 @@ const PUNCTUATION_AROUND = /^[!-@“‘«¿¡[]+|[!-@”’»\]…]+$/g;
 const bare = (text: string) =>
   text.toLowerCase().replace(PUNCTUATION_AROUND, "");
 
+const countWords = (runs: TextRun[]) => {
+  const counts = new Map<string, number>();
+  for (const { words } of runs) {
+    for (const word of words.map(({ text }) => bare(text))) {
+      counts.set(word, (counts.get(word) ?? 0) + 1);
+    }
+  }
+  return counts;
+};
+
 /**
  * Makes a test of whether two words at a line break are the halves of one. How
  * the page spells the word elsewhere decides, where it does.
  */
-export const createBreakTest = (words: Word[]) => {
+export const createBreakTest = (runs: TextRun[]) => {
   let counts: Map<string, number> | undefined;
-  const timesSeen = (text: string) => {
-    if (!counts) {
-      counts = new Map();
-      for (const word of words.map((each) => bare(each.text)))
-        counts.set(word, (counts.get(word) ?? 0) + 1);
-    }
-    return counts.get(text) ?? 0;
-  };
+  const timesSeen = (text: string) =>
+    (counts ??= countWords(runs)).get(text) ?? 0;
   return (before: string, after: string): boolean => {
     if (/.[¬\u00ad]$/.test(before)) return true;
     if (!/[^\d\s!-/][-‐]$/.test(before) || /^[\d!-/]/.test(after)) return false;

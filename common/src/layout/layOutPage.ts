@@ -20,7 +20,7 @@ const toDrafts = (runs: Span[][]): Draft[] => {
   const pieces = attachDropCapitals(toPhrases(runs));
   const prose = findProse(pieces);
   return splitIntoColumns(pieces, prose)
-    .flatMap((column) => splitOffTables(toRows(column)))
+    .flatMap((column) => splitOffTables(toRows(column), prose))
     .flatMap((stretch): Draft[] =>
       "grid" in stretch
         ? [stretch]
@@ -49,7 +49,7 @@ export const layOutPage = (
   { width, height, rotation, runs }: PageWords,
   number: number,
 ): PageLayout => {
-  const isBroken = createBreakTest(runs.flatMap((run) => run.words));
+  const isBroken = createBreakTest(runs);
   const blocks = splitByDirection(runs).map((direction) =>
     toBlocks(toDrafts(direction.runs), { angle: direction.angle, isBroken }),
   );

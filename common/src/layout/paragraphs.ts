@@ -14,6 +14,8 @@ import type { Prose } from "./prose";
 import type { Row } from "./rows";
 import {
   endsSentence,
+  hasLowerCase,
+  isInCapitals,
   startsInLowerCase,
   startsListItem,
   wordCount,
@@ -32,11 +34,13 @@ const toPassages = (rows: Row[]): Piece[][] => {
       size,
       quantile(steps.slice(Math.max(0, index - 4), index + 3), 0.25),
     );
+    const isTitle = isInCapitals(previous.text) && hasLowerCase(line.text);
     const isMidSentence =
-      startsInLowerCase(line.text) && !endsSentence(previous.text);
+      startsInLowerCase(line.text) && !endsSentence(previous.text) && !isTitle;
+    const leeway = isMidSentence ? 1.7 : 1.3;
     return (
-      step > Math.min((isMidSentence ? 1.7 : 1.3) * usual, 3 * size) ||
-      sizeRatio(line, previous) > (isMidSentence ? 1.7 : 1.3) ||
+      step > Math.min((isTitle ? 1.15 : leeway) * usual, 3 * size) ||
+      sizeRatio(line, previous) > leeway ||
       overlapOf(line, previous) < -size ||
       (!isMidSentence &&
         [index - 1, index].some((at) => rows[at].pieces.length > 1))
@@ -83,7 +87,7 @@ const startsParagraph = (
   const isRunning =
     (prose.has(previous) && !isCentred) ||
     (!hasEnded && wordCount(previous) >= 8);
-  if (wouldFit || !isRunning) return true;
+  if (wouldFit || !isRunning || shift > 6) return true;
   if (!hasEnded || isCentred) return false;
   // A first line may be indented, or may hang out as a list item's does.
   return paragraph.length > 1

@@ -1,8 +1,17 @@
-import { highest, lastOf, lowest, median, pairsOf, splitBefore } from "./lists";
+import {
+  highest,
+  lastOf,
+  lowest,
+  median,
+  pairsOf,
+  splitBefore,
+  sum,
+} from "./lists";
 import { chainsOf, findNeighbours, type Neighbours } from "./neighbours";
 import {
   areLevel,
   joinPieces,
+  lengthOf,
   overlapOf,
   sizeRatio,
   toPiece,
@@ -15,9 +24,26 @@ import { isFigure, startsListItem } from "./wording";
 /** Gaps, in sizes. No space between words is wider, even in justified text. */
 const WIDEST_SPACE = 2.5;
 /** Nothing but a space is narrower. */
-const NARROWEST_GUTTER = 0.4;
+const NARROWEST_GUTTER = 0.3;
 /** How many lines up and down are asked what a gap is. */
 const LOOK = 5;
+
+/** The mean space between a piece's words, in sizes. */
+const spaceOf = (piece: Piece) =>
+  (lengthOf(piece) - sum(piece.spans, lengthOf)) /
+  (piece.spans.length - 1) /
+  piece.size;
+
+/** A run that bridges the same gap has white there too, and does not cross. */
+const crosses = (piece: Piece, gap: Extent, slack: number) =>
+  piece.left < gap.left + slack &&
+  piece.right > gap.right - slack &&
+  !pairsOf(piece.spans).some(
+    ([a, b]) =>
+      b.left - a.right > 2 * spaceOf(piece) * piece.size &&
+      overlapOf({ left: a.right, right: b.left }, gap) >
+        NARROWEST_GUTTER * piece.size,
+  );
 
 /**
  * Looks along a gap, up and down, until text crosses it. Counts the lines that
@@ -30,12 +56,7 @@ const survey = (gap: Extent, piece: Piece, { within }: Neighbours) => {
     within(piece, -LOOK, -0.5).reverse(),
     within(piece, 0.5, LOOK),
   ]) {
-    const crossing = others.find(
-      (other) =>
-        other.left < gap.left + slack / 2 &&
-        other.right > gap.right - slack / 2 &&
-        overlapOf(other, gap) > 0,
-    );
+    const crossing = others.find((other) => crosses(other, gap, slack / 2));
     const distance = crossing ? Math.abs(crossing.y - piece.y) : Infinity;
     const open = others.filter(
       (other) => Math.abs(other.y - piece.y) < distance - slack,
@@ -52,9 +73,6 @@ const survey = (gap: Extent, piece: Piece, { within }: Neighbours) => {
   return { edges, crossings };
 };
 
-const spacesOf = ({ spans, size }: Piece) =>
-  pairsOf(spans).map(([a, b]) => (b.left - a.right) / size);
-
 const DECIMAL_AMOUNT = /^[-($€£]*\d[\d,]*\.\d+[)%]?$/;
 
 /** Two amounts with nothing between them are two cells, however close. */
@@ -64,7 +82,9 @@ const areAmounts = (a: Span, b: Span) =>
 /** Cuts runs that bridge a gutter or two cells, as the lines around them show. */
 const cutBridges = (pieces: Piece[]): Piece[] => {
   const neighbours = findNeighbours(pieces);
-  const usualSpace = median(pieces.flatMap(spacesOf));
+  const usualSpace = median(
+    pieces.filter(({ spans }) => spans.length > 1).map(spaceOf),
+  );
   const leastGap = Math.max(NARROWEST_GUTTER, Math.min(1.5 * usualSpace, 0.9));
   return pieces.flatMap((piece) => {
     const { spans, size } = piece;
@@ -78,7 +98,7 @@ const cutBridges = (pieces: Piece[]): Piece[] => {
       const right = lowest(spans.slice(index), (each) => each.left);
       if (right - left > WIDEST_SPACE * size) return true;
       // In a justified line, every space is wide.
-      const usual = spans.length > 4 ? median(spacesOf(piece)) : 0;
+      const usual = spans.length > 4 ? spaceOf(piece) : 0;
       const isWide = right - left > 1.3 * usual * size;
       return isWide && survey({ left, right }, piece, neighbours).edges >= 2;
     });
@@ -110,7 +130,9 @@ const belongTogether = (piece: Piece, next: Piece, neighbours: Neighbours) => {
   if (areAmounts(lastOf(piece.spans), next.spans[0])) return crossings === 2;
   if (isFigure(piece.text) && isFigure(next.text))
     return gap < NARROWEST_GUTTER;
-  return gap < [0.8, 1.2, WIDEST_SPACE][crossings];
+  // A gap that the lines on both sides cover is a space, however wide.
+  if (crossings === 2) return true;
+  return gap < (crossings && !isFigure(next.text) ? 1.2 : 0.8);
 };
 
 /** Joins runs that were split within a line, and bullets to their text. */

@@ -23,6 +23,9 @@ export type Passage = { lineCount: number; isCallout: boolean };
 /** The pieces that are running text, as against cells and labels. */
 export type Prose = Map<Piece, Passage>;
 
+/** A passage with more lines than this is seldom the cell of a table. */
+export const LONGEST_CELL = 6;
+
 /** Whether the sentence on one line seems to go on in the next. */
 const runsOn = (line: Piece, next: Piece, width: number) => {
   if (isFigure(line.text) || lengthOf(line) < 0.7 * width) return false;

@@ -85,9 +85,9 @@ const strokesDownMargins = (pieces: Piece[]): Stroke[] => {
  * flat. Only their places in the layout move, not their boxes.
  */
 export const straighten = (runs: Span[][]): void => {
-  const spans = runs.flat();
-  if (spans.every(({ word }) => word.isFromTextLayer && !word.isInvisible))
+  if (runs.every(([{ word }]) => word.isFromTextLayer && !word.isInvisible))
     return;
+  const spans = runs.flat();
   const { left, right } = extentOf(spans);
   const xs: Bounds = [left, right];
   const ys: Bounds = [

@@ -49,6 +49,11 @@ const areOneColumn = (a: Column, b: Column, rows: Row[]) => {
   );
 };
 
+const widen = (column: Column, over: Extent, rows: Iterable<Row>) => {
+  Object.assign(column, extentOf([column, over]));
+  for (const row of rows) column.rows.add(row);
+};
+
 /** Grows columns from the narrowest cells up, so that spanning titles join none. */
 export const findColumns = (rows: Row[]): Extent[] => {
   const cells = rows
@@ -58,19 +63,18 @@ export const findColumns = (rows: Row[]): Extent[] => {
   const columns: Column[] = [];
   for (const { piece, row } of cells) {
     const under = columnsUnder(piece, columns);
-    if (under.length > 1) continue;
-    if (under.length === 0 || under[0].rows.has(row)) {
-      if (!under.length)
-        columns.push({ ...extentOf([piece]), rows: new Set([row]) });
-    } else Object.assign(under[0], extentOf([under[0], piece])).rows.add(row);
+    if (under.length === 0) {
+      columns.push({ ...extentOf([piece]), rows: new Set([row]) });
+    } else if (under.length === 1 && !under[0].rows.has(row)) {
+      widen(under[0], piece, [row]);
+    }
   }
   const merged: Column[] = [];
   for (const column of columns.sort(byLeft)) {
     const previous = merged.at(-1);
-    if (previous && areOneColumn(previous, column, rows)) {
-      Object.assign(previous, extentOf([previous, column]));
-      column.rows.forEach((row) => previous.rows.add(row));
-    } else merged.push(column);
+    if (previous && areOneColumn(previous, column, rows))
+      widen(previous, column, column.rows);
+    else merged.push(column);
   }
   return merged;
 };
@@ -78,9 +82,14 @@ export const findColumns = (rows: Row[]): Extent[] => {
 /**
  * Cuts pieces at the spaces between columns, where cells are set so close that
  * they were taken for one. A title over several columns stays whole: its parts
- * would neither be figures nor fill the row.
+ * would neither be figures nor name every column.
  */
-export const cutAtColumns = (row: Row, columns: Extent[]): Row => {
+export const cutAtColumns = (
+  row: Row,
+  columns: Extent[],
+  isHeader: boolean,
+): Row => {
+  if (row.pieces.length === 1) return row;
   const columnOf = (span: Extent) =>
     best(columns, (column) => overlapOf(span, column));
   const cuts = row.pieces.map((piece) =>
@@ -93,11 +102,11 @@ export const cutAtColumns = (row: Row, columns: Extent[]): Row => {
         ).map(toPiece)
       : [piece],
   );
-  const fillsRow = cuts.flat().length >= Math.max(3, 0.8 * columns.length);
+  const fillsHeader =
+    isHeader && cuts.flat().length >= Math.max(3, 0.8 * columns.length);
   const areCells = (parts: Piece[]) =>
     parts.every((part) => columnsUnder(part, columns).length === 1) &&
-    (fillsRow || parts.some((part) => isFigure(part.text)));
-  if (row.pieces.length === 1) return row;
+    (fillsHeader || parts.some((part) => isFigure(part.text)));
   return {
     ...row,
     pieces: cuts.flatMap((parts, index) =>

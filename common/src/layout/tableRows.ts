@@ -11,6 +11,8 @@ type TableLine = {
   isSpanning: boolean;
 };
 
+const HEADER_LINES = 2;
+
 const carriesOn = (above: Piece, below: Piece) =>
   startsInLowerCase(below.text) ||
   /^[(&]/.test(below.text) ||
@@ -41,8 +43,12 @@ const isWrapped = (
   const goesOn =
     stacks.length > 0 && stacks.every(([top, below]) => carriesOn(top, below));
   const oneGoesOn = stacks.some(([top, below]) => carriesOn(top, below));
+  const hasOwnLabel = line.cells[0] && tops[0] && stacks.length > 1;
   if (isTight)
-    return oneGoesOn || stacks.length < Math.max(filled, filledAbove);
+    return (
+      oneGoesOn ||
+      (!hasOwnLabel && stacks.length < Math.max(filled, filledAbove))
+    );
   // A label that wraps has its figures on its last line.
   if (stacks.length < filled) return goesOn && filledAbove === 1;
   if (filled < filledAbove)
@@ -71,7 +77,7 @@ const measureRowPitch = (rows: Row[]) => {
 /** The table's rows, each with its cells, each with its lines. */
 export const toGrid = (rows: Row[], columns: Extent[]): Piece[][][] => {
   const lines = rows
-    .map((row) => cutAtColumns(row, columns))
+    .map((row, index) => cutAtColumns(row, columns, index < HEADER_LINES))
     .map((row): TableLine => ({
       row,
       cells: toCells(row, columns).map((pieces) =>

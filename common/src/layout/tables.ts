@@ -1,5 +1,6 @@
 import { lastOf, median, pairsOf, shareOf, splitBefore, sum } from "./lists";
 import { extentOf, lengthOf, type Piece } from "./piece";
+import { LONGEST_CELL, type Prose } from "./prose";
 import type { Row } from "./rows";
 import { columnsUnder, findColumns } from "./tableColumns";
 import { toGrid } from "./tableRows";
@@ -68,9 +69,18 @@ const wrappedTail = (table: Row[], lines: Row[]) => {
   return end < 0 ? lines.length : end;
 };
 
-const toStretch = (rows: Row[]): Stretch => {
+/** Wide spaces in justified text line up by chance, but not for long. */
+const isRiver = (rows: Row[], prose: Prose) =>
+  rows.filter(hasCells).length <= 3 &&
+  rows.every((row) =>
+    row.pieces.some(
+      (piece) => (prose.get(piece)?.lineCount ?? 0) > LONGEST_CELL,
+    ),
+  );
+
+const toStretch = (rows: Row[], prose: Prose): Stretch => {
   const columns = findColumns(rows);
-  if (columns.length < 2) return { rows };
+  if (columns.length < 2 || isRiver(rows, prose)) return { rows };
   const grid = toGrid(rows, columns);
   const counts = grid
     .map((cells) => cells.filter((cell) => cell.length).length)
@@ -82,7 +92,7 @@ const toStretch = (rows: Row[]): Stretch => {
 };
 
 /** Finds the tables among a column's rows. */
-export const splitOffTables = (rows: Row[]): Stretch[] => {
+export const splitOffTables = (rows: Row[], prose: Prose): Stretch[] => {
   const pitch = median(pairsOf(rows).map(([a, b]) => b.y - a.y));
   const runs = splitBefore(
     rows,
@@ -106,7 +116,7 @@ export const splitOffTables = (rows: Row[]): Stretch[] => {
       part.push(...next.splice(0, wrappedTail(part, next)));
   }
   return splitBefore(
-    parts.map(toStretch),
+    parts.map((part) => toStretch(part, prose)),
     (stretch, [first]) => "grid" in stretch || "grid" in first,
   ).map((group) =>
     "grid" in group[0]

@@ -8,6 +8,9 @@ export const startsInLowerCase = (text: string): boolean =>
 export const hasLowerCase = (text: string): boolean =>
   text !== text.toUpperCase();
 
+export const isInCapitals = (text: string): boolean =>
+  /[A-Z]{4}/.test(text) && !hasLowerCase(text);
+
 export const endsSentence = (text: string): boolean =>
   /[.!?:。！？：؟।]["'”’»)」』）\s]*$/.test(text);
 

@@ -9,8 +9,10 @@ export const between = (a: Point, b: Point, share: number): Point => [
   a[1] + (b[1] - a[1]) * share,
 ];
 
-export const centreOf = (box: Quad): Point =>
-  between(between(box[0], box[2], 0.5), between(box[1], box[3], 0.5), 0.5);
+export const centreOf = (box: Quad): Point => [
+  (box[0][0] + box[1][0] + box[2][0] + box[3][0]) / 4,
+  (box[0][1] + box[1][1] + box[2][1] + box[3][1]) / 4,
+];
 
 /** Along the text, however the box is turned. */
 export const widthOf = (box: Quad): number =>
@@ -31,17 +33,19 @@ export const turnBy = (angle: number): ((point: Point) => Point) => {
 
 /** The smallest rectangle at `angle` that holds all the boxes. */
 export const enclose = (boxes: Quad[], angle: number): Quad => {
-  const [level, restore] = [turnBy(-angle), turnBy(angle)];
+  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
   let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
   for (const box of boxes) {
     for (const corner of box) {
-      const point = level(corner);
-      left = Math.min(left, point[0]);
-      right = Math.max(right, point[0]);
-      top = Math.min(top, point[1]);
-      bottom = Math.max(bottom, point[1]);
+      const along = corner[0] * cos + corner[1] * sin;
+      const across = corner[1] * cos - corner[0] * sin;
+      left = Math.min(left, along);
+      right = Math.max(right, along);
+      top = Math.min(top, across);
+      bottom = Math.max(bottom, across);
     }
   }
+  const restore = turnBy(angle);
   return [
     restore([left, top]),
     restore([right, top]),

@@ -1,0 +1,100 @@
+import { blockText } from "../../src/export/text";
+import { pageOf, run, typed } from "../support/pages";
+
+const blocksOf = (runs) =>
+  pageOf(runs).blocks.map((block) => [block.type, blockText(block)]);
+
+test.each([
+  ["exam-", "ple", "example"],
+  ["INTRO-", "DUCTION", "INTRODUCTION"],
+  ["Bücher¬", "regal", "Bücherregal"],
+  ["Anglo-", "Saxon", "Anglo-Saxon"],
+  ["10-", "20", "10-20"],
+  ["self-", "evident", "self-evident"],
+  ["state-of-", "the-art", "state-of-the-art"],
+  ["co-", "op", "co-op"],
+])("%s and %s at a line break are %s", (head, tail, whole) => {
+  const page = typed(
+    `The co-op printed these words: ${head}\n${tail} and so on.`,
+  );
+  expect(blocksOf(page)).toEqual([
+    ["paragraph", `The co-op printed these words: ${whole} and so on.`],
+  ]);
+});
+
+test("an indent, a short line or a gap starts a paragraph", () => {
+  const page = typed(`
+   The first paragraph starts with an indent
+and fills its last line right up to the end.
+   The second one starts with an indent too
+and then stops short.
+The third has neither an indent nor a gap,
+and it also fills its last line to the end.
+
+The fourth comes after a gap.`);
+  expect(blocksOf(page).map(([, text]) => text.slice(0, 10))).toEqual([
+    "The first ",
+    "The second",
+    "The third ",
+    "The fourth",
+  ]);
+});
+
+test("an address keeps its lines", () => {
+  const lines = ["Acme Trading Ltd", "12 High Street", "London N1 4AB"];
+  expect(blocksOf(typed(lines.join("\n"))).map(([, text]) => text)).toEqual(
+    lines,
+  );
+});
+
+test("bullets and numbers make list items, not a table", () => {
+  const page = typed(`
+•   Bread from the bakery on the corner of
+    the square
+•   Milk
+1.  Preheat the oven
+2.  Wait`);
+  expect(blocksOf(page)).toEqual([
+    ["listItem", "• Bread from the bakery on the corner of the square"],
+    ["listItem", "• Milk"],
+    ["listItem", "1. Preheat the oven"],
+    ["listItem", "2. Wait"],
+  ]);
+});
+
+test("headings are ranked by size, and a title's lines are one", () => {
+  const body =
+    "Plain text that is long enough to be the usual\nsize on this page, over two lines of it.";
+  const { blocks } = pageOf([
+    run("Rivers Of", 20, 0, 24),
+    run("The North", 20, 26, 24),
+    run("Sources", 20, 70, 15),
+    ...typed(`${body}\n\n2.1 Springs\n\n${body}`, 20, 100),
+  ]);
+  expect(blocks.map((block) => block.level)).toEqual([
+    1,
+    2,
+    undefined,
+    3,
+    undefined,
+  ]);
+  expect(blockText(blocks[0])).toBe("Rivers Of The North");
+});
+
+test("a drop capital joins its word", () => {
+  const page = typed(
+    `
+    hen the rain stopped we went
+    down to the river and found it
+    had risen over the path and the
+lower field during the night.`,
+    20,
+    7,
+  );
+  expect(blocksOf([...page, run("W", 20, 20, 36)])).toEqual([
+    [
+      "paragraph",
+      "When the rain stopped we went down to the river and found it had risen over the path and the lower field during the night.",
+    ],
+  ]);
+});
