@@ -5,6 +5,9 @@ import type { MaskRequest } from "@/cutout/mask";
 const processFile = fileURLToPath(new URL("maskProcess.js", import.meta.url));
 const hungAfterMs = 120_000;
 
+/** Makes glibc return each tensor's memory as soon as it is freed. */
+const leanMalloc = { MALLOC_MMAP_THRESHOLD_: String(2 ** 20) };
+
 /**
  * IS-Net takes most of a gigabyte, so it runs in a process of its own, which
  * gives all of it back and can be stopped in mid-run.
@@ -13,6 +16,7 @@ export const findMask = (request: MaskRequest, signal: AbortSignal) =>
   new Promise<Uint8Array>((resolve, reject) => {
     let mask: Uint8Array | undefined;
     fork(processFile, {
+      env: { ...process.env, ...leanMalloc },
       serialization: "advanced",
       signal,
       timeout: hungAfterMs,

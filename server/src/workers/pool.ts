@@ -1,12 +1,6 @@
-import { Piscina } from "piscina";
-import { log } from "@/log";
 import { createFairQueue } from "@/workers/fairQueue";
-import {
-  type TaskMessage,
-  type TaskReply,
-  unwrapReply,
-} from "@/workers/protocol";
 import type { TaskInput, TaskName, TaskOutput } from "@/workers/tasks";
+import { startThreads, type ThreadOptions } from "@/workers/threads";
 
 /** One request's share of the worker threads. */
 export type Workers = {
@@ -30,39 +24,22 @@ export type Pool = {
   close: () => Promise<void>;
 };
 
-type PoolOptions = {
-  workerFile: string;
-  size: number;
-  /** A task that runs for longer has hung, and its thread is replaced. */
-  taskTimeoutMs?: number;
-};
+/** Threads that hold more than this each are keeping what large pages took. */
+const leanBytesPerThread = 350 * 2 ** 20;
 
-// ONNX Runtime reports to Microsoft unless told not to. It reads the process's
-// own environment, which only the main thread can change.
-process.env.ORT_DISABLE_TELEMETRY = "1";
-
-export const createPool = ({
-  workerFile,
-  size,
-  taskTimeoutMs = 120_000,
-}: PoolOptions): Pool => {
+export const createPool = (options: ThreadOptions): Pool => {
+  const { size } = options;
   const pagesInMemory = size + 2;
   const threadQueue = createFairQueue(size);
   const memoryQueue = createFairQueue(pagesInMemory);
-  const threads = new Piscina<TaskMessage, TaskReply>({
-    filename: workerFile,
-    minThreads: size,
-    maxThreads: size,
-    recordTiming: false,
-    // An idle thread must still turn its event loop, to free native memory.
-    atomics: "disabled",
-  });
-  // A thread that fails between tasks is replaced, and must not end the server.
-  threads.on("error", (err: unknown) => log.error({ err }, "worker failed"));
+  let threads = startThreads(options);
 
-  const runOnThread = async (message: TaskMessage) => {
-    const signal = AbortSignal.timeout(taskTimeoutMs);
-    return unwrapReply(await threads.run(message, { signal }));
+  /** Models and WebAssembly give their memory back only when a thread ends. */
+  const replaceSwollenThreads = async () => {
+    if (process.memoryUsage.rss() <= size * leanBytesPerThread) return;
+    const swollen = threads;
+    threads = startThreads(options);
+    await swollen.close();
   };
 
   const share = (signal: AbortSignal): Workers => {
@@ -71,12 +48,12 @@ export const createPool = ({
     return {
       size,
       run: <Name extends TaskName>(name: Name, input: TaskInput<Name>) =>
-        inTurn(() => runOnThread({ name, input })) as Promise<TaskOutput<Name>>,
+        inTurn(() => threads.run({ name, input })) as Promise<TaskOutput<Name>>,
       withPageRoom: (job) => withRoom(job),
-      withAllRoom: (job) => withRoom(job, pagesInMemory),
+      withAllRoom: (job) =>
+        withRoom(() => replaceSwollenThreads().then(job), pagesInMemory),
     };
   };
 
-  // Closing waits for running tasks: ONNX Runtime aborts if it is interrupted.
   return { size, share, close: () => threads.close() };
 };
