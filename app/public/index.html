@@ -27,7 +27,7 @@
         display: flex;
         overflow: clip;
       }
-      :focus-visible {
+      :focus-visible:not(input, textarea, [role="dialog"]) {
         outline: 2px solid var(--focus-ring);
         outline-offset: -2px;
       }

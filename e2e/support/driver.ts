@@ -48,6 +48,7 @@ export const drive = (page: Page) => {
     menu,
     button,
     menuItem,
+    field: (name: string) => page.getByRole("textbox", { name, exact: true }),
     row,
     select,
     longPress,

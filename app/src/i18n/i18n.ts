@@ -27,6 +27,11 @@ const systemLanguage = () =>
 export const applyLanguage = (choice: Language | "system") =>
   i18next.changeLanguage(choice === "system" ? systemLanguage() : choice);
 
+// On web, screen readers take their voice from the page's language.
+i18next.on("languageChanged", (language) =>
+  globalThis.document?.documentElement.setAttribute("lang", language),
+);
+
 void i18next.use(initReactI18next).init({
   lng: systemLanguage(),
   fallbackLng: "en",

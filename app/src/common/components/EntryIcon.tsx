@@ -29,12 +29,13 @@ const looks: Record<Exclude<FileKind, "folder">, [IconName, Ink]> = {
 };
 
 const styles = StyleSheet.create({
-  tile: { alignItems: "center", justifyContent: "center", overflow: "hidden" },
+  tile: { alignItems: "center", justifyContent: "center" },
 
-  thumbnail: { ...StyleSheet.absoluteFill, borderWidth: 1 },
+  thumbnail: { borderWidth: 1 },
+  page: { aspectRatio: 0.74, borderRadius: 4 },
 });
 
-/** A folder in its own icon, or a file's thumbnail over the icon of its kind. */
+/** A folder in its own icon, or a file's thumbnail, or the icon of its kind. */
 export const EntryIcon = ({ entry, size }: EntryIconProps) => {
   const { colors } = useAppTheme();
   const uri = useThumbnail(entry);
@@ -53,6 +54,20 @@ export const EntryIcon = ({ entry, size }: EntryIconProps) => {
       </View>
     );
 
+  if (uri)
+    return (
+      <View aria-hidden style={[styles.tile, square]}>
+        <Image
+          source={{ uri }}
+          style={[
+            kind === "pdf" ? [styles.page, { height: size }] : square,
+            styles.thumbnail,
+            { borderColor: colors.outlineVariant },
+          ]}
+        />
+      </View>
+    );
+
   const [icon, ink] = looks[kind];
   return (
     <View
@@ -60,15 +75,6 @@ export const EntryIcon = ({ entry, size }: EntryIconProps) => {
       style={[styles.tile, square, { backgroundColor: `${colors[ink]}1a` }]}
     >
       <Icon name={icon} size={Math.min(44, size * 0.55)} color={colors[ink]} />
-      {uri && (
-        <Image
-          source={{ uri }}
-          style={[
-            styles.thumbnail,
-            { borderRadius, borderColor: colors.outlineVariant },
-          ]}
-        />
-      )}
     </View>
   );
 };

@@ -9,6 +9,8 @@ export interface RowProps extends Omit<TouchableProps, "children" | "style"> {
   title: string;
   description?: string;
   icon?: IconName;
+  /** A picture in place of the icon. */
+  leading?: ReactNode;
   /** Shown inside the pressed area, so not a control of its own. */
   accessory?: ReactNode;
   /** Controls of their own, beside the pressed area. */
@@ -36,6 +38,7 @@ export const Row = ({
   title,
   description,
   icon,
+  leading,
   accessory,
   actions,
   ...press
@@ -43,7 +46,7 @@ export const Row = ({
   const styles = useStyles();
   const content = (
     <>
-      {icon && <Icon name={icon} />}
+      {icon ? <Icon name={icon} /> : leading}
       <View style={styles.texts}>
         <Text variant="bodyLarge">{title}</Text>
         {description ? (

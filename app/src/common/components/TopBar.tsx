@@ -15,6 +15,7 @@ const useStyles = makeStyles(({ colors, layout }) => ({
     flexDirection: "row",
     alignItems: "center",
     minHeight: layout.isWide ? 72 : 60,
+    paddingVertical: layout.isWide ? 8 : 4,
     paddingHorizontal: layout.padding - 8,
   },
   titles: { flex: 1, paddingHorizontal: 8 },

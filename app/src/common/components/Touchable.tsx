@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useState } from "react";
+import { type KeyboardEvent, type ReactNode, type Ref, useState } from "react";
 import {
   Pressable,
   type PressableProps,
@@ -25,6 +25,13 @@ const useStyles = makeStyles(({ colors }) => ({
   disabled: { opacity: 0.45 },
 }));
 
+/** On web, Space presses only buttons. It should also press switches, radio buttons and menu items. */
+const pressOnSpace = (event: KeyboardEvent<HTMLElement>) => {
+  if (event.key !== " " || event.currentTarget.tagName === "BUTTON") return;
+  event.preventDefault();
+  event.currentTarget.click();
+};
+
 /** Anything that can be pressed: a thumb-sized button that shows hover and press. */
 export const Touchable = ({ style, ...props }: TouchableProps) => {
   const styles = useStyles();
@@ -32,6 +39,7 @@ export const Touchable = ({ style, ...props }: TouchableProps) => {
   return (
     <Pressable
       role="button"
+      onKeyDown={pressOnSpace}
       onHoverIn={() => setHovered(true)}
       onHoverOut={() => setHovered(false)}
       style={({ pressed }) => [

@@ -25,6 +25,7 @@ export const browser = defineStrings({
     search: "Search",
     searchIn: "Search {{name}}",
     stopSearching: "Stop searching",
+    searching: "Searching…",
     noMatch: "No name matches “{{query}}”",
     viewOptions: "View options",
     showAs: { list: "Show as list", grid: "Show as grid" },
@@ -42,7 +43,7 @@ export const browser = defineStrings({
     },
     empty: {
       title: "No files yet",
-      message: "Add a file, then long-press it to see all that you can do.",
+      message: "Add a file, then long-press it for its actions.",
       hidden_one:
         "{{count}} hidden item is here. Turn on Show Hidden in the view options to see it.",
       hidden_other:
@@ -106,6 +107,7 @@ export const browser = defineStrings({
     search: "Buscar",
     searchIn: "Buscar en {{name}}",
     stopSearching: "Dejar de buscar",
+    searching: "Buscando…",
     noMatch: "Ningún nombre coincide con «{{query}}»",
     viewOptions: "Opciones de vista",
     showAs: { list: "Ver como lista", grid: "Ver como cuadrícula" },
@@ -123,8 +125,7 @@ export const browser = defineStrings({
     },
     empty: {
       title: "Aún no hay archivos",
-      message:
-        "Añade un archivo y mantenlo pulsado para ver todo lo que puedes hacer.",
+      message: "Añade un archivo y mantenlo pulsado para ver sus acciones.",
       hidden_one:
         "Aquí hay {{count}} elemento oculto. Activa Mostrar ocultos en las opciones de vista para verlo.",
       hidden_other:

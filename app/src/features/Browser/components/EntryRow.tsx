@@ -24,7 +24,7 @@ export const EntryRow = memo((props: EntryProps) => {
       <Touchable {...press} style={[styles.rowBody, cursorRing]}>
         <BadgedIcon entry={entry} size={isDesktop ? 38 : 44} />
         <View style={styles.texts}>
-          <Text variant="bodyLarge" numberOfLines={1} ellipsizeMode="middle">
+          <Text variant="bodyLarge" numberOfLines={2}>
             {entry.name}
           </Text>
           {!columns && (

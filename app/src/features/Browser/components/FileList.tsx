@@ -12,7 +12,7 @@ import type { Point } from "@/common/sheet/sheetStore";
 import { useLayout } from "@/context/LayoutContext";
 import { EntryRow } from "@/features/Browser/components/EntryRow";
 import { EntryTile } from "@/features/Browser/components/EntryTile";
-import { useBrowserShortcuts } from "@/features/Browser/hooks/useBrowserShortcuts";
+import { ListControls } from "@/features/Browser/components/ListControls";
 import { useEntryHandlers } from "@/features/Browser/hooks/useEntryHandlers";
 import { useListGeometry } from "@/features/Browser/hooks/useListGeometry";
 import type { Listing } from "@/features/Browser/hooks/useListing";
@@ -24,8 +24,7 @@ import { settings } from "@/storage/settings";
 
 interface FileListProps {
   listing: Listing;
-  /** Whether the keyboard is the list's to answer. */
-  isActive: boolean;
+
   empty: ReactElement;
   footer?: ReactElement;
 }
@@ -39,7 +38,6 @@ const scrollOffsets = new Map<string, number>();
 
 export const FileList = ({
   listing: { folder, query, shown, refresh },
-  isActive,
   empty,
   footer,
 }: FileListProps) => {
@@ -65,7 +63,6 @@ export const FileList = ({
       [indexAt],
     ),
   );
-  useBrowserShortcuts(isActive, { shown, columns, reveal });
 
   const isMatch = query !== "";
   const Entry = isGrid ? EntryTile : EntryRow;
@@ -86,6 +83,7 @@ export const FileList = ({
           layout.width && setWidth(layout.width)
         }
       >
+        <ListControls shown={shown} columns={columns} reveal={reveal} />
         <FlashList
           key={place}
           ref={listRef}

@@ -16,7 +16,7 @@ import { useClipboard } from "@/files/clipboard";
 import type { FileEntry } from "@/files/types";
 import { useShortcuts } from "@/hooks/useShortcuts";
 
-interface Grid {
+export interface Grid {
   shown: FileEntry[];
   columns: number;
   reveal: (index: number) => void;

@@ -3,7 +3,7 @@ import { useBrowser } from "@/features/Browser/services/browserStore";
 import { importTransfer } from "@/features/Browser/services/importTransfer";
 import type * as Native from "./useIncomingFiles";
 
-export const useIncomingFiles: typeof Native.useIncomingFiles = (isActive) => {
+export const useIncomingFiles: typeof Native.useIncomingFiles = (canDrop) => {
   const [isDragging, setDragging] = useState(false);
 
   useEffect(() => {
@@ -15,14 +15,14 @@ export const useIncomingFiles: typeof Native.useIncomingFiles = (isActive) => {
       if (!transfer?.types.includes("Files")) return;
       // Even over a tool: the browser would leave the app to show the file.
       event.preventDefault();
-      if (isActive) importTransfer(transfer, useBrowser.getState().folder);
+      if (canDrop) importTransfer(transfer, useBrowser.getState().folder);
     };
 
     const welcome = (event: DragEvent) => {
       if (!event.dataTransfer?.types.includes("Files")) return;
       event.preventDefault();
-      event.dataTransfer.dropEffect = isActive ? "copy" : "none";
-      setDragging(isActive);
+      event.dataTransfer.dropEffect = canDrop ? "copy" : "none";
+      setDragging(canDrop);
     };
 
     addEventListener("dragover", welcome, { signal });
@@ -34,14 +34,14 @@ export const useIncomingFiles: typeof Native.useIncomingFiles = (isActive) => {
     addEventListener("drop", (event) => receive(event, event.dataTransfer), {
       signal,
     });
-    if (isActive)
+    if (canDrop)
       addEventListener(
         "paste",
         (event) => receive(event, event.clipboardData),
         { signal },
       );
     return () => listeners.abort();
-  }, [isActive]);
+  }, [canDrop]);
 
   return isDragging;
 };

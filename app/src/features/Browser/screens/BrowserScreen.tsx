@@ -1,9 +1,9 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect } from "react";
-import { AppState, View } from "react-native";
+import { View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { useLayout } from "@/context/LayoutContext";
 import { BrowserBar } from "@/features/Browser/components/BrowserBar";
+import { DropZone } from "@/features/Browser/components/DropZone";
 import { FolderView } from "@/features/Browser/components/FolderView";
 import { GrantCard } from "@/features/Browser/components/GrantCard";
 import { PathBar } from "@/features/Browser/components/PathBar";
@@ -20,6 +20,7 @@ import { useBrowserStyles } from "@/features/Browser/styles/useBrowserStyles";
 import { PasteBar } from "@/features/FileActions/components/PasteBar";
 import { useSource } from "@/files/sources";
 import { useBackHandler } from "@/hooks/useBackHandler";
+import { useOnForeground } from "@/hooks/useOnForeground";
 
 export const BrowserScreen = () => {
   const styles = useBrowserStyles();
@@ -33,13 +34,7 @@ export const BrowserScreen = () => {
   useBackHandler(useIsFocused() && hasWayBack, stepBack);
 
   // Other apps may have changed the folder meanwhile.
-  useEffect(() => {
-    const subscription = AppState.addEventListener(
-      "change",
-      (state) => state === "active" && refresh(),
-    );
-    return () => subscription.remove();
-  }, [refresh]);
+  useOnForeground(refresh);
 
   return (
     <View style={styles.screen}>
@@ -60,6 +55,7 @@ export const BrowserScreen = () => {
 
         {isGranted && <PasteBar folder={folder} />}
         {isSelecting && <SelectionBar shown={shown} />}
+        <DropZone folder={folder} isGranted={isGranted} />
       </SafeAreaView>
     </View>
   );

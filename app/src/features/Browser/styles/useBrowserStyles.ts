@@ -49,6 +49,7 @@ export const useBrowserStyles = makeStyles(({ colors, layout }) => ({
     paddingStart: layout.padding - 8,
     paddingEnd: layout.padding,
   },
+  searchStatus: { padding: layout.padding, color: colors.onSurfaceVariant },
   notices: { marginHorizontal: layout.padding, marginTop: 8 },
   addButton: {
     position: "absolute",

@@ -1,0 +1,60 @@
+import { expect, test } from "./support/test";
+import { centreOf, touch } from "./support/touch";
+
+test.beforeEach(async ({ app }) => {
+  await app.start({ "a.txt": "alpha", "scan.pdf": "" });
+  await app.goTo("Menu Editor");
+});
+
+test("acceptance 9: the menu follows its editor", async ({ app, page }) => {
+  await page.getByRole("switch", { name: "Enable Copy Path" }).click();
+  await page.getByRole("checkbox", { name: "Pin Cut" }).click();
+  await page.reload();
+
+  await app.longPress("scan.pdf");
+  await expect(app.menu.getByRole("menuitem").first()).toHaveAccessibleName(
+    "Cut",
+  );
+  await expect(app.menuItem("Properties")).toBeVisible();
+  await expect(app.menuItem("Copy Path")).toBeHidden();
+});
+
+test("an item is dragged, renamed and regrouped", async ({ app, page }) => {
+  const handle = await centreOf(page.getByTestId("drag Copy"));
+  const above = await centreOf(page.getByTestId("drag Cut"));
+  await touch(page, [handle], async (moveTo) => {
+    // The row follows the finger only once it has been picked up.
+    await expect(async () => {
+      for (const y of [handle.y - 3, handle.y, above.y - 8])
+        await moveTo({ x: handle.x, y });
+      expect((await centreOf(page.getByTestId("drag Cut"))).y).toBeGreaterThan(
+        above.y + 20,
+      );
+    }).toPass();
+  });
+  await app.button("Edit Duplicate").click();
+  await app.field("Label").fill("Clone");
+  await page.getByRole("radio", { name: "Privacy" }).click();
+  await app.button("Save").click();
+  await app.button("Back").click();
+
+  await app.longPress("a.txt");
+  await expect(app.menu.getByRole("menuitem").first()).toHaveAccessibleName(
+    "Copy",
+  );
+  await expect(app.menuItem("Clone")).toBeHidden();
+  await app.menu.getByRole("button", { name: "Privacy" }).click();
+  await expect(app.menuItem("Clone")).toBeVisible();
+});
+
+test("with everything off, the menu leads to its editor", async ({
+  app,
+  page,
+}) => {
+  await page.getByRole("switch", { name: "All actions" }).click();
+  await app.button("Back").click();
+  await app.longPress("a.txt");
+  await app.button("All actions disabled – open Menu Editor").click();
+  await app.button("Reset").click();
+  await expect(page.getByRole("switch", { name: "All actions" })).toBeChecked();
+});
