@@ -2,10 +2,12 @@ import { browser } from "@/i18n/strings/browser";
 import { common } from "@/i18n/strings/common";
 import { fileActions } from "@/i18n/strings/fileActions";
 import { files } from "@/i18n/strings/files";
+import { images } from "@/i18n/strings/images";
 import { jobs } from "@/i18n/strings/jobs";
 import { menu } from "@/i18n/strings/menu";
 import { menuEditor } from "@/i18n/strings/menuEditor";
 import { newFile } from "@/i18n/strings/newFile";
+import { pdf } from "@/i18n/strings/pdf";
 import { picker } from "@/i18n/strings/picker";
 import { preview } from "@/i18n/strings/preview";
 import { remote } from "@/i18n/strings/remote";
@@ -21,10 +23,12 @@ export const features = {
   common,
   fileActions,
   files,
+  images,
   jobs,
   menu,
   menuEditor,
   newFile,
+  pdf,
   picker,
   preview,
   remote,

@@ -49,3 +49,9 @@ export const saveBytes = (
   ending: string,
   bytes: Uint8Array,
 ) => save(ending, (write) => writeAll(write, bytes));
+
+export const bytesSource = (name: string, bytes: Uint8Array): ByteSource => ({
+  name,
+  size: bytes.length,
+  read: async (offset, length) => bytes.slice(offset, offset + length),
+});

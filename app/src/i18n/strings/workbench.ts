@@ -3,6 +3,8 @@ import { defineStrings } from "@/i18n/defineStrings";
 export const workbench = defineStrings({
   en: {
     page: "Page {{number}}",
+    saved_one: "Saved “{{name}}”",
+    saved_other: "Saved {{count}} files",
     password: {
       title: "“{{name}}” has a password",
       label: "Password",
@@ -21,14 +23,15 @@ export const workbench = defineStrings({
       passwordNeeded: "“{{name}}” needs its password.",
       unreadableImage:
         "“{{name}}” is damaged, or is a kind of image that can’t be read.",
-      unreadableOffice:
-        "“{{name}}” is damaged, has a password or is not an Office file.",
+      unreadableOffice: "“{{name}}” is damaged or is not an Office file.",
       unreadablePdf: "“{{name}}” is damaged or is not a PDF.",
       wrongPassword: "That is not the password of “{{name}}”.",
     },
   },
   es: {
     page: "Página {{number}}",
+    saved_one: "Se guardó «{{name}}»",
+    saved_other: "Se guardaron {{count}} archivos",
     password: {
       title: "«{{name}}» tiene contraseña",
       label: "Contraseña",
@@ -48,8 +51,7 @@ export const workbench = defineStrings({
       passwordNeeded: "«{{name}}» necesita su contraseña.",
       unreadableImage:
         "«{{name}}» está dañado o es un tipo de imagen que no se puede leer.",
-      unreadableOffice:
-        "«{{name}}» está dañado, tiene contraseña o no es un archivo de Office.",
+      unreadableOffice: "«{{name}}» está dañado o no es un archivo de Office.",
       unreadablePdf: "«{{name}}» está dañado o no es un PDF.",
       wrongPassword: "Esa no es la contraseña de «{{name}}».",
     },

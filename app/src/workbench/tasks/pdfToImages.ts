@@ -18,8 +18,8 @@ export const pdfToImages = async ({ source, save, onProgress }: Input) => {
   for (let number = 1; number <= pdf.numPages; number++) {
     const page = await pdf.getPage(number);
     const scale = pixelsPerPoint(pageSize(page));
-    const suffix = `-${String(number).padStart(digits, "0")}`;
-    await saveImage(save, suffix, await renderPdfPage(page, scale), "png");
+    const name = `page-${String(number).padStart(digits, "0")}`;
+    await saveImage(save, name, await renderPdfPage(page, scale), "png");
     onProgress?.(number / pdf.numPages);
   }
   await pdf.destroy();

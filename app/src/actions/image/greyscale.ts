@@ -1,0 +1,16 @@
+import type { Action } from "@/actions/types";
+import { startEdit } from "@/features/Images/services/edits";
+
+export const greyscale: Action = {
+  key: "greyscale",
+  group: "image",
+  icon: "invert-colors",
+  label: "images.greyscale",
+  appliesTo: "image",
+  run: ({ entries }) =>
+    startEdit(
+      entries,
+      { title: "images.greyscale", suffix: "-grey" },
+      { type: "greyscale" },
+    ),
+};

@@ -1,0 +1,12 @@
+import type { Action } from "@/actions/types";
+import { addToPhotos } from "@/features/Images/services/photoLibrary";
+
+export const saveToPhotos: Action = {
+  key: "saveToPhotos",
+  group: "image",
+  icon: "image-plus",
+  label: "images.photos.title",
+  appliesTo: "image",
+  presets: ["general", "designer"],
+  run: ({ entries }) => addToPhotos(entries.map(({ path }) => path)),
+};

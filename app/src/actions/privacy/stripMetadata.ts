@@ -1,0 +1,17 @@
+import type { Action } from "@/actions/types";
+import { runTask } from "@/workbench/runTask";
+import { startTool } from "@/workbench/startTool";
+
+export const stripMetadata: Action = {
+  key: "stripMetadata",
+  group: "privacy",
+  icon: "map-marker-off-outline",
+  label: "images.stripMetadata",
+  appliesTo: "image",
+  run: ({ entries }) =>
+    startTool(entries, {
+      title: "images.stripMetadata",
+      suffix: "-clean",
+      run: (input, signal) => runTask("stripMetadata", input, signal),
+    }),
+};

@@ -1,0 +1,42 @@
+import { setStringAsync } from "expo-clipboard";
+import { useTranslation } from "react-i18next";
+import { colorKit } from "reanimated-color-picker";
+import { IconButton } from "@/common/components/IconButton";
+import { Row } from "@/common/components/Row";
+import { Section } from "@/common/components/Section";
+import { attempt, showToast } from "@/common/toast/toast";
+
+export type Colour = Record<"r" | "g" | "b" | "a", number>;
+
+/** A colour in each notation, with a button that copies it. */
+export const ColourValues = ({ colour }: { colour: Colour }) => {
+  const { t } = useTranslation();
+  const notations = {
+    HEX: colorKit.HEX(colour).toUpperCase(),
+    RGB: colorKit.RGB(colour).string(),
+    HSL: colorKit.HSL(colour).string(),
+  };
+
+  const copy = async (text: string) => {
+    await setStringAsync(text);
+    showToast(t("common.copied"));
+  };
+
+  return (
+    <Section>
+      {Object.entries(notations).map(([name, text]) => (
+        <Row
+          key={name}
+          title={text}
+          actions={
+            <IconButton
+              icon="content-copy"
+              label={t("images.colour.copy", { name })}
+              onPress={() => attempt(() => copy(text))}
+            />
+          }
+        />
+      ))}
+    </Section>
+  );
+};

@@ -1,0 +1,65 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { NumberField } from "@/features/Images/components/NumberField";
+import {
+  type CropLimits,
+  moveBox,
+  resizeBox,
+} from "@/features/Images/services/cropBox";
+import { useImageToolStyles } from "@/features/Images/styles/useImageToolStyles";
+import type { Rect } from "@/workbench/image/geometry";
+
+interface CropFieldsProps {
+  box: Rect;
+  limits: CropLimits;
+  onChange: (box: Rect) => void;
+}
+
+const BOTTOM_RIGHT = { x: 1, y: 1 };
+
+/** The crop box in numbers, for exact work and for those who cannot drag. */
+export const CropFields = ({ box, limits, onChange }: CropFieldsProps) => {
+  const { t } = useTranslation();
+  const styles = useImageToolStyles();
+  const { image, ratio } = limits;
+
+  const move = (to: Partial<Rect>) =>
+    onChange(moveBox(box, { ...box, ...to }, limits));
+  const resize = (width: number, height: number) =>
+    onChange(resizeBox(box, BOTTOM_RIGHT, { width, height }, limits));
+
+  return (
+    <View style={styles.fields}>
+      <NumberField
+        label={t("images.left")}
+        value={box.x}
+        min={0}
+        max={image.width}
+        onChange={(x) => move({ x })}
+      />
+      <NumberField
+        label={t("images.top")}
+        value={box.y}
+        min={0}
+        max={image.height}
+        onChange={(y) => move({ y })}
+      />
+      <NumberField
+        label={t("images.width")}
+        value={box.width}
+        min={1}
+        max={image.width}
+        onChange={(width) => resize(width, ratio ? width / ratio : box.height)}
+      />
+      <NumberField
+        label={t("images.height")}
+        value={box.height}
+        min={1}
+        max={image.height}
+        onChange={(height) =>
+          resize(ratio ? height * ratio : box.width, height)
+        }
+      />
+    </View>
+  );
+};

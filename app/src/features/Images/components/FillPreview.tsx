@@ -1,0 +1,60 @@
+import { useId } from "react";
+import { Image, StyleSheet, View } from "react-native";
+import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
+import { gradientLine, type Size } from "@/workbench/image/geometry";
+import type { Fill } from "@/workbench/tasks/fillBackground";
+import { useImagePreview } from "@/workbench/useImagePreview";
+
+const ImageFill = ({ path }: { path: string }) => {
+  const { data } = useImagePreview(path);
+  if (!data) return null;
+  return (
+    <Image
+      aria-hidden
+      source={{ uri: data.uri }}
+      resizeMode="cover"
+      style={StyleSheet.absoluteFill}
+    />
+  );
+};
+
+/** Fills its parent as the saved picture's background will be filled. */
+export const FillPreview = ({
+  fill,
+  size,
+}: {
+  fill: Fill<string>;
+  size: Size;
+}) => {
+  const id = useId();
+  if (fill.type === "none") return null;
+  if (fill.type === "image") return <ImageFill path={fill.image} />;
+  if (fill.type === "solid") {
+    return (
+      <View
+        style={[StyleSheet.absoluteFill, { backgroundColor: fill.colour }]}
+      />
+    );
+  }
+  return (
+    <Svg
+      aria-hidden
+      width="100%"
+      height="100%"
+      viewBox={`0 0 ${size.width} ${size.height}`}
+      style={StyleSheet.absoluteFill}
+    >
+      <Defs>
+        <LinearGradient
+          id={id}
+          gradientUnits="userSpaceOnUse"
+          {...gradientLine(size, fill.angle)}
+        >
+          <Stop offset={0} stopColor={fill.from} />
+          <Stop offset={1} stopColor={fill.to} />
+        </LinearGradient>
+      </Defs>
+      <Rect width={size.width} height={size.height} fill={`url(#${id})`} />
+    </Svg>
+  );
+};

@@ -1,0 +1,91 @@
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import type { Selection } from "@/actions/types";
+import { goBack, type ScreenProps } from "@/app/navigation";
+import { FillControls } from "@/features/Images/components/FillControls";
+import { FillPreview } from "@/features/Images/components/FillPreview";
+import { ImageScreen } from "@/features/Images/components/ImageScreen";
+import { PictureAndControls } from "@/features/Images/components/PictureAndControls";
+import { type Cutout, useCutout } from "@/features/Images/hooks/useCutout";
+import { ServerRemedy } from "@/features/Server/components/ServerProblem";
+import type { FileEntry } from "@/files/types";
+import { JobCard } from "@/jobs/components/JobCard";
+import { ImageStage } from "@/workbench/components/ImageStage";
+import { ImageView } from "@/workbench/components/ImageView";
+import { StartButton } from "@/common/components/StartButton";
+import { fileSource } from "@/workbench/fileSource";
+import { runTask } from "@/workbench/runTask";
+import { startTool } from "@/workbench/startTool";
+import type { Fill } from "@/workbench/tasks/fillBackground";
+
+const TITLE = "images.background.title";
+
+const saveFilled = (
+  entries: FileEntry[],
+  cutout: Cutout,
+  chosen: Fill<string>,
+) =>
+  startTool(entries, {
+    title: TITLE,
+    suffix: "-background",
+    run: async ({ save }, signal) => {
+      const fill =
+        chosen.type === "image"
+          ? { ...chosen, image: await fileSource(chosen.image) }
+          : chosen;
+      await runTask(
+        "fillBackground",
+        { cutout: cutout.source, fill, save },
+        signal,
+      );
+    },
+  });
+
+export const BackgroundScreen = ({ route }: ScreenProps<Selection>) => {
+  const { entries, folder } = route.params;
+  const [{ path, name }] = entries;
+  const { t } = useTranslation();
+  const { job, cutout, isAbandoned } = useCutout(path);
+  const [fill, setFill] = useState<Fill<string>>({ type: "none" });
+
+  useEffect(() => {
+    if (isAbandoned) goBack();
+  }, [isAbandoned]);
+
+  if (!cutout) {
+    return (
+      <ImageScreen title={TITLE} entries={entries}>
+        <PictureAndControls picture={<ImageView path={path} />}>
+          <JobCard job={job}>
+            <ServerRemedy error={job?.cause} />
+          </JobCard>
+        </PictureAndControls>
+      </ImageScreen>
+    );
+  }
+
+  return (
+    <ImageScreen
+      title={TITLE}
+      entries={entries}
+      footer={
+        <StartButton
+          label={t("images.background.start")}
+          start={() => saveFilled(entries, cutout, fill)}
+        />
+      }
+    >
+      <PictureAndControls
+        picture={
+          <ImageStage
+            image={cutout.preview}
+            label={name}
+            backdrop={<FillPreview fill={fill} size={cutout.preview} />}
+          />
+        }
+      >
+        <FillControls fill={fill} folder={folder} onChange={setFill} />
+      </PictureAndControls>
+    </ImageScreen>
+  );
+};

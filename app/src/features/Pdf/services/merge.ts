@@ -1,0 +1,23 @@
+import { kindOf } from "@/common/fileKinds";
+import type { FileEntry } from "@/files/types";
+import type { TextKey } from "@/i18n/i18n";
+import { runTask } from "@/workbench/runTask";
+import { startTool, toolSource } from "@/workbench/startTool";
+
+export const canMerge = (entry: FileEntry) =>
+  ["image", "pdf"].includes(kindOf(entry));
+
+/** Makes one PDF of all the files, next to the first and named after it. */
+export const startMerge = (
+  entries: FileEntry[],
+  tool: { title: TextKey; suffix?: string },
+) =>
+  startTool(entries.slice(0, 1), {
+    ...tool,
+    run: async ({ save, onProgress }, signal) => {
+      const sources = await Promise.all(
+        entries.map(({ path }) => toolSource(path)),
+      );
+      await runTask("mergePdf", { sources, save, onProgress }, signal);
+    },
+  });
