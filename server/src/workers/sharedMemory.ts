@@ -1,7 +1,7 @@
 import { setFlagsFromString } from "node:v8";
 import { runInNewContext } from "node:vm";
 
-const allowedGrowthBytes = 48 * 2 ** 20;
+const allowedGrowthBytes = 96 * 2 ** 20;
 const checkEveryMs = 100;
 
 /**
