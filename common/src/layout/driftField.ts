@@ -12,6 +12,8 @@ export type Stroke = {
 export type Bounds = [low: number, high: number];
 
 const NODES = 28;
+/** The least step of the grid, in sizes: neighbouring lines bend together. */
+const FINEST = { along: 1.5, across: 3 };
 /** How far a stroke is felt, in grid steps. A fold is sharp, but runs far. */
 const REACH = { along: 1.1, across: 1.6 };
 /** Keeps a few stray strokes from bending an otherwise empty part of a page. */
@@ -40,8 +42,8 @@ const blurRows = (grid: Float64Array, kernel: Float64Array) => {
   return blurred;
 };
 
-const toGrid = ([low, high]: Bounds) => {
-  const step = (high - low) / (NODES - 1) || 1;
+const toGrid = ([low, high]: Bounds, leastStep: number) => {
+  const step = Math.max((high - low) / (NODES - 1), leastStep);
   const place = (value: number) =>
     Math.max(0, Math.min(NODES - 1.001, (value - low) / step));
   return { step, place };
@@ -55,8 +57,10 @@ export const fitDrift = (
   strokes: Stroke[],
   alongBounds: Bounds,
   acrossBounds: Bounds,
+  textSize: number,
 ) => {
-  const [along, across] = [toGrid(alongBounds), toGrid(acrossBounds)];
+  const along = toGrid(alongBounds, FINEST.along * textSize);
+  const across = toGrid(acrossBounds, FINEST.across * textSize);
   const [slopes, weights] = [0, 1].map(() => new Float64Array(NODES * NODES));
   for (const { from, to, trust } of strokes) {
     if (to[0] <= from[0]) continue;
@@ -72,13 +76,16 @@ export const fitDrift = (
   const [slopeSums, weightSums] = [slopes, weights].map((grid) =>
     KERNELS.reduce(blurRows, grid),
   );
+  const middleNode = Math.round(
+    along.place((alongBounds[0] + alongBounds[1]) / 2),
+  );
   const drift = new Float64Array(NODES * NODES);
   for (let start = 0; start < drift.length; start += NODES) {
     for (let at = start; at < start + NODES - 1; at++) {
       drift[at + 1] =
         drift[at] + (along.step * slopeSums[at]) / (weightSums[at] + STIFFNESS);
     }
-    const middle = drift[start + NODES / 2];
+    const middle = drift[start + middleNode];
     for (let at = start; at < start + NODES; at++) drift[at] -= middle;
   }
   return (alongValue: number, acrossValue: number): number => {

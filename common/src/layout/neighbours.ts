@@ -31,7 +31,7 @@ export const findNeighbours = (pieces: Piece[]) => {
           (other) =>
             other.left > piece.left &&
             other.right > piece.right &&
-            areLevel(piece, other),
+            Math.abs(other.y - piece.y) < (piece.size + other.size) / 4,
         ),
         (other) => -other.left,
       ),

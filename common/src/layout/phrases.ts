@@ -9,7 +9,6 @@ import {
 } from "./lists";
 import { chainsOf, findNeighbours, type Neighbours } from "./neighbours";
 import {
-  areLevel,
   joinPieces,
   lengthOf,
   overlapOf,
@@ -120,7 +119,11 @@ const belongTogether = (piece: Piece, next: Piece, neighbours: Neighbours) => {
   ) {
     return !/^[-–]$/.test(piece.text) || gap < WIDEST_SPACE / 2;
   }
-  if (gap > WIDEST_SPACE || sizeRatio(piece, next) > 1.8) return false;
+  // A raised or lowered sign is small, and so is a word without tall letters.
+  const smaller = piece.size < next.size ? piece : next;
+  const isUneven = sizeRatio(piece, next) > 1.8;
+  if (isUneven) return gap < NARROWEST_GUTTER && smaller.spans.length === 1;
+  if (gap > WIDEST_SPACE) return false;
   const { edges, crossings } = survey(
     { left: piece.right, right: next.left },
     piece,
@@ -140,11 +143,7 @@ const joinSplits = (pieces: Piece[]): Piece[] => {
   const neighbours = findNeighbours(pieces);
   return chainsOf(neighbours.sorted, (piece) => {
     const next = neighbours.after(piece);
-    return next &&
-      areLevel(piece, next) &&
-      belongTogether(piece, next, neighbours)
-      ? next
-      : undefined;
+    return next && belongTogether(piece, next, neighbours) ? next : undefined;
   }).map(joinPieces);
 };
 

@@ -67,7 +67,8 @@ const startsPassage = (stack: Piece[], index: number) => {
   return (
     stepTo(index) > 1.4 * Math.min(stepTo(index - 1), stepTo(index + 1)) ||
     (Math.abs(line.left - previous.left) > 5 * line.size &&
-      !areCentred(line, previous))
+      !areCentred(line, previous) &&
+      !startsInLowerCase(line.text))
   );
 };
 

@@ -1,5 +1,5 @@
 import { fitDrift, type Bounds, type Stroke } from "./driftField";
-import { highest, lastOf, lowest } from "./lists";
+import { highest, lastOf, lowest, median } from "./lists";
 import { chainsOf, findNeighbours } from "./neighbours";
 import {
   extentOf,
@@ -94,15 +94,21 @@ export const straighten = (runs: Span[][]): void => {
     lowest(spans, (span) => span.leftY),
     highest(spans, (span) => span.leftY),
   ];
+  const size = median(spans.map((span) => span.size));
   for (const reach of REACHES) {
-    const sag = fitDrift(strokesAlongRows(runs.map(toPiece), reach), xs, ys);
+    const sag = fitDrift(
+      strokesAlongRows(runs.map(toPiece), reach),
+      xs,
+      ys,
+      size,
+    );
     for (const span of spans) {
       span.leftY -= sag(span.left, span.leftY);
       span.rightY -= sag(span.right, span.rightY);
     }
   }
   for (let pass = 0; pass < 2; pass++) {
-    const lean = fitDrift(strokesDownMargins(runs.map(toPiece)), ys, xs);
+    const lean = fitDrift(strokesDownMargins(runs.map(toPiece)), ys, xs, size);
     for (const span of spans) {
       span.left -= lean(span.leftY, span.left);
       span.right -= lean(span.rightY, span.right);

@@ -79,8 +79,8 @@ const isRiver = (rows: Row[], prose: Prose) =>
   );
 
 const toStretch = (rows: Row[], prose: Prose): Stretch => {
+  if (rows.filter(hasCells).length < 2 || isRiver(rows, prose)) return { rows };
   const columns = findColumns(rows);
-  if (columns.length < 2 || isRiver(rows, prose)) return { rows };
   const grid = toGrid(rows, columns);
   const counts = grid
     .map((cells) => cells.filter((cell) => cell.length).length)
