@@ -62,6 +62,7 @@ const taskOptions = {
   define: { "import.meta.url": '"https://workbench.invalid/"' },
   // Libraries reach for these only when they find themselves in Node.
   external: ["node:*", "fs", "path", "crypto"],
+  alias: { "node:zlib": "./scripts/noZlib.ts" },
   plugins: [folderPlugin],
 };
 

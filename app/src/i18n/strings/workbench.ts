@@ -20,6 +20,9 @@ export const workbench = defineStrings({
       nothingToPrint: "“{{name}}” has nothing to put on a page.",
       notIconSource:
         "The image must be a square of at least 1024 px. This one is {{width}} × {{height}} px.",
+      notJson:
+        "“{{name}}” is not valid JSON: see line {{line}}, column {{column}}.",
+      notText: "“{{name}}” is not text in UTF-8 or UTF-16.",
       passwordNeeded: "“{{name}}” needs its password.",
       unreadableImage:
         "“{{name}}” is damaged, or is a kind of image that can’t be read.",
@@ -48,6 +51,9 @@ export const workbench = defineStrings({
       nothingToPrint: "«{{name}}» no tiene nada que poner en una página.",
       notIconSource:
         "La imagen debe ser un cuadrado de al menos 1024 px. Esta mide {{width}} × {{height}} px.",
+      notJson:
+        "«{{name}}» no es JSON válido: mira la línea {{line}}, columna {{column}}.",
+      notText: "«{{name}}» no es texto en UTF-8 ni UTF-16.",
       passwordNeeded: "«{{name}}» necesita su contraseña.",
       unreadableImage:
         "«{{name}}» está dañado o es un tipo de imagen que no se puede leer.",

@@ -1,0 +1,18 @@
+import { type ByteSource, readAll } from "../bytes";
+import { WorkbenchError } from "../errors";
+
+const BYTE_ORDER_MARKS: Partial<Record<number, string>> = {
+  0xff: "utf-16le",
+  0xfe: "utf-16be",
+};
+
+/** Reads UTF-8 or UTF-16, and refuses what it would misread. */
+export const readPlainText = async ({ source }: { source: ByteSource }) => {
+  const bytes = await readAll(source);
+  const decoder = new TextDecoder(BYTE_ORDER_MARKS[bytes[0]], { fatal: true });
+  try {
+    return decoder.decode(bytes);
+  } catch {
+    throw new WorkbenchError("notText", { name: source.name });
+  }
+};
