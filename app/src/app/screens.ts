@@ -1,5 +1,12 @@
+import { AppCleanupScreen } from "@/features/AppCleanup/screens/AppCleanupScreen";
+import { LinkedAppScreen } from "@/features/AppCleanup/screens/LinkedAppScreen";
+import { EncryptedZipScreen } from "@/features/Archive/screens/EncryptedZipScreen";
+import { BatchRenameScreen } from "@/features/BatchRename/screens/BatchRenameScreen";
 import { BrowserScreen } from "@/features/Browser/screens/BrowserScreen";
 import { ConvertToolkitScreen } from "@/features/ConvertToolkit/screens/ConvertToolkitScreen";
+import { FavouriteAppScreen } from "@/features/Favourites/screens/FavouriteAppScreen";
+import { FavouritesScreen } from "@/features/Favourites/screens/FavouritesScreen";
+import { FolderIconScreen } from "@/features/FolderIcon/screens/FolderIconScreen";
 import { BackgroundScreen } from "@/features/Images/screens/BackgroundScreen";
 import { ColourPickerScreen } from "@/features/Images/screens/ColourPickerScreen";
 import { CropScreen } from "@/features/Images/screens/CropScreen";
@@ -10,6 +17,10 @@ import { SizeTemplateScreen } from "@/features/Images/screens/SizeTemplateScreen
 import { MenuEditorScreen } from "@/features/MenuEditor/screens/MenuEditorScreen";
 import { NewFileScreen } from "@/features/NewFile/screens/NewFileScreen";
 import { PreviewScreen } from "@/features/Preview/screens/PreviewScreen";
+import { PrivacyScreen } from "@/features/Privacy/screens/PrivacyScreen";
+import { ScriptEditorScreen } from "@/features/Scripts/screens/ScriptEditorScreen";
+import { ScriptLogScreen } from "@/features/Scripts/screens/ScriptLogScreen";
+import { ScriptsScreen } from "@/features/Scripts/screens/ScriptsScreen";
 import { ServerScreen } from "@/features/Server/screens/ServerScreen";
 import { SettingsScreen } from "@/features/Settings/screens/SettingsScreen";
 import { TemplateEditorScreen } from "@/features/Templates/screens/TemplateEditorScreen";
@@ -18,17 +29,28 @@ import { TrashScreen } from "@/features/Trash/screens/TrashScreen";
 
 /** Every screen, by the name that `navigate` takes. */
 export const screens = {
+  AppCleanup: AppCleanupScreen,
   Background: BackgroundScreen,
+  BatchRename: BatchRenameScreen,
   Browser: BrowserScreen,
   ColourPicker: ColourPickerScreen,
   ConvertToolkit: ConvertToolkitScreen,
   Crop: CropScreen,
+  EncryptedZip: EncryptedZipScreen,
+  FavouriteApp: FavouriteAppScreen,
+  Favourites: FavouritesScreen,
+  FolderIcon: FolderIconScreen,
   IconSet: IconSetScreen,
   ImageConvert: ImageConvertScreen,
+  LinkedApp: LinkedAppScreen,
   MenuEditor: MenuEditorScreen,
   NewFile: NewFileScreen,
   Preview: PreviewScreen,
+  Privacy: PrivacyScreen,
   Resize: ResizeScreen,
+  ScriptEditor: ScriptEditorScreen,
+  ScriptLog: ScriptLogScreen,
+  Scripts: ScriptsScreen,
   Server: ServerScreen,
   Settings: SettingsScreen,
   SizeTemplate: SizeTemplateScreen,

@@ -1,6 +1,10 @@
 import { loadAsync } from "expo-font";
 import { fontFiles } from "@/assets/fonts";
+import { followLinkedApps } from "@/features/AppCleanup/services/footprint";
+import { followFavourites } from "@/features/Favourites/services/favouriteItems";
 import { listenForPairing } from "@/features/Server/services/pairing";
+import { startAutoSync } from "@/features/Sync/services/autoSync";
+import { onFileChanges } from "@/files/changes";
 import { startFiles } from "@/files/start";
 import { applyLanguage } from "@/i18n/i18n";
 import { settings } from "@/storage/settings";
@@ -16,4 +20,9 @@ export const prepare = async () => {
 };
 
 /** Started together once the first screen is up. A failure is shown as a toast. */
-export const startupTasks: readonly (() => unknown)[] = [listenForPairing];
+export const startupTasks: readonly (() => unknown)[] = [
+  listenForPairing,
+  () => onFileChanges(followFavourites),
+  () => onFileChanges(followLinkedApps),
+  startAutoSync,
+];

@@ -4,6 +4,7 @@ import { defineValue } from "@/storage/storedValue";
 /** Every field has a default, so a release can add one without a migration. */
 const settingsSchema = z.object({
   syncEnabled: z.boolean().default(false),
+  syncFolder: z.string().nullable().default(null),
   lastSyncAt: z.iso.datetime().nullable().default(null),
   fallbackTrigger: z.enum(["twoFingerTap", "shake"]).default("twoFingerTap"),
   defaultTerminal: z.string().default(""),

@@ -1,5 +1,7 @@
+import { encryptedZip } from "@/actions/privacy/encryptedZip";
 import { hide } from "@/actions/privacy/hide";
 import { lock } from "@/actions/privacy/lock";
+import { privacy } from "@/actions/privacy/privacy";
 import { show } from "@/actions/privacy/show";
 import { stripMetadata } from "@/actions/privacy/stripMetadata";
 import { unlock } from "@/actions/privacy/unlock";
@@ -11,4 +13,6 @@ export const privacyActions: ActionList = [
   lock,
   unlock,
   stripMetadata,
+  encryptedZip,
+  privacy,
 ];

@@ -1,0 +1,24 @@
+import { t } from "i18next";
+import type { Action } from "@/actions/types";
+import { copyText } from "@/common/copyText";
+import { drawFolderTree } from "@/features/QuickActions/services/folderTree";
+import { startJob } from "@/jobs/jobs";
+import { settings } from "@/storage/settings";
+
+export const copyFolderTree: Action = {
+  key: "copyFolderTree",
+  group: "dev",
+  icon: "file-tree-outline",
+  label: "quickActions.copyFolderTree",
+  appliesTo: "folder",
+  scope: "both",
+  isSingle: true,
+  run: ({ entries: [{ path }] }) =>
+    startJob({
+      kind: "folderTree",
+      title: t("quickActions.copyFolderTree"),
+      inputs: [path],
+      run: async ({ signal }) =>
+        copyText(await drawFolderTree(path, settings.get().showHidden, signal)),
+    }),
+};

@@ -1,0 +1,17 @@
+import type { Action } from "@/actions/types";
+import {
+  addFavouriteFolders,
+  isFavouriteFolder,
+} from "@/features/Favourites/services/favouriteItems";
+import { pathsOfEntries } from "@/features/FileActions/services/operations";
+
+export const addFavourite: Action = {
+  key: "addFavourite",
+  group: "file",
+  icon: "star-plus-outline",
+  label: "favourites.add",
+  appliesTo: "folder",
+  scope: "both",
+  when: ({ entries }) => entries.some(({ path }) => !isFavouriteFolder(path)),
+  run: ({ entries }) => addFavouriteFolders(pathsOfEntries(entries)),
+};

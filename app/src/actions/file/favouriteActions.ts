@@ -1,0 +1,22 @@
+import type { Action } from "@/actions/types";
+import {
+  favouriteIcons,
+  isShown,
+  openFavourite,
+} from "@/features/Favourites/services/favouriteItems";
+import { favourites } from "@/storage/favourites";
+
+/** One menu item for each favourite folder and app. */
+export const favouriteActions = () =>
+  favourites
+    .all()
+    .filter(isShown)
+    .map((favourite): Action => ({
+      key: `favourite:${favourite.id}`,
+      group: "file",
+      icon: favouriteIcons[favourite.kind],
+      label: { text: favourite.label },
+      appliesTo: "any",
+      scope: "both",
+      run: ({ entries }) => openFavourite(favourite, entries),
+    }));

@@ -1,0 +1,31 @@
+import { t } from "i18next";
+import type { Action } from "@/actions/types";
+import { prompt } from "@/common/dialogs/prompt";
+import { createNamedFolder } from "@/features/FileActions/services/newFolder";
+import {
+  pathsOfEntries,
+  runOperation,
+} from "@/features/FileActions/services/operations";
+import { assertMovable } from "@/files/marks";
+import { moveItems } from "@/files/transfer";
+
+export const groupIntoFolder: Action = {
+  key: "groupIntoFolder",
+  group: "file",
+  icon: "folder-multiple-plus-outline",
+  label: "quickActions.group",
+  appliesTo: "any",
+  run: async ({ entries, folder }) => {
+    const paths = pathsOfEntries(entries);
+    paths.forEach(assertMovable);
+    await prompt({
+      title: t("quickActions.group"),
+      label: t("quickActions.folderName"),
+      confirmLabel: t("common.create"),
+      submit: async (name) => {
+        const group = await createNamedFolder(folder, name);
+        runOperation("move", paths, (task) => moveItems(paths, group, task));
+      },
+    });
+  },
+};

@@ -1,0 +1,12 @@
+import type { Action } from "@/actions/types";
+import { navigate } from "@/app/navigation";
+
+export const openFavourites: Action = {
+  key: "openFavourites",
+  group: "file",
+  icon: "star-outline",
+  label: "favourites.title",
+  appliesTo: "any",
+  scope: "both",
+  run: () => navigate("Favourites"),
+};

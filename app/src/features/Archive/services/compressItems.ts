@@ -1,0 +1,63 @@
+import { t } from "i18next";
+import type { Selection } from "@/actions/types";
+import { showToast } from "@/common/toast/toast";
+import { freeName, nameKey, splitName } from "@/files/names";
+import { saveFile } from "@/files/output";
+import { nameOf, outermost } from "@/files/paths";
+import { listTree, statEntry } from "@/files/read";
+import type { Task } from "@/files/types";
+import { startJob } from "@/jobs/jobs";
+import { fileSource } from "@/workbench/fileSource";
+import { runTask } from "@/workbench/runTask";
+import type { ZipItem } from "@/workbench/tasks/writeZip";
+
+/** Search results come from many folders, so two may share a name. */
+const listItems = async (paths: string[], signal: AbortSignal) => {
+  const items: ZipItem[] = [];
+  const taken = new Set<string>();
+  for (const path of outermost(paths)) {
+    const top = await statEntry(path);
+    const name = freeName(top.name, taken, top.isDir);
+    taken.add(nameKey(name));
+    const inside = top.isDir ? await listTree(path, signal) : [];
+    for (const entry of [top, ...inside]) {
+      items.push({
+        path: name + entry.path.slice(path.length),
+        modifiedAt: entry.modifiedAt,
+        source: entry.isDir ? null : await fileSource(entry.path),
+      });
+    }
+  }
+  return items;
+};
+
+const archiveName = ({ entries }: Selection) => {
+  if (entries.length > 1) return `${t("archive.defaultName")}.zip`;
+  const [{ name, isDir }] = entries;
+  return `${isDir ? name : splitName(name).stem}.zip`;
+};
+
+/** Saves a ZIP of the selection beside it, as a job. */
+export const compressItems = (selection: Selection, password?: string) => {
+  const inputs = selection.entries.map(({ path }) => path);
+  const name = archiveName(selection);
+
+  const run = async ({ signal, onProgress }: Required<Task>) => {
+    const items = await listItems(inputs, signal);
+    return saveFile(
+      selection.folder,
+      name,
+      (write) =>
+        runTask("writeZip", { items, password, write, onProgress }, signal),
+      { signal },
+    );
+  };
+
+  startJob({
+    kind: "compress",
+    title: t("archive.compressing", { name }),
+    inputs,
+    run,
+    onDone: (path) => showToast(t("archive.saved", { name: nameOf(path) })),
+  });
+};

@@ -1,0 +1,98 @@
+import { t } from "i18next";
+import chunk from "lodash/chunk";
+import sumBy from "lodash/sumBy";
+import { prompt } from "@/common/dialogs/prompt";
+import { showToast } from "@/common/toast/toast";
+import { planExtraction } from "@/features/Archive/services/planExtraction";
+import { isFileError } from "@/files/errors";
+import { saveFolder } from "@/files/output";
+import { nameOf, parentOf } from "@/files/paths";
+import type { ByteStream, FileEntry, Task } from "@/files/types";
+import { startJob } from "@/jobs/jobs";
+import { fileSource } from "@/workbench/fileSource";
+import { openTask, type TaskResult } from "@/workbench/runTask";
+
+type OpenZip = TaskResult<"openZip">;
+
+/** Small files spend their time waiting for the drive. */
+const FILES_AT_ONCE = 8;
+
+const askPassword = (name: string, zip: OpenZip) =>
+  prompt({
+    title: t("workbench.password.title", { name }),
+    label: t("workbench.password.label"),
+    isSecret: true,
+    submit: async (password) => {
+      if (password && (await zip.accepts(password))) return;
+      throw new Error(t("workbench.errors.wrongPassword", { name }));
+    },
+  });
+
+/** Gives the new folder's path, or null if the user gives no password. */
+const extractBeside = async (
+  { path, name }: FileEntry,
+  { signal, onProgress }: Required<Task>,
+) => {
+  const asDamage = (cause: unknown): never => {
+    if (isFileError(cause)) throw cause;
+    throw new Error(t("archive.damaged", { name }), { cause });
+  };
+
+  const source = await fileSource(path);
+  const zip = await openTask("openZip", { source }, signal).catch(asDamage);
+  const plan = planExtraction(name, zip.entries);
+  const password = zip.needsPassword ? await askPassword(name, zip) : "";
+  if (password === null) return null;
+
+  const total = sumBy(plan.files, "size") || 1;
+  let done = 0;
+  const contentOf =
+    (index: number): ByteStream =>
+    (write) =>
+      zip
+        .extract(index, password, (bytes) => {
+          onProgress((done += bytes.length) / total);
+          return write(bytes);
+        })
+        .catch(asDamage);
+
+  return saveFolder(
+    parentOf(path),
+    plan.name,
+    async ({ addFolder, addFile }) => {
+      for (const folder of plan.folders) await addFolder(folder);
+      for (const files of chunk(plan.files, FILES_AT_ONCE)) {
+        const writes = files.map((file) =>
+          addFile(file.path, contentOf(file.index)),
+        );
+        // A failure removes the folder, so every write has to end first.
+        await Promise.allSettled(writes);
+        await Promise.all(writes);
+      }
+    },
+    { signal },
+  );
+};
+
+/** Unpacks a ZIP into a new folder beside it, whole or not at all, as a job. */
+export const extractArchive = (archive: FileEntry) =>
+  startJob({
+    kind: "extract",
+    title: t("archive.extracting", { name: archive.name }),
+    inputs: [archive.path],
+    run: async ({ signal, onProgress }) => {
+      const lifetime = new AbortController();
+      signal.addEventListener("abort", () => lifetime.abort());
+      try {
+        return await extractBeside(archive, {
+          signal: lifetime.signal,
+          onProgress,
+        });
+      } finally {
+        lifetime.abort();
+      }
+    },
+    onDone: (path) => {
+      if (path) showToast(t("archive.saved", { name: nameOf(path) }));
+    },
+  });

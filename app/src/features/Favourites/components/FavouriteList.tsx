@@ -1,0 +1,48 @@
+import { useTranslation } from "react-i18next";
+import { DeleteRecordButton } from "@/common/components/DeleteRecordButton";
+import { Row } from "@/common/components/Row";
+import { Section } from "@/common/components/Section";
+import { attempt } from "@/common/toast/toast";
+import {
+  favouriteIcons,
+  openFavourite,
+} from "@/features/Favourites/services/favouriteItems";
+import { displayPath } from "@/files/sources";
+import { type Favourite, favourites } from "@/storage/favourites";
+
+interface FavouriteListProps {
+  kind: Favourite["kind"];
+  among: Favourite[];
+}
+
+export const FavouriteList = ({ kind, among }: FavouriteListProps) => {
+  const { t } = useTranslation();
+  const listed = among.filter((favourite) => favourite.kind === kind);
+  if (listed.length === 0) return null;
+
+  const describe = ({ target }: Favourite) =>
+    kind === "folder"
+      ? displayPath(target)
+      : target || t("favourites.byShareSheet");
+
+  return (
+    <Section title={t(`favourites.kinds.${kind}`)}>
+      {listed.map((favourite) => (
+        <Row
+          key={favourite.id}
+          icon={favouriteIcons[kind]}
+          title={favourite.label}
+          description={describe(favourite)}
+          onPress={() => attempt(() => openFavourite(favourite))}
+          actions={
+            <DeleteRecordButton
+              name={favourite.label}
+              record={favourite}
+              from={favourites}
+            />
+          }
+        />
+      ))}
+    </Section>
+  );
+};

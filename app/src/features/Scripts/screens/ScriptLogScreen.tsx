@@ -1,0 +1,64 @@
+import i18next from "i18next";
+import throttle from "lodash/throttle";
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import type { Selection } from "@/actions/types";
+import { backToBrowser, type ScreenProps } from "@/app/navigation";
+import { Button } from "@/common/components/Button";
+import { CodeBlock } from "@/common/components/CodeBlock";
+import { Notice } from "@/common/components/Notice";
+import { Screen } from "@/common/components/Screen";
+import { runScript } from "@/features/Scripts/services/runScript";
+import { displayPath } from "@/files/sources";
+import { JobCard } from "@/jobs/components/JobCard";
+import { useJobRunner } from "@/jobs/useJobRunner";
+import type { Script } from "@/storage/scripts";
+
+const REDRAW_MS = 200;
+
+type Params = { script: Script; selection: Selection };
+
+/** Runs a script as it opens, and shows what the script prints. */
+export const ScriptLogScreen = ({ route }: ScreenProps<Params>) => {
+  const { script, selection } = route.params;
+  const { t } = useTranslation();
+  const [log, setLog] = useState("");
+  const { job, result: exitCode, start } = useJobRunner<number>();
+
+  useEffect(() => {
+    let printed = "";
+    const show = throttle(setLog, REDRAW_MS);
+    start({
+      kind: "script",
+      title: i18next.t("scripts.running", { name: script.name }),
+      inputs: selection.entries.map(({ path }) => path),
+      run: ({ signal }) =>
+        runScript(script, selection, (text) => show((printed += text)), signal),
+      onDone: show.flush,
+    });
+  }, [script, selection, start]);
+
+  const hasEnded = exitCode !== undefined;
+  const output = log.trim() === "" && hasEnded ? t("scripts.noOutput") : log;
+
+  return (
+    <Screen
+      title={script.name}
+      subtitle={displayPath(selection.folder)}
+      footer={
+        <Button mode="contained" onPress={backToBrowser}>
+          {t("common.close")}
+        </Button>
+      }
+    >
+      <JobCard job={job} />
+      {hasEnded && (
+        <Notice
+          tone={exitCode === 0 ? "info" : "error"}
+          message={t("scripts.ended", { exitCode })}
+        />
+      )}
+      {output ? <CodeBlock text={output} /> : null}
+    </Screen>
+  );
+};
