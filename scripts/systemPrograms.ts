@@ -27,6 +27,7 @@ const programsByPackage = {
   imagemagick: ["convert"],
   "libheif-examples": ["heif-enc"],
   nginx,
+  "p7zip-full": ["7z"],
   "poppler-utils": ["pdftotext"],
   "python3-pip": ["pip3"],
   qpdf: ["qpdf"],

@@ -1,0 +1,52 @@
+import { expect, test } from "./support/test";
+
+const FILES = { "a.txt": "first", "b.txt": "second", "c.txt": "third" };
+
+test("acceptance 3: numbering shows in the preview, and Apply renames all three", async ({
+  app,
+  page,
+}) => {
+  await app.start(FILES);
+  await app.run(Object.keys(FILES), "Batch Rename");
+  await page.getByRole("radio", { name: "Add Numbering" }).click();
+  await page.getByLabel("Start").fill("1");
+  await page.getByLabel("Pad width").fill("3");
+
+  await expect(page.getByTestId("rename-row")).toHaveText([
+    /a\.txt.*a_001\.txt/,
+    /b\.txt.*b_002\.txt/,
+    /c\.txt.*c_003\.txt/,
+  ]);
+  await app.expectAccessible();
+  await app.button("Apply").click();
+
+  await expect.poll(app.list).toEqual(["a_001.txt", "b_002.txt", "c_003.txt"]);
+  expect(await app.readText("b_002.txt")).toBe("second");
+  await app.button("Undo").click();
+  await expect.poll(app.list).toEqual(Object.keys(FILES));
+});
+
+test("acceptance 4: two equal names are both red, and Apply is disabled", async ({
+  app,
+  page,
+}) => {
+  await app.start(FILES);
+  await app.run(Object.keys(FILES), "Batch Rename");
+  await page.getByLabel("Find", { exact: true }).fill("b");
+  await page.getByLabel("Replace with").fill("a");
+
+  const redRows = () =>
+    page.getByTestId("rename-row").evaluateAll((rows) =>
+      rows.map((row) => {
+        const [red, green] =
+          getComputedStyle(row).backgroundColor.match(/\d+/g) ?? [];
+        return Number(red) > Number(green);
+      }),
+    );
+  await expect.poll(redRows).toEqual([true, true, false]);
+  await expect(app.button("Apply")).toBeDisabled();
+  await app.expectAccessible();
+
+  await page.getByLabel("Replace with").fill("z");
+  await expect(app.button("Apply")).toBeEnabled();
+});
