@@ -46,5 +46,7 @@ export const disk = {
     rootOf(from) === rootOf(to) &&
     on(from, (volume, at) => volume.move(at, locationOf(to))),
   remove: (path: string) => on(path, (volume, at) => volume.remove(at)),
+  removeIfEmpty: (folder: string) =>
+    on(folder, (volume, at) => volume.removeIfEmpty(at)),
   expose: (file: string) => on(file, (volume, at) => volume.expose(at)),
 };

@@ -1,10 +1,9 @@
-import chunk from "lodash/chunk";
 import { disk } from "@/files/disk";
 import { FileError, isFileError } from "@/files/errors";
 import { marksOf } from "@/files/marks";
 import { isHiddenName, nameKey } from "@/files/names";
 import { isReserved, isRoot, joinPath, nameOf } from "@/files/paths";
-import { stopIfCancelled } from "@/files/task";
+import { inBatches, stopIfCancelled } from "@/files/task";
 import type { Bytes, FileEntry, Task } from "@/files/types";
 import type { Item } from "@/files/volumes/types";
 
@@ -65,17 +64,8 @@ const fillDetails = async (entry: FileEntry) => {
   });
 };
 
-export const withDetails = async (
-  entries: FileEntry[],
-  signal?: AbortSignal,
-) => {
-  const detailed: FileEntry[] = [];
-  for (const batch of chunk(entries, STATS_AT_ONCE)) {
-    stopIfCancelled(signal);
-    detailed.push(...(await Promise.all(batch.map(fillDetails))));
-  }
-  return detailed;
-};
+export const withDetails = (entries: FileEntry[], signal?: AbortSignal) =>
+  inBatches(entries, STATS_AT_ONCE, { signal }, fillDetails);
 
 /** Reports each folder's entries, the nearest folders first. */
 export const walk = async (
@@ -111,13 +101,14 @@ export const readChunks = async (
   onChunk: (bytes: Bytes) => unknown,
   { signal, onProgress }: Task = {},
 ) => {
-  const { size } = await statEntry(path);
+  let size;
   // A short chunk marks the end: some providers report no size at all.
   for (let start = 0; ; start += CHUNK_BYTES) {
     stopIfCancelled(signal);
     const bytes = await disk.read(path, start, CHUNK_BYTES);
     if (bytes.length > 0) await onChunk(bytes);
     if (bytes.length < CHUNK_BYTES) return onProgress?.(1);
+    size ??= (await statEntry(path)).size;
     onProgress?.(Math.min(1, (start + CHUNK_BYTES) / size));
   }
 };

@@ -1,3 +1,4 @@
+import chunk from "lodash/chunk";
 import { FileError } from "@/files/errors";
 import type { Task } from "@/files/types";
 
@@ -25,4 +26,29 @@ export const inTurn = async <Input, Output>(
     task.onProgress?.((index + 1) / items.length);
   }
   return results;
+};
+
+/** After a failure it lets the rest end, so that nothing runs into the clean-up. */
+export const atOnce = async <Input, Output>(
+  items: Input[],
+  task: Task,
+  work: (item: Input, part: Task) => Promise<Output>,
+) => {
+  const part = items.length === 1 ? task : { signal: task.signal };
+  const running = items.map((item) => work(item, part));
+  await Promise.allSettled(running);
+  return Promise.all(running);
+};
+
+/** For many small calls that mostly wait. */
+export const inBatches = async <Input, Output>(
+  items: Input[],
+  size: number,
+  task: Task,
+  work: (item: Input, part: Task) => Promise<Output>,
+) => {
+  const batches = chunk(items, size);
+  return (
+    await inTurn(batches, task, (batch, part) => atOnce(batch, part, work))
+  ).flat();
 };

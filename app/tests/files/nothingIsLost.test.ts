@@ -153,6 +153,15 @@ describe.each(VOLUME_KINDS)("nothing is lost: %s", (kind) => {
       });
     });
 
+    test("a child that the platform won't list is not deleted with its folder", async () => {
+      const { all } = openBoth(
+        { "X/a": "a", "X/b.lnk": "unlisted" },
+        { "Y/": "" },
+      );
+      await moveItems(["/a/X"], `/${to}/Y`);
+      expect(Object.values(all()).sort()).toEqual(["a", "unlisted"]);
+    });
+
     test("Replace keeps the old file when the new one does not fit", async () => {
       const files = [{ "X/a": "new".repeat(200) }, { "Y/a": "old" }] as const;
       const { all, target } = openBoth(...files);

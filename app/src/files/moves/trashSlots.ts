@@ -72,7 +72,7 @@ export const describeSlot = async (slot: string) => {
 };
 
 export const closeSlotIfEmpty = async (slot: string) => {
-  if ((await disk.list(slot)).length > 0) return;
-  await disk.remove(slot);
-  if (await exists(labelOf(slot))) await disk.remove(labelOf(slot));
+  await disk.removeIfEmpty(slot);
+  const isLabelSpare = !(await exists(slot)) && (await exists(labelOf(slot)));
+  if (isLabelSpare) await disk.remove(labelOf(slot));
 };

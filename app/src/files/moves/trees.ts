@@ -1,14 +1,20 @@
+import chunk from "lodash/chunk";
+import partition from "lodash/partition";
 import sumBy from "lodash/sumBy";
+import uniqBy from "lodash/uniqBy";
 import { disk } from "@/files/disk";
+import { isFileError } from "@/files/errors";
+import { nameKey } from "@/files/names";
 import { joinPath } from "@/files/paths";
 import { CHUNK_BYTES, listTree, readChunks, statEntry } from "@/files/read";
-import { inTurn, stopIfCancelled } from "@/files/task";
+import { atOnce, inBatches, inTurn } from "@/files/task";
 import type { FileEntry, Move, Task } from "@/files/types";
 
-/** For progress: making an item costs about as much as copying this much. */
-const ITEM_OVERHEAD_BYTES = 64 * 1024;
+const FILES_AT_ONCE = 16;
+/** For progress: making a file costs about as much as copying this much. */
+const FILE_OVERHEAD_BYTES = 64 * 1024;
 
-const weightOf = ({ size }: FileEntry) => (size ?? 0) + ITEM_OVERHEAD_BYTES;
+const weightOf = ({ size }: FileEntry) => (size ?? 0) + FILE_OVERHEAD_BYTES;
 
 const copyFile = ({ from, to }: Move, task: Task) =>
   disk.write(to, (write) => readChunks(from, write, task));
@@ -29,31 +35,51 @@ const drainFolder = async (
   task: Task,
   handOver: (child: Move, part: Task) => Promise<void>,
 ) => {
-  await inTurn(await disk.list(from), task, ({ name }, part) =>
-    handOver({ from: joinPath(from, name), to: joinPath(to, name) }, part),
+  const handOverChild = ({ name }: { name: string }, part: Task) =>
+    handOver({ from: joinPath(from, name), to: joinPath(to, name) }, part);
+  const [folders, files] = partition(await disk.list(from), "isDir");
+  const batches = [...chunk(files, FILES_AT_ONCE), ...chunk(folders, 1)];
+  await inTurn(batches, task, (batch, part) =>
+    atOnce(batch, part, handOverChild),
   );
-  if ((await disk.list(from)).length === 0) await disk.remove(from);
+  await disk.removeIfEmpty(from);
 };
 
 export const copyTree = async ({ from, to }: Move, task: Task) => {
+  const { signal } = task;
   const top = await statEntry(from);
-  const entries = [
-    top,
-    ...(top.isDir ? await listTree(from, task.signal) : []),
-  ];
-  const total = sumBy(entries, weightOf);
-  let done = 0;
-  for (const entry of entries) {
-    stopIfCancelled(task.signal);
-    const target = to + entry.path.slice(from.length);
-    const onProgress = (fraction: number) =>
-      task.onProgress?.((done + fraction * weightOf(entry)) / total);
-    await (entry.isDir
-      ? disk.createFolder(target)
-      : copyFile({ from: entry.path, to: target }, { ...task, onProgress }));
-    done += weightOf(entry);
-  }
+  const entries = [top, ...(top.isDir ? await listTree(from, signal) : [])];
+  const targetOf = ({ path }: FileEntry) => to + path.slice(from.length);
+  const [folders, files] = partition(entries, "isDir");
+  await inTurn(folders, { signal }, (folder) =>
+    disk.createFolder(targetOf(folder)),
+  );
+
+  // Names that the destination may take for one must meet there one by one.
+  const hasTwins =
+    uniqBy(files, ({ path }) => nameKey(path)).length < files.length;
+  const total = sumBy(files, weightOf);
+  let copied = 0;
+  await inBatches(files, hasTwins ? 1 : FILES_AT_ONCE, { signal }, (file) => {
+    let reported = 0;
+    const onProgress = (fraction: number) => {
+      copied += (fraction - reported) * weightOf(file);
+      reported = fraction;
+      task.onProgress?.(copied / total);
+    };
+    return copyFile(
+      { from: file.path, to: targetOf(file) },
+      { signal, onProgress },
+    );
+  });
 };
+
+const moveInOneStep = ({ from, to }: Move) =>
+  disk.move(from, to).catch((error: unknown) => {
+    if (isFileError(error, "exists") || isFileError(error, "notFound"))
+      return false;
+    throw error;
+  });
 
 /**
  * Moves an item, a file at a time where the volume has no single step for it.
@@ -62,10 +88,10 @@ export const copyTree = async ({ from, to }: Move, task: Task) => {
  */
 export const moveTree = async (move: Move, task: Task = {}): Promise<void> => {
   const { from, to } = move;
+  if (await moveInOneStep(move)) return;
   const source = await disk.stat(from);
   if (!source) return;
   const target = await disk.stat(to);
-  if (!target && (await disk.move(from, to))) return;
   if (target && target.isDir !== source.isDir) return;
 
   if (source.isDir) {

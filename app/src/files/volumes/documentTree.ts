@@ -83,7 +83,6 @@ export const createDocumentTree = (treeUri: string): UriTree => {
     if (!document.canRename) return null;
     const uri = await native.rename(document.uri, name);
     if (!uri || (await hasName(uri, name))) return uri;
-    forgetListings();
     await native.rename(uri, document.name);
     throw new FileError("forbiddenName", name);
   };
@@ -133,9 +132,14 @@ export const createDocumentTree = (treeUri: string): UriTree => {
       // A provider renames or moves, never both in one step.
       if (!isSameFolder && name !== oldName) return false;
       const document = await native.describe((await getNode(from)).uri);
-      const uri = await (isSameFolder
+      const moving = isSameFolder
         ? rename(document, name)
-        : reparent(document, oldParent, newParent));
+        : reparent(document, oldParent, newParent);
+      // After a failure, there is no telling where the provider left it.
+      const uri = await moving.catch((error: unknown) => {
+        forgetListings();
+        throw error;
+      });
       if (!uri) return false;
       await note(from, null);
       await note(to, uri);

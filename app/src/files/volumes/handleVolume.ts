@@ -13,6 +13,8 @@ const CODES: Record<string, FileErrorCode | undefined> = {
   TypeError: "forbiddenName",
 };
 
+const MAX_KEPT_HANDLES = 500;
+
 const lastName = (at: Location) => at.at(-1) ?? "";
 
 const isNamed = (error: unknown, name: string) =>
@@ -30,21 +32,33 @@ export const isPresent = (folder: FileSystemDirectoryHandle) =>
 
 /** A volume on OPFS, or on a real folder through File System Access. */
 export const createHandleVolume = (root: FileSystemDirectoryHandle): Volume => {
+  /** An unplugged drive answers "not found" for everything on it. */
+  const assertPresent = async () => {
+    if (!(await isPresent(root))) throw new FileError("noAccess");
+  };
+
   const explained = async <T>(at: Location, call: Promise<T>) => {
     try {
       return await call;
     } catch (cause) {
       if (isFileError(cause)) throw cause;
-      // An unplugged drive answers "not found" for everything on it.
-      if (!(await isPresent(root))) throw new FileError("noAccess", "", cause);
+      await assertPresent();
       const code = CODES[(cause as Error).name] ?? "failed";
       throw new FileError(code, lastName(at), cause);
     }
   };
 
-  const folderAt = async (at: Location) => {
-    let folder = root;
-    for (const name of at) folder = await folder.getDirectoryHandle(name);
+  /** A handle stands for a path, so a kept one never goes stale. */
+  const folders = new Map<string, FileSystemDirectoryHandle>();
+
+  const folderAt = async (at: Location): Promise<FileSystemDirectoryHandle> => {
+    if (at.length === 0) return root;
+    const key = at.join("/");
+    const folder =
+      folders.get(key) ??
+      (await (await parentAt(at)).getDirectoryHandle(lastName(at)));
+    if (folders.size >= MAX_KEPT_HANDLES) folders.clear();
+    folders.set(key, folder);
     return folder;
   };
 
@@ -63,9 +77,13 @@ export const createHandleVolume = (root: FileSystemDirectoryHandle): Volume => {
   };
 
   const findHandle = (at: Location) =>
-    explained(at, handleAt(at)).catch((error: unknown) => {
-      if (isFileError(error, "notFound")) return null;
-      throw error;
+    handleAt(at).catch((error: unknown) => {
+      if (
+        !isNamed(error, "NotFoundError") &&
+        !isNamed(error, "TypeMismatchError")
+      )
+        throw error;
+      return null;
     });
 
   /** The API opens or overwrites what is there, so each creation looks first. */
@@ -84,7 +102,7 @@ export const createHandleVolume = (root: FileSystemDirectoryHandle): Volume => {
 
   const stat = async (at: Location) => {
     const handle = await findHandle(at);
-    if (!handle) return null;
+    if (!handle) return assertPresent().then(() => null);
     const file = handle.kind === "file" ? await handle.getFile() : null;
     return {
       name: handle.name,
@@ -122,8 +140,14 @@ export const createHandleVolume = (root: FileSystemDirectoryHandle): Volume => {
     }
   };
 
-  const remove = async (at: Location) =>
-    (await parentAt(at)).removeEntry(lastName(at), { recursive: true });
+  const remove = async (at: Location, recursive: boolean) =>
+    (await parentAt(at)).removeEntry(lastName(at), { recursive });
+
+  /** Chromium leaves links and shortcuts out of listings, so only it can tell. */
+  const removeIfEmpty = (at: Location) =>
+    remove(at, false).catch((error: unknown) => {
+      if (!isNamed(error, "InvalidModificationError")) throw error;
+    });
 
   return {
     systemPath: null,
@@ -132,7 +156,8 @@ export const createHandleVolume = (root: FileSystemDirectoryHandle): Volume => {
     read: (at, start, length) => explained(at, read(at, start, length)),
     createFolder: (at) => explained(at, createFolder(at)),
     move: (from, to) => explained(to, move(from, to)),
-    remove: (at) => explained(at, remove(at)),
+    remove: (at) => explained(at, remove(at, true)),
+    removeIfEmpty: (at) => explained(at, removeIfEmpty(at)),
     expose: (at) => explained(at, fileAt(at)),
     write: async (at, stream) => {
       const writable = await explained(at, createFile(at));

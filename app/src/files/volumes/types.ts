@@ -25,6 +25,7 @@ export type Volume = {
   move(from: Location, to: Location): Promise<boolean>;
   /** Removes a folder with all that it holds. */
   remove(at: Location): Promise<void>;
+  removeIfEmpty(folder: Location): Promise<void>;
   expose(file: Location): Promise<PlatformFile["data"]>;
   /** The path that other apps know the root by, where there is one. */
   systemPath: string | null;

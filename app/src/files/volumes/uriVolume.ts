@@ -66,6 +66,12 @@ export const createUriVolume = (tree: UriTree): Volume => {
       return tree.create(at, isDir);
     });
 
+  const remove = async (at: Location) => {
+    const { uri, isDir } = await get(at);
+    (isDir ? new Directory(uri) : new File(uri)).delete();
+    await tree.onRemoved?.(at);
+  };
+
   return {
     systemPath: tree.systemPath,
     createFolder: (at) => create(at, true),
@@ -105,11 +111,11 @@ export const createUriVolume = (tree: UriTree): Volume => {
         return tree.move(from, to);
       }),
 
-    remove: (at) =>
+    remove: (at) => explained(at, () => remove(at)),
+
+    removeIfEmpty: (at) =>
       explained(at, async () => {
-        const { uri, isDir } = await get(at);
-        (isDir ? new Directory(uri) : new File(uri)).delete();
-        await tree.onRemoved?.(at);
+        if ((await tree.list(at)).length === 0) await remove(at);
       }),
   };
 };

@@ -9,6 +9,9 @@ export const FAULTS = ["kill", "unplug", "fill", "glitch", "cancel"] as const;
 
 export type Fault = (typeof FAULTS)[number];
 
+// Jest maps the stack of every error, and these tests throw thousands.
+Error.stackTraceLimit = 0;
+
 const STORAGE_WRITES = ["setItem", "multiRemove"] as const;
 
 /**

@@ -19,7 +19,8 @@ const inDomWords = async (call) => {
 
 /**
  * File System Access handles as Chromium has them: a handle is a path, a file's
- * `move` overwrites, folders have no `move`, and a write lands on `close`.
+ * `move` overwrites, folders have no `move`, a write lands on `close`, and
+ * listings leave out shortcuts.
  */
 export const createFolderHandle = (drive: FakeDrive, at: string[] = []) => {
   const fileHandle = (names: string[]) => ({
@@ -70,7 +71,8 @@ export const createFolderHandle = (drive: FakeDrive, at: string[] = []) => {
       inDomWords(() => {
         rest ??= drive
           .get(at)
-          .children.map(({ name, isDir }) => ({
+          .children.filter(({ name }) => !name.endsWith(".lnk"))
+          .map(({ name, isDir }) => ({
             name,
             kind: isDir ? "directory" : "file",
           }))
@@ -88,7 +90,12 @@ export const createFolderHandle = (drive: FakeDrive, at: string[] = []) => {
     keys: values,
     getFileHandle: (name, options) => open(name, false, options),
     getDirectoryHandle: (name, options) => open(name, true, options),
-    removeEntry: (name) =>
-      inDomWords(() => drive.remove(drive.get([...at, name]))),
+    removeEntry: (name, { recursive }) =>
+      inDomWords(() => {
+        const node = drive.get([...at, name]);
+        if (node.children.length > 0 && !recursive)
+          throw domError("InvalidModificationError");
+        drive.remove(node);
+      }),
   };
 };

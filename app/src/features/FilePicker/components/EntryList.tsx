@@ -1,6 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useMemo } from "react";
 import { Text } from "react-native-paper";
+import { EntryIcon } from "@/common/components/EntryIcon";
 import { ErrorState } from "@/common/components/ErrorState";
 import { Icon } from "@/common/components/Icon";
 import { Row } from "@/common/components/Row";
@@ -57,7 +58,7 @@ export const EntryList = ({
           renderFile(item)
         ) : (
           <Row
-            icon={item.locked ? "folder-lock-outline" : "folder-outline"}
+            leading={<EntryIcon entry={item} size={36} />}
             title={item.name}
             accessory={<Icon name="chevron-right" />}
             onPress={() => onOpen(item.path)}

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/common/components/Button";
 import { CheckMark } from "@/common/components/CheckMark";
+import { EntryIcon } from "@/common/components/EntryIcon";
 import { Row } from "@/common/components/Row";
 import { describeEntry } from "@/common/format";
 import { EntryList } from "@/features/FilePicker/components/EntryList";
@@ -29,7 +30,7 @@ export const FilesPicker = ({
 
   const renderFile = (file: FileEntry) => {
     const row = {
-      icon: "file-outline" as const,
+      leading: <EntryIcon entry={file} size={36} />,
       title: file.name,
       description: describeEntry(file),
     };

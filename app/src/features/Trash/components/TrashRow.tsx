@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { EntryIcon } from "@/common/components/EntryIcon";
 import { IconButton } from "@/common/components/IconButton";
 import { Row } from "@/common/components/Row";
 import { describeEntry } from "@/common/format";
@@ -18,7 +19,7 @@ export const TrashRow = ({ entry, onRestore, onDelete }: TrashRowProps) => {
   const from = t("trash.from", { folder: displayPath(parentOf(originalPath)) });
   return (
     <Row
-      icon={entry.isDir ? "folder-outline" : "file-outline"}
+      leading={<EntryIcon entry={entry} size={40} />}
       title={name}
       description={`${from}\n${describeEntry({ ...entry, modifiedAt: trashedAt })}`}
       actions={
