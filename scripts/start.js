@@ -1,4 +1,5 @@
-// The server runs in this very process, so the signals that npm passes on reach it.
+// The server runs in this very process, and the "start" script `exec`s it (but
+// for Windows, which has no `exec`), so the signals that npm passes on reach it.
 import "./install.js";
 import { run } from "./run.js";
 

@@ -16,9 +16,12 @@ const downloadAll = async (files: (Download & { bytes: number })[]) => {
     noTTYOutput: true,
   });
   const total = files.reduce((sum, { bytes }) => sum + bytes, 0);
-  bar.start(total, 0);
+  const advance = (count: number) => {
+    if (!bar.isActive) bar.start(total, 0);
+    bar.increment(count);
+  };
   const results = await Promise.allSettled(
-    files.map((file) => download(file, (count) => bar.increment(count))),
+    files.map((file) => download(file, advance)),
   );
   bar.stop();
   const failure = results.find((result) => result.status === "rejected");
