@@ -21,8 +21,8 @@ export type PlacedImage = Size & {
   order: number;
 };
 
-/** A letter such as "a" or "e" takes more points than a disc or a rounded box. */
-const LETTER_POINTS = 22;
+/** A word in outlines takes more points than any disc or rounded box. */
+const WORD_POINTS = 60;
 const RECTANGLE_POINTS = 5;
 const MOVE_SEGMENT = 2;
 
@@ -70,21 +70,17 @@ const isRectilinear = (pdfium: Pdfium, path: number, points: number) => {
   return true;
 };
 
-/** Where text may be drawn as outlines: nowhere, unless a shape is like a letter. */
-export const outlinesOf = (
-  { pdfium }: OpenPage,
-  objects: PageObject[],
-): Rect[] => {
+/** Where text may be drawn as outlines: nowhere, unless some shapes are like letters. */
+export const outlinesOf = ({ pdfium }: OpenPage, objects: PageObject[]): Rect[] => {
   const shapes = objects
     .filter(({ kind }) => kind === "path")
-    .map((object) => ({
-      object,
-      points: pdfium.FPDFPath_CountSegments(object.handle),
-    }))
+    .map((object) => ({ object, points: pdfium.FPDFPath_CountSegments(object.handle) }))
     .filter(({ points }) => points > RECTANGLE_POINTS);
-  const hasLetters = shapes.some(
-    ({ object, points }) =>
-      points >= LETTER_POINTS && !isRectilinear(pdfium, object.handle, points),
-  );
+  // Bullets and boxes repeat one shape; letters differ, or share one long path.
+  const intricacies = new Set<number>();
+  const hasLetters = shapes.some(({ object, points }) => {
+    if (intricacies.has(points) || isRectilinear(pdfium, object.handle, points)) return false;
+    return intricacies.add(points).size >= 4 || points >= WORD_POINTS;
+  });
   return hasLetters ? shapes.map(({ object }) => boundsOf(pdfium, object)) : [];
 };

@@ -2,6 +2,8 @@ import type { Glyph } from "@/documents/pdf/glyphs";
 
 const NO_CHARACTER = /[\p{Cc}\p{Co}\p{Cn}\ufffd]/u;
 const IDEOGRAPH = /[\u3400-\u9fff\uac00-\ud7a3]/;
+/** Acronyms, units and part numbers follow no language. */
+const CODE = /^\P{L}*(\p{Lu}{1,4}|\p{L}{1,2})\P{L}*$|\d.*\d/u;
 /** Fewer letters than this say nothing about how they are distributed. */
 const MIN_SAMPLE = 16;
 
@@ -19,7 +21,7 @@ const hasMisnamedWord = (glyphs: Glyph[]) => {
   return glyphs.some((glyph, index) => {
     const isBad = isMisnamed(glyph);
     const previous = glyphs[index - 1];
-    if (!isBad || (glyph.followsSpace && previous?.style !== glyph.style))
+    if (!isBad || (glyph.spaceBefore && previous?.style !== glyph.style))
       streak.clear();
     if (isBad) streak.add(glyph.text);
     return streak.size >= 3;
@@ -31,17 +33,18 @@ const count = (text: string, pattern: RegExp) =>
 
 /**
  * Languages in the Latin script all favour the same few letters. A wrong
- * encoding shuffles them, turns them into signs or accents every one.
+ * encoding shuffles them, or accents every one.
  */
-const isUnlikeLanguage = (text: string) => {
-  const signs = count(text, /[!#$%&*+;<=>?@[\\\]^{|}~]/g);
+const isUnlikeLanguage = (glyphs: Glyph[]) => {
+  const words = glyphs.map(({ text, spaceBefore }) => (spaceBefore ? ` ${text}` : text)).join("").split(" ");
+  const text = [...new Set(words)].filter((word) => !CODE.test(word)).join("");
   const letters = count(text, /\p{Script=Latin}/gu);
-  if (letters + signs < MIN_SAMPLE) return false;
+  if (letters < MIN_SAMPLE) return false;
   const plain = text.normalize("NFD");
   return (
     count(text, /[a-z]/gi) < 0.4 * letters ||
-    count(plain, /[aeiouy]/gi) < 0.24 * (letters + signs / 2) ||
-    count(plain, /[aeilnorstu]/gi) < 0.45 * (letters + signs / 2)
+    count(plain, /[aeiouy]/gi) < 0.24 * letters ||
+    count(plain, /[aeilnorstu]/gi) < 0.45 * letters
   );
 };
 
@@ -56,7 +59,7 @@ export const suspectFonts = (glyphs: Glyph[]): Set<number> => {
   const suspects = [...glyphsByFont].filter(
     ([, ofFont]) =>
       hasMisnamedWord(ofFont) ||
-      isUnlikeLanguage(ofFont.map(({ text }) => text).join("")),
+      isUnlikeLanguage(ofFont),
   );
   return new Set(suspects.map(([font]) => font));
 };

@@ -11,8 +11,8 @@ type Piece = Span & {
   isInvisible: boolean;
 };
 
-/** Gaps, in heights of the text, that end a word and a run. */
-const WORD_GAP = 0.3;
+/** Gaps, in heights of the text, that end a word (by the space there) and a run. */
+const WORD_GAP = { written: -Infinity, inferred: 0.1, none: 0.3 };
 const RUN_GAP = 0.9;
 
 const dot = ([ax, ay]: Point, [bx, by]: Point) => ax * bx + ay * by;
@@ -108,8 +108,7 @@ export const toRuns = (glyphs: Glyph[]): TextRun[] => {
     const word = run.at(-1);
     const gap = word ? gapBetween(word, piece) : Infinity;
     if (!word || gap > RUN_GAP) runs.push([piece]);
-    else if (gap > WORD_GAP || (glyph.followsSpace && !isVertical))
-      run.push(piece);
+    else if (gap > WORD_GAP[glyph.spaceBefore ?? "none"]) run.push(piece);
     else extend(word, piece);
   });
   return runs.map((run) => ({

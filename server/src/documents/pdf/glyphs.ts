@@ -1,4 +1,6 @@
+import { distance } from "@right-click/common/page/geometry";
 import type { Point } from "@right-click/common/page/words";
+import { isRightToLeft } from "@right-click/common/page/scripts";
 import { applyToPoint, compose } from "transformation-matrix";
 import type { OpenPage } from "@/documents/pdf/openPage";
 import { readMatrix } from "@/documents/pdf/pageObjects";
@@ -21,12 +23,14 @@ export type Glyph = {
   /** Its extent along its direction, and across it. */
   length: number;
   height: number;
-  followsSpace: boolean;
+  /** A space that the file holds, or one that PDFium infers, not always rightly. */
+  spaceBefore?: "written" | "inferred";
   /** The font does not say which character this is. */
   isUnmapped: boolean;
 };
 
 const INVISIBLE_MODE = 3;
+const MIDDLE_ABOVE_BASELINE = 0.3;
 /** PDFium's mark for a hyphen at the end of a line. */
 const LINE_END_HYPHEN = 2;
 /** Ligatures, radicals and Arabic letter forms, which stand for plain letters. */
@@ -82,40 +86,48 @@ const measure = (
   return { centre, height, length: (wide + tall) / (cos + sin) - height };
 };
 
+/** Fonts with no ascent or descent give boxes tight to the ink; this restores the line's. */
+const seatOnBaseline = (glyph: Glyph, [originX, originY]: Point) => {
+  const { direction: [x, y], em } = glyph.style;
+  const drop = (originY - glyph.centre[1]) * x - (originX - glyph.centre[0]) * y - MIDDLE_ABOVE_BASELINE * em;
+  glyph.centre = [glyph.centre[0] - drop * y, glyph.centre[1] + drop * x];
+  glyph.height = em;
+};
+
+/** PDFium reverses right-to-left text letter by letter, within ligatures too. */
+const isSameLigature = (a: Glyph | undefined, b: Glyph) =>
+  a && isRightToLeft(b.text) && isRightToLeft(a.text) && distance(a.centre, b.centre) < 0.01 && a.length === b.length;
+
 /** The characters that lie within the page's crop box, in the file's order. */
 export const glyphsOf = (page: OpenPage): Glyph[] => {
   const { pdfium } = page;
   const textPage = pdfium.FPDFText_LoadPage(page.page);
   const glyphs: Glyph[] = [];
   let style: TextStyle | undefined;
-  let followsSpace = false;
+  let spaceBefore: Glyph["spaceBefore"];
   const count = pdfium.FPDFText_CountChars(textPage);
   for (let index = 0; index < count; index++) {
     const text = characterOf(pdfium.FPDFText_GetUnicode(textPage, index));
     if (!text.trim()) {
-      followsSpace = true;
+      spaceBefore = pdfium.FPDFText_IsGenerated(textPage, index) ? (spaceBefore ?? "inferred") : "written";
       continue;
     }
     if (style?.object !== pdfium.FPDFText_GetTextObject(textPage, index))
       style = styleAt(page, textPage, index);
-    const box = pdfium.floats(4, (at) =>
-      pdfium.FPDFText_GetLooseCharBox(textPage, index, at),
-    );
+    const box = pdfium.floats(4, (at) => pdfium.FPDFText_GetLooseCharBox(textPage, index, at));
     const { centre, length, height } = measure(page, box, style);
     const [x, y] = centre;
     if (!(x >= 0 && x <= page.width && y >= 0 && y <= page.height)) continue;
-    const isUnmapped =
-      pdfium.FPDFText_HasUnicodeMapError(textPage, index) === 1;
-    glyphs.push({
-      text,
-      style,
-      centre,
-      length,
-      height,
-      followsSpace,
-      isUnmapped,
-    });
-    followsSpace = false;
+    const isUnmapped = pdfium.FPDFText_HasUnicodeMapError(textPage, index) === 1;
+    const glyph = { text, style, centre, length, height, spaceBefore, isUnmapped };
+    if (height < 0.85 * style.em) {
+      const [originX, originY] = pdfium.doubles(2, (at) => pdfium.FPDFText_GetCharOrigin(textPage, index, at, at + 8));
+      seatOnBaseline(glyph, applyToPoint(page.toShown, [originX, originY]));
+    }
+    const previous = glyphs[glyphs.length - 1];
+    if (isSameLigature(previous, glyph)) previous.text = text + previous.text;
+    else glyphs.push(glyph);
+    spaceBefore = undefined;
   }
   pdfium.FPDFText_ClosePage(textPage);
   return glyphs;

@@ -1,8 +1,9 @@
 import { imagesOf, outlinesOf } from "@/documents/pdf/artwork";
+import { asJpegScan, decodeJpegScan, type JpegScan } from "@/documents/pdf/jpegScan";
 import { type OpenPage, withPage } from "@/documents/pdf/openPage";
 import { withPdf } from "@/documents/pdf/openPdf";
 import { objectsOf } from "@/documents/pdf/pageObjects";
-import { render } from "@/documents/pdf/render";
+import { render, resolutionFor } from "@/documents/pdf/render";
 import { readTextLayer } from "@/documents/pdf/textLayer";
 import {
   cornersOf,
@@ -14,6 +15,7 @@ import {
   widthOf,
 } from "@/documents/rect";
 import type { Source, SourcePage } from "@/documents/source";
+import { wordsIn } from "@/ocr/runs";
 
 /** In points: what is thinner than this holds no legible text. */
 const MIN_SIDE = 4;
@@ -22,45 +24,37 @@ const VECTOR_MARGIN = 12;
 const isLegible = (rect: Rect) =>
   Math.min(widthOf(rect), heightOf(rect)) >= MIN_SIDE;
 
-const readPage = (page: OpenPage): SourcePage => {
+type Survey = SourcePage & { scan?: JpegScan };
+
+const survey = (page: OpenPage, file: Uint8Array): Survey => {
   const { pdfium, width, height } = page;
   const objects = objectsOf(page);
   const images = imagesOf(page, objects);
   const { layer, trustedObjects } = readTextLayer(page, objects, images);
   const whole = { left: 0, top: 0, right: width, bottom: height };
 
-  const isAllDrawing =
-    images.length === 0 && layer.trusted.length === 0 && objects.length > 0;
+  const isAllDrawing = images.length === 0 && layer.trusted.length === 0 && objects.length > 0;
+  const shownButDoubted = wordsIn(layer.doubted).filter((word) => !word.isInvisible);
   const vectors = isAllDrawing
     ? [whole]
-    : [
-        ...outlinesOf(page, objects),
-        ...layer.doubted
-          .flatMap(({ words }) => words)
-          .filter((word) => !word.isInvisible)
-          .map(({ box }) => rectAround(box)),
-      ];
-  const places = [
-    ...images.map(({ bounds }) => bounds),
-    ...vectors.map((rect) => grow(rect, VECTOR_MARGIN)),
-  ];
+    : [...outlinesOf(page, objects), ...shownButDoubted.map(({ box }) => rectAround(box))];
+  const places = [...images.map(({ bounds }) => bounds), ...vectors.map((rect) => grow(rect, VECTOR_MARGIN))];
   const region = intersect(whole, rectAround(places.flatMap(cornersOf)));
   if (!isLegible(region)) return { width, height, layer };
 
+  const hasVectors = vectors.length > 0;
+  const resolution = resolutionFor(page, { region, images, hasVectors });
+  const isOneImage = !hasVectors && images.length === 1 && objects.filter(({ kind }) => kind !== "text").length === 1;
+  const scan = isOneImage && asJpegScan(pdfium, images[0], region, resolution, file);
+  if (scan) return { width, height, layer, scan };
+
   // What is known is left out of the picture, so OCR cannot find it again.
-  for (const object of trustedObjects)
-    pdfium.FPDFPageObj_SetIsActive(object, false);
-  const picture = render(
-    page,
-    { region, images, hasVectors: vectors.length > 0 },
-    1,
-  );
-  return { width, height, layer, picture };
+  for (const object of trustedObjects) pdfium.FPDFPageObj_SetIsActive(object, false);
+  return { width, height, layer, picture: render(page, region, resolution) };
 };
 
 /** A page's own text, and a picture of whatever else on it may be text. */
-export const loadPdfPage = (
-  source: Source,
-  index: number,
-): Promise<SourcePage> =>
-  withPdf(source, (pdf) => withPage(pdf, index, readPage));
+export const loadPdfPage = async (source: Source, index: number): Promise<SourcePage> => {
+  const { scan, ...page } = await withPdf(source, (pdf) => withPage(pdf, index, (opened) => survey(opened, source.bytes)));
+  return scan ? { ...page, picture: await decodeJpegScan(scan) } : page;
+};

@@ -22,8 +22,8 @@ type Inquiry = {
 
 /** The detector's scale: 1 is a clear lead, but it is rash below this. */
 const SURE_OF_SCRIPT = T("osd", 4);
-/** Ideographs score lower, as they resemble one another's scripts. */
-const SURE_OF_IDEOGRAPHS = 0.6;
+/** Latin is likely from the start, and ideographs never score high. */
+const SURE_OF_COMMON_SCRIPT = 0.65;
 const GOOD_FIT = T("good", 0.72);
 /** Enough if the detector names the same script. */
 const FAIR_FIT = T("fair", 0.4);
@@ -49,43 +49,29 @@ const isUnreadPrint = (suspects: Ribbon[], { lines }: Reading) => {
     (line) => Math.abs(line.height - height) < 0.25 * height,
   );
   return (
-    even.length >= 3 &&
-    sumOf(even, aspectOf) > 0.6 * sumOf(lines.filter(isLong), aspectOf)
+    even.length >= 2 &&
+    sumOf(even, aspectOf) > 0.7 * sumOf(lines.filter(isLong), aspectOf)
   );
 };
 
 /** Asks Tesseract's script detector, and holds its answer against trial readings. */
-export const identify = async (
-  { page, first, suspects, languages, guessAmong }: Inquiry,
-  workers: Workers,
-): Promise<Verdict> => {
-  const { name, confidence } = (await workers.run("detectScript", {
-    page,
-    ribbons: probesOf(suspects, 8, 16),
-  })) ?? { name: "", confidence: 0 };
+export const identify = async ({ page, first, suspects, languages, guessAmong }: Inquiry, workers: Workers): Promise<Verdict> => {
+  const { name, confidence } = await workers.run("detectScript", { page, ribbons: probesOf(suspects, 8, 16) });
   const isCjk = CJK_SCRIPTS.includes(name);
-  const isSure = confidence >= (isCjk ? SURE_OF_IDEOGRAPHS : SURE_OF_SCRIPT);
+  const isSure = confidence >= (isCjk || name === "Latin" ? SURE_OF_COMMON_SCRIPT : SURE_OF_SCRIPT);
   if (process.env.V) console.log("  osd", name, confidence.toFixed(1));
   if (isSure && (name === "Latin" || (isCjk && hasReadCjk(first)))) return {};
 
-  const ofScript = languages.filter(({ script }) => script === name);
-  const added = languages.filter(({ script }) => !script);
-  const guess = await guessAmong(
-    isSure && ofScript.length > 0 ? [...ofScript, ...added] : languages,
-  );
-  if (process.env.V)
-    console.log(
-      "  other",
-      guess.language.code,
-      guess.isReversed,
-      guess.fit.toFixed(2),
-    );
-  if (guess.fit >= (guess.language.script === name ? FAIR_FIT : GOOD_FIT))
-    return { guess };
-  if (name === "Latin" || (isSure && ofScript.length > 0) || hasReadCjk(first))
-    return {};
-  if (isSure) return { unreadScript: `the ${name} script` };
-  return isUnreadPrint(suspects, first)
-    ? { unreadScript: "an unknown script or in handwriting" }
-    : {};
+  const likely = languages.filter(({ script = name }) => script === name);
+  const unlikely = languages.filter((language) => !likely.includes(language));
+  for (const candidates of isSure ? [likely, unlikely] : [languages]) {
+    if (candidates.length === 0) continue;
+    const guess = await guessAmong(candidates);
+    if (process.env.V) console.log("  other", guess.language.code, guess.isReversed, guess.fit.toFixed(2));
+    if (guess.fit >= (guess.language.script === name ? FAIR_FIT : GOOD_FIT)) return { guess };
+  }
+
+  if (hasReadCjk(first)) return {};
+  if (isSure && !likely.some(({ script }) => script)) return { unreadScript: `what looks like the ${name} script` };
+  return isUnreadPrint(suspects, first) ? { unreadScript: "an unknown script or in handwriting" } : {};
 };
