@@ -44,7 +44,13 @@ export const mergeText = (
   const known = isBorneOut(doubted, read) ? [...trusted, ...doubted] : trusted;
   const knownAt = searchByPlace(known);
   // Far larger text, such as a watermark, lies over other words than its own.
-  const isNew = (word: Word) =>
-    knownAt(word).every(({ box }) => heightOf(box) > 2.5 * heightOf(word.box));
+  const isCovered = (word: Word) =>
+    knownAt(word).some(({ box }) => heightOf(box) < 2.5 * heightOf(word.box));
+  // Another tool's words may lie a little beside the ink.
+  const isRepeated = (word: Word) =>
+    knownAt(word, 2 * heightOf(word.box)).some(
+      (near) => lettersOf([near]) === lettersOf([word]),
+    );
+  const isNew = (word: Word) => !isCovered(word) && !isRepeated(word);
   return [...known, ...keepWords(read, isNew)];
 };

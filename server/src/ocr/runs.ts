@@ -9,7 +9,7 @@ import type { TextRun, Word } from "@right-click/common/page/words";
 
 export const wordsIn = (runs: TextRun[]) => runs.flatMap(({ words }) => words);
 
-/** Makes a search for the words of `runs` that lie where a given word does. */
+/** Makes a search for the words of `runs` that lie where a given word does, or within `reach` along its line. */
 export const searchByPlace = (runs: TextRun[]) => {
   const placed = wordsIn(runs).map((word) => ({
     word,
@@ -17,9 +17,9 @@ export const searchByPlace = (runs: TextRun[]) => {
     width: widthOf(word.box),
     height: heightOf(word.box),
   }));
-  return ({ box }: Pick<Word, "box">): Word[] => {
+  return ({ box }: Pick<Word, "box">, reach = 0): Word[] => {
     const [x, y] = centreOf(box);
-    const [width, height] = [widthOf(box), heightOf(box)];
+    const [width, height] = [widthOf(box) + 2 * reach, heightOf(box)];
     const level = turnBy(-angleOf(box));
     return placed
       .filter((other) => {

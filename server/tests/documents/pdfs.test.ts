@@ -1,10 +1,21 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { wordsOf } from "@right-click/common/page/contents";
-import { degrees, grayscale, PDFName, setTextRenderingMode, TextRenderingMode } from "pdf-lib";
+import {
+  degrees,
+  grayscale,
+  PDFName,
+  setTextRenderingMode,
+  TextRenderingMode,
+} from "pdf-lib";
 import sharp from "sharp";
 import { loadPdfPage } from "@/documents/pdf/pdfPage";
-import { buildPdf, placePicture, scannedPage, typedPage } from "../support/pdfs";
+import {
+  buildPdf,
+  placePicture,
+  scannedPage,
+  typedPage,
+} from "../support/pdfs";
 import { drawSheet, drawText, turn } from "../support/pictures";
 import { produce } from "../support/programs";
 import { startReading } from "../support/reading";
@@ -25,7 +36,9 @@ const assertNear = ([x, y], [wantedX, wantedY]) =>
 const typeOverPicture = async (page, lines) => {
   const font = await page.doc.embedFont("Helvetica");
   lines.forEach((line, index) => {
-    const size = (12 * font.widthOfTextAtSize(LETTER[index], 12.9)) / font.widthOfTextAtSize(line, 12);
+    const size =
+      (12 * font.widthOfTextAtSize(LETTER[index], 12.9)) /
+      font.widthOfTextAtSize(line, 12);
     page.drawText(line, { x: 11.5, y: 842 - 20.5 - index * 17.5, size, font });
   });
 };
@@ -44,14 +57,25 @@ const withWrongMap = (claim: (code: number) => number) =>
     page.setFont(font);
     typedPage(LETTER)(page);
     await font.embed();
-    const hex = (code, digits) => `<${code.toString(16).padStart(digits, "0")}>`;
-    const pairs = Array.from({ length: 94 }, (_, index) => `${hex(33 + index, 2)} ${hex(claim(33 + index), 4)}`);
-    const map = page.doc.context.stream(`begincmap 94 beginbfchar ${pairs.join("\n")} endbfchar endcmap`);
-    page.doc.context.lookup(font.ref).set(PDFName.of("ToUnicode"), page.doc.context.register(map));
+    const hex = (code, digits) =>
+      `<${code.toString(16).padStart(digits, "0")}>`;
+    const pairs = Array.from(
+      { length: 94 },
+      (_, index) => `${hex(33 + index, 2)} ${hex(claim(33 + index), 4)}`,
+    );
+    const map = page.doc.context.stream(
+      `begincmap 94 beginbfchar ${pairs.join("\n")} endbfchar endcmap`,
+    );
+    page.doc.context
+      .lookup(font.ref)
+      .set(PDFName.of("ToUnicode"), page.doc.context.register(map));
   });
 
 test("takes real text as it is, and renders nothing", async () => {
-  const lines = [...LETTER, "SKU-4471-XQ $12.50 8% $3.10 9% HTML CSS PDF USD GBP CHF"];
+  const lines = [
+    ...LETTER,
+    "SKU-4471-XQ $12.50 8% $3.10 9% HTML CSS PDF USD GBP CHF",
+  ];
   const { layer, picture } = await load((page) => {
     typedPage(lines)(page);
     for (const y of [100, 120, 140]) page.drawCircle({ x: 50, y, size: 2 });
@@ -68,7 +92,10 @@ test("a blank page has no text", async () => {
 for (const [kind, scan] of Object.entries({ JPEG: jpeg, PNG: picture }))
   test(`reads a ${kind} scan at its own resolution, with boxes in points`, async () => {
     const draw = (page) => placePicture(page, scan, { left: 100, top: 300 });
-    assert.equal((await load(draw)).picture.raster.width, (await sharp(scan).metadata()).width);
+    assert.equal(
+      (await load(draw)).picture.raster.width,
+      (await sharp(scan).metadata()).width,
+    );
     const page = await firstPage(await buildPdf(draw));
     assert.equal(squeeze(wordsOf(page).map(({ text }) => text)), letter);
     assertNear(wordsOf(page)[0].box[0], [111, 310]);
@@ -100,7 +127,10 @@ test("gives each word once where real text lies on a picture of itself", async (
 
 test("reads a scan whose only real text is a stamp", async () => {
   const file = await buildPdf(async (page) => {
-    await placePicture(page, await drawSheet(1653, 2339, [{ input: picture, left: 100, top: 100 }]));
+    await placePicture(
+      page,
+      await drawSheet(1653, 2339, [{ input: picture, left: 100, top: 100 }]),
+    );
     page.drawText("000017", { x: 500, y: 30, size: 10 });
   });
   assert.equal(await textOf(file), `${letter} 000017`);
@@ -113,7 +143,9 @@ test("keeps a hidden text layer that the scan bears out", async () => {
 });
 
 test("does not believe a hidden text layer that is wrong", async () => {
-  const misread = LETTER.map((line) => line.replaceAll("m", "rn").replaceAll("b", "h"));
+  const misread = LETTER.map((line) =>
+    line.replaceAll("m", "rn").replaceAll("b", "h"),
+  );
   for (const lines of [misread, LETTER.toReversed()])
     assert.equal(await textOf(await withHiddenLayer(lines)), letter);
 });
@@ -139,12 +171,24 @@ for (const [kind, claim] of Object.entries(wrongMaps))
 
 test("reads text drawn as outlines beside real text", async () => {
   // Poppler's SVG output holds each glyph as a path.
-  const svg = produce("pdftocairo -svg IN OUT", await buildPdf((page) => page.drawText("Grand opening", { size: 30 }))).toString();
-  const paths = new Map([...svg.matchAll(/id="(glyph[\d-]+)">\s*<path[^>]* d="([^"]+)"/g)].map(([, id, path]) => [id, path]));
+  const svg = produce(
+    "pdftocairo -svg IN OUT",
+    await buildPdf((page) => page.drawText("Grand opening", { size: 30 })),
+  ).toString();
+  const paths = new Map(
+    [...svg.matchAll(/id="(glyph[\d-]+)">\s*<path[^>]* d="([^"]+)"/g)].map(
+      ([, id, path]) => [id, path],
+    ),
+  );
   const file = await buildPdf((page) => {
     typedPage("Real text")(page);
     for (const [, id, x] of svg.matchAll(/href="#(glyph[\d-]+)" x="([\d.]+)"/g))
-      if (paths.has(id)) page.drawSvgPath(paths.get(id), { x: 60 + Number(x), y: 600, color: grayscale(0) });
+      if (paths.has(id))
+        page.drawSvgPath(paths.get(id), {
+          x: 60 + Number(x),
+          y: 600,
+          color: grayscale(0),
+        });
   });
   assert.equal(await textOf(file), "Real text Grand opening");
 });
@@ -163,11 +207,18 @@ for (const hasAppearance of [true, false])
       field.needsAppearancesUpdate = () => false;
     });
     const page = await firstPage(file);
-    assert.deepEqual(wordsOf(page).map(({ text, isFromTextLayer }) => isFromTextLayer && text), ["Name:", "Zoë", "Marín"]);
+    assert.deepEqual(
+      wordsOf(page).map(({ text, isFromTextLayer }) => isFromTextLayer && text),
+      ["Name:", "Zoë", "Marín"],
+    );
     assert.deepEqual([page.width, page.height], [595, 842]);
   });
 
-for (const [angle, corner] of [[90, [770, 60]], [180, [535, 770]], [270, [72, 535]]])
+for (const [angle, corner] of [
+  [90, [770, 60]],
+  [180, [535, 770]],
+  [270, [72, 535]],
+])
   test(`measures text and scans as /Rotate ${angle} shows them`, async () => {
     const file = await buildPdf(async (page) => {
       typedPage("Notice")(page);
@@ -175,14 +226,24 @@ for (const [angle, corner] of [[90, [770, 60]], [180, [535, 770]], [270, [72, 53
       page.setRotation(degrees(angle));
     });
     const { text, layout } = await read(file);
-    assert.deepEqual([squeeze(text), layout[0].rotation], [`Notice ${letter}`, 360 - angle]);
+    assert.deepEqual(
+      [squeeze(text), layout[0].rotation],
+      [`Notice ${letter}`, 360 - angle],
+    );
     assertNear(wordsOf(layout[0])[0].box[0], corner);
   });
 
 test("turns each scanned page upright on its own", async () => {
-  const scans = await Promise.all([0, 90, 180].map((angle) => turn(picture, angle)));
-  const { text, layout } = await read(await buildPdf(...scans.map((scan) => scannedPage(scan))));
-  assert.deepEqual(layout.map(({ rotation }) => rotation), [0, 270, 180]);
+  const scans = await Promise.all(
+    [0, 90, 180].map((angle) => turn(picture, angle)),
+  );
+  const { text, layout } = await read(
+    await buildPdf(...scans.map((scan) => scannedPage(scan))),
+  );
+  assert.deepEqual(
+    layout.map(({ rotation }) => rotation),
+    [0, 270, 180],
+  );
   assert.equal(squeeze(text), squeeze([letter, letter, letter]));
 });
 
@@ -194,7 +255,10 @@ test("reads only what the crop box shows", async () => {
     page.setCropBox(40, 516, 400, 84);
   });
   const { text, layout } = await read(file);
-  assert.deepEqual([squeeze(text), layout[0].width], [`Kept ${LETTER[0]}`, 400]);
+  assert.deepEqual(
+    [squeeze(text), layout[0].width],
+    [`Kept ${LETTER[0]}`, 400],
+  );
   assertNear(wordsOf(layout[0])[0].box[0], [22, 30]);
 });
 

@@ -12,7 +12,11 @@ import { LETTER, squeeze } from "../support/texts";
 const { post, read, textOf } = await startReading();
 
 const picture = await drawText(LETTER);
-const pdf = await buildPdf(typedPage(LETTER), scannedPage(picture), typedPage("The end"));
+const pdf = await buildPdf(
+  typedPage(LETTER),
+  scannedPage(picture),
+  typedPage("The end"),
+);
 
 const wholeFiles = {
   JPEG: () => sharp(picture).jpeg().toBuffer(),
@@ -30,43 +34,78 @@ const wholeFiles = {
 for (const [kind, make] of Object.entries(wholeFiles))
   test(`refuses a ${kind} that is cut short`, async () => {
     const file = await make();
-    const message = await assertRefused(post(file.subarray(0, file.length * 0.7)), 422, "damaged_file");
+    const message = await assertRefused(
+      post(file.subarray(0, file.length * 0.7)),
+      422,
+      "damaged_file",
+    );
     assert.match(message, new RegExp(`${kind.split(" ").at(-1)}.* cut short`));
   });
 
 test("names the type of a file that it cannot read", async () => {
   const zip = Buffer.concat([Buffer.from("PK\x03\x04"), Buffer.alloc(200)]);
-  assert.match(await assertRefused(post(zip), 415, "unsupported_type"), /\.zip/);
-  await assertRefused(post(Buffer.from('<svg xmlns="http://www.w3.org/2000/svg"/>')), 415, "unsupported_type");
+  assert.match(
+    await assertRefused(post(zip), 415, "unsupported_type"),
+    /\.zip/,
+  );
+  await assertRefused(
+    post(Buffer.from('<svg xmlns="http://www.w3.org/2000/svg"/>')),
+    415,
+    "unsupported_type",
+  );
 });
 
 test("reads a PDF with lines before it, padding after it or a wrong index", async () => {
   const plain = produce("qpdf --object-streams=disable IN OUT", pdf);
-  const misindexed = Buffer.from(plain.toString("latin1").replace(/startxref\n\d+/, "startxref\n7"), "latin1");
-  for (const file of [Buffer.concat([Buffer.from("Sent by mail\n"), pdf, Buffer.alloc(9000)]), misindexed])
+  const misindexed = Buffer.from(
+    plain.toString("latin1").replace(/startxref\n\d+/, "startxref\n7"),
+    "latin1",
+  );
+  for (const file of [
+    Buffer.concat([Buffer.from("Sent by mail\n"), pdf, Buffer.alloc(9000)]),
+    misindexed,
+  ])
     assert.equal(await textOf(file, { pages: "3" }), "The end");
 });
 
 test("tells a missing password from a wrong one", async () => {
   const locked = produce("qpdf --encrypt señal owner 256 -- IN OUT", pdf);
   await assertRefused(post(locked), 422, "password_required");
-  await assertRefused(post(locked, { password: "senal" }), 422, "wrong_password");
-  assert.equal(await textOf(locked, { password: "señal", pages: "2" }), squeeze(LETTER));
+  await assertRefused(
+    post(locked, { password: "senal" }),
+    422,
+    "wrong_password",
+  );
+  assert.equal(
+    await textOf(locked, { password: "señal", pages: "2" }),
+    squeeze(LETTER),
+  );
 });
 
 test("needs no password for a PDF that opens without one", async () => {
-  const restricted = produce("qpdf --encrypt  owner 256 --extract=n -- IN OUT", pdf);
+  const restricted = produce(
+    "qpdf --encrypt  owner 256 --extract=n -- IN OUT",
+    pdf,
+  );
   assert.equal(await textOf(restricted, { pages: "3" }), "The end");
-  assert.equal(await textOf(restricted, { pages: "3", password: "needless" }), "The end");
+  assert.equal(
+    await textOf(restricted, { pages: "3", password: "needless" }),
+    "The end",
+  );
 });
 
 test("reads chosen pages once each, in the document's order", async () => {
   const { layout } = await read(pdf, { pages: "3,1,3" });
-  assert.deepEqual(layout.map(({ number }) => number), [1, 3]);
+  assert.deepEqual(
+    layout.map(({ number }) => number),
+    [1, 3],
+  );
 });
 
 test("refuses more than 2,000 pages", async () => {
-  const file = await buildPdf(...Array.from({ length: 2001 }, () => () => undefined));
+  const file = await buildPdf(
+    ...Array.from({ length: 2001 }, () => () => undefined),
+  );
   await assertRefused(post(file), 413, "too_many_pages");
 });
 
@@ -79,17 +118,34 @@ test("refuses more than 250 megapixels from the header alone", async () => {
   bmp.writeInt32LE(16_000, 18);
   bmp.writeInt32LE(-16_000, 22);
   for (const file of [jpeg, bmp, await buildPdf(scannedPage(jpeg))])
-    assert.match(await assertRefused(post(file), 413, "page_too_large"), /16000 × 16000/);
+    assert.match(
+      await assertRefused(post(file), 413, "page_too_large"),
+      /16000 × 16000/,
+    );
 });
 
 test("keeps the other pages when one cannot be read", async () => {
   const oversized = async (page) => {
-    const image = page.doc.context.stream("", { Subtype: "Image", ColorSpace: "DeviceGray", BitsPerComponent: 1 });
-    for (const side of ["Width", "Height"]) image.dict.set(PDFName.of(side), PDFNumber.of(20_000));
+    const image = page.doc.context.stream("", {
+      Subtype: "Image",
+      ColorSpace: "DeviceGray",
+      BitsPerComponent: 1,
+    });
+    for (const side of ["Width", "Height"])
+      image.dict.set(PDFName.of(side), PDFNumber.of(20_000));
     page.node.setXObject(PDFName.of("Huge"), page.doc.context.register(image));
-    page.node.addContentStream(page.doc.context.register(page.doc.context.stream("500 0 0 500 0 0 cm /Huge Do")));
+    page.node.addContentStream(
+      page.doc.context.register(
+        page.doc.context.stream("500 0 0 500 0 0 cm /Huge Do"),
+      ),
+    );
   };
-  const { text, layout } = await read(await buildPdf(typedPage("Before"), oversized, typedPage("After")));
+  const { text, layout } = await read(
+    await buildPdf(typedPage("Before"), oversized, typedPage("After")),
+  );
   assert.equal(squeeze(text), "Before After");
-  assert.deepEqual(layout.map(({ failure }) => failure?.code), [undefined, "page_too_large", undefined]);
+  assert.deepEqual(
+    layout.map(({ failure }) => failure?.code),
+    [undefined, "page_too_large", undefined],
+  );
 });

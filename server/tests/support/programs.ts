@@ -16,6 +16,10 @@ export const produce = (command: string, ...inputs: Uint8Array[]) => {
   });
   const [program, ...words] = command.split(" ");
   const output = /OUT\S*/.exec(command)[0];
-  execFileSync(program, words.flatMap((word) => (word === "IN" ? names : word)), { cwd, stdio: "pipe" });
+  execFileSync(
+    program,
+    words.flatMap((word) => (word === "IN" ? names : word)),
+    { cwd, stdio: "pipe" },
+  );
   return readFileSync(join(cwd, output));
 };

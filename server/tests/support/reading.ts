@@ -7,13 +7,15 @@ import { squeeze } from "./texts";
 export const startReading = async (env?: NodeJS.ProcessEnv) => {
   const server = await startServer(env);
   after(() => server.stop());
-  const post = (file: Uint8Array, fields?: Record<string, string>) => server.post("/ocr", file, fields);
+  const post = (file: Uint8Array, fields?: Record<string, string>) =>
+    server.post("/ocr", file, fields);
   const read = async (file: Uint8Array, fields?: Record<string, string>) => {
     const reply = await post(file, { layout: "true", ...fields });
     const body = await reply.json();
     assert.equal(reply.status, 200, body.error?.message);
     return body;
   };
-  const textOf = async (file: Uint8Array, fields?: Record<string, string>) => squeeze((await read(file, fields)).text);
+  const textOf = async (file: Uint8Array, fields?: Record<string, string>) =>
+    squeeze((await read(file, fields)).text);
   return { post, read, textOf };
 };

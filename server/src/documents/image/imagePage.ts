@@ -14,7 +14,10 @@ import {
 } from "@/documents/source";
 import { createRaster, type Raster } from "@/pixels/raster";
 
-const pixelsOf = (image: Sharp, { width, height, channels }: Omit<Raster, "data">) =>
+const pixelsOf = (
+  image: Sharp,
+  { width, height, channels }: Omit<Raster, "data">,
+) =>
   image
     .resize(width, height, { fit: "fill" })
     .toColourspace(channels === 1 ? "b-w" : "srgb")
@@ -28,13 +31,26 @@ export const toRaster = async (image: Sharp, shape: Omit<Raster, "data">) => {
   return raster;
 };
 
-const decode = async ({ image, isGrey, hasAlpha, ...size }: OpenImage): Promise<Raster> => {
+const decode = async ({
+  image,
+  isGrey,
+  hasAlpha,
+  ...size
+}: OpenImage): Promise<Raster> => {
   const factor = shrinkFactor(size);
   const width = Math.round(size.width * factor);
   const height = Math.round(size.height * factor);
   const isHuge = size.width * size.height > AMPLE_PIXELS;
-  if (!hasAlpha) return toRaster(image, { width, height, channels: isGrey || isHuge ? 1 : 3 });
-  return flatten(await pixelsOf(image, { width, height, channels: 3 }), { width, height });
+  if (!hasAlpha)
+    return toRaster(image, {
+      width,
+      height,
+      channels: isGrey || isHuge ? 1 : 3,
+    });
+  return flatten(await pixelsOf(image, { width, height, channels: 3 }), {
+    width,
+    height,
+  });
 };
 
 export const loadImagePage = (

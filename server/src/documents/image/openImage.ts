@@ -41,6 +41,13 @@ const fromRgba = ({
   options: { raw: { width, height, channels: 4 } },
 });
 
+/** Many writers end the last run-length row and then the picture; the decoder takes only the latter. */
+const withoutLastRowEnd = (file: Buffer) => {
+  const isRunLength = [1, 2].includes(file.readUInt32LE(30));
+  if (!isRunLength || file.readUInt32BE(file.length - 4) !== 1) return file;
+  return Buffer.concat([file.subarray(0, -4), file.subarray(-2)]);
+};
+
 const readBmp = async (file: Buffer): Promise<Stored> => {
   const hasShortHeader = file.readUInt32LE(14) < 40;
   checkPixelCount(
@@ -52,7 +59,10 @@ const readBmp = async (file: Buffer): Promise<Stored> => {
   const pixelAspect = hasShortHeader
     ? 1
     : file.readInt32LE(38) / file.readInt32LE(42);
-  return { ...fromRgba(decode(file)), pixelAspect };
+  return {
+    ...fromRgba(decode(hasShortHeader ? file : withoutLastRowEnd(file))),
+    pixelAspect,
+  };
 };
 
 const readHeic = async (file: Buffer): Promise<Stored> => {

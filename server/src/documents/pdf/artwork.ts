@@ -71,15 +71,22 @@ const isRectilinear = (pdfium: Pdfium, path: number, points: number) => {
 };
 
 /** Where text may be drawn as outlines: nowhere, unless some shapes are like letters. */
-export const outlinesOf = ({ pdfium }: OpenPage, objects: PageObject[]): Rect[] => {
+export const outlinesOf = (
+  { pdfium }: OpenPage,
+  objects: PageObject[],
+): Rect[] => {
   const shapes = objects
     .filter(({ kind }) => kind === "path")
-    .map((object) => ({ object, points: pdfium.FPDFPath_CountSegments(object.handle) }))
+    .map((object) => ({
+      object,
+      points: pdfium.FPDFPath_CountSegments(object.handle),
+    }))
     .filter(({ points }) => points > RECTANGLE_POINTS);
   // Bullets and boxes repeat one shape; letters differ, or share one long path.
   const intricacies = new Set<number>();
   const hasLetters = shapes.some(({ object, points }) => {
-    if (intricacies.has(points) || isRectilinear(pdfium, object.handle, points)) return false;
+    if (intricacies.has(points) || isRectilinear(pdfium, object.handle, points))
+      return false;
     return intricacies.add(points).size >= 4 || points >= WORD_POINTS;
   });
   return hasLetters ? shapes.map(({ object }) => boundsOf(pdfium, object)) : [];

@@ -36,7 +36,10 @@ const count = (text: string, pattern: RegExp) =>
  * encoding shuffles them, or accents every one.
  */
 const isUnlikeLanguage = (glyphs: Glyph[]) => {
-  const words = glyphs.map(({ text, spaceBefore }) => (spaceBefore ? ` ${text}` : text)).join("").split(" ");
+  const words = glyphs
+    .map(({ text, spaceBefore }) => (spaceBefore ? ` ${text}` : text))
+    .join("")
+    .split(" ");
   const text = [...new Set(words)].filter((word) => !CODE.test(word)).join("");
   const letters = count(text, /\p{Script=Latin}/gu);
   if (letters < MIN_SAMPLE) return false;
@@ -57,9 +60,7 @@ export const suspectFonts = (glyphs: Glyph[]): Set<number> => {
     else glyphsByFont.set(glyph.style.font, [glyph]);
   }
   const suspects = [...glyphsByFont].filter(
-    ([, ofFont]) =>
-      hasMisnamedWord(ofFont) ||
-      isUnlikeLanguage(ofFont),
+    ([, ofFont]) => hasMisnamedWord(ofFont) || isUnlikeLanguage(ofFont),
   );
   return new Set(suspects.map(([font]) => font));
 };

@@ -1,4 +1,3 @@
-import { distance } from "@right-click/common/page/geometry";
 import type { Point } from "@right-click/common/page/words";
 import { isRightToLeft } from "@right-click/common/page/scripts";
 import { applyToPoint, compose } from "transformation-matrix";
@@ -88,15 +87,27 @@ const measure = (
 
 /** Fonts with no ascent or descent give boxes tight to the ink; this restores the line's. */
 const seatOnBaseline = (glyph: Glyph, [originX, originY]: Point) => {
-  const { direction: [x, y], em } = glyph.style;
-  const drop = (originY - glyph.centre[1]) * x - (originX - glyph.centre[0]) * y - MIDDLE_ABOVE_BASELINE * em;
+  const {
+    direction: [x, y],
+    em,
+  } = glyph.style;
+  const drop =
+    (originY - glyph.centre[1]) * x -
+    (originX - glyph.centre[0]) * y -
+    MIDDLE_ABOVE_BASELINE * em;
   glyph.centre = [glyph.centre[0] - drop * y, glyph.centre[1] + drop * x];
   glyph.height = em;
 };
 
 /** PDFium reverses right-to-left text letter by letter, within ligatures too. */
 const isSameLigature = (a: Glyph | undefined, b: Glyph) =>
-  a && isRightToLeft(b.text) && isRightToLeft(a.text) && distance(a.centre, b.centre) < 0.01 && a.length === b.length;
+  a?.style === b.style &&
+  isRightToLeft(a.text) &&
+  isRightToLeft(b.text) &&
+  Math.abs(a.length - b.length) < 0.01 &&
+  (b.centre[0] - a.centre[0]) * b.style.direction[0] +
+    (b.centre[1] - a.centre[1]) * b.style.direction[1] >
+    -0.01;
 
 /** The characters that lie within the page's crop box, in the file's order. */
 export const glyphsOf = (page: OpenPage): Glyph[] => {
@@ -109,24 +120,41 @@ export const glyphsOf = (page: OpenPage): Glyph[] => {
   for (let index = 0; index < count; index++) {
     const text = characterOf(pdfium.FPDFText_GetUnicode(textPage, index));
     if (!text.trim()) {
-      spaceBefore = pdfium.FPDFText_IsGenerated(textPage, index) ? (spaceBefore ?? "inferred") : "written";
+      spaceBefore = pdfium.FPDFText_IsGenerated(textPage, index)
+        ? (spaceBefore ?? "inferred")
+        : "written";
       continue;
     }
     if (style?.object !== pdfium.FPDFText_GetTextObject(textPage, index))
       style = styleAt(page, textPage, index);
-    const box = pdfium.floats(4, (at) => pdfium.FPDFText_GetLooseCharBox(textPage, index, at));
+    const box = pdfium.floats(4, (at) =>
+      pdfium.FPDFText_GetLooseCharBox(textPage, index, at),
+    );
     const { centre, length, height } = measure(page, box, style);
     const [x, y] = centre;
     if (!(x >= 0 && x <= page.width && y >= 0 && y <= page.height)) continue;
-    const isUnmapped = pdfium.FPDFText_HasUnicodeMapError(textPage, index) === 1;
-    const glyph = { text, style, centre, length, height, spaceBefore, isUnmapped };
+    const isUnmapped =
+      pdfium.FPDFText_HasUnicodeMapError(textPage, index) === 1;
+    const glyph = {
+      text,
+      style,
+      centre,
+      length,
+      height,
+      spaceBefore,
+      isUnmapped,
+    };
     if (height < 0.85 * style.em) {
-      const [originX, originY] = pdfium.doubles(2, (at) => pdfium.FPDFText_GetCharOrigin(textPage, index, at, at + 8));
+      const [originX, originY] = pdfium.doubles(2, (at) =>
+        pdfium.FPDFText_GetCharOrigin(textPage, index, at, at + 8),
+      );
       seatOnBaseline(glyph, applyToPoint(page.toShown, [originX, originY]));
     }
     const previous = glyphs[glyphs.length - 1];
-    if (isSameLigature(previous, glyph)) previous.text = text + previous.text;
-    else glyphs.push(glyph);
+    if (!spaceBefore && isSameLigature(previous, glyph)) {
+      glyphs.splice(-1, 0, { ...glyph, spaceBefore: previous.spaceBefore });
+      previous.spaceBefore = undefined;
+    } else glyphs.push(glyph);
     spaceBefore = undefined;
   }
   pdfium.FPDFText_ClosePage(textPage);

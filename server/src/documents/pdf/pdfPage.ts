@@ -1,5 +1,9 @@
 import { imagesOf, outlinesOf } from "@/documents/pdf/artwork";
-import { asJpegScan, decodeJpegScan, type JpegScan } from "@/documents/pdf/jpegScan";
+import {
+  asJpegScan,
+  decodeJpegScan,
+  type JpegScan,
+} from "@/documents/pdf/jpegScan";
 import { type OpenPage, withPage } from "@/documents/pdf/openPage";
 import { withPdf } from "@/documents/pdf/openPdf";
 import { objectsOf } from "@/documents/pdf/pageObjects";
@@ -33,28 +37,47 @@ const survey = (page: OpenPage, file: Uint8Array): Survey => {
   const { layer, trustedObjects } = readTextLayer(page, objects, images);
   const whole = { left: 0, top: 0, right: width, bottom: height };
 
-  const isAllDrawing = images.length === 0 && layer.trusted.length === 0 && objects.length > 0;
-  const shownButDoubted = wordsIn(layer.doubted).filter((word) => !word.isInvisible);
+  const isAllDrawing =
+    images.length === 0 && layer.trusted.length === 0 && objects.length > 0;
+  const shownButDoubted = wordsIn(layer.doubted).filter(
+    (word) => !word.isInvisible,
+  );
   const vectors = isAllDrawing
     ? [whole]
-    : [...outlinesOf(page, objects), ...shownButDoubted.map(({ box }) => rectAround(box))];
-  const places = [...images.map(({ bounds }) => bounds), ...vectors.map((rect) => grow(rect, VECTOR_MARGIN))];
+    : [
+        ...outlinesOf(page, objects),
+        ...shownButDoubted.map(({ box }) => rectAround(box)),
+      ];
+  const places = [
+    ...images.map(({ bounds }) => bounds),
+    ...vectors.map((rect) => grow(rect, VECTOR_MARGIN)),
+  ];
   const region = intersect(whole, rectAround(places.flatMap(cornersOf)));
   if (!isLegible(region)) return { width, height, layer };
 
   const hasVectors = vectors.length > 0;
   const resolution = resolutionFor(page, { region, images, hasVectors });
-  const isOneImage = !hasVectors && images.length === 1 && objects.filter(({ kind }) => kind !== "text").length === 1;
-  const scan = isOneImage && asJpegScan(pdfium, images[0], region, resolution, file);
+  const isOneImage =
+    !hasVectors &&
+    images.length === 1 &&
+    objects.filter(({ kind }) => kind !== "text").length === 1;
+  const scan =
+    isOneImage && asJpegScan(pdfium, images[0], region, resolution, file);
   if (scan) return { width, height, layer, scan };
 
   // What is known is left out of the picture, so OCR cannot find it again.
-  for (const object of trustedObjects) pdfium.FPDFPageObj_SetIsActive(object, false);
+  for (const object of trustedObjects)
+    pdfium.FPDFPageObj_SetIsActive(object, false);
   return { width, height, layer, picture: render(page, region, resolution) };
 };
 
 /** A page's own text, and a picture of whatever else on it may be text. */
-export const loadPdfPage = async (source: Source, index: number): Promise<SourcePage> => {
-  const { scan, ...page } = await withPdf(source, (pdf) => withPage(pdf, index, (opened) => survey(opened, source.bytes)));
+export const loadPdfPage = async (
+  source: Source,
+  index: number,
+): Promise<SourcePage> => {
+  const { scan, ...page } = await withPdf(source, (pdf) =>
+    withPage(pdf, index, (opened) => survey(opened, source.bytes)),
+  );
   return scan ? { ...page, picture: await decodeJpegScan(scan) } : page;
 };

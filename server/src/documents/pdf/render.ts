@@ -26,33 +26,81 @@ const GREY_BITMAP = 1;
 const WHITE = 0xffffffff;
 
 /** As sharp as the region's main pictures, within what reading can use. */
-export const resolutionFor = (page: Size, { region, images, hasVectors }: Subject) => {
-  const largest = images.reduce((most, { bounds }) => Math.max(most, areaOf(bounds)), 0);
-  const major = images.filter(
-    ({ bounds, width, height }) => areaOf(bounds) >= largest * MINOR_IMAGE_SHARE && width * height > FILL_PIXELS,
+export const resolutionFor = (
+  page: Size,
+  { region, images, hasVectors }: Subject,
+) => {
+  const largest = images.reduce(
+    (most, { bounds }) => Math.max(most, areaOf(bounds)),
+    0,
   );
-  const floor = hasVectors || major.length < images.length ? VECTOR_RESOLUTION : 0;
-  const ceiling = Math.max(MAX_RESOLUTION, SMALL_PAGE_PIXELS / Math.max(page.width, page.height));
-  const wanted = Math.min(ceiling, major.reduce((most, { resolution }) => Math.max(most, resolution), floor));
-  return wanted * shrinkFactor({ width: widthOf(region) * wanted, height: heightOf(region) * wanted });
+  const major = images.filter(
+    ({ bounds, width, height }) =>
+      areaOf(bounds) >= largest * MINOR_IMAGE_SHARE &&
+      width * height > FILL_PIXELS,
+  );
+  const floor =
+    hasVectors || major.length < images.length ? VECTOR_RESOLUTION : 0;
+  const ceiling = Math.max(
+    MAX_RESOLUTION,
+    SMALL_PAGE_PIXELS / Math.max(page.width, page.height),
+  );
+  const wanted = Math.min(
+    ceiling,
+    major.reduce((most, { resolution }) => Math.max(most, resolution), floor),
+  );
+  return (
+    wanted *
+    shrinkFactor({
+      width: widthOf(region) * wanted,
+      height: heightOf(region) * wanted,
+    })
+  );
 };
 
 /** Draws one region of a page in grey, at `resolution` pixels a point. */
-export const render = (page: OpenPage, region: Rect, resolution: number): Picture => {
+export const render = (
+  page: OpenPage,
+  region: Rect,
+  resolution: number,
+): Picture => {
   const { pdfium } = page;
   const toPixels = (points: number) => Math.round(points * resolution);
   const [left, top] = [region.left, region.top].map(toPixels);
-  const [width, height, pageWidth, pageHeight] = [widthOf(region), heightOf(region), page.width, page.height].map(
-    (points) => Math.max(1, toPixels(points)),
-  );
+  const [width, height, pageWidth, pageHeight] = [
+    widthOf(region),
+    heightOf(region),
+    page.width,
+    page.height,
+  ].map((points) => Math.max(1, toPixels(points)));
   const raster = createRaster(width, height, 1);
   pdfium.borrow(raster.data.length, (pixels) => {
-    const bitmap = pdfium.FPDFBitmap_CreateEx(width, height, GREY_BITMAP, pixels, width);
+    const bitmap = pdfium.FPDFBitmap_CreateEx(
+      width,
+      height,
+      GREY_BITMAP,
+      pixels,
+      width,
+    );
     pdfium.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, WHITE);
-    pdfium.FPDF_RenderPageBitmap(bitmap, page.page, -left, -top, pageWidth, pageHeight, 0, 0);
+    pdfium.FPDF_RenderPageBitmap(
+      bitmap,
+      page.page,
+      -left,
+      -top,
+      pageWidth,
+      pageHeight,
+      0,
+      0,
+    );
     pdfium.FPDFBitmap_Destroy(bitmap);
-    raster.data.set(pdfium.pdfium.HEAPU8.subarray(pixels, pixels + raster.data.length));
+    raster.data.set(
+      pdfium.pdfium.HEAPU8.subarray(pixels, pixels + raster.data.length),
+    );
   });
-  const toPage = compose(scale(page.width / pageWidth, page.height / pageHeight), translate(left, top));
+  const toPage = compose(
+    scale(page.width / pageWidth, page.height / pageHeight),
+    translate(left, top),
+  );
   return { raster, toPage };
 };

@@ -15,10 +15,9 @@ import {
 } from "@/ocr/tesseract/lineReader";
 import { withOtherScripts } from "@/ocr/tesseract/otherScripts";
 import { sumOf } from "@/ocr/tesseract/statistics";
-import { T } from "@/ocr/tesseract/tune";
 
 /** Lines that read worse than this may have been chained the wrong way. */
-const POOR_FIT = T("poor", 0.6);
+const POOR_FIT = 0.6;
 
 /** The lines that run as they would on a page that needs this turn. */
 const linesAt = (rotation: Rotation, sets: Ribbon[][]) => {
@@ -41,13 +40,6 @@ const guessLines = async (
 ) => {
   const attempt = async (ribbons: Ribbon[], directions?: boolean[]) => {
     const guess = await guessReading(ribbons, languages, read, directions);
-    if (process.env.V)
-      console.log(
-        "  guess",
-        guess.language.code,
-        guess.isReversed,
-        guess.fit.toFixed(2),
-      );
     return { ...guess, lines: facing(ribbons, guess) };
   };
   if (rotation !== undefined) return attempt(linesAt(rotation, sets), [false]);

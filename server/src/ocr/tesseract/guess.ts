@@ -4,7 +4,6 @@ import type { LineWord } from "@/ocr/tesseract/read/readWithTesseract";
 import type { ReadLines } from "@/ocr/tesseract/lineReader";
 import { sumOf } from "@/ocr/tesseract/statistics";
 import { letterCount } from "@/ocr/tesseract/toRuns";
-import { T } from "@/ocr/tesseract/tune";
 
 /** A way to read some lines. */
 export type Guess = { language: Language; isReversed: boolean };
@@ -14,14 +13,16 @@ export type TriedGuess = Guess & { fit: number };
 
 /** In heights of a line. */
 const PROBE_LENGTH = 12;
-const FEW_PROBES = T("few", 3);
-const MANY_PROBES = T("many", 8);
+const FEW_PROBES = 3;
+const MANY_PROBES = 8;
 /** No other guess can do much better than this. */
-const CONVINCING = T("conv", 0.85);
+const CONVINCING = 0.85;
 /** A guess this far behind the best on a few lines is given up. */
-const CLEAR_LEAD = T("lead", 0.15);
+const CLEAR_LEAD = 0.15;
 /** The first language is the commonest, so another must beat it by this much. */
-const HEAD_START = T("head", 0.01);
+const HEAD_START = 0.01;
+
+const UNLISTED_WORTH = 0.8;
 
 export const facing = (ribbons: Ribbon[], { isReversed }: Guess) =>
   isReversed ? ribbons.map(reversed) : ribbons;
@@ -45,18 +46,22 @@ export const probesOf = (
   });
 };
 
+/** Languages in the Latin script share their letters, so only dictionaries tell them apart. */
+const worthOf = (word: LineWord) => {
+  if (letterCount(word) === 0) return 0;
+  return word.isInDictionary || !/\p{Script=Latin}/u.test(word.text)
+    ? 1
+    : UNLISTED_WORTH;
+};
+
 /** How well the words account for the length of their lines. */
-export const fitOf = (ribbons: Ribbon[], lines: LineWord[][]) => {
-  let [explained, inked] = [0, T("prior", 1)];
+const fitOf = (ribbons: Ribbon[], lines: LineWord[][]) => {
+  let explained = 0;
+  // Starting above zero keeps one lucky letter from looking like a fit.
+  let inked = 1;
   lines.forEach((words, index) => {
     const aspect = aspectOf(ribbons[index]);
     const lengthOf = ({ from, to }: LineWord) => (to - from) * aspect;
-    const worthOf = (word: LineWord) => {
-      if (letterCount(word) === 0) return 0;
-      return word.isInDictionary || !/\p{L}/u.test(word.text)
-        ? 1
-        : T("nodict", 0.8);
-    };
     explained += sumOf(
       words,
       (word) => lengthOf(word) * word.confidence * worthOf(word),
@@ -87,14 +92,6 @@ export const guessReading = async (
       probes,
       await read(facing(probes, guess), guess.language),
     );
-    if (process.env.G)
-      console.log(
-        "  ",
-        guess.language.code,
-        guess.isReversed,
-        probes.length,
-        fit.toFixed(2),
-      );
     return {
       ...guess,
       fit: fit + (guess.language === languages[0] ? HEAD_START : 0),

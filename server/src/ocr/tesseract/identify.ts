@@ -5,7 +5,6 @@ import { type Guess, probesOf, type TriedGuess } from "@/ocr/tesseract/guess";
 import type { Language } from "@/ocr/tesseract/languages";
 import { quantile, sumOf } from "@/ocr/tesseract/statistics";
 import { isWellRead } from "@/ocr/tesseract/suspects";
-import { T } from "@/ocr/tesseract/tune";
 import type { Raster } from "@/pixels/raster";
 import type { Workers } from "@/workers/pool";
 
@@ -21,12 +20,12 @@ type Inquiry = {
 };
 
 /** The detector's scale: 1 is a clear lead, but it is rash below this. */
-const SURE_OF_SCRIPT = T("osd", 4);
+const SURE_OF_SCRIPT = 4;
 /** Latin is likely from the start, and ideographs never score high. */
 const SURE_OF_COMMON_SCRIPT = 0.65;
-const GOOD_FIT = T("good", 0.72);
+const GOOD_FIT = 0.68;
 /** Enough if the detector names the same script. */
-const FAIR_FIT = T("fair", 0.4);
+const FAIR_FIT = 0.4;
 
 const CJK_SCRIPTS = ["Chinese", "Japanese"];
 
@@ -55,11 +54,18 @@ const isUnreadPrint = (suspects: Ribbon[], { lines }: Reading) => {
 };
 
 /** Asks Tesseract's script detector, and holds its answer against trial readings. */
-export const identify = async ({ page, first, suspects, languages, guessAmong }: Inquiry, workers: Workers): Promise<Verdict> => {
-  const { name, confidence } = await workers.run("detectScript", { page, ribbons: probesOf(suspects, 8, 16) });
+export const identify = async (
+  { page, first, suspects, languages, guessAmong }: Inquiry,
+  workers: Workers,
+): Promise<Verdict> => {
+  const { name, confidence } = await workers.run("detectScript", {
+    page,
+    ribbons: probesOf(suspects, 8, 16),
+  });
   const isCjk = CJK_SCRIPTS.includes(name);
-  const isSure = confidence >= (isCjk || name === "Latin" ? SURE_OF_COMMON_SCRIPT : SURE_OF_SCRIPT);
-  if (process.env.V) console.log("  osd", name, confidence.toFixed(1));
+  const isSure =
+    confidence >=
+    (isCjk || name === "Latin" ? SURE_OF_COMMON_SCRIPT : SURE_OF_SCRIPT);
   if (isSure && (name === "Latin" || (isCjk && hasReadCjk(first)))) return {};
 
   const likely = languages.filter(({ script = name }) => script === name);
@@ -67,11 +73,14 @@ export const identify = async ({ page, first, suspects, languages, guessAmong }:
   for (const candidates of isSure ? [likely, unlikely] : [languages]) {
     if (candidates.length === 0) continue;
     const guess = await guessAmong(candidates);
-    if (process.env.V) console.log("  other", guess.language.code, guess.isReversed, guess.fit.toFixed(2));
-    if (guess.fit >= (guess.language.script === name ? FAIR_FIT : GOOD_FIT)) return { guess };
+    if (guess.fit >= (guess.language.script === name ? FAIR_FIT : GOOD_FIT))
+      return { guess };
   }
 
   if (hasReadCjk(first)) return {};
-  if (isSure && !likely.some(({ script }) => script)) return { unreadScript: `what looks like the ${name} script` };
-  return isUnreadPrint(suspects, first) ? { unreadScript: "an unknown script or in handwriting" } : {};
+  if (isSure && !likely.some(({ script }) => script))
+    return { unreadScript: `what looks like the ${name} script` };
+  return isUnreadPrint(suspects, first)
+    ? { unreadScript: "an unknown script or in handwriting" }
+    : {};
 };

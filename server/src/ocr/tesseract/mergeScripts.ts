@@ -2,12 +2,21 @@ import type { TextRun, Word } from "@right-click/common/page/words";
 import { keepWords, searchByPlace } from "@/ocr/runs";
 import { sumOf } from "@/ocr/tesseract/statistics";
 import { isWellRead } from "@/ocr/tesseract/suspects";
-import { T } from "@/ocr/tesseract/tune";
 
-/** A Latin reading must be this much surer to displace the other script's. */
-const LEAD = T("mlead", 0.25);
+/** Cyrillic and Greek pass for Latin, so a reading must be this much surer to displace them. */
+const LEAD = 0.25;
+const PASSES_FOR_LATIN = /[\p{Script=Cyrillic}\p{Script=Greek}]/u;
+const PLAIN_LATIN = /^[!-~]*[a-z\d][!-~]*$/i;
 
 const sizeOf = (words: Word[]) => sumOf(words, ({ text }) => text.length);
+
+const isBetter = (rival: Word, word: Word) => {
+  const lead =
+    PLAIN_LATIN.test(rival.text) && !PASSES_FOR_LATIN.test(word.text)
+      ? 0
+      : LEAD;
+  return isWellRead(rival) && rival.confidence > word.confidence + lead;
+};
 
 /**
  * Joins a reading in another script with the first one, which stands wherever
@@ -19,10 +28,7 @@ export const mergeScripts = (other: TextRun[], first: TextRun[]): TextRun[] => {
     const rivals = rivalsOf(word);
     return (
       sizeOf(rivals) >= word.text.length / 2 &&
-      rivals.every(
-        (rival) =>
-          isWellRead(rival) && rival.confidence > word.confidence + LEAD,
-      )
+      rivals.every((rival) => isBetter(rival, word))
     );
   };
   const merged = other
@@ -36,7 +42,12 @@ export const mergeScripts = (other: TextRun[], first: TextRun[]): TextRun[] => {
     }));
   const mergedAt = searchByPlace(merged);
   const isMostlyWellRead = ({ words }: TextRun) =>
-    sizeOf(words.filter(isWellRead)) >= sizeOf(words) / 2;
+    sizeOf(
+      words.filter(
+        (word) => isWellRead(word) && /[\p{L}\p{N}]/u.test(word.text),
+      ),
+    ) >=
+    sizeOf(words) / 2;
   return [
     ...merged,
     ...keepWords(first, (word) => mergedAt(word).length === 0).filter(

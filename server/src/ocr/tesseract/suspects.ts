@@ -4,14 +4,13 @@ import type { Reading } from "@/ocr/engine";
 import { aspectOf, boxBetween, lengthOf, type Ribbon } from "@/ocr/ribbon";
 import { keepWords, searchByPlace } from "@/ocr/runs";
 import { sumOf } from "@/ocr/tesseract/statistics";
-import { T } from "@/ocr/tesseract/tune";
 
 /** In heights: a shorter line may be an icon, a stamp or a smudge. */
 const MIN_LENGTH = 3.5;
-const SURE = T("sure", 0.75);
-const MIN_SHARE_READ = T("shareread", 0.45);
+const SURE = 0.75;
+const MIN_SHARE_READ = 0.45;
 /** Any page has a few lines of handwriting or damage. */
-const MIN_SUSPECT_SHARE = T("suspect", 0.15);
+const MIN_SUSPECT_SHARE = 0.15;
 
 /** Cyrillic and Greek read as Latin give words such as "npnBeT" and "pa6oTa". */
 const LOOK_ALIKE =
@@ -44,11 +43,6 @@ export const suspectLines = ({ lines, runs }: Reading): Ribbon[] => {
       MIN_SHARE_READ * inked
     );
   });
-  if (process.env.V)
-    console.log(
-      "  suspects",
-      (sumOf(suspects, aspectOf) / sumOf(long, aspectOf)).toFixed(2),
-    );
   return sumOf(suspects, aspectOf) >= MIN_SUSPECT_SHARE * sumOf(long, aspectOf)
     ? suspects
     : [];

@@ -2,7 +2,6 @@ import type { TextRun, Word } from "@right-click/common/page/words";
 import { aspectOf, boxBetween, type Ribbon } from "@/ocr/ribbon";
 import type { LineWord } from "@/ocr/tesseract/read/readWithTesseract";
 import { sumOf } from "@/ocr/tesseract/statistics";
-import { T } from "@/ocr/tesseract/tune";
 
 /** In heights of the ribbon. */
 const RUN_GAP = 1;
@@ -12,19 +11,17 @@ export const letterCount = ({ text }: LineWord) =>
   text.match(/[\p{L}\p{M}\p{N}]/gu)?.length ?? 0;
 
 /** The mean confidence of the letters; 0 if there are none. */
-export const confidenceOf = (words: LineWord[]) =>
+const confidenceOf = (words: LineWord[]) =>
   sumOf(words, (word) => word.confidence * letterCount(word)) /
     sumOf(words, letterCount) || 0;
 
 /** Tesseract reads something into any smudge; the less it reads, the surer it must be. */
-const isText = (words: LineWord[]) => {
-  const letters = sumOf(words, letterCount);
-  return confidenceOf(words) > T("keep", 0.3) + T("short", 0.55) / letters;
-};
+const isText = (words: LineWord[]) =>
+  confidenceOf(words) > 0.3 + 0.55 / sumOf(words, letterCount);
 
+/** What table rules and specks are read as. */
 const isStray = (word: LineWord) =>
-  /^[|_]+$/.test(word.text) ||
-  (word.confidence < T("stray", 0.3) && letterCount(word) < T("strayn", 3));
+  /^[|_]+$/.test(word.text) || (word.confidence < 0.3 && letterCount(word) < 3);
 
 export const toRuns = (ribbon: Ribbon, words: LineWord[]): TextRun[] => {
   const tight = { ...ribbon, height: ribbon.height * LETTERS_SHARE_OF_HEIGHT };
@@ -40,7 +37,10 @@ export const toRuns = (ribbon: Ribbon, words: LineWord[]): TextRun[] => {
       groups[groups.length - 1].push(word);
     });
   const toWord = ({ text, from, to, confidence }: LineWord): Word => ({
-    text,
+    // The Greek data writes the micro sign for its own letter mu.
+    text: /\p{Script=Greek}/u.test(text)
+      ? text.replaceAll("\u00b5", "\u03bc")
+      : text,
     confidence,
     box: boxBetween(tight, from, to),
   });

@@ -5,7 +5,6 @@ import {
   widthOf,
 } from "@/ocr/tesseract/detect/marks";
 import { quantile, sumOf } from "@/ocr/tesseract/statistics";
-import { T } from "@/ocr/tesseract/tune";
 
 /** A line's letters from their ascenders to their descenders, straight or bent. */
 export type Band = {
@@ -17,9 +16,9 @@ export type Band = {
 };
 
 /** The course of a line is smoothed over this many of its heights each way. */
-const SMOOTHING = T("smooth", 5);
+const SMOOTHING = 5;
 /** Keeps a few letters of unequal height from passing for a slope. */
-const STIFFNESS = T("stiff", 3);
+const STIFFNESS = 3;
 
 /** Fits a line through the marks around `x`, and gives its height there. */
 const courseOf = (marks: Mark[], size: number) => (x: number) => {
@@ -49,11 +48,11 @@ const toBand = (marks: Mark[]): Band => {
   const middles = marks.map((mark) => course((mark.left + mark.right) / 2));
   const top = quantile(
     marks.map((mark, index) => mark.top - middles[index]),
-    T("qt", 0.07),
+    0.07,
   );
   const bottom = quantile(
     marks.map((mark, index) => mark.bottom - middles[index]),
-    T("qb", 0.95),
+    0.95,
   );
   return {
     marks,
@@ -67,8 +66,7 @@ const toBand = (marks: Mark[]): Band => {
 /** Whether `part` lies within the line of `band`, or just past one of its ends. */
 const belongsTo = (part: Band, band: Band) => {
   const gap = Math.max(part.left - band.right, band.left - part.right);
-  if (gap > T("join", 0.8) * band.height || part.height > 1.5 * band.height)
-    return false;
+  if (gap > 0.8 * band.height || part.height > 1.5 * band.height) return false;
   if (part.marks.length > 2 && part.height < 0.4 * band.height) return false;
   const x = Math.max(
     part.left,

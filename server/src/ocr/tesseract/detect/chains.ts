@@ -5,14 +5,13 @@ import {
   widthOf,
 } from "@/ocr/tesseract/detect/marks";
 import { quantile } from "@/ocr/tesseract/statistics";
-import { T } from "@/ocr/tesseract/tune";
 
 /** Marks that follow one another. `top` and `bottom` are those of its right end. */
 type Chain = Box & { marks: Mark[] };
 
 /** In heights of the text: wider than a space, narrower than most gutters. */
-const MAX_GAP = T("gap", 1.8);
-const MAX_HEIGHT_RATIO = T("ratio", 2.6);
+const MAX_GAP = 1.8;
+const MAX_HEIGHT_RATIO = 2.6;
 /** The last few marks say where a line is heading, so a bent one is followed. */
 const MEMORY = 6;
 

@@ -14,18 +14,17 @@ import {
   widthOf,
 } from "@/ocr/tesseract/detect/marks";
 import { quantile, sumOf } from "@/ocr/tesseract/statistics";
-import { T } from "@/ocr/tesseract/tune";
 import type { Raster } from "@/pixels/raster";
 
 /** Small print still has separate letters when a page is this many pixels across. */
 const AMPLE_SIDE = 2200;
 /** In heights of a letter. */
-const RULE_LENGTH = T("rule", 6);
+const RULE_LENGTH = 6;
 const MAX_LETTER = 12;
-const END_MARGIN = T("end", 0.5);
+const END_MARGIN = 0.5;
 const SPINE_STEP = 2;
 /** A ribbon's height over that of its letters. */
-const ROOM = T("room", 1.5);
+const ROOM = 1.5;
 
 const greyOf = async (
   { data, ...raw }: Raster,
@@ -102,7 +101,7 @@ export const findTextLines = async (page: Raster): Promise<Ribbon[][]> => {
   const grey = await greyOf(page, factor);
   const reach = Math.min(
     120,
-    Math.max(60, Math.sqrt(grey.width * grey.height) / T("reach", 20)),
+    Math.max(60, Math.sqrt(grey.width * grey.height) / 20),
   );
   const mask = await inkMask(grey, reach);
   const letters = marksOf(shapesOf(mask), 0).filter(isLetterLike);
@@ -131,8 +130,6 @@ export const findTextLines = async (page: Raster): Promise<Ribbon[][]> => {
       };
     })
     .sort((a, b) => b.density - a.density)
-    .filter(
-      ({ density }, _, [best]) => density >= T("axis", 0.5) * best.density,
-    )
+    .filter(({ density }, _, [best]) => density >= 0.5 * best.density)
     .map(({ ribbons }) => ribbons);
 };

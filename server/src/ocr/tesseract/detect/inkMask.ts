@@ -1,6 +1,5 @@
 import sharp from "sharp";
 import type { Raster } from "@/pixels/raster";
-import { T } from "@/ocr/tesseract/tune";
 
 /** One byte a pixel. */
 export type Plane = Pick<Raster, "width" | "height" | "data">;
@@ -9,8 +8,8 @@ export type Plane = Pick<Raster, "width" | "height" | "data">;
 const PAPER_CELLS = 15;
 /** Ink is judged against the strongest mark within this many cells. */
 const INK_REACH = 2;
-const MIN_CONTRAST = T("minc", 24);
-const INK_SHARE = T("ink", 0.42);
+const MIN_CONTRAST = 24;
+const INK_SHARE = 0.42;
 
 /** The brightness behind the text in each cell, whatever light falls on it. */
 const paperOf = (

@@ -44,7 +44,9 @@ export const detectScript = ({
     const results = new core.OSResults();
     const isFound = session.DetectOS(results);
     const { script_id: id, sconfidence: confidence } = results.best_result;
-    const name = isFound ? results.unicharset.get_script_from_script_id(id) : "";
+    const name = isFound
+      ? results.unicharset.get_script_from_script_id(id)
+      : "";
     core.destroy(results);
     return { name: SYNONYMS[name] ?? name, confidence: name ? confidence : 0 };
   });

@@ -1,10 +1,9 @@
 import { aspectOf, type Ribbon } from "@/ocr/ribbon";
 import { sampleRibbon } from "@/ocr/sampleRibbon";
 import type { Plane } from "@/ocr/tesseract/detect/inkMask";
-import { T } from "@/ocr/tesseract/tune";
 import type { Raster } from "@/pixels/raster";
 
-export const LINE_HEIGHT = T("h", 48);
+export const LINE_HEIGHT = 48;
 /** Light is evened out in stretches of this many pixels. */
 const STRETCH = 2 * LINE_HEIGHT;
 
@@ -33,10 +32,7 @@ const levelsOf = ({ data, width, height }: Plane, from: number, to: number) => {
 /** A ribbon as Tesseract was taught to expect it: straight, black on white. */
 export const lineImage = (page: Raster, ribbon: Ribbon): Plane => {
   const height = LINE_HEIGHT;
-  const width = Math.max(
-    height,
-    Math.round(aspectOf(ribbon) * height * T("wide", 1)),
-  );
+  const width = Math.max(height, Math.round(aspectOf(ribbon) * height));
   const data = greyOf(
     sampleRibbon(page, ribbon, height, width),
     width * height,
@@ -57,13 +53,10 @@ export const lineImage = (page: Raster, ribbon: Ribbon): Plane => {
         Math.max(0, (stop - 1) * STRETCH),
         Math.min(width, (stop + 1) * STRETCH),
       );
-      const paper = level(T("paper", 0.65));
+      const paper = level(0.65);
       return {
         paper,
-        ink: Math.min(
-          level(T("inkq", 0.01)),
-          paper - Math.max(8, contrast / 2),
-        ),
+        ink: Math.min(level(0.01), paper - Math.max(8, contrast / 2)),
       };
     },
   );

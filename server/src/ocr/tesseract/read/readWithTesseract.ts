@@ -1,3 +1,4 @@
+import { isRightToLeft } from "@right-click/common/page/scripts";
 import type { Ribbon } from "@/ocr/ribbon";
 import type { Language } from "@/ocr/tesseract/languages";
 import {
@@ -6,7 +7,6 @@ import {
   withSession,
 } from "@/ocr/tesseract/read/core";
 import { lineImage } from "@/ocr/tesseract/read/lineImage";
-import { T } from "@/ocr/tesseract/tune";
 import type { Raster } from "@/pixels/raster";
 
 /** `from` and `to` are shares of the way along the ribbon. */
@@ -21,7 +21,7 @@ export type LineWord = {
 type Job = { page: Raster; ribbons: Ribbon[]; language: Language };
 
 const WORD_LEVEL = "5";
-const RAW_LINE_MODE = String(T("psm", 7));
+const SINGLE_LINE_MODE = "7";
 
 /** Tesseract boxes each Korean syllable apart; only its plain text has the true spaces. */
 const wordsShown = (session: Session, imageWidth: number) => {
@@ -31,6 +31,8 @@ const wordsShown = (session: Session, imageWidth: number) => {
     .map((row) => row.split("\t"));
   const line = session.GetUTF8Text();
   const words: Omit<LineWord, "isInDictionary">[] = [];
+  // It counts spaces from the left, so misplaces them in right-to-left text.
+  const canJoin = !isRightToLeft(line);
   let position = 0;
   for (const row of rows) {
     const text = row[0] === WORD_LEVEL && row[11].trim();
@@ -42,7 +44,7 @@ const wordsShown = (session: Session, imageWidth: number) => {
       to: (left + width) / imageWidth,
       confidence: percent / 100,
     };
-    const previous = line.startsWith(text, position) && words.pop();
+    const previous = canJoin && line.startsWith(text, position) && words.pop();
     position = line.indexOf(text, position) + text.length;
     words.push(
       previous
@@ -66,7 +68,7 @@ const isInDictionary = (session: Session, text: string) => {
 /** Reads each ribbon as one line, and gives its words in reading order. */
 export const readWithTesseract = ({ page, ribbons, language }: Job) =>
   withSession(language, ENGINE_MODE.lstm, (session, show) => {
-    session.SetVariable("tessedit_pageseg_mode", RAW_LINE_MODE);
+    session.SetVariable("tessedit_pageseg_mode", SINGLE_LINE_MODE);
     session.SetVariable("tessedit_do_invert", "0");
     session.SetVariable("preserve_interword_spaces", "1");
     session.SetVariable(

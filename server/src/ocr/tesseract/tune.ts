@@ -1,2 +1,0 @@
-export const T = (name: string, value: number) =>
-  Number(process.env[`T_${name}`] ?? value);
