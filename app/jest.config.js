@@ -7,6 +7,7 @@ const untranspiled = [
   "birpc",
   "mime",
   "p-limit",
+  "pretty-bytes",
   "standard-navigation",
   "uuid",
   "yocto-queue",

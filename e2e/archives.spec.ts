@@ -1,3 +1,4 @@
+import { createHash } from "node:crypto";
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import mapValues from "lodash/mapValues.js";
@@ -88,14 +89,15 @@ test("acceptance 10: an encrypted ZIP opens only with its password", async ({
 });
 
 test("Compress makes a ZIP that 7-Zip opens", async ({ app }) => {
-  await app.start({ "a.txt": "one", "é.txt": "two" });
-  await app.run(["a.txt", "é.txt"], "Compress");
+  const noise = createHash("shake256", { outputLength: 1.5e6 }).digest();
+  await app.start({ "noise.bin": noise, "é.txt": "two" });
+  await app.run(["noise.bin", "é.txt"], "Compress");
   await expect(app.row("Archive.zip")).toBeVisible();
 
   const ours = { "ours.zip": await app.readBytes("Archive.zip") };
-  expect(
-    sevenZip(scratch(), ours, "e", "-so", "ours.zip", "é.txt").stdout,
-  ).toBe("two");
+  expect(sevenZip(scratch(), ours, "x", "ours.zip").status).toBe(0);
+  expect(readFileSync(join(scratch(), "é.txt"), "utf8")).toBe("two");
+  expect(readFileSync(join(scratch(), "noise.bin")).equals(noise)).toBe(true);
 });
 
 for (const options of [["-mem=AES256"], ["-mem=ZipCrypto", "-mm=Deflate64"]]) {

@@ -8,7 +8,7 @@ import { nameOf } from "@/files/paths";
 import { startJob } from "@/jobs/jobs";
 import { runTask } from "@/workbench/runTask";
 
-const MAX_MEGABYTES = 50;
+const MAX_MEGABYTES = 25;
 
 export const formatJson: Action = {
   key: "formatJson",

@@ -1,4 +1,4 @@
-import { applyEdits, format, visit } from "jsonc-parser";
+import { format, visit } from "jsonc-parser";
 
 import { type ByteSource, writeAll, type WriteBytes } from "../bytes";
 import { WorkbenchError } from "../errors";
@@ -27,6 +27,13 @@ export const formatJson = async ({ source, write }: Input) => {
     },
     { allowTrailingComma: true },
   );
-  const formatted = applyEdits(text, format(text, undefined, LAYOUT));
+  // The library's own `applyEdits` takes minutes on a few megabytes.
+  let done = 0;
+  let formatted = "";
+  for (const { offset, length, content } of format(text, undefined, LAYOUT)) {
+    formatted += text.slice(done, offset) + content;
+    done = offset + length;
+  }
+  formatted += text.slice(done);
   await writeAll(write, new TextEncoder().encode(formatted));
 };

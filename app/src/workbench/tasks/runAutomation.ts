@@ -11,8 +11,6 @@ import { limitLog } from "../scripts/limitLog";
 import type { ScriptInput } from "../scripts/types";
 
 const MEMORY_BYTES = 256 * 1024 * 1024;
-/** Small enough that deep recursion fails in the script, and not in the worker. */
-const STACK_BYTES = 256 * 1024;
 
 /** Runs in the sandbox, and builds a script's globals on what the host lends. */
 const PRELUDE = `(setup, print, stop, call) => {
@@ -38,7 +36,6 @@ const createSandbox = async () => {
   );
   const vm = engine.newContext();
   vm.runtime.setMemoryLimit(MEMORY_BYTES);
-  vm.runtime.setMaxStackSize(STACK_BYTES);
   return vm;
 };
 

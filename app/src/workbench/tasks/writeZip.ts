@@ -1,6 +1,7 @@
 import { ZipWriter } from "@zip.js/zip.js/lib/zip-core.js";
 
 import type { ByteSource, ReportProgress, WriteBytes } from "../bytes";
+import { isWorthDeflating } from "../zip/isWorthDeflating";
 import { chunkedSink, SourceReader } from "../zip/zipStreams";
 
 export type ZipItem = {
@@ -20,6 +21,9 @@ type Input = {
 /** zip.js's name for AES-256. */
 const AES_256 = 3;
 
+/** Deflate at level 0, since readers that stream refuse a streamed "stored" entry. */
+const AS_IT_IS = { compressionMethod: 8, level: 0 };
+
 /** Streams a ZIP, in AES-256 if it has a password. */
 export const writeZip = async ({
   items,
@@ -38,6 +42,7 @@ export const writeZip = async ({
       continue;
     }
     await zip.add(path, new SourceReader(source), {
+      ...(!(await isWorthDeflating(source)) && AS_IT_IS),
       lastModDate,
       password,
       encryptionStrength: AES_256,

@@ -139,12 +139,14 @@ test("a failed write leaves the device as it was", async () => {
   expect(bodies(phone)).toEqual({ ours: "y" });
 });
 
-test("a sync that brings nothing new writes nothing", async () => {
+test("a side that gains nothing is not written to", async () => {
   await phone.templates.save(template("a", "x"));
   await phone.sync();
   const write = jest.fn();
   await tablet.sync({ ...store, write });
   expect(bodies(tablet)).toEqual({ a: "x" });
+  tablet.templates.subscribe(write);
+  await tablet.sync({ ...store, write });
   expect(write).not.toHaveBeenCalled();
 });
 

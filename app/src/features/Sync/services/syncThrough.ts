@@ -36,12 +36,14 @@ const synced = <Fields extends object>(collection: Collection<Fields>) => ({
     const theirs = orDamaged(() =>
       snapshotSchema.parse(collections[name] ?? NO_RECORDS),
     );
-    const merged = mergeSnapshots(theirs, collection.snapshot());
+    const ours = collection.snapshot();
+    const merged = mergeSnapshots(theirs, ours);
     return {
       name,
       merged,
       isNewThere: !isEqual(merged, theirs),
-      adopt: () => collection.merge(merged),
+      isNewHere: !isEqual(mergeSnapshots(ours, theirs), ours),
+      adopt: () => collection.merge(theirs),
     };
   },
 });
@@ -75,5 +77,6 @@ export const syncThrough = async (store: SyncStore) => {
     };
     await store.write(JSON.stringify(file, null, 2));
   }
-  for (const { adopt } of merges) await adopt();
+  // Storing counts as an edit, and each edit starts another sync.
+  for (const { isNewHere, adopt } of merges) if (isNewHere) await adopt();
 };
