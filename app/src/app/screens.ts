@@ -18,6 +18,7 @@ import { MenuEditorScreen } from "@/features/MenuEditor/screens/MenuEditorScreen
 import { NewFileScreen } from "@/features/NewFile/screens/NewFileScreen";
 import { PreviewScreen } from "@/features/Preview/screens/PreviewScreen";
 import { PrivacyScreen } from "@/features/Privacy/screens/PrivacyScreen";
+import { ScanScreen } from "@/features/Scan/screens/ScanScreen";
 import { ScriptEditorScreen } from "@/features/Scripts/screens/ScriptEditorScreen";
 import { ScriptLogScreen } from "@/features/Scripts/screens/ScriptLogScreen";
 import { ScriptsScreen } from "@/features/Scripts/screens/ScriptsScreen";
@@ -48,6 +49,7 @@ export const screens = {
   Preview: PreviewScreen,
   Privacy: PrivacyScreen,
   Resize: ResizeScreen,
+  Scan: ScanScreen,
   ScriptEditor: ScriptEditorScreen,
   ScriptLog: ScriptLogScreen,
   Scripts: ScriptsScreen,

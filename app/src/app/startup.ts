@@ -2,6 +2,8 @@ import { loadAsync } from "expo-font";
 import { fontFiles } from "@/assets/fonts";
 import { followLinkedApps } from "@/features/AppCleanup/services/footprint";
 import { followFavourites } from "@/features/Favourites/services/favouriteItems";
+import { startKeptText } from "@/features/KeptText/services/searchKeptText";
+import { resumeOcrJobs } from "@/features/Ocr/services/ocrJobs";
 import { listenForPairing } from "@/features/Server/services/pairing";
 import { startAutoSync } from "@/features/Sync/services/autoSync";
 import { onFileChanges } from "@/files/changes";
@@ -24,5 +26,7 @@ export const startupTasks: readonly (() => unknown)[] = [
   listenForPairing,
   () => onFileChanges(followFavourites),
   () => onFileChanges(followLinkedApps),
+  resumeOcrJobs,
   startAutoSync,
+  startKeptText,
 ];

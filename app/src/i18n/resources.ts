@@ -9,15 +9,18 @@ import { files } from "@/i18n/strings/files";
 import { folderIcon } from "@/i18n/strings/folderIcon";
 import { images } from "@/i18n/strings/images";
 import { jobs } from "@/i18n/strings/jobs";
+import { keptText } from "@/i18n/strings/keptText";
 import { menu } from "@/i18n/strings/menu";
 import { menuEditor } from "@/i18n/strings/menuEditor";
 import { newFile } from "@/i18n/strings/newFile";
+import { ocr } from "@/i18n/strings/ocr";
 import { pdf } from "@/i18n/strings/pdf";
 import { picker } from "@/i18n/strings/picker";
 import { preview } from "@/i18n/strings/preview";
 import { privacy } from "@/i18n/strings/privacy";
 import { quickActions } from "@/i18n/strings/quickActions";
 import { remote } from "@/i18n/strings/remote";
+import { scan } from "@/i18n/strings/scan";
 import { scripts } from "@/i18n/strings/scripts";
 import { settings } from "@/i18n/strings/settings";
 import { sync } from "@/i18n/strings/sync";
@@ -40,15 +43,18 @@ export const features = {
   folderIcon,
   images,
   jobs,
+  keptText,
   menu,
   menuEditor,
   newFile,
+  ocr,
   pdf,
   picker,
   preview,
   privacy,
   quickActions,
   remote,
+  scan,
   scripts,
   settings,
   sync,

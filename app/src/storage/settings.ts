@@ -15,6 +15,7 @@ const settingsSchema = z.object({
   sortBy: z.enum(["name", "modified", "size", "kind"]).default("name"),
   sortDescending: z.boolean().default(false),
   showHidden: z.boolean().default(false),
+  keepLineBreaks: z.boolean().default(false),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -9,6 +9,7 @@ import { FileList } from "@/features/Browser/components/FileList";
 import type { Listing } from "@/features/Browser/hooks/useListing";
 import { useBrowser } from "@/features/Browser/services/browserStore";
 import { useBrowserStyles } from "@/features/Browser/styles/useBrowserStyles";
+import { TextMatches } from "@/features/KeptText/components/TextMatches";
 
 const Nothing = ({
   isLoading,
@@ -37,7 +38,15 @@ export const FolderView = ({ listing }: { listing: Listing }) => {
 
   return (
     <View style={styles.fill}>
-      <FileList listing={listing} empty={<Nothing {...listing} />} />
+      <FileList
+        listing={listing}
+        empty={<Nothing {...listing} />}
+        footer={
+          listing.query ? (
+            <TextMatches query={listing.query} folder={listing.folder} />
+          ) : undefined
+        }
+      />
       {isBrowsing && <AddButton />}
     </View>
   );

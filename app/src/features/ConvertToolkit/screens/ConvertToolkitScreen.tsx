@@ -7,9 +7,10 @@ import { Screen } from "@/common/components/Screen";
 import { Tabs } from "@/common/components/Tabs";
 import { useLayout } from "@/context/LayoutContext";
 import { type TabName, tabs } from "@/features/ConvertToolkit/components/tabs";
+import type { OcrOptions } from "@/features/Ocr/screens/OcrTab";
 import { makeStyles } from "@/hooks/makeStyles";
 
-type Params = Selection & { tab: TabName };
+type Params = Selection & OcrOptions & { tab: TabName };
 
 const TAB_NAMES = Object.keys(tabs) as TabName[];
 

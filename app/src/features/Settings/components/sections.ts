@@ -1,4 +1,5 @@
 import type { ComponentType } from "react";
+import { KeptTextSection } from "@/features/KeptText/components/KeptTextSection";
 import { ServerSection } from "@/features/Server/components/ServerSection";
 import { AppearanceSection } from "@/features/Settings/components/AppearanceSection";
 import { ExternalDriveSection } from "@/features/Settings/components/ExternalDriveSection";
@@ -15,5 +16,6 @@ export const sections: Record<string, ComponentType> = {
   terminal: TerminalSection,
   sync: SyncSection,
   server: ServerSection,
+  keptText: KeptTextSection,
   externalDrive: ExternalDriveSection,
 };

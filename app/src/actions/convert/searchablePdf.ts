@@ -1,0 +1,15 @@
+import type { Action } from "@/actions/types";
+import {
+  mayHoldPages,
+  runOnSelection,
+} from "@/features/Ocr/services/selection";
+
+export const searchablePdf: Action = {
+  key: "searchablePdf",
+  group: "convert",
+  icon: "file-find-outline",
+  label: "ocr.actions.searchablePdf",
+  appliesTo: "any",
+  when: mayHoldPages,
+  run: (selection) => runOnSelection(selection, "pdf"),
+};

@@ -1,0 +1,16 @@
+import { SQLiteStorage } from "expo-sqlite/kv-store";
+import type { Table } from "@/features/KeptText/services/types";
+
+export const openTable = <Value>(name: string): Table<Value> => {
+  const storage = new SQLiteStorage(name);
+  return {
+    keys: () => storage.getAllKeys(),
+    getMany: async (keys) =>
+      (await storage.multiGet(keys)).map(([, json]) =>
+        json === null ? undefined : (JSON.parse(json) as Value),
+      ),
+    set: (key, value) => storage.setItem(key, JSON.stringify(value)),
+    remove: (keys) => storage.multiRemove(keys),
+    clear: () => storage.clear(),
+  };
+};

@@ -1,0 +1,27 @@
+import type { HealthReply } from "@right-click/common/api/health";
+
+/** A file whose text is kept, as it was when it was read. */
+export interface KeptDocument {
+  id: string;
+  path: string;
+  size: number;
+  modifiedAt: string | null;
+  pageCount: number;
+  engine: HealthReply["engine"];
+}
+
+/** As much of a page as stays in memory. Its layout is loaded when needed. */
+export interface PageSummary {
+  text: string;
+  doubtCount: number;
+  hasFailed: boolean;
+}
+
+/** Async-storage is too small for this: 5 MB on web and 6 MB on Android. */
+export interface Table<Value> {
+  keys: () => Promise<string[]>;
+  getMany: (keys: string[]) => Promise<(Value | undefined)[]>;
+  set: (key: string, value: Value) => Promise<void>;
+  remove: (keys: string[]) => Promise<void>;
+  clear: () => Promise<unknown>;
+}

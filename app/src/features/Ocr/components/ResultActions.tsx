@@ -1,0 +1,39 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useStore } from "zustand";
+import { Button } from "@/common/components/Button";
+import { anchorOf } from "@/common/sheet/anchorOf";
+import { attempt } from "@/common/toast/toast";
+import { openExports } from "@/features/Ocr/components/resultMenus";
+import { copyText } from "@/features/Ocr/services/clipboard";
+import { plainText } from "@/features/Ocr/services/outputs";
+import { hasText, type Reading } from "@/features/Ocr/services/reading";
+import { useResultStyles } from "@/features/Ocr/styles/useResultStyles";
+
+export const ResultActions = ({ reading }: { reading: Reading }) => {
+  const { t } = useTranslation();
+  const styles = useResultStyles();
+  if (!useStore(reading.state, hasText)) return null;
+  const copyAll = async () => copyText(plainText(await reading.loadPages()));
+
+  return (
+    <View style={styles.actions}>
+      <Button
+        mode="outlined"
+        icon="tray-arrow-down"
+        style={styles.action}
+        onPress={(event) => openExports(reading, anchorOf(event))}
+      >
+        {t("ocr.export")}
+      </Button>
+      <Button
+        mode="contained"
+        icon="content-copy"
+        style={styles.action}
+        onPress={() => attempt(copyAll)}
+      >
+        {t("ocr.copyAll")}
+      </Button>
+    </View>
+  );
+};

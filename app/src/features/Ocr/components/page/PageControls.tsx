@@ -1,0 +1,73 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Text } from "react-native-paper";
+import { useStore } from "zustand";
+import { IconButton } from "@/common/components/IconButton";
+import { useLayout } from "@/context/LayoutContext";
+import { Pager } from "@/features/Ocr/components/page/Pager";
+import { MAX_ZOOM } from "@/features/Ocr/hooks/useZoom";
+import type { ResultView } from "@/features/Ocr/services/resultView";
+import { usePageStyles } from "@/features/Ocr/styles/usePageStyles";
+
+interface PageControlsProps {
+  view: ResultView;
+  zoom: number;
+  canCopy: boolean;
+  /** Whether a drag copies even though the page is zoomed. */
+  isToolOn: boolean;
+  onToggleTool: () => void;
+  onZoom: (factor: number) => void;
+}
+
+const ZOOM_STEP = 2;
+
+export const PageControls = ({
+  view,
+  zoom,
+  canCopy,
+  isToolOn,
+  onToggleTool,
+  onZoom,
+}: PageControlsProps) => {
+  const { t } = useTranslation();
+  const styles = usePageStyles();
+  const isDesktop = useLayout().breakpoint === "desktop";
+  const hasPager = useStore(
+    view.reading.state,
+    ({ summaries }) => summaries.length > 1,
+  );
+  const isZoomed = zoom > 1;
+  const showsHint =
+    canCopy && (isDesktop || !hasPager) && (isToolOn || !isZoomed);
+
+  return (
+    <View style={styles.controls}>
+      {hasPager && <Pager view={view} />}
+      <Text variant="bodySmall" numberOfLines={2} style={styles.hint}>
+        {showsHint && t("ocr.page.dragHint")}
+      </Text>
+      {canCopy && isZoomed && (
+        <IconButton
+          role="switch"
+          aria-checked={isToolOn}
+          icon="selection-drag"
+          label={t("ocr.page.dragCopies")}
+          style={isToolOn && styles.toolOn}
+          onPress={onToggleTool}
+        />
+      )}
+      <IconButton
+        icon="magnify-minus-outline"
+        label={t("ocr.page.zoomOut")}
+        disabled={!isZoomed}
+        onPress={() => onZoom(1 / ZOOM_STEP)}
+      />
+      <IconButton
+        icon="magnify-plus-outline"
+        label={t("ocr.page.zoomIn")}
+        disabled={zoom >= MAX_ZOOM}
+        onPress={() => onZoom(ZOOM_STEP)}
+      />
+    </View>
+  );
+};

@@ -1,0 +1,118 @@
+import { wordsOf } from "@right-click/common/page/contents";
+import type { PageLayout } from "@right-click/common/page/layout";
+import type { Quad } from "@right-click/common/page/words";
+import { useMemo } from "react";
+import { StyleSheet } from "react-native";
+import Svg, { Path } from "react-native-svg";
+import { findHits } from "@/features/Ocr/services/find";
+import {
+  isInRegion,
+  outlinesOf,
+  pathAround,
+  type Region,
+} from "@/features/Ocr/services/pageGeometry";
+import { isDoubtful } from "@/features/Ocr/services/pageText";
+import type { Focus } from "@/features/Ocr/services/resultView";
+import { inks } from "@/features/Ocr/styles/inks";
+
+interface PageMarksProps {
+  page: PageLayout;
+  query: string;
+  focus: Focus | null;
+  region?: Region;
+  /** The page's units in one point of the screen. */
+  unit: number;
+}
+
+interface BoxesProps {
+  boxes: Quad[];
+  ink: string;
+  opacity: number;
+  outline?: number;
+}
+
+/** All in one path, which costs far less than a shape for each word. */
+export const Boxes = ({ boxes, ink, opacity, outline = 0 }: BoxesProps) => (
+  <Path
+    d={pathAround(boxes)}
+    fill={ink}
+    fillOpacity={opacity}
+    stroke={ink}
+    strokeWidth={outline}
+    strokeLinejoin="round"
+  />
+);
+
+const cornersOf = ([[left, top], [right, bottom]]: Region): Quad => [
+  [left, top],
+  [right, top],
+  [right, bottom],
+  [left, bottom],
+];
+
+/** The boxes over a page's words. */
+export const PageMarks = ({
+  page,
+  query,
+  focus,
+  region,
+  unit,
+}: PageMarksProps) => {
+  const words = useMemo(() => wordsOf(page).filter(({ text }) => text), [page]);
+  const lasting = useMemo(() => {
+    const hits = findHits(page, query).flatMap((hit) => outlinesOf(page, hit));
+    return (
+      <>
+        <Boxes
+          boxes={words.map(({ box }) => box)}
+          ink={inks.word}
+          opacity={0.11}
+        />
+        <Boxes
+          boxes={words.filter(isDoubtful).map(({ box }) => box)}
+          ink={inks.doubt}
+          opacity={0.35}
+        />
+        <Boxes boxes={hits} ink={inks.hit} opacity={0.5} />
+      </>
+    );
+  }, [page, words, query]);
+
+  return (
+    <Svg
+      aria-hidden
+      width="100%"
+      height="100%"
+      viewBox={`0 0 ${page.width} ${page.height}`}
+      preserveAspectRatio="none"
+      style={StyleSheet.absoluteFill}
+    >
+      {lasting}
+      {focus?.pageNumber === page.number && (
+        <Boxes
+          boxes={outlinesOf(page, focus)}
+          ink={focus.kind === "line" ? inks.word : inks.currentHit}
+          opacity={0.2}
+          outline={unit * 2}
+        />
+      )}
+      {region && (
+        <>
+          <Boxes
+            boxes={[cornersOf(region)]}
+            ink={inks.word}
+            opacity={0.06}
+            outline={unit * 1.5}
+          />
+          <Boxes
+            boxes={words
+              .map(({ box }) => box)
+              .filter((box) => isInRegion(box, region))}
+            ink={inks.word}
+            opacity={0.3}
+          />
+        </>
+      )}
+    </Svg>
+  );
+};

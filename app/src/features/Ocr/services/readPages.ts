@@ -1,0 +1,145 @@
+import type { OcrForm } from "@right-click/common/api/ocr";
+import type { PageLayout } from "@right-click/common/page/layout";
+import clamp from "lodash/clamp";
+import { drainInLanes } from "@/features/Ocr/services/lanes";
+import { openParts, readPart } from "@/features/Ocr/services/parts";
+import {
+  isFinished,
+  isRead,
+  type Reading,
+} from "@/features/Ocr/services/reading";
+import type { Task } from "@/files/types";
+import { isRemoteError, type RemoteError } from "@/remote/errors";
+import { remoteTools } from "@/remote/remoteTools";
+
+/** Pages to read again. Each leaves the set once it is done, so Retry goes on. */
+export interface Rereading {
+  numbers: Set<number>;
+  hints: Pick<OcrForm, "language" | "rotation">;
+}
+
+/** Parts grow while they come back sooner than this, as on a server with many cores. */
+const PART_MS = 2000;
+const MAX_PAGES_A_PART = 8;
+
+/** A refusal that is about one page, and so leaves the others worth sending. */
+const isPageError = (error: unknown): error is RemoteError =>
+  isRemoteError(
+    error,
+    "damaged_file",
+    "page_too_large",
+    "unreadable_script",
+    "internal_error",
+  );
+
+const unreadPage = (
+  number: number,
+  { code, message }: RemoteError,
+): PageLayout => ({
+  number,
+  width: 0,
+  height: 0,
+  rotation: 0,
+  blocks: [],
+  failure: { code, message },
+});
+
+const unreadNumbers = ({ state }: Reading) =>
+  state
+    .getState()
+    .summaries.flatMap((summary, index) => (isRead(summary) ? [] : index + 1));
+
+const trackProgress = (
+  { state }: Reading,
+  total: number,
+  onProgress: Task["onProgress"],
+) => {
+  const startedAt = Date.now();
+  let readNow = 0;
+  return (waiting: number) => {
+    const msAPage = (Date.now() - startedAt) / readNow++;
+    const secondsLeft = readNow > 2 ? (waiting * msAPage) / 1000 : undefined;
+    state.setState({ progress: { done: total - waiting, total, secondsLeft } });
+    onProgress?.(1 - waiting / total);
+  };
+};
+
+const readInParts = async (
+  reading: Reading,
+  { signal, onProgress }: Required<Task>,
+  again?: Rereading,
+) => {
+  const { engine } = await remoteTools.check();
+  const { pageCount, partOf } = await openParts(reading, signal);
+  await reading.begin(pageCount, engine);
+
+  const waiting = again?.numbers ?? new Set(unreadNumbers(reading));
+  const queue = [...waiting];
+  const report = trackProgress(
+    reading,
+    again ? waiting.size : pageCount,
+    onProgress,
+  );
+  let pagesAPart = 1;
+  let firstRefusal: RemoteError | undefined;
+
+  const save = async (page: PageLayout) => {
+    // A failure must not take the place of the text that a page already has.
+    if (again && page.failure) throw new Error(page.failure.message);
+    await reading.savePage(page);
+    waiting.delete(page.number);
+    report(waiting.size);
+  };
+
+  const readTogether = async (numbers: number[]) => {
+    const part = await partOf(numbers);
+    if (!part) return null;
+    try {
+      return await readPart(part, signal, again?.hints);
+    } catch (error) {
+      const mayPassAlone =
+        isPageError(error) || isRemoteError(error, "timeout");
+      if (numbers.length > 1 && mayPassAlone) return null;
+      if (!isPageError(error)) throw error;
+      firstRefusal ??= error;
+      return [unreadPage(numbers[0], error)];
+    }
+  };
+
+  const read = async (numbers: number[]) => {
+    const startedAt = Date.now();
+    const pages = await readTogether(numbers);
+    const fitting = pages
+      ? (numbers.length * PART_MS) / (Date.now() - startedAt)
+      : 1;
+    pagesAPart = clamp(
+      Math.floor(fitting),
+      1,
+      Math.min(numbers.length * 2, MAX_PAGES_A_PART),
+    );
+    if (pages) for (const page of pages) await save(page);
+    else for (const number of numbers) await read([number]);
+  };
+
+  const readNext = () => read(queue.splice(0, pagesAPart));
+  report(waiting.size);
+  // The first page has the server to itself, so that it shows soonest.
+  await readNext();
+  await drainInLanes(queue, readNext);
+  if (firstRefusal && !isFinished(reading.state.getState())) throw firstRefusal;
+};
+
+/** Reads the pages that still need it. `task.signal` must abort once the work is over. */
+export const readPages = (
+  reading: Reading,
+  task: Required<Task>,
+  again?: Rereading,
+) =>
+  reading.turn.runExclusive(async () => {
+    if (!again && isFinished(reading.state.getState())) return;
+    try {
+      await readInParts(reading, task, again);
+    } finally {
+      reading.state.setState({ progress: undefined });
+    }
+  });

@@ -1,0 +1,82 @@
+import type { Point, Quad } from "@right-click/common/page/words";
+import clamp from "lodash/clamp";
+import { useRef } from "react";
+import { View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import Svg, { Path } from "react-native-svg";
+import { Boxes } from "@/features/Ocr/components/page/PageMarks";
+import { pathAround } from "@/features/Ocr/services/pageGeometry";
+import { inks } from "@/features/Ocr/styles/inks";
+import { useScanStyles } from "@/features/Scan/styles/useScanStyles";
+import type { Size } from "@/workbench/image/geometry";
+import { isConvex, scaleCorners, WHOLE_PHOTO } from "@/workbench/scan/corners";
+
+interface CornerFrameProps extends Size {
+  corners: Quad;
+  onChange: (corners: Quad) => void;
+}
+
+const Handle = ({
+  corners,
+  index,
+  width,
+  height,
+  onChange,
+}: CornerFrameProps & { index: number }) => {
+  const styles = useScanStyles();
+  const [x, y] = corners[index];
+  const grip = useRef<Point>([0, 0]);
+
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .minDistance(0)
+    .onBegin(
+      ({ absoluteX, absoluteY }) =>
+        (grip.current = [absoluteX - x * width, absoluteY - y * height]),
+    )
+    .onUpdate(({ absoluteX, absoluteY }) => {
+      const [gripX, gripY] = grip.current;
+      const moved: Quad = [...corners];
+      moved[index] = [
+        clamp((absoluteX - gripX) / width, 0, 1),
+        clamp((absoluteY - gripY) / height, 0, 1),
+      ];
+      if (isConvex(moved)) onChange(moved);
+    });
+
+  return (
+    <GestureDetector gesture={drag}>
+      <View
+        testID={`corner ${index + 1}`}
+        style={[styles.handle, { left: x * width, top: y * height }]}
+      >
+        <View style={styles.knob} />
+      </View>
+    </GestureDetector>
+  );
+};
+
+/** Four corners to drag over a photo of this size. What lies outside them is dimmed. */
+export const CornerFrame = (props: CornerFrameProps) => {
+  const styles = useScanStyles();
+  const { corners, width, height } = props;
+  const [photo, page] = [WHOLE_PHOTO, corners].map((quad) =>
+    scaleCorners(quad, width, height),
+  );
+  return (
+    <View style={styles.overlay}>
+      <Svg aria-hidden width={width} height={height}>
+        <Path
+          d={pathAround([photo, page])}
+          fillRule="evenodd"
+          fill="black"
+          fillOpacity={0.5}
+        />
+        <Boxes boxes={[page]} ink={inks.word} opacity={0} outline={2} />
+      </Svg>
+      {corners.map((_corner, index) => (
+        <Handle key={index} index={index} {...props} />
+      ))}
+    </View>
+  );
+};

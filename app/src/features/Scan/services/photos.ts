@@ -1,0 +1,49 @@
+import type { Quad } from "@right-click/common/page/words";
+import {
+  type ImagePickerResult,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from "expo-image-picker";
+import { t } from "i18next";
+import type { Bytes, ByteSource } from "@/workbench/bytes";
+import { runTask, type TaskResult } from "@/workbench/runTask";
+
+export interface ScanPage {
+  /** The picker's copy of the photo, which is read again only to be flattened. */
+  uri: string;
+  preview: TaskResult<"inspectPhoto">["preview"];
+  corners: Quad;
+}
+
+export const sourceOfBytes = (bytes: Bytes): ByteSource => ({
+  name: t("scan.photo"),
+  size: bytes.length,
+  read: async (offset, length) => bytes.slice(offset, offset + length),
+});
+
+export const loadPhoto = async (uri: string) =>
+  sourceOfBytes(new Uint8Array(await (await fetch(uri)).arrayBuffer()));
+
+export const toScanPage = async (uri: string): Promise<ScanPage> => ({
+  uri,
+  ...(await runTask("inspectPhoto", { source: await loadPhoto(uri) })),
+});
+
+const urisOf = ({ assets }: ImagePickerResult) =>
+  (assets ?? []).map(({ uri }) => uri);
+
+export const takePhoto = async () => {
+  if (!(await requestCameraPermissionsAsync()).granted)
+    throw new Error(t("scan.noCamera"));
+  return urisOf(await launchCameraAsync({ quality: 1 }));
+};
+
+export const choosePhotos = async () =>
+  urisOf(
+    await launchImageLibraryAsync({
+      allowsMultipleSelection: true,
+      orderedSelection: true,
+      quality: 1,
+    }),
+  );

@@ -1,0 +1,48 @@
+import { defineStrings } from "@/i18n/defineStrings";
+
+export const scan = defineStrings({
+  en: {
+    title: "Scan",
+    hint: "Drag the corners to fit the page",
+    emptyTitle: "Scan a document",
+    emptyMessage:
+      "Photograph each page. They are flattened and saved as one PDF that you can search.",
+    take: "Take photo",
+    choose: "Choose photos",
+    add: "Add page",
+    retake: "Retake",
+    uncrop: "No crop",
+    earlier: "Earlier",
+    later: "Later",
+    remove: "Remove",
+    removed: "Removed page {{number}}",
+    save: "Save PDF",
+    saveWithoutText: "Save without text",
+    saving: "Saving the scan",
+    fileName: "Scan {{date}}",
+    photo: "Photo",
+    noCamera: "Allow the camera for this app in the system’s settings.",
+  },
+  es: {
+    title: "Escanear",
+    hint: "Ajusta las esquinas a la página",
+    emptyTitle: "Escanea un documento",
+    emptyMessage:
+      "Fotografía cada página. Se enderezan y se guardan en un solo PDF con búsqueda.",
+    take: "Hacer foto",
+    choose: "Elegir fotos",
+    add: "Añadir página",
+    retake: "Repetir",
+    uncrop: "Sin recorte",
+    earlier: "Antes",
+    later: "Después",
+    remove: "Quitar",
+    removed: "Se quitó la página {{number}}",
+    save: "Guardar PDF",
+    saveWithoutText: "Guardar sin texto",
+    saving: "Guardando el escaneo",
+    fileName: "Escaneo {{date}}",
+    photo: "Foto",
+    noCamera: "Permite la cámara para esta app en los ajustes del sistema.",
+  },
+});
