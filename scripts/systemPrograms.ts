@@ -24,6 +24,7 @@ const programsByPackage = {
   "fonts-dejavu-core": font("truetype/dejavu/DejaVuSans.ttf"),
   "fonts-noto-cjk": font("opentype/noto/NotoSansCJK-Regular.ttc"),
   "fonts-noto-core": font("truetype/noto/NotoSansArabic-Regular.ttf"),
+  icnsutils: ["icns2png"],
   imagemagick: ["convert"],
   "libheif-examples": ["heif-enc"],
   nginx,

@@ -1,0 +1,126 @@
+import { PDFName, PDFString } from "pdf-lib";
+import { makeDocx, makePdf, makePptx, makeXlsx } from "./support/documents";
+import {
+  describeImage,
+  magick,
+  outputOf,
+  pdfPages,
+  pdfPicture,
+  pdfText,
+  quarterColours,
+  quarters,
+  runOn,
+} from "./support/media";
+import { expect, test } from "./support/test";
+
+test("Extract Pages keeps links, and nothing of the other pages", async ({
+  app,
+  page,
+}) => {
+  const linked = await makePdf(["One", "Two", "Three"], (document) => {
+    const { context, catalog } = document;
+    const [first, second, third] = document.getPages();
+    const link = { Subtype: "Link", Rect: [0, 0, 9, 9] };
+    const Names = [PDFString.of("end"), [third.ref, "Fit"]];
+    catalog.set(PDFName.of("Names"), context.obj({ Dests: { Names } }));
+    for (const Dest of [PDFString.of("end"), [second.ref, "Fit"]]) {
+      first.node.addAnnot(context.register(context.obj({ ...link, Dest })));
+    }
+    for (const [name, on] of [
+      ["all.kept", first],
+      ["all.private", second],
+    ] as const) {
+      document.getForm().createTextField(name).addToPage(on);
+    }
+  });
+  await app.start({ "a.pdf": linked });
+  const extract = async (pages: string) => {
+    await app.run("a.pdf", "Extract Pages");
+    await page.getByRole("textbox", { name: /^Pages/ }).fill(pages);
+    await app.button("Extract").click();
+  };
+  await extract("3, 1");
+  const extracted = await outputOf(app, "a-extract.pdf");
+  expect(pdfText(extracted)).toBe("Three One");
+  const objects = String(runOn(extracted, "qpdf --json in"));
+  const [{ object: firstPage }] = JSON.parse(objects).pages;
+  expect(objects).toMatch(new RegExp(`"/Dest": \\[\\s*"${firstPage}"`));
+  expect(objects.match(/"\/Type": "\/Page"/g)).toHaveLength(2);
+  expect(objects).toContain("all.kept");
+  expect(objects).not.toContain("private");
+
+  await extract("2-9");
+  await expect(
+    page.getByText("There is no page 9: the last is 3."),
+  ).toBeVisible();
+});
+
+test("a PDF is rotated, turned into images and made of images", async ({
+  app,
+}) => {
+  const scan = magick("in ( +clone -flop ) -compress LZW TIFF:-", quarters());
+  await app.start({ "scan.tiff": scan, "z.png": quarters(200, 400) });
+  await app.run(["scan.tiff", "z.png"], "Image to PDF");
+  const pdf = await outputOf(app, "scan.pdf");
+  expect(pdfPages(pdf)).toEqual(["225x150 0", "225x150 0", "150x300 0"]);
+  expect(quarterColours(pdfPicture(pdf, 2))).toBe("green red white blue");
+
+  await app.run("scan.pdf", "Rotate PDF");
+  await app.button("90° right").click();
+  const rotated = await outputOf(app, "scan-rotated.pdf");
+  expect(quarterColours(pdfPicture(rotated))).toBe("blue red white green");
+
+  await app.run("scan-rotated.pdf", "PDF to Images");
+  await expect(app.row("scan-rotated-pages")).toBeVisible();
+  expect(await app.list("scan-rotated-pages")).toEqual([
+    "page-1.png",
+    "page-2.png",
+    "page-3.png",
+  ]);
+  const picture = await app.readBytes("scan-rotated-pages/page-1.png");
+  expect(describeImage(picture)).toBe("PNG 417x625");
+  expect(quarterColours(picture)).toBe("blue red white green");
+});
+
+test("Office files become searchable PDFs, with no connection", async ({
+  app,
+  page,
+}) => {
+  const rows = Array.from({ length: 90 }, (_, row) => [`a${row}`, `b${row}`]);
+  const note = "A note that runs on past its own cell and the next one";
+  await app.start({
+    "a.docx": await makeDocx([
+      `<w:r><w:t>Un</w:t></w:r><w:r><w:rPr><w:b/></w:rPr><w:t>broken señal</w:t></w:r>`,
+      `<w:r><w:br w:type="page"/><w:t>Second page</w:t></w:r>`,
+    ]),
+    "b.pptx": await makePptx("Slide words"),
+    "c.xlsx": await makeXlsx([[note], ...rows]),
+    "d.docx": "not a document",
+    "e.doc": "an older kind",
+  });
+  await page.waitForLoadState("networkidle");
+  await page.context().setOffline(true);
+  await app.run(["a.docx", "b.pptx", "c.xlsx", "d.docx"], "Office to PDF");
+  await app.expectAccessible();
+  await app.button("Convert").click();
+  await expect(
+    page.getByText("“d.docx” is damaged or is not an Office file."),
+  ).toBeVisible();
+
+  const [letter, slides, sheet] = await Promise.all(
+    ["a.pdf", "b.pdf", "c.pdf"].map(app.readBytes),
+  );
+  expect(pdfPages(letter)).toEqual(["595x842 0", "595x842 0"]);
+  expect(pdfText(letter)).toBe("Unbroken señal Second page");
+  expect(pdfPages(slides)).toEqual(["720x405 0"]);
+  expect(pdfText(slides)).toBe("Slide words");
+  expect(quarterColours(pdfPicture(slides))).toBe("red white white white");
+  expect(pdfPages(sheet)).toHaveLength(2);
+  expect(pdfText(sheet).split(" ").sort()).toEqual(
+    [...note.split(" "), ...rows.flat()].sort(),
+  );
+
+  await app.longPress("e.doc");
+  await app.menu.getByRole("searchbox").fill("Office");
+  await expect(app.menuItem("Office to PDF")).toHaveCount(0);
+});

@@ -1,0 +1,70 @@
+import { TextReader, Uint8ArrayWriter, ZipWriter } from "@zip.js/zip.js";
+import { PDFDocument } from "pdf-lib";
+
+const SCHEMAS = "http://schemas.openxmlformats.org";
+const RELATIONS = `${SCHEMAS}/officeDocument/2006/relationships`;
+const TYPES = "application/vnd.openxmlformats-officedocument";
+
+/** A page of 200 by 300 points for each text, changed further by `edit`. */
+export const makePdf = async (
+  texts: string[],
+  edit?: (document: PDFDocument) => void,
+) => {
+  const document = await PDFDocument.create();
+  for (const text of texts) {
+    document.addPage([200, 300]).drawText(text, { x: 20, y: 250, size: 14 });
+  }
+  edit?.(document);
+  return document.save();
+};
+
+const relations = (type: string, target: string) =>
+  `<Relationships xmlns="${SCHEMAS}/package/2006/relationships"><Relationship Id="rId1" Type="${RELATIONS}/${type}" Target="${target}"/></Relationships>`;
+
+/** The first of the parts is the main one, of the given content type. */
+const makePackage = async (type: string, parts: Record<string, string>) => {
+  const [main] = Object.keys(parts);
+  const zip = new ZipWriter(new Uint8ArrayWriter());
+  for (const [name, xml] of Object.entries({
+    "[Content_Types].xml": `<Types xmlns="${SCHEMAS}/package/2006/content-types"><Default Extension="rels" ContentType="application/vnd.openxmlformats-package.relationships+xml"/><Default Extension="xml" ContentType="application/xml"/><Override PartName="/${main}" ContentType="${TYPES}.${type}.main+xml"/></Types>`,
+    "_rels/.rels": relations("officeDocument", main),
+    ...parts,
+  })) {
+    await zip.add(name, new TextReader(xml));
+  }
+  return zip.close();
+};
+
+/** A4, with a paragraph for each piece of WordprocessingML. */
+export const makeDocx = (paragraphs: string[]) =>
+  makePackage("wordprocessingml.document", {
+    "word/document.xml": `<w:document xmlns:w="${SCHEMAS}/wordprocessingml/2006/main"><w:body>${paragraphs.map((xml) => `<w:p>${xml}</w:p>`).join("")}<w:sectPr><w:pgSz w:w="11906" w:h="16838"/></w:sectPr></w:body></w:document>`,
+  });
+
+/** One slide of 720 by 405 points, whose top left quarter is a red text box. */
+export const makePptx = (text: string) => {
+  const spaces = `xmlns:p="${SCHEMAS}/presentationml/2006/main" xmlns:a="${SCHEMAS}/drawingml/2006/main" xmlns:r="${RELATIONS}"`;
+  return makePackage("presentationml.presentation", {
+    "ppt/presentation.xml": `<p:presentation ${spaces}><p:sldIdLst><p:sldId id="256" r:id="rId1"/></p:sldIdLst><p:sldSz cx="9144000" cy="5143500"/></p:presentation>`,
+    "ppt/_rels/presentation.xml.rels": relations("slide", "slides/slide1.xml"),
+    "ppt/slides/slide1.xml": `<p:sld ${spaces}><p:cSld><p:spTree><p:sp><p:nvSpPr><p:cNvPr id="2" name="Box"/><p:cNvSpPr/><p:nvPr/></p:nvSpPr><p:spPr><a:xfrm><a:off x="0" y="0"/><a:ext cx="4572000" cy="2571750"/></a:xfrm><a:prstGeom prst="rect"/><a:solidFill><a:srgbClr val="FF0000"/></a:solidFill></p:spPr><p:txBody><a:bodyPr anchor="t"/><a:p><a:r><a:t>${text}</a:t></a:r></a:p></p:txBody></p:sp></p:spTree></p:cSld></p:sld>`,
+  });
+};
+
+export const makeXlsx = (rows: string[][]) => {
+  const space = `xmlns="${SCHEMAS}/spreadsheetml/2006/main"`;
+  const cell = (text: string, column: number, row: number) =>
+    `<c r="${String.fromCharCode(65 + column)}${row}" t="inlineStr"><is><t>${text}</t></is></c>`;
+  const data = rows.map(
+    (texts, index) =>
+      `<row r="${index + 1}">${texts.map((text, column) => cell(text, column, index + 1)).join("")}</row>`,
+  );
+  return makePackage("spreadsheetml.sheet", {
+    "xl/workbook.xml": `<workbook ${space} xmlns:r="${RELATIONS}"><sheets><sheet name="One" sheetId="1" r:id="rId1"/></sheets></workbook>`,
+    "xl/_rels/workbook.xml.rels": relations(
+      "worksheet",
+      "worksheets/sheet1.xml",
+    ),
+    "xl/worksheets/sheet1.xml": `<worksheet ${space}><sheetData>${data.join("")}</sheetData></worksheet>`,
+  });
+};
