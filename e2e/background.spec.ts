@@ -5,6 +5,7 @@ import {
   quarterColours,
   quarters,
 } from "./support/media";
+import { goOfflineOnceLoaded } from "./support/offline";
 import { expect, test } from "./support/test";
 
 /** A dark disc in the middle of a pale ground, clear of each quarter's middle. */
@@ -73,7 +74,7 @@ test("offline it needs a connection, and a refusal can be retried", async ({
   page,
 }) => {
   await app.start({ "a.jpg": SUBJECT });
-  await page.context().setOffline(true);
+  await goOfflineOnceLoaded(page);
   await app.run("a.jpg", "Remove Background");
   await expect(page.getByText("Needs connection")).toBeVisible();
 

@@ -52,11 +52,7 @@ test("an icon set is what each platform's tools read", async ({
 
   const icns = await read("macos/AppIcon.icns");
   for (const side of [16, 32, 256, 1024]) {
-    const icon = runOn(
-      icns,
-      `icns2png -x -s ${side} in`,
-      `in_${side}x${side}x32.png`,
-    );
+    const icon = runOn(icns, "icns2png -x in", `in_${side}x${side}x32.png`);
     expect(quarterColours(icon)).toBe("clear green blue white");
   }
   const ico = await read("windows/app.ico");

@@ -11,6 +11,7 @@ import {
   quarters,
   runOn,
 } from "./support/media";
+import { goOfflineOnceLoaded } from "./support/offline";
 import { expect, test } from "./support/test";
 
 test("Extract Pages keeps links, and nothing of the other pages", async ({
@@ -98,8 +99,7 @@ test("Office files become searchable PDFs, with no connection", async ({
     "d.docx": "not a document",
     "e.doc": "an older kind",
   });
-  await page.waitForLoadState("networkidle");
-  await page.context().setOffline(true);
+  await goOfflineOnceLoaded(page);
   await app.run(["a.docx", "b.pptx", "c.xlsx", "d.docx"], "Office to PDF");
   await app.expectAccessible();
   await app.button("Convert").click();

@@ -14,7 +14,11 @@ export const runOn = (input: Uint8Array, command: string, output?: string) => {
   try {
     writeFileSync(join(cwd, "in"), input);
     const [program, ...args] = command.split(" ");
-    const printed = execFileSync(program, args, { cwd, maxBuffer: Infinity });
+    const printed = execFileSync(program, args, {
+      cwd,
+      maxBuffer: Infinity,
+      stdio: "pipe",
+    });
     return output ? readFileSync(join(cwd, output)) : printed;
   } finally {
     rmSync(cwd, { recursive: true });

@@ -17,6 +17,8 @@ export const workbench = defineStrings({
       imageTooLarge:
         "An image of {{width}} × {{height}} px is too large for this device.",
       noSuchPage: "There is no page {{page}}: the last is {{pages}}.",
+      notDownloaded:
+        "This tool had not finished loading. Connect to the app’s server and try again.",
       nothingToPrint: "“{{name}}” has nothing to put on a page.",
       notIconSource:
         "The image must be a square of at least 1024 px. This one is {{width}} × {{height}} px.",
@@ -48,6 +50,8 @@ export const workbench = defineStrings({
       imageTooLarge:
         "Una imagen de {{width}} × {{height}} px es demasiado grande para este dispositivo.",
       noSuchPage: "No existe la página {{page}}: la última es la {{pages}}.",
+      notDownloaded:
+        "Esta herramienta no había terminado de cargarse. Conéctate al servidor de la app y vuelve a intentarlo.",
       nothingToPrint: "«{{name}}» no tiene nada que poner en una página.",
       notIconSource:
         "La imagen debe ser un cuadrado de al menos 1024 px. Esta mide {{width}} × {{height}} px.",

@@ -1,37 +1,48 @@
+import pLimit from "p-limit";
 import { useEffect } from "react";
 
+import { WorkbenchError } from "../errors";
 import { chunkAsset, chunkNames } from "./chunkAssets";
 import type { ReadChunk } from "./types";
 
 export { startBrowserWorker as startWorker } from "./startBrowserWorker";
 
+/** Half of a browser's connections stay free for what is needed right now. */
+const inBackground = pLimit(3);
+
 const downloads = new Map<string, Promise<Blob>>();
 
-const download = async (name: string, priority: RequestPriority) => {
-  const response = await fetch(chunkAsset(name).uri, { priority });
-  if (!response.ok) throw new Error(`${name}: HTTP ${response.status}`);
+const download = async (name: string) => {
+  const response = await fetch(chunkAsset(name).uri);
+  if (!response.ok) throw new Error(`HTTP ${response.status}`);
   return response.blob();
 };
 
-const downloadOnce = (name: string, priority: RequestPriority) => {
-  const known = downloads.get(name);
-  if (known) return known;
-  const started = download(name, priority);
-  downloads.set(name, started);
-  started.catch(() => downloads.delete(name));
-  return started;
+const downloadOnce = (name: string) => {
+  const blob =
+    downloads.get(name) ??
+    download(name).catch(() => {
+      downloads.delete(name);
+      throw new WorkbenchError("notDownloaded");
+    });
+  downloads.set(name, blob);
+  return blob;
 };
 
 export const readChunk: ReadChunk = async (name) =>
-  (await downloadOnce(name, "high")).text();
+  (await downloadOnce(name)).text();
 
 /**
  * A browser runs workers itself, so this draws nothing. It fetches every tool
- * ahead of need, so that they all work once the connection is gone.
+ * ahead of need, so that they all work once the connection is gone. One that
+ * fails now is fetched again when it is used.
  */
 export const WorkbenchHost = () => {
   useEffect(() => {
-    for (const name of chunkNames()) void downloadOnce(name, "low");
+    const fetching = chunkNames().map((name) =>
+      inBackground(downloadOnce, name),
+    );
+    void Promise.allSettled(fetching);
   }, []);
   return null;
 };

@@ -7,23 +7,6 @@ import { type PdfSource, unlock } from "./unlock";
 /** A worker has no other work to yield to. */
 const OPTIONS = { parseSpeed: Infinity, updateMetadata: false };
 
-/** pdf-lib cannot decrypt, so its fork does. A blank password often opens. */
-const decrypt = async (name: string, bytes: Bytes, password = "") => {
-  const { loadWithCipher } =
-    await import("@right-click/common/export/pdf/encryption");
-  try {
-    const { document } = await loadWithCipher(bytes, { ...OPTIONS, password });
-    return await document.save({
-      useObjectStreams: false,
-      updateFieldAppearances: false,
-    });
-  } catch (error) {
-    if (!/password/i.test(String(error))) throw error;
-    const code = password ? "wrongPassword" : "passwordNeeded";
-    throw new WorkbenchError(code, { name });
-  }
-};
-
 /** Opens a PDF for editing. What is saved from it is not encrypted. */
 export const loadPdf = async (source: PdfSource, bytes: Bytes) => {
   const { name } = source;
@@ -33,6 +16,7 @@ export const loadPdf = async (source: PdfSource, bytes: Bytes) => {
       ignoreEncryption: true,
     });
     if (document.isEncrypted) {
+      const { decrypt } = await import("./decrypt");
       const plain = await unlock(source, (password) =>
         decrypt(name, bytes, password),
       );
