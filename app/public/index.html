@@ -27,6 +27,11 @@
         display: flex;
         overflow: clip;
       }
+      /* A covered screen keeps its layout, or its lists would lose their place. */
+      [aria-hidden="true"][style*="display: none"]:has([role="main"]) {
+        display: flex !important;
+        visibility: hidden;
+      }
       :focus-visible:not(input, textarea, [role="dialog"]) {
         outline: 2px solid var(--focus-ring);
         outline-offset: -2px;

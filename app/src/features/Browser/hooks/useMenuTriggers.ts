@@ -67,7 +67,7 @@ export const useMenuTriggers = (selectionAt: (point: Point) => Selection) => {
       .runOnJS(true)
       .enabled(hasTwoFingerTap)
       .minPointers(2)
-      .maxDistance(20)
+
       .onStart((touch) => open(menuFor(touch)));
 
     return Gesture.Race(longPress, twoFingerTap);

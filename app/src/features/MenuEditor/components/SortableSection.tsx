@@ -33,6 +33,8 @@ export const SortableSection = ({
         renderItem={({ item }) => <ItemRow entry={item} section={entries} />}
         customHandle
         dragActivationDelay={0}
+        // A handle is only for dragging, however fast the finger sets off.
+        dragActivationFailOffset={Infinity}
         activeItemScale={1.02}
         inactiveItemOpacity={1}
         overDrag="none"

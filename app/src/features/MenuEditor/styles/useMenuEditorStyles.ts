@@ -17,6 +17,8 @@ export const useMenuEditorStyles = makeStyles(({ colors, layout }) => ({
   handle: {
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,
+    touchAction: "none",
+    cursor: "pointer",
     alignItems: "center",
     justifyContent: "center",
   },

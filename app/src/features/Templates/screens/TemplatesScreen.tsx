@@ -1,25 +1,17 @@
 import { useTranslation } from "react-i18next";
 import { navigate } from "@/app/navigation";
 import { Button } from "@/common/components/Button";
+import { DeleteRecordButton } from "@/common/components/DeleteRecordButton";
 import { EmptyState } from "@/common/components/EmptyState";
-import { IconButton } from "@/common/components/IconButton";
 import { Row } from "@/common/components/Row";
 import { Screen } from "@/common/components/Screen";
 import { Section } from "@/common/components/Section";
-import { attempt, showUndoToast } from "@/common/toast/toast";
 import { suffixOf } from "@/features/Templates/services/templateForm";
-import { type Template, templates } from "@/storage/templates";
+import { templates } from "@/storage/templates";
 
 export const TemplatesScreen = () => {
   const { t } = useTranslation();
   const all = templates.useAll();
-
-  const remove = async (template: Template) => {
-    await templates.remove(template.id);
-    showUndoToast(t("common.deletedNamed", { name: template.name }), () =>
-      templates.save(template),
-    );
-  };
 
   return (
     <Screen
@@ -51,10 +43,10 @@ export const TemplatesScreen = () => {
               aria-label={t("common.editNamed", { name: template.name })}
               onPress={() => navigate("TemplateEditor", { template })}
               actions={
-                <IconButton
-                  icon="trash-can-outline"
-                  label={t("common.deleteNamed", { name: template.name })}
-                  onPress={() => attempt(() => remove(template))}
+                <DeleteRecordButton
+                  name={template.name}
+                  record={template}
+                  from={templates}
                 />
               }
             />

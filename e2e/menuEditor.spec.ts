@@ -20,18 +20,16 @@ test("acceptance 9: the menu follows its editor", async ({ app, page }) => {
 });
 
 test("an item is dragged, renamed and regrouped", async ({ app, page }) => {
-  const handle = await centreOf(page.getByTestId("drag Copy"));
-  const above = await centreOf(page.getByTestId("drag Cut"));
-  await touch(page, [handle], async (moveTo) => {
-    // The row follows the finger only once it has been picked up.
-    await expect(async () => {
-      for (const y of [handle.y - 3, handle.y, above.y - 8])
-        await moveTo({ x: handle.x, y });
-      expect((await centreOf(page.getByTestId("drag Cut"))).y).toBeGreaterThan(
-        above.y + 20,
-      );
-    }).toPass();
-  });
+  const handleOf = (name: string) => centreOf(page.getByTestId(`drag ${name}`));
+  await page.getByTestId("drag Paste").scrollIntoViewIfNeeded();
+  const [from, to] = [await handleOf("Copy"), await handleOf("Cut")];
+  await touch(page, [from], (moveTo) =>
+    // The row follows the finger from the frame after it is picked up.
+    expect(async () => {
+      for (const lead of [8, 12]) await moveTo({ x: to.x, y: to.y - lead });
+      expect((await handleOf("Cut")).y).toBeGreaterThan(to.y + 20);
+    }).toPass({ timeout: 20_000 }),
+  );
   await app.button("Edit Duplicate").click();
   await app.field("Label").fill("Clone");
   await page.getByRole("radio", { name: "Privacy" }).click();
