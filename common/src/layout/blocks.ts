@@ -1,7 +1,7 @@
 import { angleOf, enclose } from "../page/geometry";
 import type { Block, Line } from "../page/layout";
 import { createHeadingTest, type HeadingTest } from "./headings";
-import { lastOf, splitBefore, sum } from "./lists";
+import { lastOf, sum } from "./lists";
 import { lengthOf, overlapOf, sizeRatio, type Piece } from "./piece";
 import {
   endsSentence,
@@ -50,19 +50,32 @@ const continues = (
   const isNextLine =
     overlapOf(last, first) > 0 && first.y - last.y < 1.5 * last.size;
   return isNextLine
-    ? Boolean(headingLevel([...before, ...after]))
+    ? sizeRatio(last, first) < 1.15 &&
+        Boolean(headingLevel([...before, ...after]))
     : carriesOver(before, after);
 };
 
+/** How many lone lines a sentence may pass on its way to the next column. */
+const MOST_ASIDES = 3;
+
 /** Joins paragraphs across columns, and the lines of a title. */
-const joinDrafts = (drafts: Draft[], headingLevel: HeadingTest): Draft[] =>
-  splitBefore(
-    drafts,
-    (draft, group) =>
-      !continues(linesIn(lastOf(group)), linesIn(draft), headingLevel),
-  ).map((group) =>
-    group.length > 1 ? { lines: group.flatMap(linesIn) } : group[0],
-  );
+const joinDrafts = (drafts: Draft[], headingLevel: HeadingTest): Draft[] => {
+  const joined: Draft[] = [];
+  for (const draft of drafts) {
+    const lines = linesIn(draft);
+    const candidates = joined.slice(-1).map(linesIn);
+    if (lines.length > 1 && startsInLowerCase(lines[0].text)) {
+      const recent = joined.slice(-1 - MOST_ASIDES).map(linesIn);
+      candidates.push(recent.findLast((each) => each.length !== 1) ?? []);
+    }
+    const target = candidates.find((each) =>
+      continues(each, lines, headingLevel),
+    );
+    if (target) target.push(...lines);
+    else joined.push("lines" in draft ? { lines: [...lines] } : draft);
+  }
+  return joined;
+};
 
 const toLines = (pieces: Piece[], { angle, isBroken }: Context): Line[] =>
   pieces.map(({ spans }, index) => {

@@ -2,7 +2,7 @@ import { best } from "./lists";
 import { areLevel, byY, overlapOf, sizeRatio, type Piece } from "./piece";
 
 /** Double-spaced lines are a little over two sizes apart. */
-const FARTHEST_NEXT_LINE = 2.8;
+export const FARTHEST_NEXT_LINE = 2.8;
 
 export type Neighbours = ReturnType<typeof findNeighbours>;
 

@@ -78,7 +78,7 @@ export const byY = (a: Piece, b: Piece): number => a.y - b.y || a.left - b.left;
 export const byLeft = (a: Extent, b: Extent): number => a.left - b.left;
 
 /** How many times larger the larger one's letters are. */
-export const sizeRatio = (a: Piece, b: Piece): number =>
+export const sizeRatio = (a: { size: number }, b: { size: number }): number =>
   Math.max(a.size / b.size, b.size / a.size);
 
 export const areLevel = (a: Piece, b: Piece, tolerance = 0.5): boolean =>

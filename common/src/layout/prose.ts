@@ -42,7 +42,7 @@ const runsOn = (line: Piece, next: Piece, width: number) => {
 const isRunningText = (lines: Piece[]) => {
   const width =
     lines.length > 4
-      ? quantile(lines.map(lengthOf), 0.8)
+      ? quantile(lines.map(lengthOf), 0.7)
       : highest(lines, lengthOf);
   return (
     sum(lines, wordCount) >= Math.max(7, 2.3 * lines.length) &&

@@ -107,8 +107,14 @@ export const straighten = (runs: Span[][]): void => {
       span.rightY -= sag(span.right, span.rightY);
     }
   }
+  // Ends of lines are rough evidence, so margins are fitted more coarsely.
   for (let pass = 0; pass < 2; pass++) {
-    const lean = fitDrift(strokesDownMargins(runs.map(toPiece)), ys, xs, size);
+    const lean = fitDrift(
+      strokesDownMargins(runs.map(toPiece)),
+      ys,
+      xs,
+      3 * size,
+    );
     for (const span of spans) {
       span.left -= lean(span.leftY, span.left);
       span.right -= lean(span.rightY, span.right);

@@ -1,4 +1,4 @@
-import { best, splitBefore } from "./lists";
+import { best, lastOf, shareOf, splitBefore } from "./lists";
 import {
   byLeft,
   extentOf,
@@ -11,7 +11,7 @@ import {
 import type { Row } from "./rows";
 import { isFigure } from "./wording";
 
-type Column = Extent & { rows: Set<Row> };
+type Column = Extent & { cells: Map<Row, Piece> };
 
 /** Loose boxes touch the next column without being in it. */
 export const columnsUnder = <Found extends Extent>(
@@ -24,34 +24,27 @@ export const columnsUnder = <Found extends Extent>(
       Math.min(0.3 * piece.size, lengthOf(column) / 2, lengthOf(piece) / 2),
   );
 
-/**
- * Short cells at the left and at the right of one column look like two. They
- * are one if no row has both, and a cell reaches over both or one is a title.
- */
 const areOneColumn = (a: Column, b: Column, rows: Row[]) => {
-  const isStray =
-    b.rows.size === 1 && a.rows.size > 5 && b.left - a.right < rows[0].size;
-  if (isStray) return true;
-  if ([...a.rows].some((row) => b.rows.has(row))) return false;
-  const isTitleOf = (title: Column, body: Column) =>
-    title.rows.size === 1 &&
-    !rows
-      .slice(
-        0,
-        rows.findIndex((row) => title.rows.has(row)),
-      )
-      .some((row) => body.rows.has(row));
+  // What stands close behind a cell, just once or as a mere sign, is its tail.
+  const isTail =
+    (b.cells.size === 1 && a.cells.size > 5) ||
+    shareOf([...b.cells.values()], ({ text }) => /^\D$/.test(text)) > 0.7;
+  if (isTail && b.left - a.right < rows[0].size) return true;
+  // Short cells at the left and at the right of one column look like two.
+  if ([...a.cells.keys()].some((row) => b.cells.has(row))) return false;
+  const top = rows.find((row) => a.cells.has(row) || b.cells.has(row));
+  const isTitle = ({ cells }: Column) =>
+    cells.size === 1 && top && cells.has(top);
   const bridges = (piece: Piece) => columnsUnder(piece, [a, b]).length === 2;
   return (
-    isTitleOf(a, b) ||
-    isTitleOf(b, a) ||
+    [a, b].some(isTitle) ||
     rows.some((row) => row.pieces.length > 1 && row.pieces.some(bridges))
   );
 };
 
-const widen = (column: Column, over: Extent, rows: Iterable<Row>) => {
-  Object.assign(column, extentOf([column, over]));
-  for (const row of rows) column.rows.add(row);
+const widen = (column: Column, by: Column) => {
+  Object.assign(column, extentOf([column, by]));
+  by.cells.forEach((piece, row) => column.cells.set(row, piece));
 };
 
 /** Grows columns from the narrowest cells up, so that spanning titles join none. */
@@ -63,17 +56,20 @@ export const findColumns = (rows: Row[]): Extent[] => {
   const columns: Column[] = [];
   for (const { piece, row } of cells) {
     const under = columnsUnder(piece, columns);
-    if (under.length === 0) {
-      columns.push({ ...extentOf([piece]), rows: new Set([row]) });
-    } else if (under.length === 1 && !under[0].rows.has(row)) {
-      widen(under[0], piece, [row]);
-    }
+    const own = {
+      left: piece.left,
+      right: piece.right,
+      cells: new Map([[row, piece]]),
+    };
+    if (under.length === 0) columns.push(own);
+    else if (under.length === 1 && !under[0].cells.has(row))
+      widen(under[0], own);
   }
   const merged: Column[] = [];
   for (const column of columns.sort(byLeft)) {
     const previous = merged.at(-1);
     if (previous && areOneColumn(previous, column, rows))
-      widen(previous, column, column.rows);
+      widen(previous, column);
     else merged.push(column);
   }
   return merged;
@@ -89,7 +85,11 @@ export const cutAtColumns = (
   columns: Extent[],
   isHeader: boolean,
 ): Row => {
-  if (row.pieces.length === 1) return row;
+  if (
+    row.pieces.length === 1 &&
+    !isFigure(lastOf(row.pieces[0].spans).word.text)
+  )
+    return row;
   const columnOf = (span: Extent) =>
     best(columns, (column) => overlapOf(span, column));
   const cuts = row.pieces.map((piece) =>

@@ -16,16 +16,16 @@ const HEADER_LINES = 2;
 const carriesOn = (above: Piece, below: Piece) =>
   startsInLowerCase(below.text) ||
   /^[(&]/.test(below.text) ||
-  /\S[-,&/]$| &$/.test(above.text);
+  /[a-z]-$|[,&/]$/i.test(above.text);
 
 /**
- * Whether a line holds the rest of the cells above it. `isTight` says that the
- * table sets its rows further apart than this line is from the last.
+ * Whether a line holds the rest of the cells above it. `tightness` is its
+ * distance from the last line against the usual distance between rows.
  */
 const isWrapped = (
   line: TableLine,
   above: TableLine[],
-  isTight: boolean,
+  tightness: number,
 ): boolean => {
   if (line.isSpanning || lastOf(above).isSpanning) return false;
   const tops = line.cells.map(
@@ -43,11 +43,12 @@ const isWrapped = (
   const goesOn =
     stacks.length > 0 && stacks.every(([top, below]) => carriesOn(top, below));
   const oneGoesOn = stacks.some(([top, below]) => carriesOn(top, below));
-  const hasOwnLabel = line.cells[0] && tops[0] && stacks.length > 1;
-  if (isTight)
+  const isNewLabel =
+    line.cells[0] && tops[0] && (stacks.length > 1 || tightness > 0.78);
+  if (tightness < 0.85)
     return (
       oneGoesOn ||
-      (!hasOwnLabel && stacks.length < Math.max(filled, filledAbove))
+      (!isNewLabel && stacks.length < Math.max(filled, filledAbove))
     );
   // A label that wraps has its figures on its last line.
   if (stacks.length < filled) return goesOn && filledAbove === 1;
@@ -91,7 +92,7 @@ export const toGrid = (rows: Row[], columns: Extent[]): Piece[][][] => {
   return splitBefore(lines, (line, above) => {
     const pitch = line.row.y - lastOf(above).row.y;
     if (pitch > Math.min(1.2 * rowPitch, 2.2 * line.row.size)) return true;
-    return !isWrapped(line, above, pitch < 0.85 * rowPitch);
+    return !isWrapped(line, above, pitch / rowPitch);
   }).map((group) =>
     columns.map((_, column) =>
       group.flatMap(({ cells }) => cells[column] ?? []),

@@ -1,5 +1,5 @@
 import { lastOf, median, pairsOf, shareOf, splitBefore, sum } from "./lists";
-import { extentOf, lengthOf, type Piece } from "./piece";
+import { extentOf, lengthOf, overlapOf, sizeRatio, type Piece } from "./piece";
 import { LONGEST_CELL, type Prose } from "./prose";
 import type { Row } from "./rows";
 import { columnsUnder, findColumns } from "./tableColumns";
@@ -21,13 +21,20 @@ const shareColumns = (above: Row[], below: Row[]) => {
   const counts = sides.map((rows) => findColumns(rows).length);
   const [few, many] = counts[0] < counts[1] ? sides : [sides[1], sides[0]];
   const columns = findColumns(many);
-  const fitting = shareOf(
-    few.flatMap((row) => row.pieces),
-    (piece) => columnsUnder(piece, columns).length === 1,
-  );
-  return (
-    fitting >= 0.6 && findColumns(sides.flat()).length <= columns.length + 1
-  );
+  const fits = (piece: Piece) => {
+    const [column, ...others] = columnsUnder(piece, columns);
+    return (
+      column &&
+      !others.length &&
+      overlapOf(piece, column) >
+        0.7 * Math.min(lengthOf(piece), lengthOf(column))
+    );
+  };
+  const pieces = few.flatMap((row) => row.pieces);
+  // A few cells are often titles, which are set more freely than the rest.
+  const leastShare = Math.min(0.9, 0.45 + 0.02 * pieces.length);
+  const added = findColumns(sides.flat()).length - columns.length;
+  return shareOf(pieces, fits) >= leastShare && added <= 1;
 };
 
 /** Whether the plain lines between two runs of rows are part of their table. */
@@ -51,7 +58,8 @@ const continuesTable = (table: Row[], between: Row[], next: Row[]) => {
     ([a, b]) => (b.y - a.y) / b.size,
   );
   return (
-    steps.every((step) => step < 4.5) &&
+    sizeRatio(lastOf(table), next[0]) < 2 &&
+    steps.every((step) => step < 3.8) &&
     areInside(between, [...table.slice(-SAMPLE), ...next.slice(0, SAMPLE)]) &&
     shareColumns(table, next)
   );
@@ -93,7 +101,11 @@ const toStretch = (rows: Row[], prose: Prose): Stretch => {
 
 /** Finds the tables among a column's rows. */
 export const splitOffTables = (rows: Row[], prose: Prose): Stretch[] => {
-  const pitch = median(pairsOf(rows).map(([a, b]) => b.y - a.y));
+  const pitch = median(
+    pairsOf(rows)
+      .filter((pair) => pair.every(hasCells))
+      .map(([a, b]) => b.y - a.y),
+  );
   const runs = splitBefore(
     rows,
     (row, run) =>

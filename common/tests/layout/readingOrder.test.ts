@@ -85,6 +85,30 @@ Printed in Leeds`);
   ]);
 });
 
+test("a sentence is finished before the caption that it passes", () => {
+  const page = typed(`
+The river rises in the hills    Photo: Town Archive
+and runs north through woods
+and fields until it comes to    the plain, where it widens
+a gap between two ridges and    to a brown stream and feeds
+falls through a steep gorge to  the town all through summer.`);
+  expect(read(page)).toEqual([
+    expect.stringContaining("gorge to the plain"),
+    "Photo: Town Archive",
+  ]);
+});
+
+test("speech balloons side by side are read one at a time", () => {
+  const page = typed(`
+   WHAT HAS             WE MET
+HAPPENED TO ALL     A LARGE BAND OF
+   THE MEN?            REBELS!!`);
+  expect(read(page)).toEqual([
+    "WHAT HAS HAPPENED TO ALL THE MEN?",
+    "WE MET A LARGE BAND OF REBELS!!",
+  ]);
+});
+
 test("line numbers stay out of the text", () => {
   const page = typed(`
 1     The witness said that she had left
