@@ -35,7 +35,14 @@ const on = async <T>(
  */
 export const disk = {
   list: (folder: string) => on(folder, (volume, at) => volume.list(at)),
-  stat: (path: string) => on(path, (volume, at) => volume.stat(at)),
+  /** Quick, but a drive that is away may seem to hold nothing. */
+  peek: (path: string) => on(path, (volume, at) => volume.stat(at)),
+  stat: (path: string) =>
+    on(path, async (volume, at) => {
+      const item = await volume.stat(at);
+      if (!item) await volume.assertPresent();
+      return item;
+    }),
   read: (file: string, start: number, length: number) =>
     on(file, (volume, at) => volume.read(at, start, length)),
   write: (file: string, stream: ByteStream) =>

@@ -1,4 +1,5 @@
 import { toStream } from "@/files/content";
+import { expoFileSystem } from "../support/drives/fakePhone";
 import { failsWith } from "./support/failsWith";
 import { addDrive, VOLUME_KINDS } from "./support/volumes";
 
@@ -80,12 +81,34 @@ describe.each(VOLUME_KINDS)("the Volume contract: %s", (kind) => {
     drive.capacity = 3;
     await failsWith(volume.write(["big"], toStream("too long")), "full");
     drive.isUnplugged = true;
-    await failsWith(volume.stat(["a.txt"]), "noAccess");
+    await failsWith(volume.read(["a.txt"], 0, 1), "noAccess");
+    await failsWith(volume.assertPresent(), "noAccess");
   });
 
   test("passes on what the writer itself threw", async () => {
     const problem = new TypeError("the tool failed");
     const writing = open().volume.write(["a"], () => Promise.reject(problem));
     await expect(writing).rejects.toBe(problem);
+  });
+});
+
+describe("a provider that misbehaves is caught", () => {
+  const { prototype } = expoFileSystem.File;
+
+  test("when a document reads as empty", async () => {
+    const { volume } = addDrive("content:// folder", "a", { a: "text" });
+    const handle = { readBytes: () => new Uint8Array(), close: () => {} };
+    jest.spyOn(prototype, "open").mockReturnValueOnce(handle);
+    await failsWith(volume.read(["a"], 0, 99), "failed");
+  });
+
+  test("when it drops what was written before an append", async () => {
+    const drive = addDrive("content:// folder", "a");
+    const writing = drive.volume.write(["a"], async (write) => {
+      await write(Uint8Array.of(1));
+      drive.peek(["a"]).bytes = new Uint8Array();
+      await write(Uint8Array.of(2));
+    });
+    await failsWith(writing, "failed");
   });
 });

@@ -1,7 +1,5 @@
-import { setStringAsync } from "expo-clipboard";
-import { t } from "i18next";
 import type { Action } from "@/actions/types";
-import { showToast } from "@/common/toast/toast";
+import { copyText } from "@/common/copyText";
 import { displayPath, systemPathOf } from "@/files/sources";
 
 export const copyPath: Action = {
@@ -15,7 +13,6 @@ export const copyPath: Action = {
     const lines = entries.map(
       ({ path }) => systemPathOf(path) ?? displayPath(path),
     );
-    await setStringAsync(lines.join("\n"));
-    showToast(t("common.copied"));
+    await copyText(lines.join("\n"));
   },
 };

@@ -52,7 +52,7 @@ const makeSteps = async (
       stopIfCancelled(task.signal);
       if (step > lastBegun) {
         const { to } = steps[step];
-        if (await exists(to)) throw new FileError("exists", nameOf(to));
+        if (await disk.peek(to)) throw new FileError("exists", nameOf(to));
         await journal.markStep(id, step);
         lastBegun = step;
       }

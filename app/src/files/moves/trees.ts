@@ -14,6 +14,9 @@ const FILES_AT_ONCE = 16;
 /** For progress: making a file costs about as much as copying this much. */
 const FILE_OVERHEAD_BYTES = 64 * 1024;
 
+/** FAT keeps times to two seconds. */
+const CLOCK_STEP_MS = 2000;
+
 const weightOf = ({ size }: FileEntry) => (size ?? 0) + FILE_OVERHEAD_BYTES;
 
 const copyFile = ({ from, to }: Move, task: Task) =>
@@ -91,7 +94,7 @@ export const moveTree = async (move: Move, task: Task = {}): Promise<void> => {
   if (await moveInOneStep(move)) return;
   const source = await disk.stat(from);
   if (!source) return;
-  const target = await disk.stat(to);
+  const target = await disk.peek(to);
   if (target && target.isDir !== source.isDir) return;
 
   if (source.isDir) {
@@ -125,7 +128,8 @@ export const removeOriginals = async (
   }
   const { size, modifiedMs } = original.details;
   const isUntouched =
-    size === copy.details.size && (modifiedMs ?? Infinity) < copiedAtMs;
+    size === copy.details.size &&
+    (modifiedMs ?? Infinity) + CLOCK_STEP_MS < copiedAtMs;
   if (isUntouched || (await covers(move.to, move.from))) {
     await disk.remove(move.from);
   }

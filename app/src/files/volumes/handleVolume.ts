@@ -102,7 +102,7 @@ export const createHandleVolume = (root: FileSystemDirectoryHandle): Volume => {
 
   const stat = async (at: Location) => {
     const handle = await findHandle(at);
-    if (!handle) return assertPresent().then(() => null);
+    if (!handle) return null;
     const file = handle.kind === "file" ? await handle.getFile() : null;
     return {
       name: handle.name,
@@ -151,6 +151,7 @@ export const createHandleVolume = (root: FileSystemDirectoryHandle): Volume => {
 
   return {
     systemPath: null,
+    assertPresent,
     list: (at) => explained(at, list(at)),
     stat: (at) => explained(at, stat(at)),
     read: (at, start, length) => explained(at, read(at, start, length)),

@@ -14,7 +14,9 @@ export type Item = { name: string; isDir: boolean; details?: Details };
 export type Volume = {
   /** Gives details only where they cost nothing more. */
   list(folder: Location): Promise<Item[]>;
-  /** Null when nothing is there. Throws when the volume itself is gone. */
+  /** Fails when the drive is away. It may cost as much as a listing. */
+  assertPresent(): Promise<void>;
+  /** Null when nothing is there, and perhaps when the drive is away. */
   stat(at: Location): Promise<Required<Item> | null>;
   /** Comes back short only at the end of the file. */
   read(file: Location, start: number, length: number): Promise<Bytes>;

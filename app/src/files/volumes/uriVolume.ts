@@ -74,6 +74,7 @@ export const createUriVolume = (tree: UriTree): Volume => {
 
   return {
     systemPath: tree.systemPath,
+    assertPresent,
     createFolder: (at) => create(at, true),
     expose: (at) => explained(at, async () => (await get(at)).uri),
 
@@ -83,23 +84,31 @@ export const createUriVolume = (tree: UriTree): Volume => {
         return tree.list(at);
       }),
 
-    stat: (at) =>
-      explained(at, async () => {
-        const found = await tree.find(at);
-        if (!found) await assertPresent();
-        return found;
-      }),
+    stat: (at) => explained(at, () => tree.find(at)),
 
     read: (at, start, length) =>
-      explained(at, async () => readRange((await get(at)).uri, start, length)),
+      explained(at, async () => {
+        const { uri, details } = await get(at);
+        const bytes = readRange(uri, start, length);
+        // A document that its provider only streams reads as empty.
+        if (bytes.length < Math.min(length, details.size - start)) {
+          throw new FileError("failed", at.at(-1));
+        }
+        return bytes;
+      }),
 
     write: async (at, stream) => {
       await create(at, false);
-      let isFirst = true;
+      let written = 0;
       await stream((chunk) =>
         explained(at, async () => {
+          const isFirst = written === 0;
           tree.append((await get(at)).uri, chunk, isFirst);
-          isFirst = false;
+          written += chunk.length;
+          // Some providers start the file afresh when asked to append.
+          if (!isFirst && (await get(at)).details.size !== written) {
+            throw new FileError("failed", at.at(-1));
+          }
         }),
       );
     },
