@@ -15,6 +15,8 @@ const main = async () => {
   if (values.help) return console.log(help);
   if (values.version) return console.log(version);
   await serve(readConfig(process.env));
+  // A model's download may still be running.
+  process.exit();
 };
 
 try {

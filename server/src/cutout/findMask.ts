@@ -16,6 +16,8 @@ export const findMask = (request: MaskRequest, signal: AbortSignal) =>
   new Promise<Uint8Array>((resolve, reject) => {
     let mask: Uint8Array | undefined;
     fork(processFile, {
+      // Out of reach of the Ctrl-C that tells the server to finish its work.
+      detached: process.platform !== "win32",
       env: { ...process.env, ...leanMalloc },
       serialization: "advanced",
       signal,

@@ -9,22 +9,28 @@ import type { AddressInfo } from "node:net";
 /** Longer than a proxy's usual 60 s, so it never reuses a closing connection. */
 const keepAliveTimeout = 65_000;
 
+const makeLastOnConnection = (response: ServerResponse) => {
+  response.shouldKeepAlive = false;
+};
+
 export const listen = async (
   app: RequestListener,
   host: string,
   port: number,
 ) => {
-  const server = createServer({ keepAliveTimeout }, app);
   const running = new Set<ServerResponse>();
-  server.on("request", (_request, response) => {
+  const server = createServer({ keepAliveTimeout }, (request, response) => {
+    if (!server.listening) makeLastOnConnection(response);
     running.add(response);
     response.on("close", () => running.delete(response));
+    app(request, response);
   });
   await once(server.listen(port, host), "listening");
 
   /** Takes no new connections, and lets the running requests finish. */
   const drain = async () => {
     server.close();
+    running.forEach(makeLastOnConnection);
     for (const response of running) await once(response, "close");
     server.closeAllConnections();
   };

@@ -29,6 +29,7 @@ export const securityHeaders = helmet({
 });
 
 export const serveWebApp = express.static(webBuild, {
+  acceptRanges: false,
   setHeaders: (response, path) =>
     response.setHeader(
       "Cache-Control",

@@ -11,14 +11,23 @@ import { keepFreeingSharedMemory } from "@/workers/sharedMemory";
 
 const workerFile = fileURLToPath(new URL("worker.js", import.meta.url));
 
-/** Later signals change nothing: npm passes on a Ctrl-C that has arrived already. */
-const stopSignal = () =>
-  new Promise((resolve) =>
+/** npm passes on a Ctrl-C that has arrived already, so that one is no second. */
+const echoMs = 1000;
+
+/** Resolves at the first signal. A second Ctrl-C then ends the process at once. */
+const stopSignal = async () => {
+  await new Promise((resolve) =>
     process.on("SIGINT", resolve).on("SIGTERM", resolve),
   );
+  setTimeout(() => process.removeAllListeners("SIGINT"), echoMs);
+};
 
 /** Resolves once the server has been told to stop and its requests are done. */
 export const serve = async (config: Config) => {
+  // A hang-up rejects all of a request's tasks, even those not yet awaited.
+  process.on("unhandledRejection", (err) =>
+    log.error({ err }, "stray failure"),
+  );
   keepFreeingSharedMemory();
   const token = await chooseToken(config);
   const pool = createPool({ workerFile, size: config.workerCount });
