@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { cpSync, createReadStream, writeFileSync } from "node:fs";
+import { cpSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { after, test } from "node:test";
 import { ocrModels } from "@/models/catalogue";
@@ -24,7 +24,11 @@ const startAndRead = async (env) => {
 test("downloads PP-OCRv6 at the first start, and not at the second", async () => {
   const hub = await startHub(({ url }, response) => {
     const [, , name, , , file] = url.split("/");
-    createReadStream(join(testModelsDir, name, file)).pipe(response);
+    const bytes = readFileSync(join(testModelsDir, name, file));
+    // A copy made on Windows has other line ends than the hub's file.
+    response.end(
+      file.endsWith(".yml") ? String(bytes).replaceAll("\r", "") : bytes,
+    );
   });
   const env = { ...emptyHome(), MODELS_DIR: "", HF_ENDPOINT: hub.url };
   const first = await startAndRead(env);
