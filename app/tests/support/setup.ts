@@ -19,6 +19,17 @@ jest.mock("@react-native-async-storage/async-storage", () =>
     "@react-native-async-storage/async-storage/jest/async-storage-mock",
   ),
 );
+jest.mock("@react-native-community/netinfo", () =>
+  jest.requireActual("@react-native-community/netinfo/jest/netinfo-mock"),
+);
+jest.mock(
+  "expo-secure-store",
+  () => jest.requireActual("./keyValueFakes").expoSecureStore,
+);
+jest.mock(
+  "expo-sqlite/kv-store",
+  () => jest.requireActual("./keyValueFakes").expoKeyValueStore,
+);
 jest.mock("react-native-keyboard-controller", () =>
   jest.requireActual("react-native-keyboard-controller/jest"),
 );

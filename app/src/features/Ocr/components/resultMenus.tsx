@@ -2,8 +2,11 @@ import { t } from "i18next";
 import { StyleSheet, View } from "react-native";
 import { Icon, type IconName } from "@/common/components/Icon";
 import { MenuRow } from "@/common/components/MenuRow";
-import { closeSheet, openSheet, type Point } from "@/common/sheet/sheetStore";
-import { attempt } from "@/common/toast/toast";
+import {
+  closeSheetAnd,
+  openSheet,
+  type Point,
+} from "@/common/sheet/sheetStore";
 import { readAgain } from "@/features/Ocr/components/ReadAgainDialog";
 import {
   FORMAT_NAMES,
@@ -44,10 +47,7 @@ const openMenu = (label: string, items: Item[], anchor?: Point) =>
             role="menuitem"
             tone={isChosen ? "current" : "plain"}
             accessory={isChosen && <Icon name="check" size={20} />}
-            onPress={() => {
-              closeSheet();
-              attempt(run);
-            }}
+            onPress={closeSheetAnd(run)}
             {...row}
           />
         ))}

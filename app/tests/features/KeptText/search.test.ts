@@ -1,0 +1,101 @@
+import { clearKeptText } from "@/features/KeptText/services/keptText";
+import { matchingLine } from "@/features/KeptText/services/matchingLine";
+import { searchKeptText } from "@/features/KeptText/services/searchKeptText";
+import { withReading } from "@/features/Ocr/services/holdReading";
+import { retype } from "@/features/Ocr/services/retype";
+import { replaceFile } from "@/files/output";
+import { setHidden } from "@/files/rename";
+import { moveItems } from "@/files/transfer";
+import { deleteForever, trashItems } from "@/files/trash";
+import { undoChanges } from "@/files/undo";
+import { seedFiles } from "../../support/files";
+import { storedRows } from "../../support/keyValueFakes";
+import { standIn } from "../../support/remoteStandIn";
+import { pdfOf, read, textsOf } from "../Ocr/support";
+
+jest.mock("@/remote/remoteTools", () =>
+  jest.requireActual("../../support/remoteStandIn"),
+);
+jest.mock("@/workbench/runTask", () => ({
+  openTask: jest.fn(),
+  runTask: jest.fn(),
+}));
+
+const FILE = "/workspace/X/bill.pdf";
+
+const found = async (query = "cafe", folder = "/workspace") =>
+  (await searchKeptText(query, folder)).map(
+    ({ entry, pageNumber }) => `${entry.path}:${pageNumber}`,
+  );
+
+beforeEach(async () => {
+  await seedFiles({ "X/bill.pdf": pdfOf(3), "Y/": "" });
+  standIn.text = "Café Müller 12.50\nsheet# 東京都の領収書";
+  await read("X/bill.pdf");
+});
+
+test.each([
+  "MULLER sheet2",
+  "sheet2 mül",
+  "12.50 sheet2",
+  "sheet2 領収書",
+  "sheet2 書",
+])("finds page 2 by “%s”", async (query) => {
+  expect(await found(query)).toEqual([`${FILE}:2`]);
+});
+
+test("needs every word, and looks only under the folder", async () => {
+  expect(await found("cafe tea")).toEqual([]);
+  expect(await found("cafe", "/workspace/Y")).toEqual([]);
+});
+
+test("finds a correction in place of the old word", async () => {
+  await found();
+  await withReading(FILE, undefined, ({ editPage }) =>
+    editPage(3, (page) => retype(page, { first: 3, last: 3 }, "invoice")),
+  );
+  expect(await found("invoice")).toEqual([`${FILE}:3`]);
+  expect(await found("sheet3")).toEqual([]);
+});
+
+test("follows a file whose folder moves", async () => {
+  await moveItems(["/workspace/X"], "/workspace/Y");
+  expect(await found("sheet1")).toEqual(["/workspace/Y/X/bill.pdf:1"]);
+});
+
+test.each([
+  ["hidden", () => setHidden([FILE], true)],
+  ["in a hidden folder", () => setHidden(["/workspace/X"], true)],
+  ["in the trash", () => trashItems([FILE])],
+])("stays out of search only while the file is %s", async (_state, putAway) => {
+  const changes = await putAway();
+  expect(await found()).toEqual([]);
+  await undoChanges(changes);
+  expect(await found("sheet1")).toEqual([`${FILE}:1`]);
+});
+
+test.each([
+  ["the file is deleted for good", () => deleteForever([FILE])],
+  ["the app rewrites the file", () => replaceFile(FILE, pdfOf(4))],
+  [
+    "another app rewrites the file",
+    () =>
+      seedFiles({ "X/bill.pdf": pdfOf(40) }).then(() => textsOf("X/bill.pdf")),
+  ],
+  ["the user clears it", clearKeptText],
+])("is dropped when %s", async (_event, change) => {
+  expect(await found()).toHaveLength(1);
+  await change();
+  expect(await found()).toEqual([]);
+  expect(storedRows()).toEqual([]);
+});
+
+test("the matching line starts near the match, and marks it", () => {
+  const words = matchingLine(
+    "total\none two three four five Totál due\n",
+    "total due",
+  );
+  expect(
+    words.map(({ text, isMatch }) => (isMatch ? `[${text}]` : text)).join(""),
+  ).toBe("…three four five [Totál ][due]");
+});
