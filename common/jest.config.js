@@ -1,5 +1,7 @@
 export default {
   roots: ["<rootDir>/tests"],
+  // Reaching a global through the sandbox is slow, and layout is all geometry.
+  sandboxInjectedGlobals: ["Math"],
   transform: {
     "\\.(ts|mjs)$": [
       "babel-jest",

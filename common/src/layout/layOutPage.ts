@@ -1,19 +1,20 @@
 import { centreOf, turnBy } from "../page/geometry";
 import type { Block, PageLayout } from "../page/layout";
 import type { PageWords } from "../page/words";
-import { toBlocks, type Draft } from "./blocks";
-import { splitIntoColumns } from "./columns";
-import { splitByDirection } from "./directions";
-import { attachDropCapitals } from "./dropCapitals";
-import { createBreakTest } from "./hyphens";
+import { toBlocks } from "./blocks/blocks";
+import type { Draft } from "./blocks/drafts";
+import { createBreakTest } from "./blocks/hyphens";
+import { toParagraphs } from "./blocks/paragraphs";
+import { splitIntoColumns } from "./columns/columns";
+import { splitByDirection } from "./level/directions";
+import { straighten } from "./level/straighten";
 import { lowest } from "./lists";
-import { toParagraphs } from "./paragraphs";
-import { toPhrases } from "./phrases";
+import { attachDropCapitals } from "./phrases/dropCapitals";
+import { toPhrases } from "./phrases/phrases";
 import type { Span } from "./piece";
 import { findProse } from "./prose";
 import { toRows } from "./rows";
-import { straighten } from "./straighten";
-import { splitOffTables } from "./tables";
+import { splitOffTables } from "./tables/tables";
 
 const toDrafts = (runs: Span[][]): Draft[] => {
   straighten(runs);

@@ -1,8 +1,8 @@
-import { lastOf, median, pairsOf, quantile, splitBefore } from "./lists";
-import { joinPieces, type Extent, type Piece } from "./piece";
-import type { Row } from "./rows";
+import { lastOf, median, pairsOf, quantile, splitBefore } from "../lists";
+import { joinPieces, type Extent, type Piece } from "../piece";
+import type { Row } from "../rows";
+import { isFigure, startsInLowerCase, wordCount } from "../wording";
 import { columnsUnder, cutAtColumns, toCells } from "./tableColumns";
-import { isFigure, startsInLowerCase, wordCount } from "./wording";
 
 /** One baseline of a table: what each column has on it. */
 type TableLine = {

@@ -1,6 +1,5 @@
-import { fitDrift, type Bounds, type Stroke } from "./driftField";
-import { highest, lastOf, lowest, median } from "./lists";
-import { chainsOf, findNeighbours } from "./neighbours";
+import { highest, lastOf, lowest, median } from "../lists";
+import { chainsOf, findNeighbours } from "../neighbours";
 import {
   extentOf,
   lengthOf,
@@ -8,7 +7,8 @@ import {
   toPiece,
   type Piece,
   type Span,
-} from "./piece";
+} from "../piece";
+import { fitDrift, type Bounds, type Stroke } from "./driftField";
 
 /**
  * The widest gap, in sizes, that each pass trusts a row to cross. Each pass

@@ -1,5 +1,5 @@
-import { lastOf, lowest, median, sum } from "./lists";
-import { lengthOf, type Piece } from "./piece";
+import { lastOf, lowest, median, sum } from "../lists";
+import { lengthOf, type Piece } from "../piece";
 import {
   hasLowerCase,
   isFigure,
@@ -7,7 +7,7 @@ import {
   startsInLowerCase,
   startsListItem,
   wordCount,
-} from "./wording";
+} from "../wording";
 
 const SECTION_NUMBER = /^\d{1,2}(?:\.\d+)*\.? [^a-z\d]/;
 

@@ -1,11 +1,11 @@
-import { BULLET } from "../page/listMarkers";
+import { BULLET } from "../../page/listMarkers";
+import { highest, median, pairsOf, quantile, shareOf } from "../lists";
+import { findNeighbours } from "../neighbours";
+import { areLevel, lengthOf, overlapOf, type Piece } from "../piece";
+import { LONGEST_CELL, type Prose } from "../prose";
+import { toBands } from "../rows";
+import { isFigure, startsInLowerCase } from "../wording";
 import type { Channel } from "./channels";
-import { highest, median, pairsOf, quantile, shareOf } from "./lists";
-import { findNeighbours } from "./neighbours";
-import { areLevel, lengthOf, overlapOf, type Piece } from "./piece";
-import { LONGEST_CELL, type Prose } from "./prose";
-import { toBands } from "./rows";
-import { isFigure, startsInLowerCase } from "./wording";
 
 /** The pieces that border on a channel, from the top down. */
 type Banks = [left: Piece[], right: Piece[]];

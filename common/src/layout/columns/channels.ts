@@ -1,5 +1,5 @@
-import { findNeighbours } from "./neighbours";
-import { lengthOf, overlapOf, type Extent, type Piece } from "./piece";
+import { findNeighbours } from "../neighbours";
+import { lengthOf, overlapOf, type Extent, type Piece } from "../piece";
 
 /** A strip of white down the page, beside the pieces from `first` to `last`. */
 export type Channel = Extent & { first: number; last: number };

@@ -1,6 +1,6 @@
-import { BULLET } from "../page/listMarkers";
-import { isUnspaced } from "../page/scripts";
-import { lastOf, pairsOf, quantile, splitBefore } from "./lists";
+import { BULLET } from "../../page/listMarkers";
+import { isUnspaced } from "../../page/scripts";
+import { lastOf, pairsOf, quantile, splitBefore } from "../lists";
 import {
   areCentred,
   extentOf,
@@ -9,9 +9,9 @@ import {
   overlapOf,
   sizeRatio,
   type Piece,
-} from "./piece";
-import type { Prose } from "./prose";
-import type { Row } from "./rows";
+} from "../piece";
+import type { Prose } from "../prose";
+import type { Row } from "../rows";
 import {
   endsSentence,
   hasLowerCase,
@@ -19,7 +19,7 @@ import {
   startsInLowerCase,
   startsListItem,
   wordCount,
-} from "./wording";
+} from "../wording";
 
 /** Parts lines at extra white, at a change of size, and around far-off cells. */
 const toPassages = (rows: Row[]): Piece[][] => {

@@ -1,4 +1,4 @@
-import { best, lastOf, shareOf, splitBefore } from "./lists";
+import { best, lastOf, shareOf, splitBefore } from "../lists";
 import {
   byLeft,
   extentOf,
@@ -7,9 +7,9 @@ import {
   toPiece,
   type Extent,
   type Piece,
-} from "./piece";
-import type { Row } from "./rows";
-import { isFigure } from "./wording";
+} from "../piece";
+import type { Row } from "../rows";
+import { isFigure } from "../wording";
 
 type Column = Extent & { cells: Map<Row, Piece> };
 

@@ -1,5 +1,5 @@
-import type { TextRun } from "../page/words";
-import { hasLowerCase, startsInLowerCase } from "./wording";
+import type { TextRun } from "../../page/words";
+import { hasLowerCase, startsInLowerCase } from "../wording";
 
 /** Words that English joins to the next with a hyphen wherever they stand. */
 const HYPHENATED_STEMS = new Set(["self", "well", "half", "ill", "cross"]);

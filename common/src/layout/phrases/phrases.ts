@@ -1,7 +1,6 @@
-import { isUnspaced } from "../page/scripts";
-import { surveyGap, type Survey } from "./gaps";
-import { highest, lastOf, lowest, median, splitBefore, sum } from "./lists";
-import { chainsOf, findNeighbours, type Neighbours } from "./neighbours";
+import { isUnspaced } from "../../page/scripts";
+import { highest, lastOf, lowest, median, splitBefore, sum } from "../lists";
+import { chainsOf, findNeighbours, type Neighbours } from "../neighbours";
 import {
   joinPieces,
   lengthOf,
@@ -9,8 +8,9 @@ import {
   toPiece,
   type Piece,
   type Span,
-} from "./piece";
-import { isFigure, startsListItem } from "./wording";
+} from "../piece";
+import { isFigure, startsListItem } from "../wording";
+import { surveyGap, type Survey } from "./gaps";
 
 /** Gaps, in sizes: nothing but a space is narrower than the first. */
 const NARROWEST_GUTTER = 0.4;

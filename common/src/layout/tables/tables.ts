@@ -1,7 +1,7 @@
-import { lastOf, median, pairsOf, shareOf, splitBefore, sum } from "./lists";
-import { extentOf, lengthOf, overlapOf, sizeRatio, type Piece } from "./piece";
-import { LONGEST_CELL, type Prose } from "./prose";
-import type { Row } from "./rows";
+import { lastOf, median, pairsOf, shareOf, splitBefore, sum } from "../lists";
+import { extentOf, lengthOf, overlapOf, sizeRatio, type Piece } from "../piece";
+import { LONGEST_CELL, type Prose } from "../prose";
+import type { Row } from "../rows";
 import { columnsUnder, findColumns } from "./tableColumns";
 import { toGrid } from "./tableRows";
 

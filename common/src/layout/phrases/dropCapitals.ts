@@ -1,5 +1,5 @@
-import { findNeighbours } from "./neighbours";
-import { toPiece, type Piece } from "./piece";
+import { findNeighbours } from "../neighbours";
+import { toPiece, type Piece } from "../piece";
 
 const CAPITAL = /^["“«]?[A-ZÀ-ÞΑ-ΩА-Я]['’]?$/;
 /** "A" and "I" are words too, and mostly so before these. */

@@ -1,3 +1,8 @@
+import { best, lastOf, median, splitBefore, sum } from "../lists";
+import { byY, type Piece } from "../piece";
+import type { Prose } from "../prose";
+import { toBands } from "../rows";
+import { wordCount } from "../wording";
 import { findChannels, type Channel } from "./channels";
 import {
   banksOf,
@@ -6,11 +11,6 @@ import {
   cutsTable,
   isLeftOf,
 } from "./gutters";
-import { best, lastOf, median, splitBefore, sum } from "./lists";
-import { byY, type Piece } from "./piece";
-import type { Prose } from "./prose";
-import { toBands } from "./rows";
-import { wordCount } from "./wording";
 
 /** White across the whole width, in sizes, that can end a set of columns. */
 const SECTION_GAP = 0.75;

@@ -1,8 +1,14 @@
-import { angleOf, centreOf, heightOf, turnBy, widthOf } from "../page/geometry";
-import { isRightToLeft, isUnspaced } from "../page/scripts";
-import type { TextRun, Word } from "../page/words";
-import { best, sum } from "./lists";
-import type { Span } from "./piece";
+import {
+  angleOf,
+  centreOf,
+  heightOf,
+  turnBy,
+  widthOf,
+} from "../../page/geometry";
+import { isRightToLeft, isUnspaced } from "../../page/scripts";
+import type { TextRun, Word } from "../../page/words";
+import { best, sum } from "../lists";
+import type { Span } from "../piece";
 
 const QUARTER = Math.PI / 2;
 /** Curl bends a page's lines this far from its main direction, and no more. */

@@ -1,5 +1,5 @@
-import { FARTHEST_NEXT_LINE, type Neighbours } from "./neighbours";
-import { lengthOf, overlapOf, type Extent, type Piece } from "./piece";
+import { FARTHEST_NEXT_LINE, type Neighbours } from "../neighbours";
+import { lengthOf, overlapOf, type Extent, type Piece } from "../piece";
 
 /** What the lines above and below say about a gap in a line. */
 export type Survey = {
