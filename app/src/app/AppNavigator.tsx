@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { type ComponentType, useMemo } from "react";
 import { navigationRef } from "@/app/navigation";
+import { ScreenBoundary } from "@/app/ScreenBoundary";
 import { useAppTheme } from "@/context/ThemeContext";
 
 interface AppNavigatorProps {
@@ -34,7 +35,12 @@ export const AppNavigator = ({
       documentTitle={{ enabled: false }}
       initialState={{ routes: [{ name: first, params: firstParams }] }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => (
+          <ScreenBoundary>{children}</ScreenBoundary>
+        )}
+      >
         {Object.entries(screens).map(([name, component]) => (
           <Stack.Screen
             key={name}

@@ -23,6 +23,7 @@ export const settings = defineStrings({
       twoFingerTapHint:
         "Besides a long-press, a tap with two fingers opens the menu.",
       shake: "Shake",
+      noMotion: "This web browser does not let the app feel a shake",
       shakeHint:
         "Besides a long-press, a shake opens the menu for the selection or the open folder.",
     },
@@ -56,6 +57,7 @@ export const settings = defineStrings({
       twoFingerTapHint:
         "Además de mantener pulsado, un toque con dos dedos abre el menú.",
       shake: "Agitar",
+      noMotion: "Este navegador no deja que la app detecte el movimiento",
       shakeHint:
         "Además de mantener pulsado, agitar abre el menú de la selección o de la carpeta abierta.",
     },

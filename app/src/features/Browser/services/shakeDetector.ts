@@ -1,5 +1,5 @@
-/** In m/s², gravity included. Walking stays under 1.5 g. */
-const JOLT = 20;
+/** In g, gravity included. Walking stays under 1.5. */
+const JOLT = 2;
 const JOLTS_IN_A_SHAKE = 3;
 const SHAKE_MS = 1000;
 

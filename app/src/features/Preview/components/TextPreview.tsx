@@ -32,7 +32,7 @@ export const TextPreview = ({ path }: { path: string }) => {
     refetch,
   } = useQuery({
     queryKey: ["textHead", path],
-    queryFn: () => readTextHead(path),
+    queryFn: ({ signal }) => readTextHead(path, signal),
     gcTime: 0,
   });
 

@@ -1,17 +1,17 @@
-import { DeviceMotion } from "expo-sensors";
+import { t } from "i18next";
 import { useTranslation } from "react-i18next";
-import { Platform } from "react-native";
+
 import { navigate } from "@/app/navigation";
 import { Button } from "@/common/components/Button";
 import { Choices } from "@/common/components/Choices";
 import { Section } from "@/common/components/Section";
 import { attempt } from "@/common/toast/toast";
+import { mayWatchMotion } from "@/features/Browser/services/motion";
 import { changeSettings, type Settings, settings } from "@/storage/settings";
 
 const chooseTrigger = async (fallbackTrigger: Settings["fallbackTrigger"]) => {
-  // Only web browsers guard the accelerometer, and they ask only during a press.
-  if (fallbackTrigger === "shake" && Platform.OS === "web")
-    await DeviceMotion.requestPermissionsAsync();
+  if (fallbackTrigger === "shake" && !(await mayWatchMotion()))
+    throw new Error(t("settings.trigger.noMotion"));
   await changeSettings({ fallbackTrigger });
 };
 
