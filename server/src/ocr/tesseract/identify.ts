@@ -4,7 +4,7 @@ import { wordsIn } from "@/ocr/runs";
 import { type Guess, probesOf, type TriedGuess } from "@/ocr/tesseract/guess";
 import type { Language } from "@/ocr/tesseract/languages";
 import { quantile, sumOf } from "@/ocr/tesseract/statistics";
-import { isWellRead } from "@/ocr/tesseract/suspects";
+import { isWellRead, shareRead } from "@/ocr/tesseract/suspects";
 import type { Raster } from "@/pixels/raster";
 import type { Workers } from "@/workers/pool";
 
@@ -37,7 +37,7 @@ const hasReadCjk = ({ runs }: Reading) =>
   );
 
 /** Whether nearly all of the page is long, even lines that nothing could read. */
-const isUnreadPrint = (suspects: Ribbon[], { lines }: Reading) => {
+const isUnreadPrint = (suspects: Ribbon[], { lines, runs }: Reading) => {
   const isLong = (line: Ribbon) => aspectOf(line) >= 7;
   const long = suspects.filter(isLong);
   const height = quantile(
@@ -49,6 +49,7 @@ const isUnreadPrint = (suspects: Ribbon[], { lines }: Reading) => {
   );
   return (
     even.length >= 2 &&
+    shareRead(lines, wordsIn(runs)) < 0.2 &&
     sumOf(even, aspectOf) > 0.7 * sumOf(lines.filter(isLong), aspectOf)
   );
 };
@@ -78,7 +79,10 @@ export const identify = async (
   }
 
   if (hasReadCjk(first)) return {};
-  if (isSure && !likely.some(({ script }) => script))
+  // Stray texture on a page that is mostly read must not cost it any words.
+  const isMajor = sumOf(suspects, aspectOf) > sumOf(first.lines, aspectOf) / 2;
+  const isUnknown = !likely.some(({ script }) => script);
+  if (isUnknown && isSure && (isMajor || isCjk || confidence >= 2 * SURE_OF_SCRIPT))
     return { unreadScript: `what looks like the ${name} script` };
   return isUnreadPrint(suspects, first)
     ? { unreadScript: "an unknown script or in handwriting" }

@@ -1,14 +1,11 @@
 import type { TextRun, Word } from "@right-click/common/page/words";
 import { keepWords, searchByPlace } from "@/ocr/runs";
-import { sumOf } from "@/ocr/tesseract/statistics";
-import { isWellRead } from "@/ocr/tesseract/suspects";
+import { isMostlyWellRead, isWellRead, sizeOf } from "@/ocr/tesseract/suspects";
 
 /** Cyrillic and Greek pass for Latin, so a reading must be this much surer to displace them. */
 const LEAD = 0.25;
 const PASSES_FOR_LATIN = /[\p{Script=Cyrillic}\p{Script=Greek}]/u;
 const PLAIN_LATIN = /^[!-~]*[a-z\d][!-~]*$/i;
-
-const sizeOf = (words: Word[]) => sumOf(words, ({ text }) => text.length);
 
 const isBetter = (rival: Word, word: Word) => {
   const lead =
@@ -41,13 +38,6 @@ export const mergeScripts = (other: TextRun[], first: TextRun[]): TextRun[] => {
       ],
     }));
   const mergedAt = searchByPlace(merged);
-  const isMostlyWellRead = ({ words }: TextRun) =>
-    sizeOf(
-      words.filter(
-        (word) => isWellRead(word) && /[\p{L}\p{N}]/u.test(word.text),
-      ),
-    ) >=
-    sizeOf(words) / 2;
   return [
     ...merged,
     ...keepWords(first, (word) => mergedAt(word).length === 0).filter(

@@ -1,6 +1,7 @@
 import type { Engine, Reading } from "@/ocr/engine";
 import { angleOf, aspectOf, reversed, type Ribbon } from "@/ocr/ribbon";
 import { facing, guessReading } from "@/ocr/tesseract/guess";
+import { identify, type Verdict } from "@/ocr/tesseract/identify";
 import {
   findLanguages,
   isLatinOrCjk,
@@ -10,7 +11,6 @@ import {
 import { lineReader, readRuns } from "@/ocr/tesseract/lineReader";
 import { mergeScripts } from "@/ocr/tesseract/mergeScripts";
 import { suspectLines, withoutJunk } from "@/ocr/tesseract/suspects";
-import { identify, type Verdict } from "@/ocr/tesseract/identify";
 
 /** Makes all lines run the way the longest does; a misreading may have turned some. */
 const aligned = (lines: Ribbon[], all: Ribbon[]) => {

@@ -1,64 +1,60 @@
 import { widthOf } from "@right-click/common/page/geometry";
-import type { Word } from "@right-click/common/page/words";
+import type { TextRun, Word } from "@right-click/common/page/words";
 import type { Reading } from "@/ocr/engine";
 import { aspectOf, boxBetween, lengthOf, type Ribbon } from "@/ocr/ribbon";
-import { keepWords, searchByPlace } from "@/ocr/runs";
+import { keepWords, searchByPlace, wordsIn } from "@/ocr/runs";
 import { sumOf } from "@/ocr/tesseract/statistics";
 
 /** In heights: a shorter line may be an icon, a stamp or a smudge. */
 const MIN_LENGTH = 3.5;
+/** The same for a picture that holds only a word or two. */
+const MIN_LONE_LENGTH = 2;
 const SURE = 0.75;
+const CERTAIN = 0.97;
 const MIN_SHARE_READ = 0.45;
 /** Any page has a few lines of handwriting or damage. */
 const MIN_SUSPECT_SHARE = 0.15;
 
-/** Cyrillic and Greek read as Latin give words such as "npnBeT" and "pa6oTa". */
-const LOOK_ALIKE =
-  /\p{Ll}\p{Lu}|\p{L}[036]\p{Ll}|\p{Script=Greek}\p{L}|\p{L}\p{Script=Greek}|\p{Script=Cyrillic}/u;
+/** Cyrillic read as Latin gives words such as "npnBeT" and "pa6oTa". */
+const LOOK_ALIKE = /\p{Ll}\p{Lu}|\p{L}[036]\p{Ll}/u;
+/** An engine that knows Greek letters as symbols spells words with them badly. */
+const GREEK_WORD = /\p{Script=Greek}\p{L}\p{L}|\p{L}\p{Script=Greek}/u;
 
 export const isWellRead = ({ text, confidence }: Word) =>
-  confidence >= SURE && !LOOK_ALIKE.test(text);
+  confidence >= (LOOK_ALIKE.test(text) ? CERTAIN : SURE) && !GREEK_WORD.test(text);
 
-/** A bent line is searched in straight pieces. */
-const wordsAlong = (
-  line: Ribbon,
-  wordsAt: ReturnType<typeof searchByPlace>,
-) => {
-  const pieces = Math.ceil(aspectOf(line) / 8);
-  const boxes = Array.from({ length: pieces }, (_, piece) =>
-    boxBetween(line, piece / pieces, (piece + 1) / pieces),
-  );
-  return [...new Set(boxes.flatMap((box) => wordsAt({ box })))];
+export const sizeOf = (words: Word[]) => sumOf(words, ({ text }) => text.length);
+
+export const isMostlyWellRead = ({ words }: TextRun) =>
+  sizeOf(words.filter((word) => isWellRead(word) && /[\p{L}\p{N}]/u.test(word.text))) >= sizeOf(words) / 2;
+
+/** How much of the length of some lines is taken up by well-read words. */
+export const shareRead = (lines: Ribbon[], words: Word[]) =>
+  sumOf(words.filter(isWellRead), ({ box }) => widthOf(box)) / sumOf(lines, (line) => lengthOf(line) - line.height);
+
+/** Makes a search for the words on a line. A bent one is searched in straight pieces. */
+const searchByLine = (runs: TextRun[]) => {
+  const wordsAt = searchByPlace(runs);
+  return (line: Ribbon) => {
+    const pieces = Math.ceil(aspectOf(line) / 8);
+    const boxes = Array.from({ length: pieces }, (_, piece) => boxBetween(line, piece / pieces, (piece + 1) / pieces));
+    return [...new Set(boxes.flatMap((box) => wordsAt({ box })))];
+  };
 };
 
 /** The lines that a first reading made little of, if they are enough to matter. */
 export const suspectLines = ({ lines, runs }: Reading): Ribbon[] => {
-  const wordsAt = searchByPlace(runs);
-  const long = lines.filter((line) => aspectOf(line) >= MIN_LENGTH);
-  const suspects = long.filter((line) => {
-    const words = wordsAlong(line, wordsAt);
-    const inked = lengthOf(line) - line.height;
-    return (
-      sumOf(words.filter(isWellRead), ({ box }) => widthOf(box)) <
-      MIN_SHARE_READ * inked
-    );
-  });
-  return sumOf(suspects, aspectOf) >= MIN_SUSPECT_SHARE * sumOf(long, aspectOf)
-    ? suspects
-    : [];
+  const minLength = lines.length <= 3 ? MIN_LONE_LENGTH : MIN_LENGTH;
+  const long = lines.filter((line) => aspectOf(line) >= minLength);
+  const wordsOn = searchByLine(runs);
+  const suspects = long.filter((line) => shareRead([line], wordsOn(line)) < MIN_SHARE_READ);
+  return sumOf(suspects, aspectOf) >= MIN_SUSPECT_SHARE * sumOf(long, aspectOf) ? suspects : [];
 };
 
 /** What is left of a reading beside lines in a script that cannot be read. */
 export const withoutJunk = ({ runs }: Reading, unread: Ribbon[]) => {
-  const wordsAt = searchByPlace(runs);
-  const junk = new Set(unread.flatMap((line) => wordsAlong(line, wordsAt)));
-  const sound = keepWords(runs, (word) => !junk.has(word)).filter(({ words }) =>
-    words.every(isWellRead),
-  );
+  const junk = new Set(unread.flatMap(searchByLine(runs)));
+  const sound = keepWords(runs, (word) => !junk.has(word)).filter(isMostlyWellRead);
   // Page numbers and stray digits alone would pass for the page's text.
-  return sound.some(({ words }) =>
-    words.some(({ text }) => /\p{L}{4}/u.test(text)),
-  )
-    ? sound
-    : [];
+  return wordsIn(sound).some(({ text }) => /\p{L}{4}/u.test(text)) ? sound : [];
 };

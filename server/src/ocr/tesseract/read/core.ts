@@ -11,7 +11,6 @@ export type Session = {
   GetUTF8Text: () => string;
   IsValidWord: (word: string) => number;
   DetectOS: (results: ScriptResults) => boolean;
-  End: () => void;
 };
 
 type ScriptResults = {
@@ -65,7 +64,7 @@ const openSession = (
   return session;
 };
 
-/** Runs `use` on a session of the language that has been shown `picture`. */
+/** Runs `use` on a session of the language that is open on this thread; `show` gives it a picture. */
 export const withSession = async <Result>(
   language: Language,
   engineMode: number,
