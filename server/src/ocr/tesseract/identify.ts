@@ -59,7 +59,7 @@ export const identify = async (
   { page, first, suspects, languages, guessAmong }: Inquiry,
   workers: Workers,
 ): Promise<Verdict> => {
-  const { name, confidence } = await workers.run("detectScript", {
+  const { name, confidence, isWriting } = await workers.run("detectScript", {
     page,
     ribbons: probesOf(suspects, 8, 16),
   });
@@ -78,11 +78,15 @@ export const identify = async (
       return { guess };
   }
 
-  if (hasReadCjk(first)) return {};
+  if (!isWriting || hasReadCjk(first)) return {};
   // Stray texture on a page that is mostly read must not cost it any words.
   const isMajor = sumOf(suspects, aspectOf) > sumOf(first.lines, aspectOf) / 2;
   const isUnknown = !likely.some(({ script }) => script);
-  if (isUnknown && isSure && (isMajor || isCjk || confidence >= 2 * SURE_OF_SCRIPT))
+  if (
+    isUnknown &&
+    isSure &&
+    (isMajor || isCjk || confidence >= 2 * SURE_OF_SCRIPT)
+  )
     return { unreadScript: `what looks like the ${name} script` };
   return isUnreadPrint(suspects, first)
     ? { unreadScript: "an unknown script or in handwriting" }

@@ -26,12 +26,20 @@ const packaged = (code: string, script?: string): Language => ({
 
 export const scriptDetector = packaged("osd");
 
+const ANCIENT_GREEK_ACCENTS = String.fromCharCode(
+  ...Array.from({ length: 256 }, (_, index) => 0x1f00 + index),
+);
+
 const builtIn = [
   ...["eng", "deu", "fra", "spa"].map((code) => packaged(code, "Latin")),
-  // The Kyrgyz alphabet is the Russian one and three more letters.
-  { ...packaged("kir", "Cyrillic"), code: "rus", unusedLetters: "ҢңӨөҮү" },
+  // The Kyrgyz alphabet holds all of the Russian one.
+  {
+    ...packaged("kir", "Cyrillic"),
+    code: "rus",
+    unusedLetters: "ҢңӨөҮүЄєІіЇїҐґ",
+  },
   packaged("ukr", "Cyrillic"),
-  packaged("ell", "Greek"),
+  { ...packaged("ell", "Greek"), unusedLetters: ANCIENT_GREEK_ACCENTS },
   packaged("kor", "Korean"),
   packaged("ara", "Arabic"),
   packaged("hin", "Devanagari"),

@@ -21,23 +21,31 @@ const LOOK_ALIKE = /\p{Ll}\p{Lu}|\p{L}[036]\p{Ll}/u;
 const GREEK_WORD = /\p{Script=Greek}\p{L}\p{L}|\p{L}\p{Script=Greek}/u;
 
 export const isWellRead = ({ text, confidence }: Word) =>
-  confidence >= (LOOK_ALIKE.test(text) ? CERTAIN : SURE) && !GREEK_WORD.test(text);
+  confidence >= (LOOK_ALIKE.test(text) ? CERTAIN : SURE) &&
+  !GREEK_WORD.test(text);
 
-export const sizeOf = (words: Word[]) => sumOf(words, ({ text }) => text.length);
+export const sizeOf = (words: Word[]) =>
+  sumOf(words, ({ text }) => text.length);
 
 export const isMostlyWellRead = ({ words }: TextRun) =>
-  sizeOf(words.filter((word) => isWellRead(word) && /[\p{L}\p{N}]/u.test(word.text))) >= sizeOf(words) / 2;
+  sizeOf(
+    words.filter((word) => isWellRead(word) && /[\p{L}\p{N}]/u.test(word.text)),
+  ) >=
+  sizeOf(words) / 2;
 
 /** How much of the length of some lines is taken up by well-read words. */
 export const shareRead = (lines: Ribbon[], words: Word[]) =>
-  sumOf(words.filter(isWellRead), ({ box }) => widthOf(box)) / sumOf(lines, (line) => lengthOf(line) - line.height);
+  sumOf(words.filter(isWellRead), ({ box }) => widthOf(box)) /
+  sumOf(lines, (line) => lengthOf(line) - line.height);
 
 /** Makes a search for the words on a line. A bent one is searched in straight pieces. */
 const searchByLine = (runs: TextRun[]) => {
   const wordsAt = searchByPlace(runs);
   return (line: Ribbon) => {
     const pieces = Math.ceil(aspectOf(line) / 8);
-    const boxes = Array.from({ length: pieces }, (_, piece) => boxBetween(line, piece / pieces, (piece + 1) / pieces));
+    const boxes = Array.from({ length: pieces }, (_, piece) =>
+      boxBetween(line, piece / pieces, (piece + 1) / pieces),
+    );
     return [...new Set(boxes.flatMap((box) => wordsAt({ box })))];
   };
 };
@@ -47,14 +55,20 @@ export const suspectLines = ({ lines, runs }: Reading): Ribbon[] => {
   const minLength = lines.length <= 3 ? MIN_LONE_LENGTH : MIN_LENGTH;
   const long = lines.filter((line) => aspectOf(line) >= minLength);
   const wordsOn = searchByLine(runs);
-  const suspects = long.filter((line) => shareRead([line], wordsOn(line)) < MIN_SHARE_READ);
-  return sumOf(suspects, aspectOf) >= MIN_SUSPECT_SHARE * sumOf(long, aspectOf) ? suspects : [];
+  const suspects = long.filter(
+    (line) => shareRead([line], wordsOn(line)) < MIN_SHARE_READ,
+  );
+  return sumOf(suspects, aspectOf) >= MIN_SUSPECT_SHARE * sumOf(long, aspectOf)
+    ? suspects
+    : [];
 };
 
 /** What is left of a reading beside lines in a script that cannot be read. */
 export const withoutJunk = ({ runs }: Reading, unread: Ribbon[]) => {
   const junk = new Set(unread.flatMap(searchByLine(runs)));
-  const sound = keepWords(runs, (word) => !junk.has(word)).filter(isMostlyWellRead);
+  const sound = keepWords(runs, (word) => !junk.has(word)).filter(
+    isMostlyWellRead,
+  );
   // Page numbers and stray digits alone would pass for the page's text.
   return wordsIn(sound).some(({ text }) => /\p{L}{4}/u.test(text)) ? sound : [];
 };

@@ -14,7 +14,8 @@ const servers = {
   Tesseract: await startReading({ MODELS_DIR: temporaryFolder() }),
 };
 
-const assertRead = (lines: string[], text: string) => assert.ok(shareFound(lines, text) >= 0.85, text);
+const assertRead = (lines: string[], text: string) =>
+  assert.ok(shareFound(lines, text) >= 0.85, text);
 
 for (const [engine, { post, textOf }] of Object.entries(servers)) {
   for (const code of ["rus", "ukr", "ell", "kor", "ara", "hin"])
@@ -35,12 +36,18 @@ for (const [engine, { post, textOf }] of Object.entries(servers)) {
 
   for (const code of ["heb", "tha"])
     test(`${engine}: reports ${code} as unreadable`, async () => {
-      await assertRefused(post(await drawNotice(notices[code])), 422, "unreadable_script");
+      await assertRefused(
+        post(await drawNotice(notices[code])),
+        422,
+        "unreadable_script",
+      );
     });
 }
 
 test("`language` overrides the guess", async () => {
-  const text = await servers["PP-OCRv6"].textOf(await drawNotice(notices.ukr), { language: "rus" });
+  const text = await servers["PP-OCRv6"].textOf(await drawNotice(notices.ukr), {
+    language: "rus",
+  });
   assert.match(text, /гарячу воду/);
   assert.doesNotMatch(text, /[ієї]/);
 });
@@ -48,22 +55,47 @@ test("`language` overrides the guess", async () => {
 test("Chinese needs the models", async () => {
   const picture = await drawNotice(notices.chi_sim);
   assert.match(await servers["PP-OCRv6"].textOf(picture), /各位住户请注意/);
-  assert.match(await assertRefused(servers.Tesseract.post(picture), 422, "unreadable_script"), /Chinese/);
+  assert.match(
+    await assertRefused(
+      servers.Tesseract.post(picture),
+      422,
+      "unreadable_script",
+    ),
+    /Chinese/,
+  );
 });
 
 test("a page in an unreadable script spares the others", async () => {
   const pages = await Promise.all([LETTER, notices.heb].map(drawNotice));
-  const { text, layout } = await servers["PP-OCRv6"].read(await buildPdf(...pages.map((page) => scannedPage(page))));
+  const { text, layout } = await servers["PP-OCRv6"].read(
+    await buildPdf(...pages.map((page) => scannedPage(page))),
+  );
   assert.equal(squeeze(text), squeeze(LETTER));
   assert.match(layout[1].failure.message, /Hebrew/);
 });
 
 test("a page that is read well costs no further work", async () => {
-  const box = [[0, 0], [200, 0], [200, 20], [0, 20]];
+  const box = [
+    [0, 0],
+    [200, 0],
+    [200, 20],
+    [0, 20],
+  ];
   const reading = {
     runs: [{ words: [{ text: "Congratulations", box, confidence: 0.9 }] }],
-    lines: [{ spine: [[0, 10], [200, 10]], height: 24 }],
+    lines: [
+      {
+        spine: [
+          [0, 10],
+          [200, 10],
+        ],
+        height: 24,
+      },
+    ],
   };
   const workers = { run: () => assert.fail("A task was run") };
-  assert.equal(await withOtherScripts(async () => reading)({}, {}, workers), reading);
+  assert.equal(
+    await withOtherScripts(async () => reading)({}, {}, workers),
+    reading,
+  );
 });
