@@ -8,9 +8,10 @@ test("acceptance 3: numbering shows in the preview, and Apply renames all three"
 }) => {
   await app.start(FILES);
   await app.run(Object.keys(FILES), "Batch Rename");
-  await page.getByRole("radio", { name: "Add Numbering" }).click();
-  await page.getByLabel("Start").fill("1");
-  await page.getByLabel("Pad width").fill("3");
+  await page.getByRole("button", { name: "Replace Text" }).click();
+  await app.button("Add Numbering").click();
+  await app.field("Start").fill("1");
+  await app.field("Pad width").fill("3");
 
   await expect(page.getByTestId("rename-row")).toHaveText([
     /a\.txt.*a_001\.txt/,
@@ -32,8 +33,8 @@ test("acceptance 4: two equal names are both red, and Apply is disabled", async 
 }) => {
   await app.start(FILES);
   await app.run(Object.keys(FILES), "Batch Rename");
-  await page.getByLabel("Find", { exact: true }).fill("b");
-  await page.getByLabel("Replace with").fill("a");
+  await app.field("Find").fill("b");
+  await app.field("Replace with").fill("a");
 
   const redRows = () =>
     page.getByTestId("rename-row").evaluateAll((rows) =>
@@ -47,6 +48,6 @@ test("acceptance 4: two equal names are both red, and Apply is disabled", async 
   await expect(app.button("Apply")).toBeDisabled();
   await app.expectAccessible();
 
-  await page.getByLabel("Replace with").fill("z");
+  await app.field("Replace with").fill("z");
   await expect(app.button("Apply")).toBeEnabled();
 });

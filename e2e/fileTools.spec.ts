@@ -91,7 +91,7 @@ test("a favourite app opens by its link from the menu", async ({
   await page.getByLabel("Name", { exact: true }).fill("Health");
   await page.getByLabel("Link").fill(`${baseURL}/health`);
   await app.button("Add").click();
-  await expect(app.button("Delete Health")).toBeVisible();
+  await expect(app.button("Remove Health")).toBeVisible();
   await app.expectAccessible();
   await app.button("Back").click();
 

@@ -80,7 +80,7 @@ test("a shell script has no network, sees only its folder and respects locks", a
   page,
 }) => {
   await app.run("a b.txt", "Lock");
-  const body = `cat ../diary.txt /folder/../diary.txt; type curl; rm -f "a b.txt"; echo gone > "a b.txt"`;
+  const body = `cat ../diary.txt /folder/../diary.txt; type curl; rm -f "a b.txt"; cp "$1" "a b.txt"`;
   await runNew({ app, page }, "Shell", body);
 
   await expect(page.getByText("Exit code 1")).toBeVisible();

@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Text } from "react-native-paper";
 import { Choices } from "@/common/components/Choices";
 import { TextField } from "@/common/components/TextField";
 import {
@@ -48,7 +47,7 @@ export const ModeFields = ({
         label: t(`batchRename.choices.${value}`),
       }));
       return (
-        <View key={name} style={styles.textField}>
+        <View key={name} style={styles.choices}>
           <Choices {...field} options={options} onChange={change} />
         </View>
       );
@@ -68,9 +67,6 @@ export const ModeFields = ({
 
   return (
     <View style={styles.fields}>
-      <Text variant="bodyMedium" style={styles.hint}>
-        {t(`batchRename.hints.${mode}`)}
-      </Text>
       {renameModes[mode].fields.map(renderField)}
     </View>
   );

@@ -7,11 +7,11 @@ import { describeSelection } from "@/actions/describeSelection";
 import type { Selection } from "@/actions/types";
 import { backToBrowser, type ScreenProps } from "@/app/navigation";
 import { Button } from "@/common/components/Button";
-import { Choices } from "@/common/components/Choices";
 import { ErrorState } from "@/common/components/ErrorState";
 import { Screen } from "@/common/components/Screen";
 import { Spinner } from "@/common/components/Spinner";
 import { ModeFields } from "@/features/BatchRename/components/ModeFields";
+import { ModePicker } from "@/features/BatchRename/components/ModePicker";
 import { PreviewLine } from "@/features/BatchRename/components/PreviewLine";
 import { useBatch } from "@/features/BatchRename/hooks/useBatch";
 import {
@@ -22,7 +22,6 @@ import {
   initialFields,
   readFields,
   type RenameMode,
-  renameModes,
 } from "@/features/BatchRename/services/renameModes";
 import { useBatchRenameStyles } from "@/features/BatchRename/styles/useBatchRenameStyles";
 import {
@@ -30,8 +29,6 @@ import {
   runOperation,
 } from "@/features/FileActions/services/operations";
 import { renameAll } from "@/files/rename";
-
-const MODES = Object.keys(renameModes) as RenameMode[];
 
 export const BatchRenameScreen = ({ route }: ScreenProps<Selection>) => {
   const { t } = useTranslation();
@@ -61,15 +58,7 @@ export const BatchRenameScreen = ({ route }: ScreenProps<Selection>) => {
 
   const form = (
     <View style={styles.form}>
-      <Choices
-        label={t("batchRename.mode")}
-        options={MODES.map((value) => ({
-          value,
-          label: t(`batchRename.modes.${value}`),
-        }))}
-        value={mode}
-        onChange={setMode}
-      />
+      <ModePicker mode={mode} onChange={setMode} />
       <ModeFields
         mode={mode}
         fields={fields}

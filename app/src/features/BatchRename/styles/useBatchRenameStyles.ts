@@ -4,9 +4,9 @@ export const useBatchRenameStyles = makeStyles(({ colors, layout }) => ({
   list: { padding: layout.padding, paddingTop: 8 },
   form: { gap: 16, paddingBottom: 8 },
   fields: { flexDirection: "row", flexWrap: "wrap", gap: 12 },
-  hint: { width: "100%", color: colors.onSurfaceVariant },
-  textField: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
-  numberField: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
+  choices: { width: "100%" },
+  textField: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  numberField: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
   line: {
     flexDirection: "row",
     alignItems: "center",

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
-import { DeleteRecordButton } from "@/common/components/DeleteRecordButton";
+import { IconButton } from "@/common/components/IconButton";
 import { Row } from "@/common/components/Row";
 import { Section } from "@/common/components/Section";
-import { attempt } from "@/common/toast/toast";
+import { attempt, showUndoToast } from "@/common/toast/toast";
 import {
   favouriteIcons,
   openFavourite,
@@ -20,6 +20,11 @@ export const FavouriteList = ({ kind, among }: FavouriteListProps) => {
   const listed = among.filter((favourite) => favourite.kind === kind);
   if (listed.length === 0) return null;
 
+  const remove = async (favourite: Favourite) => {
+    await favourites.remove(favourite.id);
+    showUndoToast(t("favourites.removed"), () => favourites.save(favourite));
+  };
+
   const describe = ({ target }: Favourite) =>
     kind === "folder"
       ? displayPath(target)
@@ -35,10 +40,10 @@ export const FavouriteList = ({ kind, among }: FavouriteListProps) => {
           description={describe(favourite)}
           onPress={() => attempt(() => openFavourite(favourite))}
           actions={
-            <DeleteRecordButton
-              name={favourite.label}
-              record={favourite}
-              from={favourites}
+            <IconButton
+              icon="star-off-outline"
+              label={t("favourites.removeNamed", { name: favourite.label })}
+              onPress={() => attempt(() => remove(favourite))}
             />
           }
         />

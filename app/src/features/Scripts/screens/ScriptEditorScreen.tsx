@@ -68,7 +68,7 @@ export const ScriptEditorScreen = ({ route }: ScreenProps<{ id?: string }>) => {
         isCode
         // With spelling checked, iOS turns quotes into curly ones.
         spellCheck={false}
-        numberOfLines={14}
+        numberOfLines={12}
         control={control}
         name="body"
         label={t("scripts.body")}
