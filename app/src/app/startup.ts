@@ -7,7 +7,8 @@ import { resumeOcrJobs } from "@/features/Ocr/services/ocrJobs";
 import { listenForPairing } from "@/features/Server/services/pairing";
 import { startAutoSync } from "@/features/Sync/services/autoSync";
 import { onFileChanges } from "@/files/changes";
-import { startFiles } from "@/files/start";
+import { resumeInterrupted } from "@/files/moves/transaction";
+import { openSources } from "@/files/sources";
 import { applyLanguage } from "@/i18n/i18n";
 import { settings } from "@/storage/settings";
 import { loadStoredValues } from "@/storage/storedValue";
@@ -17,7 +18,7 @@ export const prepare = async () => {
   settings.subscribe(({ language }) => void applyLanguage(language));
   await Promise.allSettled([
     loadAsync(fontFiles),
-    loadStoredValues().then(startFiles),
+    loadStoredValues().then(openSources),
   ]);
 };
 
@@ -29,4 +30,6 @@ export const startupTasks: readonly (() => unknown)[] = [
   resumeOcrJobs,
   startAutoSync,
   startKeptText,
+  // After all that follow the change feed, so that they hear what it finishes.
+  resumeInterrupted,
 ];

@@ -2,9 +2,9 @@ import { create } from "zustand";
 import { followPath, onFileChanges } from "@/files/changes";
 import { isInTrash, parentOf } from "@/files/paths";
 
-export const CLIPBOARD_LIFETIME_MS = 30 * 60 * 1000;
+const CLIPBOARD_LIFETIME_MS = 30 * 60 * 1000;
 
-export type ClipboardState = {
+type ClipboardState = {
   mode: "cut" | "copy" | "none";
   paths: string[];
   sourceDir: string;

@@ -17,9 +17,6 @@ export const splitName = (name: string) => {
   return { stem: name.slice(0, name.length - extension.length), extension };
 };
 
-export const withExtension = (name: string, extension: string) =>
-  splitName(name).stem + extension;
-
 export const isHiddenName = (name: string) => name.startsWith(".");
 
 /** Equal for names that many drives can't tell apart. */

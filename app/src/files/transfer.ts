@@ -22,7 +22,7 @@ export type Conflict = {
   remaining: number;
 };
 
-export type TransferOptions = Task & {
+type TransferOptions = Task & {
   /** Asked before anything changes. Without it, both are kept. */
   onConflict?: (conflict: Conflict) => Promise<Resolution>;
 };
