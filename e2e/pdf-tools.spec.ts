@@ -1,4 +1,4 @@
-import { PDFName, PDFString } from "pdf-lib";
+import { drawObject, PDFName, PDFString } from "pdf-lib";
 import { makeDocx, makePdf, makePptx, makeXlsx } from "./support/documents";
 import {
   describeImage,
@@ -21,6 +21,10 @@ test("Extract Pages keeps links, and nothing of the other pages", async ({
   const linked = await makePdf(["One", "Two", "Three"], (document) => {
     const { context, catalog } = document;
     const [first, second, third] = document.getPages();
+    const picture = context.register(context.stream("", { Subtype: "Form", BBox: [0, 0, 9, 9], Name: "private" }));
+    const name = second.node.newXObject("Picture", picture);
+    second.pushOperators(drawObject(name));
+    first.node.setXObject(name, picture);
     const link = { Subtype: "Link", Rect: [0, 0, 9, 9] };
     const Names = [PDFString.of("end"), [third.ref, "Fit"]];
     catalog.set(PDFName.of("Names"), context.obj({ Dests: { Names } }));
@@ -81,6 +85,31 @@ test("a PDF is rotated, turned into images and made of images", async ({
   const picture = await app.readBytes("scan-rotated-pages/page-1.png");
   expect(describeImage(picture)).toBe("PNG 417x625");
   expect(quarterColours(picture)).toBe("blue red white green");
+});
+
+test("a soft mask hides what it should in a page's image", async ({ app }) => {
+  const masked = await makePdf([""], (document) => {
+    const { context } = document;
+    const { node } = document.getPage(0);
+    const leftHalf = context.stream(
+      "0 g 0 0 200 300 re f 1 g 0 0 100 300 re f",
+      {
+        Subtype: "Form",
+        BBox: [0, 0, 200, 300],
+        Group: { S: "Transparency", CS: "DeviceGray" },
+      },
+    );
+    const SMask = { S: "Luminosity", G: context.register(leftHalf) };
+    const state = node.newExtGState("Mask", context.obj({ SMask }));
+    const paint = context.stream(`${state} gs 1 0 0 rg 0 0 200 300 re f`);
+    node.addContentStream(context.register(paint));
+  });
+  await app.start({ "a.pdf": masked });
+  await app.run("a.pdf", "PDF to Images");
+  await expect(app.row("a-pages")).toBeVisible();
+  expect(quarterColours(await app.readBytes("a-pages/page-1.png"))).toBe(
+    "red white red white",
+  );
 });
 
 test("Office files become searchable PDFs, with no connection", async ({

@@ -26,6 +26,8 @@ type Tool = {
   suffix?: string;
   /** Its outputs go in one new folder, named as they would be. */
   isFolder?: boolean;
+  /** It makes one output of all the files, so it runs only for the first. */
+  isCombined?: boolean;
   run: (input: ToolInput, signal?: AbortSignal) => Promise<unknown>;
 };
 
@@ -54,6 +56,7 @@ const runOn = async ({ path, name }: FileEntry, tool: Tool, task: Task) => {
 
 /** Starts a job that saves a tool's outputs next to each of their sources. */
 export const startTool = (entries: FileEntry[], tool: Tool) => {
+  const targets = tool.isCombined ? entries.slice(0, 1) : entries;
   // A retry goes on from the file that failed.
   const saved = new Map<FileEntry, string[]>();
   startJob({
@@ -61,7 +64,7 @@ export const startTool = (entries: FileEntry[], tool: Tool) => {
     title: t(tool.title),
     inputs: entries.map(({ path }) => path),
     run: (task) =>
-      inTurn(entries, task, async (entry, part) => {
+      inTurn(targets, task, async (entry, part) => {
         if (!saved.has(entry)) saved.set(entry, await runOn(entry, tool, part));
       }),
     onDone: () => {

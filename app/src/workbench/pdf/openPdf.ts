@@ -8,6 +8,7 @@ import {
 
 import { type ByteSource, CHUNK_SIZE } from "../bytes";
 import { WorkbenchError } from "../errors";
+import { createMaskingCanvas, SoftMaskFilters } from "./softMasks";
 
 declare const fonts: FontFaceSet;
 
@@ -28,18 +29,10 @@ class BundledData {
   }
 }
 
-/** pdf.js makes its filters of SVG elements, which a worker cannot have. */
-class NoFilters {
-  addFilter = () => "none";
-  addAlphaFilter = () => "none";
-  addLuminosityFilter = () => "none";
-  destroy = () => undefined;
-}
-
 /** As much of a document as pdf.js needs to draw. */
 const ownerDocument = {
   fonts,
-  createElement: () => new OffscreenCanvas(1, 1),
+  createElement: createMaskingCanvas,
 } as unknown as HTMLDocument;
 
 const explain = (error: unknown, name: string) => {
@@ -74,7 +67,7 @@ export const openPdf = async (source: ByteSource, password?: string) => {
     password,
     ownerDocument,
     BinaryDataFactory: BundledData,
-    FilterFactory: NoFilters,
+    FilterFactory: SoftMaskFilters,
     useSystemFonts: false,
     verbosity: 0,
   });

@@ -10,6 +10,7 @@ import { decodePages } from "../image/decodeImage";
 import { formatLike, saveImage } from "../image/encodeImage";
 import type { ImageFormat } from "../image/formats";
 import type { Rect } from "../image/geometry";
+import { luminance } from "../image/luminance";
 import { orient } from "../image/orient";
 
 export type ImageEdit =
@@ -25,14 +26,13 @@ type Input = {
   quality?: number;
 };
 
-/** By Rec. 709's weights. WebKit's canvas has no `filter` to do it. */
+/** WebKit's canvas has no `filter` to do it. */
 const toGreyscale = (picture: Picture) => {
   const canvas = redraw(picture);
   const pixels = pixelsOf(canvas);
   const { data } = pixels;
   for (let at = 0; at < data.length; at += 4) {
-    const grey = (54 * data[at] + 183 * data[at + 1] + 19 * data[at + 2]) >> 8;
-    data[at] = data[at + 1] = data[at + 2] = grey;
+    data[at] = data[at + 1] = data[at + 2] = luminance(data, at);
   }
   penOf(canvas).putImageData(pixels, 0, 0);
   return canvas;

@@ -4,6 +4,7 @@ import { degrees, PDFDocument } from "pdf-lib";
 import { readAll, saveBytes, type SaveOutput } from "../bytes";
 import { WorkbenchError } from "../errors";
 import { appendPages } from "../pdf/appendPages";
+import { dropUnusedPictures } from "../pdf/dropUnusedPictures";
 import { loadPdf, savePdf } from "../pdf/loadPdf";
 import type { PdfSource } from "../pdf/unlock";
 
@@ -22,6 +23,7 @@ export const extractPages = async (input: Input & { ranges: PageRange[] }) => {
   const chosen = ranges.flatMap(({ first, last }) =>
     pages.slice(first - 1, last),
   );
+  chosen.forEach(dropUnusedPictures);
   const extract = await PDFDocument.create({ updateMetadata: false });
   appendPages(extract, document, [...new Set(chosen)]);
   await saveBytes(save, ".pdf", await savePdf(extract));

@@ -12,8 +12,9 @@ export const startMerge = (
   entries: FileEntry[],
   tool: { title: TextKey; suffix?: string },
 ) =>
-  startTool(entries.slice(0, 1), {
+  startTool(entries, {
     ...tool,
+    isCombined: true,
     run: async ({ save, onProgress }, signal) => {
       const sources = await Promise.all(
         entries.map(({ path }) => toolSource(path)),
