@@ -20,6 +20,7 @@ module.exports = {
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: ["<rootDir>/tests/support/setup.ts"],
+  transform: { "\\.mjs$": "babel-jest" },
   transformIgnorePatterns: [`/node_modules/(?!${untranspiled.join("|")})`],
   testTimeout: 60_000,
 };
