@@ -1,3 +1,4 @@
+import NetInfo from "@react-native-community/netinfo";
 import { File, Paths } from "expo-file-system";
 import { addEventListener, getInitialURL } from "expo-linking";
 import { getItemAsync, setItemAsync } from "expo-secure-store";
@@ -6,8 +7,12 @@ import type { Device } from "@/remote/types";
 
 const TOKEN_KEY = "serverToken";
 
+// By default NetInfo looks for the internet by calling a third party.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
 export const device: Device = {
   defaultAddress: "",
+  hasNetwork: async () => (await NetInfo.refresh()).isConnected !== false,
   readToken: () => getItemAsync(TOKEN_KEY),
   writeToken: (token) => setItemAsync(TOKEN_KEY, token),
   forgetLink: () => {},

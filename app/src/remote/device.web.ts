@@ -5,6 +5,7 @@ const TOKEN_KEY = "rightclick.serverToken";
 /** A browser has no keychain, so the token stays in this origin's own storage. */
 export const device: Device = {
   defaultAddress: location.origin,
+  hasNetwork: async () => navigator.onLine,
   readToken: async () => localStorage.getItem(TOKEN_KEY),
   writeToken: async (token) => localStorage.setItem(TOKEN_KEY, token),
   onLink: async (listener) => {

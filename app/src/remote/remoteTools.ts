@@ -7,7 +7,7 @@ import type { Task } from "@/files/types";
 import { platformFiles } from "@/files/volumes/platformFiles";
 import { device } from "@/remote/device";
 import { isRemoteError, parseBody, RemoteError } from "@/remote/errors";
-import { hasNetwork, request, withPatience } from "@/remote/request";
+import { request, withPatience } from "@/remote/request";
 import { loadServer } from "@/remote/server";
 import type { RemoteTools, Server, Upload } from "@/remote/types";
 
@@ -42,7 +42,7 @@ const check = async () => {
   return queryClient.fetchQuery({
     queryKey: ["health", server],
     queryFn: () => probe(server),
-    staleTime: (await hasNetwork()) ? PROBE_LIFE_MS : 0,
+    staleTime: (await device.hasNetwork()) ? PROBE_LIFE_MS : 0,
   });
 };
 

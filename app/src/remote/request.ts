@@ -1,23 +1,17 @@
-import NetInfo from "@react-native-community/netinfo";
 import axios, { type AxiosRequestConfig, isAxiosError } from "axios";
 import { v4 as uuid } from "uuid";
 import { queryClient } from "@/common/queryClient";
+import { device } from "@/remote/device";
 import { isRemoteError, RemoteError, refusalOf } from "@/remote/errors";
 import type { Server } from "@/remote/types";
 
 const TIMEOUT_MS = 60_000;
 const MAX_WAITS = 10;
 
-// By default NetInfo looks for the internet by calling a third party.
-NetInfo.configure({ reachabilityShouldRun: () => false });
-
-export const hasNetwork = async () =>
-  (await NetInfo.refresh()).isConnected !== false;
-
 const explain = async (error: unknown) => {
   if (!isAxiosError<ArrayBuffer>(error) || axios.isCancel(error)) return error;
   if (error.response?.status) return refusalOf(error.response);
-  if (!(await hasNetwork())) return new RemoteError("offline");
+  if (!(await device.hasNetwork())) return new RemoteError("offline");
   return new RemoteError(
     error.code === "ETIMEDOUT" ? "timeout" : "unreachable",
   );
@@ -29,7 +23,9 @@ export const request = async (
   config: AxiosRequestConfig,
 ) => {
   if (!address)
-    throw new RemoteError((await hasNetwork()) ? "noAddress" : "offline");
+    throw new RemoteError(
+      (await device.hasNetwork()) ? "noAddress" : "offline",
+    );
   try {
     const { data } = await axios.request<ArrayBuffer>({
       baseURL: address,

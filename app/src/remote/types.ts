@@ -23,6 +23,8 @@ export interface RemoteTools {
 export interface Device {
   /** Used until the user sets another. */
   defaultAddress: string;
+  /** Any network counts: the server may be on one that has no internet. */
+  hasNetwork: () => Promise<boolean>;
   readToken: () => Promise<string | null>;
   writeToken: (token: string) => Promise<void>;
   /** Reports the link that opened the app, and each later one. */

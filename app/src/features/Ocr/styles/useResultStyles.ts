@@ -15,7 +15,7 @@ export const useResultStyles = makeStyles(({ colors, layout }) => {
       ...(layout.isWide && {
         gap: layout.padding,
         padding: layout.padding,
-        paddingTop: 0,
+        paddingTop: 4,
       }),
     },
     side: {

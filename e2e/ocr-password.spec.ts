@@ -1,0 +1,21 @@
+import { runOn } from "./support/media";
+import { scanOf, textPane } from "./support/ocr";
+import { expect, test } from "./support/test";
+
+test("an encrypted PDF asks for its password each time it is opened", async ({
+  app,
+  page,
+}) => {
+  const plain = await scanOf(["Salary review", "Second sheet"]);
+  await app.start({
+    "pay.pdf": runOn(plain, "qpdf --encrypt sesame owner 256 -- in -"),
+  });
+  await app.run("pay.pdf", "Extract Text");
+  await page.getByLabel("Password", { exact: true }).fill("sesame");
+  await app.button("OK").click();
+  await expect(textPane(page)).toContainText(/Salary review.*Second sheet/s);
+
+  await app.button("Back").click();
+  await app.run("pay.pdf", "Extract Text");
+  await expect(page.getByLabel("Password", { exact: true })).toBeVisible();
+});
