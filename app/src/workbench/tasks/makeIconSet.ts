@@ -52,6 +52,9 @@ const FILES: Record<IconPlatform, (painter: IconPainter) => IconFiles> = {
   }),
 };
 
+const toBytes = (file: IconFiles[string]) =>
+  typeof file === "string" ? new TextEncoder().encode(file) : file;
+
 export const makeIconSet = async (input: Input) => {
   const { source, platforms, save, onProgress } = input;
   const picture = await decodeImage(source);
@@ -62,11 +65,12 @@ export const makeIconSet = async (input: Input) => {
   const largest = redraw(picture, fitWithin(picture, ICON_SOURCE_SIDE));
   const painter = createIconPainter(largest.transferToImageBitmap());
   for (const [index, platform] of platforms.entries()) {
-    for (const [path, file] of Object.entries(FILES[platform](painter))) {
-      const bytes =
-        typeof file === "string" ? new TextEncoder().encode(file) : await file;
-      await saveBytes(save, `${platform}/${path}`, bytes);
-    }
+    const files = Object.entries(FILES[platform](painter));
+    await Promise.all(
+      files.map(async ([path, file]) =>
+        saveBytes(save, `${platform}/${path}`, await toBytes(file)),
+      ),
+    );
     onProgress?.((index + 1) / platforms.length);
   }
 };
