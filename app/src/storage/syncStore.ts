@@ -1,7 +1,8 @@
-import { replaceFile } from "@/files/output";
-import { joinPath, isInTrash, nameOf } from "@/files/paths";
 import { FileError } from "@/files/errors";
-import { exists, readText } from "@/files/read";
+import { replaceFile } from "@/files/output";
+import { isInTrash, joinPath, nameOf } from "@/files/paths";
+import { exists } from "@/files/read";
+import { fileSource } from "@/workbench/fileSource";
 
 /** Where the settings file is kept. Both calls throw if that is out of reach. */
 export interface SyncStore {
@@ -21,7 +22,10 @@ export const folderSyncStore = (folder: string): SyncStore => {
       if (isInTrash(folder) || !(await exists(folder))) {
         throw new FileError("notFound", nameOf(folder));
       }
-      return (await exists(path)) ? readText(path) : null;
+      if (!(await exists(path))) return null;
+      // A cloud provider may report no size, which `fileSource` makes up for.
+      const { size, read } = await fileSource(path);
+      return new TextDecoder().decode(await read(0, size));
     },
     write: (json) => replaceFile(path, json, { keepOld: false }),
   };

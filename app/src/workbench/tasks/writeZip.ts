@@ -1,6 +1,17 @@
-import { ZipWriter } from "@zip.js/zip.js/lib/zip-core.js";
+import {
+  type Reader,
+  Uint8ArrayReader,
+  ZipWriter,
+} from "@zip.js/zip.js/lib/zip-core.js";
+import chunk from "lodash/chunk";
 
-import type { ByteSource, ReportProgress, WriteBytes } from "../bytes";
+import {
+  type ByteSource,
+  CHUNK_SIZE,
+  readAll,
+  type ReportProgress,
+  type WriteBytes,
+} from "../bytes";
 import { isWorthDeflating } from "../zip/isWorthDeflating";
 import { chunkedSink, SourceReader } from "../zip/zipStreams";
 
@@ -24,6 +35,16 @@ const AES_256 = 3;
 /** Deflate at level 0, since readers that stream refuse a streamed "stored" entry. */
 const AS_IT_IS = { compressionMethod: 8, level: 0 };
 
+const FILES_AT_ONCE = 16;
+
+/** Small files spend their time waiting for the drive, so they are read together. */
+const readerOf = async ({ source }: ZipItem) => {
+  if (!source) return undefined;
+  return source.size < CHUNK_SIZE
+    ? new Uint8ArrayReader(await readAll(source))
+    : new SourceReader(source);
+};
+
 /** Streams a ZIP, in AES-256 if it has a password. */
 export const writeZip = async ({
   items,
@@ -35,13 +56,14 @@ export const writeZip = async ({
   const total = items.reduce((sum, { source }) => sum + (source?.size ?? 0), 0);
   let done = 0;
 
-  for (const { path, modifiedAt, source } of items) {
+  const add = async (
+    { path, modifiedAt, source }: ZipItem,
+    reader?: Reader<unknown>,
+  ) => {
     const lastModDate = new Date(modifiedAt ?? Date.now());
-    if (!source) {
-      await zip.add(path, undefined, { directory: true, lastModDate });
-      continue;
-    }
-    await zip.add(path, new SourceReader(source), {
+    if (!source)
+      return zip.add(path, undefined, { directory: true, lastModDate });
+    await zip.add(path, reader, {
       ...(!(await isWorthDeflating(source)) && AS_IT_IS),
       lastModDate,
       password,
@@ -49,6 +71,11 @@ export const writeZip = async ({
       onprogress: (read) => onProgress((done + read) / total),
     });
     done += source.size;
+  };
+
+  for (const batch of chunk(items, FILES_AT_ONCE)) {
+    const readers = await Promise.all(batch.map(readerOf));
+    for (const [at, item] of batch.entries()) await add(item, readers[at]);
   }
   await zip.close();
 };

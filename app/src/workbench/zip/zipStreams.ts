@@ -8,17 +8,30 @@ import {
 } from "../bytes";
 import { concatBytes } from "../binary";
 
+const READ_AHEAD = 128 * 1024;
+
 // A task already has a worker to itself.
 configure({ useWebWorkers: false, chunkSize: CHUNK_SIZE });
 
+/** Reads ahead, so that an archive's many small entries share one read. */
 export class SourceReader extends Reader<ByteSource> {
+  private ahead:
+    { start: number; end: number; bytes: Promise<Bytes> } | undefined;
+
   constructor(private readonly source: ByteSource) {
     super(source);
     this.size = source.size;
   }
 
-  override readUint8Array(offset: number, length: number) {
-    return this.source.read(offset, length);
+  override async readUint8Array(offset: number, length: number) {
+    const end = Math.min(offset + length, this.size);
+    if (!this.ahead || offset < this.ahead.start || end > this.ahead.end) {
+      const upTo = Math.min(Math.max(end, offset + READ_AHEAD), this.size);
+      const bytes = this.source.read(offset, upTo - offset);
+      this.ahead = { start: offset, end: upTo, bytes };
+    }
+    const { start, bytes } = this.ahead;
+    return (await bytes).slice(offset - start, end - start);
   }
 }
 

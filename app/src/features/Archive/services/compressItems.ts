@@ -1,4 +1,5 @@
 import { t } from "i18next";
+import chunk from "lodash/chunk";
 import type { Selection } from "@/actions/types";
 import { showToast } from "@/common/toast/toast";
 import { freeName, nameKey, splitName } from "@/files/names";
@@ -11,6 +12,8 @@ import { fileSource } from "@/workbench/fileSource";
 import { runTask } from "@/workbench/runTask";
 import type { ZipItem } from "@/workbench/tasks/writeZip";
 
+const STATS_AT_ONCE = 200;
+
 /** Search results come from many folders, so two may share a name. */
 const listItems = async (paths: string[], signal: AbortSignal) => {
   const items: ZipItem[] = [];
@@ -20,12 +23,13 @@ const listItems = async (paths: string[], signal: AbortSignal) => {
     const name = freeName(top.name, taken, top.isDir);
     taken.add(nameKey(name));
     const inside = top.isDir ? await listTree(path, signal) : [];
-    for (const entry of [top, ...inside]) {
-      items.push({
+    for (const batch of chunk([top, ...inside], STATS_AT_ONCE)) {
+      const described = batch.map(async (entry) => ({
         path: name + entry.path.slice(path.length),
         modifiedAt: entry.modifiedAt,
         source: entry.isDir ? null : await fileSource(entry.path),
-      });
+      }));
+      items.push(...(await Promise.all(described)));
     }
   }
   return items;

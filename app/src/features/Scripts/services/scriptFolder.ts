@@ -1,5 +1,6 @@
 import { t } from "i18next";
-import { FileError } from "@/files/errors";
+import { sourceUpTo } from "@/features/QuickActions/services/sourceUpTo";
+import { FileError, isFileError } from "@/files/errors";
 import { bringIn } from "@/files/moves/arrivals";
 import { nameKey } from "@/files/names";
 import { createFolder, replaceFile } from "@/files/output";
@@ -14,7 +15,6 @@ import {
   exists,
   listFolder,
   occupantsOf,
-  readBytes,
   readChunks,
   statEntry,
 } from "@/files/read";
@@ -118,16 +118,18 @@ export const openScriptFolder = (
       (await listFolder(at(path))).map(({ name, isDir }) => ({ name, isDir })),
 
     stat: async (path) => {
-      if (!(await exists(at(path)))) return null;
-      const { name, isDir, size, modifiedAt } = await statEntry(at(path));
-      return { name, isDir, size, modifiedAt };
+      try {
+        const { name, isDir, size, modifiedAt } = await statEntry(at(path));
+        return { name, isDir, size, modifiedAt };
+      } catch (error) {
+        if (isFileError(error, "notFound")) return null;
+        throw error;
+      }
     },
 
     read: async (path) => {
-      const { name, size } = await statEntry(at(path));
-      if (size <= MAX_READ_MEGABYTES * 1e6) return readBytes(at(path));
-      const megabytes = MAX_READ_MEGABYTES;
-      throw new Error(t("quickActions.tooLarge", { name, megabytes }));
+      const { size, read } = await sourceUpTo(MAX_READ_MEGABYTES, at(path));
+      return read(0, size);
     },
 
     write: async (path, bytes) => write(itemAt(path), bytes),

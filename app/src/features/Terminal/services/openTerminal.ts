@@ -52,10 +52,13 @@ const handOver = async (id: TerminalId, folder: string) => {
   };
 
   if (plan.by === "nothing") throw new Error(t(`terminal.${plan.because}`));
-  if (plan.by === "link")
-    return Linking.openURL(plan.url).catch(explainFailure);
-  if (plan.by === "intent") {
-    return runInAndroidTerminal(plan.command).catch(explainFailure);
+  if (plan.by !== "clipboard") {
+    await (
+      plan.by === "link"
+        ? Linking.openURL(plan.url)
+        : runInAndroidTerminal(plan.command)
+    ).catch(explainFailure);
+    return;
   }
   await copyText(
     plan.command,
