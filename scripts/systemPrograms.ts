@@ -29,7 +29,6 @@ const programsByPackage = {
   "libheif-examples": ["heif-enc"],
   nginx,
   "p7zip-full": ["7z"],
-  "p7zip-full": ["7z"],
   "poppler-utils": ["pdftotext"],
   "python3-pip": ["pip3"],
   qpdf: ["qpdf"],
