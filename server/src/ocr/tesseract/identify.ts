@@ -3,7 +3,7 @@ import { aspectOf, type Ribbon } from "@/ocr/ribbon";
 import { wordsIn } from "@/ocr/runs";
 import { type Guess, probesOf, type TriedGuess } from "@/ocr/tesseract/guess";
 import type { Language } from "@/ocr/tesseract/languages";
-import { quantile, sumOf } from "@/ocr/tesseract/statistics";
+import { sumOf } from "@/ocr/tesseract/statistics";
 import { isWellRead, shareRead } from "@/ocr/tesseract/suspects";
 import type { Raster } from "@/pixels/raster";
 import type { Workers } from "@/workers/pool";
@@ -26,33 +26,20 @@ const SURE_OF_COMMON_SCRIPT = 0.65;
 const GOOD_FIT = 0.68;
 /** Enough if the detector names the same script. */
 const FAIR_FIT = 0.4;
+/** A reading that explains less of a page than this is junk. */
+const MIN_SHARE_READ = 0.12;
+/** In heights of a line: less than this may be a logo or a signature. */
+const MIN_UNKNOWN_LENGTH = 12;
 
 const CJK_SCRIPTS = ["Chinese", "Japanese"];
 
+/** Most scripts that an engine lacks come out as a stray ideograph or two. */
 const hasReadCjk = ({ runs }: Reading) =>
-  wordsIn(runs).some(
+  wordsIn(runs).filter(
     (word) =>
       isWellRead(word) &&
       /[\p{Script=Han}\p{Script=Hiragana}]/u.test(word.text),
-  );
-
-/** Whether nearly all of the page is long, even lines that nothing could read. */
-const isUnreadPrint = (suspects: Ribbon[], { lines, runs }: Reading) => {
-  const isLong = (line: Ribbon) => aspectOf(line) >= 7;
-  const long = suspects.filter(isLong);
-  const height = quantile(
-    long.map((line) => line.height),
-    0.5,
-  );
-  const even = long.filter(
-    (line) => Math.abs(line.height - height) < 0.25 * height,
-  );
-  return (
-    even.length >= 2 &&
-    shareRead(lines, wordsIn(runs)) < 0.2 &&
-    sumOf(even, aspectOf) > 0.7 * sumOf(lines.filter(isLong), aspectOf)
-  );
-};
+  ).length >= 4;
 
 /** Asks Tesseract's script detector, and holds its answer against trial readings. */
 export const identify = async (
@@ -63,10 +50,16 @@ export const identify = async (
     page,
     ribbons: probesOf(suspects, 8, 16),
   });
+  const suspectLength = sumOf(suspects, aspectOf);
+  const isJunk =
+    suspectLength >= MIN_UNKNOWN_LENGTH &&
+    shareRead(first.lines, wordsIn(first.runs)) < MIN_SHARE_READ;
   const isCjk = CJK_SCRIPTS.includes(name);
   const isSure =
     confidence >=
-    (isCjk || name === "Latin" ? SURE_OF_COMMON_SCRIPT : SURE_OF_SCRIPT);
+    (isCjk || (name === "Latin" && !isJunk)
+      ? SURE_OF_COMMON_SCRIPT
+      : SURE_OF_SCRIPT);
   if (isSure && (name === "Latin" || (isCjk && hasReadCjk(first)))) return {};
 
   const likely = languages.filter(({ script = name }) => script === name);
@@ -79,16 +72,11 @@ export const identify = async (
   }
 
   if (!isWriting || hasReadCjk(first)) return {};
-  // Stray texture on a page that is mostly read must not cost it any words.
-  const isMajor = sumOf(suspects, aspectOf) > sumOf(first.lines, aspectOf) / 2;
-  const isUnknown = !likely.some(({ script }) => script);
-  if (
-    isUnknown &&
-    isSure &&
-    (isMajor || isCjk || confidence >= 2 * SURE_OF_SCRIPT)
-  )
+  // A few odd lines on a page that is mostly read must not cost it any words.
+  const isMajor = suspectLength > sumOf(first.lines, aspectOf) / 2;
+  const isNamed =
+    isSure && (isMajor || isCjk || confidence >= 2 * SURE_OF_SCRIPT);
+  if (isNamed && !likely.some(({ script }) => script))
     return { unreadScript: `what looks like the ${name} script` };
-  return isUnreadPrint(suspects, first)
-    ? { unreadScript: "an unknown script or in handwriting" }
-    : {};
+  return isJunk ? { unreadScript: "an unknown script or in handwriting" } : {};
 };
