@@ -2,7 +2,7 @@ import { z } from "zod";
 import { defineCollection, type Stored } from "@/storage/collection";
 
 /** An app's size is not among its fields: it is measured when it is shown. */
-export const linkedAppSchema = z.object({
+const linkedAppSchema = z.object({
   name: z.string(),
   /** Its folders, caches and logs. */
   paths: z.array(z.string()),

@@ -12,7 +12,7 @@ export interface SyncStore {
   write: (json: string) => Promise<void>;
 }
 
-export const SYNC_FILE_NAME = "right-click-settings.json";
+const SYNC_FILE_NAME = "right-click-settings.json";
 
 /** Any folder of any source, such as one that a cloud drive keeps in step. */
 export const folderSyncStore = (folder: string): SyncStore => {

@@ -12,7 +12,7 @@ export const sync = defineStrings({
     lastAt: "Last synced {{time}}",
     failed: "Nothing was synced. {{reason}}",
     damaged:
-      "“{{name}}” is damaged. Restore it, or delete it to start it again from this device.",
+      "The settings file in the sync folder is damaged. Restore it, or delete it to start it again from this device.",
     newerVersion:
       "A newer version of the app wrote the settings file. Update this one.",
   },
@@ -28,7 +28,7 @@ export const sync = defineStrings({
     lastAt: "Última vez: {{time}}",
     failed: "No se sincronizó nada. {{reason}}",
     damaged:
-      "«{{name}}» está dañado. Restáuralo, o elimínalo para crearlo de nuevo desde este dispositivo.",
+      "El archivo de ajustes de la carpeta está dañado. Restáuralo, o elimínalo para crearlo de nuevo desde este dispositivo.",
     newerVersion:
       "Una versión más reciente de la app escribió el archivo de ajustes. Actualiza esta.",
   },

@@ -14,6 +14,7 @@ import { favourites } from "@/storage/favourites";
 import { seedFiles } from "../../support/files";
 
 jest.mock("@/files/share");
+jest.mock("@/features/FilePicker/services/pick", () => ({}));
 onFileChanges(followFavourites);
 
 const menuLabels = () => favouriteActions().map(({ label }) => label.text);
@@ -47,6 +48,7 @@ test("another device's folder says that it is not here", async () => {
 });
 
 test("an app opens by its link, or else by the share sheet", async () => {
+  jest.mocked(Linking.openURL).mockResolvedValue(true);
   await openFavourite(app("notes://new"));
   expect(Linking.openURL).toHaveBeenCalledWith("notes://new");
 

@@ -4,8 +4,8 @@ import sumBy from "lodash/sumBy";
 import { freeName, nameKey, splitName } from "@/files/names";
 import type { ZipEntry } from "@/workbench/tasks/openZip";
 
-export const MAX_GIGABYTES = 10;
-export const MAX_ITEMS = 100_000;
+const MAX_GIGABYTES = 10;
+const MAX_ITEMS = 100_000;
 
 /** Where macOS keeps the Finder's own data about each file. */
 const FINDER_FOLDER = "__MACOSX";

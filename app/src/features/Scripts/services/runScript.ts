@@ -7,7 +7,7 @@ import { changeScriptState, type Script } from "@/storage/scripts";
 import { runTask } from "@/workbench/runTask";
 import type { ScriptInput } from "@/workbench/scripts/types";
 
-export const TIME_LIMIT_SECONDS = 60;
+const TIME_LIMIT_SECONDS = 60;
 
 /** As `timeout` and Ctrl-C end a command. */
 const TIMED_OUT = 124;

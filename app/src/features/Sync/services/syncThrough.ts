@@ -6,7 +6,7 @@ import { favourites } from "@/storage/favourites";
 import { menuItems } from "@/storage/menuItems";
 import { scripts } from "@/storage/scripts";
 import { sizeTemplates } from "@/storage/sizeTemplates";
-import { SYNC_FILE_NAME, type SyncStore } from "@/storage/syncStore";
+import type { SyncStore } from "@/storage/syncStore";
 import { templates } from "@/storage/templates";
 
 /** Goes up whenever a synced record gains or changes a field. */
@@ -24,7 +24,7 @@ const orDamaged = <Value>(read: () => Value) => {
   try {
     return read();
   } catch (cause) {
-    throw new Error(t("sync.damaged", { name: SYNC_FILE_NAME }), { cause });
+    throw new Error(t("sync.damaged"), { cause });
   }
 };
 
