@@ -35,6 +35,7 @@ export const TopBar = ({ title, subtitle, leading, actions }: TopBarProps) => {
       <View style={styles.titles}>
         <Text
           role="heading"
+          aria-level={1}
           variant="titleLarge"
           numberOfLines={1}
           style={styles.title}

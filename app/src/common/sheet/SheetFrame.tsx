@@ -1,4 +1,4 @@
-import { useRef } from "react";
+import { memo, useRef } from "react";
 import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
@@ -49,76 +49,73 @@ const useStyles = makeStyles(({ colors }) => ({
   },
 }));
 
-export const SheetFrame = ({
-  label,
-  content,
-  anchor,
-  isOpen,
-}: Sheet & { isOpen: boolean }) => {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const window = useWindowDimensions();
-  const panel = useRef<View>(null);
-  const { drag, backdropStyle, panelStyle } = useSheetMotion(
-    isOpen,
-    Boolean(anchor),
-  );
-  useSheetFocus(panel, isOpen);
-  useBackHandler(isOpen, closeSheet);
+export const SheetFrame = memo(
+  ({ label, content, anchor, isOpen }: Sheet & { isOpen: boolean }) => {
+    const styles = useStyles();
+    const insets = useSafeAreaInsets();
+    const window = useWindowDimensions();
+    const panel = useRef<View>(null);
+    const { drag, backdropStyle, panelStyle } = useSheetMotion(Boolean(anchor));
+    useSheetFocus(panel, isOpen);
+    useBackHandler(isOpen, closeSheet);
 
-  const width = Math.min(POPUP_WIDTH, window.width - 2 * EDGE);
-  const placement = anchor
-    ? [
-        styles.popup,
-        { width, marginLeft: Math.min(anchor.x, window.width - width - EDGE) },
-      ]
-    : [styles.sheet, { paddingBottom: insets.bottom + EDGE }];
-  // A pop-up's spacer shrinks, which lifts it just enough to stay on screen.
-  const spacer = anchor
-    ? { height: anchor.y, flexShrink: 1 }
-    : [styles.spacer, { marginTop: insets.top }];
+    const width = Math.min(POPUP_WIDTH, window.width - 2 * EDGE);
+    const placement = anchor
+      ? [
+          styles.popup,
+          {
+            width,
+            marginLeft: Math.min(anchor.x, window.width - width - EDGE),
+          },
+        ]
+      : [styles.sheet, { paddingBottom: insets.bottom + EDGE }];
+    // A pop-up's spacer shrinks, which lifts it just enough to stay on screen.
+    const spacer = anchor
+      ? { height: anchor.y, flexShrink: 1 }
+      : [styles.spacer, { marginTop: insets.top }];
 
-  return (
-    <View
-      aria-hidden={!isOpen}
-      inert={!isOpen}
-      pointerEvents={isOpen ? "auto" : "none"}
-      style={StyleSheet.absoluteFill}
-    >
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        onPress={closeSheet}
-        onContextMenu={(event) => event.preventDefault()}
+    return (
+      <View
+        aria-hidden={!isOpen}
+        inert={!isOpen}
+        pointerEvents={isOpen ? "auto" : "none"}
         style={StyleSheet.absoluteFill}
       >
-        {!anchor && <Animated.View style={[styles.dimmed, backdropStyle]} />}
-      </Pressable>
-      <KeyboardAvoidingView
-        behavior="padding"
-        pointerEvents="box-none"
-        style={styles.fill}
-      >
-        <View pointerEvents="none" style={spacer} />
-        <Animated.View
-          ref={panel}
-          role="dialog"
-          aria-label={label}
-          aria-modal={isOpen}
+        <Pressable
+          aria-hidden
           tabIndex={-1}
-          onAccessibilityEscape={closeSheet}
-          style={[styles.panel, placement, panelStyle]}
+          onPress={closeSheet}
+          onContextMenu={(event) => event.preventDefault()}
+          style={StyleSheet.absoluteFill}
         >
-          {!anchor && (
-            <GestureDetector gesture={drag}>
-              <View style={styles.grip}>
-                <View style={styles.gripBar} />
-              </View>
-            </GestureDetector>
-          )}
-          {content}
-        </Animated.View>
-      </KeyboardAvoidingView>
-    </View>
-  );
-};
+          {!anchor && <Animated.View style={[styles.dimmed, backdropStyle]} />}
+        </Pressable>
+        <KeyboardAvoidingView
+          behavior="padding"
+          pointerEvents="box-none"
+          style={styles.fill}
+        >
+          <View pointerEvents="none" style={spacer} />
+          <Animated.View
+            ref={panel}
+            role="dialog"
+            aria-label={label}
+            aria-modal={isOpen}
+            tabIndex={-1}
+            onAccessibilityEscape={closeSheet}
+            style={[styles.panel, placement, panelStyle]}
+          >
+            {!anchor && (
+              <GestureDetector gesture={drag}>
+                <View style={styles.grip}>
+                  <View style={styles.gripBar} />
+                </View>
+              </GestureDetector>
+            )}
+            {content}
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </View>
+    );
+  },
+);

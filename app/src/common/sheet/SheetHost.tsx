@@ -1,21 +1,39 @@
-import { type PropsWithChildren, useDeferredValue } from "react";
+import { type PropsWithChildren, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { SheetFrame } from "@/common/sheet/SheetFrame";
 import { useSheet } from "@/common/sheet/sheetStore";
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });
 
+/** Turns true once a frame has been painted, and false at once. */
+const useAfterPaint = (isOn: boolean) => {
+  const [wasPainted, setPainted] = useState(false);
+
+  useEffect(() => {
+    if (!isOn) return;
+    let frame = requestAnimationFrame(() => {
+      frame = requestAnimationFrame(() => setPainted(true));
+    });
+    return () => {
+      cancelAnimationFrame(frame);
+      setPainted(false);
+    };
+  }, [isOn]);
+
+  return isOn && wasPainted;
+};
+
 /** Draws the sheet over the app. It is no native modal, so what it starts can present one at once. */
 export const SheetHost = ({ children }: PropsWithChildren) => {
   const { sheet, serial, isOpen } = useSheet();
-  // Covering restyles the whole screen, which can wait for the sheet's first frame.
-  const isCovered = useDeferredValue(isOpen) && isOpen;
+  // Handing over the focus restyles the whole screen, so it waits for the sheet's first frame.
+  const hasFocus = useAfterPaint(isOpen);
   return (
     <>
-      <View aria-hidden={isCovered} inert={isCovered} style={styles.fill}>
+      <View aria-hidden={hasFocus} inert={hasFocus} style={styles.fill}>
         {children}
       </View>
-      {sheet && <SheetFrame key={serial} {...sheet} isOpen={isOpen} />}
+      {sheet && <SheetFrame key={serial} {...sheet} isOpen={hasFocus} />}
     </>
   );
 };

@@ -43,7 +43,12 @@ export const useSheetFocus: typeof Native.useSheetFocus = (
     addEventListener("keydown", typeIntoField, true);
     return () => {
       removeEventListener("keydown", typeIntoField, true);
-      opener?.focus({ preventScroll: true });
+      // A dialog or a screen that the sheet opened may have taken the focus.
+      if (
+        document.activeElement?.contains(sheet) ||
+        sheet.contains(document.activeElement)
+      )
+        opener?.focus({ preventScroll: true });
     };
   }, [panelRef, isOpen]);
 };

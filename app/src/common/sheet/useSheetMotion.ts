@@ -6,26 +6,35 @@ import {
   withSpring,
   withTiming,
 } from "react-native-reanimated";
-import { closeSheet } from "@/common/sheet/sheetStore";
+import { closeSheet, useSheet } from "@/common/sheet/sheetStore";
 
 const SPRING = { duration: 250, dampingRatio: 1 };
+/** A spring sets off slowly, so it starts with the sheet already in sight. */
+const FIRST_FRAME = 0.8;
 const CLOSE_MS = 160;
 const SHEET_RISE = 120;
 const POPUP_RISE = -6;
 /** A drag dismisses if, at its speed, it would pass this many points in a tenth of a second. */
 const DISMISS_DISTANCE = 100;
 
-export const useSheetMotion = (isOpen: boolean, isPopup: boolean) => {
+export const useSheetMotion = (isPopup: boolean) => {
   const hidden = useSharedValue(1);
   const dragged = useSharedValue(0);
 
+  // It follows the store itself, so that the first frame waits for no render.
   useEffect(() => {
-    if (!isOpen) return;
-    hidden.set(withSpring(0, SPRING));
-    return () => {
-      hidden.set(withTiming(1, { duration: CLOSE_MS }));
+    const enter = () => {
+      dragged.set(0);
+      hidden.set(FIRST_FRAME);
+      hidden.set(withSpring(0, SPRING));
     };
-  }, [isOpen, hidden]);
+    if (useSheet.getState().isOpen) enter();
+    return useSheet.subscribe(({ isOpen }, before) => {
+      if (isOpen === before.isOpen) return;
+      if (isOpen) return enter();
+      hidden.set(withTiming(1, { duration: CLOSE_MS }));
+    });
+  }, [hidden, dragged]);
 
   const drag = useMemo(
     () =>

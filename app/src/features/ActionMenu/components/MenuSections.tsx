@@ -36,14 +36,14 @@ export const MenuSections = ({
   return sections.map(({ section, entries }) => {
     const label = t(`menu.sections.${section}`);
     const items = (
-      <MenuItems
-        key={section}
-        label={label}
-        entries={entries}
-        onChoose={onChoose}
-      />
+      <MenuItems label={label} entries={entries} onChoose={onChoose} />
     );
-    if (section === "pinned") return items;
+    if (section === "pinned")
+      return (
+        <View key={section} style={styles.pinned}>
+          {items}
+        </View>
+      );
     const isOpen = section === openGroup;
     return (
       <View key={section} style={styles.group}>

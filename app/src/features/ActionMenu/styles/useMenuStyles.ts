@@ -11,6 +11,11 @@ export const useMenuStyles = makeStyles(({ colors }) => ({
   summary: { color: colors.onSurfaceVariant },
   filter: { marginHorizontal: 12, marginVertical: 8 },
   items: { paddingHorizontal: 8 },
+  pinned: {
+    marginBottom: 8,
+    borderRadius: 12,
+    backgroundColor: colors.primaryContainer,
+  },
   group: {
     borderTopWidth: 1,
     borderColor: colors.outlineVariant,

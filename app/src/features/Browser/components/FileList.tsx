@@ -29,6 +29,9 @@ interface FileListProps {
   footer?: ReactElement;
 }
 
+/** In points. Enough that a fling meets no blank rows. */
+const DRAW_AHEAD = 750;
+
 const pathOf = ({ path }: FileEntry) => path;
 /** New items at the top should push the others down, not hide above them. */
 const NO_ANCHORING = { disabled: true };
@@ -89,6 +92,7 @@ export const FileList = ({
           ref={listRef}
           data={shown}
           numColumns={columns}
+          drawDistance={DRAW_AHEAD}
           keyExtractor={pathOf}
           renderItem={renderItem}
           ListEmptyComponent={empty}

@@ -1,14 +1,8 @@
 import { type MouseEvent, useMemo } from "react";
 import { Gesture, PointerType } from "react-native-gesture-handler";
 import type { Selection } from "@/actions/types";
-import {
-  openSheet,
-  type Point,
-  prepareSheet,
-  type Sheet,
-  useSheet,
-} from "@/common/sheet/sheetStore";
-import { acknowledgeHold } from "@/features/Browser/services/pressFeedback";
+import { openSheet, type Point } from "@/common/sheet/sheetStore";
+import { createMenuHold } from "@/features/Browser/services/menuHold";
 import { browserMenu } from "@/features/Browser/services/selections";
 import { settings } from "@/storage/settings";
 
@@ -19,8 +13,6 @@ interface Touch extends Point {
 }
 
 const LONG_PRESS_MS = 400;
-/** By now a press is neither a tap nor a scroll, so the menu is worth laying out. */
-const PREPARE_MS = 180;
 
 /** Long-press, two-finger tap and right-click over a whole list. `selectionAt` must keep its identity. */
 export const useMenuTriggers = (selectionAt: (point: Point) => Selection) => {
@@ -29,47 +21,25 @@ export const useMenuTriggers = (selectionAt: (point: Point) => Selection) => {
   );
 
   const gesture = useMemo(() => {
-    let prepared: Sheet | null = null;
-    const menuFor = (touch: Touch) =>
+    const hold = createMenuHold((touch: Touch) =>
       browserMenu(
         selectionAt(touch),
         touch.pointerType === PointerType.MOUSE
           ? { x: touch.absoluteX, y: touch.absoluteY }
           : undefined,
-      );
-    const open = (sheet: Sheet) => {
-      openSheet(sheet);
-      acknowledgeHold();
-    };
-
-    let timer: ReturnType<typeof setTimeout> | undefined;
+      ),
+    );
     const longPress = Gesture.LongPress()
       .runOnJS(true)
       .minDuration(LONG_PRESS_MS)
-      .onBegin((touch) => {
-        timer = setTimeout(
-          () =>
-            useSheet.getState().isOpen ||
-            prepareSheet((prepared = menuFor(touch))),
-          PREPARE_MS,
-        );
-      })
-      .onStart((touch) => {
-        clearTimeout(timer);
-        open(prepared ?? menuFor(touch));
-      })
-      .onFinalize(() => {
-        clearTimeout(timer);
-        prepared = null;
-      });
-
+      .onBegin(hold.begin)
+      .onStart(hold.open)
+      .onFinalize(hold.end);
     const twoFingerTap = Gesture.Tap()
       .runOnJS(true)
       .enabled(hasTwoFingerTap)
       .minPointers(2)
-
-      .onStart((touch) => open(menuFor(touch)));
-
+      .onStart(hold.open);
     return Gesture.Race(longPress, twoFingerTap);
   }, [selectionAt, hasTwoFingerTap]);
 

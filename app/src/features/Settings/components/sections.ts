@@ -12,10 +12,10 @@ import { TerminalSection } from "@/features/Terminal/components/TerminalSection"
 export const sections: Record<string, ComponentType> = {
   appearance: AppearanceSection,
   menu: MenuSection,
+  server: ServerSection,
   tools: ToolsSection,
   terminal: TerminalSection,
   sync: SyncSection,
-  server: ServerSection,
   keptText: KeptTextSection,
   externalDrive: ExternalDriveSection,
 };
