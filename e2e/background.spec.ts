@@ -74,8 +74,11 @@ test("offline it needs a connection, and a refusal can be retried", async ({
   page,
 }) => {
   await app.start({ "a.jpg": SUBJECT });
+  // Ending a touch's DevTools session would tell the page that it is online.
+  await app.longPress("a.jpg");
   await goOfflineOnceLoaded(page);
-  await app.run("a.jpg", "Remove Background");
+  await app.menu.getByRole("searchbox").fill("Background");
+  await app.menuItem("Remove Background").click();
   await expect(page.getByText("Needs connection")).toBeVisible();
 
   await page.context().setOffline(false);

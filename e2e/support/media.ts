@@ -25,7 +25,7 @@ export const runOn = (input: Uint8Array, command: string, output?: string) => {
   }
 };
 
-export const magick = (args: string, input = new Uint8Array()) =>
+export const magick = (args: string, input: Uint8Array = Buffer.of()) =>
   runOn(input, `convert ${args}`);
 
 /** Red, green, blue and white quarters, from the top left, as a PNG. */
