@@ -16,21 +16,24 @@ type Input = {
   write: WriteBytes;
 };
 
-const load = async (sources: ByteSource[], password?: string) => {
+const makePdf = async ({ sources, password, pages }: Input) => {
   const pictures: Picture[] = [];
+  const sized: PageLayout[] = [];
   for (const source of sources) {
     const bytes = await readAll(source);
-    if (sniffFormat(bytes) === "pdf") return { pdf: bytes, password };
-    for await (const { picture } of picturesOf(source.name, bytes))
+    if (sniffFormat(bytes) === "pdf")
+      return toSearchablePdf(pages, { pdf: bytes, password });
+    for await (const { picture, size } of picturesOf(source.name, bytes)) {
+      const page = pages[pictures.length];
+      // A page that was not read has no size of its own, but must not be lost.
+      sized.push(
+        page.width ? page : { ...page, width: size.width, height: size.height },
+      );
       pictures.push(picture);
+    }
   }
-  return { pictures };
+  return toSearchablePdf(sized, { pictures });
 };
 
-export const makeSearchablePdf = async ({
-  sources,
-  password,
-  pages,
-  write,
-}: Input) =>
-  writeAll(write, await toSearchablePdf(pages, await load(sources, password)));
+export const makeSearchablePdf = async (input: Input) =>
+  writeAll(input.write, await makePdf(input));

@@ -88,6 +88,21 @@ test("Cancel hangs up, and the next job goes on from the first unfinished page",
   expect(await textsOf("book.pdf")).toEqual(pageTexts(12));
 });
 
+test("a job that waits behind another on the same file cancels at once", async () => {
+  standIn.delay = never;
+  const first = await start("a.png");
+  await waitFor(() => expect(standIn.calls).toHaveLength(1));
+  const second = await start("a.png", "txt");
+  await waitFor(() =>
+    expect(Object.keys(unfinishedJobs.get())).toHaveLength(2),
+  );
+  for (const id of [second, first]) {
+    cancelJob(id);
+    expect((await ended(id)).status).toBe("cancelled");
+  }
+  expect(standIn.calls).toHaveLength(1);
+});
+
 test.each(["damaged_file", "internal_error"] as const)(
   "a page refused as %s spares the others",
   async (code) => {
@@ -153,7 +168,7 @@ test("a protected PDF is read with its password, and neither is kept", async () 
     .mockResolvedValueOnce("wrong")
     .mockResolvedValueOnce("sesame");
   await read("secret.pdf", "txt");
-  expect(standIn.calls[0].fields.password).toBe("sesame");
+  expect(standIn.calls.at(-1).fields.password).toBe("sesame");
   expect((await readFiles())["secret.txt"]).toBe("page 1\n\npage 2\n");
   expect(storedRows()).toEqual([]);
   expect(await textsOf("secret.pdf")).toEqual([]);

@@ -63,7 +63,11 @@ const rereadingSchema = (total: number) =>
 const ReadAgainDialog = ({ pageCount, pageNumber, close }: ReadAgainProps) => {
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(rereadingSchema(pageCount)),
-    defaultValues: { pages: String(pageNumber), language: "", rotation: "" },
+    defaultValues: {
+      pages: String(pageNumber),
+      language: "",
+      rotation: "" as const,
+    },
   });
   const automatic = { value: "", label: t("ocr.again.automatic") };
   const options = {

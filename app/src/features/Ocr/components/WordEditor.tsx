@@ -9,7 +9,7 @@ import { IconButton } from "@/common/components/IconButton";
 import { TextField } from "@/common/components/TextField";
 import { attempt, showToast } from "@/common/toast/toast";
 import { CARD_RADIUS } from "@/context/LayoutContext";
-import { Boxes } from "@/features/Ocr/components/page/PageMarks";
+import { Veil } from "@/features/Ocr/components/page/Boxes";
 import {
   type Pictures,
   usePagePicture,
@@ -90,10 +90,12 @@ const Crop = ({ page, focus, uri }: Omit<EditorProps, "view">) => {
             preserveAspectRatio="none"
           />
         )}
-        <Boxes
+        <Veil
           boxes={boxes}
-          ink={focus.kind === "doubt" ? inks.doubt : inks.word}
-          opacity={0.16}
+          ink={inks.paper}
+          opacity={0.72}
+          width={page.width}
+          height={page.height}
         />
       </Svg>
     </View>
@@ -180,8 +182,19 @@ export const WordEditor = ({
   focus,
   pictures,
 }: Pick<EditorProps, "view" | "focus"> & { pictures: Pictures }) => {
-  const { page, picture } = usePagePicture(pictures, focus.pageNumber);
+  const { page, picture, sharpUri } = usePagePicture(
+    pictures,
+    focus.pageNumber,
+    true,
+  );
   return (
-    page && <Editor view={view} focus={focus} page={page} uri={picture?.uri} />
+    page && (
+      <Editor
+        view={view}
+        focus={focus}
+        page={page}
+        uri={sharpUri ?? picture?.uri}
+      />
+    )
   );
 };

@@ -89,9 +89,12 @@ export const cropToRegion = (page: PageLayout, region: Region): PageLayout => {
   return { ...part, blocks: part.blocks.map(withoutEmptyCells) };
 };
 
-/** An SVG path around each box. */
-export const pathAround = (boxes: Quad[]) =>
-  boxes.map((box) => `M${box.join("L")}Z`).join("");
+export const cornersOf = ([[left, top], [right, bottom]]: Region): Quad => [
+  [left, top],
+  [right, top],
+  [right, bottom],
+  [left, bottom],
+];
 
 /** An SVG view box on the boxes, with a little of the page around them. */
 export const viewBoxAround = (boxes: Quad[]) => {

@@ -12,7 +12,7 @@ import { askPdfPassword } from "@/workbench/pdfSource";
 import { openTask } from "@/workbench/runTask";
 
 /** Some of a document's pages, in the form in which they are sent. */
-export interface Part {
+interface Part {
   numbers: number[];
   upload: Upload;
   size: number;
@@ -22,7 +22,7 @@ export interface Part {
 /** All the slots together take 24 s at 2 Mbit/s, which leaves the server 36 s. */
 const SLOT_BYTES = 1_500_000;
 const SLOT_COUNT = 4;
-export const MAX_PART_BYTES = SLOT_BYTES * SLOT_COUNT;
+const MAX_PART_BYTES = SLOT_BYTES * SLOT_COUNT;
 
 const slots = new Semaphore(SLOT_COUNT);
 
@@ -57,11 +57,6 @@ export const openParts = async (
     openTask("openPagedFile", { source: { ...source, askPassword } }, signal),
   );
 
-  const format = await formatOfSource(source);
-  const pageCount =
-    format === "pdf" || format === "tiff" ? (await open()).pageCount : 1;
-  state.setState({ password });
-
   const whole = (numbers: number[]): Part => ({
     numbers,
     upload: file.path,
@@ -69,7 +64,18 @@ export const openParts = async (
     fields: { password, pages: numbers.join(",") },
   });
 
-  /** Null if these pages are too large to go together. One page always goes. */
+  const format = await formatOfSource(source);
+  const isPaged = format === "pdf" || format === "tiff";
+  // A small file's first page is on its way while the device still counts the pages.
+  const isUntried = state.getState().summaries.length === 0;
+  const firstPage =
+    isPaged && isUntried && source.size <= SLOT_BYTES
+      ? readPart(whole([1]), signal)
+      : undefined;
+  void Promise.allSettled([firstPage]);
+  const pageCount = isPaged ? (await open()).pageCount : 1;
+  state.setState({ password });
+
   const partOf = async (numbers: number[]): Promise<Part | null> => {
     if (pageCount === 1 && source.size <= MAX_PART_BYTES) return whole(numbers);
     const { cut, shrink } = await open();
@@ -88,5 +94,13 @@ export const openParts = async (
     return { numbers, upload: picture, size: picture.length };
   };
 
-  return { pageCount, partOf };
+  /** Null if these pages are too large to go together. One page always goes. */
+  const read = async (numbers: number[], hints?: OcrForm) => {
+    if (firstPage && numbers[0] === 1 && password === undefined)
+      return firstPage;
+    const part = await partOf(numbers);
+    return part && readPart(part, signal, hints);
+  };
+
+  return { pageCount, read };
 };

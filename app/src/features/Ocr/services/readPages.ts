@@ -2,12 +2,13 @@ import type { OcrForm } from "@right-click/common/api/ocr";
 import type { PageLayout } from "@right-click/common/page/layout";
 import clamp from "lodash/clamp";
 import { drainInLanes } from "@/features/Ocr/services/lanes";
-import { openParts, readPart } from "@/features/Ocr/services/parts";
+import { openParts } from "@/features/Ocr/services/parts";
 import {
   isFinished,
   isRead,
   type Reading,
 } from "@/features/Ocr/services/reading";
+import { stopIfCancelled } from "@/files/task";
 import type { Task } from "@/files/types";
 import { isRemoteError, type RemoteError } from "@/remote/errors";
 import { remoteTools } from "@/remote/remoteTools";
@@ -70,7 +71,8 @@ const readInParts = async (
   again?: Rereading,
 ) => {
   const { engine } = await remoteTools.check();
-  const { pageCount, partOf } = await openParts(reading, signal);
+  const parts = await openParts(reading, signal);
+  const { pageCount } = parts;
   await reading.begin(pageCount, engine);
 
   const waiting = again?.numbers ?? new Set(unreadNumbers(reading));
@@ -92,10 +94,8 @@ const readInParts = async (
   };
 
   const readTogether = async (numbers: number[]) => {
-    const part = await partOf(numbers);
-    if (!part) return null;
     try {
-      return await readPart(part, signal, again?.hints);
+      return await parts.read(numbers, again?.hints);
     } catch (error) {
       const mayPassAlone =
         isPageError(error) || isRemoteError(error, "timeout");
@@ -129,17 +129,24 @@ const readInParts = async (
   if (firstRefusal && !isFinished(reading.state.getState())) throw firstRefusal;
 };
 
+const whenCancelled = (signal: AbortSignal) =>
+  new Promise((resolve) => signal.addEventListener("abort", resolve));
+
 /** Reads the pages that still need it. `task.signal` must abort once the work is over. */
-export const readPages = (
+export const readPages = async (
   reading: Reading,
   task: Required<Task>,
   again?: Rereading,
-) =>
-  reading.turn.runExclusive(async () => {
-    if (!again && isFinished(reading.state.getState())) return;
-    try {
-      await readInParts(reading, task, again);
-    } finally {
-      reading.state.setState({ progress: undefined });
-    }
+) => {
+  const { turn, state } = reading;
+  const work = turn.runExclusive(async () => {
+    stopIfCancelled(task.signal);
+    if (!again && isFinished(state.getState())) return;
+    await readInParts(reading, task, again).finally(() =>
+      state.setState({ progress: undefined }),
+    );
   });
+  // Cancel must not wait for another job's turn, nor for a password.
+  await Promise.race([work, whenCancelled(task.signal)]);
+  stopIfCancelled(task.signal);
+};

@@ -75,7 +75,7 @@ export const useTextStyles = makeStyles(({ colors, layout }) => {
       borderTopWidth: 1,
       borderColor: colors.outlineVariant,
     },
-    cell: { flexGrow: 1, paddingHorizontal: 10, paddingVertical: 8 },
+    cell: { paddingHorizontal: 8, paddingVertical: 8 },
     cellText: { ...body, fontSize: 14, lineHeight: 20 },
     amount: { textAlign: "right", fontVariant: ["tabular-nums"] },
   };

@@ -3,13 +3,12 @@ import clamp from "lodash/clamp";
 import { useRef } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import Svg, { Path } from "react-native-svg";
-import { Boxes } from "@/features/Ocr/components/page/PageMarks";
-import { pathAround } from "@/features/Ocr/services/pageGeometry";
+import Svg from "react-native-svg";
+import { Boxes, Veil } from "@/features/Ocr/components/page/Boxes";
 import { inks } from "@/features/Ocr/styles/inks";
 import { useScanStyles } from "@/features/Scan/styles/useScanStyles";
 import type { Size } from "@/workbench/image/geometry";
-import { isConvex, scaleCorners, WHOLE_PHOTO } from "@/workbench/scan/corners";
+import { isConvex, scaleCorners } from "@/workbench/scan/corners";
 
 interface CornerFrameProps extends Size {
   corners: Quad;
@@ -60,17 +59,16 @@ const Handle = ({
 export const CornerFrame = (props: CornerFrameProps) => {
   const styles = useScanStyles();
   const { corners, width, height } = props;
-  const [photo, page] = [WHOLE_PHOTO, corners].map((quad) =>
-    scaleCorners(quad, width, height),
-  );
+  const page = scaleCorners(corners, width, height);
   return (
     <View style={styles.overlay}>
       <Svg aria-hidden width={width} height={height}>
-        <Path
-          d={pathAround([photo, page])}
-          fillRule="evenodd"
-          fill="black"
-          fillOpacity={0.5}
+        <Veil
+          boxes={[page]}
+          ink="black"
+          opacity={0.5}
+          width={width}
+          height={height}
         />
         <Boxes boxes={[page]} ink={inks.word} opacity={0} outline={2} />
       </Svg>

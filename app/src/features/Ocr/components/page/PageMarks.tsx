@@ -1,14 +1,14 @@
 import { wordsOf } from "@right-click/common/page/contents";
 import type { PageLayout } from "@right-click/common/page/layout";
-import type { Quad } from "@right-click/common/page/words";
 import { useMemo } from "react";
 import { StyleSheet } from "react-native";
-import Svg, { Path } from "react-native-svg";
+import Svg from "react-native-svg";
+import { Boxes } from "@/features/Ocr/components/page/Boxes";
 import { findHits } from "@/features/Ocr/services/find";
 import {
+  cornersOf,
   isInRegion,
   outlinesOf,
-  pathAround,
   type Region,
 } from "@/features/Ocr/services/pageGeometry";
 import { isDoubtful } from "@/features/Ocr/services/pageText";
@@ -24,32 +24,6 @@ interface PageMarksProps {
   unit: number;
 }
 
-interface BoxesProps {
-  boxes: Quad[];
-  ink: string;
-  opacity: number;
-  outline?: number;
-}
-
-/** All in one path, which costs far less than a shape for each word. */
-export const Boxes = ({ boxes, ink, opacity, outline = 0 }: BoxesProps) => (
-  <Path
-    d={pathAround(boxes)}
-    fill={ink}
-    fillOpacity={opacity}
-    stroke={ink}
-    strokeWidth={outline}
-    strokeLinejoin="round"
-  />
-);
-
-const cornersOf = ([[left, top], [right, bottom]]: Region): Quad => [
-  [left, top],
-  [right, top],
-  [right, bottom],
-  [left, bottom],
-];
-
 /** The boxes over a page's words. */
 export const PageMarks = ({
   page,
@@ -60,6 +34,8 @@ export const PageMarks = ({
 }: PageMarksProps) => {
   const words = useMemo(() => wordsOf(page).filter(({ text }) => text), [page]);
   const lasting = useMemo(() => {
+    // Doubts would pass for hits, so they make way while Find is on.
+    const doubts = query ? [] : words.filter(isDoubtful);
     const hits = findHits(page, query).flatMap((hit) => outlinesOf(page, hit));
     return (
       <>
@@ -69,7 +45,7 @@ export const PageMarks = ({
           opacity={0.11}
         />
         <Boxes
-          boxes={words.filter(isDoubtful).map(({ box }) => box)}
+          boxes={doubts.map(({ box }) => box)}
           ink={inks.doubt}
           opacity={0.35}
         />
