@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { Text } from "react-native-paper";
 import { Chip } from "@/common/components/Chip";
+import { Hint } from "@/common/components/Hint";
 import type { IconName } from "@/common/components/Icon";
 import { makeStyles } from "@/hooks/makeStyles";
 
@@ -18,8 +19,7 @@ interface ChoicesProps<Value> {
   onChange: (value: Value) => void;
 }
 
-const useStyles = makeStyles(({ colors }) => ({
-  hint: { color: colors.onSurfaceVariant },
+const useStyles = makeStyles(() => ({
   field: { gap: 8 },
   chips: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
 }));
@@ -48,11 +48,7 @@ export const Choices = <const Value,>({
           />
         ))}
       </View>
-      {hint ? (
-        <Text variant="bodySmall" style={styles.hint}>
-          {hint}
-        </Text>
-      ) : null}
+      <Hint variant="bodySmall">{hint}</Hint>
     </View>
   );
 };

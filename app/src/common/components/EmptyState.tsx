@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from "react";
 import { View } from "react-native";
 import { Text } from "react-native-paper";
+import { Hint } from "@/common/components/Hint";
 import { Icon, type IconName } from "@/common/components/Icon";
 import { useAppTheme } from "@/context/ThemeContext";
 import { makeStyles } from "@/hooks/makeStyles";
@@ -29,7 +30,6 @@ const useStyles = makeStyles(({ colors }) => ({
   message: {
     maxWidth: 380,
     textAlign: "center",
-    color: colors.onSurfaceVariant,
   },
   buttons: {
     flexDirection: "row",
@@ -57,11 +57,7 @@ export const EmptyState = ({
       <Text variant="titleLarge" style={styles.title}>
         {title}
       </Text>
-      {message ? (
-        <Text variant="bodyMedium" style={styles.message}>
-          {message}
-        </Text>
-      ) : null}
+      <Hint style={styles.message}>{message}</Hint>
       <View style={styles.buttons}>{children}</View>
     </View>
   );

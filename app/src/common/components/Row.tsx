@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Text } from "react-native-paper";
+import { Hint } from "@/common/components/Hint";
 import { Icon, type IconName } from "@/common/components/Icon";
 import { Touchable, type TouchableProps } from "@/common/components/Touchable";
 import { makeStyles } from "@/hooks/makeStyles";
@@ -17,7 +18,7 @@ export interface RowProps extends Omit<TouchableProps, "children" | "style"> {
   actions?: ReactNode;
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+const useStyles = makeStyles(() => ({
   row: { flexDirection: "row", alignItems: "center" },
   withActions: { paddingEnd: 6 },
   body: {
@@ -30,7 +31,6 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingVertical: 8,
   },
   texts: { flex: 1 },
-  description: { color: colors.onSurfaceVariant },
 }));
 
 /** A line of a list. With `onPress` it is a button. */
@@ -49,11 +49,7 @@ export const Row = ({
       {icon ? <Icon name={icon} /> : leading}
       <View style={styles.texts}>
         <Text variant="bodyLarge">{title}</Text>
-        {description ? (
-          <Text variant="bodyMedium" style={styles.description}>
-            {description}
-          </Text>
-        ) : null}
+        <Hint>{description}</Hint>
       </View>
       {accessory}
     </>

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Text } from "react-native-paper";
+import { Hint } from "@/common/components/Hint";
 import { makeStyles } from "@/hooks/makeStyles";
 
 interface TopBarProps {
@@ -10,7 +11,7 @@ interface TopBarProps {
   actions?: ReactNode;
 }
 
-const useStyles = makeStyles(({ colors, layout }) => ({
+const useStyles = makeStyles(({ layout }) => ({
   bar: {
     flexDirection: "row",
     alignItems: "center",
@@ -24,7 +25,6 @@ const useStyles = makeStyles(({ colors, layout }) => ({
     lineHeight: layout.titleSize * 1.3,
     letterSpacing: -0.4,
   },
-  subtitle: { color: colors.onSurfaceVariant },
 }));
 
 export const TopBar = ({ title, subtitle, leading, actions }: TopBarProps) => {
@@ -42,11 +42,9 @@ export const TopBar = ({ title, subtitle, leading, actions }: TopBarProps) => {
         >
           {title}
         </Text>
-        {subtitle ? (
-          <Text variant="bodySmall" numberOfLines={1} style={styles.subtitle}>
-            {subtitle}
-          </Text>
-        ) : null}
+        <Hint variant="bodySmall" numberOfLines={1}>
+          {subtitle}
+        </Hint>
       </View>
       {actions}
     </View>

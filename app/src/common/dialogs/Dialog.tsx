@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { Text } from "react-native-paper";
+import { Hint } from "@/common/components/Hint";
 import { Overlay } from "@/common/dialogs/Overlay";
 import { makeStyles } from "@/hooks/makeStyles";
 
@@ -21,7 +22,6 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.elevation.level3,
   },
   content: { gap: 16, padding: 24, paddingBottom: 8 },
-  message: { color: colors.onSurfaceVariant },
   buttons: {
     flexDirection: "row",
     flexWrap: "wrap",
@@ -49,11 +49,7 @@ export const Dialog = ({
           <Text role="heading" aria-level={2} variant="titleLarge">
             {title}
           </Text>
-          {message ? (
-            <Text variant="bodyMedium" style={styles.message}>
-              {message}
-            </Text>
-          ) : null}
+          <Hint>{message}</Hint>
           {children}
         </ScrollView>
         <View style={styles.buttons}>{buttons}</View>
