@@ -47,15 +47,6 @@ export const ocrModels = {
       "66170210bad538e83fff3c4a3867e547d6bf20b50d64b20347c4b913f3034ea1",
     ],
   ),
-  small_det: paddleModel(
-    "small_det",
-    "28fe5895c24fd108c19eb3e8479f4ab385fbfc62",
-    [
-      9_880_512,
-      "d73e0058b7a8086bbd57f3d10b8bcd4ff95363f67e06e2762b5e814fe9c9410e",
-    ],
-    [885, "193f435274bf9f0b5f71a929bbfbcf148282df7e633b34e7c373e8f44741b516"],
-  ),
   small_rec: paddleModel(
     "small_rec",
     "b8f84f0b80c529de40b4fbb3544b84fa7233a513",

@@ -1,10 +1,9 @@
+import { distance } from "@right-click/common/page/geometry";
 import type { Point, Quad } from "@right-click/common/page/words";
+import { sumOf } from "@/ocr/statistics";
 
 /** A line of text, straight or bent: a band around evenly spaced points. */
 export type Ribbon = { spine: Point[]; height: number };
-
-const distance = ([ax, ay]: Point, [bx, by]: Point) =>
-  Math.hypot(bx - ax, by - ay);
 
 export const lengthOf = ({ spine }: Ribbon) =>
   spine.slice(1).reduce((sum, point, i) => sum + distance(spine[i], point), 0);
@@ -70,4 +69,20 @@ export const partOf = (ribbon: Ribbon, from: number, to: number): Ribbon => {
       pointAt(ribbon, from + ((to - from) * step) / steps),
     ),
   };
+};
+
+/** Whether it lies nearer to `angle`, either way round, than across it. */
+export const isAlong = (ribbon: Ribbon, angle: number) =>
+  Math.abs(Math.cos(angleOf(ribbon) - angle)) >= Math.SQRT1_2;
+
+/** The ribbon or its reverse, whichever runs nearer to `angle`. */
+export const pointedAt = (ribbon: Ribbon, angle: number) =>
+  Math.cos(angleOf(ribbon) - angle) < 0 ? reversed(ribbon) : ribbon;
+
+/** The height that `share` (0 to 1) of all the text is no taller than. */
+export const heightAtShare = (ribbons: Ribbon[], share: number) => {
+  let left = share * sumOf(ribbons, aspectOf);
+  return ribbons
+    .toSorted((a, b) => a.height - b.height)
+    .find((ribbon) => (left -= aspectOf(ribbon)) <= 0)?.height;
 };

@@ -1,5 +1,6 @@
+import { cutIntoRows } from "@/ocr/paddle/orient/cutIntoRows";
 import { markText } from "@/ocr/paddle/detect/markText";
 import { traceLines } from "@/ocr/paddle/detect/traceLines";
 import { readLines } from "@/ocr/paddle/read/readLines";
 
-export const paddleTasks = { markText, traceLines, readLines };
+export const paddleTasks = { markText, traceLines, cutIntoRows, readLines };

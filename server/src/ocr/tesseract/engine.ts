@@ -14,7 +14,7 @@ import {
   readRuns,
 } from "@/ocr/tesseract/lineReader";
 import { withOtherScripts } from "@/ocr/tesseract/otherScripts";
-import { sumOf } from "@/ocr/tesseract/statistics";
+import { sumOf } from "@/ocr/statistics";
 
 /** Lines that read worse than this may have been chained the wrong way. */
 const POOR_FIT = 0.6;

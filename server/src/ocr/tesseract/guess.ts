@@ -2,7 +2,7 @@ import { aspectOf, partOf, reversed, type Ribbon } from "@/ocr/ribbon";
 import type { Language } from "@/ocr/tesseract/languages";
 import type { LineWord } from "@/ocr/tesseract/read/readWithTesseract";
 import type { ReadLines } from "@/ocr/tesseract/lineReader";
-import { sumOf } from "@/ocr/tesseract/statistics";
+import { sumOf } from "@/ocr/statistics";
 import { letterCount } from "@/ocr/tesseract/toRuns";
 
 /** A way to read some lines. */

@@ -3,7 +3,7 @@ import { aspectOf, type Ribbon } from "@/ocr/ribbon";
 import { wordsIn } from "@/ocr/runs";
 import { type Guess, probesOf, type TriedGuess } from "@/ocr/tesseract/guess";
 import type { Language } from "@/ocr/tesseract/languages";
-import { sumOf } from "@/ocr/tesseract/statistics";
+import { sumOf } from "@/ocr/statistics";
 import { isWellRead, shareRead } from "@/ocr/tesseract/suspects";
 import type { Raster } from "@/pixels/raster";
 import type { Workers } from "@/workers/pool";

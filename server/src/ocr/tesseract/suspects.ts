@@ -3,7 +3,7 @@ import type { TextRun, Word } from "@right-click/common/page/words";
 import type { Reading } from "@/ocr/engine";
 import { aspectOf, boxBetween, lengthOf, type Ribbon } from "@/ocr/ribbon";
 import { keepWords, searchByPlace, wordsIn } from "@/ocr/runs";
-import { sumOf } from "@/ocr/tesseract/statistics";
+import { sumOf } from "@/ocr/statistics";
 
 /** In heights: a shorter line may be an icon, a stamp or a smudge. */
 const MIN_LENGTH = 3.5;

@@ -1,7 +1,7 @@
 import type { TextRun, Word } from "@right-click/common/page/words";
 import { aspectOf, boxBetween, type Ribbon } from "@/ocr/ribbon";
 import type { LineWord } from "@/ocr/tesseract/read/readWithTesseract";
-import { sumOf } from "@/ocr/tesseract/statistics";
+import { sumOf } from "@/ocr/statistics";
 
 /** In heights of the ribbon. */
 const RUN_GAP = 1;

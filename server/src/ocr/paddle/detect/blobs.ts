@@ -1,45 +1,89 @@
 import type { Raster } from "@/pixels/raster";
 
-/** Connected pixels of a map, as indexes into its data. */
-export type Blob = Int32Array;
-
-/** Groups the pixels that are `isOpen` (and closes them) by touching sides. */
-const flood = (
-  isOpen: Uint8Array,
-  width: number,
-  seeds: Iterable<number>,
-  queue: Int32Array,
-) => {
-  const blobs: Blob[] = [];
-  let end = 0;
-  const visit = (pixel: number) => {
-    if (!isOpen[pixel]) return;
-    isOpen[pixel] = 0;
-    queue[end++] = pixel;
-  };
-  for (const seed of seeds) {
-    const start = end;
-    visit(seed);
-    for (let next = start; next < end; next++) {
-      const pixel = queue[next];
-      const x = pixel % width;
-      if (x > 0) visit(pixel - 1);
-      if (x < width - 1) visit(pixel + 1);
-      if (pixel >= width) visit(pixel - width);
-      if (pixel + width < isOpen.length) visit(pixel + width);
-    }
-    if (end > start) blobs.push(queue.subarray(start, end));
-  }
-  return blobs;
+/** Touching pixels of a text map, as indexes into its data, and their shape. */
+export type Blob = {
+  pixels: Int32Array;
+  x: number;
+  y: number;
+  /** Of its long axis. */
+  angle: number;
+  length: number;
+  /** Length over thickness. */
+  elongation: number;
+  /** The mean of the map over it, from 0 to 1. */
+  likelihood: number;
 };
 
-export const findBlobs = ({ data, width }: Raster, threshold: number) => {
-  const isOpen = new Uint8Array(data.length);
-  const seeds: number[] = [];
-  for (let pixel = 0; pixel < data.length; pixel++) {
-    if (data[pixel] <= threshold) continue;
-    isOpen[pixel] = 1;
-    seeds.push(pixel);
+/** Smaller specks are noise at any scale that text can be found at. */
+const FEWEST_PIXELS = 9;
+
+/** The variance of a bar one pixel long. */
+const PIXEL_VARIANCE = 1 / 12;
+
+const measure = (pixels: Int32Array, { width, data }: Raster): Blob => {
+  const sums = { x: 0, y: 0, xx: 0, xy: 0, yy: 0, value: 0 };
+  for (const pixel of pixels) {
+    const x = (pixel % width) + 0.5;
+    const y = Math.floor(pixel / width) + 0.5;
+    sums.x += x;
+    sums.y += y;
+    sums.xx += x * x;
+    sums.xy += x * y;
+    sums.yy += y * y;
+    sums.value += data[pixel];
   }
-  return flood(isOpen, width, seeds, new Int32Array(seeds.length));
+  const count = pixels.length;
+  const [x, y] = [sums.x / count, sums.y / count];
+  const xx = sums.xx / count - x * x + PIXEL_VARIANCE;
+  const xy = sums.xy / count - x * y;
+  const yy = sums.yy / count - y * y + PIXEL_VARIANCE;
+  const spread = Math.hypot((xx - yy) / 2, xy);
+  const [major, minor] = [(xx + yy) / 2 + spread, (xx + yy) / 2 - spread];
+  return {
+    pixels,
+    x,
+    y,
+    angle: Math.atan2(2 * xy, xx - yy) / 2,
+    length: Math.sqrt(major / PIXEL_VARIANCE),
+    elongation: Math.sqrt(major / minor),
+    likelihood: sums.value / count / 255,
+  };
+};
+
+/** Makes a search for the blobs above a likelihood, in a blob or the whole map. */
+export const blobFinder = (map: Raster) => {
+  const { data, width } = map;
+  const isOpen = new Uint8Array(data.length);
+  return (likelihood: number, within?: Blob): Blob[] => {
+    const threshold = likelihood * 255;
+    const seeds: number[] = [];
+    for (let i = 0; i < (within?.pixels ?? data).length; i++) {
+      const pixel = within ? within.pixels[i] : i;
+      if (data[pixel] <= threshold) continue;
+      isOpen[pixel] = 1;
+      seeds.push(pixel);
+    }
+    const queue = new Int32Array(seeds.length);
+    let end = 0;
+    const visit = (pixel: number) => {
+      if (!isOpen[pixel]) return;
+      isOpen[pixel] = 0;
+      queue[end++] = pixel;
+    };
+    const blobs: Blob[] = [];
+    for (const seed of seeds) {
+      const start = end;
+      visit(seed);
+      for (let next = start; next < end; next++) {
+        const pixel = queue[next];
+        if (pixel % width > 0) visit(pixel - 1);
+        if (pixel % width < width - 1) visit(pixel + 1);
+        if (pixel >= width) visit(pixel - width);
+        if (pixel + width < data.length) visit(pixel + width);
+      }
+      if (end - start >= FEWEST_PIXELS)
+        blobs.push(measure(queue.subarray(start, end), map));
+    }
+    return blobs;
+  };
 };

@@ -1,36 +1,25 @@
-import { type Area, DETECTOR_STRIDE } from "@/ocr/paddle/detect/markText";
-import { aspectOf, type Ribbon, scaled } from "@/ocr/ribbon";
+import { tilesOf } from "@/ocr/paddle/detect/tiles";
+import { heightAtShare, type Ribbon, scaled } from "@/ocr/ribbon";
 import { createRaster, type Raster } from "@/pixels/raster";
 import type { Workers } from "@/workers/pool";
 
-const TILE_PIXELS = 700_000;
+/** Line heights in the detector's pixels: its best for the cost, and its limit. */
+const BEST_HEIGHT = 19;
+const GREATEST_HEIGHT = 96;
 
-const tilesOf = ({ width, height }: Raster, workerCount: number): Area[] => {
-  const pixels = width * height;
-  const rounds = Math.ceil(pixels / TILE_PIXELS / workerCount);
-  const count = Math.min(rounds * workerCount, Math.ceil(pixels / 150_000));
-  const split = (area: Area, parts: number): Area[] => {
-    if (parts === 1) return [area];
-    const first = Math.floor(parts / 2);
-    const [start, side] =
-      area.height >= area.width
-        ? (["top", "height"] as const)
-        : (["left", "width"] as const);
-    const cut =
-      Math.round((area[side] * first) / parts / DETECTOR_STRIDE) *
-      DETECTOR_STRIDE;
-    return [
-      ...split({ ...area, [side]: cut }, first),
-      ...split(
-        { ...area, [start]: area[start] + cut, [side]: area[side] - cut },
-        parts - first,
-      ),
-    ];
-  };
-  return split({ left: 0, top: 0, width, height }, count);
-};
+/** The detector marks lines this many of its pixels too tall, at any scale. */
+const BLUR = 4;
 
-export const findLinesAt = async (
+/** What the detector is shown of one page, in pixels. */
+const GLANCE = 300_000;
+const LEAST = 1_000_000;
+const MOST = 4_500_000;
+
+/** Enlarging further adds no detail; shrinking further may hide small print. */
+const GREATEST_SCALE = 2.5;
+const LEAST_SCALE = 0.27;
+
+const findAtScale = async (
   model: string,
   page: Raster,
   scale: number,
@@ -41,34 +30,49 @@ export const findLinesAt = async (
   );
   const map = createRaster(width, height, 1);
   await Promise.all(
-    tilesOf(map, workers.size).map((tile) =>
+    tilesOf(width, height, workers.size).map((tile) =>
       workers.run("markText", { model, page, map, tile }),
     ),
   );
   const ribbons = await workers.run("traceLines", map);
-  return ribbons.map((ribbon) => scaled(ribbon, 1 / scale));
+  const toPage = Math.max(page.width, page.height) / Math.max(width, height);
+  return ribbons.map((ribbon) => scaled(ribbon, toPage));
 };
 
-export const heightAtShare = (ribbons: Ribbon[], share: number) => {
-  let left = share * ribbons.reduce((sum, ribbon) => sum + aspectOf(ribbon), 0);
-  return [...ribbons]
-    .sort((a, b) => a.height - b.height)
-    .find((ribbon) => (left -= aspectOf(ribbon)) <= 0)?.height;
-};
-
+/**
+ * Finds the lines of text, pointing either way. A cheap glance tells how large
+ * the text is, and the real search is scaled to suit its smaller lines.
+ */
 export const findLines = async (
-  models: Record<string, string>,
+  model: string,
   page: Raster,
   workers: Workers,
-) => {
-  const area = page.width * page.height;
-  const firstScale = Math.min(2, Math.sqrt(0.5e6 / area));
-  const first = await findLinesAt(models.tiny_det, page, firstScale, workers);
-  const height = heightAtShare(first, 0.25) ?? 0;
-  const scale = Math.min(
-    3,
-    Math.sqrt(5e6 / area),
-    Math.max(Math.min(2, Math.sqrt(1e6 / area)), 20 / height),
+): Promise<Ribbon[]> => {
+  const short = Math.min(page.width, page.height);
+  // A long screenshot counts as many pages, so its text is not squeezed.
+  const pagePixels = Math.min(page.width * page.height, 2 * short * short);
+  const scaleFor = (pixels: number) =>
+    Math.min(GREATEST_SCALE, Math.sqrt(pixels / pagePixels));
+  const least = Math.max(LEAST_SCALE, scaleFor(LEAST));
+  const scaleToSuit = (lines: Ribbon[], foundAt: number) => {
+    const marked = heightAtShare(lines, 0.25);
+    if (!marked) return Math.max(least, scaleFor(2 * LEAST));
+    const height = Math.max(marked / 2, marked - BLUR / foundAt);
+    const wanted = Math.max(
+      least,
+      Math.min(scaleFor(MOST), BEST_HEIGHT / height),
+    );
+    return Math.min(wanted, GREATEST_HEIGHT / height);
+  };
+  const glance = Math.min(1, scaleFor(GLANCE));
+  const scale = scaleToSuit(
+    await findAtScale(model, page, glance, workers),
+    glance,
   );
-  return findLinesAt(models.tiny_det, page, scale, workers);
+  const lines = await findAtScale(model, page, scale, workers);
+  // Text too small for the glance to measure shows its true size only now.
+  const closer = lines.length ? scaleToSuit(lines, scale) : scale;
+  return closer > 1.4 * scale
+    ? findAtScale(model, page, closer, workers)
+    : lines;
 };

@@ -1,11 +1,7 @@
 import sharp from "sharp";
-import { runNetwork } from "@/ocr/paddle/network";
+import { type Area, DETECTOR_STRIDE } from "@/ocr/paddle/detect/tiles";
+import { runNetwork } from "@/ocr/paddle/network/runNetwork";
 import type { Raster } from "@/pixels/raster";
-
-export type Area = { left: number; top: number; width: number; height: number };
-
-/** The detector's sides must be multiples of this. */
-export const DETECTOR_STRIDE = 32;
 
 /** Context around a tile, so that a line on its edge is still seen whole. */
 const OVERLAP = 32;
@@ -69,7 +65,12 @@ export const markText = async (job: {
     .raw()
     .toBuffer();
   const { input, width, height } = toInput(pixels, seen);
-  const { values } = await runNetwork(model, input, height, width);
+  const values = await runNetwork(
+    { folder: model, kind: "detector" },
+    input,
+    height,
+    width,
+  );
   for (let y = tile.top; y < tile.top + tile.height; y++) {
     const from = (y - seen.top) * width - seen.left;
     for (let x = tile.left; x < tile.left + tile.width; x++) {

@@ -1,68 +1,93 @@
 import { readFileSync } from "node:fs";
 import path from "node:path";
+import memoize from "lodash/memoize.js";
 import { parse } from "yaml";
-import { runNetwork } from "@/ocr/paddle/network";
+import { z } from "zod";
+import { runNetwork } from "@/ocr/paddle/network/runNetwork";
 import { cropLine } from "@/ocr/paddle/read/cropLine";
+import type { Lattice, Option } from "@/ocr/paddle/read/lattice";
 import { aspectOf, type Ribbon } from "@/ocr/ribbon";
 import type { Raster } from "@/pixels/raster";
 
-/** `at` is the share of the way along the ribbon. */
-export type Glyph = { text: string; at: number; confidence: number };
+/** A model's folder, and the pixels that it is shown of each square of a line. */
+export type ReaderModel = { folder: string; rows: number; columns: number };
 
-const alphabets = new Map<string, string[]>();
-const alphabetOf = (model: string) => {
-  if (!alphabets.has(model)) {
-    const config = parse(
-      readFileSync(path.join(model, "inference.yml"), "utf8"),
-      { schema: "failsafe" },
-    ) as { PostProcess: { character_dict: string[] } };
-    alphabets.set(model, ["", ...config.PostProcess.character_dict, " "]);
+/** A ribbon, and how many times wider than usual to show it. */
+export type Excerpt = Ribbon & { widening?: number };
+
+/** A reader answers once for every so many columns. */
+const STEP_COLUMNS = 8;
+
+/** No word list could make an option less likely than this the winner. */
+const LEAST_CHANCE = 0.002;
+const MOST_OPTIONS = 5;
+
+const configSchema = z.object({
+  PostProcess: z.object({ character_dict: z.array(z.string()) }),
+});
+
+/** Class 0 is the blank and the last class is a space. */
+const alphabetOf = memoize((folder: string) => {
+  const config = readFileSync(path.join(folder, "inference.yml"), "utf8");
+  const { PostProcess } = configSchema.parse(
+    parse(config, { schema: "failsafe" }),
+  );
+  return ["", ...PostProcess.character_dict, " "];
+});
+
+/**
+ * There are up to 18,710 classes, so the search starts with the space, the blank
+ * and the Latin letters, and stops once the chances are used up.
+ */
+const optionsAt = (chances: Float32Array, alphabet: string[]) => {
+  const options: Option[] = [];
+  let left = 1;
+  for (let i = -1; i < chances.length - 1 && left > LEAST_CHANCE; i++) {
+    const index = i < 0 ? chances.length - 1 : i;
+    const chance = chances[index];
+    left -= chance;
+    if (chance > LEAST_CHANCE) options.push({ text: alphabet[index], chance });
   }
-  return alphabets.get(model)!;
+  if (options.length === 0) return [{ text: "", chance: LEAST_CHANCE }];
+  return options.sort((a, b) => b.chance - a.chance).slice(0, MOST_OPTIONS);
 };
 
-const readLine = async (model: string, page: Raster, ribbon: Ribbon) => {
-  const height = 48;
-  const width = Math.max(16, Math.round((aspectOf(ribbon) * 48) / 8) * 8);
-  const { values, dims } = await runNetwork(
-    model,
-    cropLine(page, ribbon, height, width),
-    height,
+const readLine = async (
+  { folder, rows, columns }: ReaderModel,
+  page: Raster,
+  ribbon: Excerpt,
+): Promise<Lattice> => {
+  const aspect = aspectOf(ribbon);
+  const steps = Math.max(
+    2,
+    Math.round((aspect * columns * (ribbon.widening ?? 1)) / STEP_COLUMNS),
+  );
+  const width = steps * STEP_COLUMNS;
+  const crop = cropLine(page, ribbon, rows, width);
+  /** `[steps, classes]` */
+  const chances = await runNetwork(
+    { folder, kind: "reader" },
+    crop,
+    rows,
     width,
   );
-  const [, steps, classes] = dims;
-  const alphabet = alphabetOf(model);
-  const glyphs: Glyph[] = [];
-  let previous = 0;
-  for (let step = 0; step < steps; step++) {
-    const row = step * classes;
-    let best = classes - 1;
-    for (let c = 0; c < classes && values[row + best] <= 0.5; c++)
-      if (values[row + c] > values[row + best]) best = c;
-    const confidence = values[row + best];
-    if (best && best === previous)
-      glyphs[glyphs.length - 1].confidence = Math.max(
-        glyphs[glyphs.length - 1].confidence,
-        confidence,
-      );
-    else if (best)
-      glyphs.push({
-        text: alphabet[best],
-        at: (step + 0.5) / steps,
-        confidence,
-      });
-    previous = best;
-  }
-  return glyphs;
+  const alphabet = alphabetOf(folder);
+  return Array.from({ length: steps }, (_, step) => ({
+    at: ((step + 0.5) / steps) * aspect,
+    options: optionsAt(
+      chances.subarray(step * alphabet.length, (step + 1) * alphabet.length),
+      alphabet,
+    ),
+  }));
 };
 
 export const readLines = async (job: {
-  model: string;
+  model: ReaderModel;
   page: Raster;
-  ribbons: Ribbon[];
+  ribbons: Excerpt[];
 }) => {
-  const lines: Glyph[][] = [];
+  const lattices: Lattice[] = [];
   for (const ribbon of job.ribbons)
-    lines.push(await readLine(job.model, job.page, ribbon));
-  return lines;
+    lattices.push(await readLine(job.model, job.page, ribbon));
+  return lattices;
 };

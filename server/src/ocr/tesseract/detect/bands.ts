@@ -4,7 +4,7 @@ import {
   middleOf,
   widthOf,
 } from "@/ocr/tesseract/detect/marks";
-import { quantile, sumOf } from "@/ocr/tesseract/statistics";
+import { quantile, sumOf } from "@/ocr/statistics";
 
 /** A line's letters from their ascenders to their descenders, straight or bent. */
 export type Band = {

@@ -4,7 +4,7 @@ import {
   type Mark,
   widthOf,
 } from "@/ocr/tesseract/detect/marks";
-import { quantile } from "@/ocr/tesseract/statistics";
+import { quantile } from "@/ocr/statistics";
 
 /** Marks that follow one another. `top` and `bottom` are those of its right end. */
 type Chain = Box & { marks: Mark[] };

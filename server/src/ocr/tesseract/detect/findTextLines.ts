@@ -13,7 +13,7 @@ import {
   shapesOf,
   widthOf,
 } from "@/ocr/tesseract/detect/marks";
-import { quantile, sumOf } from "@/ocr/tesseract/statistics";
+import { quantile, sumOf } from "@/ocr/statistics";
 import type { Raster } from "@/pixels/raster";
 
 /** Small print still has separate letters when a page is this many pixels across. */

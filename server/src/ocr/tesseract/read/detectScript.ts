@@ -3,7 +3,7 @@ import type { Plane } from "@/ocr/tesseract/detect/inkMask";
 import { scriptDetector } from "@/ocr/tesseract/languages";
 import { ENGINE_MODE, withSession } from "@/ocr/tesseract/read/core";
 import { LINE_HEIGHT, lineImage } from "@/ocr/tesseract/read/lineImage";
-import { sumOf } from "@/ocr/tesseract/statistics";
+import { sumOf } from "@/ocr/statistics";
 import type { Raster } from "@/pixels/raster";
 
 const SYNONYMS: Partial<Record<string, string>> = {

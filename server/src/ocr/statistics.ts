@@ -6,3 +6,7 @@ export const quantile = (values: ArrayLike<number>, share: number) =>
   Float32Array.from(values).sort()[
     Math.min(values.length - 1, Math.floor(values.length * share))
   ];
+
+/** The first of the items with the highest value. There must be one. */
+export const bestOf = <Item>(items: Item[], valueOf: (item: Item) => number) =>
+  items.reduce((best, item) => (valueOf(item) > valueOf(best) ? item : best));

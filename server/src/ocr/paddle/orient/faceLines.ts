@@ -1,0 +1,90 @@
+import { distance } from "@right-click/common/page/geometry";
+import type { Point } from "@right-click/common/page/words";
+import partition from "lodash/partition.js";
+import {
+  type Direction,
+  type PageTools,
+  QUARTER_TURN,
+} from "@/ocr/paddle/orient/findDirection";
+import {
+  evidenceOf,
+  type Glyph,
+  isIdeograph,
+  meanChance,
+  shareOf,
+} from "@/ocr/paddle/read/lattice";
+import { glanceAtSets, type Reader } from "@/ocr/paddle/read/reader";
+import {
+  aspectOf,
+  crossSectionAt,
+  heightAtShare,
+  isAlong,
+  lengthOf,
+  pointAt,
+  pointedAt,
+  reversed,
+  type Ribbon,
+} from "@/ocr/ribbon";
+
+/** A place that may hold level `rows`, or else one of the lines in `wholes`. */
+type Puzzle = { rows: Ribbon[]; wholes: Ribbon[] };
+
+const covers = (line: Ribbon, point: Point) => {
+  const steps = Math.ceil(aspectOf(line) * 3);
+  return Array.from({ length: steps - 1 }, (_, step) =>
+    pointAt(line, (step + 1) / steps),
+  ).some((onLine) => distance(onLine, point) < line.height * 0.3);
+};
+
+/** The same patch of the page, as a ribbon from its top to its bottom. */
+const downwards = (line: Ribbon): Ribbon => ({
+  spine: crossSectionAt(line, 0.5),
+  height: lengthOf(line),
+});
+
+const isColumn = (glyphs: Glyph[]) =>
+  glyphs.length > 1 && shareOf(glyphs, isIdeograph) > 0.5;
+
+const solve = async ({ rows, wholes }: Puzzle, read: Reader) => {
+  if (rows.length < 2 && wholes.length === 1) return wholes;
+  const ways = [rows, ...wholes.map((whole) => [whole])];
+  const readings = await glanceAtSets(read, ways);
+  if (wholes.length > 1 && isColumn(readings[1])) return ways[1];
+  const scores = readings.map(evidenceOf);
+  // The readers make a fair guess at a stack of digits too, so sure rows are favoured.
+  scores[0] = scores[0] * (meanChance(readings[0]) < 0.8 ? 1 : 1.3) + 0.1;
+  return ways[scores.indexOf(Math.max(...scores))];
+};
+
+/**
+ * Points each line the way it reads. What crosses the page's lines may be a
+ * turned label, or a table's column of short numbers that was found as one line
+ * and must be cut into rows; so may a block that is too tall for the page.
+ */
+export const faceLines = async (
+  lines: Ribbon[],
+  { angle, isVertical }: Direction,
+  tools: PageTools,
+) => {
+  const [along, across] = partition(lines, (line) => isAlong(line, angle));
+  const level = along.map((line) => pointedAt(line, angle));
+  const steep = across.map((line) => pointedAt(line, angle + QUARTER_TURN));
+  if (isVertical) return [...level, ...steep];
+  const usualHeight = heightAtShare(level, 0.5) ?? 0;
+  const [blocks, plain] = partition(
+    level,
+    (line) => line.height > 1.4 * usualHeight && aspectOf(line) < 3,
+  );
+  const rows = await tools.cutIntoRows([...steep, ...blocks.map(downwards)]);
+  const solved = await Promise.all(
+    [
+      ...steep.map((line) => [line, reversed(line)]),
+      ...blocks.map((block) => [block]),
+    ].map((wholes, i) => solve({ rows: rows[i], wholes }, tools.quick)),
+  );
+  const newRows = new Set(rows.flat());
+  const isFoundTwice = (line: Ribbon) =>
+    newRows.has(line) &&
+    plain.some((other) => covers(other, pointAt(line, 0.5)));
+  return [...plain, ...solved.flat().filter((line) => !isFoundTwice(line))];
+};

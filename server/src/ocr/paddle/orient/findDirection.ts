@@ -1,0 +1,130 @@
+import type { Rotation } from "@right-click/common/page/words";
+import {
+  evidenceOf,
+  type Glyph,
+  isIdeograph,
+  shareOf,
+} from "@/ocr/paddle/read/lattice";
+import {
+  glanceAtSets,
+  type Reader,
+  type Readers,
+} from "@/ocr/paddle/read/reader";
+import {
+  angleOf,
+  aspectOf,
+  isAlong,
+  partOf,
+  pointedAt,
+  reversed,
+  type Ribbon,
+} from "@/ocr/ribbon";
+import { bestOf, sumOf } from "@/ocr/statistics";
+
+/** `angle` is the way level text runs. A vertical page has columns of Chinese or Japanese. */
+export type Direction = { angle: number; isVertical: boolean };
+
+export type PageTools = Readers & {
+  cutIntoRows: (stacks: Ribbon[]) => Promise<Ribbon[][]>;
+};
+
+export const QUARTER_TURN = Math.PI / 2;
+
+/** In line heights: a few words tell which way is up. */
+const SAMPLE_LENGTH = 6;
+
+/** The axis that most of the text lies along. */
+const mainAxis = (lines: Ribbon[]) => {
+  // At four times the angle, lines and the columns that cross them agree.
+  const [sin, cos] = [Math.sin, Math.cos].map((wave) =>
+    sumOf(lines, (line) => aspectOf(line) * wave(4 * angleOf(line))),
+  );
+  const grid = Math.atan2(sin, cos) / 4;
+  return bestOf([grid, grid + QUARTER_TURN], (axis) =>
+    sumOf(lines, (line) => (isAlong(line, axis) ? aspectOf(line) : 0)),
+  );
+};
+
+const samplesAlong = (lines: Ribbon[], angle: number, count: number) =>
+  lines
+    .filter((line) => isAlong(line, angle))
+    .sort((a, b) => aspectOf(b) - aspectOf(a))
+    .slice(0, count)
+    .map((line) => {
+      const half = Math.min(1, SAMPLE_LENGTH / aspectOf(line)) / 2;
+      return partOf(pointedAt(line, angle), 0.5 - half, 0.5 + half);
+    });
+
+/** The better way to read the samples, then the worse. A near tie, as "808" gives, leaves them be. */
+const readBothWays = async (read: Reader, samples: Ribbon[]) => {
+  const sets = [samples, samples.map(reversed)];
+  const [ahead, back] = (await glanceAtSets(read, sets)).map((glyphs, i) => ({
+    turn: i * Math.PI,
+    samples: sets[i],
+    glyphs,
+    evidence: evidenceOf(glyphs),
+  }));
+  const doubt = 0.15 * Math.abs(ahead.evidence) + 0.5;
+  return back.evidence > ahead.evidence + doubt ? [back, ahead] : [ahead, back];
+};
+
+/** A table's column of "A" and "B" has letters too, but few different ones. */
+const isProse = (glyphs: Glyph[]) => {
+  const letters = glyphs
+    .map(({ text }) => text)
+    .filter((text) => /\p{Script=Latin}/u.test(text));
+  return letters.length > 0.6 * glyphs.length && new Set(letters).size >= 6;
+};
+
+/**
+ * Finds which way up the page is by reading a few long lines both ways. The
+ * readers also take a column of upright glyphs for a line, so unless the samples
+ * are plainly prose, they are cut into rows and tried that way as well.
+ */
+export const findDirection = async (
+  lines: Ribbon[],
+  tools: PageTools,
+  told?: Rotation,
+): Promise<Direction> => {
+  const axis = mainAxis(lines);
+  const upright = (-(told ?? 0) * Math.PI) / 180;
+  const quarterTurns = Math.round((upright - axis) / QUARTER_TURN);
+  /** Of the four ways along and across the axis, the nearest to upright. */
+  const level = axis + quarterTurns * QUARTER_TURN;
+  const isMostlyLevel = quarterTurns % 2 === 0;
+  const expected = isMostlyLevel ? level : level + QUARTER_TURN;
+
+  const [better, worse] = await readBothWays(
+    tools.quick,
+    samplesAlong(lines, expected, 3),
+  );
+  const isPlain =
+    isProse(better.glyphs) &&
+    better.evidence > 1.5 * Math.max(0, worse.evidence) + 3;
+  if (isPlain)
+    return {
+      angle: told === undefined ? expected + better.turn : level,
+      isVertical: false,
+    };
+
+  const [whole] = await readBothWays(
+    tools.careful,
+    samplesAlong(lines, expected, 4),
+  );
+  const hasIdeographs = shareOf(whole.glyphs, isIdeograph) > 0.5;
+  if (told !== undefined)
+    return { angle: level, isVertical: hasIdeographs && !isMostlyLevel };
+  const angle = expected + whole.turn;
+  if (isMostlyLevel && !whole.turn) return { angle, isVertical: false };
+
+  // If the samples are true lines, their rows hold glyphs on their sides, which read best backwards.
+  const [rows] = await readBothWays(
+    tools.careful,
+    (await tools.cutIntoRows(whole.samples)).flat(),
+  );
+  const isStacked =
+    !rows.turn && (hasIdeographs || rows.evidence > 0.8 * whole.evidence);
+  return isStacked
+    ? { angle: angle - QUARTER_TURN, isVertical: hasIdeographs }
+    : { angle, isVertical: false };
+};

@@ -1,0 +1,41 @@
+import { isUnspaced } from "@right-click/common/page/scripts";
+import { sumOf } from "@/ocr/statistics";
+
+/** What may stand at one place on a line: "" is nothing. */
+export type Option = { text: string; chance: number };
+
+/** `at` is the distance along the line, in line heights. Likeliest option first. */
+export type Step = { at: number; options: Option[] };
+
+/** All that a reader saw along a line, before any choice is made. */
+export type Lattice = Step[];
+
+export type Glyph = Option & { at: number };
+
+/** The likeliest option at each step, less blanks and repeats. */
+export const likeliestGlyphs = (lattice: Lattice): Glyph[] =>
+  lattice
+    .map(({ at, options }) => ({ ...options[0], at }))
+    .filter(({ text }, i, all) => text && text !== all[i - 1]?.text);
+
+export const isSpace = ({ text }: Option) => text === " ";
+
+/** A Chinese or Japanese character, not their punctuation. */
+export const isIdeograph = ({ text }: Option) =>
+  isUnspaced(text) && /\p{L}/u.test(text);
+
+export const inkedGlyphs = (lattices: Lattice[]) =>
+  lattices.flatMap(likeliestGlyphs).filter((glyph) => !isSpace(glyph));
+
+export const meanChance = (glyphs: Glyph[]) =>
+  sumOf(glyphs, ({ chance }) => chance) / (glyphs.length || 1);
+
+export const shareOf = (glyphs: Glyph[], test: (glyph: Glyph) => boolean) =>
+  glyphs.filter(test).length / (glyphs.length || 1);
+
+/**
+ * Grows with each glyph that is sure and shrinks with each that is a guess, so
+ * it compares readings of one place that differ in length.
+ */
+export const evidenceOf = (glyphs: Glyph[]) =>
+  sumOf(glyphs, ({ chance }) => chance ** 4 - 0.25);

@@ -1,0 +1,70 @@
+import type { TextRun, Word } from "@right-click/common/page/words";
+import {
+  type Glyph,
+  isIdeograph,
+  isSpace,
+  meanChance,
+} from "@/ocr/paddle/read/lattice";
+import type { Choice } from "@/ocr/paddle/spell/choose";
+import { aspectOf, boxBetween, type Ribbon } from "@/ocr/ribbon";
+
+type Group = { glyphs: Glyph[]; isJoined: boolean; lead: number };
+
+/** A ribbon leaves a margin above and below its letters. */
+const INK_SHARE = 0.8;
+
+/** In line heights: wider than any space between words. */
+const WIDE_GAP = 1.5;
+
+/** Each ideograph is a word of its own, so that it can be found and corrected. */
+const groupsOf = ({ glyphs, lead }: Choice) => {
+  const groups: Group[] = [];
+  glyphs.forEach((glyph, i) => {
+    if (isSpace(glyph)) return;
+    const isJoined = i > 0 && !isSpace(glyphs[i - 1]);
+    if (isJoined && !isIdeograph(glyph))
+      groups[groups.length - 1].glyphs.push(glyph);
+    else groups.push({ glyphs: [glyph], isJoined, lead });
+  });
+  return groups;
+};
+
+/** A long stretch's lead says little about any one ideograph in it. */
+const confidenceOf = ({ glyphs, lead }: Group) => {
+  const weakest = Math.min(1, ...glyphs.map(({ chance }) => chance));
+  return isIdeograph(glyphs[0])
+    ? weakest
+    : lead * Math.sqrt(weakest * meanChance(glyphs));
+};
+
+/** In line heights. */
+const halfWidthOf = (glyph: Glyph) => (isIdeograph(glyph) ? 0.38 : 0.2);
+
+/** Places a line's words on the page, by where along it their glyphs were seen. */
+export const toRuns = (line: Ribbon, choices: Choice[]): TextRun[] => {
+  const length = aspectOf(line);
+  const ink = { ...line, height: line.height * INK_SHARE };
+  const groups = choices.flatMap(groupsOf);
+  const runs: TextRun[] = [];
+  let end = -Infinity;
+  groups.forEach((group, i) => {
+    const { glyphs, isJoined } = group;
+    const [first, last] = [glyphs[0], glyphs[glyphs.length - 1]];
+    const halfwayToNext =
+      (last.at + (groups[i + 1]?.glyphs[0].at ?? Infinity)) / 2;
+    const start = Math.max(0, end, first.at - halfWidthOf(first));
+    if (start - end > WIDE_GAP && !isJoined) runs.push({ words: [] });
+    end = Math.max(
+      start + 0.05,
+      Math.min(length, halfwayToNext, last.at + halfWidthOf(last)),
+    );
+    const word: Word = {
+      text: glyphs.map(({ text }) => text).join(""),
+      box: boxBetween(ink, start / length, end / length),
+      confidence: confidenceOf(group),
+      ...(isJoined && { isJoinedToPrevious: true }),
+    };
+    runs[runs.length - 1].words.push(word);
+  });
+  return runs;
+};
