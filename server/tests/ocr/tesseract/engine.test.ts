@@ -2,7 +2,6 @@ import assert from "node:assert/strict";
 import { writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { test } from "node:test";
-import sharp from "sharp";
 import {
   findLanguages,
   languageNamed,
@@ -10,113 +9,19 @@ import {
 } from "@/ocr/tesseract/languages";
 import { temporaryFolder } from "../../harness/folders";
 import { assertRefused } from "../../harness/replies";
-import { drawSheet, drawText, turn } from "../../support/pictures";
-import { produce } from "../../support/programs";
 import { startReading } from "../../support/reading";
 import { drawNotice, notices } from "../../support/scripts";
-import { LETTER, shareFound, squeeze } from "../../support/texts";
+import { testAnyEngine } from "../anyEngine";
 
 const folder = temporaryFolder();
 writeFileSync(
   join(folder, "grc.traineddata"),
   readLanguageData(languageNamed("ell", findLanguages()).file),
 );
-const { post, read, textOf } = await startReading({ MODELS_DIR: folder });
+const reading = await startReading({ MODELS_DIR: folder });
+const { post, textOf } = reading;
 
-const picture = await drawText(LETTER);
-const letter = squeeze(LETTER);
-
-for (const [degrees, rotation] of [
-  [0, 0],
-  [90, 270],
-  [180, 180],
-  [270, 90],
-  [7, 0],
-  [-40, 0],
-  [200, 180],
-])
-  test(`reads a page turned by ${degrees}°`, async () => {
-    const { text, layout } = await read(await turn(picture, degrees));
-    assert.deepEqual([squeeze(text), layout[0].rotation], [letter, rotation]);
-  });
-
-test("`rotation` overrides the guess", async () => {
-  const sideways = await turn(picture, 90);
-  assert.equal(await textOf(sideways, { rotation: "270" }), letter);
-  const forced = await (await post(sideways, { rotation: "90" })).json();
-  assert.ok(shareFound(LETTER, forced.text ?? "") < 0.2);
-});
-
-const hardPictures = {
-  "light text on dark": () => drawText(LETTER, { ink: "#ddd", paper: "#123" }),
-  "12 px text": () => drawText(LETTER, { size: 12 }),
-  "very large text": () =>
-    drawText(LETTER, { size: 140, font: "DejaVu Sans Bold" }),
-  "a page half in shadow": () =>
-    produce(
-      "convert IN ( +clone -sparse-color Barycentric 0,0,white,900,0,gray25 ) -compose Multiply -composite OUT.png",
-      picture,
-    ),
-  "a curled page": () =>
-    produce("convert IN -background white -wave 18x1300 OUT.png", picture),
-};
-for (const [kind, make] of Object.entries(hardPictures))
-  test(`reads ${kind}`, async () => {
-    assert.equal(await textOf(await make()), letter);
-  });
-
-test("reads a thin strip", async () => {
-  assert.equal(
-    await textOf(await drawText(LETTER[0], { size: 18, margin: 2 })),
-    LETTER[0],
-  );
-});
-
-test("reads a 30,000 px screenshot with each line once", async () => {
-  const lines = Array.from(
-    { length: 30 },
-    (_, index) => `Message number ${index + 100} has arrived`,
-  );
-  const pictures = await Promise.all(
-    lines.map(async (line, index) => ({
-      input: await drawText(line, { size: 18 }),
-      left: 20,
-      top: index * 997,
-    })),
-  );
-  assert.equal(
-    await textOf(await drawSheet(600, 30_000, pictures)),
-    squeeze(lines),
-  );
-});
-
-const accented = {
-  German: [
-    "Die Heizung wird am Montag früh geprüft. Bitte",
-    "öffnen Sie die Tür zur Straße für die Männer.",
-  ],
-  French: [
-    "La chaudière sera vérifiée lundi matin. Veuillez",
-    "laisser la fenêtre ouverte à côté du garçon.",
-  ],
-  Spanish: [
-    "Mañana revisarán la calefacción del edificio.",
-    "Después será más fácil calentar el baño.",
-  ],
-};
-for (const [language, lines] of Object.entries(accented))
-  test(`finds that a page is ${language}`, async () => {
-    assert.equal(await textOf(await drawText(lines)), squeeze(lines));
-  });
-
-test("a picture without text gives no text", async () => {
-  const clouds = produce("convert -seed 7 -size 900x600 plasma: OUT.jpg");
-  const blank = await sharp(await drawSheet(300, 200))
-    .jpeg()
-    .toBuffer();
-  for (const file of [clouds, blank, await drawSheet(1, 1)])
-    assert.equal(await textOf(file), "");
-});
+testAnyEngine(reading);
 
 test("a .traineddata file in MODELS_DIR adds a language", async () => {
   const greek = await drawNotice(notices.ell);

@@ -1,11 +1,10 @@
-import { distance } from "@right-click/common/page/geometry";
-import type { Point } from "@right-click/common/page/words";
 import partition from "lodash/partition.js";
 import {
   type Direction,
   type PageTools,
   QUARTER_TURN,
 } from "@/ocr/paddle/orient/findDirection";
+import { joinOverlapping } from "@/ocr/paddle/orient/joinOverlapping";
 import {
   evidenceOf,
   type Glyph,
@@ -20,7 +19,6 @@ import {
   heightAtShare,
   isAlong,
   lengthOf,
-  pointAt,
   pointedAt,
   reversed,
   type Ribbon,
@@ -28,13 +26,6 @@ import {
 
 /** A place that may hold level `rows`, or else one of the lines in `wholes`. */
 type Puzzle = { rows: Ribbon[]; wholes: Ribbon[] };
-
-const covers = (line: Ribbon, point: Point) => {
-  const steps = Math.ceil(aspectOf(line) * 3);
-  return Array.from({ length: steps - 1 }, (_, step) =>
-    pointAt(line, (step + 1) / steps),
-  ).some((onLine) => distance(onLine, point) < line.height * 0.3);
-};
 
 /** The same patch of the page, as a ribbon from its top to its bottom. */
 const downwards = (line: Ribbon): Ribbon => ({
@@ -68,8 +59,12 @@ export const faceLines = async (
 ) => {
   const [along, across] = partition(lines, (line) => isAlong(line, angle));
   const level = along.map((line) => pointedAt(line, angle));
-  const steep = across.map((line) => pointedAt(line, angle + QUARTER_TURN));
-  if (isVertical) return [...level, ...steep];
+  const down = angle + QUARTER_TURN;
+  const steep = joinOverlapping(
+    across.map((line) => pointedAt(line, down)),
+    down,
+  );
+  if (isVertical) return [...joinOverlapping(level, angle), ...steep];
   const usualHeight = heightAtShare(level, 0.5) ?? 0;
   const [blocks, plain] = partition(
     level,
@@ -82,9 +77,8 @@ export const faceLines = async (
       ...blocks.map((block) => [block]),
     ].map((wholes, i) => solve({ rows: rows[i], wholes }, tools.quick)),
   );
-  const newRows = new Set(rows.flat());
-  const isFoundTwice = (line: Ribbon) =>
-    newRows.has(line) &&
-    plain.some((other) => covers(other, pointAt(line, 0.5)));
-  return [...plain, ...solved.flat().filter((line) => !isFoundTwice(line))];
+  const [newLevel, stillSteep] = partition(solved.flat(), (line) =>
+    isAlong(line, angle),
+  );
+  return [...joinOverlapping([...plain, ...newLevel], angle), ...stillSteep];
 };

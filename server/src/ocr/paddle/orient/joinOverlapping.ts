@@ -1,0 +1,68 @@
+import { between, distance, turnBy } from "@right-click/common/page/geometry";
+import type { Point } from "@right-click/common/page/words";
+import { aspectOf, lengthOf, type Ribbon } from "@/ocr/ribbon";
+import { bestOf } from "@/ocr/statistics";
+
+/** In line heights. Neighbours overlap a little anyway, by their margins. */
+const LEAST_OVERLAP = 0.4;
+const LEAST_OVERLAP_OF_GLYPH = 0.1;
+const GREATEST_OFFSET = 0.3;
+const GREATEST_HEIGHT_RATIO = 1.7;
+
+/** The point at `length` along a path whose points are unevenly spaced. */
+const walk = (path: Point[], length: number): Point => {
+  let i = 0;
+  while (i < path.length - 2 && length > distance(path[i], path[i + 1])) {
+    length -= distance(path[i], path[i + 1]);
+    i += 1;
+  }
+  return between(path[i], path[i + 1], length / distance(path[i], path[i + 1]));
+};
+
+const evenlySpaced = (uneven: Ribbon): Ribbon => {
+  const steps = Math.max(1, Math.floor(aspectOf(uneven) / 1.5));
+  const stride = lengthOf(uneven) / steps;
+  const spine = Array.from({ length: steps + 1 }, (_, step) =>
+    walk(uneven.spine, step * stride),
+  );
+  return { ...uneven, spine };
+};
+
+/**
+ * Makes one line of pieces that share glyphs, which would be read twice or in
+ * halves. All the lines must run at about `angle`.
+ */
+export const joinOverlapping = (lines: Ribbon[], angle: number): Ribbon[] => {
+  const level = turnBy(-angle);
+  const pieces = lines
+    .map((line) => ({ line, path: line.spine.map(level) }))
+    .sort((a, b) => a.path[0][0] - b.path[0][0]);
+  const joined: typeof pieces = [];
+  for (const piece of pieces) {
+    const [startX, startY] = piece.path[0];
+    const overlap =
+      aspectOf(piece.line) < 1 ? LEAST_OVERLAP_OF_GLYPH : LEAST_OVERLAP;
+    const earlier = joined.find(({ line, path }) => {
+      const height = Math.min(line.height, piece.line.height);
+      if (path[path.length - 1][0] - startX < overlap * height) return false;
+      const [, y] = path.find(([x]) => x >= startX) ?? path[0];
+      return (
+        Math.abs(y - startY) < GREATEST_OFFSET * height &&
+        Math.max(line.height, piece.line.height) <
+          GREATEST_HEIGHT_RATIO * height
+      );
+    });
+    if (!earlier) {
+      joined.push(piece);
+      continue;
+    }
+    const [endX] = earlier.path[earlier.path.length - 1];
+    const beyond = piece.line.spine.filter((_, i) => piece.path[i][0] > endX);
+    if (beyond.length === 0) continue;
+    const { height } = bestOf([earlier.line, piece.line], lengthOf);
+    const spine = [...earlier.line.spine.slice(0, -1), ...beyond];
+    earlier.line = evenlySpaced({ spine, height });
+    earlier.path = earlier.line.spine.map(level);
+  }
+  return joined.map(({ line }) => line);
+};
