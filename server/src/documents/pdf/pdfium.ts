@@ -40,6 +40,9 @@ const start = async (): Promise<Pdfium> => {
 
   return {
     ...library,
+    // The library's wrappers cost more than the calls, and only strings need them.
+    ...runtime.wasmExports,
+    FPDF_LoadCustomDocument: library.FPDF_LoadCustomDocument,
     floats: reader("HEAPF32"),
     integers: reader("HEAP32"),
     doubles: reader("HEAPF64"),

@@ -35,10 +35,11 @@ const hiddenObjects = (
 };
 
 const withoutNameless = (glyphs: Glyph[]) =>
-  glyphs.flatMap((glyph) => {
-    if (SYMBOL_BULLET.test(glyph.text)) return { ...glyph, text: "•" };
-    return isNoCharacter(glyph) ? [] : glyph;
-  });
+  glyphs
+    .map((glyph) =>
+      SYMBOL_BULLET.test(glyph.text) ? { ...glyph, text: "•" } : glyph,
+    )
+    .filter((glyph) => !isNoCharacter(glyph));
 
 /** A page's own text, and the objects that draw only trusted text. */
 export const readTextLayer = (

@@ -1,4 +1,4 @@
-import type { Rotation } from "@right-click/common/page/words";
+import type { Rotation, TextRun } from "@right-click/common/page/words";
 import type { Engine } from "@/ocr/engine";
 import { angleOf, reversed, type Ribbon } from "@/ocr/ribbon";
 import { facing, guessReading } from "@/ocr/tesseract/guess";
@@ -15,9 +15,16 @@ import {
 } from "@/ocr/tesseract/lineReader";
 import { withOtherScripts } from "@/ocr/tesseract/otherScripts";
 import { sumOf } from "@/ocr/statistics";
+import { isMostlyWellRead, sizeOf } from "@/ocr/tesseract/suspects";
 
 /** Lines that read worse than this may have been chained the wrong way. */
 const POOR_FIT = 0.6;
+
+/** A page that reads worse than this is mostly something other than text. */
+const TEXTLESS_FIT = 0.4;
+
+const isConvincing = (run: TextRun) =>
+  isMostlyWellRead(run) && sizeOf(run.words) >= 3;
 
 /** The lines that run as they would on a page that needs this turn. */
 const linesAt = (rotation: Rotation, sets: Ribbon[][]) => {
@@ -55,13 +62,17 @@ const readingIn =
   async (page, { rotation }, workers) => {
     const read = lineReader(page, workers);
     const sets = await workers.run("findTextLines", page);
-    const { lines, language } = await guessLines(
+    const { lines, language, fit } = await guessLines(
       sets,
       languages,
       read,
       rotation,
     );
-    return { lines, runs: await readRuns(lines, language, read) };
+    const runs = await readRuns(lines, language, read);
+    return {
+      lines,
+      runs: fit < TEXTLESS_FIT ? runs.filter(isConvincing) : runs,
+    };
   };
 
 /** The engine that needs no download. `folder` may hold more .traineddata files. */
