@@ -20,6 +20,7 @@ export const NewFolderField = ({ parent, onCreated }: NewFolderFieldProps) => {
   const { mutate, error, isPending } = useMutation({
     mutationFn: () => createNamedFolder(parent, name),
     onSuccess: (folder) => onCreated(folder),
+    gcTime: 0,
   });
 
   return (

@@ -31,6 +31,7 @@ export const SourceList = ({
     mutationFn: (source: Source | null) =>
       source ? enter(source) : addFolder(),
     onSuccess: (folder) => onOpen(folder),
+    gcTime: 0,
   });
 
   return (
