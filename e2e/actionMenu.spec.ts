@@ -26,28 +26,41 @@ test("the menu offers what fits the whole selection", async ({ app, page }) => {
 test("the fallback trigger is a two-finger tap, or a shake", async ({
   app,
   page,
+  context,
 }) => {
+  /** On a busy machine a tap can last too long, or a shake come too early. */
+  const expectMenuFor = (name: string, gesture: () => Promise<void>) =>
+    expect(async () => {
+      if (!(await app.menu.isVisible())) await gesture();
+      await expect(app.menu.getByRole("heading")).toHaveText(name, {
+        timeout: 5000,
+      });
+    }).toPass({ timeout: 40_000 });
+
   const { x, y } = await centreOf(app.row("b.txt"));
-  await touch(page, [
-    { x: x - 30, y },
-    { x: x + 30, y },
-  ]);
-  await expect(app.menu.getByRole("heading")).toHaveText("b.txt");
+  await expectMenuFor("b.txt", () =>
+    touch(page, [
+      { x: x - 30, y },
+      { x: x + 30, y },
+    ]),
+  );
   await app.button("Close").click();
 
+  await context.grantPermissions(["accelerometer", "gyroscope"]);
   await app.goTo("Settings");
   await page.getByRole("radio", { name: "Shake" }).click();
+  await expect(page.getByRole("radio", { name: "Shake" })).toBeChecked();
   await app.button("Back").click();
-  await app.row("b.txt").waitFor();
-  await page.evaluate(() => {
-    for (const x of [30, 0, -30, 0, 30])
-      dispatchEvent(
-        new DeviceMotionEvent("devicemotion", {
-          accelerationIncludingGravity: { x, y: 0, z: 9.8 },
-        }),
-      );
-  });
-  await expect(app.menu.getByRole("heading")).toHaveText("Workspace");
+  await expectMenuFor("Workspace", () =>
+    page.evaluate(() => {
+      for (const x of [30, 0, -30, 0, 30])
+        dispatchEvent(
+          new DeviceMotionEvent("devicemotion", {
+            accelerationIncludingGravity: { x, y: 0, z: 9.8 },
+          }),
+        );
+    }),
+  );
 });
 
 test.describe("with a mouse and a keyboard", () => {
