@@ -9,8 +9,8 @@ export type Grey = { data: Uint8Array; width: number; height: number };
 const LEAST_PAGE_SHARE = 0.2;
 const EDGE_SAMPLES = 20;
 /** In pixels to each side of an edge. */
-const EDGE_REACH = 3;
-const EDGE_CONTRAST = 30;
+const EDGE_REACH = 5;
+const EDGE_CONTRAST = 25;
 const CORNER_DIRECTIONS = [
   [-1, -1],
   [1, -1],

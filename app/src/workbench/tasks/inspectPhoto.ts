@@ -15,9 +15,10 @@ export const inspectPhoto = async ({ source }: { source: ByteSource }) => {
   const { data, width, height } = pixelsOf(
     redraw(preview, fitWithin(photo, SEARCH_SIDE)),
   );
-  // Paper is light in every channel, which a wooden desk is not.
-  const grey = Uint8Array.from({ length: width * height }, (_, at) =>
-    Math.min(...data.subarray(at * 4, at * 4 + 3)),
+  // Green is nearly all of brightness, under a warm lamp too.
+  const grey = Uint8Array.from(
+    { length: width * height },
+    (_, at) => data[at * 4 + 1],
   );
   return {
     preview: {

@@ -9,6 +9,9 @@ import type { Focus, ResultView } from "@/features/Ocr/services/resultView";
 /** What the editor covers at the foot of the text. */
 export const EDITOR_HEIGHT = 250;
 
+/** A jump aims by estimated heights, and misses when the real ones come in. */
+const MAX_JUMPS = 4;
+
 /** Scrolls to the place that is `share` of the way down a block. */
 export type Reveal = (
   focus: Focus,
@@ -28,6 +31,8 @@ export const useTextScroll = ({ state }: ResultView) => {
   const list = useRef<FlashListRef<number>>(null);
   const frame = useRef<View>(null);
   const jump = useRef<Promise<void>>(undefined);
+  // The list also scrolls as it settles after a jump, which must not turn the page.
+  const isUsersScroll = useRef(false);
   const revealed = useRef<Focus>(undefined);
 
   const isOnScreen = useCallback((pageNumber: number) => {
@@ -36,15 +41,28 @@ export const useTextScroll = ({ state }: ResultView) => {
     return pageNumber > startIndex && pageNumber <= endIndex + 1;
   }, []);
 
+  const jumpTo = useCallback(
+    async (index: number) => {
+      const { moves } = state.getState();
+      for (let tries = 0; tries < MAX_JUMPS; tries++) {
+        const pages = list.current;
+        if (!pages || isUsersScroll.current || state.getState().moves !== moves)
+          return;
+        const offset =
+          (pages.getLayout(index)?.y ?? 0) + pages.getFirstItemOffset();
+        if (Math.abs(offset - pages.getAbsoluteLastScrollOffset()) < 2) return;
+        await pages.scrollToIndex({ index });
+      }
+    },
+    [state],
+  );
+
   const follow = useCallback(async () => {
     const { pageNumber, focus } = state.getState();
-    if (focus && isOnScreen(pageNumber)) return;
-    const own = (jump.current = list.current?.scrollToIndex({
-      index: pageNumber - 1,
-    }));
-    await own;
-    if (jump.current === own) jump.current = undefined;
-  }, [state, isOnScreen]);
+    isUsersScroll.current = false;
+    if (!focus || !isOnScreen(pageNumber))
+      await (jump.current = jumpTo(pageNumber - 1));
+  }, [state, isOnScreen, jumpTo]);
 
   useEffect(
     () =>
@@ -76,7 +94,11 @@ export const useTextScroll = ({ state }: ResultView) => {
   const onScroll = () => {
     const { pageNumber, focus } = state.getState();
     const pages = list.current;
-    if (!pages || jump.current || (focus && isOnScreen(focus.pageNumber)))
+    if (
+      !pages ||
+      !isUsersScroll.current ||
+      (focus && isOnScreen(focus.pageNumber))
+    )
       return;
     const top =
       pages.getAbsoluteLastScrollOffset() - pages.getFirstItemOffset();
@@ -95,7 +117,14 @@ export const useTextScroll = ({ state }: ResultView) => {
     if (most) state.setState({ pageNumber: most });
   };
 
+  const takeOver = () => void (isUsersScroll.current = true);
+
   return {
+    touches: {
+      onTouchStart: takeOver,
+      onPointerDown: takeOver,
+      onWheel: takeOver,
+    },
     list,
     frame,
     reveal,

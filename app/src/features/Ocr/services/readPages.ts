@@ -1,7 +1,7 @@
 import type { OcrForm } from "@right-click/common/api/ocr";
 import type { PageLayout } from "@right-click/common/page/layout";
-import clamp from "lodash/clamp";
 import { drainInLanes } from "@/features/Ocr/services/lanes";
+import { createPace } from "@/features/Ocr/services/pace";
 import { openParts } from "@/features/Ocr/services/parts";
 import {
   isFinished,
@@ -18,10 +18,6 @@ export interface Rereading {
   numbers: Set<number>;
   hints: Pick<OcrForm, "language" | "rotation">;
 }
-
-/** Parts grow while they come back sooner than this, as on a server with many cores. */
-const PART_MS = 2000;
-const MAX_PAGES_A_PART = 8;
 
 /** A refusal that is about one page, and so leaves the others worth sending. */
 const isPageError = (error: unknown): error is RemoteError =>
@@ -82,7 +78,7 @@ const readInParts = async (
     again ? waiting.size : pageCount,
     onProgress,
   );
-  let pagesAPart = 1;
+  const pace = createPace();
   let firstRefusal: RemoteError | undefined;
 
   const save = async (page: PageLayout) => {
@@ -107,21 +103,12 @@ const readInParts = async (
   };
 
   const read = async (numbers: number[]) => {
-    const startedAt = Date.now();
-    const pages = await readTogether(numbers);
-    const fitting = pages
-      ? (numbers.length * PART_MS) / (Date.now() - startedAt)
-      : 1;
-    pagesAPart = clamp(
-      Math.floor(fitting),
-      1,
-      Math.min(numbers.length * 2, MAX_PAGES_A_PART),
-    );
+    const pages = await pace.send(numbers.length, () => readTogether(numbers));
     if (pages) for (const page of pages) await save(page);
     else for (const number of numbers) await read([number]);
   };
 
-  const readNext = () => read(queue.splice(0, pagesAPart));
+  const readNext = () => read(queue.splice(0, pace.pagesAPart()));
   report(waiting.size);
   // The first page has the server to itself, so that it shows soonest.
   await readNext();

@@ -23,10 +23,12 @@ export const TextPane = ({ view }: { view: ResultView }) => {
     ({ engine }) => engine === "tesseract",
   );
   const numbers = useMemo(() => range(1, pageCount + 1), [pageCount]);
-  const { list, frame, reveal, onScroll, onLoad } = useTextScroll(view);
+  const { touches, list, frame, reveal, onScroll, onLoad } =
+    useTextScroll(view);
 
   return (
     <View
+      {...touches}
       ref={frame}
       collapsable={false}
       role="region"
@@ -36,6 +38,7 @@ export const TextPane = ({ view }: { view: ResultView }) => {
       <FlashList
         ref={list}
         data={numbers}
+        keyExtractor={String}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         renderItem={({ item }) => (
