@@ -75,8 +75,8 @@ test.each([
   ["format", { pad: "" }, "pad"],
   ["extract", { from: "4", to: "2" }, "to"],
 ])("%s refuses %j", (mode, fields, field) => {
-  const { renamer, errors } = readFields(mode, { ...initialFields, ...fields });
-  expect(renamer).toBeUndefined();
+  const { errors } = readFields(mode, { ...initialFields, ...fields });
+  expect(preview(mode, fields, ["abcd"])[0].name).toBe("abcd");
   expect(Object.keys(errors)).toEqual([field]);
 });
 

@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { useDeferredValue, useMemo, useState } from "react";
+import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Text } from "react-native-paper";
@@ -14,10 +14,8 @@ import { ModeFields } from "@/features/BatchRename/components/ModeFields";
 import { ModePicker } from "@/features/BatchRename/components/ModePicker";
 import { PreviewLine } from "@/features/BatchRename/components/PreviewLine";
 import { useBatch } from "@/features/BatchRename/hooks/useBatch";
-import {
-  isChanged,
-  previewRenames,
-} from "@/features/BatchRename/services/previewRenames";
+import { usePreview } from "@/features/BatchRename/hooks/usePreview";
+import { isChanged } from "@/features/BatchRename/services/previewRenames";
 import {
   initialFields,
   readFields,
@@ -38,18 +36,15 @@ export const BatchRenameScreen = ({ route }: ScreenProps<Selection>) => {
   const [mode, setMode] = useState<RenameMode>("replace");
   const [fields, setFields] = useState(initialFields);
 
-  const typed = useMemo(() => readFields(mode, fields), [mode, fields]);
-  // A long preview may trail the keyboard, but never holds it up.
-  const previewed = useDeferredValue(typed);
-  const rows = useMemo(
-    () => (batch ? previewRenames(batch, previewed.renamer) : []),
-    [batch, previewed],
+  const { renamer, errors } = useMemo(
+    () => readFields(mode, fields),
+    [mode, fields],
   );
+  const { rows, rowAt, isChecked } = usePreview(batch, renamer);
   const changed = rows.filter(isChanged);
   const problems = rows.filter(({ problem }) => problem).length;
 
   const apply = () => {
-    if (previewed !== typed) return;
     runOperation("rename", pathsOfEntries(changed), (task) =>
       renameAll(changed, task),
     );
@@ -62,7 +57,7 @@ export const BatchRenameScreen = ({ route }: ScreenProps<Selection>) => {
       <ModeFields
         mode={mode}
         fields={fields}
-        errors={typed.errors}
+        errors={errors}
         onChange={setFields}
       />
       <Text role="heading" aria-level={2} variant="titleSmall">
@@ -85,7 +80,7 @@ export const BatchRenameScreen = ({ route }: ScreenProps<Selection>) => {
           </Text>
           <Button
             mode="contained"
-            disabled={problems > 0 || changed.length === 0}
+            disabled={!isChecked || problems > 0 || changed.length === 0}
             onPress={apply}
           >
             {t("batchRename.apply")}
@@ -95,8 +90,9 @@ export const BatchRenameScreen = ({ route }: ScreenProps<Selection>) => {
     >
       <FlashList
         data={rows}
+        extraData={renamer}
         keyExtractor={({ path }) => path}
-        renderItem={({ item }) => <PreviewLine row={item} />}
+        renderItem={({ index }) => <PreviewLine row={rowAt(index)} />}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}

@@ -21,7 +21,11 @@ export interface PreviewRow {
 
 const LEADING_DOT = /^\.?/;
 
-const renameEntry = (entry: FileEntry, index: number, renamer: Renamer) => {
+export const renameEntry = (
+  entry: FileEntry,
+  index: number,
+  renamer: Renamer,
+) => {
   const { name, isDir, modifiedAt } = entry;
   // No mode touches the dot that hides an item, so private files stay hidden.
   const visible = name.replace(LEADING_DOT, "");
@@ -45,7 +49,7 @@ const placeOf = ({ path, name }: PreviewRow) =>
 /** A name is judged by how the folder would end up, so names may swap. */
 export const previewRenames = (
   { entries, siblingPaths }: Batch,
-  renamer: Renamer = () => ({}),
+  renamer: Renamer,
 ): PreviewRow[] => {
   const rows = entries.map((entry, index) => ({
     path: entry.path,

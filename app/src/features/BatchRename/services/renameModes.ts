@@ -158,7 +158,9 @@ export const renameModes = {
 
 export type RenameMode = keyof typeof renameModes;
 
-/** The mode's renamer, or what is wrong with its fields. */
+const keepNames: Renamer = () => ({});
+
+/** The mode's renamer. While a field has an error, it changes nothing. */
 export const readFields = (mode: RenameMode, fields: RenameFields) => {
   const { data, error } = renameModes[mode].schema.safeParse(fields);
   const errors: Partial<RenameFields> = Object.fromEntries(
@@ -166,5 +168,5 @@ export const readFields = (mode: RenameMode, fields: RenameFields) => {
       ({ path, message }) => [path[0], message] as const,
     ),
   );
-  return { renamer: data, errors };
+  return { renamer: data ?? keepNames, errors };
 };
