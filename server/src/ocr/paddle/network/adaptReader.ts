@@ -4,6 +4,7 @@ import {
   ModelProtoSchema,
   type NodeProto,
   OperatorSetIdProtoSchema,
+  TensorProto_DataType,
 } from "onnx-buf";
 import {
   addConstant,
@@ -14,6 +15,9 @@ import {
   replaceRuns,
   RUNTIME_DOMAIN,
 } from "@/ocr/paddle/network/graph";
+
+/** How many of the likeliest classes an adapted reader gives at each step. */
+export const OPTIONS_PER_STEP = 5;
 
 /** Seven bits: with eight, AVX2's 16-bit sums of two products overflow. */
 const LARGEST_WEIGHT = 63;
@@ -84,12 +88,14 @@ const computeInIntegers = (graph: GraphProto) => {
     ].map((name) => `${output}/${name}`);
     return [
       makeNode("Transpose", [widen.input[0]], pixels, {
-        lists: { perm: [0, 2, 3, 1] },
+        attributes: { perm: [0, 2, 3, 1] },
       }),
       integerLayer(graph, pixels, widen, widenBias, wide),
       makeNode("Gelu", [wide], active, { domain: RUNTIME_DOMAIN }),
       integerLayer(graph, active, narrow, narrowBias, mixed),
-      makeNode("Transpose", [mixed], output, { lists: { perm: [0, 3, 1, 2] } }),
+      makeNode("Transpose", [mixed], output, {
+        attributes: { perm: [0, 3, 1, 2] },
+      }),
     ];
   });
   replaceRuns(graph, CLASSIFIER, ([product, sum, softmax]) => [
@@ -114,17 +120,43 @@ const allowAnyHeight = (graph: GraphProto) => {
         output: [output],
       },
     ]) => [
-      makeNode("ReduceMean", input, `${output}/row`, { lists: { axes: [2] } }),
+      makeNode("ReduceMean", input, `${output}/row`, {
+        attributes: { axes: [2] },
+      }),
       makeNode("AveragePool", [`${output}/row`], output, {
-        lists: { kernel_shape: [1, 2], strides: [1, 2] },
+        attributes: { kernel_shape: [1, 2], strides: [1, 2] },
       }),
     ],
   );
 };
 
+/** The chances of all 18,710 classes would be megabytes of garbage a line. */
+const keepLikeliest = (graph: GraphProto) => {
+  const [output] = graph.output;
+  const count = addConstant(
+    graph,
+    "count",
+    BigInt64Array.of(BigInt(OPTIONS_PER_STEP)),
+    [1],
+  );
+  graph.node.push(
+    makeNode("TopK", [output.name, count], ["chances", "indexes"]),
+    makeNode("Cast", ["indexes"], "classes", {
+      attributes: { to: TensorProto_DataType.FLOAT },
+    }),
+    makeNode("Concat", ["chances", "classes"], "options", {
+      attributes: { axis: 2 },
+    }),
+  );
+  output.name = "options";
+  if (output.type?.value.case === "tensorType")
+    output.type.value.value.shape = undefined;
+};
+
 /**
  * Rewrites a published reader, in memory, to run faster: on lower lines, and
- * with its large products in integers.
+ * with its large products in integers. At each step it then gives the chances
+ * of the likeliest classes, followed by those classes.
  */
 export const adaptReader = (bytes: Uint8Array) => {
   const model = fromBinary(ModelProtoSchema, bytes);
@@ -133,6 +165,7 @@ export const adaptReader = (bytes: Uint8Array) => {
   dropIdentities(graph);
   allowAnyHeight(graph);
   computeInIntegers(graph);
+  keepLikeliest(graph);
   dropUnusedConstants(graph);
   model.opsetImport.push(
     create(OperatorSetIdProtoSchema, { domain: RUNTIME_DOMAIN, version: 1n }),

@@ -12,40 +12,54 @@ import {
 /** Where ONNX Runtime keeps its own operators. */
 export const RUNTIME_DOMAIN = "com.microsoft";
 
+type Constant = Int8Array | Float32Array | BigInt64Array;
+
+type NodeOptions = {
+  domain?: string;
+  attributes?: Record<string, number | number[]>;
+};
+
 export const makeNode = (
   opType: string,
   input: string[],
-  output: string,
-  {
-    domain = "",
-    lists = {},
-  }: { domain?: string; lists?: Record<string, number[]> } = {},
+  output: string | string[],
+  { domain = "", attributes = {} }: NodeOptions = {},
 ) =>
   create(NodeProtoSchema, {
     opType,
     domain,
     input,
-    output: [output],
-    attribute: Object.entries(lists).map(([name, values]) => ({
-      name,
-      type: AttributeProto_AttributeType.INTS,
-      ints: values.map(BigInt),
-    })),
+    output: [output].flat(),
+    attribute: Object.entries(attributes).map(([name, value]) =>
+      Array.isArray(value)
+        ? {
+            name,
+            type: AttributeProto_AttributeType.INTS,
+            ints: value.map(BigInt),
+          }
+        : { name, type: AttributeProto_AttributeType.INT, i: BigInt(value) },
+    ),
   });
+
+const typeOf = (values: Constant) => {
+  if (values instanceof Int8Array) return TensorProto_DataType.INT8;
+  return values instanceof Float32Array
+    ? TensorProto_DataType.FLOAT
+    : TensorProto_DataType.INT64;
+};
 
 /** Adds a constant to the graph and returns its name. */
 export const addConstant = (
   graph: GraphProto,
   name: string,
-  values: Int8Array | Float32Array,
+  values: Constant,
   dims: number[],
 ) => {
-  const { INT8, FLOAT } = TensorProto_DataType;
   graph.initializer.push(
     create(TensorProtoSchema, {
       name,
       dims: dims.map(BigInt),
-      dataType: values instanceof Int8Array ? INT8 : FLOAT,
+      dataType: typeOf(values),
       rawData: new Uint8Array(values.buffer as ArrayBuffer),
     }),
   );

@@ -3,6 +3,7 @@ import path from "node:path";
 import memoize from "lodash/memoize.js";
 import { parse } from "yaml";
 import { z } from "zod";
+import { OPTIONS_PER_STEP } from "@/ocr/paddle/network/adaptReader";
 import { runNetwork } from "@/ocr/paddle/network/runNetwork";
 import { cropLine } from "@/ocr/paddle/read/cropLine";
 import type { Lattice, Option } from "@/ocr/paddle/read/lattice";
@@ -20,7 +21,6 @@ const STEP_COLUMNS = 8;
 
 /** No word list could make an option less likely than this the winner. */
 const LEAST_CHANCE = 0.002;
-const MOST_OPTIONS = 5;
 
 const configSchema = z.object({
   PostProcess: z.object({ character_dict: z.array(z.string()) }),
@@ -35,21 +35,17 @@ const alphabetOf = memoize((folder: string) => {
   return ["", ...PostProcess.character_dict, " "];
 });
 
-/**
- * There are up to 18,710 classes, so the search starts with the space, the blank
- * and the Latin letters, and stops once the chances are used up.
- */
-const optionsAt = (chances: Float32Array, alphabet: string[]) => {
+const optionsAt = (output: Float32Array, step: number, alphabet: string[]) => {
   const options: Option[] = [];
-  let left = 1;
-  for (let i = -1; i < chances.length - 1 && left > LEAST_CHANCE; i++) {
-    const index = i < 0 ? chances.length - 1 : i;
-    const chance = chances[index];
-    left -= chance;
-    if (chance > LEAST_CHANCE) options.push({ text: alphabet[index], chance });
+  for (let rank = 0; rank < OPTIONS_PER_STEP; rank++) {
+    const at = 2 * OPTIONS_PER_STEP * step + rank;
+    if (rank > 0 && output[at] < LEAST_CHANCE) break;
+    options.push({
+      text: alphabet[output[at + OPTIONS_PER_STEP]],
+      chance: output[at],
+    });
   }
-  if (options.length === 0) return [{ text: "", chance: LEAST_CHANCE }];
-  return options.sort((a, b) => b.chance - a.chance).slice(0, MOST_OPTIONS);
+  return options;
 };
 
 const readLine = async (
@@ -64,8 +60,7 @@ const readLine = async (
   );
   const width = steps * STEP_COLUMNS;
   const crop = cropLine(page, ribbon, rows, width);
-  /** `[steps, classes]` */
-  const chances = await runNetwork(
+  const output = await runNetwork(
     { folder, kind: "reader" },
     crop,
     rows,
@@ -74,10 +69,7 @@ const readLine = async (
   const alphabet = alphabetOf(folder);
   return Array.from({ length: steps }, (_, step) => ({
     at: ((step + 0.5) / steps) * aspect,
-    options: optionsAt(
-      chances.subarray(step * alphabet.length, (step + 1) * alphabet.length),
-      alphabet,
-    ),
+    options: optionsAt(output, step, alphabet),
   }));
 };
 
