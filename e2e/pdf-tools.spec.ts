@@ -21,7 +21,13 @@ test("Extract Pages keeps links, and nothing of the other pages", async ({
   const linked = await makePdf(["One", "Two", "Three"], (document) => {
     const { context, catalog } = document;
     const [first, second, third] = document.getPages();
-    const picture = context.register(context.stream("", { Subtype: "Form", BBox: [0, 0, 9, 9], Name: "private" }));
+    const picture = context.register(
+      context.stream("", {
+        Subtype: "Form",
+        BBox: [0, 0, 9, 9],
+        Name: "private",
+      }),
+    );
     const name = second.node.newXObject("Picture", picture);
     second.pushOperators(drawObject(name));
     first.node.setXObject(name, picture);

@@ -1,4 +1,10 @@
-import { arrayAsString, decodePDFRawStream, PDFName, type PDFPage, PDFRawStream } from "pdf-lib";
+import {
+  arrayAsString,
+  decodePDFRawStream,
+  PDFName,
+  type PDFPage,
+  PDFRawStream,
+} from "pdf-lib";
 
 import { arrayAt, dictAt } from "./objects";
 
@@ -10,7 +16,9 @@ const namesDrawnOn = ({ node }: PDFPage) => {
     .map((ref) => node.context.lookup(ref))
     .filter((stream) => stream instanceof PDFRawStream);
   try {
-    const content = streams.map((stream) => arrayAsString(decodePDFRawStream(stream).decode()));
+    const content = streams.map((stream) =>
+      arrayAsString(decodePDFRawStream(stream).decode()),
+    );
     const uses = content.join("\n").matchAll(DRAWN_NAME);
     return new Set(Array.from(uses, ([, name]) => PDFName.of(name)));
   } catch {
