@@ -22,10 +22,12 @@ const font = (path: string) => [
 const programsByPackage = {
   chromium: browsers,
   "fonts-dejavu-core": font("truetype/dejavu/DejaVuSans.ttf"),
+  "fonts-dejavu-extra": font("truetype/dejavu/DejaVuSansCondensed.ttf"),
+  "fonts-liberation": font("truetype/liberation/LiberationSans-Regular.ttf"),
   "fonts-noto-cjk": font("opentype/noto/NotoSansCJK-Regular.ttc"),
   "fonts-noto-core": font("truetype/noto/NotoSansArabic-Regular.ttf"),
   icnsutils: ["icns2png"],
-  imagemagick: ["convert"],
+  imagemagick: ["mogrify"],
   "libheif-examples": ["heif-enc"],
   nginx,
   "p7zip-full": ["7z"],
