@@ -130,6 +130,6 @@ export const findTextLines = async (page: Raster): Promise<Ribbon[][]> => {
       };
     })
     .sort((a, b) => b.density - a.density)
-    .filter(({ density }, _, [best]) => density >= 0.5 * best.density)
+    .filter(({ density }, _, [best]) => density >= 0.2 * best.density)
     .map(({ ribbons }) => ribbons);
 };
