@@ -1,4 +1,5 @@
 import { waitFor } from "@testing-library/react-native";
+import { queryClient } from "@/common/queryClient";
 import {
   clearKeptText,
   followFiles,
@@ -46,7 +47,9 @@ beforeEach(async () => {
   await clearKeptText();
 });
 
-export const jobOf = (id: string) =>
+afterEach(() => queryClient.clear());
+
+const jobOf = (id: string) =>
   useJobs.getState().jobs.find((job) => job.id === id);
 
 export const ended = async (id: string) => {
