@@ -1,20 +1,10 @@
 import { disk } from "@/files/disk";
 import { mimeTypeOf } from "@/files/names";
 import { statEntry } from "@/files/read";
-import { platformFiles } from "@/files/volumes/platformFiles";
 
 /** The file in the platform's own form, without reading it into memory. */
 export const exposeFile = async (path: string) => {
   const { name, size } = await statEntry(path);
   const data = await disk.expose(path);
   return { name, size, mimeType: mimeTypeOf(name), data };
-};
-
-export const appendFile = async (
-  form: FormData,
-  field: string,
-  path: string,
-) => {
-  const file = await exposeFile(path);
-  form.append(field, platformFiles.toFormPart(file), file.name);
 };
