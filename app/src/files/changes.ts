@@ -18,8 +18,9 @@ export type FileChange = z.infer<typeof fileChangeSchema>;
 /**
  * The changes of one call happened together, as when two names swap. The
  * operation waits for a listener's promise, so that must change no files.
+ * After a kill they may be told again, under the same `eventId`.
  */
-type Listener = (changes: FileChange[]) => unknown;
+type Listener = (changes: FileChange[], eventId?: string) => unknown;
 
 const listeners = new Set<Listener>();
 const departuresOf = new WeakMap<FileChange[], Map<string, string | null>>();
@@ -30,9 +31,11 @@ export const onFileChanges = (listener: Listener) => {
 };
 
 /** Waits for listeners to store what they keep; their failure undoes nothing. */
-export const announce = async (changes: FileChange[]) => {
+export const announce = async (changes: FileChange[], eventId?: string) => {
   if (changes.length === 0) return;
-  await Promise.allSettled([...listeners].map(async (hear) => hear(changes)));
+  await Promise.allSettled(
+    [...listeners].map(async (hear) => hear(changes, eventId)),
+  );
 };
 
 export const pathsOf = (change: FileChange) =>

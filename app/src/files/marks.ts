@@ -78,15 +78,17 @@ export const assertMovable = (path: string) => {
   if (involvesLock(path)) throw new FileError("locked");
 };
 
-onFileChanges(async (changes) => {
+onFileChanges(async (changes, eventId) => {
   const isAffected = (path: string) => followPath(path, changes) !== path;
   if (!Object.keys(marks.get()).some(isAffected)) return;
-  await marks.update((all) =>
-    Object.fromEntries(
-      Object.entries(all).flatMap(([path, kept]) => {
-        const now = followPath(path, changes);
-        return now ? [[now, kept]] : [];
-      }),
-    ),
+  await marks.update(
+    (all) =>
+      Object.fromEntries(
+        Object.entries(all).flatMap(([path, kept]) => {
+          const now = followPath(path, changes);
+          return now ? [[now, kept]] : [];
+        }),
+      ),
+    eventId,
   );
 });

@@ -94,6 +94,7 @@ export const defineCollection = <Fields extends object>({
   const write = (
     drafts: readonly Draft<Fields>[],
     deletedIds: readonly string[],
+    eventId?: string,
   ) =>
     stored.update((snapshot) => {
       const stamp = stamperFor(snapshot);
@@ -104,7 +105,7 @@ export const defineCollection = <Fields extends object>({
         })),
         tombstones: deletedIds.map(stamp),
       });
-    });
+    }, eventId);
 
   const useAll = () => stored.use(({ records }) => records);
 
@@ -117,6 +118,8 @@ export const defineCollection = <Fields extends object>({
       stored.get().records.find((record) => record.id === id),
     save: (...drafts: Draft<Fields>[]) => write(drafts, []),
     remove: (...ids: string[]) => write([], ids),
+    /** Saves and removes in one step. `eventId` is as for a stored value. */
+    write,
     subscribe: stored.subscribe,
     snapshot: stored.get,
     /** Takes in another device's snapshot. */

@@ -26,5 +26,5 @@ export const settings = defineValue({
   fallback: settingsSchema.parse({}),
 });
 
-export const changeSettings = (changes: Partial<Settings>) =>
-  settings.update((current) => ({ ...current, ...changes }));
+export const changeSettings = (changes: Partial<Settings>, eventId?: string) =>
+  settings.update((current) => ({ ...current, ...changes }), eventId);

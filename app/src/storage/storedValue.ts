@@ -17,13 +17,19 @@ export interface StoredValue<Value> {
   /** A hook. `select` must return a value that is already there, not a new object. */
   use: <Part>(select: (value: Value) => Part) => Part;
   subscribe: (onChange: (value: Value) => void) => () => void;
-  /** Resolves once the change is stored. If it rejects, nothing has changed. */
-  update: (change: (value: Value) => Value) => Promise<void>;
+  /**
+   * Resolves once the change is stored. If it rejects, nothing has changed.
+   * An `eventId` is stored with it, so a repeat of that event changes nothing.
+   */
+  update: (change: (value: Value) => Value, eventId?: string) => Promise<void>;
 }
+
+type Saved<Value> = { value: Value; lastEventId?: string };
 
 const envelopeSchema = z.object({
   version: z.int().positive(),
   data: z.unknown(),
+  lastEventId: z.string().optional(),
 });
 
 const loaders: (() => Promise<unknown>)[] = [];
@@ -65,21 +71,24 @@ export const defineValue = <Value>({
   const version = migrations.length + 1;
   const store = createStore(() => fallback);
   let knownText: string | null = null;
+  let knownEventId: string | undefined;
   let lastTurn: Promise<unknown> = Promise.resolve();
 
   const parse = (text: string) => {
     const saved = envelopeSchema.parse(JSON.parse(text));
     if (saved.version > version)
       throw new RangeError(`${key} has version ${saved.version}`);
-    return schema.parse(
+    const value = schema.parse(
       migrations
         .slice(saved.version - 1)
         .reduce((data, migrate) => migrate(data), saved.data),
     );
+    return { value, lastEventId: saved.lastEventId };
   };
 
-  const adopt = (value: Value, text: string | null) => {
+  const adopt = ({ value, lastEventId }: Saved<Value>, text: string | null) => {
     knownText = text;
+    knownEventId = lastEventId;
     store.setState(value, true);
   };
 
@@ -87,7 +96,7 @@ export const defineValue = <Value>({
     try {
       const text = await AsyncStorage.getItem(key);
       if (text !== knownText)
-        adopt(text === null ? fallback : parse(text), text);
+        adopt(text === null ? { value: fallback } : parse(text), text);
       markUnreadable(key, false);
     } catch (cause) {
       markUnreadable(key, true);
@@ -110,14 +119,16 @@ export const defineValue = <Value>({
     get: store.getState,
     use: useValue,
     subscribe: store.subscribe,
-    update: (change) =>
+    update: (change, eventId) =>
       inTurn(async () => {
         // Another browser tab may have saved since this one last looked.
         await read();
+        if (eventId && eventId === knownEventId) return;
+        const lastEventId = eventId ?? knownEventId;
         const value = schema.parse(change(store.getState()));
-        const text = JSON.stringify({ version, data: value });
+        const text = JSON.stringify({ version, data: value, lastEventId });
         await AsyncStorage.setItem(key, text);
-        adopt(value, text);
+        adopt({ value, lastEventId }, text);
       }),
   };
 };

@@ -1,9 +1,10 @@
 import { journal } from "@/files/moves/journal";
-import { marksOf, setLocked } from "@/files/marks";
+import { marksOf, setFolderIcon, setLocked } from "@/files/marks";
 import { replaceFile, saveFolder } from "@/files/output";
+import { readText } from "@/files/read";
 import { renameAll } from "@/files/rename";
-import { moveItems } from "@/files/transfer";
-import { trashItems } from "@/files/trash";
+import { copyItems, moveItems } from "@/files/transfer";
+import { listTrash, trashItems } from "@/files/trash";
 import { withoutTrash } from "../support/files";
 import { FAULTS, restart, runWithFault } from "./support/faults";
 import { addDrive, VOLUME_KINDS } from "./support/volumes";
@@ -92,5 +93,47 @@ describe.each(VOLUME_KINDS)("a fault at every write: %s", (kind) => {
       await restart({ a: kind });
       expect(marksOf(`/a/${Object.keys(drive.dump())[0]}`).locked).toBe(true);
     }
+  });
+
+  test("an icon stays on its folder through a swap of names", async () => {
+    for (let nthWrite = 0, wasHit = true; wasHit; nthWrite++) {
+      const drive = addDrive(kind, "a", { "P/starred": "", "Q/plain": "" });
+      await setFolderIcon("/a/P", "star");
+      await setFolderIcon("/a/Q", null);
+      ({ wasHit } = await runWithFault("kill", nthWrite, () =>
+        renameAll([
+          { path: "/a/P", name: "Q" },
+          { path: "/a/Q", name: "P" },
+        ]),
+      ));
+      await restart({ a: kind });
+      const starred = "P/starred" in drive.dump() ? "/a/P" : "/a/Q";
+      expect(marksOf(starred).iconId).toBe("star");
+    }
+  });
+
+  test("a copy edited before the next start undoes it is in the trash", async () => {
+    let drive;
+    for (let nthWrite = 0; drive?.dump()["Y/one"] !== "1"; nthWrite++) {
+      await restart(drive ? { a: kind } : {});
+      drive = addDrive(kind, "a", { one: "1", two: "2", three: "3", "Y/": "" });
+      await runWithFault("kill", nthWrite, () =>
+        copyItems(["/a/one", "/a/two", "/a/three"], "/a/Y"),
+      );
+    }
+    drive.append(drive.get(["Y", "one"]), new TextEncoder().encode(" edited"));
+    drive.seed({ "Y/three": "in the way" });
+    await restart({ a: kind });
+
+    expect(withoutTrash(drive.dump())).toEqual({
+      one: "1",
+      two: "2",
+      three: "3",
+      "Y/three": "in the way",
+    });
+    const trashed = await listTrash(["/a"]);
+    const edited = trashed.find((item) => item.originalPath === "/a/Y/one");
+    expect(await readText(edited.path)).toBe("1 edited");
+    expect(await journal.ids()).toEqual([]);
   });
 });

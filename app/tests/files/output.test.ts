@@ -32,7 +32,7 @@ test("an output can't be seen until it is whole, and is then announced", async (
   });
   stopHearing();
   expect(heard.mock.calls).toEqual([
-    [[{ kind: "created", path: "/workspace/b.txt" }]],
+    [[{ kind: "created", path: "/workspace/b.txt" }], expect.any(String)],
   ]);
 });
 

@@ -1,10 +1,11 @@
 import { v4 as uuid } from "uuid";
-import { announce, type FileChange } from "@/files/changes";
+import { announce, type FileChange, pathsOf } from "@/files/changes";
 import { disk } from "@/files/disk";
 import { FileError, isFileError } from "@/files/errors";
 import { journal, type JournalEntry } from "@/files/moves/journal";
+import { openSlot } from "@/files/moves/trashSlots";
 import { moveTree, removeOriginals } from "@/files/moves/trees";
-import { nameOf, reservedFolder } from "@/files/paths";
+import { nameOf, parentOf, reservedFolder, rootOf } from "@/files/paths";
 import { exists } from "@/files/read";
 import { partOf, stopIfCancelled } from "@/files/task";
 import type { Move, Task } from "@/files/types";
@@ -29,14 +30,29 @@ const close = async (id: string, { staging }: JournalEntry) => {
   await journal.erase(id);
 };
 
+/** New items that stood in sight meanwhile may hold another app's edits. */
+const planSalvage = async ({ staging, changes }: JournalEntry) => {
+  if (!staging) return [];
+  const arrived = changes.flatMap(pathsOf).at(-1);
+  const slot = await openSlot(arrived ? parentOf(arrived) : rootOf(staging));
+  return [{ from: staging, to: slot }];
+};
+
 /** If this fails too, the entry stays for `resumeInterrupted`. */
-const rollBack = async (id: string, entry: JournalEntry, lastBegun: number) => {
+const rollBack = async (
+  id: string,
+  entry: JournalEntry,
+  lastBegun: number,
+  wasInterrupted: boolean,
+) => {
   for (let step = lastBegun; step >= 0; step--) {
     const { from, to } = entry.steps[step];
     await journal.markStep(id, step);
     await moveTree({ from: to, to: from });
   }
-  await journal.write(id, { ...entry, ...NO_PLAN });
+  const steps = wasInterrupted ? await planSalvage(entry) : [];
+  await journal.write(id, { ...entry, ...NO_PLAN, steps });
+  for (const step of steps) await moveTree(step);
   await close(id, entry);
 };
 
@@ -47,6 +63,7 @@ const makeSteps = async (
   task: Task,
 ) => {
   const { steps } = entry;
+  const wasInterrupted = lastBegun >= 0;
   try {
     for (let step = Math.max(lastBegun, 0); step < steps.length; step++) {
       stopIfCancelled(task.signal);
@@ -60,7 +77,7 @@ const makeSteps = async (
       task.onProgress?.((step + 1) / steps.length);
     }
   } catch (error) {
-    await Promise.allSettled([rollBack(id, entry, lastBegun)]);
+    await Promise.allSettled([rollBack(id, entry, lastBegun, wasInterrupted)]);
     throw error;
   }
   await journal.markStep(id, steps.length);
@@ -68,7 +85,7 @@ const makeSteps = async (
 
 const finish = async (id: string, entry: JournalEntry, copiedAtMs: number) => {
   const { originals } = entry;
-  await announce(entry.changes);
+  await announce(entry.changes, id);
   await journal.write(id, { ...entry, ...NO_PLAN, originals });
   try {
     for (const move of originals) await removeOriginals(move, copiedAtMs);

@@ -29,7 +29,7 @@ const labelSchema = z.object({
 
 const labelOf = (slot: string) => `${slot}.json`;
 
-const openSlot = async (folder: string) => {
+export const openSlot = async (folder: string) => {
   const trash = trashOf(folder);
   if (!(await exists(trash))) await disk.createFolder(trash);
   const slot = joinPath(trash, uuid());

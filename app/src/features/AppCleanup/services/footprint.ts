@@ -26,7 +26,10 @@ export const measureFootprint = async (paths: string[]) => {
 };
 
 /** A link that stayed behind would delete whatever took the path next. */
-export const followLinkedApps = async (changes: FileChange[]) => {
+export const followLinkedApps = async (
+  changes: FileChange[],
+  eventId?: string,
+) => {
   const moved = linkedApps
     .all()
     .filter(({ paths }) => paths.some((at) => followPath(at, changes) !== at))
@@ -34,5 +37,5 @@ export const followLinkedApps = async (changes: FileChange[]) => {
       ...app,
       paths: app.paths.flatMap((at) => followPath(at, changes) ?? []),
     }));
-  if (moved.length > 0) await linkedApps.save(...moved);
+  if (moved.length > 0) await linkedApps.write(moved, [], eventId);
 };

@@ -74,13 +74,20 @@ export const openFavourite = (
 };
 
 /** Keeps each favourite on its folder through renames, moves and deletions. */
-export const followFavourites = async (changes: FileChange[]) => {
+export const followFavourites = async (
+  changes: FileChange[],
+  eventId?: string,
+) => {
+  const moved: Favourite[] = [];
+  const goneIds: string[] = [];
   for (const favourite of favourites.all()) {
     if (favourite.kind !== "folder") continue;
     const target = followPath(favourite.target, changes);
-    if (target === null) await favourites.remove(favourite.id);
+    if (target === null) goneIds.push(favourite.id);
     else if (target !== favourite.target) {
-      await favourites.save({ ...favourite, target, label: nameOf(target) });
+      moved.push({ ...favourite, target, label: nameOf(target) });
     }
   }
+  if (moved.length === 0 && goneIds.length === 0) return;
+  await favourites.write(moved, goneIds, eventId);
 };

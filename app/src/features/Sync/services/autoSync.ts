@@ -42,10 +42,11 @@ export const startAutoSync = () => {
   AppState.addEventListener("change", (state) => {
     if (state === "active") void syncNow();
   });
-  onFileChanges(async (changes) => {
+  onFileChanges(async (changes, eventId) => {
     const { syncFolder } = settings.get();
     const now = syncFolder && followPath(syncFolder, changes);
-    if (now && now !== syncFolder) await changeSettings({ syncFolder: now });
+    if (!now || now === syncFolder) return;
+    await changeSettings({ syncFolder: now }, eventId);
   });
   return syncNow();
 };
