@@ -1,3 +1,4 @@
+import { decodeText } from "../decodeText";
 import type { ScriptFolder } from "./types";
 
 /** What an automation script knows as `files`. */
@@ -6,7 +7,6 @@ export const automationFiles = ({ list, read, write, ...rest }: ScriptFolder) =>
     ...rest,
     list: async (path = ".") =>
       (await list(path)).map(({ name }) => name).sort(),
-    readText: async (path) =>
-      new TextDecoder("utf-8", { fatal: true }).decode(await read(path)),
+    readText: async (path) => decodeText(await read(path)),
     writeText: (path, text) => write(path, new TextEncoder().encode(text)),
   }) satisfies Record<string, (...args: string[]) => Promise<unknown>>;

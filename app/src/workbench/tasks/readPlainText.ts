@@ -1,12 +1,7 @@
 import { type ByteSource, readAll } from "../bytes";
+import { decodeText } from "../decodeText";
 import { WorkbenchError } from "../errors";
 
-const BYTE_ORDER_MARKS: Partial<Record<number, string>> = {
-  0xff: "utf-16le",
-  0xfe: "utf-16be",
-};
-
-/** Reads UTF-8 or UTF-16, and refuses what it would misread. */
 export const readPlainText = async ({
   source,
   maxBytes = Infinity,
@@ -18,10 +13,8 @@ export const readPlainText = async ({
     ...source,
     size: Math.min(source.size, maxBytes),
   });
-  const decoder = new TextDecoder(BYTE_ORDER_MARKS[bytes[0]], { fatal: true });
   try {
-    // Streaming forgives a character that `maxBytes` cuts in two.
-    return decoder.decode(bytes, { stream: source.size > maxBytes });
+    return decodeText(bytes, { isCut: source.size > maxBytes });
   } catch {
     throw new WorkbenchError("notText", { name: source.name });
   }

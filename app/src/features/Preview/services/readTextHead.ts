@@ -13,9 +13,7 @@ export const readTextHead = async (path: string, signal: AbortSignal) => {
       { source, maxBytes: PREVIEW_BYTES },
       signal,
     );
-    return text.includes("\0")
-      ? null
-      : { text, isCut: source.size > PREVIEW_BYTES };
+    return { text, isCut: source.size > PREVIEW_BYTES };
   } catch (error) {
     if (hasErrorCode(error, "notText")) return null;
     throw error;
