@@ -25,7 +25,7 @@ export const shareOf = <Item>(items: Item[], passes: (item: Item) => unknown) =>
   sum(items, (item) => (passes(item) ? 1 : 0)) / (items.length || 1);
 
 /** The value that `fraction` of the values lie below; 0 of none. */
-export const quantile = (values: number[], fraction: number): number =>
+export const quantile = (values: ArrayLike<number>, fraction: number): number =>
   Float64Array.from(values).sort()[
     Math.floor((values.length - 1) * fraction)
   ] ?? 0;

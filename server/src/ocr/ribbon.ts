@@ -1,6 +1,6 @@
+import { sum } from "@right-click/common/layout/lists";
 import { distance } from "@right-click/common/page/geometry";
 import type { Point, Quad } from "@right-click/common/page/words";
-import { sumOf } from "@/ocr/statistics";
 
 /** A line of text, straight or bent: a band around evenly spaced points. */
 export type Ribbon = { spine: Point[]; height: number };
@@ -81,7 +81,7 @@ export const pointedAt = (ribbon: Ribbon, angle: number) =>
 
 /** The height that `share` (0 to 1) of all the text is no taller than. */
 export const heightAtShare = (ribbons: Ribbon[], share: number) => {
-  let left = share * sumOf(ribbons, aspectOf);
+  let left = share * sum(ribbons, aspectOf);
   return ribbons
     .toSorted((a, b) => a.height - b.height)
     .find((ribbon) => (left -= aspectOf(ribbon)) <= 0)?.height;

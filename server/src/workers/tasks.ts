@@ -9,7 +9,8 @@ export const tasks = {
   ...cutoutTasks,
   ...documentTasks,
   ...searchableTasks,
-  ...paddleTasks, ...tesseractTasks,
+  ...paddleTasks,
+  ...tesseractTasks,
 };
 
 type Tasks = typeof tasks;

@@ -5,10 +5,10 @@ import {
   isSpace,
   meanChance,
 } from "@/ocr/paddle/read/lattice";
-import type { Choice } from "@/ocr/paddle/spell/choose";
+import { beliefIn, type Choice } from "@/ocr/paddle/spell/choose";
 import { aspectOf, boxBetween, type Ribbon } from "@/ocr/ribbon";
 
-type Group = { glyphs: Glyph[]; isJoined: boolean; lead: number };
+type Group = { glyphs: Glyph[]; isJoined: boolean; choice: Choice };
 
 /** A ribbon leaves a margin above and below its letters. */
 const INK_SHARE = 0.8;
@@ -17,24 +17,29 @@ const INK_SHARE = 0.8;
 const WIDE_GAP = 1.5;
 
 /** Each ideograph is a word of its own, so that it can be found and corrected. */
-const groupsOf = ({ glyphs, lead }: Choice) => {
+const groupsOf = (choice: Choice) => {
+  const { glyphs } = choice;
   const groups: Group[] = [];
   glyphs.forEach((glyph, i) => {
     if (isSpace(glyph)) return;
     const isJoined = i > 0 && !isSpace(glyphs[i - 1]);
     if (isJoined && !isIdeograph(glyph))
       groups[groups.length - 1].glyphs.push(glyph);
-    else groups.push({ glyphs: [glyph], isJoined, lead });
+    else groups.push({ glyphs: [glyph], isJoined, choice });
   });
   return groups;
 };
 
-/** A long stretch's lead says little about any one ideograph in it. */
-const confidenceOf = ({ glyphs, lead }: Group) => {
-  const weakest = Math.min(1, ...glyphs.map(({ chance }) => chance));
-  return isIdeograph(glyphs[0])
+const textOf = ({ glyphs }: Group) => glyphs.map(({ text }) => text).join("");
+
+/** A stretch of ideographs is too long for its rivals to say much about any one. */
+const confidenceOf = (group: Group) => {
+  const { glyphs, choice } = group;
+  const weakest = Math.min(...glyphs.map(({ chance }) => chance));
+  const confidence = isIdeograph(glyphs[0])
     ? weakest
-    : lead * Math.sqrt(weakest * meanChance(glyphs));
+    : beliefIn(textOf(group), choice) * Math.sqrt(weakest * meanChance(glyphs));
+  return Math.min(1, confidence);
 };
 
 /** In line heights. */
@@ -59,7 +64,7 @@ export const toRuns = (line: Ribbon, choices: Choice[]): TextRun[] => {
       Math.min(length, halfwayToNext, last.at + halfWidthOf(last)),
     );
     const word: Word = {
-      text: glyphs.map(({ text }) => text).join(""),
+      text: textOf(group),
       box: boxBetween(ink, start / length, end / length),
       confidence: confidenceOf(group),
       ...(isJoined && { isJoinedToPrevious: true }),

@@ -1,3 +1,4 @@
+import { sum } from "@right-click/common/layout/lists";
 import type { Rotation, TextRun } from "@right-click/common/page/words";
 import type { Engine } from "@/ocr/engine";
 import { angleOf, reversed, type Ribbon } from "@/ocr/ribbon";
@@ -14,7 +15,6 @@ import {
   readRuns,
 } from "@/ocr/tesseract/lineReader";
 import { withOtherScripts } from "@/ocr/tesseract/otherScripts";
-import { sumOf } from "@/ocr/statistics";
 import { isMostlyWellRead, sizeOf } from "@/ocr/tesseract/suspects";
 
 /** Lines that read worse than this may have been chained the wrong way. */
@@ -34,7 +34,7 @@ const linesAt = (rotation: Rotation, sets: Ribbon[][]) => {
     .flatMap((ribbons) => [ribbons, ribbons.map(reversed)])
     .map((ribbons) => ({
       ribbons,
-      mean: sumOf(ribbons, alignment) / ribbons.length || 0,
+      mean: sum(ribbons, alignment) / ribbons.length || 0,
     }))
     .reduce((best, other) => (other.mean > best.mean ? other : best)).ribbons;
 };

@@ -1,8 +1,8 @@
+import { sum } from "@right-click/common/layout/lists";
 import { aspectOf, partOf, reversed, type Ribbon } from "@/ocr/ribbon";
 import type { Language } from "@/ocr/tesseract/languages";
 import type { LineWord } from "@/ocr/tesseract/read/readWithTesseract";
 import type { ReadLines } from "@/ocr/tesseract/lineReader";
-import { sumOf } from "@/ocr/statistics";
 import { letterCount } from "@/ocr/tesseract/toRuns";
 
 /** A way to read some lines. */
@@ -62,11 +62,11 @@ const fitOf = (ribbons: Ribbon[], lines: LineWord[][]) => {
   lines.forEach((words, index) => {
     const aspect = aspectOf(ribbons[index]);
     const lengthOf = ({ from, to }: LineWord) => (to - from) * aspect;
-    explained += sumOf(
+    explained += sum(
       words,
       (word) => lengthOf(word) * word.confidence * worthOf(word),
     );
-    inked += Math.max(sumOf(words, lengthOf), 0.6 * (aspect - 1));
+    inked += Math.max(sum(words, lengthOf), 0.6 * (aspect - 1));
   });
   return explained / inked;
 };

@@ -1,9 +1,9 @@
+import { sum } from "@right-click/common/layout/lists";
 import type { Reading } from "@/ocr/engine";
 import { aspectOf, type Ribbon } from "@/ocr/ribbon";
 import { wordsIn } from "@/ocr/runs";
 import { type Guess, probesOf, type TriedGuess } from "@/ocr/tesseract/guess";
 import type { Language } from "@/ocr/tesseract/languages";
-import { sumOf } from "@/ocr/statistics";
 import { isWellRead, shareRead } from "@/ocr/tesseract/suspects";
 import type { Raster } from "@/pixels/raster";
 import type { Workers } from "@/workers/pool";
@@ -26,6 +26,8 @@ const SURE_OF_COMMON_SCRIPT = 0.65;
 const GOOD_FIT = 0.68;
 /** Enough if the detector names the same script. */
 const FAIR_FIT = 0.4;
+/** But not on a page read this well: worn Latin capitals pass for Cyrillic. */
+const LARGELY_READ = 0.3;
 /** A reading that explains less of a page than this is junk. */
 const MIN_SHARE_READ = 0.12;
 /** In heights of a line: less than this may be a logo or a signature. */
@@ -50,10 +52,10 @@ export const identify = async (
     page,
     ribbons: probesOf(suspects, 8, 16),
   });
-  const suspectLength = sumOf(suspects, aspectOf);
+  const suspectLength = sum(suspects, aspectOf);
+  const pageShareRead = shareRead(first.lines, wordsIn(first.runs));
   const isJunk =
-    suspectLength >= MIN_UNKNOWN_LENGTH &&
-    shareRead(first.lines, wordsIn(first.runs)) < MIN_SHARE_READ;
+    suspectLength >= MIN_UNKNOWN_LENGTH && pageShareRead < MIN_SHARE_READ;
   const isCjk = CJK_SCRIPTS.includes(name);
   const isSure =
     confidence >=
@@ -67,13 +69,14 @@ export const identify = async (
   for (const candidates of isSure ? [likely, unlikely] : [languages]) {
     if (candidates.length === 0) continue;
     const guess = await guessAmong(candidates);
-    if (guess.fit >= (guess.language.script === name ? FAIR_FIT : GOOD_FIT))
-      return { guess };
+    const isLikely =
+      guess.language.script === name && pageShareRead < LARGELY_READ;
+    if (guess.fit >= (isLikely ? FAIR_FIT : GOOD_FIT)) return { guess };
   }
 
   if (!isWriting || hasReadCjk(first)) return {};
   // A few odd lines on a page that is mostly read must not cost it any words.
-  const isMajor = suspectLength > sumOf(first.lines, aspectOf) / 2;
+  const isMajor = suspectLength > sum(first.lines, aspectOf) / 2;
   const isNamed =
     isSure && (isMajor || isCjk || confidence >= 2 * SURE_OF_SCRIPT);
   if (isNamed && !likely.some(({ script }) => script))

@@ -1,9 +1,9 @@
+import { sum } from "@right-click/common/layout/lists";
 import { widthOf } from "@right-click/common/page/geometry";
 import type { TextRun, Word } from "@right-click/common/page/words";
 import type { Reading } from "@/ocr/engine";
 import { aspectOf, boxBetween, lengthOf, type Ribbon } from "@/ocr/ribbon";
 import { keepWords, searchByPlace, wordsIn } from "@/ocr/runs";
-import { sumOf } from "@/ocr/statistics";
 
 /** In heights: a shorter line may be an icon, a stamp or a smudge. */
 const MIN_LENGTH = 3.5;
@@ -11,7 +11,7 @@ const MIN_LENGTH = 3.5;
 const MIN_LONE_LENGTH = 2;
 const SURE = 0.75;
 const CERTAIN = 0.97;
-const MIN_SHARE_READ = 0.45;
+const MIN_SHARE_READ = 0.3;
 /** Any page has a few lines of handwriting or damage. */
 const MIN_SUSPECT_SHARE = 0.15;
 
@@ -24,8 +24,7 @@ export const isWellRead = ({ text, confidence }: Word) =>
   confidence >= (LOOK_ALIKE.test(text) ? CERTAIN : SURE) &&
   !GREEK_WORD.test(text);
 
-export const sizeOf = (words: Word[]) =>
-  sumOf(words, ({ text }) => text.length);
+export const sizeOf = (words: Word[]) => sum(words, ({ text }) => text.length);
 
 export const isMostlyWellRead = ({ words }: TextRun) =>
   sizeOf(
@@ -35,8 +34,8 @@ export const isMostlyWellRead = ({ words }: TextRun) =>
 
 /** How much of the length of some lines is taken up by well-read words. */
 export const shareRead = (lines: Ribbon[], words: Word[]) =>
-  sumOf(words.filter(isWellRead), ({ box }) => widthOf(box)) /
-  sumOf(lines, (line) => lengthOf(line) - line.height);
+  sum(words.filter(isWellRead), ({ box }) => widthOf(box)) /
+  sum(lines, (line) => lengthOf(line) - line.height);
 
 /** Makes a search for the words on a line. A bent one is searched in straight pieces. */
 const searchByLine = (runs: TextRun[]) => {
@@ -58,7 +57,7 @@ export const suspectLines = ({ lines, runs }: Reading): Ribbon[] => {
   const suspects = long.filter(
     (line) => shareRead([line], wordsOn(line)) < MIN_SHARE_READ,
   );
-  return sumOf(suspects, aspectOf) >= MIN_SUSPECT_SHARE * sumOf(long, aspectOf)
+  return sum(suspects, aspectOf) >= MIN_SUSPECT_SHARE * sum(long, aspectOf)
     ? suspects
     : [];
 };

@@ -1,7 +1,7 @@
+import { sum } from "@right-click/common/layout/lists";
 import type { TextRun, Word } from "@right-click/common/page/words";
 import { aspectOf, boxBetween, type Ribbon } from "@/ocr/ribbon";
 import type { LineWord } from "@/ocr/tesseract/read/readWithTesseract";
-import { sumOf } from "@/ocr/statistics";
 
 /** In heights of the ribbon. */
 const RUN_GAP = 1;
@@ -12,12 +12,12 @@ export const letterCount = ({ text }: LineWord) =>
 
 /** The mean confidence of the letters; 0 if there are none. */
 const confidenceOf = (words: LineWord[]) =>
-  sumOf(words, (word) => word.confidence * letterCount(word)) /
-    sumOf(words, letterCount) || 0;
+  sum(words, (word) => word.confidence * letterCount(word)) /
+    sum(words, letterCount) || 0;
 
 /** Tesseract reads something into any smudge; the less it reads, the surer it must be. */
 const isText = (words: LineWord[]) =>
-  confidenceOf(words) > 0.3 + 0.55 / sumOf(words, letterCount);
+  confidenceOf(words) > 0.3 + 0.55 / sum(words, letterCount);
 
 /** What table rules and specks are read as. */
 const isStray = (word: LineWord) =>

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
-import { choose } from "@/ocr/paddle/spell/choose";
+import { beliefIn, choose } from "@/ocr/paddle/spell/choose";
 import { createOddness } from "@/ocr/paddle/spell/oddness";
 import { joinNear } from "@/ocr/paddle/spell/secondLook";
 import { spellingsOf } from "@/ocr/paddle/spell/spellings";
@@ -89,8 +89,11 @@ test("a digit stays among digits", () => {
 test("readers that disagree make a word less sure than readers that agree", () => {
   const agreed = choose([opinion(0.4, "17"), opinion(0.6, "17")], english);
   const disputed = choose([opinion(0.4, "17"), opinion(0.6, "47")], english);
-  assert.deepEqual([agreed.text, agreed.lead, disputed.text], ["17", 1, "47"]);
-  assert.ok(disputed.lead < 0.9);
+  assert.deepEqual(
+    [agreed.text, agreed.belief, disputed.text],
+    ["17", 1, "47"],
+  );
+  assert.ok(disputed.belief < 0.9);
 });
 
 test("only near stretches are read again as one", () => {
@@ -100,4 +103,15 @@ test("only near stretches are read again as one", () => {
     { from: 12, to: Infinity },
   ];
   assert.deepEqual(joinNear(stretches), [{ from: 0, to: 5 }, stretches[2]]);
+});
+
+test("doubt about one word does not weaken its neighbour", () => {
+  const choice = choose(
+    [opinion(1, "total ", { 1: 0.5, 7: 0.5 }, "4")],
+    english,
+  );
+  assert.deepEqual(
+    [beliefIn("total", choice), beliefIn("14", choice)],
+    [1, 0.5],
+  );
 });

@@ -1,7 +1,7 @@
+import { sum } from "@right-click/common/layout/lists";
 import { type Blob, blobFinder } from "@/ocr/paddle/detect/blobs";
 import { fitRibbon } from "@/ocr/paddle/detect/fitRibbon";
 import type { Ribbon } from "@/ocr/ribbon";
-import { sumOf } from "@/ocr/statistics";
 import type { Raster } from "@/pixels/raster";
 
 /** Likelihoods: of a pixel at a line's edge, and on average over a line. */
@@ -17,8 +17,7 @@ const OBLONG = 3;
 
 /** Pieces that are together much longer than their blob lie side by side. */
 const unbridged = (blob: Blob, pieces: Blob[]) =>
-  pieces.length > 1 &&
-  sumOf(pieces, ({ length }) => length) > 1.25 * blob.length
+  pieces.length > 1 && sum(pieces, ({ length }) => length) > 1.25 * blob.length
     ? pieces
     : [blob];
 

@@ -1,6 +1,6 @@
+import { quantile } from "@right-click/common/layout/lists";
 import { aspectOf, crossSectionAt, lengthOf, type Ribbon } from "@/ocr/ribbon";
 import { sampleRibbon } from "@/ocr/sampleRibbon";
-import { quantile } from "@/ocr/statistics";
 import type { Raster } from "@/pixels/raster";
 
 const SAMPLES_ACROSS = 32;

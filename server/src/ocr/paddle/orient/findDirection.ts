@@ -1,3 +1,4 @@
+import { best, sum } from "@right-click/common/layout/lists";
 import type { Rotation } from "@right-click/common/page/words";
 import {
   evidenceOf,
@@ -19,7 +20,6 @@ import {
   reversed,
   type Ribbon,
 } from "@/ocr/ribbon";
-import { bestOf, sumOf } from "@/ocr/statistics";
 
 /** `angle` is the way level text runs. A vertical page has columns of Chinese or Japanese. */
 export type Direction = { angle: number; isVertical: boolean };
@@ -37,11 +37,13 @@ const SAMPLE_LENGTH = 6;
 const mainAxis = (lines: Ribbon[]) => {
   // At four times the angle, lines and the columns that cross them agree.
   const [sin, cos] = [Math.sin, Math.cos].map((wave) =>
-    sumOf(lines, (line) => aspectOf(line) * wave(4 * angleOf(line))),
+    sum(lines, (line) => aspectOf(line) * wave(4 * angleOf(line))),
   );
   const grid = Math.atan2(sin, cos) / 4;
-  return bestOf([grid, grid + QUARTER_TURN], (axis) =>
-    sumOf(lines, (line) => (isAlong(line, axis) ? aspectOf(line) : 0)),
+  return (
+    best([grid, grid + QUARTER_TURN], (axis) =>
+      sum(lines, (line) => (isAlong(line, axis) ? aspectOf(line) : 0)),
+    ) ?? grid
   );
 };
 

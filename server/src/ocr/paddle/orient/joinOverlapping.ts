@@ -1,7 +1,7 @@
+import { best } from "@right-click/common/layout/lists";
 import { between, distance, turnBy } from "@right-click/common/page/geometry";
 import type { Point } from "@right-click/common/page/words";
 import { aspectOf, lengthOf, type Ribbon } from "@/ocr/ribbon";
-import { bestOf } from "@/ocr/statistics";
 
 /** In line heights. Neighbours overlap a little anyway, by their margins. */
 const LEAST_OVERLAP = 0.4;
@@ -59,7 +59,7 @@ export const joinOverlapping = (lines: Ribbon[], angle: number): Ribbon[] => {
     const [endX] = earlier.path[earlier.path.length - 1];
     const beyond = piece.line.spine.filter((_, i) => piece.path[i][0] > endX);
     if (beyond.length === 0) continue;
-    const { height } = bestOf([earlier.line, piece.line], lengthOf);
+    const { height } = best([earlier.line, piece.line], lengthOf) ?? piece.line;
     const spine = [...earlier.line.spine.slice(0, -1), ...beyond];
     earlier.line = evenlySpaced({ spine, height });
     earlier.path = earlier.line.spine.map(level);

@@ -1,5 +1,5 @@
+import { sum } from "@right-click/common/layout/lists";
 import { isUnspaced } from "@right-click/common/page/scripts";
-import { sumOf } from "@/ocr/statistics";
 
 /** What may stand at one place on a line: "" is nothing. */
 export type Option = { text: string; chance: number };
@@ -28,7 +28,7 @@ export const inkedGlyphs = (lattices: Lattice[]) =>
   lattices.flatMap(likeliestGlyphs).filter((glyph) => !isSpace(glyph));
 
 export const meanChance = (glyphs: Glyph[]) =>
-  sumOf(glyphs, ({ chance }) => chance) / (glyphs.length || 1);
+  sum(glyphs, ({ chance }) => chance) / (glyphs.length || 1);
 
 export const shareOf = (glyphs: Glyph[], test: (glyph: Glyph) => boolean) =>
   glyphs.filter(test).length / (glyphs.length || 1);
@@ -38,4 +38,4 @@ export const shareOf = (glyphs: Glyph[], test: (glyph: Glyph) => boolean) =>
  * it compares readings of one place that differ in length.
  */
 export const evidenceOf = (glyphs: Glyph[]) =>
-  sumOf(glyphs, ({ chance }) => chance ** 4 - 0.25);
+  sum(glyphs, ({ chance }) => chance ** 4 - 0.25);

@@ -1,7 +1,7 @@
+import { sum } from "@right-click/common/layout/lists";
 import { inkedGlyphs, type Lattice } from "@/ocr/paddle/read/lattice";
 import type { ReaderModel } from "@/ocr/paddle/read/readLines";
 import { aspectOf, type Ribbon } from "@/ocr/ribbon";
-import { sumOf } from "@/ocr/statistics";
 import type { Raster } from "@/pixels/raster";
 import type { Workers } from "@/workers/pool";
 
@@ -18,7 +18,7 @@ export const createReader =
   (model: ReaderModel, page: Raster, workers: Workers): Reader =>
   async (ribbons) => {
     const batches: Ribbon[][] = [];
-    let left = sumOf(ribbons, aspectOf);
+    let left = sum(ribbons, aspectOf);
     let room = 0;
     for (const ribbon of ribbons) {
       if (room <= 0) {

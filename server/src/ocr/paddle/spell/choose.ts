@@ -1,12 +1,15 @@
+import { sum } from "@right-click/common/layout/lists";
 import type { Oddness } from "@/ocr/paddle/spell/oddness";
 import type { Spelling } from "@/ocr/paddle/spell/spellings";
-import { bestOf, sumOf } from "@/ocr/statistics";
 
 /** One reader's spellings of a stretch, and how much its word counts. */
 export type Opinion = { spellings: Spelling[]; weight: number };
 
-/** `lead` is its share of the belief in all the spellings on offer. */
-export type Choice = Spelling & { lead: number };
+/** `belief` sums to 1 over a choice and its rivals. */
+export type Choice = Spelling & {
+  belief: number;
+  rivals: { text: string; belief: number }[];
+};
 
 const ODDNESS_WEIGHT = 0.85;
 
@@ -34,15 +37,29 @@ export const choose = (opinions: Opinion[], oddness: Oddness): Choice => {
   const scored = [...candidates.values()].map((spelling) => ({
     spelling,
     score:
-      sumOf(
+      sum(
         opinions,
         (opinion) => opinion.weight * logChance(opinion, spelling.text),
       ) -
       ODDNESS_WEIGHT * oddness(spelling.text),
   }));
-  const best = bestOf(scored, ({ score }) => score);
-  return {
-    ...best.spelling,
-    lead: 1 / sumOf(scored, ({ score }) => Math.exp(score - best.score)),
-  };
+  const [winner, ...others] = scored.sort((a, b) => b.score - a.score);
+  const total = sum(scored, ({ score }) => Math.exp(score - winner.score));
+  const rivals = others.map(({ spelling: { text }, score }) => ({
+    text,
+    belief: Math.exp(score - winner.score) / total,
+  }));
+  return { ...winner.spelling, belief: 1 / total, rivals };
 };
+
+const unspaced = (text: string) => text.replaceAll(" ", "");
+
+/** The belief in one word of a choice: rivals that differ only elsewhere add to it. */
+export const beliefIn = (word: string, { text, belief, rivals }: Choice) =>
+  belief +
+  sum(rivals, (rival) =>
+    rival.text.split(" ").includes(word) ||
+    unspaced(rival.text) === unspaced(text)
+      ? rival.belief
+      : 0,
+  );

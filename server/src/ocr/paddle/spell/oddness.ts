@@ -1,6 +1,6 @@
+import { sum } from "@right-click/common/layout/lists";
 import countBy from "lodash/countBy.js";
 import { wordListsFor } from "@/ocr/paddle/spell/wordLists";
-import { sumOf } from "@/ocr/statistics";
 
 /** How unlikely a text is to be printed: 0 for the commonest words. */
 export type Oddness = (text: string) => number;
@@ -54,7 +54,7 @@ export const createOddness = (sureTexts: string[]): Oddness => {
   const ofToken = (token: string) => {
     const parts = token.match(/\d+|\D+/g) ?? [];
     return (
-      Math.min(UNKNOWN, sumOf(parts, ofPart)) +
+      Math.min(UNKNOWN, sum(parts, ofPart)) +
       COSTS.letterBesideDigit * (parts.length - 1) +
       COSTS.slipOfCase * count(token, /\p{Ll}\p{Lu}|\p{Lu}{2}\p{Ll}/gu)
     );
@@ -63,6 +63,6 @@ export const createOddness = (sureTexts: string[]): Oddness => {
   return (text) => {
     const tokens = tokensOf(text);
     if (tokens.length === 0) return COSTS.noWord;
-    return sumOf(tokens, ofToken) + COSTS.space * count(text, / /g);
+    return sum(tokens, ofToken) + COSTS.space * count(text, / /g);
   };
 };

@@ -22,8 +22,8 @@ const GREATEST_RISK = 0.08;
 const SURE_WORD = 0.8;
 
 /** Roughly the chance of being wrong: a shaky reading of a common word is seldom so. */
-const riskOf = ({ text, chance, lead }: Choice, oddness: Oddness) =>
-  (1 - chance) * Math.exp(0.5 * (oddness(text) - UNKNOWN)) + (1 - lead) * 0.5;
+const riskOf = ({ text, chance, belief }: Choice, oddness: Oddness) =>
+  (1 - chance) * Math.exp(0.5 * (oddness(text) - UNKNOWN)) + (1 - belief) * 0.5;
 
 /**
  * Reads lines into words. The quick reader sees them all; the careful one sees

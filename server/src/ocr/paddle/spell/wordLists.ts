@@ -1,3 +1,4 @@
+import { best } from "@right-click/common/layout/lists";
 import { dictionary as de } from "@zxcvbn-ts/language-de";
 import { dictionary as en } from "@zxcvbn-ts/language-en";
 import { dictionary as es } from "@zxcvbn-ts/language-es-es";
@@ -7,7 +8,6 @@ import { dictionary as nl } from "@zxcvbn-ts/language-nl-be";
 import { dictionary as pl } from "@zxcvbn-ts/language-pl";
 import { dictionary as pt } from "@zxcvbn-ts/language-pt-br";
 import memoize from "lodash/memoize.js";
-import { bestOf } from "@/ocr/statistics";
 
 type Lists = Record<string, string[]>;
 
@@ -34,9 +34,10 @@ const allOf = memoize((lists: Lists) => rank(lists));
 /** The page's own language, then English, which turns up in every other. */
 export const wordListsFor = (words: string[]): Ranks[] => {
   const telling = words.filter((word) => word.length > 2);
-  const likeliest = bestOf(
-    languages,
-    (lists) => telling.filter((word) => commonestOf(lists).has(word)).length,
-  );
+  const likeliest =
+    best(
+      languages,
+      (lists) => telling.filter((word) => commonestOf(lists).has(word)).length,
+    ) ?? en;
   return [...new Set([likeliest, en])].map(allOf);
 };

@@ -1,10 +1,10 @@
+import { quantile, sum } from "@right-click/common/layout/lists";
 import {
   heightOf,
   type Mark,
   middleOf,
   widthOf,
 } from "@/ocr/tesseract/detect/marks";
-import { quantile, sumOf } from "@/ocr/statistics";
 
 /** A line's letters from their ascenders to their descenders, straight or bent. */
 export type Band = {
@@ -85,7 +85,7 @@ const belongsTo = (part: Band, band: Band) => {
   return offset < (isAccent ? 0.75 : 0.5) * band.height;
 };
 
-const inkOf = ({ marks }: Band) => sumOf(marks, ({ area }) => area);
+const inkOf = ({ marks }: Band) => sum(marks, ({ area }) => area);
 
 /** Turns chains into bands, with dots, accents and broken-off ends joined to their lines. */
 export const toBands = (chains: Mark[][]): Band[] => {

@@ -1,10 +1,10 @@
+import { quantile } from "@right-click/common/layout/lists";
 import {
   type Box,
   heightOf,
   type Mark,
   widthOf,
 } from "@/ocr/tesseract/detect/marks";
-import { quantile } from "@/ocr/statistics";
 
 /** Marks that follow one another. `top` and `bottom` are those of its right end. */
 type Chain = Box & { marks: Mark[] };

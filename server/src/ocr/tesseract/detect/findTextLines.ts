@@ -1,3 +1,4 @@
+import { quantile, sum } from "@right-click/common/layout/lists";
 import type { Point } from "@right-click/common/page/words";
 import sharp from "sharp";
 import type { Ribbon } from "@/ocr/ribbon";
@@ -13,7 +14,6 @@ import {
   shapesOf,
   widthOf,
 } from "@/ocr/tesseract/detect/marks";
-import { quantile, sumOf } from "@/ocr/statistics";
 import type { Raster } from "@/pixels/raster";
 
 /** Small print still has separate letters when a page is this many pixels across. */
@@ -84,8 +84,8 @@ const toRibbon = (
 
 /** Along a line, marks are many and close; across lines they are not. */
 const densityOf = (bands: Band[]) =>
-  sumOf(bands, ({ marks, left, right, height }) => {
-    const inked = sumOf(marks, widthOf);
+  sum(bands, ({ marks, left, right, height }) => {
+    const inked = sum(marks, widthOf);
     return right - left < 3 * height
       ? 0
       : inked * Math.min(1, inked / (right - left)) ** 3;

@@ -1,9 +1,9 @@
+import { sum } from "@right-click/common/layout/lists";
 import type { Ribbon } from "@/ocr/ribbon";
 import type { Plane } from "@/ocr/tesseract/detect/inkMask";
 import { scriptDetector } from "@/ocr/tesseract/languages";
 import { ENGINE_MODE, withSession } from "@/ocr/tesseract/read/core";
 import { LINE_HEIGHT, lineImage } from "@/ocr/tesseract/read/lineImage";
-import { sumOf } from "@/ocr/statistics";
 import type { Raster } from "@/pixels/raster";
 
 const SYNONYMS: Partial<Record<string, string>> = {
@@ -34,7 +34,7 @@ const stackLines = (lines: Plane[]) => {
 /** Writing has its ink along the middle of its line; texture has it everywhere. */
 const isWriting = (lines: Plane[]) => {
   const inkBetween = (from: number, to: number) =>
-    sumOf(lines, ({ data, width }) =>
+    sum(lines, ({ data, width }) =>
       data
         .subarray(from * LINE_HEIGHT * width, to * LINE_HEIGHT * width)
         .reduce((ink, value) => ink + 255 - value, 0),
