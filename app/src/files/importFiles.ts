@@ -3,12 +3,12 @@ import type { PlatformFile, Task } from "@/files/types";
 import { platformFiles } from "@/files/volumes/platformFiles";
 
 /** Copies picked, dropped or shared files into a folder: all, or none. */
-export const importFiles = (
+export const importFiles = async (
   files: PlatformFile[],
   folder: string,
   task?: Task,
-) =>
-  saveFiles(
+) => {
+  const paths = await saveFiles(
     folder,
     files.map((file) => ({
       name: file.name,
@@ -16,3 +16,8 @@ export const importFiles = (
     })),
     task,
   );
+  await Promise.allSettled(
+    files.map(({ data }) => platformFiles.discardPicked(data)),
+  );
+  return paths;
+};

@@ -84,5 +84,19 @@ test.each(["file:///other/big", "content://other/tree/root/document/"])(
     await readChunks(path, (chunk) => lengths.push(chunk.length));
     expect([path, lengths]).toEqual(["/workspace/a-2.txt", [CHUNK_BYTES, 5]]);
     expect(phone.drives.get("app").dump(["cache"])).toEqual({});
+    expect(other.peek(["big"])).toBeTruthy();
   },
 );
+
+test("a picker's copy stays for a retry, and goes once it is imported", async () => {
+  const device = phone.drives.get("app");
+  device.seed({ "cache/picked": "secret" });
+  const files = [{ name: "b.txt", data: "file:///app/cache/picked" }];
+
+  await failsWith(importFiles(files, "/workspace/Gone"), "notFound");
+  expect(device.dump(["cache"])).toEqual({ picked: "secret" });
+
+  await importFiles(files, WORKSPACE);
+  expect(await readFiles()).toEqual({ "a.txt": "old", "b.txt": "secret" });
+  expect(device.dump(["cache"])).toEqual({});
+});

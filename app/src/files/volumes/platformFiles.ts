@@ -34,6 +34,11 @@ export const platformFiles: PlatformFiles = {
   download: share,
   toUri: ({ data }) => ({ uri: data as string, release: () => {} }),
 
+  discardPicked: async (data) => {
+    const file = new File(data as string);
+    if (file.uri.startsWith(Paths.cache.uri)) file.delete();
+  },
+
   // React Native's FormData streams a part that is described like this.
   toFormPart: ({ name, data }) =>
     ({ uri: data, name, type: mimeTypeOf(name) }) as unknown as Blob,

@@ -26,6 +26,7 @@ const download = async (file: PlatformFile) =>
 export const platformFiles: PlatformFiles = {
   download,
   toFormPart: toFile,
+  discardPicked: async () => {},
 
   stream:
     ({ data }, { onProgress }) =>

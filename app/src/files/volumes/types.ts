@@ -54,6 +54,8 @@ export type Mutex = <T>(name: string, work: () => Promise<T>) => Promise<T>;
 /** What the app does with a file in the platform's own form. */
 export type PlatformFiles = {
   stream(file: PlatformFile, task: Task): ByteStream;
+  /** Removes the copy that a picker left in the cache. Any other file stays. */
+  discardPicked(data: PlatformFile["data"]): Promise<void>;
   toFormPart(file: PlatformFile): Blob;
   /** A URI that images and viewers can load, until it is released. */
   toUri(file: PlatformFile): { uri: string; release: () => void };
