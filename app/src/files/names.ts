@@ -22,6 +22,9 @@ export const isHiddenName = (name: string) => name.startsWith(".");
 /** Equal for names that many drives can't tell apart. */
 export const nameKey = (name: string) => name.normalize("NFC").toLowerCase();
 
+export const nameKeysOf = (names: Iterable<string>) =>
+  new Set([...names].map(nameKey));
+
 /** The name itself, or the first of "name-2", "name-3"… that is not taken. */
 export const freeName = (
   name: string,
@@ -36,6 +39,17 @@ export const freeName = (
     candidate = `${stem}-${count}${extension}`;
   }
   return candidate;
+};
+
+/** A free name, which is then taken too. */
+export const claimName = (
+  name: string,
+  takenKeys: Set<string>,
+  isDir = false,
+) => {
+  const free = freeName(name, takenKeys, isDir);
+  takenKeys.add(nameKey(free));
+  return free;
 };
 
 /** Why no drive would take this name, or null. */

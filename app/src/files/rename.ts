@@ -5,7 +5,7 @@ import { FileError } from "@/files/errors";
 import { assertNotRoot, assertUnlocked } from "@/files/marks";
 import { assertCanHold } from "@/files/moves/arrivals";
 import { transact } from "@/files/moves/transaction";
-import { freeName, isHiddenName, nameKey } from "@/files/names";
+import { claimName, isHiddenName, nameKey, nameKeysOf } from "@/files/names";
 import { isRoot, joinPath, nameOf, parentOf } from "@/files/paths";
 import { occupantsOf, statEntry } from "@/files/read";
 import type { Move, Task } from "@/files/types";
@@ -18,7 +18,7 @@ const assertFree = async (folder: string, renames: Rename[]) => {
     const name = nameOf(path);
     if (!staying.delete(name)) throw new FileError("notFound", name);
   }
-  const taken = new Set([...staying].map(nameKey));
+  const taken = nameKeysOf(staying);
   for (const { name } of renames) {
     if (taken.has(nameKey(name))) throw new FileError("exists", name);
     taken.add(nameKey(name));
@@ -85,13 +85,11 @@ export const setHidden = async (
   const renames: Rename[] = [];
   const changing = paths.filter((at) => isHiddenName(nameOf(at)) !== isHidden);
   for (const [folder, group] of Object.entries(groupBy(changing, parentOf))) {
-    const taken = new Set([...(await occupantsOf(folder)).names].map(nameKey));
+    const taken = nameKeysOf((await occupantsOf(folder)).names);
     for (const path of group) {
       const { name, isDir } = await statEntry(path);
       const wanted = isHidden ? `.${name}` : name.replace(/^\.+/, "");
-      const free = freeName(wanted, taken, isDir);
-      taken.add(nameKey(free));
-      renames.push({ path, name: free });
+      renames.push({ path, name: claimName(wanted, taken, isDir) });
     }
   }
   return renameAll(renames, task);

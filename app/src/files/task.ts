@@ -52,3 +52,20 @@ export const inBatches = async <Input, Output>(
     await inTurn(batches, task, (batch, part) => atOnce(batch, part, work))
   ).flat();
 };
+
+/** Runs work with a signal that aborts on a cancel, and also once the work ends. */
+export const withLifetime = async <Result>(
+  cancelled: AbortSignal | undefined,
+  work: (signal: AbortSignal) => Promise<Result>,
+) => {
+  stopIfCancelled(cancelled);
+  const lifetime = new AbortController();
+  const end = () => lifetime.abort();
+  cancelled?.addEventListener("abort", end);
+  try {
+    return await work(lifetime.signal);
+  } finally {
+    cancelled?.removeEventListener("abort", end);
+    end();
+  }
+};

@@ -3,7 +3,7 @@ import type { Action } from "@/actions/types";
 import { prompt } from "@/common/dialogs/prompt";
 import { createNamedFolder } from "@/features/FileActions/services/newFolder";
 import { assertUnlocked } from "@/files/marks";
-import { freeName, nameKey } from "@/files/names";
+import { freeName, nameKeysOf } from "@/files/names";
 import { occupantsOf } from "@/files/read";
 
 export const newFolder: Action = {
@@ -21,7 +21,7 @@ export const newFolder: Action = {
       label: t("common.name"),
       initialValue: freeName(
         t("fileActions.untitledFolder"),
-        new Set([...names].map(nameKey)),
+        nameKeysOf(names),
         true,
       ),
       confirmLabel: t("common.create"),

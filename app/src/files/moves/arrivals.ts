@@ -4,7 +4,7 @@ import { FileError } from "@/files/errors";
 import { assertMovable, assertUnlocked } from "@/files/marks";
 import { type Plan, transact } from "@/files/moves/transaction";
 import { planTrashing } from "@/files/moves/trashSlots";
-import { assertValidName, freeName, nameKey } from "@/files/names";
+import { assertValidName, claimName, nameKeysOf } from "@/files/names";
 import {
   isInTrash,
   isReserved,
@@ -42,12 +42,6 @@ const assertAllowed = ({ folder, name, origin, replaces }: Arrival) => {
   if (replaces) assertMovable(replaces);
 };
 
-const claimName = ({ name, isDir }: Arrival, taken: Set<string>) => {
-  const free = freeName(name, taken, isDir);
-  taken.add(nameKey(free));
-  return free;
-};
-
 const changeOf = ({ origin }: Arrival, to: string): FileChange => {
   if (!origin) return { kind: "created", path: to };
   return { kind: isInTrash(origin) ? "restored" : "moved", from: origin, to };
@@ -65,14 +59,14 @@ const planArrivals = async (
     const staying = [...names].filter(
       (name) => !replaced.has(joinPath(folder, name)),
     );
-    return new Set(staying.map(nameKey));
+    return nameKeysOf(staying);
   });
 
   const { steps, changes } = await planTrashing([...replaced]);
   const originals: Move[] = [];
   for (const [index, arrival] of arrivals.entries()) {
-    const { folder, origin, build } = arrival;
-    const to = joinPath(folder, claimName(arrival, await takenIn(folder)));
+    const { folder, name, isDir, origin, build } = arrival;
+    const to = joinPath(folder, claimName(name, await takenIn(folder), isDir));
     steps.push({ from: places[index], to });
     changes.push(changeOf(arrival, to));
     if (origin && build) originals.push({ from: origin, to });
@@ -91,10 +85,10 @@ export const bringIn = async (arrivals: Arrival[], task: Task = {}) => {
     return inTurn(
       [...arrivals.entries()],
       task,
-      async ([at, arrival], part) => {
-        if (!arrival.build) return;
-        places[at] = joinPath(staging, claimName(arrival, taken));
-        await arrival.build(places[at], part);
+      async ([at, { name, isDir, build }], part) => {
+        if (!build) return;
+        places[at] = joinPath(staging, claimName(name, taken, isDir));
+        await build(places[at], part);
       },
     );
   };

@@ -1,12 +1,12 @@
 import { t } from "i18next";
-import chunk from "lodash/chunk";
 import type { Selection } from "@/actions/types";
 import { showToast } from "@/common/toast/toast";
-import { freeName, nameKey, splitName } from "@/files/names";
+import { claimName, splitName } from "@/files/names";
 import { saveFile } from "@/files/output";
 import { nameOf, outermost } from "@/files/paths";
 import { listTree, statEntry } from "@/files/read";
-import type { Task } from "@/files/types";
+import { inBatches } from "@/files/task";
+import type { FileEntry, Task } from "@/files/types";
 import { startJob } from "@/jobs/jobs";
 import { fileSource } from "@/workbench/fileSource";
 import { runTask } from "@/workbench/runTask";
@@ -16,23 +16,22 @@ const STATS_AT_ONCE = 200;
 
 /** Search results come from many folders, so two may share a name. */
 const listItems = async (paths: string[], signal: AbortSignal) => {
-  const items: ZipItem[] = [];
+  const trees: ZipItem[][] = [];
   const taken = new Set<string>();
   for (const path of outermost(paths)) {
     const top = await statEntry(path);
-    const name = freeName(top.name, taken, top.isDir);
-    taken.add(nameKey(name));
+    const name = claimName(top.name, taken, top.isDir);
     const inside = top.isDir ? await listTree(path, signal) : [];
-    for (const batch of chunk([top, ...inside], STATS_AT_ONCE)) {
-      const described = batch.map(async (entry) => ({
-        path: name + entry.path.slice(path.length),
-        modifiedAt: entry.modifiedAt,
-        source: entry.isDir ? null : await fileSource(entry.path),
-      }));
-      items.push(...(await Promise.all(described)));
-    }
+    const describe = async (entry: FileEntry) => ({
+      path: name + entry.path.slice(path.length),
+      modifiedAt: entry.modifiedAt,
+      source: entry.isDir ? null : await fileSource(entry.path),
+    });
+    trees.push(
+      await inBatches([top, ...inside], STATS_AT_ONCE, { signal }, describe),
+    );
   }
-  return items;
+  return trees.flat();
 };
 
 const archiveName = ({ entries }: Selection) => {

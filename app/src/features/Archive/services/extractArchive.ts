@@ -1,5 +1,4 @@
 import { t } from "i18next";
-import chunk from "lodash/chunk";
 import sumBy from "lodash/sumBy";
 import { prompt } from "@/common/dialogs/prompt";
 import { showToast } from "@/common/toast/toast";
@@ -7,6 +6,7 @@ import { planExtraction } from "@/features/Archive/services/planExtraction";
 import { isFileError } from "@/files/errors";
 import { saveFolder } from "@/files/output";
 import { nameOf, parentOf } from "@/files/paths";
+import { inBatches, withLifetime } from "@/files/task";
 import type { ByteStream, FileEntry, Task } from "@/files/types";
 import { startJob } from "@/jobs/jobs";
 import { fileSource } from "@/workbench/fileSource";
@@ -61,14 +61,9 @@ const extractBeside = async (
     plan.name,
     async ({ addFolder, addFile }) => {
       for (const folder of plan.folders) await addFolder(folder);
-      for (const files of chunk(plan.files, FILES_AT_ONCE)) {
-        const writes = files.map((file) =>
-          addFile(file.path, contentOf(file.index)),
-        );
-        // A failure removes the folder, so every write has to end first.
-        await Promise.allSettled(writes);
-        await Promise.all(writes);
-      }
+      await inBatches(plan.files, FILES_AT_ONCE, { signal }, (file) =>
+        addFile(file.path, contentOf(file.index)),
+      );
     },
     { signal },
   );
@@ -80,18 +75,10 @@ export const extractArchive = (archive: FileEntry) =>
     kind: "extract",
     title: t("archive.extracting", { name: archive.name }),
     inputs: [archive.path],
-    run: async ({ signal, onProgress }) => {
-      const lifetime = new AbortController();
-      signal.addEventListener("abort", () => lifetime.abort());
-      try {
-        return await extractBeside(archive, {
-          signal: lifetime.signal,
-          onProgress,
-        });
-      } finally {
-        lifetime.abort();
-      }
-    },
+    run: (task) =>
+      withLifetime(task.signal, (signal) =>
+        extractBeside(archive, { ...task, signal }),
+      ),
     onDone: (path) => {
       if (path) showToast(t("archive.saved", { name: nameOf(path) }));
     },

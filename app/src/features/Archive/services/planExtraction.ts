@@ -1,7 +1,7 @@
 import { t } from "i18next";
 import memoize from "lodash/memoize";
 import sumBy from "lodash/sumBy";
-import { freeName, nameKey, splitName } from "@/files/names";
+import { claimName, nameKey, splitName } from "@/files/names";
 import type { ZipEntry } from "@/workbench/tasks/openZip";
 
 const MAX_GIGABYTES = 10;
@@ -74,8 +74,7 @@ export const planExtraction = (archiveName: string, entries: ZipEntry[]) => {
   const files = placed
     .filter(({ isDir }) => !isDir)
     .map(({ names, index, size }) => {
-      const name = freeName(names[names.length - 1], siblingsOf(names));
-      siblingsOf(names).add(nameKey(name));
+      const name = claimName(names[names.length - 1], siblingsOf(names));
       return { path: [...names.slice(0, -1), name].join("/"), index, size };
     });
 
