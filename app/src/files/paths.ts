@@ -27,6 +27,9 @@ export const isWithin = (path: string, folder: string) =>
 export const ancestorsOf = (path: string): string[] =>
   isRoot(path) ? [path] : [...ancestorsOf(parentOf(path)), path];
 
+export const pathsOfEntries = (entries: { path: string }[]) =>
+  entries.map(({ path }) => path);
+
 /** Drops each path that lies in another, since it goes along with that one. */
 export const outermost = (paths: string[]) => {
   const all = new Set(paths);

@@ -3,7 +3,7 @@ import { t } from "i18next";
 import { showToast } from "@/common/toast/toast";
 import { splitName } from "@/files/names";
 import { saveFile, saveFolder } from "@/files/output";
-import { nameOf, parentOf } from "@/files/paths";
+import { nameOf, parentOf, pathsOfEntries } from "@/files/paths";
 import { inTurn } from "@/files/task";
 import type { FileEntry, Task } from "@/files/types";
 import type { TextKey } from "@/i18n/i18n";
@@ -62,7 +62,7 @@ export const startTool = (entries: FileEntry[], tool: Tool) => {
   startJob({
     kind: tool.title,
     title: t(tool.title),
-    inputs: entries.map(({ path }) => path),
+    inputs: pathsOfEntries(entries),
     run: (task) =>
       inTurn(targets, task, async (entry, part) => {
         if (!saved.has(entry)) saved.set(entry, await runOn(entry, tool, part));

@@ -3,7 +3,7 @@ import {
   addFavouriteFolders,
   isFavouriteFolder,
 } from "@/features/Favourites/services/favouriteItems";
-import { pathsOfEntries } from "@/features/FileActions/services/operations";
+import { pathsOfEntries } from "@/files/paths";
 
 export const addFavourite: Action = {
   key: "addFavourite",

@@ -1,6 +1,6 @@
 import type { Action } from "@/actions/types";
-import { pathsOfEntries } from "@/features/FileActions/services/operations";
 import { holdItems } from "@/files/clipboard";
+import { pathsOfEntries } from "@/files/paths";
 
 export const copy: Action = {
   key: "copy",

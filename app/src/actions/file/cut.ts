@@ -1,7 +1,7 @@
 import type { Action } from "@/actions/types";
-import { pathsOfEntries } from "@/features/FileActions/services/operations";
 import { holdItems } from "@/files/clipboard";
 import { assertMovable } from "@/files/marks";
+import { pathsOfEntries } from "@/files/paths";
 
 export const cut: Action = {
   key: "cut",

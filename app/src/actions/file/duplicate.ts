@@ -1,8 +1,6 @@
 import type { Action } from "@/actions/types";
-import {
-  pathsOfEntries,
-  runOperation,
-} from "@/features/FileActions/services/operations";
+import { runOperation } from "@/features/FileActions/services/operations";
+import { pathsOfEntries } from "@/files/paths";
 import { duplicateItems } from "@/files/transfer";
 
 export const duplicate: Action = {

@@ -1,6 +1,6 @@
 import type { Action } from "@/actions/types";
 import { askToDeleteForever } from "@/features/FileActions/services/deleteForever";
-import { pathsOfEntries } from "@/features/FileActions/services/operations";
+import { pathsOfEntries } from "@/files/paths";
 
 export const forceDelete: Action = {
   key: "forceDelete",

@@ -2,11 +2,9 @@ import { t } from "i18next";
 import type { Action } from "@/actions/types";
 import { prompt } from "@/common/dialogs/prompt";
 import { createNamedFolder } from "@/features/FileActions/services/newFolder";
-import {
-  pathsOfEntries,
-  runOperation,
-} from "@/features/FileActions/services/operations";
+import { runOperation } from "@/features/FileActions/services/operations";
 import { assertMovable } from "@/files/marks";
+import { pathsOfEntries } from "@/files/paths";
 import { moveItems } from "@/files/transfer";
 
 export const groupIntoFolder: Action = {

@@ -1,14 +1,13 @@
 import { t } from "i18next";
 import type { Action } from "@/actions/types";
 import {
-  pathsOfEntries,
   runOperation,
   subjectOf,
 } from "@/features/FileActions/services/operations";
 import { askAboutConflicts } from "@/features/FileActions/services/transfer";
 import { pickFolder } from "@/features/FilePicker/services/pick";
 import { assertMovable } from "@/files/marks";
-import { parentOf } from "@/files/paths";
+import { parentOf, pathsOfEntries } from "@/files/paths";
 import { moveItems } from "@/files/transfer";
 
 export const moveTo: Action = {

@@ -1,5 +1,6 @@
 import type { Action } from "@/actions/types";
 import { addToPhotos } from "@/features/Images/services/photoLibrary";
+import { pathsOfEntries } from "@/files/paths";
 
 export const saveToPhotos: Action = {
   key: "saveToPhotos",
@@ -8,5 +9,5 @@ export const saveToPhotos: Action = {
   label: "images.photos.title",
   appliesTo: "image",
   presets: ["general", "designer"],
-  run: ({ entries }) => addToPhotos(entries.map(({ path }) => path)),
+  run: ({ entries }) => addToPhotos(pathsOfEntries(entries)),
 };

@@ -1,11 +1,9 @@
 import { t } from "i18next";
 import type { Action } from "@/actions/types";
 import { showToast } from "@/common/toast/toast";
-import {
-  pathsOfEntries,
-  subjectOf,
-} from "@/features/FileActions/services/operations";
+import { subjectOf } from "@/features/FileActions/services/operations";
 import { setLocked } from "@/files/marks";
+import { pathsOfEntries } from "@/files/paths";
 
 export const lock: Action = {
   key: "lock",

@@ -5,9 +5,8 @@ import { IconButton } from "@/common/components/IconButton";
 import { Row } from "@/common/components/Row";
 import { Section } from "@/common/components/Section";
 import { attempt } from "@/common/toast/toast";
-import { pathsOfEntries } from "@/features/FileActions/services/operations";
 import { pickFiles, pickFolder } from "@/features/FilePicker/services/pick";
-import { isInTrash, WORKSPACE } from "@/files/paths";
+import { isInTrash, pathsOfEntries, WORKSPACE } from "@/files/paths";
 import { displayPath } from "@/files/sources";
 
 interface LinkedPathsProps {

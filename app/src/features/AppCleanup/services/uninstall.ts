@@ -5,6 +5,7 @@ import { confirm } from "@/common/dialogs/confirm";
 import { formatSize } from "@/common/format";
 import { attempt, showToast } from "@/common/toast/toast";
 import { measureFootprint } from "@/features/AppCleanup/services/footprint";
+import { pathsOfEntries } from "@/files/paths";
 import { displayPath } from "@/files/sources";
 import { trashItems } from "@/files/trash";
 import { startJob } from "@/jobs/jobs";
@@ -51,7 +52,7 @@ export const uninstall = async (app: LinkedApp) => {
   });
   if (!isConfirmed) return;
 
-  const inputs = items.map(({ path }) => path);
+  const inputs = pathsOfEntries(items);
   startJob({
     kind: "uninstall",
     title: t("appCleanup.deleting", { name }),

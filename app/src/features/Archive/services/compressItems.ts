@@ -3,7 +3,7 @@ import type { Selection } from "@/actions/types";
 import { showToast } from "@/common/toast/toast";
 import { claimName, splitName } from "@/files/names";
 import { saveFile } from "@/files/output";
-import { nameOf, outermost } from "@/files/paths";
+import { nameOf, outermost, pathsOfEntries } from "@/files/paths";
 import { listTree, statEntry } from "@/files/read";
 import { inBatches } from "@/files/task";
 import type { FileEntry, Task } from "@/files/types";
@@ -42,7 +42,7 @@ const archiveName = ({ entries }: Selection) => {
 
 /** Saves a ZIP of the selection beside it, as a job. */
 export const compressItems = (selection: Selection, password?: string) => {
-  const inputs = selection.entries.map(({ path }) => path);
+  const inputs = pathsOfEntries(selection.entries);
   const name = archiveName(selection);
 
   const run = async ({ signal, onProgress }: Required<Task>) => {

@@ -2,12 +2,12 @@ import { useQuery } from "@tanstack/react-query";
 import uniq from "lodash/uniq";
 import { useId } from "react";
 import type { Batch } from "@/features/BatchRename/services/previewRenames";
-import { parentOf } from "@/files/paths";
+import { parentOf, pathsOfEntries } from "@/files/paths";
 import { listFolder, withDetails } from "@/files/read";
 import type { FileEntry } from "@/files/types";
 
 const loadBatch = async (entries: FileEntry[]): Promise<Batch> => {
-  const selected = new Set(entries.map(({ path }) => path));
+  const selected = new Set(pathsOfEntries(entries));
   const folders = uniq([...selected].map(parentOf));
   const listed = (await Promise.all(folders.map(listFolder))).flat();
   return {

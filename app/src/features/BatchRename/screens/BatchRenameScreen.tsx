@@ -22,10 +22,8 @@ import {
   type RenameMode,
 } from "@/features/BatchRename/services/renameModes";
 import { useBatchRenameStyles } from "@/features/BatchRename/styles/useBatchRenameStyles";
-import {
-  pathsOfEntries,
-  runOperation,
-} from "@/features/FileActions/services/operations";
+import { runOperation } from "@/features/FileActions/services/operations";
+import { pathsOfEntries } from "@/files/paths";
 import { renameAll } from "@/files/rename";
 
 export const BatchRenameScreen = ({ route }: ScreenProps<Selection>) => {

@@ -20,6 +20,7 @@ import {
   folderTitle,
 } from "@/features/Browser/services/selections";
 import { useBrowserStyles } from "@/features/Browser/styles/useBrowserStyles";
+import { pathsOfEntries } from "@/files/paths";
 
 interface BrowserBarProps extends Pick<Listing, "folder" | "shown"> {
   isGranted: boolean;
@@ -51,7 +52,7 @@ export const BrowserBar = ({ folder, shown, isGranted }: BrowserBarProps) => {
           <IconButton
             icon={hasAll ? "select-off" : "select-all"}
             label={t(hasAll ? "browser.selectNone" : "browser.selectAll")}
-            onPress={() => select(hasAll ? [] : shown.map(({ path }) => path))}
+            onPress={() => select(hasAll ? [] : pathsOfEntries(shown))}
           />
         }
       />

@@ -13,6 +13,7 @@ import {
   selectionAt,
 } from "@/features/Browser/services/selections";
 import { useClipboard } from "@/files/clipboard";
+import { pathsOfEntries } from "@/files/paths";
 import type { FileEntry } from "@/files/types";
 import { useShortcuts } from "@/hooks/useShortcuts";
 
@@ -74,7 +75,7 @@ export const useBrowserShortcuts = (
         selected ? { selected: null } : { query: null, cursor: null },
       ),
     " ": cursor ? () => toggleSelected(cursor) : undefined,
-    "Mod+a": () => select(shown.map(({ path }) => path)),
+    "Mod+a": () => select(pathsOfEntries(shown)),
     "Mod+f": () => setQuery(""),
     "Mod+x": run("cut"),
     "Mod+c": run("copy"),

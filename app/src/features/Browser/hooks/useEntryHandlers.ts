@@ -13,6 +13,7 @@ import {
   browserMenu,
   selectionAt,
 } from "@/features/Browser/services/selections";
+import { pathsOfEntries } from "@/files/paths";
 import type { FileEntry } from "@/files/types";
 
 /** On web, a press is a mouse or a keyboard event. */
@@ -23,7 +24,7 @@ type WebPress = Partial<
 /** Selects from the item last selected up to this one. */
 const selectUpTo = (shown: FileEntry[], entry: FileEntry) => {
   const selected = [...(useBrowser.getState().selected ?? [])];
-  const paths = shown.map(({ path }) => path);
+  const paths = pathsOfEntries(shown);
   const ends = [selected.at(-1) ?? entry.path, entry.path]
     .map((path) => paths.indexOf(path))
     .filter((index) => index >= 0);

@@ -11,7 +11,7 @@ import {
 } from "@/features/Browser/services/browserStore";
 import { marksOf } from "@/files/marks";
 import { isHiddenName } from "@/files/names";
-import { nameOf, parentOf } from "@/files/paths";
+import { nameOf, parentOf, pathsOfEntries } from "@/files/paths";
 import { displayPath } from "@/files/sources";
 import type { FileEntry } from "@/files/types";
 
@@ -49,7 +49,7 @@ export const selectionAt = (shown: FileEntry[], target?: FileEntry) => {
 
 export const browserMenu = (selection: Selection, anchor?: Point) => {
   const canSelect = !selection.isBackground && !useBrowser.getState().selected;
-  const onSelect = () => select(selection.entries.map(({ path }) => path));
+  const onSelect = () => select(pathsOfEntries(selection.entries));
   return menuSheet(
     {
       selection,

@@ -13,9 +13,6 @@ type Operation = keyof typeof fileActions.en.running;
 /** Retrying would meet the same answer, so these are said once instead. */
 const REFUSALS: FileErrorCode[] = ["locked", "intoItself", "sourceRoot"];
 
-export const pathsOfEntries = (entries: { path: string }[]) =>
-  entries.map(({ path }) => path);
-
 /** Fills a message that names one item, or counts several. */
 export const subjectOf = (paths: string[]) => ({
   count: paths.length,

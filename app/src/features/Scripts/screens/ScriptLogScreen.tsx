@@ -9,6 +9,7 @@ import { CodeBlock } from "@/common/components/CodeBlock";
 import { Notice } from "@/common/components/Notice";
 import { Screen } from "@/common/components/Screen";
 import { runScript } from "@/features/Scripts/services/runScript";
+import { pathsOfEntries } from "@/files/paths";
 import { displayPath } from "@/files/sources";
 import { JobCard } from "@/jobs/components/JobCard";
 import { useJobRunner } from "@/jobs/useJobRunner";
@@ -31,7 +32,7 @@ export const ScriptLogScreen = ({ route }: ScreenProps<Params>) => {
     start({
       kind: "script",
       title: i18next.t("scripts.running", { name: script.name }),
-      inputs: selection.entries.map(({ path }) => path),
+      inputs: pathsOfEntries(selection.entries),
       run: ({ signal }) =>
         runScript(script, selection, (text) => show((printed += text)), signal),
       onDone: show.flush,

@@ -7,12 +7,10 @@ import { Screen } from "@/common/components/Screen";
 import { Spinner } from "@/common/components/Spinner";
 import { attempt } from "@/common/toast/toast";
 import { askToDeleteForever } from "@/features/FileActions/services/deleteForever";
-import {
-  pathsOfEntries,
-  runOperation,
-} from "@/features/FileActions/services/operations";
+import { runOperation } from "@/features/FileActions/services/operations";
 import { TrashRow } from "@/features/Trash/components/TrashRow";
 import { useTrash } from "@/features/Trash/hooks/useTrash";
+import { pathsOfEntries } from "@/files/paths";
 import { restoreItems, type TrashedEntry } from "@/files/trash";
 
 const restore = (entries: TrashedEntry[]) =>
