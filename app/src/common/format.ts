@@ -3,6 +3,7 @@ import "dayjs/locale/es";
 import localizedFormat from "dayjs/plugin/localizedFormat";
 import i18next, { t } from "i18next";
 import prettyBytes from "pretty-bytes";
+import { nameOf } from "@/files/paths";
 import type { FileEntry } from "@/files/types";
 
 dayjs.extend(localizedFormat);
@@ -27,3 +28,7 @@ export const detailsOf = ({ isDir, size, modifiedAt }: FileEntry) => {
 
 export const describeEntry = (entry: FileEntry) =>
   Object.values(detailsOf(entry)).filter(Boolean).join(" · ");
+
+/** Names the one output of a tool, or counts several. */
+export const describeSaved = (paths: string[]) =>
+  t("common.saved", { count: paths.length, name: nameOf(paths[0]) });

@@ -1,9 +1,10 @@
 import { t } from "i18next";
+import { describeSaved } from "@/common/format";
 
 import { showToast } from "@/common/toast/toast";
 import { splitName } from "@/files/names";
 import { saveFile, saveFolder } from "@/files/output";
-import { nameOf, parentOf, pathsOfEntries } from "@/files/paths";
+import { parentOf, pathsOfEntries } from "@/files/paths";
 import { inTurn } from "@/files/task";
 import type { FileEntry, Task } from "@/files/types";
 import type { TextKey } from "@/i18n/i18n";
@@ -67,10 +68,6 @@ export const startTool = (entries: FileEntry[], tool: Tool) => {
       inTurn(targets, task, async (entry, part) => {
         if (!saved.has(entry)) saved.set(entry, await runOn(entry, tool, part));
       }),
-    onDone: () => {
-      const paths = [...saved.values()].flat();
-      const details = { count: paths.length, name: nameOf(paths[0]) };
-      showToast(t("workbench.saved", details));
-    },
+    onDone: () => showToast(describeSaved([...saved.values()].flat())),
   });
 };

@@ -1,10 +1,10 @@
 import { t } from "i18next";
 import type { Action } from "@/actions/types";
+import { describeSaved } from "@/common/format";
 import { showToast } from "@/common/toast/toast";
 import { sourceUpTo } from "@/features/QuickActions/services/sourceUpTo";
 import { splitName } from "@/files/names";
 import { saveFile } from "@/files/output";
-import { nameOf } from "@/files/paths";
 import { startJob } from "@/jobs/jobs";
 import { runTask } from "@/workbench/runTask";
 
@@ -33,6 +33,6 @@ export const formatJson: Action = {
           { signal },
         );
       },
-      onDone: (saved) => showToast(t("archive.saved", { name: nameOf(saved) })),
+      onDone: (saved) => showToast(describeSaved([saved])),
     }),
 };

@@ -19,6 +19,8 @@ export const common = defineStrings({
     required: "Fill in this field",
     retry: "Retry",
     save: "Save",
+    saved_one: "Saved “{{name}}”",
+    saved_other: "Saved {{count}} files",
     undo: "Undo",
     failed: "Something went wrong",
     discard: {
@@ -51,6 +53,8 @@ export const common = defineStrings({
     required: "Rellena este campo",
     retry: "Reintentar",
     save: "Guardar",
+    saved_one: "Se guardó «{{name}}»",
+    saved_other: "Se guardaron {{count}} archivos",
     undo: "Deshacer",
     failed: "Algo ha fallado",
     discard: {

@@ -3,8 +3,6 @@ import { defineStrings } from "@/i18n/defineStrings";
 export const workbench = defineStrings({
   en: {
     page: "Page {{number}}",
-    saved_one: "Saved “{{name}}”",
-    saved_other: "Saved {{count}} files",
     password: {
       title: "“{{name}}” has a password",
       label: "Password",
@@ -35,8 +33,6 @@ export const workbench = defineStrings({
   },
   es: {
     page: "Página {{number}}",
-    saved_one: "Se guardó «{{name}}»",
-    saved_other: "Se guardaron {{count}} archivos",
     password: {
       title: "«{{name}}» tiene contraseña",
       label: "Contraseña",

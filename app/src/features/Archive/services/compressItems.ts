@@ -1,9 +1,10 @@
 import { t } from "i18next";
 import type { Selection } from "@/actions/types";
+import { describeSaved } from "@/common/format";
 import { showToast } from "@/common/toast/toast";
 import { claimName, splitName } from "@/files/names";
 import { saveFile } from "@/files/output";
-import { nameOf, outermost, pathsOfEntries } from "@/files/paths";
+import { outermost, pathsOfEntries } from "@/files/paths";
 import { listTree, statEntry } from "@/files/read";
 import { inBatches } from "@/files/task";
 import type { FileEntry, Task } from "@/files/types";
@@ -61,6 +62,6 @@ export const compressItems = (selection: Selection, password?: string) => {
     title: t("archive.compressing", { name }),
     inputs,
     run,
-    onDone: (path) => showToast(t("archive.saved", { name: nameOf(path) })),
+    onDone: (path) => showToast(describeSaved([path])),
   });
 };

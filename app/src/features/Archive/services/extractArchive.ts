@@ -1,11 +1,12 @@
 import { t } from "i18next";
 import sumBy from "lodash/sumBy";
 import { prompt } from "@/common/dialogs/prompt";
+import { describeSaved } from "@/common/format";
 import { showToast } from "@/common/toast/toast";
 import { planExtraction } from "@/features/Archive/services/planExtraction";
 import { isFileError } from "@/files/errors";
 import { saveFolder } from "@/files/output";
-import { nameOf, parentOf } from "@/files/paths";
+import { parentOf } from "@/files/paths";
 import { inBatches, withLifetime } from "@/files/task";
 import type { ByteStream, FileEntry, Task } from "@/files/types";
 import { startJob } from "@/jobs/jobs";
@@ -80,6 +81,6 @@ export const extractArchive = (archive: FileEntry) =>
         extractBeside(archive, { ...task, signal }),
       ),
     onDone: (path) => {
-      if (path) showToast(t("archive.saved", { name: nameOf(path) }));
+      if (path) showToast(describeSaved([path]));
     },
   });

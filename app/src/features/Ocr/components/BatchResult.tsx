@@ -7,6 +7,7 @@ import { Button } from "@/common/components/Button";
 import { Icon } from "@/common/components/Icon";
 import { Notice } from "@/common/components/Notice";
 import { Row } from "@/common/components/Row";
+import { describeSaved } from "@/common/format";
 import { messageOf } from "@/common/messageOf";
 import { attempt } from "@/common/toast/toast";
 import { MAX_FORM_WIDTH } from "@/context/LayoutContext";
@@ -48,7 +49,7 @@ const describe = (state: FileState, goal: Goal) => {
   const { pageCount, unreadCount, output } = state.outcome;
   const message =
     output && goal !== "copy"
-      ? t("ocr.saved", { name: nameOf(output) })
+      ? describeSaved([output])
       : t("ocr.batch.read", { count: pageCount });
   return unreadCount
     ? t("ocr.butUnread", { message, count: unreadCount })

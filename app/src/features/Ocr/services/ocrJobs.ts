@@ -1,6 +1,7 @@
 import { t } from "i18next";
 import isEqual from "lodash/isEqual";
 import sumBy from "lodash/sumBy";
+import { describeSaved } from "@/common/format";
 import { attempt, showToast } from "@/common/toast/toast";
 import {
   type Batch,
@@ -35,12 +36,11 @@ const announce = async (goal: Goal, outcomes: FileOutcome[]) => {
       outputs.join("\n\n"),
       count ? warn(t("common.copied")) : undefined,
     );
-  if (outputs.length > 1)
-    return showToast(warn(t("ocr.savedMany", { count: outputs.length })));
-  showToast(warn(t("ocr.saved", { name: nameOf(outputs[0]) })), {
-    label: t("ocr.share"),
-    run: () => shareFile(outputs[0]),
-  });
+  const share = { label: t("ocr.share"), run: () => shareFile(outputs[0]) };
+  showToast(
+    warn(describeSaved(outputs)),
+    outputs.length === 1 ? share : undefined,
+  );
 };
 
 /** The job, running or failed, that is on exactly these files. */

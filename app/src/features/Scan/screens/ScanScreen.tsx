@@ -7,6 +7,7 @@ import { Button } from "@/common/components/Button";
 import { EmptyState } from "@/common/components/EmptyState";
 import { IconButton } from "@/common/components/IconButton";
 import { Screen } from "@/common/components/Screen";
+import { describeSaved } from "@/common/format";
 import { showToast } from "@/common/toast/toast";
 import { CornerFrame } from "@/features/Scan/components/CornerFrame";
 import { PageStrip } from "@/features/Scan/components/PageStrip";
@@ -16,7 +17,6 @@ import { choosePhotos, takePhoto } from "@/features/Scan/services/photos";
 import { prepareSaving } from "@/features/Scan/services/saveScan";
 import { useScanStyles } from "@/features/Scan/styles/useScanStyles";
 import { ServerRemedy } from "@/features/Server/components/ServerProblem";
-import { nameOf } from "@/files/paths";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { JobCard } from "@/jobs/components/JobCard";
 import { dismissJob } from "@/jobs/jobs";
@@ -42,7 +42,7 @@ export const ScanScreen = ({ route }: ScreenProps<Selection>) => {
       title: t("scan.saving"),
       inputs: [],
       run: prepareSaving({ pages, folder: route.params.folder, isSearchable }),
-      onDone: (path) => showToast(t("ocr.saved", { name: nameOf(path) })),
+      onDone: (path) => showToast(describeSaved([path])),
     });
 
   // Retry would save the pages as they were, so a change to them ends a failed job.
