@@ -6,9 +6,11 @@ import { showToast } from "@/common/toast/toast";
 export const copyText = async (
   text: string,
   message: string = t("common.copied"),
-) => {
-  if (!(await setStringAsync(text))) {
-    throw new Error(t("quickActions.clipboardRefused"));
-  }
-  showToast(message);
+): Promise<void> => {
+  if (await setStringAsync(text)) return showToast(message);
+  // A browser may refuse once the press is long past, but allows a fresh one.
+  showToast(t("common.readyToCopy"), {
+    label: t("common.copy"),
+    run: () => copyText(text, message),
+  });
 };

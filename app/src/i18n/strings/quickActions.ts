@@ -12,7 +12,6 @@ export const quickActions = defineStrings({
     group: "Group into Folder",
     folderName: "Folder name",
     reading: "Reading “{{name}}”",
-    clipboardRefused: "The clipboard did not take the text",
     tooLarge: "“{{name}}” is over this tool’s limit of {{megabytes}} MB",
     treeTooLarge:
       "This folder has over {{items, number}} items, too many for the clipboard",
@@ -28,7 +27,6 @@ export const quickActions = defineStrings({
     group: "Agrupar en carpeta",
     folderName: "Nombre de la carpeta",
     reading: "Leyendo «{{name}}»",
-    clipboardRefused: "El portapapeles no aceptó el texto",
     tooLarge:
       "«{{name}}» supera el límite de {{megabytes}} MB de esta herramienta",
     treeTooLarge:

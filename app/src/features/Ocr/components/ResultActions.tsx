@@ -5,7 +5,7 @@ import { Button } from "@/common/components/Button";
 import { anchorOf } from "@/common/sheet/anchorOf";
 import { attempt } from "@/common/toast/toast";
 import { openExports } from "@/features/Ocr/components/resultMenus";
-import { copyText } from "@/features/Ocr/services/clipboard";
+import { copyAndQuote } from "@/features/Ocr/services/clipboard";
 import { plainText } from "@/features/Ocr/services/outputs";
 import { hasText, type Reading } from "@/features/Ocr/services/reading";
 import { useResultStyles } from "@/features/Ocr/styles/useResultStyles";
@@ -14,7 +14,8 @@ export const ResultActions = ({ reading }: { reading: Reading }) => {
   const { t } = useTranslation();
   const styles = useResultStyles();
   if (!useStore(reading.state, hasText)) return null;
-  const copyAll = async () => copyText(plainText(await reading.loadPages()));
+  const copyAll = async () =>
+    copyAndQuote(plainText(await reading.loadPages()));
 
   return (
     <View style={styles.actions}>

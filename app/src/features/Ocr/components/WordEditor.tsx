@@ -14,7 +14,7 @@ import {
   type Pictures,
   usePagePicture,
 } from "@/features/Ocr/hooks/usePagePicture";
-import { copyText } from "@/features/Ocr/services/clipboard";
+import { copyAndQuote } from "@/features/Ocr/services/clipboard";
 import {
   outlinesOf,
   viewBoxAround,
@@ -159,7 +159,7 @@ const Editor = ({ view, focus, page, uri }: EditorProps) => {
         <Button
           icon="content-copy"
           style={styles.copy}
-          onPress={() => attempt(() => copyText(text))}
+          onPress={() => attempt(() => copyAndQuote(text))}
         >
           {t("common.copy")}
         </Button>

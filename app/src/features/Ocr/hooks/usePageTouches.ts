@@ -3,7 +3,7 @@ import type { Point } from "@right-click/common/page/words";
 import { useRef, useState } from "react";
 import { Gesture } from "react-native-gesture-handler";
 import { attempt } from "@/common/toast/toast";
-import { copyText } from "@/features/Ocr/services/clipboard";
+import { copyAndQuote } from "@/features/Ocr/services/clipboard";
 import { plainText } from "@/features/Ocr/services/outputs";
 import {
   cropToRegion,
@@ -58,7 +58,7 @@ export const usePageTouches = (
       if (!page || !isComplete) return setRegion(undefined);
       const chosen: Region = [dragStart.current, toPage(event)];
       setRegion(chosen);
-      attempt(() => copyText(plainText([cropToRegion(page, chosen)])));
+      attempt(() => copyAndQuote(plainText([cropToRegion(page, chosen)])));
     });
 
   return {

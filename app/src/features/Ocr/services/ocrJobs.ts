@@ -9,7 +9,7 @@ import {
   type FileOutcome,
   whileHolding,
 } from "@/features/Ocr/services/batch";
-import { copyText } from "@/features/Ocr/services/clipboard";
+import { copyAndQuote } from "@/features/Ocr/services/clipboard";
 import { withReading } from "@/features/Ocr/services/holdReading";
 import { isFinished } from "@/features/Ocr/services/reading";
 import {
@@ -32,7 +32,7 @@ const announce = async (goal: Goal, outcomes: FileOutcome[]) => {
     count ? t("ocr.butUnread", { message, count }) : message;
   if (goal === "read") return;
   if (goal === "copy")
-    return copyText(
+    return copyAndQuote(
       outputs.join("\n\n"),
       count ? warn(t("common.copied")) : undefined,
     );

@@ -4,7 +4,7 @@ import { toText } from "@right-click/common/export/text";
 import type { PageLayout } from "@right-click/common/page/layout";
 import { t } from "i18next";
 import { Share } from "react-native";
-import { copyText } from "@/features/Ocr/services/clipboard";
+import { copyAndQuote } from "@/features/Ocr/services/clipboard";
 import { hasText, type Reading } from "@/features/Ocr/services/reading";
 import { splitName } from "@/files/names";
 import { saveFile } from "@/files/output";
@@ -70,6 +70,6 @@ export const saveAs = async (
 export const shareText = async (reading: Reading) => {
   const message = plainText(await reading.loadPages());
   await Share.share({ message }).catch((error: Error) =>
-    error.name === "AbortError" ? undefined : copyText(message),
+    error.name === "AbortError" ? undefined : copyAndQuote(message),
   );
 };

@@ -14,7 +14,7 @@ import {
   LinesText,
   type Marking,
 } from "@/features/Ocr/components/text/LinesText";
-import { copyText } from "@/features/Ocr/services/clipboard";
+import { copyAndQuote } from "@/features/Ocr/services/clipboard";
 import { useTextStyles } from "@/features/Ocr/styles/useTextStyles";
 
 const LETTER_WIDTH = 9;
@@ -85,7 +85,7 @@ export const TableText = ({
           icon="table-arrow-right"
           onPress={() =>
             attempt(() =>
-              copyText(toTabSeparated(table), t("ocr.table.copied")),
+              copyAndQuote(toTabSeparated(table), t("ocr.table.copied")),
             )
           }
         >
