@@ -1,4 +1,5 @@
 import { t } from "i18next";
+import sumBy from "lodash/sumBy";
 import { v4 as uuid } from "uuid";
 import { createStore } from "zustand/vanilla";
 import { messageOf } from "@/common/messageOf";
@@ -85,9 +86,7 @@ export const createBatch = (request: OcrRequest, again?: Rereading) => {
   ) => {
     const show = (state: FileState) => {
       files.setState({ [path]: state });
-      onProgress(
-        states().reduce((sum, file) => sum + shareDone(file), 0) / paths.length,
-      );
+      onProgress(sumBy(states(), shareDone) / paths.length);
     };
     const showProgress = (progress: number) =>
       show({ status: "reading", progress });

@@ -1,5 +1,5 @@
 import { openReading, type Reading } from "@/features/Ocr/services/reading";
-import { stopIfCancelled } from "@/files/task";
+import { stopIfCancelled, withLifetime } from "@/files/task";
 
 interface Shared {
   opening: Promise<Reading>;
@@ -29,19 +29,11 @@ export const holdReading = async (path: string, signal: AbortSignal) => {
 };
 
 /** Runs work with a file's reading, and a signal that aborts once the work ends. */
-export const withReading = async <Result>(
+export const withReading = <Result>(
   path: string,
   cancelled: AbortSignal | undefined,
   work: (reading: Reading, signal: AbortSignal) => Promise<Result>,
-) => {
-  stopIfCancelled(cancelled);
-  const scope = new AbortController();
-  const end = () => scope.abort();
-  cancelled?.addEventListener("abort", end);
-  try {
-    return await work(await holdReading(path, scope.signal), scope.signal);
-  } finally {
-    cancelled?.removeEventListener("abort", end);
-    end();
-  }
-};
+) =>
+  withLifetime(cancelled, async (signal) =>
+    work(await holdReading(path, signal), signal),
+  );

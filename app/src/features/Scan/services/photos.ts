@@ -6,7 +6,7 @@ import {
   requestCameraPermissionsAsync,
 } from "expo-image-picker";
 import { t } from "i18next";
-import type { Bytes, ByteSource } from "@/workbench/bytes";
+import { type Bytes, bytesSource } from "@/workbench/bytes";
 import { runTask, type TaskResult } from "@/workbench/runTask";
 
 export interface ScanPage {
@@ -16,14 +16,11 @@ export interface ScanPage {
   corners: Quad;
 }
 
-export const sourceOfBytes = (bytes: Bytes): ByteSource => ({
-  name: t("scan.photo"),
-  size: bytes.length,
-  read: async (offset, length) => bytes.slice(offset, offset + length),
-});
+export const photoSource = (bytes: Bytes) =>
+  bytesSource(t("scan.photo"), bytes);
 
 export const loadPhoto = async (uri: string) =>
-  sourceOfBytes(new Uint8Array(await (await fetch(uri)).arrayBuffer()));
+  photoSource(new Uint8Array(await (await fetch(uri)).arrayBuffer()));
 
 export const toScanPage = async (uri: string): Promise<ScanPage> => ({
   uri,

@@ -6,8 +6,8 @@ import { readPart } from "@/features/Ocr/services/parts";
 import { openReading } from "@/features/Ocr/services/reading";
 import {
   loadPhoto,
+  photoSource,
   type ScanPage,
-  sourceOfBytes,
 } from "@/features/Scan/services/photos";
 import { saveFile } from "@/files/output";
 import type { Task } from "@/files/types";
@@ -39,7 +39,7 @@ const preparePage = async (
         signal,
       )
     : [{ number, ...size, rotation: 0, blocks: [] }];
-  return { layout, source: sourceOfBytes(jpeg) };
+  return { layout, source: photoSource(jpeg) };
 };
 
 /** Gives the work of flattening, reading and saving a scan. Run again, it does only what is left. */
