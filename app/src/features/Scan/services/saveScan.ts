@@ -11,6 +11,7 @@ import {
 } from "@/features/Scan/services/photos";
 import { saveFile } from "@/files/output";
 import type { Task } from "@/files/types";
+import { platformFiles } from "@/files/volumes/platformFiles";
 import { remoteTools } from "@/remote/remoteTools";
 import type { ByteSource } from "@/workbench/bytes";
 import { runTask } from "@/workbench/runTask";
@@ -72,6 +73,9 @@ export const prepareSaving = ({ pages, folder, isSearchable }: Scan) => {
           signal,
         ),
       { signal },
+    );
+    await Promise.allSettled(
+      pages.map(({ uri }) => platformFiles.discardPicked(uri)),
     );
     if (!health) return path;
 
