@@ -3,8 +3,9 @@ import { matchingLine } from "@/features/KeptText/services/matchingLine";
 import { searchKeptText } from "@/features/KeptText/services/searchKeptText";
 import { withReading } from "@/features/Ocr/services/holdReading";
 import { retype } from "@/features/Ocr/services/retype";
+import { announce, onFileChanges } from "@/files/changes";
 import { replaceFile } from "@/files/output";
-import { setHidden } from "@/files/rename";
+import { renameAll, setHidden } from "@/files/rename";
 import { moveItems } from "@/files/transfer";
 import { deleteForever, trashItems } from "@/files/trash";
 import { undoChanges } from "@/files/undo";
@@ -61,6 +62,19 @@ test("finds a correction in place of the old word", async () => {
 test("follows a file whose folder moves", async () => {
   await moveItems(["/workspace/X"], "/workspace/Y");
   expect(await found("sheet1")).toEqual(["/workspace/Y/X/bill.pdf:1"]);
+});
+
+test("follows a swap of names once, though it is announced again", async () => {
+  await seedFiles({ "X/other.pdf": pdfOf(3) });
+  const heard = jest.fn();
+  const stopHearing = onFileChanges(heard);
+  await renameAll([
+    { path: FILE, name: "other.pdf" },
+    { path: "/workspace/X/other.pdf", name: "bill.pdf" },
+  ]);
+  stopHearing();
+  await announce(...heard.mock.calls[0]);
+  expect(await found("sheet1")).toEqual(["/workspace/X/other.pdf:1"]);
 });
 
 test.each([

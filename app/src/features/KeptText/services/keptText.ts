@@ -121,19 +121,24 @@ export const keepPage = async (
 };
 
 /** A move that copies gives the file a new date, though it is the same file. */
-const move = async (document: KeptDocument, path: string) => {
+const move = async (
+  document: KeptDocument,
+  path: string,
+  lastEventId?: string,
+) => {
   const { modifiedAt } = (await findFile(path)) ?? document;
-  await keepDocument({ ...document, path, modifiedAt });
+  await keepDocument({ ...document, path, modifiedAt, lastEventId });
 };
 
-export const followFiles = async (changes: FileChange[]) => {
+export const followFiles = async (changes: FileChange[], eventId?: string) => {
   await loadCatalogue();
   const rewritten = new Set(
     changes.flatMap((change) => (change.kind === "changed" ? change.path : [])),
   );
   for (const document of [...catalogue.values()]) {
+    if (eventId && document.lastEventId === eventId) continue;
     const path = followPath(document.path, changes);
     if (!path || rewritten.has(path)) await drop(document);
-    else if (path !== document.path) await move(document, path);
+    else if (path !== document.path) await move(document, path, eventId);
   }
 };

@@ -8,6 +8,8 @@ export interface KeptDocument {
   modifiedAt: string | null;
   pageCount: number;
   engine: HealthReply["engine"];
+  /** The last move that it followed, which may be announced again after a kill. */
+  lastEventId?: string;
 }
 
 /** As much of a page as stays in memory. Its layout is loaded when needed. */
