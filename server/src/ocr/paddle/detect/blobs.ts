@@ -22,7 +22,8 @@ const PIXEL_VARIANCE = 1 / 12;
 
 const measure = (pixels: Int32Array, { width, data }: Raster): Blob => {
   const sums = { x: 0, y: 0, xx: 0, xy: 0, yy: 0, value: 0 };
-  for (const pixel of pixels) {
+  for (let i = 0; i < pixels.length; i++) {
+    const pixel = pixels[i];
     const x = (pixel % width) + 0.5;
     const y = Math.floor(pixel / width) + 0.5;
     sums.x += x;
@@ -50,39 +51,50 @@ const measure = (pixels: Int32Array, { width, data }: Raster): Blob => {
   };
 };
 
+/** Moves the open pixels that touch `seed` into `queue`, and counts them. */
+const flood = (isOpen: Uint8Array, width: number, seed: number, queue: Int32Array) => {
+  let end = 0;
+  const visit = (pixel: number) => {
+    if (!isOpen[pixel]) return;
+    isOpen[pixel] = 0;
+    queue[end++] = pixel;
+  };
+  visit(seed);
+  for (let next = 0; next < end; next++) {
+    const pixel = queue[next];
+    const x = pixel % width;
+    if (x > 0) visit(pixel - 1);
+    if (x < width - 1) visit(pixel + 1);
+    if (pixel >= width) visit(pixel - width);
+    if (pixel + width < isOpen.length) visit(pixel + width);
+  }
+  return end;
+};
+
+const pixelsAbove = (data: Uint8Array, threshold: number) => {
+  const pixels = new Int32Array(data.length);
+  let count = 0;
+  for (let pixel = 0; pixel < data.length; pixel++)
+    if (data[pixel] > threshold) pixels[count++] = pixel;
+  return pixels.subarray(0, count);
+};
+
 /** Makes a search for the blobs above a likelihood, in a blob or the whole map. */
 export const blobFinder = (map: Raster) => {
   const { data, width } = map;
   const isOpen = new Uint8Array(data.length);
   return (likelihood: number, within?: Blob): Blob[] => {
-    const threshold = likelihood * 255;
-    const seeds: number[] = [];
-    for (let i = 0; i < (within?.pixels ?? data).length; i++) {
-      const pixel = within ? within.pixels[i] : i;
-      if (data[pixel] <= threshold) continue;
-      isOpen[pixel] = 1;
-      seeds.push(pixel);
-    }
-    const queue = new Int32Array(seeds.length);
-    let end = 0;
-    const visit = (pixel: number) => {
-      if (!isOpen[pixel]) return;
-      isOpen[pixel] = 0;
-      queue[end++] = pixel;
-    };
+    const threshold = Math.floor(likelihood * 255);
+    const seeds = within?.pixels ?? pixelsAbove(data, threshold);
+    for (let i = 0; i < seeds.length; i++)
+      isOpen[seeds[i]] = data[seeds[i]] > threshold ? 1 : 0;
+    let queue = new Int32Array(seeds.length);
     const blobs: Blob[] = [];
-    for (const seed of seeds) {
-      const start = end;
-      visit(seed);
-      for (let next = start; next < end; next++) {
-        const pixel = queue[next];
-        if (pixel % width > 0) visit(pixel - 1);
-        if (pixel % width < width - 1) visit(pixel + 1);
-        if (pixel >= width) visit(pixel - width);
-        if (pixel + width < data.length) visit(pixel + width);
-      }
-      if (end - start >= FEWEST_PIXELS)
-        blobs.push(measure(queue.subarray(start, end), map));
+    for (let i = 0; i < seeds.length; i++) {
+      if (!isOpen[seeds[i]]) continue;
+      const count = flood(isOpen, width, seeds[i], queue);
+      if (count >= FEWEST_PIXELS) blobs.push(measure(queue.subarray(0, count), map));
+      queue = queue.subarray(count);
     }
     return blobs;
   };
