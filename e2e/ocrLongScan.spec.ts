@@ -29,7 +29,7 @@ test("ocr: a 100-page scan becomes a searchable PDF, cancelled and resumed once"
   await page.getByText("Saved “ledger-searchable.pdf”").waitFor();
   const pdf = await app.readBytes("ledger-searchable.pdf");
   expect(pdfPages(pdf)).toHaveLength(100);
-  expect(pdfText(pdf).match(/Ledger sheet \d{3}/g)).toEqual(lines);
+  expect(pdfText(pdf)).toBe(lines.join(" "));
 });
 
 test("a reading goes on after the app is killed, from its first unfinished page", async ({

@@ -93,6 +93,7 @@ test("pieces that share glyphs become one line, and neighbours stay apart", () =
       piece(80, 200, 51),
       piece(0, 100, 50),
       piece(20, 40, 50),
+      { ...piece(60, 72, 51), height: 8 },
       piece(198, 260, 50),
       piece(0, 100, 68),
     ],

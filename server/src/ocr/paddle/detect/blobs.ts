@@ -52,7 +52,12 @@ const measure = (pixels: Int32Array, { width, data }: Raster): Blob => {
 };
 
 /** Moves the open pixels that touch `seed` into `queue`, and counts them. */
-const flood = (isOpen: Uint8Array, width: number, seed: number, queue: Int32Array) => {
+const flood = (
+  isOpen: Uint8Array,
+  width: number,
+  seed: number,
+  queue: Int32Array,
+) => {
   let end = 0;
   const visit = (pixel: number) => {
     if (!isOpen[pixel]) return;
@@ -93,7 +98,8 @@ export const blobFinder = (map: Raster) => {
     for (let i = 0; i < seeds.length; i++) {
       if (!isOpen[seeds[i]]) continue;
       const count = flood(isOpen, width, seeds[i], queue);
-      if (count >= FEWEST_PIXELS) blobs.push(measure(queue.subarray(0, count), map));
+      if (count >= FEWEST_PIXELS)
+        blobs.push(measure(queue.subarray(0, count), map));
       queue = queue.subarray(count);
     }
     return blobs;

@@ -62,7 +62,8 @@ export const findLines = async (
       least,
       Math.min(scaleFor(MOST), BEST_HEIGHT / height),
     );
-    return Math.min(wanted, GREATEST_HEIGHT / height);
+    const mostEnlarged = Math.max(1, (2 * BEST_HEIGHT) / height);
+    return Math.min(wanted, mostEnlarged, GREATEST_HEIGHT / height);
   };
   const glance = Math.min(1, scaleFor(GLANCE));
   const scale = scaleToSuit(

@@ -91,7 +91,7 @@ const computeInIntegers = (graph: GraphProto) => {
         attributes: { perm: [0, 2, 3, 1] },
       }),
       integerLayer(graph, pixels, widen, widenBias, wide),
-      makeNode("Gelu", [wide], active, { domain: RUNTIME_DOMAIN }),
+      makeNode("FastGelu", [wide], active, { domain: RUNTIME_DOMAIN }),
       integerLayer(graph, active, narrow, narrowBias, mixed),
       makeNode("Transpose", [mixed], output, {
         attributes: { perm: [0, 3, 1, 2] },

@@ -9,6 +9,13 @@ const LEAST_OVERLAP_OF_GLYPH = 0.1;
 const GREATEST_OFFSET = 0.3;
 const GREATEST_HEIGHT_RATIO = 1.7;
 
+/** Pieces are of one height, but for a scrap of a glyph that was marked apart from its line. */
+const canBeOneLine = (a: Ribbon, b: Ribbon) => {
+  const [low, tall] = a.height < b.height ? [a, b] : [b, a];
+  const isScrap = lengthOf(low) < tall.height && aspectOf(tall) > 2;
+  return isScrap || tall.height < GREATEST_HEIGHT_RATIO * low.height;
+};
+
 /** The point at `length` along a path whose points are unevenly spaced. */
 const walk = (path: Point[], length: number): Point => {
   let i = 0;
@@ -48,8 +55,7 @@ export const joinOverlapping = (lines: Ribbon[], angle: number): Ribbon[] => {
       const [, y] = path.find(([x]) => x >= startX) ?? path[0];
       return (
         Math.abs(y - startY) < GREATEST_OFFSET * height &&
-        Math.max(line.height, piece.line.height) <
-          GREATEST_HEIGHT_RATIO * height
+        canBeOneLine(line, piece.line)
       );
     });
     if (!earlier) {
