@@ -4,7 +4,7 @@ export type Area = { left: number; top: number; width: number; height: number };
 export const DETECTOR_STRIDE = 32;
 
 /** In pixels: a larger tile costs memory, a smaller one is mostly overlap. */
-const LARGEST_TILE = 700_000;
+const LARGEST_TILE = 520_000;
 const SMALLEST_TILE = 100_000;
 
 const split = (area: Area, parts: number): Area[] => {

@@ -75,7 +75,7 @@ const isProse = (glyphs: Glyph[]) => {
   const letters = glyphs
     .map(({ text }) => text)
     .filter((text) => /\p{Script=Latin}/u.test(text));
-  return letters.length > 0.6 * glyphs.length && new Set(letters).size >= 6;
+  return letters.length > 0.6 * glyphs.length && new Set(letters).size >= 10;
 };
 
 /**
@@ -125,7 +125,7 @@ export const findDirection = async (
     (await tools.cutIntoRows(whole.samples)).flat(),
   );
   const isStacked =
-    !rows.turn && (hasIdeographs || rows.evidence > 0.8 * whole.evidence);
+    !rows.turn && (hasIdeographs || rows.evidence > 0.4 * whole.evidence);
   return isStacked
     ? { angle: angle - QUARTER_TURN, isVertical: hasIdeographs }
     : { angle, isVertical: false };

@@ -3,9 +3,8 @@ import { between, distance, turnBy } from "@right-click/common/page/geometry";
 import type { Point } from "@right-click/common/page/words";
 import { aspectOf, lengthOf, type Ribbon } from "@/ocr/ribbon";
 
-/** In line heights. Neighbours overlap a little anyway, by their margins. */
-const LEAST_OVERLAP = 0.4;
-const LEAST_OVERLAP_OF_GLYPH = 0.1;
+/** In line heights. Beyond this, one piece's margin reaches the other's glyphs. */
+const LEAST_OVERLAP = 0.15;
 const GREATEST_OFFSET = 0.3;
 const GREATEST_HEIGHT_RATIO = 1.7;
 
@@ -47,11 +46,10 @@ export const joinOverlapping = (lines: Ribbon[], angle: number): Ribbon[] => {
   const joined: typeof pieces = [];
   for (const piece of pieces) {
     const [startX, startY] = piece.path[0];
-    const overlap =
-      aspectOf(piece.line) < 1 ? LEAST_OVERLAP_OF_GLYPH : LEAST_OVERLAP;
     const earlier = joined.find(({ line, path }) => {
       const height = Math.min(line.height, piece.line.height);
-      if (path[path.length - 1][0] - startX < overlap * height) return false;
+      if (path[path.length - 1][0] - startX < LEAST_OVERLAP * height)
+        return false;
       const [, y] = path.find(([x]) => x >= startX) ?? path[0];
       return (
         Math.abs(y - startY) < GREATEST_OFFSET * height &&
