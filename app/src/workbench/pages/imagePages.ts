@@ -14,5 +14,6 @@ export const imagePages = async (source: ByteSource): Promise<Pages> => {
       return redraw(page, scaleSize(page, scale), "white");
     },
     cut: async () => null,
+    markOwnText: async (layout) => layout,
   };
 };

@@ -2,6 +2,7 @@ import type { Bytes, ByteSource } from "../bytes";
 import { openPdf } from "../pdf/openPdf";
 import { pageSize, renderPdfPage } from "../pdf/renderPdfPage";
 import { type PdfSource, unlock } from "../pdf/unlock";
+import { markOwnText } from "./ownText";
 import { type Pages, scaleFor } from "./pages";
 
 type Layer = [id: string, { visible: boolean }];
@@ -35,6 +36,8 @@ export const pdfPages = async (source: PdfSource): Promise<Pages> => {
       const page = await (await currentPdf()).getPage(number);
       return renderPdfPage(page, scaleFor(pageSize(page), pixels));
     },
+    markOwnText: async (layout) =>
+      markOwnText(await (await currentPdf()).getPage(layout.number), layout),
     cut: async (numbers) => {
       const pdf = await currentPdf();
       const layers = [...(await pdf.getOptionalContentConfig())] as Layer[];

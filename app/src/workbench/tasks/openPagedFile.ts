@@ -15,7 +15,7 @@ const EXIF_ORIENTATIONS = { 0: 1, 90: 6, 180: 3, 270: 8 };
 
 /** Holds a PDF or an image open, to show its pages or send them to be read. */
 export const openPagedFile = async ({ source }: { source: PdfSource }) => {
-  const { pageCount, draw, cut } =
+  const { pageCount, draw, cut, markOwnText } =
     (await formatOfSource(source)) === "pdf"
       ? await (await import("../pages/pdfPages")).pdfPages(source)
       : await imagePages(source);
@@ -38,6 +38,7 @@ export const openPagedFile = async ({ source }: { source: PdfSource }) => {
   return {
     pageCount,
     shrink,
+    markOwnText,
     cut: async (numbers: number[], maxBytes: number) => {
       const part = await cut(numbers);
       return part && part.length <= maxBytes ? part : null;

@@ -17,6 +17,8 @@ interface Part {
   upload: Upload;
   size: number;
   fields?: OcrForm;
+  /** The server sees only a picture of the page, and not its own text. */
+  isPicture?: boolean;
 }
 
 /** All the slots together take 24 s at 2 Mbit/s, which leaves the server 36 s. */
@@ -91,7 +93,7 @@ export const openParts = async (
     if (source.size <= SLOT_BYTES) return whole(numbers);
     if (!isAlone) return null;
     const picture = await shrink(numbers[0], MAX_PART_BYTES);
-    return { numbers, upload: picture, size: picture.length };
+    return { numbers, upload: picture, size: picture.length, isPicture: true };
   };
 
   /** Null if these pages are too large to go together. One page always goes. */
@@ -99,7 +101,11 @@ export const openParts = async (
     if (firstPage && numbers[0] === 1 && password === undefined)
       return firstPage;
     const part = await partOf(numbers);
-    return part && readPart(part, signal, hints);
+    if (!part) return null;
+    const pages = await readPart(part, signal, hints);
+    if (!part.isPicture) return pages;
+    const { markOwnText } = await open();
+    return [await markOwnText(pages[0])];
   };
 
   return { pageCount, read };
