@@ -17,7 +17,7 @@ class SQLiteStorage {
   multiGet = async (keys) =>
     keys.map((key) => [key, this.rows.get(key) ?? null]);
   setItem = async (key, value) => void this.rows.set(key, value);
-  multiRemove = async (keys) => keys.forEach((key) => this.rows.delete(key));
+  removeItem = async (key) => void this.rows.delete(key);
   clear = async () => this.rows.clear();
 }
 

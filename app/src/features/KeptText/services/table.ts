@@ -10,7 +10,10 @@ export const openTable = <Value>(name: string): Table<Value> => {
         json === null ? undefined : (JSON.parse(json) as Value),
       ),
     set: (key, value) => storage.setItem(key, JSON.stringify(value)),
-    remove: (keys) => storage.multiRemove(keys),
+    // multiRemove locks the database from a second connection, which fails any other write.
+    remove: async (keys) => {
+      for (const key of keys) await storage.removeItem(key);
+    },
     clear: () => storage.clear(),
   };
 };
