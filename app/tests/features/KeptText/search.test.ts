@@ -1,3 +1,4 @@
+import MiniSearch from "minisearch";
 import { clearKeptText } from "@/features/KeptText/services/keptText";
 import { matchingLine } from "@/features/KeptText/services/matchingLine";
 import { searchKeptText } from "@/features/KeptText/services/searchKeptText";
@@ -9,6 +10,7 @@ import { renameAll, setHidden } from "@/files/rename";
 import { moveItems } from "@/files/transfer";
 import { deleteForever, trashItems } from "@/files/trash";
 import { undoChanges } from "@/files/undo";
+import { openTask } from "@/workbench/runTask";
 import { seedFiles } from "../../support/files";
 import { storedRows } from "../../support/keyValueFakes";
 import { standIn } from "../../support/remoteStandIn";
@@ -57,6 +59,30 @@ test("finds a correction in place of the old word", async () => {
   );
   expect(await found("invoice")).toEqual([`${FILE}:3`]);
   expect(await found("sheet3")).toEqual([]);
+});
+
+test("an index that fails ends its worker, and the next search has a new one", async () => {
+  const fail = async () => {
+    jest.spyOn(MiniSearch.prototype, "search").mockImplementationOnce(() => {
+      throw new Error("Out of memory");
+    });
+    await expect(found()).rejects.toThrow("Out of memory");
+  };
+  await fail();
+  expect(await found("sheet1")).toEqual([`${FILE}:1`]);
+  const [, , signal] = jest.mocked(openTask).mock.lastCall;
+  expect(signal.aborted).toBe(false);
+  await fail();
+  expect(signal.aborted).toBe(true);
+});
+
+test("gives the best 30 files, each once", async () => {
+  const names = Array.from({ length: 31 }, (_, at) => `Y/${at}.pdf`);
+  await seedFiles(Object.fromEntries(names.map((name) => [name, pdfOf(2)])));
+  await read(names);
+  const matches = await searchKeptText("cafe", "/workspace/Y");
+  expect(matches).toHaveLength(30);
+  expect(new Set(matches.map(({ entry }) => entry.path)).size).toBe(30);
 });
 
 test("follows a file whose folder moves", async () => {

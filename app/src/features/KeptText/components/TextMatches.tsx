@@ -1,4 +1,5 @@
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { memo, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Text } from "react-native-paper";
@@ -14,6 +15,9 @@ import {
 } from "@/features/KeptText/services/searchKeptText";
 import { openResult } from "@/features/Ocr/services/selection";
 import { makeStyles } from "@/hooks/makeStyles";
+
+/** A screenful is drawn at once, and the rest straight after. */
+const FIRST_ROWS = 8;
 
 const useStyles = makeStyles(({ colors, layout }) => ({
   heading: {
@@ -34,10 +38,10 @@ const useStyles = makeStyles(({ colors, layout }) => ({
   match: { color: colors.primary, fontFamily: fontFamilies.semiBold },
 }));
 
-const MatchRow = ({ match, query }: { match: TextMatch; query: string }) => {
+const MatchRow = memo(({ match }: { match: TextMatch }) => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { entry, pageNumber, pageCount, pageText } = match;
+  const { entry, pageNumber, pageCount, pageText, query } = match;
   return (
     <Touchable
       style={styles.row}
@@ -67,7 +71,7 @@ const MatchRow = ({ match, query }: { match: TextMatch; query: string }) => {
       )}
     </Touchable>
   );
-};
+});
 
 /** The files under a folder whose recognised text holds the query's words. */
 export const TextMatches = ({
@@ -86,6 +90,7 @@ export const TextMatches = ({
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
+  const isNew = useDeferredValue(matches) !== matches;
   if (error) return <Notice tone="error" message={error.message} />;
   if (!matches?.length) return null;
   return (
@@ -98,8 +103,8 @@ export const TextMatches = ({
       >
         {t("keptText.matches")}
       </Text>
-      {matches.map((match) => (
-        <MatchRow key={match.entry.path} match={match} query={query} />
+      {(isNew ? matches.slice(0, FIRST_ROWS) : matches).map((match) => (
+        <MatchRow key={match.entry.path} match={match} />
       ))}
     </View>
   );

@@ -1,5 +1,4 @@
 import chunk from "lodash/chunk";
-import uniqBy from "lodash/uniqBy";
 import { showError } from "@/common/toast/toast";
 import {
   currentFileOf,
@@ -9,6 +8,7 @@ import {
   summaries,
   useKeptText,
 } from "@/features/KeptText/services/keptText";
+import type { KeptDocument } from "@/features/KeptText/services/types";
 import { onFileChanges } from "@/files/changes";
 import { isHiddenName } from "@/files/names";
 import { isInTrash, isWithin, segmentsOf } from "@/files/paths";
@@ -20,6 +20,7 @@ export interface TextMatch {
   pageNumber: number;
   pageCount: number;
   pageText: string;
+  query: string;
 }
 
 type Index = TaskResult<"openTextIndex">;
@@ -27,7 +28,7 @@ type Index = TaskResult<"openTextIndex">;
 const MAX_MATCHES = 30;
 const PAGES_AT_ONCE = 250;
 
-let index: Promise<Index> | undefined;
+let index: { ready: Promise<Index>; life: AbortController } | undefined;
 
 const refresh = async ({ update }: Index, keys: string[]) => {
   for (const batch of chunk(keys, PAGES_AT_ONCE)) {
@@ -36,22 +37,25 @@ const refresh = async ({ update }: Index, keys: string[]) => {
   }
 };
 
-const buildIndex = async () => {
-  const built = await openTask(
-    "openTextIndex",
-    {},
-    new AbortController().signal,
-  );
+const buildIndex = async (signal: AbortSignal) => {
+  const built = await openTask("openTextIndex", {}, signal);
   await refresh(built, await summaries.keys());
   return built;
 };
 
-/** An index that failed, as when the system ends its worker, is built anew. */
+const startIndex = () => {
+  const life = new AbortController();
+  return { ready: buildIndex(life.signal), life };
+};
+
+/** An index that failed gives up its worker, and the next search builds another. */
 const withIndex = async <Result>(work: (built: Index) => Promise<Result>) => {
+  const used = (index ??= startIndex());
   try {
-    return await work(await (index ??= buildIndex()));
+    return await work(await used.ready);
   } catch (error) {
-    index = undefined;
+    used.life.abort();
+    if (index === used) index = undefined;
     throw error;
   }
 };
@@ -70,6 +74,20 @@ const isOnShow = (path: string, folder: string) =>
   !isInTrash(path) &&
   !segmentsOf(path).some(isHiddenName);
 
+/** Each file's first page among the ranked keys, which may be thousands. */
+const bestPages = (keys: string[], folder: string) => {
+  const best = new Map<KeptDocument, { key: string; pageNumber: number }>();
+  for (const key of keys) {
+    const [id, pageNumber] = key.split("/");
+    const document = documentById(id);
+    if (!document || best.has(document) || !isOnShow(document.path, folder))
+      continue;
+    best.set(document, { key, pageNumber: Number(pageNumber) });
+    if (best.size === MAX_MATCHES) break;
+  }
+  return [...best].map(([document, page]) => ({ document, ...page }));
+};
+
 /** The files under a folder whose text holds the words, each at its best page. */
 export const searchKeptText = async (
   query: string,
@@ -79,23 +97,16 @@ export const searchKeptText = async (
   if (useKeptText.getState().documentCount === 0) return [];
   await lastUpdate;
   const keys = await withIndex(({ search }) => search(query));
-  const hits = keys.map((key) => {
-    const [id, pageNumber] = key.split("/");
-    return { key, document: documentById(id), pageNumber: Number(pageNumber) };
+  const best = bestPages(keys, folder);
+  const [pages, entries] = await Promise.all([
+    summaries.getMany(best.map(({ key }) => key)),
+    Promise.all(best.map(({ document }) => currentFileOf(document))),
+  ]);
+  return best.flatMap(({ document: { pageCount }, pageNumber }, at) => {
+    const [entry, pageText] = [entries[at], pages[at]?.text];
+    if (!entry || !pageText) return [];
+    return { entry, pageNumber, pageCount, pageText, query };
   });
-  const best = uniqBy(hits, "document")
-    .filter(({ document }) => document && isOnShow(document.path, folder))
-    .slice(0, MAX_MATCHES);
-  const pages = await summaries.getMany(best.map(({ key }) => key));
-  const matches = await Promise.all(
-    best.map(async ({ document, pageNumber }, at) => {
-      const entry = document && (await currentFileOf(document));
-      const pageText = pages[at]?.text;
-      if (!entry || !pageText) return [];
-      return { entry, pageNumber, pageCount: document.pageCount, pageText };
-    }),
-  );
-  return matches.flat();
 };
 
 /** The index is built ahead, so that the first search need not wait for it. */
