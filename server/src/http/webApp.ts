@@ -1,5 +1,6 @@
+import { join } from "node:path";
 import { fileURLToPath } from "node:url";
-import express from "express";
+import express, { type RequestHandler } from "express";
 import helmet from "helmet";
 
 const webBuild = fileURLToPath(new URL("../../app/dist", import.meta.url));
@@ -28,13 +29,26 @@ export const securityHeaders = helmet({
   strictTransportSecurity: false,
 });
 
-export const serveWebApp = express.static(webBuild, {
-  acceptRanges: false,
-  setHeaders: (response, path) =>
-    response.setHeader(
-      "Cache-Control",
-      hashedName.test(path)
-        ? "public, max-age=31536000, immutable"
-        : "no-cache",
-    ),
+const serveFolder = (folder: string, headers: Record<string, string> = {}) =>
+  express.static(folder, {
+    acceptRanges: false,
+    setHeaders: (response, path) =>
+      response.set({
+        ...headers,
+        "Cache-Control": hashedName.test(path)
+          ? "public, max-age=31536000, immutable"
+          : "no-cache",
+      }),
+  });
+
+const servePlain = serveFolder(webBuild);
+/** The build leaves packed copies of its large files here, under the same names. */
+const servePacked = serveFolder(join(webBuild, ".gzip"), {
+  "Content-Encoding": "gzip",
 });
+
+export const serveWebApp: RequestHandler = (request, response, next) => {
+  const asItIs = () => void servePlain(request, response, next);
+  if (request.acceptsEncodings("gzip")) servePacked(request, response, asItIs);
+  else asItIs();
+};
