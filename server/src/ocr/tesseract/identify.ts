@@ -26,7 +26,7 @@ const SURE_OF_COMMON_SCRIPT = 0.65;
 const GOOD_FIT = 0.68;
 /** Enough if the detector names the same script. */
 const FAIR_FIT = 0.4;
-/** But not on a page read this well: worn Latin capitals pass for Cyrillic. */
+/** On a page read this well, poor lines are likelier worn than foreign: Latin capitals pass for Cyrillic. */
 const LARGELY_READ = 0.3;
 /** A reading that explains less of a page than this is junk. */
 const MIN_SHARE_READ = 0.12;
@@ -64,13 +64,16 @@ export const identify = async (
       : SURE_OF_SCRIPT);
   if (isSure && (name === "Latin" || (isCjk && hasReadCjk(first)))) return {};
 
+  const isLargelyRead = pageShareRead >= LARGELY_READ;
+  if (isLargelyRead && name === "Latin") return {};
+
   const likely = languages.filter(({ script = name }) => script === name);
   const unlikely = languages.filter((language) => !likely.includes(language));
-  for (const candidates of isSure ? [likely, unlikely] : [languages]) {
+  const rounds = isSure ? [likely, unlikely] : [languages];
+  for (const candidates of isLargelyRead && !isSure ? [likely] : rounds) {
     if (candidates.length === 0) continue;
     const guess = await guessAmong(candidates);
-    const isLikely =
-      guess.language.script === name && pageShareRead < LARGELY_READ;
+    const isLikely = guess.language.script === name && !isLargelyRead;
     if (guess.fit >= (isLikely ? FAIR_FIT : GOOD_FIT)) return { guess };
   }
 

@@ -16,7 +16,7 @@ import {
 import type { Ribbon } from "@/ocr/ribbon";
 
 /** Trades time for accuracy: a riskier word goes to the careful reader. */
-const GREATEST_RISK = 0.08;
+const GREATEST_RISK = 0.1;
 
 /** A word read this surely shows what language the page is in. */
 const SURE_WORD = 0.8;
