@@ -5,7 +5,7 @@ import { useEntryStyles } from "@/features/Browser/styles/useEntryStyles";
 import { useClipboard } from "@/files/clipboard";
 import type { FileEntry } from "@/files/types";
 
-/** An entry's icon, faded while it is hidden or cut, with its lock and hidden badges. */
+/** An entry's icon, faded while it is hidden or cut, with a badge for each of cut, hidden and locked. */
 export const BadgedIcon = ({
   entry,
   size,
@@ -27,8 +27,9 @@ export const BadgedIcon = ({
       <View style={(isCut || entry.hidden) && styles.faded}>
         <EntryIcon entry={entry} size={size} />
       </View>
-      {(entry.hidden || entry.locked) && (
+      {(isCut || entry.hidden || entry.locked) && (
         <View style={styles.badges}>
+          {isCut && badge("content-cut")}
           {entry.hidden && badge("eye-off")}
           {entry.locked && badge("lock")}
         </View>

@@ -7,6 +7,7 @@ import type { Selection } from "@/actions/types";
 import { navigate } from "@/app/navigation";
 import { Button } from "@/common/components/Button";
 import { EmptyState } from "@/common/components/EmptyState";
+import { EntryIcon } from "@/common/components/EntryIcon";
 import { IconButton } from "@/common/components/IconButton";
 import { Row } from "@/common/components/Row";
 import { Section } from "@/common/components/Section";
@@ -76,6 +77,7 @@ export const FileListTab = ({
       <Row
         key={entry.path}
         title={name}
+        leading={<EntryIcon entry={entry} size={36} />}
         onPress={isMerge ? () => navigate("Preview", { entry }) : undefined}
         actions={
           <>
