@@ -34,6 +34,8 @@ const ActiveJob = ({ job }: { job: Job }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const percent = Math.round(job.progress * 100);
+  // Work that goes on at 100%, such as waiting for the server, has no known length.
+  const isMeasured = percent > 0 && percent < 100;
   const isQueued = job.status === "queued";
   return (
     <View style={styles.card}>
@@ -44,7 +46,7 @@ const ActiveJob = ({ job }: { job: Job }) => {
           </Text>
           <Text variant="bodyMedium" style={styles.status}>
             {isQueued && t("jobs.queued")}
-            {percent > 0 && t("jobs.percent", { percent })}
+            {isMeasured && t("jobs.percent", { percent })}
           </Text>
         </View>
         <View
@@ -56,7 +58,7 @@ const ActiveJob = ({ job }: { job: Job }) => {
           <View aria-hidden style={styles.track}>
             <ProgressBar
               progress={job.progress}
-              indeterminate={!isQueued && percent === 0}
+              indeterminate={!isQueued && !isMeasured}
             />
           </View>
         </View>
