@@ -1,10 +1,10 @@
-import { setStringAsync } from "expo-clipboard";
 import { useTranslation } from "react-i18next";
 import { colorKit } from "reanimated-color-picker";
 import { IconButton } from "@/common/components/IconButton";
 import { Row } from "@/common/components/Row";
 import { Section } from "@/common/components/Section";
-import { attempt, showToast } from "@/common/toast/toast";
+import { copyText } from "@/common/copyText";
+import { attempt } from "@/common/toast/toast";
 
 export type Colour = Record<"r" | "g" | "b" | "a", number>;
 
@@ -17,11 +17,6 @@ export const ColourValues = ({ colour }: { colour: Colour }) => {
     HSL: colorKit.HSL(colour).string(),
   };
 
-  const copy = async (text: string) => {
-    await setStringAsync(text);
-    showToast(t("common.copied"));
-  };
-
   return (
     <Section>
       {Object.entries(notations).map(([name, text]) => (
@@ -32,7 +27,7 @@ export const ColourValues = ({ colour }: { colour: Colour }) => {
             <IconButton
               icon="content-copy"
               label={t("images.colour.copy", { name })}
-              onPress={() => attempt(() => copy(text))}
+              onPress={() => attempt(() => copyText(text))}
             />
           }
         />
