@@ -15,7 +15,7 @@ test("acceptance 7: a saved size template makes each of its sizes", async ({
   );
   await app.start({ "art.png": stripes });
   await app.run("art.png", "Resize");
-  await app.button("New template").click();
+  await app.button("New Template").click();
   await page.getByLabel("Name", { exact: true }).fill("Mine");
   const size = (number: number) =>
     page.getByRole("group", { name: `Size ${number}` });

@@ -12,6 +12,8 @@ export const exampleScripts: (ScriptFields & { id: string })[] = [
 for file in "$@"; do
   if [ -f "$file" ]; then
     wc -lw -- "$file"
+  else
+    echo "Skipped, as it is not a file: $file"
   fi
 done
 `,

@@ -148,7 +148,7 @@ export const browser = defineStrings({
       lapsed:
         "El acceso ha caducado o la unidad no está conectada. Conéctala y vuelve a conceder acceso.",
       unsupported:
-        "Este navegador no puede abrir carpetas. Usa Chrome o Edge en un ordenador, o importa archivos al espacio de trabajo.",
+        "Este navegador no puede abrir carpetas. Usa Chrome o Edge en un ordenador, o importa lo que necesites a Mis archivos.",
       noStorage:
         "Este navegador no da almacenamiento a la app. Sal de la navegación privada o permite los datos del sitio, y recarga.",
     },

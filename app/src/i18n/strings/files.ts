@@ -34,7 +34,7 @@ export const files = defineStrings({
   },
   es: {
     sources: {
-      workspace: "Espacio de trabajo",
+      workspace: "Mis archivos",
       imported: "Carpeta importada",
       external: "Almacenamiento externo",
     },

@@ -10,7 +10,7 @@ export const toolkit = defineStrings({
   es: {
     title: "Convertir",
     ocr: "OCR",
-    merge: "Unir",
+    merge: "Combinar",
     office: "Office→PDF",
   },
 });
