@@ -2,6 +2,7 @@ import { createHash } from "node:crypto";
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import mapValues from "lodash/mapValues.js";
+import { outputOf } from "./support/media";
 import { sevenZip } from "./support/sevenZip";
 import { expect, test } from "./support/test";
 
@@ -98,6 +99,23 @@ test("Compress makes a ZIP that 7-Zip opens", async ({ app }) => {
   expect(sevenZip(scratch(), ours, "x", "ours.zip").status).toBe(0);
   expect(readFileSync(join(scratch(), "é.txt"), "utf8")).toBe("two");
   expect(readFileSync(join(scratch(), "noise.bin")).equals(noise)).toBe(true);
+});
+
+test("Encrypted ZIP in the menu protects a single file", async ({
+  app,
+  page,
+}) => {
+  await app.start({ "a.txt": "alpha" });
+  await app.run("a.txt", "Encrypted ZIP");
+  await page.getByLabel("Password", { exact: true }).fill("secret12");
+  await page.getByLabel("Repeat password").fill("secret12");
+  await app.button("Create").click();
+
+  const ours = { "ours.zip": await outputOf(app, "a.zip") };
+  const open = (password: string) =>
+    sevenZip(scratch(), ours, "x", "-so", `-p${password}`, "ours.zip");
+  expect(open("wrong123").status).toBe(2);
+  expect(open("secret12").stdout).toBe("alpha");
 });
 
 for (const options of [["-mem=AES256"], ["-mem=ZipCrypto", "-mm=Deflate64"]]) {

@@ -1,5 +1,6 @@
 import { mkdir, readFile, writeFile } from "node:fs/promises";
 import { diskOf } from "./support/disk";
+import { quarters } from "./support/media";
 import { expect, test } from "./support/test";
 
 test("a file comes in by the picker, and leaves as a download", async ({
@@ -22,6 +23,26 @@ test("a file comes in by the picker, and leaves as a download", async ({
   expect((await download).suggestedFilename()).toBe("a.txt");
   expect(await readFile(await (await download).path(), "utf8")).toBe("alpha");
 });
+
+for (const action of ["Import", "Import Photos"]) {
+  test(`${action} in the menu brings a picture into the open folder, unchanged`, async ({
+    app,
+    page,
+  }) => {
+    const buffer = quarters();
+    await app.start({ "Trip/a.png": "mine" });
+    await app.open("Trip");
+    const chooser = page.waitForEvent("filechooser");
+    await app.run(null, action);
+    await (
+      await chooser
+    ).setFiles({ name: "a.png", mimeType: "image/png", buffer });
+
+    await expect(app.row("a-2.png")).toBeVisible();
+    expect(await app.readBytes("Trip/a-2.png")).toEqual(buffer);
+    expect(await app.readText("Trip/a.png")).toBe("mine");
+  });
+}
 
 test("files and folders come in by a drop or a paste", async ({
   app,
