@@ -102,9 +102,12 @@ export const FileList = ({
           keyboardShouldPersistTaps="handled"
           refreshing={false}
           onRefresh={refresh}
-          onScroll={({ nativeEvent }) =>
-            isMatch || scrollOffsets.set(place, nativeEvent.contentOffset.y)
-          }
+          scrollEventThrottle={16}
+          onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
+            // On web a last event can follow the list's removal, and reads zero.
+            if (isMatch || !layoutMeasurement.height) return;
+            scrollOffsets.set(place, contentOffset.y);
+          }}
           onLoad={() =>
             listRef.current?.scrollToOffset({
               offset: scrollOffsets.get(place) ?? 0,
