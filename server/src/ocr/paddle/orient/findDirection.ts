@@ -116,6 +116,9 @@ export const findDirection = async (
   const hasIdeographs = shareOf(whole.glyphs, isIdeograph) > 0.5;
   if (told !== undefined)
     return { angle: level, isVertical: hasIdeographs && !isMostlyLevel };
+  // Junk both ways up, as a script that the readers lack gives, is no reason to turn.
+  if (whole.evidence < 0.2 * whole.glyphs.length)
+    return { angle: expected, isVertical: false };
   const angle = expected + whole.turn;
   if (isMostlyLevel && !whole.turn) return { angle, isVertical: false };
 

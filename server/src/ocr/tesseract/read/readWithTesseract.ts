@@ -22,6 +22,8 @@ type Job = { page: Raster; ribbons: Ribbon[]; language: Language };
 
 const WORD_LEVEL = "5";
 const SINGLE_LINE_MODE = "7";
+/** Reads less well, but cannot fail to find the line, as the other does on some Arabic. */
+const RAW_LINE_MODE = "13";
 
 /** Tesseract boxes each Korean syllable apart; only its plain text has the true spaces. */
 const wordsShown = (session: Session, imageWidth: number) => {
@@ -68,7 +70,6 @@ const isInDictionary = (session: Session, text: string) => {
 /** Reads each ribbon as one line, and gives its words in reading order. */
 export const readWithTesseract = ({ page, ribbons, language }: Job) =>
   withSession(language, ENGINE_MODE.lstm, (session, show) => {
-    session.SetVariable("tessedit_pageseg_mode", SINGLE_LINE_MODE);
     session.SetVariable("tessedit_do_invert", "0");
     session.SetVariable("preserve_interword_spaces", "1");
     session.SetVariable(
@@ -77,8 +78,13 @@ export const readWithTesseract = ({ page, ribbons, language }: Job) =>
     );
     return ribbons.map((ribbon): LineWord[] => {
       const image = lineImage(page, ribbon);
-      show(image);
-      return wordsShown(session, image.width).map((word) => ({
+      const readAs = (mode: string) => {
+        session.SetVariable("tessedit_pageseg_mode", mode);
+        show(image);
+        return wordsShown(session, image.width);
+      };
+      const words = readAs(SINGLE_LINE_MODE);
+      return (words.length > 0 ? words : readAs(RAW_LINE_MODE)).map((word) => ({
         ...word,
         isInDictionary: isInDictionary(session, word.text),
       }));
