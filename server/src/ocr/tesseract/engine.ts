@@ -20,6 +20,11 @@ import { isMostlyWellRead, sizeOf } from "@/ocr/tesseract/suspects";
 /** Lines that read worse than this may have been chained the wrong way. */
 const POOR_FIT = 0.6;
 
+/** On a poor photo neither way fits well, but the right one fits this much better. */
+const DECISIVE_LEAD = 0.3;
+/** Another script, read crosswise as Latin, stays below this. */
+const PASSABLE_FIT = 0.55;
+
 /** A page that reads worse than this is mostly something other than text. */
 const TEXTLESS_FIT = 0.4;
 
@@ -54,7 +59,12 @@ const guessLines = async (
   const first = await attempt(likely);
   if (first.fit >= POOR_FIT || !crosswise) return first;
   const second = await attempt(crosswise);
-  return second.fit > Math.max(first.fit + 0.15, POOR_FIT) ? second : first;
+  const lead = second.fit - first.fit;
+  const isBetter =
+    second.fit > POOR_FIT
+      ? lead > 0.15
+      : second.fit > PASSABLE_FIT && lead > DECISIVE_LEAD;
+  return isBetter ? second : first;
 };
 
 const readingIn =

@@ -93,7 +93,7 @@ const densityOf = (bands: Band[]) =>
 
 /**
  * Finds lines of text by chaining marks of ink, both along the page's tilt and
- * across it. The likelier set comes first, and alone if it is far likelier.
+ * across it. The likelier set comes first.
  * Lines run rightwards or downwards.
  */
 export const findTextLines = async (page: Raster): Promise<Ribbon[][]> => {
@@ -130,6 +130,5 @@ export const findTextLines = async (page: Raster): Promise<Ribbon[][]> => {
       };
     })
     .sort((a, b) => b.density - a.density)
-    .filter(({ density }, _, [best]) => density >= 0.2 * best.density)
     .map(({ ribbons }) => ribbons);
 };
