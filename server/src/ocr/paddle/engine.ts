@@ -1,3 +1,4 @@
+import { shareOf } from "@right-click/common/layout/lists";
 import type { Engine } from "@/ocr/engine";
 import { findLines } from "@/ocr/paddle/detect/findLines";
 import { faceLines } from "@/ocr/paddle/orient/faceLines";
@@ -5,12 +6,7 @@ import {
   findDirection,
   type PageTools,
 } from "@/ocr/paddle/orient/findDirection";
-import {
-  type Glyph,
-  isIdeograph,
-  meanChance,
-  shareOf,
-} from "@/ocr/paddle/read/lattice";
+import { type Glyph, isIdeograph, meanChance } from "@/ocr/paddle/read/lattice";
 import { createReader } from "@/ocr/paddle/read/reader";
 import { spellLines } from "@/ocr/paddle/spell/spellLines";
 import { toRuns } from "@/ocr/paddle/toRuns";

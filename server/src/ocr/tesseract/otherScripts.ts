@@ -1,5 +1,5 @@
 import type { Engine, Reading } from "@/ocr/engine";
-import { angleOf, aspectOf, reversed, type Ribbon } from "@/ocr/ribbon";
+import { angleOf, aspectOf, pointedAt, type Ribbon } from "@/ocr/ribbon";
 import { facing, guessReading } from "@/ocr/tesseract/guess";
 import { identify, type Verdict } from "@/ocr/tesseract/identify";
 import {
@@ -17,9 +17,7 @@ const aligned = (lines: Ribbon[], all: Ribbon[]) => {
   const longest = all.reduce((best, line) =>
     aspectOf(line) > aspectOf(best) ? line : best,
   );
-  return lines.map((line) =>
-    Math.cos(angleOf(line) - angleOf(longest)) < 0 ? reversed(line) : line,
-  );
+  return lines.map((line) => pointedAt(line, angleOf(longest)));
 };
 
 /**

@@ -1,3 +1,4 @@
+import { shareOf } from "@right-click/common/layout/lists";
 import partition from "lodash/partition.js";
 import {
   type Direction,
@@ -10,7 +11,6 @@ import {
   type Glyph,
   isIdeograph,
   meanChance,
-  shareOf,
 } from "@/ocr/paddle/read/lattice";
 import { glanceAtSets, type Reader } from "@/ocr/paddle/read/reader";
 import {

@@ -1,11 +1,6 @@
-import { best, sum } from "@right-click/common/layout/lists";
+import { best, shareOf, sum } from "@right-click/common/layout/lists";
 import type { Rotation } from "@right-click/common/page/words";
-import {
-  evidenceOf,
-  type Glyph,
-  isIdeograph,
-  shareOf,
-} from "@/ocr/paddle/read/lattice";
+import { evidenceOf, type Glyph, isIdeograph } from "@/ocr/paddle/read/lattice";
 import {
   glanceAtSets,
   type Reader,

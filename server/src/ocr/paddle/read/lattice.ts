@@ -30,9 +30,6 @@ export const inkedGlyphs = (lattices: Lattice[]) =>
 export const meanChance = (glyphs: Glyph[]) =>
   sum(glyphs, ({ chance }) => chance) / (glyphs.length || 1);
 
-export const shareOf = (glyphs: Glyph[], test: (glyph: Glyph) => boolean) =>
-  glyphs.filter(test).length / (glyphs.length || 1);
-
 /**
  * Grows with each glyph that is sure and shrinks with each that is a guess, so
  * it compares readings of one place that differ in length.
