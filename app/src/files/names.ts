@@ -22,6 +22,13 @@ export const isHiddenName = (name: string) => name.startsWith(".");
 /** Equal for names that many drives can't tell apart. */
 export const nameKey = (name: string) => name.normalize("NFC").toLowerCase();
 
+/** Equal for names that any drive might take for one, such as "ß" and "ss". */
+export const lookalikeKey = (name: string) =>
+  name.normalize("NFKD").toLowerCase().toUpperCase();
+
+export const hasLookalikes = (names: string[]) =>
+  new Set(names.map(lookalikeKey)).size < names.length;
+
 export const nameKeysOf = (names: Iterable<string>) =>
   new Set([...names].map(nameKey));
 

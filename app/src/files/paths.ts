@@ -1,3 +1,5 @@
+import type { Move } from "@/files/types";
+
 export const WORKSPACE = "/workspace";
 
 /** Starts the names of the app's own folders at the root of a source. */
@@ -37,6 +39,8 @@ export const outermost = (paths: string[]) => {
     (path) => !ancestorsOf(path).some((at) => at !== path && all.has(at)),
   );
 };
+
+export const reverse = ({ from, to }: Move) => ({ from: to, to: from });
 
 export const reservedFolder = (path: string, purpose: string) =>
   joinPath(rootOf(path), RESERVED_PREFIX + purpose);

@@ -3,12 +3,13 @@ import { FileError, isFileError } from "@/files/errors";
 import { marksOf } from "@/files/marks";
 import { isHiddenName, nameKey } from "@/files/names";
 import { isReserved, isRoot, joinPath, nameOf } from "@/files/paths";
-import { inBatches, stopIfCancelled } from "@/files/task";
+import { inParallel, stopIfCancelled } from "@/files/task";
 import type { Bytes, FileEntry, Task } from "@/files/types";
 import type { Item } from "@/files/volumes/types";
 
 export const CHUNK_BYTES = 4 * 1024 * 1024;
-const STATS_AT_ONCE = 200;
+/** For calls that carry no file's bytes, and so mostly wait. */
+export const CALLS_AT_ONCE = 64;
 
 const toEntry = (path: string, { name, isDir, details }: Item): FileEntry => ({
   path,
@@ -65,7 +66,7 @@ const fillDetails = async (entry: FileEntry) => {
 };
 
 export const withDetails = (entries: FileEntry[], signal?: AbortSignal) =>
-  inBatches(entries, STATS_AT_ONCE, { signal }, fillDetails);
+  inParallel(entries, CALLS_AT_ONCE, { signal }, fillDetails);
 
 /** Reports each folder's entries, the nearest folders first. */
 export const walk = async (
@@ -82,12 +83,16 @@ export const walk = async (
   }
 };
 
-/** All that a folder holds, with details, each folder before its contents. */
-export const listTree = async (folder: string, signal?: AbortSignal) => {
+/** All that a folder holds, each folder before its contents. */
+export const listDescendants = async (folder: string, signal?: AbortSignal) => {
   const listings: FileEntry[][] = [];
   await walk(folder, (entries) => listings.push(entries), signal);
-  return withDetails(listings.flat(), signal);
+  return listings.flat();
 };
+
+/** The same, with details. */
+export const listTree = async (folder: string, signal?: AbortSignal) =>
+  withDetails(await listDescendants(folder, signal), signal);
 
 export const readBytes = async (path: string, start = 0, length?: number) =>
   disk.read(path, start, length ?? (await statEntry(path)).size - start);

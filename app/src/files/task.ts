@@ -1,4 +1,4 @@
-import chunk from "lodash/chunk";
+import sumBy from "lodash/sumBy";
 import { FileError } from "@/files/errors";
 import type { Task } from "@/files/types";
 
@@ -7,51 +7,59 @@ export const stopIfCancelled = (signal?: AbortSignal) => {
   if (signal?.aborted) throw new FileError("cancelled");
 };
 
-/** One of `count` equal parts of a task. */
-export const partOf = (task: Task, index: number, count: number): Task => ({
-  signal: task.signal,
-  onProgress: (fraction) => task.onProgress?.((index + fraction) / count),
-});
+type Work<Input, Output> = (item: Input, part: Task) => Promise<Output>;
 
-/** Works through items in turn, giving each its part of the task. */
-export const inTurn = async <Input, Output>(
+/**
+ * Works on `width` items at a time, giving each its part of the task. After a
+ * failure it lets those under way end, so that nothing runs into the clean-up.
+ */
+export const inParallel = async <Input, Output>(
   items: Input[],
-  task: Task,
-  work: (item: Input, part: Task) => Promise<Output>,
+  width: number,
+  { signal, onProgress }: Task,
+  work: Work<Input, Output>,
+  weightOf: (item: Input) => number = () => 1,
 ) => {
+  const total = sumBy(items, weightOf);
+  const waiting = items.entries();
   const results: Output[] = [];
-  for (const [index, item] of items.entries()) {
-    stopIfCancelled(task.signal);
-    results.push(await work(item, partOf(task, index, items.length)));
-    task.onProgress?.((index + 1) / items.length);
-  }
+  const failures: unknown[] = [];
+  let done = 0;
+
+  const workOn = async (item: Input) => {
+    stopIfCancelled(signal);
+    let reported = 0;
+    const report = (fraction: number) => {
+      done += (fraction - reported) * weightOf(item);
+      reported = fraction;
+      if (total > 0) onProgress?.(done / total);
+    };
+    const result = await work(item, { signal, onProgress: report });
+    report(1);
+    return result;
+  };
+
+  const takeNext = async () => {
+    for (const [index, item] of waiting) {
+      if (failures.length > 0) return;
+      results[index] = await workOn(item);
+    }
+  };
+
+  await Promise.all(
+    items
+      .slice(0, width)
+      .map(() => takeNext().catch((error: unknown) => failures.push(error))),
+  );
+  if (failures.length > 0) throw failures[0];
   return results;
 };
 
-/** After a failure it lets the rest end, so that nothing runs into the clean-up. */
-export const atOnce = async <Input, Output>(
+export const inTurn = <Input, Output>(
   items: Input[],
   task: Task,
-  work: (item: Input, part: Task) => Promise<Output>,
-) => {
-  const part = items.length === 1 ? task : { signal: task.signal };
-  const running = items.map((item) => work(item, part));
-  await Promise.allSettled(running);
-  return Promise.all(running);
-};
-
-/** For many small calls that mostly wait. */
-export const inBatches = async <Input, Output>(
-  items: Input[],
-  size: number,
-  task: Task,
-  work: (item: Input, part: Task) => Promise<Output>,
-) => {
-  const batches = chunk(items, size);
-  return (
-    await inTurn(batches, task, (batch, part) => atOnce(batch, part, work))
-  ).flat();
-};
+  work: Work<Input, Output>,
+) => inParallel(items, 1, task, work);
 
 /** Runs work with a signal that aborts on a cancel, and also once the work ends. */
 export const withLifetime = async <Result>(

@@ -10,7 +10,8 @@ import {
   parentOf,
   rootOf,
 } from "@/files/paths";
-import { occupantsOf, statEntry } from "@/files/read";
+import { CALLS_AT_ONCE, occupantsOf, statEntry } from "@/files/read";
+import { inParallel } from "@/files/task";
 import type { Move, Task } from "@/files/types";
 
 export type Resolution = "replace" | "keepBoth" | "skip";
@@ -27,11 +28,12 @@ type TransferOptions = Task & {
   onConflict?: (conflict: Conflict) => Promise<Resolution>;
 };
 
-const arrivalOfCopy = async ({ from, to }: Move) => ({
-  ...destinationOf(to),
-  isDir: (await statEntry(from)).isDir,
-  build: (path: string, task: Task) => copyTree({ from, to: path }, task),
-});
+const arrivalOfCopy = async ({ from, to }: Move) => {
+  const { isDir } = await statEntry(from);
+  const build = (path: string, task: Task) =>
+    copyTree({ from, to: path }, task);
+  return { ...destinationOf(to), isDir, isLight: !isDir, build };
+};
 
 /** To another source, an item is copied whole before its original goes. */
 export const arrivalOfMove = async (move: Move): Promise<Arrival> => {
@@ -66,11 +68,12 @@ const transfer = async (
   const container = selection.find((path) => isWithin(folder, path));
   if (container) throw new FileError("intoItself", nameOf(container));
 
-  const arrivals = new Map<string, Arrival>();
-  for (const from of items) {
-    const to = joinPath(folder, nameOf(from));
-    arrivals.set(from, await toArrival({ from, to }));
-  }
+  const arrivals = new Map(
+    await inParallel(items, CALLS_AT_ONCE, {}, async (from) => {
+      const to = joinPath(folder, nameOf(from));
+      return [from, await toArrival({ from, to })] as const;
+    }),
+  );
 
   const conflicts = await findConflicts(items, selection, folder);
   for (const [index, conflict] of conflicts.entries()) {

@@ -17,8 +17,14 @@ import {
   parentOf,
   trashOf,
 } from "@/files/paths";
-import { exists, listFolder, statEntry, withDetails } from "@/files/read";
-import { inTurn } from "@/files/task";
+import {
+  CALLS_AT_ONCE,
+  exists,
+  listFolder,
+  statEntry,
+  withDetails,
+} from "@/files/read";
+import { inParallel } from "@/files/task";
 import { arrivalOfMove } from "@/files/transfer";
 import type { FileEntry, Move, Task } from "@/files/types";
 
@@ -101,7 +107,7 @@ export const deleteForever = (
     items.forEach(overrideLocks ? assertNotRoot : assertMovable);
     const changes: FileChange[] = [];
     try {
-      await inTurn(items, task, async (path) => {
+      await inParallel(items, CALLS_AT_ONCE, task, async (path) => {
         if (await exists(path)) await disk.remove(path);
         changes.push({ kind: "removed", path });
       });

@@ -1,10 +1,8 @@
 import { type FileChange, followPath } from "@/files/changes";
-import { nameOf, parentOf } from "@/files/paths";
+import { nameOf, parentOf, reverse } from "@/files/paths";
 import { renameAll } from "@/files/rename";
 import { putBack, trashItems } from "@/files/trash";
 import type { Move, Task } from "@/files/types";
-
-const reverse = ({ from, to }: Move) => ({ from: to, to: from });
 
 /**
  * Takes back what one operation did: new items go to the trash, moved ones go

@@ -4,7 +4,13 @@ import { FileError } from "@/files/errors";
 import { assertMovable, assertUnlocked } from "@/files/marks";
 import { type Plan, transact } from "@/files/moves/transaction";
 import { planTrashing } from "@/files/moves/trashSlots";
-import { assertValidName, claimName, nameKeysOf } from "@/files/names";
+import { COPIES_AT_ONCE } from "@/files/moves/trees";
+import {
+  assertValidName,
+  claimName,
+  hasLookalikes,
+  nameKeysOf,
+} from "@/files/names";
 import {
   isInTrash,
   isReserved,
@@ -13,7 +19,7 @@ import {
   parentOf,
 } from "@/files/paths";
 import { occupantsOf } from "@/files/read";
-import { inTurn } from "@/files/task";
+import { inParallel } from "@/files/task";
 import type { Move, Task } from "@/files/types";
 
 type Build = (path: string, task: Task) => Promise<void>;
@@ -24,6 +30,8 @@ export type Arrival = {
   /** Gets "-2" if it is taken. */
   name: string;
   isDir: boolean;
+  /** Its building only copies one file, so several can be built at once. */
+  isLight?: boolean;
   /** The item that goes to the trash to make room, once this one is whole. */
   replaces?: string;
 } & ({ origin: string; build?: Build } | { origin?: undefined; build: Build });
@@ -80,10 +88,16 @@ export const bringIn = async (arrivals: Arrival[], task: Task = {}) => {
   const places = arrivals.map(({ origin }) => origin ?? "");
   const near = arrivals.find(({ build }) => build)?.folder;
 
+  // Names that the drive may take for one must meet there one by one.
+  const isLight =
+    arrivals.every(({ isLight }) => isLight) &&
+    !hasLookalikes(arrivals.map(({ name }) => name));
+
   const fill = (staging: string) => {
     const taken = new Set<string>();
-    return inTurn(
+    return inParallel(
       [...arrivals.entries()],
+      isLight ? COPIES_AT_ONCE : 1,
       task,
       async ([at, { name, isDir, build }], part) => {
         if (!build) return;

@@ -4,7 +4,7 @@ import { fileChangeSchema } from "@/files/changes";
 
 const VERSION = 1;
 const PLAN_PREFIX = "journal.plan.";
-const STEP_PREFIX = "journal.step.";
+const BATCH_PREFIX = "journal.batch.";
 
 const moves = z.array(z.object({ from: z.string(), to: z.string() }));
 
@@ -12,17 +12,17 @@ const entrySchema = z.object({
   version: z.literal(VERSION),
   /** A folder of unfinished copies, removed at the end. */
   staging: z.string().nullable(),
-  /** Made in order, each to a place that is free by then. */
-  steps: moves,
-  /** Items that were copied to another source, removed after the last step. */
+  /** Made in order, each to places that are free by then. */
+  batches: z.array(moves),
+  /** Items that were copied to another source, removed after the last batch. */
   originals: moves,
-  /** What the change feed is told once the steps are made. */
+  /** What the change feed is told once the batches are made. */
   changes: z.array(fileChangeSchema),
 });
 
 export type JournalEntry = Omit<z.infer<typeof entrySchema>, "version">;
 
-/** The step is kept apart so that advancing never rewrites a long plan. */
+/** The batch last begun is kept apart, so that advancing never rewrites a long plan. */
 export const journal = {
   write: (id: string, entry: JournalEntry) =>
     AsyncStorage.setItem(
@@ -30,19 +30,22 @@ export const journal = {
       JSON.stringify({ version: VERSION, ...entry }),
     ),
 
-  markStep: (id: string, step: number) =>
-    AsyncStorage.setItem(STEP_PREFIX + id, String(step)),
+  markBegun: (id: string, batch: number) =>
+    AsyncStorage.setItem(BATCH_PREFIX + id, String(batch)),
 
-  /** `step` is the one last begun, or -1. */
+  /** `lastBegun` is -1 before the first batch. */
   read: async (id: string) => {
     const plan = await AsyncStorage.getItem(PLAN_PREFIX + id);
     if (!plan) return null;
-    const step = (await AsyncStorage.getItem(STEP_PREFIX + id)) ?? -1;
-    return { entry: entrySchema.parse(JSON.parse(plan)), step: Number(step) };
+    const batch = (await AsyncStorage.getItem(BATCH_PREFIX + id)) ?? -1;
+    return {
+      entry: entrySchema.parse(JSON.parse(plan)),
+      lastBegun: Number(batch),
+    };
   },
 
   erase: (id: string) =>
-    AsyncStorage.multiRemove([PLAN_PREFIX + id, STEP_PREFIX + id]),
+    AsyncStorage.multiRemove([PLAN_PREFIX + id, BATCH_PREFIX + id]),
 
   ids: async () =>
     (await AsyncStorage.getAllKeys())

@@ -2,12 +2,19 @@ import { v4 as uuid } from "uuid";
 import { announce, type FileChange, pathsOf } from "@/files/changes";
 import { disk } from "@/files/disk";
 import { FileError, isFileError } from "@/files/errors";
+import { toBatches } from "@/files/moves/batches";
 import { journal, type JournalEntry } from "@/files/moves/journal";
 import { openSlot } from "@/files/moves/trashSlots";
-import { moveTree, removeOriginals } from "@/files/moves/trees";
-import { nameOf, parentOf, reservedFolder, rootOf } from "@/files/paths";
-import { exists } from "@/files/read";
-import { partOf, stopIfCancelled } from "@/files/task";
+import { moveTrees, removeOriginals } from "@/files/moves/trees";
+import {
+  nameOf,
+  parentOf,
+  reservedFolder,
+  reverse,
+  rootOf,
+} from "@/files/paths";
+import { CALLS_AT_ONCE, exists } from "@/files/read";
+import { inParallel, inTurn } from "@/files/task";
 import type { Move, Task } from "@/files/types";
 import { exclusively } from "@/files/volumes/mutex";
 
@@ -20,7 +27,7 @@ type Transaction = {
   plan: () => Promise<Plan>;
 };
 
-const NO_PLAN = { steps: [], originals: [], changes: [] };
+const NO_PLAN = { batches: [], originals: [], changes: [] };
 
 export const whileNothingMoves = <T>(work: () => Promise<T>) =>
   exclusively("moves", work);
@@ -45,15 +52,20 @@ const rollBack = async (
   lastBegun: number,
   wasInterrupted: boolean,
 ) => {
-  for (let step = lastBegun; step >= 0; step--) {
-    const { from, to } = entry.steps[step];
-    await journal.markStep(id, step);
-    await moveTree({ from: to, to: from });
+  const blocked: Move[] = [];
+  for (let batch = lastBegun; batch >= 0; batch--) {
+    await journal.markBegun(id, batch);
+    blocked.push(...(await moveTrees(entry.batches[batch].map(reverse))));
   }
-  const steps = wasInterrupted ? await planSalvage(entry) : [];
-  await journal.write(id, { ...entry, ...NO_PLAN, steps });
-  for (const step of steps) await moveTree(step);
+  const isDisturbed = wasInterrupted || blocked.length > 0;
+  const salvage = isDisturbed ? await planSalvage(entry) : [];
+  await journal.write(id, { ...entry, ...NO_PLAN, batches: [salvage] });
+  await moveTrees(salvage);
   await close(id, entry);
+};
+
+const assertVacant = async ({ to }: Move) => {
+  if (await disk.peek(to)) throw new FileError("exists", nameOf(to));
 };
 
 const makeSteps = async (
@@ -62,25 +74,23 @@ const makeSteps = async (
   lastBegun: number,
   task: Task,
 ) => {
-  const { steps } = entry;
   const wasInterrupted = lastBegun >= 0;
+  const left = [...entry.batches.entries()].slice(Math.max(lastBegun, 0));
   try {
-    for (let step = Math.max(lastBegun, 0); step < steps.length; step++) {
-      stopIfCancelled(task.signal);
-      if (step > lastBegun) {
-        const { to } = steps[step];
-        if (await disk.peek(to)) throw new FileError("exists", nameOf(to));
-        await journal.markStep(id, step);
-        lastBegun = step;
+    await inTurn(left, task, async ([batch, steps], part) => {
+      if (batch > lastBegun) {
+        await inParallel(steps, CALLS_AT_ONCE, {}, assertVacant);
+        await journal.markBegun(id, batch);
+        lastBegun = batch;
       }
-      await moveTree(steps[step], partOf(task, step, steps.length));
-      task.onProgress?.((step + 1) / steps.length);
-    }
+      const [blocked] = await moveTrees(steps, part);
+      if (blocked) throw new FileError("exists", nameOf(blocked.to));
+    });
   } catch (error) {
     await Promise.allSettled([rollBack(id, entry, lastBegun, wasInterrupted)]);
     throw error;
   }
-  await journal.markStep(id, steps.length);
+  await journal.markBegun(id, entry.batches.length);
 };
 
 const finish = async (id: string, entry: JournalEntry, copiedAtMs: number) => {
@@ -88,7 +98,7 @@ const finish = async (id: string, entry: JournalEntry, copiedAtMs: number) => {
   await announce(entry.changes, id);
   await journal.write(id, { ...entry, ...NO_PLAN, originals });
   try {
-    for (const move of originals) await removeOriginals(move, copiedAtMs);
+    await removeOriginals(originals, copiedAtMs);
   } catch (error) {
     // Only a source that is away is worth another try later.
     if (!isFileError(error, "noAccess")) await close(id, entry);
@@ -122,7 +132,8 @@ export const transact = ({ stage, plan }: Transaction, task: Task = {}) => {
   };
 
   const writePlan = async () => {
-    entry = { ...entry, ...(await plan()) };
+    const { steps, ...outcome } = await plan();
+    entry = { ...entry, ...outcome, batches: toBatches(steps) };
     await journal.write(id, entry);
   };
 
@@ -142,8 +153,8 @@ const resume = (id: string) =>
     whileNothingMoves(async () => {
       const found = await journal.read(id);
       if (!found) return;
-      if (found.step < 0) return close(id, found.entry);
-      await makeSteps(id, found.entry, found.step, {});
+      if (found.lastBegun < 0) return close(id, found.entry);
+      await makeSteps(id, found.entry, found.lastBegun, {});
       await finish(id, found.entry, -Infinity);
     }),
   );

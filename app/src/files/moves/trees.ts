@@ -1,16 +1,21 @@
 import chunk from "lodash/chunk";
 import partition from "lodash/partition";
-import sumBy from "lodash/sumBy";
-import uniqBy from "lodash/uniqBy";
 import { disk } from "@/files/disk";
 import { isFileError } from "@/files/errors";
-import { nameKey } from "@/files/names";
-import { joinPath } from "@/files/paths";
-import { CHUNK_BYTES, listTree, readChunks, statEntry } from "@/files/read";
-import { atOnce, inBatches, inTurn } from "@/files/task";
+import { hasLookalikes } from "@/files/names";
+import { joinPath, pathsOfEntries } from "@/files/paths";
+import {
+  CALLS_AT_ONCE,
+  CHUNK_BYTES,
+  listDescendants,
+  readChunks,
+  statEntry,
+} from "@/files/read";
+import { inParallel, inTurn } from "@/files/task";
 import type { FileEntry, Move, Task } from "@/files/types";
 
-const FILES_AT_ONCE = 16;
+/** Each holds a chunk in memory. */
+export const COPIES_AT_ONCE = 16;
 /** For progress: making a file costs about as much as copying this much. */
 const FILE_OVERHEAD_BYTES = 64 * 1024;
 
@@ -32,49 +37,30 @@ const covers = async (whole: string, part: string) => {
   }
 };
 
-/** Hands over each child, then removes the folder if that left it empty. */
-const drainFolder = async (
-  { from, to }: Move,
-  task: Task,
-  handOver: (child: Move, part: Task) => Promise<void>,
-) => {
-  const handOverChild = ({ name }: { name: string }, part: Task) =>
-    handOver({ from: joinPath(from, name), to: joinPath(to, name) }, part);
-  const [folders, files] = partition(await disk.list(from), "isDir");
-  const batches = [...chunk(files, FILES_AT_ONCE), ...chunk(folders, 1)];
-  await inTurn(batches, task, (batch, part) =>
-    atOnce(batch, part, handOverChild),
-  );
-  await disk.removeIfEmpty(from);
-};
+const childMoves = async ({ from, to }: Move) =>
+  (await disk.list(from)).map(({ name }) => ({
+    from: joinPath(from, name),
+    to: joinPath(to, name),
+  }));
 
 export const copyTree = async ({ from, to }: Move, task: Task) => {
   const { signal } = task;
   const top = await statEntry(from);
-  const entries = [top, ...(top.isDir ? await listTree(from, signal) : [])];
+  const inside = top.isDir ? await listDescendants(from, signal) : [];
   const targetOf = ({ path }: FileEntry) => to + path.slice(from.length);
-  const [folders, files] = partition(entries, "isDir");
+  const [folders, files] = partition([top, ...inside], "isDir");
   await inTurn(folders, { signal }, (folder) =>
     disk.createFolder(targetOf(folder)),
   );
 
   // Names that the destination may take for one must meet there one by one.
-  const hasTwins =
-    uniqBy(files, ({ path }) => nameKey(path)).length < files.length;
-  const total = sumBy(files, weightOf);
-  let copied = 0;
-  await inBatches(files, hasTwins ? 1 : FILES_AT_ONCE, { signal }, (file) => {
-    let reported = 0;
-    const onProgress = (fraction: number) => {
-      copied += (fraction - reported) * weightOf(file);
-      reported = fraction;
-      task.onProgress?.(copied / total);
-    };
-    return copyFile(
-      { from: file.path, to: targetOf(file) },
-      { signal, onProgress },
-    );
-  });
+  await inParallel(
+    files,
+    hasLookalikes(pathsOfEntries(files)) ? 1 : COPIES_AT_ONCE,
+    task,
+    (file, part) => copyFile({ from: file.path, to: targetOf(file) }, part),
+    weightOf,
+  );
 };
 
 const moveInOneStep = ({ from, to }: Move) =>
@@ -85,52 +71,109 @@ const moveInOneStep = ({ from, to }: Move) =>
   });
 
 /**
- * Moves an item, a file at a time where the volume has no single step for it.
- * It picks up wherever an earlier call stopped, in either direction, and never
- * removes a byte that the other side lacks.
+ * Works on the items that are still there: files several at a time, then
+ * folders one by one, so that nesting never multiplies the width.
  */
-export const moveTree = async (move: Move, task: Task = {}): Promise<void> => {
-  const { from, to } = move;
-  if (await moveInOneStep(move)) return;
-  const source = await disk.stat(from);
-  if (!source) return;
-  const target = await disk.peek(to);
-  if (target && target.isDir !== source.isDir) return;
+const forEachItem = async <Output>(
+  moves: Move[],
+  task: Task,
+  work: (move: Move & { isDir: boolean }, part: Task) => Promise<Output>,
+) => {
+  const { signal } = task;
+  const found = await inParallel(
+    moves,
+    CALLS_AT_ONCE,
+    { signal },
+    async (move) => {
+      const item = await disk.stat(move.from);
+      return item ? { ...move, isDir: item.isDir } : [];
+    },
+  );
+  const [folders, files] = partition(found.flat(), "isDir");
+  const results = await inParallel(
+    [files, ...chunk(folders, 1)],
+    1,
+    task,
+    (group, part) => inParallel(group, COPIES_AT_ONCE, part, work),
+    ({ length }) => length,
+  );
+  return results.flat();
+};
 
-  if (source.isDir) {
+/** Gives the moves, of this item or of what it holds, that something else blocks. */
+const moveInParts = async (
+  move: Move & { isDir: boolean },
+  task: Task,
+): Promise<Move[]> => {
+  const { from, to, isDir } = move;
+  const target = await disk.peek(to);
+  if (target && target.isDir !== isDir) return [move];
+
+  if (isDir) {
     if (!target) await disk.createFolder(to);
-    return drainFolder(move, task, moveTree);
+    const blocked = await moveTrees(await childMoves(move), task);
+    await disk.removeIfEmpty(from);
+    return blocked;
   }
   if (!target) {
     await copyFile(move, task);
-    return disk.remove(from);
-  }
-  if (await covers(to, from)) return disk.remove(from);
-  if (await covers(from, to)) {
+  } else if (!(await covers(to, from))) {
+    if (!(await covers(from, to))) return [move];
     await disk.remove(to);
-    return moveTree(move, task);
+    return moveTrees([move], task);
   }
+  await disk.remove(from);
+  return [];
 };
 
 /**
- * Removes the originals of a copy, leaving any that the copy does not hold.
+ * Moves items that have no bearing on each other, a file at a time where the
+ * volume has no single step for it, and gives the moves that were blocked.
+ * It picks up wherever an earlier call stopped, in either direction, and never
+ * removes a byte that the other side lacks.
+ */
+export const moveTrees = async (moves: Move[], task: Task = {}) => {
+  const { signal, onProgress } = task;
+  let moved = 0;
+  const isMoved = await inParallel(
+    moves,
+    CALLS_AT_ONCE,
+    { signal },
+    async (move) => {
+      const isDone = await moveInOneStep(move);
+      if (isDone) onProgress?.(++moved / moves.length);
+      return isDone;
+    },
+  );
+  const rest = moves.filter((_, index) => !isMoved[index]);
+  const reportRest = (fraction: number) =>
+    onProgress?.((moved + fraction * rest.length) / moves.length);
+  return (
+    await forEachItem(rest, { signal, onProgress: reportRest }, moveInParts)
+  ).flat();
+};
+
+/**
+ * Removes the originals of copies, leaving any that its copy does not hold.
  * Equal size is proof enough for a file last changed before `copiedAtMs`.
  */
-export const removeOriginals = async (
-  move: Move,
+export const removeOriginals = (
+  moves: Move[],
   copiedAtMs: number,
-): Promise<void> => {
-  const original = await disk.stat(move.from);
-  const copy = await disk.stat(move.to);
-  if (!original || original.isDir !== copy?.isDir) return;
-  if (original.isDir) {
-    return drainFolder(move, {}, (child) => removeOriginals(child, copiedAtMs));
-  }
-  const { size, modifiedMs } = original.details;
-  const isUntouched =
-    size === copy.details.size &&
-    (modifiedMs ?? Infinity) + CLOCK_STEP_MS < copiedAtMs;
-  if (isUntouched || (await covers(move.to, move.from))) {
-    await disk.remove(move.from);
-  }
-};
+): Promise<unknown> =>
+  forEachItem(moves, {}, async (move) => {
+    const original = await disk.stat(move.from);
+    const copy = await disk.stat(move.to);
+    if (!original || original.isDir !== copy?.isDir) return;
+    if (original.isDir) {
+      await removeOriginals(await childMoves(move), copiedAtMs);
+      return disk.removeIfEmpty(move.from);
+    }
+    const { size, modifiedMs } = original.details;
+    const isUntouched =
+      size === copy.details.size &&
+      (modifiedMs ?? Infinity) + CLOCK_STEP_MS < copiedAtMs;
+    if (isUntouched || (await covers(move.to, move.from))) {
+      await disk.remove(move.from);
+    }
+  });

@@ -6,7 +6,7 @@ import { claimName, splitName } from "@/files/names";
 import { saveFile } from "@/files/output";
 import { outermost, pathsOfEntries } from "@/files/paths";
 import { listTree, statEntry } from "@/files/read";
-import { inBatches } from "@/files/task";
+import { inParallel } from "@/files/task";
 import type { FileEntry, Task } from "@/files/types";
 import { startJob } from "@/jobs/jobs";
 import { fileSource } from "@/workbench/fileSource";
@@ -29,7 +29,7 @@ const listItems = async (paths: string[], signal: AbortSignal) => {
       source: entry.isDir ? null : await fileSource(entry.path),
     });
     trees.push(
-      await inBatches([top, ...inside], STATS_AT_ONCE, { signal }, describe),
+      await inParallel([top, ...inside], STATS_AT_ONCE, { signal }, describe),
     );
   }
   return trees.flat();

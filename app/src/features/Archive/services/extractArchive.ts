@@ -7,7 +7,7 @@ import { planExtraction } from "@/features/Archive/services/planExtraction";
 import { isFileError } from "@/files/errors";
 import { saveFolder } from "@/files/output";
 import { parentOf } from "@/files/paths";
-import { inBatches, withLifetime } from "@/files/task";
+import { inParallel, withLifetime } from "@/files/task";
 import type { ByteStream, FileEntry, Task } from "@/files/types";
 import { startJob } from "@/jobs/jobs";
 import { fileSource } from "@/workbench/fileSource";
@@ -62,7 +62,7 @@ const extractBeside = async (
     plan.name,
     async ({ addFolder, addFile }) => {
       for (const folder of plan.folders) await addFolder(folder);
-      await inBatches(plan.files, FILES_AT_ONCE, { signal }, (file) =>
+      await inParallel(plan.files, FILES_AT_ONCE, { signal }, (file) =>
         addFile(file.path, contentOf(file.index)),
       );
     },
