@@ -1,7 +1,7 @@
 FROM node:20-bookworm-slim AS build
 WORKDIR /source
 COPY . .
-RUN npm run package
+RUN npm pack
 
 FROM node:20-bookworm-slim
 WORKDIR /opt/right-click
