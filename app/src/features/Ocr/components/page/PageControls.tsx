@@ -5,7 +5,7 @@ import { useStore } from "zustand";
 import { IconButton } from "@/common/components/IconButton";
 import { useLayout } from "@/context/LayoutContext";
 import { Pager } from "@/features/Ocr/components/page/Pager";
-import { MAX_ZOOM } from "@/features/Ocr/hooks/useZoom";
+import { MAX_ZOOM } from "@/hooks/useZoom";
 import type { ResultView } from "@/features/Ocr/services/resultView";
 import { usePageStyles } from "@/features/Ocr/styles/usePageStyles";
 

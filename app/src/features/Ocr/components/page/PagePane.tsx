@@ -14,8 +14,8 @@ import {
   usePagePicture,
 } from "@/features/Ocr/hooks/usePagePicture";
 import { usePageTouches } from "@/features/Ocr/hooks/usePageTouches";
-import { useWheel } from "@/features/Ocr/hooks/useWheel";
-import { SHEET_MARGIN, useZoom } from "@/features/Ocr/hooks/useZoom";
+import { useWheel } from "@/hooks/useWheel";
+import { SHEET_MARGIN, useZoom } from "@/hooks/useZoom";
 import { outlinesOf } from "@/features/Ocr/services/pageGeometry";
 import type { ResultView } from "@/features/Ocr/services/resultView";
 import { usePageStyles } from "@/features/Ocr/styles/usePageStyles";

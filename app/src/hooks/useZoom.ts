@@ -7,7 +7,7 @@ import {
   withTiming,
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import type { Wheel } from "@/features/Ocr/hooks/useWheel";
+import type { Wheel } from "@/hooks/useWheel";
 import type { Size } from "@/workbench/image/geometry";
 
 export const MAX_ZOOM = 8;
