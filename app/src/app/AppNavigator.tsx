@@ -36,7 +36,8 @@ export const AppNavigator = ({
       initialState={{ routes: [{ name: first, params: firstParams }] }}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        // From iOS 26, a drag to the right anywhere would go back, on a crop handle or a slider too.
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
         screenLayout={({ children }) => (
           <ScreenBoundary>{children}</ScreenBoundary>
         )}

@@ -76,6 +76,7 @@ export const SheetFrame = memo(
 
     return (
       <View
+        collapsable={false}
         aria-hidden={!isOpen}
         inert={!isOpen}
         pointerEvents={isOpen ? "auto" : "none"}

@@ -30,7 +30,13 @@ export const SheetHost = ({ children }: PropsWithChildren) => {
   const hasFocus = useAfterPaint(isOpen);
   return (
     <>
-      <View aria-hidden={hasFocus} inert={hasFocus} style={styles.fill}>
+      {/* If a phone flattened this view, hiding it would detach every screen and the workbench. */}
+      <View
+        collapsable={false}
+        aria-hidden={hasFocus}
+        inert={hasFocus}
+        style={styles.fill}
+      >
         {children}
       </View>
       {sheet && <SheetFrame key={serial} {...sheet} isOpen={hasFocus} />}

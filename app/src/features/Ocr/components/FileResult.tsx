@@ -78,6 +78,7 @@ const Result = ({ reading, start }: { reading: Reading; start?: Start }) => {
         <ResultToolbar view={view} side={side} />
         <View style={styles.fill}>
           <View
+            collapsable={false}
             aria-hidden={isTextCovered}
             inert={isTextCovered}
             style={isTextCovered ? styles.unseen : styles.fill}
