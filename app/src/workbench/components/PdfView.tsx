@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 import Pdf from "react-native-pdf";
 
 import { attempt } from "@/common/toast/toast";
@@ -15,6 +16,12 @@ type Attempt = { count: number; password?: string; failure?: string };
 const useStyles = makeStyles(({ colors }) => ({
   pdf: { flex: 1, backgroundColor: colors.background },
 }));
+
+/** The viewer decodes a URI before it hands it on, and Android and iOS each decode it again. */
+const escapeForViewer = (uri: string) =>
+  Platform.OS === "android"
+    ? encodeURIComponent(uri)
+    : uri.replaceAll("%", "%25");
 
 const Document = ({ uri, name }: { uri: string; name: string }) => {
   const { t } = useTranslation();
@@ -40,7 +47,7 @@ const Document = ({ uri, name }: { uri: string; name: string }) => {
   return (
     <Pdf
       key={count}
-      source={{ uri }}
+      source={{ uri: escapeForViewer(uri) }}
       password={password}
       trustAllCerts={false}
       style={styles.pdf}
