@@ -8,28 +8,29 @@ import type { Server } from "@/remote/types";
 const TIMEOUT_MS = 60_000;
 const MAX_WAITS = 10;
 
-const explain = async (error: unknown) => {
+const explain = async (error: unknown, isOverdue: boolean) => {
   if (!isAxiosError<ArrayBuffer>(error) || axios.isCancel(error)) return error;
   if (error.response?.status) return refusalOf(error.response);
   if (!(await device.hasNetwork())) return new RemoteError("offline");
-  return new RemoteError(
-    error.code === "ETIMEDOUT" ? "timeout" : "unreachable",
-  );
+  // Android reports a call that ran out of time as any other network error.
+  const hasTimedOut = error.code === "ETIMEDOUT" || isOverdue;
+  return new RemoteError(hasTimedOut ? "timeout" : "unreachable");
 };
 
 /** One call to a server, which gives the reply's body. */
 export const request = async (
   { address, token }: Server,
-  config: AxiosRequestConfig,
+  { timeout = TIMEOUT_MS, ...config }: AxiosRequestConfig,
 ) => {
   if (!address)
     throw new RemoteError(
       (await device.hasNetwork()) ? "noAddress" : "offline",
     );
+  const deadline = Date.now() + timeout;
   try {
     const { data } = await axios.request<ArrayBuffer>({
       baseURL: address,
-      timeout: TIMEOUT_MS,
+      timeout,
       responseType: "arraybuffer",
       transitional: { clarifyTimeoutError: true },
       ...config,
@@ -40,7 +41,7 @@ export const request = async (
     });
     return data;
   } catch (error) {
-    throw await explain(error);
+    throw await explain(error, Date.now() >= deadline);
   }
 };
 

@@ -108,6 +108,17 @@ test.each([
   expect(calls).toHaveLength(answers.length);
 });
 
+test("on Android, a network error at the time limit is a timeout", async () => {
+  jest.useFakeTimers({ advanceTimers: true });
+  serve(reply(HEALTH), (config) => {
+    jest.setSystemTime(Date.now() + config.timeout);
+    return fail("ERR_NETWORK")(config);
+  });
+  await expect(remoteTools.ocr(FILE)).rejects.toMatchObject({
+    code: "timeout",
+  });
+});
+
 describe("a busy server", () => {
   beforeEach(() => {
     jest.useFakeTimers();
