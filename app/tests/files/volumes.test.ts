@@ -1,5 +1,5 @@
 import { toStream } from "@/files/content";
-import { expoFileSystem } from "../support/drives/fakePhone";
+import { blobUtil, expoFileSystem } from "../support/drives/fakePhone";
 import { failsWith } from "./support/failsWith";
 import { addDrive, VOLUME_KINDS } from "./support/volumes";
 
@@ -89,6 +89,19 @@ describe.each(VOLUME_KINDS)("the Volume contract: %s", (kind) => {
     const problem = new TypeError("the tool failed");
     const writing = open().volume.write(["a"], () => Promise.reject(problem));
     await expect(writing).rejects.toBe(problem);
+  });
+});
+
+describe("a phone's own folder", () => {
+  test("is listed without what has gone meanwhile", async () => {
+    const { volume } = addDrive("file:// folder", "a", { kept: "" });
+    jest.spyOn(blobUtil.fs, "ls").mockResolvedValueOnce(["gone", "kept"]);
+    expect(await volume.list([])).toMatchObject([{ name: "kept" }]);
+  });
+
+  test("gives names on iOS as they were typed, not decomposed", async () => {
+    const { volume } = addDrive("file:// folder", "a", { "cafe\u0301": "" });
+    expect(await volume.list([])).toMatchObject([{ name: "caf\u00e9" }]);
   });
 });
 

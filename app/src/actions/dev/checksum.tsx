@@ -2,9 +2,8 @@ import { t } from "i18next";
 import type { Action } from "@/actions/types";
 import { showDialog } from "@/common/dialogs/showDialog";
 import { ChecksumDialog } from "@/features/QuickActions/components/ChecksumDialog";
+import { sha256Of } from "@/features/QuickActions/services/sha256";
 import { startJob } from "@/jobs/jobs";
-import { fileSource } from "@/workbench/fileSource";
-import { runTask } from "@/workbench/runTask";
 
 export const checksum: Action = {
   key: "checksum",
@@ -18,12 +17,7 @@ export const checksum: Action = {
       kind: "checksum",
       title: t("quickActions.reading", { name }),
       inputs: [path],
-      run: async ({ signal, onProgress }) =>
-        runTask(
-          "sha256",
-          { source: await fileSource(path), onProgress },
-          signal,
-        ),
+      run: (task) => sha256Of(path, task),
       onDone: (hash) =>
         void showDialog((close) => (
           <ChecksumDialog name={name} hash={hash} onClose={close} />

@@ -1,17 +1,41 @@
 import { Directory, File, FileMode } from "expo-file-system";
-import BlobUtil, { type ReactNativeBlobUtilStat } from "react-native-blob-util";
+import { Platform } from "react-native";
+import BlobUtil from "react-native-blob-util";
+import { messageOf } from "@/common/messageOf";
 import type { Location } from "@/files/volumes/types";
 import type { UriTree } from "@/files/volumes/uriVolume";
 
 export const toSystemPath = (uri: string) =>
   decodeURIComponent(uri.replace(/^file:\/\/|\/$/g, ""));
 
-/** Listings give their numbers as text. */
-const toItem = (stat: ReactNativeBlobUtilStat) => ({
-  name: stat.filename,
-  isDir: stat.type === "directory",
-  details: { size: Number(stat.size), modifiedMs: Number(stat.lastModified) },
-});
+/** iOS decomposes the accents of each name that it stores, and finds it in either form. */
+const asTyped = (name: string) =>
+  Platform.OS === "ios" ? name.normalize("NFC") : name;
+
+const describe = async (path: string) => {
+  const { filename, type, size, lastModified } = await BlobUtil.fs.stat(path);
+  return {
+    name: asTyped(filename),
+    isDir: type === "directory",
+    details: { size, modifiedMs: lastModified },
+  };
+};
+
+const skipIfGone = (error: unknown) => {
+  if (!/does not exist/.test(messageOf(error))) throw error;
+  return [];
+};
+
+/** `lstat` would end the app on iOS at a broken link, or at a file that moves meanwhile. */
+const list = async (folder: string) => {
+  const names = await BlobUtil.fs.ls(folder);
+  const items = await Promise.all(
+    names.map((name) => describe(`${folder}/${name}`).catch(skipIfGone)),
+  );
+  // On a drive that was just unplugged, all seems gone.
+  await describe(folder);
+  return items.flat();
+};
 
 /**
  * A `file://` folder. Listings and details come from blob-util, because
@@ -33,11 +57,11 @@ export const createLocalTree = (rootUri: string): UriTree => {
   return {
     systemPath,
     isPresent: async () => isFolder([]),
-    list: async (at) => (await BlobUtil.fs.lstat(pathOf(at))).map(toItem),
+    list: (at) => list(pathOf(at)),
 
     find: async (at) => {
       if (!entryAt(at, isFolder(at)).exists) return null;
-      return { ...toItem(await BlobUtil.fs.stat(pathOf(at))), uri: uriOf(at) };
+      return { ...(await describe(pathOf(at))), uri: uriOf(at) };
     },
 
     create: async (at, isDir) => entryAt(at, isDir).create(),

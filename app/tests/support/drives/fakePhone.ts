@@ -1,3 +1,4 @@
+import { createHash } from "node:crypto";
 import { DriveNode, FakeDrive } from "./FakeDrive";
 
 /*
@@ -64,9 +65,11 @@ abstract class Entry {
   abstract isDir: boolean;
   uri: string;
 
-  constructor(base: string | Entry, name?: string) {
-    const uri = typeof base === "string" ? base : base.uri;
-    this.uri = name ? `${uri.replace(/\/$/, "")}/${encodeURI(name)}` : uri;
+  constructor(base: string | Entry, ...names: string[]) {
+    this.uri = names.reduce(
+      (uri, name) => `${uri.replace(/\/$/, "")}/${encodeURI(name)}`,
+      typeof base === "string" ? base : base.uri,
+    );
   }
 
   get name() {
@@ -85,7 +88,11 @@ abstract class Entry {
     return drive.put(node, drive.get(names.slice(0, -1)), names.at(-1));
   }
 
-  create({ idempotent = false } = {}) {
+  create({ idempotent = false, intermediates = false } = {}) {
+    if (intermediates) {
+      const { drive, names } = atUri(this.uri);
+      drive.seed({ [`${names.slice(0, -1).join("/")}/`]: "" });
+    }
     if (!idempotent || !this.exists) this.place(new DriveNode("", this.isDir));
   }
 
@@ -132,8 +139,8 @@ class File extends Entry {
 class Directory extends Entry {
   isDir = true;
 
-  constructor(base: string | Entry, name?: string) {
-    super(base, name);
+  constructor(base: string | Entry, ...names: string[]) {
+    super(base, ...names);
     this.uri = this.uri.replace(/\/?$/, "/");
   }
 
@@ -167,20 +174,26 @@ export const expoFileSystem = {
   },
 };
 
-const toStat = (node: DriveNode, toNumber: (value: number) => unknown) => ({
-  filename: node.name,
-  type: node.isDir ? "directory" : "file",
-  size: toNumber(node.bytes.length),
-  lastModified: toNumber(node.modifiedMs),
-});
-
 const nodeAtPath = (path: string) => atPath(path).drive.get(atPath(path).names);
 
 export const blobUtil = {
   fs: {
-    stat: async (path: string) => toStat(nodeAtPath(path), Number),
-    lstat: async (path: string) =>
-      nodeAtPath(path).children.map((node) => toStat(node, String)),
+    ls: async (path: string) =>
+      nodeAtPath(path).children.map(({ name }) => name),
+    stat: async (path: string) => {
+      const node = atPath(path).drive.find(atPath(path).names);
+      if (!node) throw new Error(`Failed to stat ${path}: it does not exist`);
+      return {
+        filename: node.name,
+        type: node.isDir ? "directory" : "file",
+        size: node.bytes.length,
+        lastModified: node.modifiedMs,
+      };
+    },
+    hash: async (path: string, algorithm: string) =>
+      createHash(algorithm)
+        .update((isDocument(path) ? nodeAt(path) : nodeAtPath(path)).bytes)
+        .digest("hex"),
   },
 };
 
