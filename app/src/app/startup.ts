@@ -9,6 +9,7 @@ import { startAutoSync } from "@/features/Sync/services/autoSync";
 import { onFileChanges } from "@/files/changes";
 import { resumeInterrupted } from "@/files/moves/transaction";
 import { openSources } from "@/files/sources";
+import { platformFiles } from "@/files/volumes/platformFiles";
 import { applyLanguage } from "@/i18n/i18n";
 import { settings } from "@/storage/settings";
 import { loadStoredValues } from "@/storage/storedValue";
@@ -19,6 +20,8 @@ export const prepare = async () => {
   await Promise.allSettled([
     loadAsync(fontFiles),
     loadStoredValues().then(openSources),
+    // Any later, and it would take the files of a share that started the app.
+    platformFiles.discardLeftovers(),
   ]);
 };
 

@@ -2,6 +2,11 @@ import { saveFiles } from "@/files/output";
 import type { PlatformFile, Task } from "@/files/types";
 import { platformFiles } from "@/files/volumes/platformFiles";
 
+export const discardPicked = (files: PlatformFile[]) =>
+  Promise.allSettled(
+    files.map(({ data }) => platformFiles.discardPicked(data)),
+  );
+
 /** Copies picked, dropped or shared files into a folder: all, or none. */
 export const importFiles = async (
   files: PlatformFile[],
@@ -16,8 +21,6 @@ export const importFiles = async (
     })),
     task,
   );
-  await Promise.allSettled(
-    files.map(({ data }) => platformFiles.discardPicked(data)),
-  );
+  await discardPicked(files);
   return paths;
 };

@@ -1,43 +1,32 @@
-import { Directory, File, Paths } from "expo-file-system";
+import { File } from "expo-file-system";
 import { startActivityAsync } from "expo-intent-launcher";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 import BlobUtil from "react-native-blob-util";
-import { v4 as uuid } from "uuid";
 import { mimeTypeOf } from "@/files/names";
 import { CHUNK_BYTES } from "@/files/read";
 import type { PlatformFile } from "@/files/types";
+import {
+  discardAllCopies,
+  discardCopy,
+  toLocalUri,
+} from "@/files/volumes/cachedCopies";
 import { toSystemPath } from "@/files/volumes/localTree";
 import type { PlatformFiles } from "@/files/volumes/types";
 import { readRange } from "@/files/volumes/uriVolume";
 
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
 
-/** Copies another app's `content://` file to the cache, which the system clears. */
-const toLocalFile = async ({ name, data }: PlatformFile) => {
-  const file = new File(data as string);
-  if (file.uri.startsWith("file://")) return { file, copyFolder: null };
-  const copyFolder = new Directory(Paths.cache, uuid());
-  copyFolder.create();
-  const copy = new File(copyFolder.uri + encodeURIComponent(name));
-  await file.copy(copy);
-  return { file: copy, copyFolder };
-};
-
-const share = async (shared: PlatformFile) => {
-  const { file } = await toLocalFile(shared);
-  await shareAsync(file.uri, { mimeType: mimeTypeOf(shared.name) });
-};
+/** The other app may read a copy long after the sheet has closed, so it stays until the next start. */
+const share = async (file: PlatformFile) =>
+  shareAsync(await toLocalUri(file), { mimeType: mimeTypeOf(file.name) });
 
 export const platformFiles: PlatformFiles = {
   share,
   download: share,
   toUri: ({ data }) => ({ uri: data as string, release: () => {} }),
-
-  discardPicked: async (data) => {
-    const file = new File(data as string);
-    if (file.uri.startsWith(Paths.cache.uri)) file.delete();
-  },
+  discardPicked: discardCopy,
+  discardLeftovers: discardAllCopies,
 
   // React Native's FormData streams a part that is described like this.
   toFormPart: ({ name, data }) =>
@@ -46,15 +35,15 @@ export const platformFiles: PlatformFiles = {
   stream:
     (source, { onProgress }) =>
     async (write) => {
-      const { file, copyFolder } = await toLocalFile(source);
+      const uri = await toLocalUri(source);
       try {
-        const { size } = await BlobUtil.fs.stat(toSystemPath(file.uri));
+        const { size } = await BlobUtil.fs.stat(toSystemPath(uri));
         for (let start = 0; start < size; start += CHUNK_BYTES) {
           onProgress?.(start / size);
-          await write(readRange(file.uri, start, CHUNK_BYTES));
+          await write(readRange(uri, start, CHUNK_BYTES));
         }
       } finally {
-        copyFolder?.delete();
+        if (uri !== new File(source.data as string).uri) await discardCopy(uri);
       }
     },
 

@@ -27,6 +27,7 @@ export const platformFiles: PlatformFiles = {
   download,
   toFormPart: toFile,
   discardPicked: async () => {},
+  discardLeftovers: async () => {},
 
   stream:
     ({ data }, { onProgress }) =>

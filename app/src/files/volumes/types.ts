@@ -56,6 +56,8 @@ export type PlatformFiles = {
   stream(file: PlatformFile, task: Task): ByteStream;
   /** Removes the copy that a picker left in the cache. Any other file stays. */
   discardPicked(data: PlatformFile["data"]): Promise<void>;
+  /** Removes the copies that an earlier run left in the cache. */
+  discardLeftovers(): Promise<void>;
   toFormPart(file: PlatformFile): Blob;
   /** A URI that images and viewers can load, until it is released. */
   toUri(file: PlatformFile): { uri: string; release: () => void };

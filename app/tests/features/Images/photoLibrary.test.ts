@@ -4,7 +4,7 @@ import { seedFiles } from "../../support/files";
 
 jest.mock("@/common/toast/toast");
 jest.mock("expo-media-library", () => ({
-  Asset: { create: jest.fn() },
+  Asset: { create: jest.fn(async () => {}) },
   requestPermissionsAsync: jest.fn(),
 }));
 

@@ -6,13 +6,22 @@ import {
 import { t } from "i18next";
 import { showFolder } from "@/features/Browser/services/browserStore";
 import { startImport } from "@/features/Browser/services/importing";
-import { importFiles } from "@/files/importFiles";
+import { discardPicked, importFiles } from "@/files/importFiles";
 import { nameOf, WORKSPACE } from "@/files/paths";
 
-/** Shares that a job has taken. They stay on offer until it succeeds, since clearing one deletes its files. */
+/** Shares that a job has taken. One that fails stays on offer for Retry, since clearing it deletes its files. */
 const taken = new Set<string>();
 
 const sharedValues = () => getSharedPayloads().map(({ value }) => value);
+
+/** On Android each call copies the files to the cache afresh. */
+const resolveFiles = async () =>
+  (await getResolvedSharedPayloadsAsync()).map(
+    ({ value, contentUri, originalName }) => ({
+      name: originalName ?? nameOf(value),
+      data: contentUri ?? value,
+    }),
+  );
 
 /** Imports into the workspace what another app's share sheet has handed over. */
 export const importShared = () => {
@@ -25,17 +34,22 @@ export const importShared = () => {
     throw new Error(t("browser.onlyFiles"));
   }
 
+  const forget = () => {
+    taken.delete(share);
+    if (sharedValues().join("\n") === share) clearSharedPayloads();
+  };
+
   taken.add(share);
   showFolder(WORKSPACE);
   startImport(values, async (task) => {
-    const files = (await getResolvedSharedPayloadsAsync()).map(
-      ({ value, contentUri, originalName }) => ({
-        name: originalName ?? nameOf(value),
-        data: contentUri ?? value,
-      }),
-    );
-    await importFiles(files, WORKSPACE, task);
-    taken.delete(share);
-    if (sharedValues().join("\n") === share) clearSharedPayloads();
+    const files = await resolveFiles();
+    try {
+      await importFiles(files, WORKSPACE, task);
+      forget();
+    } catch (error) {
+      if (task.signal?.aborted) forget();
+      await discardPicked(files);
+      throw error;
+    }
   });
 };
