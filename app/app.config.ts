@@ -55,11 +55,14 @@ const config: ExpoConfig = {
     permissions: [
       // App Cleanup offers the system's own uninstall.
       permission("REQUEST_DELETE_PACKAGES"),
+      // Without it, Android 12 reports motion too seldom to tell a shake.
+      permission("HIGH_SAMPLING_RATE_SENSORS"),
       // Open in Terminal hands a folder to Android Terminal Emulator.
       "jackpal.androidterm.permission.RUN_SCRIPT",
     ],
     // Libraries ask for these on behalf of features that the app does not use.
     blockedPermissions: [
+      "ACCESS_WIFI_STATE",
       "ACTIVITY_RECOGNITION",
       "DOWNLOAD_WITHOUT_NOTIFICATION",
       "READ_EXTERNAL_STORAGE",
@@ -85,7 +88,7 @@ const config: ExpoConfig = {
     ["expo-localization", { supportedLocales: Object.keys(reasons) }],
     ["expo-media-library", { granularPermissions: [] }],
     ["expo-secure-store", { faceIDPermission: false }],
-    // A shake needs only the accelerometer, which takes no permission.
+    // A shake needs only the accelerometer, which iOS does not guard.
     ["expo-sensors", { motionPermission: false }],
     [
       "expo-sharing",
