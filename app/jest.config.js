@@ -13,8 +13,7 @@ const untranspiled = [
   "yocto-queue",
 ];
 
-module.exports = {
-  preset: "jest-expo",
+const shared = {
   roots: ["<rootDir>/src", "<rootDir>/tests"],
   resolver: "react-native-worklets/jest/resolver.js",
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
@@ -22,5 +21,16 @@ module.exports = {
   setupFilesAfterEnv: ["<rootDir>/tests/support/setup.ts"],
   transform: { "\\.mjs$": "babel-jest" },
   transformIgnorePatterns: [`/node_modules/(?!${untranspiled.join("|")})`],
+};
+
+module.exports = {
+  projects: [
+    { ...shared, displayName: "iOS", preset: "jest-expo" },
+    {
+      ...shared,
+      preset: "jest-expo/android",
+      testMatch: ["<rootDir>/tests/app/*.test.tsx"],
+    },
+  ],
   testTimeout: 60_000,
 };

@@ -1,0 +1,135 @@
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
+import { App } from "@/app/App";
+import { navigate, navigationRef } from "@/app/navigation";
+import { screens } from "@/app/screens";
+import { queryClient } from "@/common/queryClient";
+import { statEntry } from "@/files/read";
+import { exampleScripts } from "@/storage/exampleScripts";
+import { seedFiles } from "../support/files";
+
+/* The whole app on a phone's own modules. jest.config.js runs it as iOS and as Android. */
+
+jest.mock("@/remote/remoteTools", () =>
+  jest.requireActual("../support/remoteStandIn"),
+);
+jest.mock("@/workbench/host/chunkAssets", () => ({
+  chunkAsset: () => ({ downloadAsync: () => new Promise(() => {}) }),
+}));
+jest.mock("@/workbench/runTask", () => {
+  const picture = { uri: "data:,", width: 1000, height: 1400 };
+  const results = {
+    inspectImage: {
+      ...picture,
+      readPixel: async () => ({ r: 1, g: 2, b: 3, a: 1 }),
+      showRegion: async () => picture.uri,
+    },
+    openPagedFile: { pageCount: 1, show: async () => picture },
+    previewImage: picture,
+    readPlainText: "Some text",
+    runShell: 0,
+  };
+  const run = async (name) => results[name] ?? new Promise(() => {});
+  return { runTask: run, openTask: run };
+});
+jest.mock("expo-intent-launcher", () => ({}));
+jest.mock("expo-media-library", () => ({}));
+jest.mock("expo-sensors", () => ({}));
+jest.mock("expo-sharing", () => ({ getSharedPayloads: () => [] }));
+jest.mock("react-native-pdf", () => "Pdf");
+
+const ROOM = { x: 0, y: 0, width: 400, height: 600 };
+const TEXT_HOLDERS = ["Text", "TextInput"];
+
+/** What a phone ends the app for. */
+const looseTexts = (node) =>
+  (node.children ?? []).flatMap((child) => {
+    if (typeof child !== "string") return looseTexts(child);
+    return TEXT_HOLDERS.includes(node.type) ? [] : [child];
+  });
+
+/** Lets reads and animations end, and gives each view its size, which many wait for. */
+const settle = async () => {
+  for (let round = 0; round < 2; round++) {
+    await act(() => jest.advanceTimersByTimeAsync(300));
+    const waiting = screen.UNSAFE_root.findAll(
+      ({ type, props }) => type === "View" && props.onLayout,
+    );
+    await act(async () =>
+      waiting.forEach(({ props }) =>
+        props.onLayout({ nativeEvent: { layout: ROOM }, persist: () => {} }),
+      ),
+    );
+  }
+};
+
+const expectSound = () => {
+  expect(console.error.mock.calls).toEqual([]);
+  expect(screen.queryByText("Something went wrong")).toBeNull();
+  expect(looseTexts({ children: [screen.toJSON()].flat() })).toEqual([]);
+};
+
+const paramsOn = async (name) => {
+  const entry = await statEntry(`/workspace/${name}`);
+  const selection = {
+    entries: [entry],
+    folder: "/workspace",
+    isBackground: false,
+  };
+  const [script] = exampleScripts;
+  return { ...selection, selection, entry, script, tab: "ocr" };
+};
+
+beforeAll(() => {
+  // Hermes has no more of Intl than this, and no `toSorted`.
+  const { Collator, DateTimeFormat, getCanonicalLocales, NumberFormat } = Intl;
+  global.Intl = { Collator, DateTimeFormat, getCanonicalLocales, NumberFormat };
+  delete Array.prototype.toSorted;
+});
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  jest.spyOn(console, "error").mockClear();
+  // Reanimated warns that it finds no native scroll view.
+  jest.spyOn(console, "warn").mockImplementation();
+  await seedFiles({ "a.png": "a", "b.pdf": "%PDF-", "c.txt": "c", "D/": "" });
+  render(<App />);
+  await settle();
+});
+
+afterEach(() => queryClient.clear());
+
+test("the Browser lists the workspace, and opens the menu", async () => {
+  fireEvent.press(screen.getByRole("button", { name: /Actions for c\.txt/ }), {
+    nativeEvent: {},
+  });
+  await settle();
+  expect(screen.getByRole("menuitem", { name: "Cut" })).toBeOnTheScreen();
+  expectSound();
+});
+
+test.each([
+  ...Object.keys(screens).map((name) => [name, "a.png", {}]),
+  ["Preview", "b.pdf", {}],
+  ["Preview", "c.txt", {}],
+  ["ConvertToolkit", "b.pdf", { tab: "merge" }],
+  ["ConvertToolkit", "b.pdf", { tab: "office" }],
+])("%s opens on %s %j", async (name, file, more) => {
+  const params = { ...(await paramsOn(file)), ...more };
+  act(() => navigate(name, params));
+  await settle();
+  expect(navigationRef.getCurrentRoute().name).toBe(name);
+  expectSound();
+});
+
+test("a tablet shows the page that was read beside its text", async () => {
+  const window = { ...Dimensions.get("window"), width: 1024 };
+  act(() => Dimensions.set({ window }));
+  const params = await paramsOn("a.png");
+  act(() => navigate("ConvertToolkit", params));
+  await settle();
+  await settle();
+  expect(screen.getByRole("img", { name: "Page 1" })).toBeOnTheScreen();
+  expect(screen.getByText("Total due 12.50")).toBeOnTheScreen();
+  expectSound();
+});
