@@ -4,6 +4,7 @@ import { App } from "@/app/App";
 import { navigate, navigationRef } from "@/app/navigation";
 import { screens } from "@/app/screens";
 import { queryClient } from "@/common/queryClient";
+import { closeSheet } from "@/common/sheet/sheetStore";
 import { statEntry } from "@/files/read";
 import { exampleScripts } from "@/storage/exampleScripts";
 import { seedFiles } from "../support/files";
@@ -97,7 +98,10 @@ beforeEach(async () => {
   await settle();
 });
 
-afterEach(() => queryClient.clear());
+afterEach(() => {
+  act(closeSheet);
+  queryClient.clear();
+});
 
 test("the Browser lists the workspace, and opens the menu", async () => {
   fireEvent.press(screen.getByRole("button", { name: /Actions for c\.txt/ }), {
