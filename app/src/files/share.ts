@@ -1,8 +1,8 @@
 import { exposeFile } from "@/files/expose";
 import { platformFiles } from "@/files/volumes/platformFiles";
 
-export const shareFile = async (path: string) =>
-  platformFiles.share(await exposeFile(path));
+export const shareFiles = async (paths: string[]) =>
+  platformFiles.share(await Promise.all(paths.map(exposeFile)));
 
 export const openWith = async (path: string) =>
   platformFiles.openWith(await exposeFile(path));

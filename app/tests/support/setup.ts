@@ -11,6 +11,7 @@ jest.mock(
   "react-native-blob-util",
   () => jest.requireActual("./drives/fakePhone").blobUtil,
 );
+jest.mock("react-native-share", () => ({ open: jest.fn() }));
 jest.mock("react-native-webview", () => ({ WebView: () => null }));
 jest.mock("@/files/volumes/folderGrants", () => ({
   folderGrants: () => jest.requireActual("./drives/fakePhone").folderGrants,

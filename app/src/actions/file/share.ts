@@ -1,5 +1,6 @@
 import type { Action } from "@/actions/types";
-import { shareFile } from "@/files/share";
+import { pathsOfEntries } from "@/files/paths";
+import { shareFiles } from "@/files/share";
 
 export const share: Action = {
   key: "share",
@@ -7,6 +8,5 @@ export const share: Action = {
   icon: "share-variant-outline",
   label: "fileActions.labels.share",
   appliesTo: "file",
-  isSingle: true,
-  run: ({ entries: [file] }) => shareFile(file.path),
+  run: ({ entries }) => shareFiles(pathsOfEntries(entries)),
 };

@@ -6,15 +6,18 @@ const OWN_FOLDER = "Copies";
 /** Ours, then those of Expo's pickers and of Android's incoming shares. */
 const FOLDERS = [OWN_FOLDER, "DocumentPicker", "ImagePicker", "expo-sharing"];
 
-/** For what takes only `file://`: a `content://` file is copied to the cache, under its name. */
-export const toLocalUri = async ({ name, data }: PlatformFile) => {
-  const file = new File(data as string);
-  if (file.uri.startsWith("file://")) return file.uri;
+export const copyToCache = async ({ name, data }: PlatformFile) => {
   const folder = new Directory(Paths.cache, OWN_FOLDER, uuid());
   folder.create({ intermediates: true });
   const copy = new File(folder.uri + encodeURIComponent(name));
-  await file.copy(copy);
+  await new File(data as string).copy(copy);
   return copy.uri;
+};
+
+/** For what takes only `file://`: a `content://` file is copied to the cache, under its name. */
+export const toLocalUri = async (file: PlatformFile) => {
+  const { uri } = new File(file.data as string);
+  return uri.startsWith("file://") ? uri : copyToCache(file);
 };
 
 export const discardCopy = async (data: PlatformFile["data"]) => {

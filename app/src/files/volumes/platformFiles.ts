@@ -3,10 +3,13 @@ import { startActivityAsync } from "expo-intent-launcher";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 import BlobUtil from "react-native-blob-util";
+import Share from "react-native-share";
 import { mimeTypeOf } from "@/files/names";
 import { CHUNK_BYTES } from "@/files/read";
+import { inTurn } from "@/files/task";
 import type { PlatformFile } from "@/files/types";
 import {
+  copyToCache,
   discardAllCopies,
   discardCopy,
   toLocalUri,
@@ -18,12 +21,20 @@ import { readRange } from "@/files/volumes/uriVolume";
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
 
 /** The other app may read a copy long after the sheet has closed, so it stays until the next start. */
-const share = async (file: PlatformFile) =>
+const shareOne = async (file: PlatformFile) =>
   shareAsync(await toLocalUri(file), { mimeType: mimeTypeOf(file.name) });
 
+/** Expo shares one file only. On Android this library can serve only the cache. */
+const shareSeveral = async (shared: PlatformFile[]) => {
+  const prepare = Platform.OS === "android" ? copyToCache : toLocalUri;
+  const urls = await inTurn(shared, {}, prepare);
+  await Share.open({ urls, failOnCancel: false });
+};
+
 export const platformFiles: PlatformFiles = {
-  share,
-  download: share,
+  share: (files) =>
+    files.length > 1 ? shareSeveral(files) : shareOne(files[0]),
+  download: shareOne,
   toUri: ({ data }) => ({ uri: data as string, release: () => {} }),
   discardPicked: discardCopy,
   discardLeftovers: discardAllCopies,
@@ -49,7 +60,7 @@ export const platformFiles: PlatformFiles = {
 
   // On iOS the share sheet is where apps offer to open a file.
   openWith: async (file) => {
-    if (Platform.OS !== "android") return share(file);
+    if (Platform.OS !== "android") return shareOne(file);
     await startActivityAsync("android.intent.action.VIEW", {
       data: new File(file.data as string).contentUri,
       type: mimeTypeOf(file.name),

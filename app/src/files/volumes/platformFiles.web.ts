@@ -45,14 +45,14 @@ export const platformFiles: PlatformFiles = {
     return { uri, release: () => URL.revokeObjectURL(uri) };
   },
 
-  share: async (file) => {
-    const files = [toFile(file)];
-    if (!navigator.canShare?.({ files })) return download(file);
+  share: async (shared) => {
+    const files = shared.map((file) => toFile(file));
+    if (!navigator.canShare?.({ files })) return shared.forEach(download);
     try {
       await navigator.share({ files });
     } catch (error) {
       // Browsers refuse some types only when asked to share them.
-      if ((error as Error).name !== "AbortError") await download(file);
+      if ((error as Error).name !== "AbortError") shared.forEach(download);
     }
   },
 

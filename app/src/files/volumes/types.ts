@@ -61,7 +61,7 @@ export type PlatformFiles = {
   toFormPart(file: PlatformFile): Blob;
   /** A URI that images and viewers can load, until it is released. */
   toUri(file: PlatformFile): { uri: string; release: () => void };
-  share(file: PlatformFile): Promise<void>;
+  share(files: PlatformFile[]): Promise<void>;
   openWith(file: PlatformFile): Promise<void>;
   /** Hands the user a copy to keep outside the app. */
   download(file: PlatformFile): Promise<void>;

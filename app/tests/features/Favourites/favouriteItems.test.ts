@@ -7,7 +7,7 @@ import {
 } from "@/features/Favourites/services/favouriteItems";
 import { onFileChanges } from "@/files/changes";
 import { renameAll } from "@/files/rename";
-import { shareFile } from "@/files/share";
+import { shareFiles } from "@/files/share";
 import { deleteForever, trashItems } from "@/files/trash";
 import { undoChanges } from "@/files/undo";
 import { favourites } from "@/storage/favourites";
@@ -53,7 +53,7 @@ test("an app opens by its link, or else by the share sheet", async () => {
   expect(Linking.openURL).toHaveBeenCalledWith("notes://new");
 
   await openFavourite(app(""), [{ path: "/workspace/a.txt", isDir: false }]);
-  expect(shareFile).toHaveBeenCalledWith("/workspace/a.txt");
+  expect(shareFiles).toHaveBeenCalledWith(["/workspace/a.txt"]);
 });
 
 test.each(["JavaScript:void(0)", "data:text/html,hi", "notes"])(

@@ -6,7 +6,7 @@ import { pickFiles } from "@/features/FilePicker/services/pick";
 import { type FileChange, followPath } from "@/files/changes";
 import { isInTrash, nameOf, rootOf } from "@/files/paths";
 import { exists } from "@/files/read";
-import { shareFile } from "@/files/share";
+import { shareFiles } from "@/files/share";
 import { displayPath, listSources } from "@/files/sources";
 import type { FileEntry } from "@/files/types";
 import { type Favourite, favourites } from "@/storage/favourites";
@@ -62,7 +62,7 @@ const openLink = async ({ label, target }: Favourite) => {
 const openShareSheet = async (selected: FileEntry[]) => {
   const isOneFile = selected.length === 1 && !selected[0].isDir;
   const file = (isOneFile ? selected : await pickFiles()).at(0);
-  if (file) await shareFile(file.path);
+  if (file) await shareFiles([file.path]);
 };
 
 export const openFavourite = (

@@ -18,7 +18,7 @@ import {
   unfinishedJobs,
 } from "@/features/Ocr/services/unfinishedJobs";
 import { nameOf } from "@/files/paths";
-import { shareFile } from "@/files/share";
+import { shareFiles } from "@/files/share";
 import { dismissJob, isOpen, type Job, startJob, useJobs } from "@/jobs/jobs";
 import { isConnectionError } from "@/remote/errors";
 import { remoteTools } from "@/remote/remoteTools";
@@ -36,7 +36,7 @@ const announce = async (goal: Goal, outcomes: FileOutcome[]) => {
       outputs.join("\n\n"),
       count ? warn(t("common.copied")) : undefined,
     );
-  const share = { label: t("ocr.share"), run: () => shareFile(outputs[0]) };
+  const share = { label: t("ocr.share"), run: () => shareFiles([outputs[0]]) };
   showToast(
     warn(describeSaved(outputs)),
     outputs.length === 1 ? share : undefined,
