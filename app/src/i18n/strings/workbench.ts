@@ -22,7 +22,7 @@ export const workbench = defineStrings({
         "The image must be a square of at least 1024 px. This one is {{width}} × {{height}} px.",
       notJson:
         "“{{name}}” is not valid JSON: see line {{line}}, column {{column}}.",
-      notText: "“{{name}}” is not text in UTF-8 or UTF-16.",
+      notText: "“{{name}}” is not a text file.",
       passwordNeeded: "“{{name}}” needs its password.",
       unreadableImage:
         "“{{name}}” is damaged, or is a kind of image that can’t be read.",
@@ -53,7 +53,7 @@ export const workbench = defineStrings({
         "La imagen debe ser un cuadrado de al menos 1024 px. Esta mide {{width}} × {{height}} px.",
       notJson:
         "«{{name}}» no es JSON válido: mira la línea {{line}}, columna {{column}}.",
-      notText: "«{{name}}» no es texto en UTF-8 ni UTF-16.",
+      notText: "«{{name}}» no es un archivo de texto.",
       passwordNeeded: "«{{name}}» necesita su contraseña.",
       unreadableImage:
         "«{{name}}» está dañado o es un tipo de imagen que no se puede leer.",
