@@ -23,6 +23,8 @@ export const common = defineStrings({
     saved_one: "Saved “{{name}}”",
     saved_other: "Saved {{count}} files",
     undo: "Undo",
+    zoomIn: "Zoom in",
+    zoomOut: "Zoom out",
     failed: "Something went wrong",
     discard: {
       title: "Discard your changes?",
@@ -58,6 +60,8 @@ export const common = defineStrings({
     saved_one: "Se guardó «{{name}}»",
     saved_other: "Se guardaron {{count}} archivos",
     undo: "Deshacer",
+    zoomIn: "Acercar",
+    zoomOut: "Alejar",
     failed: "Algo ha fallado",
     discard: {
       title: "¿Descartar los cambios?",

@@ -10,16 +10,16 @@ import { anchorOf } from "@/common/sheet/anchorOf";
 import { openSheet } from "@/common/sheet/sheetStore";
 import { menuSheet } from "@/features/ActionMenu/services/menuSheet";
 import { selectionOf } from "@/features/Browser/services/selections";
+import { ImagePreview } from "@/features/Preview/components/ImagePreview";
 import { TextPreview } from "@/features/Preview/components/TextPreview";
 import { useFollowedEntry } from "@/features/Preview/hooks/useFollowedEntry";
 import type { FileEntry } from "@/files/types";
 import { useIsInFront } from "@/hooks/useIsInFront";
 import { useShortcuts } from "@/hooks/useShortcuts";
-import { ImageView } from "@/workbench/components/ImageView";
 import { PdfView } from "@/workbench/components/PdfView";
 
 const viewers: Partial<Record<FileKind, ComponentType<{ path: string }>>> = {
-  image: ImageView,
+  image: ImagePreview,
   pdf: PdfView,
 };
 

@@ -1,0 +1,97 @@
+import { useRef, useState } from "react";
+import { Image, StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import Animated from "react-native-reanimated";
+import { ZoomButtons } from "@/common/components/ZoomButtons";
+import { TOUCH_TARGET } from "@/context/LayoutContext";
+import { nameOf } from "@/files/paths";
+import { makeStyles } from "@/hooks/makeStyles";
+import { useWheel } from "@/hooks/useWheel";
+import { useZoom } from "@/hooks/useZoom";
+import { Checkerboard } from "@/workbench/components/Checkerboard";
+import { Pending } from "@/workbench/components/Pending";
+import { centredRect, type Size } from "@/workbench/image/geometry";
+import { useImagePreview } from "@/workbench/useImagePreview";
+
+const DOUBLE_TAP_ZOOM = 3;
+
+const useStyles = makeStyles(({ colors, layout }) => ({
+  fill: { flex: 1 },
+  room: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    overflow: "hidden",
+  },
+  buttons: {
+    position: "absolute",
+    end: layout.padding,
+    bottom: layout.padding,
+    flexDirection: "row",
+    borderRadius: TOUCH_TARGET / 2,
+    borderWidth: 1,
+    borderColor: colors.outlineVariant,
+    backgroundColor: colors.elevation.level1,
+  },
+}));
+
+/** A picture that a pinch, a double tap, the wheel or its buttons zoom. */
+export const ImagePreview = ({ path }: { path: string }) => {
+  const styles = useStyles();
+  const { data: image, error } = useImagePreview(path);
+  const view = useRef<View>(null);
+  const [room, setRoom] = useState<Size>({ width: 1, height: 1 });
+  const [zoom, setZoom] = useState(1);
+  const { width, height } = centredRect(
+    room,
+    image ? image.width / image.height : 1,
+  );
+  const lens = useZoom({ width, height }, room, setZoom);
+  useWheel(view, lens.onWheel);
+
+  const doubleTap = Gesture.Tap()
+    .runOnJS(true)
+    .numberOfTaps(2)
+    .onStart(() => lens.zoomTo(zoom > 1 ? 1 : DOUBLE_TAP_ZOOM));
+
+  return (
+    <View style={styles.fill}>
+      <GestureDetector
+        gesture={Gesture.Simultaneous(
+          lens.pinch,
+          lens.pan.enabled(zoom > 1),
+          doubleTap,
+        )}
+      >
+        <View
+          ref={view}
+          collapsable={false}
+          style={styles.room}
+          onLayout={({ nativeEvent: { layout } }) =>
+            layout.width && setRoom(layout)
+          }
+        >
+          {image ? (
+            <Animated.View style={[{ width, height }, lens.style]}>
+              <Checkerboard />
+              <Image
+                accessible
+                aria-label={nameOf(path)}
+                source={{ uri: image.uri }}
+                resizeMode="stretch"
+                style={StyleSheet.absoluteFill}
+              />
+            </Animated.View>
+          ) : (
+            <Pending error={error} />
+          )}
+        </View>
+      </GestureDetector>
+      {image && (
+        <View style={styles.buttons}>
+          <ZoomButtons zoom={zoom} onZoom={lens.zoomTo} />
+        </View>
+      )}
+    </View>
+  );
+};
