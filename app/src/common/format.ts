@@ -17,16 +17,25 @@ export const formatSize = (bytes: number) =>
 export const formatTime = (isoTime: string) =>
   dayjs(isoTime).locale(i18next.language).format("ll LT");
 
+export type DescribedEntry = FileEntry & { itemCount?: number };
+
 /** Each is empty until the entry's details arrive. */
-export const detailsOf = ({ isDir, size, modifiedAt }: FileEntry) => {
+export const detailsOf = ({
+  isDir,
+  size,
+  modifiedAt,
+  itemCount: count,
+}: DescribedEntry) => {
+  const folderSize =
+    count === undefined ? t("browser.folder") : t("browser.items", { count });
   const fileSize = size === null ? "" : formatSize(size);
   return {
-    size: isDir ? t("browser.folder") : fileSize,
+    size: isDir ? folderSize : fileSize,
     modified: modifiedAt ? formatTime(modifiedAt) : "",
   };
 };
 
-export const describeEntry = (entry: FileEntry) =>
+export const describeEntry = (entry: DescribedEntry) =>
   Object.values(detailsOf(entry)).filter(Boolean).join(" · ");
 
 /** Names the one output of a tool, or counts several. */

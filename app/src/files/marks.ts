@@ -4,6 +4,7 @@ import { followPath, onFileChanges } from "@/files/changes";
 import { FileError } from "@/files/errors";
 import { nameKey } from "@/files/names";
 import { ancestorsOf, isRoot } from "@/files/paths";
+import type { FileEntry } from "@/files/types";
 import { defineValue } from "@/storage/storedValue";
 
 const markSchema = z.object({
@@ -14,7 +15,7 @@ const markSchema = z.object({
 type Mark = z.infer<typeof markSchema>;
 
 /** By path. They live in the app, since drives have no place for them. */
-export type Marks = Record<string, Mark>;
+type Marks = Record<string, Mark>;
 
 const UNMARKED: Mark = { locked: false, iconId: null };
 
@@ -28,6 +29,13 @@ export const useMarks = () => marks.use((all) => all);
 
 export const marksOf = (path: string, all = marks.get()) =>
   all[path] ?? UNMARKED;
+
+/** The same object where nothing differs, which spares its row a render. */
+export const withMarks = (entry: FileEntry, all: Marks) => {
+  const { locked, iconId } = marksOf(entry.path, all);
+  const isSame = locked === entry.locked && iconId === entry.iconId;
+  return isSame ? entry : { ...entry, locked, iconId };
+};
 
 const mark = (paths: string[], change: Partial<Mark>) =>
   marks.update((all) => {

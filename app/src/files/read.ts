@@ -57,7 +57,7 @@ export const statEntry = async (path: string) => {
 };
 
 /** An entry that has vanished since it was listed stays as it was. */
-const fillDetails = async (entry: FileEntry) => {
+export const fillDetails = async (entry: FileEntry) => {
   if (entry.isDir || entry.size !== null) return entry;
   return statEntry(entry.path).catch((error: unknown) => {
     if (isFileError(error, "notFound")) return entry;
@@ -73,10 +73,11 @@ export const walk = async (
   folder: string,
   onEntries: (entries: FileEntry[]) => void,
   signal?: AbortSignal,
+  list = listFolder,
 ) => {
   const folders = [folder];
   for (const next of folders) {
-    const entries = await listFolder(next);
+    const entries = await list(next);
     stopIfCancelled(signal);
     onEntries(entries);
     for (const { isDir, path } of entries) if (isDir) folders.push(path);

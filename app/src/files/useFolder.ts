@@ -1,10 +1,14 @@
-import { useCallback, useEffect, useMemo, useState } from "react";
-import { type FileChange, onFileChanges, pathsOf } from "@/files/changes";
-import { type Marks, marksOf, useMarks } from "@/files/marks";
-import { isWithin, parentOf } from "@/files/paths";
-import { listFolder, withDetails } from "@/files/read";
+import { useEffect, useMemo, useState } from "react";
+import { useMarks, withMarks } from "@/files/marks";
+import { withDetails } from "@/files/read";
+import {
+  forgetListings,
+  lastListing,
+  listRecent,
+} from "@/files/recentListings";
 import { recheckAccess, useSource } from "@/files/sources";
 import type { FileEntry } from "@/files/types";
+import { useFolderRevision } from "@/files/useFolderRevision";
 
 type Listing = {
   folder: string;
@@ -12,10 +16,11 @@ type Listing = {
   error: Error | null;
 };
 
-const touches = (folder: string) => (change: FileChange) =>
-  pathsOf(change).some(
-    (path) => parentOf(path) === folder || isWithin(folder, path),
-  );
+const lastSeen = (folder: string): Listing => ({
+  folder,
+  entries: lastListing(folder) ?? null,
+  error: null,
+});
 
 /** Shows the details last known until the new ones arrive, so none blink. */
 const keepDetails = (entries: FileEntry[], shown: FileEntry[]) => {
@@ -27,35 +32,27 @@ const keepDetails = (entries: FileEntry[], shown: FileEntry[]) => {
   );
 };
 
-const withMarks = (entry: FileEntry, all: Marks) => {
-  const marks = marksOf(entry.path, all);
-  const isSame = marks.locked === entry.locked && marks.iconId === entry.iconId;
-  return isSame ? entry : { ...entry, ...marks };
-};
-
 /** A folder's entries, kept current: names at once, details when known. */
 export const useFolder = (folder: string) => {
-  const [listing, setListing] = useState<Listing>();
-  const [revision, setRevision] = useState(0);
+  const [listing, setListing] = useState(() => lastSeen(folder));
+  if (listing.folder !== folder) setListing(lastSeen(folder));
+  const { revision, advance } = useFolderRevision(folder);
+  const refresh = () => {
+    forgetListings();
+    advance();
+  };
   const access = useSource(folder)?.access;
   const marks = useMarks();
-  const refresh = useCallback(() => setRevision((count) => count + 1), []);
-
-  useEffect(
-    () =>
-      onFileChanges((changes) => changes.some(touches(folder)) && refresh()),
-    [folder, refresh],
-  );
 
   useEffect(() => {
     const controller = new AbortController();
     const { signal } = controller;
     const load = async () => {
-      const named = await listFolder(folder);
+      const named = await listRecent(folder, 0);
       if (signal.aborted) return;
       setListing((shown) => ({
         folder,
-        entries: keepDetails(named, shown?.entries ?? []),
+        entries: keepDetails(named, shown.entries ?? []),
         error: null,
       }));
       const entries = await withDetails(named, signal);
@@ -69,10 +66,9 @@ export const useFolder = (folder: string) => {
     return () => controller.abort();
   }, [folder, revision, access]);
 
-  const current = listing?.folder === folder ? listing : undefined;
   const entries = useMemo(
-    () => current?.entries?.map((entry) => withMarks(entry, marks)) ?? null,
-    [current, marks],
+    () => listing.entries?.map((entry) => withMarks(entry, marks)) ?? null,
+    [listing, marks],
   );
-  return { entries, error: current?.error ?? null, refresh };
+  return { entries, error: listing.error, refresh };
 };

@@ -22,6 +22,8 @@ interface SheetState {
   isOpen: boolean;
 }
 
+const REHEARSAL_MS = 100;
+
 export const useSheet = create<SheetState>(() => ({
   sheet: null,
   serial: 0,
@@ -37,6 +39,15 @@ const mount = (sheet: Sheet, isOpen: boolean) =>
 
 /** Lays a sheet out unseen, so that opening it takes a single frame. */
 export const prepareSheet = (sheet: Sheet) => mount(sheet, false);
+
+/** Draws a sheet unseen and drops it, since the first of a kind takes far longer than the next. */
+export const rehearseSheet = (sheet: Sheet) => {
+  if (useSheet.getState().serial > 0) return;
+  prepareSheet(sheet);
+  setTimeout(() => {
+    if (useSheet.getState().sheet === sheet) useSheet.setState({ sheet: null });
+  }, REHEARSAL_MS);
+};
 
 export const openSheet = (sheet: Sheet) => mount(sheet, true);
 

@@ -1,5 +1,4 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Text } from "react-native-paper";
 import { CheckMark } from "@/common/components/CheckMark";
@@ -12,12 +11,18 @@ import { type EntryProps, useEntry } from "@/features/Browser/hooks/useEntry";
 import { useEntryStyles } from "@/features/Browser/styles/useEntryStyles";
 
 export const EntryRow = memo((props: EntryProps) => {
-  const { entry, isMatch, onMenu } = props;
-  const { t } = useTranslation();
   const styles = useEntryStyles();
   const isDesktop = useLayout().breakpoint === "desktop";
-  const { detail, isSelected, highlight, cursorRing, press } = useEntry(props);
-  const columns = isDesktop && !isMatch && detailsOf(entry);
+  const {
+    entry,
+    detail,
+    isSelected,
+    highlight,
+    cursorRing,
+    press,
+    menuButton,
+  } = useEntry(props);
+  const columns = isDesktop && !props.isMatch && detailsOf(entry);
 
   return (
     <View style={[styles.row, highlight]}>
@@ -51,13 +56,7 @@ export const EntryRow = memo((props: EntryProps) => {
         )}
         {isSelected !== undefined && <CheckMark isChecked={isSelected} />}
       </Touchable>
-      {isSelected === undefined && (
-        <IconButton
-          icon="dots-vertical"
-          label={t("browser.actionsFor", { name: entry.name })}
-          onPress={(event) => onMenu(entry, event)}
-        />
-      )}
+      {isSelected === undefined && <IconButton {...menuButton} />}
     </View>
   );
 });

@@ -2,6 +2,7 @@ import { memo } from "react";
 import { View } from "react-native";
 import { Text } from "react-native-paper";
 import { CheckMark } from "@/common/components/CheckMark";
+import { IconButton } from "@/common/components/IconButton";
 import { Touchable } from "@/common/components/Touchable";
 import { detailsOf } from "@/common/format";
 import { useLayout } from "@/context/LayoutContext";
@@ -10,27 +11,41 @@ import { type EntryProps, useEntry } from "@/features/Browser/hooks/useEntry";
 import { useEntryStyles } from "@/features/Browser/styles/useEntryStyles";
 
 export const EntryTile = memo((props: EntryProps) => {
-  const { entry, isMatch } = props;
   const styles = useEntryStyles();
   const { isWide } = useLayout();
-  const { detail, isSelected, highlight, cursorRing, press } = useEntry(props);
+  const {
+    entry,
+    detail,
+    isSelected,
+    highlight,
+    cursorRing,
+    press,
+    menuButton,
+  } = useEntry(props);
 
   return (
     <View style={[styles.tile, highlight]}>
       <Touchable {...press} style={[styles.tileBody, cursorRing]}>
-        <BadgedIcon entry={entry} size={isWide ? 112 : 84} />
-        <Text variant="bodyMedium" numberOfLines={2} style={styles.tileName}>
-          {entry.name}
-        </Text>
-        <Text variant="bodySmall" numberOfLines={1} style={styles.detail}>
-          {(isMatch ? detail : detailsOf(entry).size) || " "}
-        </Text>
+        <View style={styles.tilePicture}>
+          <BadgedIcon entry={entry} size={isWide ? 112 : 92} />
+        </View>
+        <View style={styles.tileTexts}>
+          <Text variant="bodyMedium" numberOfLines={2}>
+            {entry.name}
+          </Text>
+          <Text variant="bodySmall" numberOfLines={1} style={styles.detail}>
+            {(props.isMatch ? detail : detailsOf(entry).size) || " "}
+          </Text>
+        </View>
         {isSelected !== undefined && (
           <View style={styles.tileCorner}>
             <CheckMark isChecked={isSelected} />
           </View>
         )}
       </Touchable>
+      {isSelected === undefined && (
+        <IconButton {...menuButton} style={styles.tileMenu} />
+      )}
     </View>
   );
 });

@@ -13,6 +13,7 @@ import { useLayout } from "@/context/LayoutContext";
 import { EntryRow } from "@/features/Browser/components/EntryRow";
 import { EntryTile } from "@/features/Browser/components/EntryTile";
 import { ListControls } from "@/features/Browser/components/ListControls";
+import { PullToRefresh } from "@/features/Browser/components/PullToRefresh";
 import { useEntryHandlers } from "@/features/Browser/hooks/useEntryHandlers";
 import { useListGeometry } from "@/features/Browser/hooks/useListGeometry";
 import type { Listing } from "@/features/Browser/hooks/useListing";
@@ -24,7 +25,6 @@ import { settings } from "@/storage/settings";
 
 interface FileListProps {
   listing: Listing;
-
   empty: ReactElement;
   footer?: ReactElement;
 }
@@ -47,7 +47,7 @@ export const FileList = ({
   const styles = useBrowserStyles();
   const isGrid = settings.use(({ view }) => view === "grid");
   const tileWidth =
-    (useLayout().isWide ? 148 : 108) *
+    (useLayout().isWide ? 164 : 150) *
     Math.max(1, useWindowDimensions().fontScale);
   const [width, setWidth] = useState(0);
   const columns = isGrid ? Math.max(2, Math.floor(width / tileWidth)) : 1;
@@ -97,11 +97,10 @@ export const FileList = ({
           renderItem={renderItem}
           ListEmptyComponent={empty}
           ListFooterComponent={footer}
-          contentContainerStyle={styles.list}
+          contentContainerStyle={[styles.list, isGrid && styles.grid]}
           maintainVisibleContentPosition={NO_ANCHORING}
           keyboardShouldPersistTaps="handled"
-          refreshing={false}
-          onRefresh={refresh}
+          refreshControl={<PullToRefresh onRefresh={refresh} />}
           scrollEventThrottle={16}
           onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
             // On web a last event can follow the list's removal, and reads zero.

@@ -1,4 +1,5 @@
-import { openSheet } from "@/common/sheet/sheetStore";
+import { useEffect } from "react";
+import { openSheet, rehearseSheet } from "@/common/sheet/sheetStore";
 import {
   type Grid,
   useBrowserShortcuts,
@@ -11,6 +12,9 @@ import {
 import { useIsInFront } from "@/hooks/useIsInFront";
 import { settings } from "@/storage/settings";
 
+/** After this, the rows are drawn and the app is idle. */
+const SETTLE_MS = 300;
+
 /** Listens for keys and shakes. As a component of its own, it spares the list a render when a menu opens. */
 export const ListControls = (grid: Grid) => {
   const isInFront = useIsInFront();
@@ -21,5 +25,15 @@ export const ListControls = (grid: Grid) => {
   useShake(isInFront && opensOnShake, () =>
     openSheet(browserMenu(selectionAt(grid.shown))),
   );
+
+  const first = grid.shown.at(0);
+  useEffect(() => {
+    const timer = setTimeout(
+      () => rehearseSheet(browserMenu(selectionAt([], first))),
+      SETTLE_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [first]);
+
   return null;
 };

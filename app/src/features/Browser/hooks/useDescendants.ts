@@ -2,9 +2,9 @@ import throttle from "lodash/throttle";
 import { useEffect, useState } from "react";
 import { showError } from "@/common/toast/toast";
 import { onFileChanges } from "@/files/changes";
-import { useMarks } from "@/files/marks";
 import { parentOf } from "@/files/paths";
 import { walk } from "@/files/read";
+import { listRecent } from "@/files/recentListings";
 import type { FileEntry } from "@/files/types";
 
 const SHOW_EVERY_MS = 100;
@@ -14,7 +14,6 @@ const NOTHING = { entries: [] as FileEntry[], isComplete: false };
 export const useDescendants = (folder: string, isWanted: boolean) => {
   const [found, setFound] = useState(NOTHING);
   const [revision, setRevision] = useState(0);
-  const marks = useMarks();
 
   useEffect(
     () =>
@@ -37,7 +36,7 @@ export const useDescendants = (folder: string, isWanted: boolean) => {
       listings.push(entries);
       showSoFar();
     };
-    walk(folder, collect, signal)
+    walk(folder, collect, signal, listRecent)
       .catch((error: unknown) => signal.aborted || showError(error))
       .finally(() => {
         showSoFar.cancel();
@@ -47,7 +46,7 @@ export const useDescendants = (folder: string, isWanted: boolean) => {
       controller.abort();
       setFound(NOTHING);
     };
-  }, [folder, isWanted, revision, marks]);
+  }, [folder, isWanted, revision]);
 
   return found;
 };

@@ -2,6 +2,7 @@ import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import type { GestureResponderEvent, View } from "react-native";
 import { describeEntry } from "@/common/format";
+import { useDetails } from "@/features/Browser/hooks/useDetails";
 import {
   setCursor,
   useBrowser,
@@ -20,7 +21,13 @@ export interface EntryProps {
 }
 
 /** What a row and a tile share: their state, and the props of their pressed area. */
-export const useEntry = ({ entry, isMatch, onPress, onMenu }: EntryProps) => {
+export const useEntry = ({
+  entry: listed,
+  isMatch,
+  onPress,
+  onMenu,
+}: EntryProps) => {
+  const entry = useDetails(listed);
   const { t } = useTranslation();
   const styles = useEntryStyles();
   const ref = useRef<View>(null);
@@ -36,17 +43,24 @@ export const useEntry = ({ entry, isMatch, onPress, onMenu }: EntryProps) => {
     : describeEntry(entry);
   const spoken = [
     entry.name,
+    entry.itemCount !== undefined && t("browser.folder"),
     detail || t("common.loading"),
     entry.locked && t("browser.locked"),
     entry.hidden && t("browser.hidden"),
   ];
 
   return {
+    entry,
     detail,
     /** Undefined unless the user is selecting. */
     isSelected,
     highlight: isSelected && styles.selected,
     cursorRing: isAtCursor && styles.atCursor,
+    menuButton: {
+      icon: "dots-vertical" as const,
+      label: t("browser.actionsFor", { name: entry.name }),
+      onPress: (event: GestureResponderEvent) => onMenu(entry, event),
+    },
     press: {
       ref,
       role:

@@ -3,6 +3,7 @@ import { foldForSearch, matcherFor } from "@/common/searchText";
 import { useDescendants } from "@/features/Browser/hooks/useDescendants";
 import { useBrowser } from "@/features/Browser/services/browserStore";
 import { sortEntries } from "@/features/Browser/services/sortEntries";
+import { useMarks, withMarks } from "@/files/marks";
 import { useFolder } from "@/files/useFolder";
 import { settings } from "@/storage/settings";
 
@@ -16,6 +17,7 @@ export const useListing = () => {
   const query = isSearching ? typed : "";
   const { sortBy, sortDescending, showHidden } = settings.use((all) => all);
   const { entries, error, refresh } = useFolder(folder);
+  const marks = useMarks();
   const descendants = useDescendants(folder, isSearching);
 
   const children = useMemo(
@@ -31,12 +33,14 @@ export const useListing = () => {
   const matches = useMemo(() => {
     if (!query) return null;
     const isMatch = matcherFor(query);
-    return [...children, ...descendants.entries].filter(
-      ({ name, path }) =>
-        isMatch(foldForSearch(name)) &&
-        (showHidden || !path.includes("/.", folder.length)),
-    );
-  }, [query, children, descendants, showHidden, folder]);
+    return [...children, ...descendants.entries]
+      .filter(
+        ({ name, path }) =>
+          isMatch(foldForSearch(name)) &&
+          (showHidden || !path.includes("/.", folder.length)),
+      )
+      .map((entry) => withMarks(entry, marks));
+  }, [query, children, descendants, showHidden, folder, marks]);
 
   return {
     folder,

@@ -21,6 +21,7 @@ export const useBrowserStyles = makeStyles(({ colors, layout }) => ({
   fill: { flex: 1 },
   // Leaves empty space to long-press, and keeps the last row clear of the button.
   list: { flexGrow: 1, paddingTop: 4, paddingBottom: 96 },
+  grid: { paddingHorizontal: layout.padding - 4 },
   sheetContent: { paddingHorizontal: 8, gap: 2 },
   sheetForm: { padding: 16, paddingTop: 8, gap: 16 },
   heading: {

@@ -1,4 +1,4 @@
-import { CARD_RADIUS } from "@/context/LayoutContext";
+import { CARD_RADIUS, TOUCH_TARGET } from "@/context/LayoutContext";
 import { makeStyles } from "@/hooks/makeStyles";
 
 export const useEntryStyles = makeStyles(({ colors, layout }) => {
@@ -24,19 +24,28 @@ export const useEntryStyles = makeStyles(({ colors, layout }) => {
     texts: { flex: 1 },
     modifiedColumn: { width: 190 },
     sizeColumn: { width: 80, textAlign: "right" },
-    tile: { flex: 1, margin: 4, borderRadius: CARD_RADIUS },
-    tileBody: {
+    tile: {
       flex: 1,
-      alignItems: "center",
-      gap: 2,
-      padding: 8,
+      margin: 4,
       borderRadius: CARD_RADIUS,
+      borderWidth: 1,
+      borderColor: colors.outlineVariant,
+      backgroundColor: colors.elevation.level1,
     },
-    tileName: { marginTop: 6, textAlign: "center", maxWidth: "100%" },
+    tileBody: { flex: 1, borderRadius: CARD_RADIUS },
+    tilePicture: { alignItems: "center", padding: 12 },
+    tileTexts: {
+      flex: 1,
+      justifyContent: "center",
+      paddingStart: 12,
+      paddingEnd: TOUCH_TARGET - 8,
+      paddingBottom: 8,
+    },
+    tileMenu: { position: "absolute", bottom: 4, end: 0 },
     tileCorner: {
       position: "absolute",
-      top: 4,
-      end: 4,
+      top: 8,
+      end: 8,
       borderRadius: 12,
       backgroundColor: colors.background,
     },
