@@ -15,11 +15,11 @@ test("Uninstall lists every linked path, then deletes those and no others", asyn
 
   await app.button("Link an App").click();
   await page.getByLabel("Name", { exact: true }).fill("Notes");
-  await app.button("Add a folder").click();
+  await app.button("Add Folder").click();
   await dialog.getByRole("button", { name: "Workspace" }).click();
   await dialog.getByRole("button", { name: "Notes" }).click();
-  await app.button("Use this folder").click();
-  await app.button("Add files").click();
+  await app.button("Use This Folder").click();
+  await app.button("Add Files").click();
   await dialog.getByRole("button", { name: "Workspace" }).click();
   await dialog.getByRole("checkbox", { name: "notes.log" }).click();
   await app.button("Choose (1)").click();

@@ -38,7 +38,7 @@ const moveToDrive = async (app: App, page: Page, name: string) => {
     .getByRole("dialog")
     .getByRole("button", { name: /^External storage/ })
     .click();
-  await app.button("Move here").click();
+  await app.button("Move Here").click();
   return drive;
 };
 

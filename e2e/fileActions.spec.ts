@@ -111,7 +111,7 @@ test("Move To offers a new folder, but never the folder being moved", async ({
   await expect(
     picker.getByRole("button", { name: "X", exact: true }),
   ).toBeHidden();
-  await expect(app.button("Move here")).toBeDisabled();
+  await expect(app.button("Move Here")).toBeDisabled();
   await app.expectAccessible();
 
   await picker.getByRole("button", { name: "Y", exact: true }).click();
@@ -119,7 +119,7 @@ test("Move To offers a new folder, but never the folder being moved", async ({
   await picker.getByRole("textbox").fill("Z");
   await app.button("Create").click();
   await expect(picker.getByText("Workspace/Y/Z")).toBeVisible();
-  await app.button("Move here").click();
+  await app.button("Move Here").click();
   await expect(page.getByText("Moved “X”")).toBeVisible();
   expect(await app.list()).toEqual(["Y"]);
   expect(await app.readText("Y/Z/X/Deep/a.txt")).toBe("a");
@@ -183,15 +183,15 @@ test("Force Delete of a locked file asks twice and skips the trash", async ({
   await app.start({ "a.txt": "a" });
   await app.run("a.txt", "Lock");
   await app.run("a.txt", "Force Delete");
-  await app.button("Delete permanently").click();
+  await app.button("Delete Permanently").click();
   await dialogOf(page, "File is locked")
     .getByRole("button", { name: "Cancel" })
     .click();
   expect(await app.list()).toEqual(["a.txt"]);
 
   await app.run("a.txt", "Force Delete");
-  await app.button("Delete permanently").click();
-  await app.button("Delete anyway").click();
+  await app.button("Delete Permanently").click();
+  await app.button("Delete Anyway").click();
   await expect.poll(() => app.list()).toEqual([]);
   await app.goTo("Trash");
   await expect(page.getByText("The trash is empty")).toBeVisible();

@@ -8,7 +8,7 @@ const turnSyncOn = async (page: Page) => {
   const app = drive(page);
   await app.goTo("Settings");
   await page.getByRole("switch", { name: "Sync through a folder" }).click();
-  for (const name of ["Workspace", "Cloud", "Use this folder"]) {
+  for (const name of ["Workspace", "Cloud", "Use This Folder"]) {
     await page.getByRole("dialog").getByRole("button", { name }).click();
   }
   await expect(page.getByText("Last synced")).toBeVisible();

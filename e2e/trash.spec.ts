@@ -23,7 +23,7 @@ test("deleted items can be undone, restored after a restart, and emptied", async
   expect(await app.readText("X/c.txt")).toBe("c");
 
   await app.button("Empty Trash").click();
-  await app.button("Delete permanently").click();
+  await app.button("Delete Permanently").click();
   await expect(page.getByText("The trash is empty")).toBeVisible();
   await expect.poll(() => app.list(".right-click-trash")).toEqual([]);
 });

@@ -5,13 +5,14 @@ import Toast, { type ToastConfigParams } from "react-native-toast-message";
 import { Button } from "@/common/components/Button";
 import { Icon } from "@/common/components/Icon";
 import { attempt, type ToastButton } from "@/common/toast/toast";
+import { useBarsHeight } from "@/common/toast/useToastClearance";
 import { useAppTheme } from "@/context/ThemeContext";
 import { makeStyles } from "@/hooks/makeStyles";
 
 type ToastProps = ToastConfigParams<{ button?: ToastButton }>;
 
 /** Clears a screen's footer and the Browser's floating button. */
-const BOTTOM_GAP = 88;
+const BOTTOM_GAP = 92;
 
 const useStyles = makeStyles(({ colors }) => ({
   toast: {
@@ -70,6 +71,6 @@ export const ToastHost = () => (
   <Toast
     config={config}
     position="bottom"
-    bottomOffset={useSafeAreaInsets().bottom + BOTTOM_GAP}
+    bottomOffset={useSafeAreaInsets().bottom + BOTTOM_GAP + useBarsHeight()}
   />
 );

@@ -11,8 +11,8 @@ export const appCleanup = defineStrings({
     emptyHint:
       "Link an app to its folders, caches and logs, to see their size and remove them together.",
     paths: "Folders, caches and logs",
-    addFolder: "Add a folder",
-    addFiles: "Add files",
+    addFolder: "Add Folder",
+    addFiles: "Add Files",
     noPaths: "Add at least one folder or file",
     package: "Package name (optional)",
     packageHint: "Android’s name for the app, such as org.example.notes",

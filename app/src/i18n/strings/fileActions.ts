@@ -28,7 +28,7 @@ export const fileActions = defineStrings({
     untitledFolder: "untitled folder",
     moveTitle_one: "Move “{{name}}”",
     moveTitle_other: "Move {{count}} items",
-    moveHere: "Move here",
+    moveHere: "Move Here",
     undoing: "Undoing",
     undone: "Undone",
     running: {
@@ -88,10 +88,10 @@ export const fileActions = defineStrings({
       title_one: "Delete “{{name}}” permanently?",
       title_other: "Delete {{count}} items permanently?",
       message: "This can't be undone.",
-      confirm: "Delete permanently",
+      confirm: "Delete Permanently",
       locked_one: "A lock protects “{{name}}” or something in it.",
       locked_other: "Locks protect {{count}} of these items.",
-      override: "Delete anyway",
+      override: "Delete Anyway",
     },
     facts: {
       kind: "Kind",

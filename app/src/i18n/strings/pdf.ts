@@ -2,7 +2,7 @@ import { defineStrings } from "@/i18n/defineStrings";
 
 export const pdf = defineStrings({
   en: {
-    addFiles: "Add files",
+    addFiles: "Add Files",
     moveUp: "Move {{name}} up",
     moveDown: "Move {{name}} down",
     remove: "Remove {{name}}",

@@ -6,7 +6,7 @@ export const sync = defineStrings({
     toggle: "Sync through a folder",
     contents: "The menu, templates, favourites, scripts and size templates",
     folder: "Sync folder",
-    now: "Sync now",
+    now: "Sync Now",
     running: "Syncing…",
     never: "Not synced yet",
     lastAt: "Last synced {{time}}",

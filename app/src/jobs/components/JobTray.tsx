@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { create } from "zustand";
+import { useToastClearance } from "@/common/toast/useToastClearance";
 import { MAX_FORM_WIDTH } from "@/context/LayoutContext";
 import { makeStyles } from "@/hooks/makeStyles";
 import { JobView } from "@/jobs/components/JobView";
@@ -38,6 +39,7 @@ export const JobTray = () => {
   const jobs = useJobs().jobs.filter((job) => isOpen(job) && !onScreen[job.id]);
   const hasJobs = jobs.length > 0;
   const [isDue, setDue] = useState(false);
+  const liftToasts = useToastClearance(hasJobs);
 
   useEffect(() => {
     if (!hasJobs) return setDue(false);
@@ -52,6 +54,7 @@ export const JobTray = () => {
       aria-label={t("jobs.tray")}
       edges={["bottom", "left", "right"]}
       style={styles.tray}
+      onLayout={liftToasts}
     >
       <ScrollView contentContainerStyle={styles.jobs}>
         {jobs.map((job) => (

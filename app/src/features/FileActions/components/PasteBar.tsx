@@ -5,6 +5,7 @@ import { Text } from "react-native-paper";
 import { Button } from "@/common/components/Button";
 import { Icon } from "@/common/components/Icon";
 import { IconButton } from "@/common/components/IconButton";
+import { useToastClearance } from "@/common/toast/useToastClearance";
 import { CARD_RADIUS } from "@/context/LayoutContext";
 import { useAppTheme } from "@/context/ThemeContext";
 import { subjectOf } from "@/features/FileActions/services/operations";
@@ -18,7 +19,7 @@ const useStyles = makeStyles(({ colors, layout }) => ({
     alignItems: "center",
     gap: 8,
     margin: layout.padding,
-    marginTop: 4,
+    marginTop: 0,
     padding: 8,
     paddingStart: 16,
     borderRadius: CARD_RADIUS,
@@ -33,6 +34,7 @@ export const PasteBar = ({ folder }: { folder: string }) => {
   const styles = useStyles();
   const ink = useAppTheme().colors.onPrimaryContainer;
   const { mode, paths } = useClipboard();
+  const liftToasts = useToastClearance(mode !== "none");
 
   // The clipboard may have expired while the app was asleep.
   useEffect(() => {
@@ -46,6 +48,7 @@ export const PasteBar = ({ folder }: { folder: string }) => {
       role="region"
       aria-label={t("fileActions.clipboard.title")}
       style={styles.bar}
+      onLayout={liftToasts}
     >
       <Icon name={`content-${mode}`} size={20} color={ink} />
       <Text
