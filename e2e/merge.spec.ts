@@ -1,4 +1,4 @@
-import { degrees } from "pdf-lib";
+import { degrees, type PDFDocument, PDFName, PDFString } from "pdf-lib";
 import sharp from "sharp";
 import { makePdf } from "./support/documents";
 import {
@@ -24,6 +24,12 @@ const makeForm = (value: string) =>
     });
   });
 
+const bookmarkSecondPage = (document: PDFDocument, title: string) => {
+  const Dest = [document.getPage(1).ref, "Fit"];
+  const First = { Title: PDFString.of(title), Dest };
+  document.catalog.set(PDFName.of("Outlines"), document.context.obj({ First }));
+};
+
 const encrypt = (pdf: Uint8Array, password: string) =>
   runOn(pdf, `qpdf --encrypt ${password} owner 256 -- in -`);
 
@@ -37,10 +43,13 @@ test("acceptance 11: two PDFs and an image merge into one PDF", async ({
     .jpeg()
     .toBuffer();
   await app.start({
-    "a.pdf": await makePdf(["One", "Two"]),
+    "a.pdf": await makePdf(["One", "Two"], (document) =>
+      bookmarkSecondPage(document, "Two"),
+    ),
     "b.pdf": await makePdf(["Three", "Four", "Five"], (document) => {
       document.getPage(0).setSize(400, 500);
       document.getPage(1).setRotation(degrees(90));
+      bookmarkSecondPage(document, "Four");
     }),
     "c.jpg": photo,
   });
@@ -62,6 +71,12 @@ test("acceptance 11: two PDFs and an image merge into one PDF", async ({
     "225x150 0",
   ]);
   expect(pdfText(merged)).toBe("Three Four Five One Two");
+  expect(
+    JSON.parse(String(runOn(merged, "qpdf --json in"))).outlines,
+  ).toMatchObject([
+    { title: "Four", destpageposfrom1: 2 },
+    { title: "Two", destpageposfrom1: 5 },
+  ]);
   expect(quarterColours(pdfPicture(merged, 6))).toBe("red green blue white");
   const stored = runOn(merged, "pdfimages -j in out", "out-000.jpg");
   const scan = photo.subarray(photo.lastIndexOf(Buffer.from([0xff, 0xda])));

@@ -5,9 +5,10 @@ import {
   PDFPage,
 } from "pdf-lib";
 
+import { addBookmarks, readBookmarks } from "./bookmarks";
 import { copyForm, keepFieldsOn } from "./copyForm";
+import { destinationsIn, resolveLinks } from "./destinations";
 import { appendTo, arrayAt, dictAt, ensureDict } from "./objects";
-import { resolveLinks } from "./resolveLinks";
 
 /** Without their settings, layers that were hidden would show. */
 const copyLayers = (
@@ -26,16 +27,19 @@ const copyLayers = (
 };
 
 /**
- * Moves pages to the end of `target` with their forms, links and layers, and
- * leaves `source` unusable. pdf-lib's `copyPages` drops all three, and brings
- * along, unseen, every page that a link points to.
+ * Moves pages to the end of `target` with their forms, links, bookmarks and
+ * layers, and leaves `source` unusable. pdf-lib's `copyPages` drops them all, and
+ * brings along, unseen, every page that a link points to.
  */
 export const appendPages = (
   target: PDFDocument,
   source: PDFDocument,
   pages = source.getPages(),
 ) => {
-  resolveLinks(source);
+  const destinationOf = destinationsIn(source, pages);
+  const isWhole = pages.length === source.getPageCount();
+  const bookmarks = readBookmarks(source, destinationOf, isWhole);
+  for (const page of pages) resolveLinks(page, destinationOf);
   keepFieldsOn(source, pages);
   // With the pages out of reach, the copier cannot follow a link into one.
   for (const { ref } of source.getPages()) source.context.delete(ref);
@@ -46,6 +50,7 @@ export const appendPages = (
     target.context.assign(ref, node);
     target.addPage(PDFPage.of(node, ref, target));
   }
+  addBookmarks(target, bookmarks, copier.copy);
   copyForm(source, target, copier);
   copyLayers(source, target, copier.copy);
 };
