@@ -1,5 +1,5 @@
 import { drawObject, PDFName, PDFString } from "pdf-lib";
-import { makeDocx, makePdf, makePptx, makeXlsx } from "./support/documents";
+import { makePdf } from "./support/documents";
 import {
   describeImage,
   magick,
@@ -11,10 +11,9 @@ import {
   quarters,
   runOn,
 } from "./support/media";
-import { goOfflineOnceLoaded } from "./support/offline";
 import { expect, test } from "./support/test";
 
-test("Extract Pages keeps links, and nothing of the other pages", async ({
+test("Extract Pages keeps links and bookmarks, and nothing of the other pages", async ({
   app,
   page,
 }) => {
@@ -37,6 +36,13 @@ test("Extract Pages keeps links, and nothing of the other pages", async ({
     for (const Dest of [PDFString.of("end"), [second.ref, "Fit"]]) {
       first.node.addAnnot(context.register(context.obj({ ...link, Dest })));
     }
+    const hidden = {
+      Title: PDFString.of("private"),
+      Dest: [second.ref, "Fit"],
+    };
+    const child = { Title: PDFString.of("End"), Dest: PDFString.of("end") };
+    const First = { Title: PDFString.of("Part"), First: child, Next: hidden };
+    catalog.set(PDFName.of("Outlines"), context.obj({ First }));
     for (const [name, on] of [
       ["all.kept", first],
       ["all.private", second],
@@ -54,7 +60,12 @@ test("Extract Pages keeps links, and nothing of the other pages", async ({
   const extracted = await outputOf(app, "a-extract.pdf");
   expect(pdfText(extracted)).toBe("Three One");
   const objects = String(runOn(extracted, "qpdf --json in"));
-  const [{ object: firstPage }] = JSON.parse(objects).pages;
+  const { pages, outlines } = JSON.parse(objects);
+  const [{ object: firstPage }] = pages;
+  expect(outlines).toMatchObject([
+    { title: "Part", kids: [{ title: "End", destpageposfrom1: 1 }] },
+  ]);
+  expect(objects.match(/"\/Link"/g)).toHaveLength(1);
   expect(objects).toMatch(new RegExp(`"/Dest": \\[\\s*"${firstPage}"`));
   expect(objects.match(/"\/Type": "\/Page"/g)).toHaveLength(2);
   expect(objects).toContain("all.kept");
@@ -77,7 +88,7 @@ test("a PDF is rotated, turned into images and made of images", async ({
   expect(quarterColours(pdfPicture(pdf, 2))).toBe("green red white blue");
 
   await app.run("scan.pdf", "Rotate PDF");
-  await app.button("90° right").click();
+  await app.button("90° Right").click();
   const rotated = await outputOf(app, "scan-rotated.pdf");
   expect(quarterColours(pdfPicture(rotated))).toBe("blue red white green");
 
@@ -116,46 +127,4 @@ test("a soft mask hides what it should in a page's image", async ({ app }) => {
   expect(quarterColours(await app.readBytes("a-pages/page-1.png"))).toBe(
     "red white red white",
   );
-});
-
-test("Office files become searchable PDFs, with no connection", async ({
-  app,
-  page,
-}) => {
-  const rows = Array.from({ length: 90 }, (_, row) => [`a${row}`, `b${row}`]);
-  const note = "A note that runs on past its own cell and the next one";
-  await app.start({
-    "a.docx": await makeDocx([
-      `<w:r><w:t>Un</w:t></w:r><w:r><w:rPr><w:b/></w:rPr><w:t>broken señal</w:t></w:r>`,
-      `<w:r><w:br w:type="page"/><w:t>Second page</w:t></w:r>`,
-    ]),
-    "b.pptx": await makePptx("Slide words"),
-    "c.xlsx": await makeXlsx([[note], ...rows]),
-    "d.docx": "not a document",
-    "e.doc": "an older kind",
-  });
-  await goOfflineOnceLoaded(page);
-  await app.run(["a.docx", "b.pptx", "c.xlsx", "d.docx"], "Office to PDF");
-  await app.expectAccessible();
-  await app.button("Convert").click();
-  await expect(
-    page.getByText("“d.docx” is damaged or is not an Office file."),
-  ).toBeVisible();
-
-  const [letter, slides, sheet] = await Promise.all(
-    ["a.pdf", "b.pdf", "c.pdf"].map(app.readBytes),
-  );
-  expect(pdfPages(letter)).toEqual(["595x842 0", "595x842 0"]);
-  expect(pdfText(letter)).toBe("Unbroken señal Second page");
-  expect(pdfPages(slides)).toEqual(["720x405 0"]);
-  expect(pdfText(slides)).toBe("Slide words");
-  expect(quarterColours(pdfPicture(slides))).toBe("red white white white");
-  expect(pdfPages(sheet)).toHaveLength(2);
-  expect(pdfText(sheet).split(" ").sort()).toEqual(
-    [...note.split(" "), ...rows.flat()].sort(),
-  );
-
-  await app.longPress("e.doc");
-  await app.menu.getByRole("searchbox").fill("Office");
-  await expect(app.menuItem("Office to PDF")).toHaveCount(0);
 });

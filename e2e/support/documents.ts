@@ -51,7 +51,8 @@ export const makePptx = (text: string) => {
   });
 };
 
-export const makeXlsx = (rows: string[][]) => {
+/** `setup` is SpreadsheetML to follow the cells, and `names` the defined names. */
+export const makeXlsx = (rows: string[][], setup = "", names = "") => {
   const space = `xmlns="${SCHEMAS}/spreadsheetml/2006/main"`;
   const cell = (text: string, column: number, row: number) =>
     `<c r="${String.fromCharCode(65 + column)}${row}" t="inlineStr"><is><t>${text}</t></is></c>`;
@@ -60,11 +61,11 @@ export const makeXlsx = (rows: string[][]) => {
       `<row r="${index + 1}">${texts.map((text, column) => cell(text, column, index + 1)).join("")}</row>`,
   );
   return makePackage("spreadsheetml.sheet", {
-    "xl/workbook.xml": `<workbook ${space} xmlns:r="${RELATIONS}"><sheets><sheet name="One" sheetId="1" r:id="rId1"/></sheets></workbook>`,
+    "xl/workbook.xml": `<workbook ${space} xmlns:r="${RELATIONS}"><sheets><sheet name="One" sheetId="1" r:id="rId1"/></sheets><definedNames>${names}</definedNames></workbook>`,
     "xl/_rels/workbook.xml.rels": relations(
       "worksheet",
       "worksheets/sheet1.xml",
     ),
-    "xl/worksheets/sheet1.xml": `<worksheet ${space}><sheetData>${data.join("")}</sheetData></worksheet>`,
+    "xl/worksheets/sheet1.xml": `<worksheet ${space}><sheetData>${data.join("")}</sheetData>${setup}</worksheet>`,
   });
 };

@@ -23,6 +23,9 @@ export const workbench = defineStrings({
       notJson:
         "“{{name}}” is not valid JSON: see line {{line}}, column {{column}}.",
       notText: "“{{name}}” is not a text file.",
+      officeTooLarge: "“{{name}}” is too large to convert on this device.",
+      oldOffice:
+        "“{{name}}” is in an older Office format. Save it again from a recent Office.",
       passwordNeeded: "“{{name}}” needs its password.",
       unreadableImage:
         "“{{name}}” is damaged, or is a kind of image that can’t be read.",
@@ -54,6 +57,10 @@ export const workbench = defineStrings({
       notJson:
         "«{{name}}» no es JSON válido: mira la línea {{line}}, columna {{column}}.",
       notText: "«{{name}}» no es un archivo de texto.",
+      officeTooLarge:
+        "«{{name}}» es demasiado grande para convertirlo en este dispositivo.",
+      oldOffice:
+        "«{{name}}» tiene un formato antiguo de Office. Guárdalo de nuevo con un Office reciente.",
       passwordNeeded: "«{{name}}» necesita su contraseña.",
       unreadableImage:
         "«{{name}}» está dañado o es un tipo de imagen que no se puede leer.",

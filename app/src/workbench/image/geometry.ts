@@ -23,6 +23,13 @@ export const centredRect = (size: Size, ratio: number): Rect => {
   };
 };
 
+/** Whether a rectangle meets the box around some points, each `[x, y]`. */
+export const overlap = ({ x, y, width, height }: Rect, points: number[][]) =>
+  points.some(([u]) => u > x) &&
+  points.some(([u]) => u < x + width) &&
+  points.some(([, v]) => v > y) &&
+  points.some(([, v]) => v < y + height);
+
 /** The ends of a gradient as CSS lays it: 0° runs up and 90° to the right. */
 export const gradientLine = ({ width, height }: Size, degrees: number) => {
   const radians = (degrees * Math.PI) / 180;

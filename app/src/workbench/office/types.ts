@@ -1,19 +1,29 @@
-import type { PlacedLine } from "@right-click/common/export/pdf/invisibleText";
+import type { Point, Rect, Size } from "../image/geometry";
 
-import type { Size } from "../image/geometry";
+/** Leads to an address, or to the page of this index. */
+export type Link = { rect: Rect; target: string | number };
 
-/** A picture, and where on it the text lies. */
-export type Drawing = { canvas: OffscreenCanvas; lines: PlacedLine[] };
-
-export type OfficePage = {
-  /** In points. */
-  size: Size;
-  draw: (pixelsPerPoint: number) => Promise<Drawing>;
+/** A drawing on a page, such as a slide or a block of cells. */
+export type Layer = {
+  /** The part of the page that shows it, in points. */
+  place: Rect;
+  /** How much of the drawing's left and top is cut off, in points. */
+  inset?: Point;
+  /** Sizes the canvas and draws. Gives the links, in the canvas's pixels. */
+  render: (canvas: OffscreenCanvas, pixelsPerPoint: number) => Promise<Link[]>;
 };
 
-export type OpenedOffice = { pages: OfficePage[]; close: () => void };
+/** Its size is in points. */
+export type OfficePage = { size: Size; layers: Layer[] };
+
+export type OpenedOffice = {
+  pages: OfficePage[];
+  /** Whether a part could not be read. Some are tried only when drawn. */
+  isDamaged: () => boolean;
+  close: () => void;
+};
 
 export type OpenOffice = (
   file: ArrayBuffer,
-  password?: string,
+  options: { name: string; password?: string },
 ) => Promise<OpenedOffice>;

@@ -1,15 +1,11 @@
-import { PDFDocument } from "@cantoo/pdf-lib";
-import { createTextWriter } from "@right-click/common/export/pdf/invisibleText";
-
 import {
   readAll,
   type ReportProgress,
   saveBytes,
   type SaveOutput,
 } from "../bytes";
-import { WorkbenchError } from "../errors";
-import { encodeImage } from "../image/encodeImage";
-import { pixelsPerPoint } from "../image/geometry";
+import { WorkbenchError, type WorkbenchErrorCode } from "../errors";
+import { printPages } from "../office/print/printPages";
 import { type PdfSource, unlock } from "../pdf/unlock";
 
 type Input = {
@@ -18,7 +14,14 @@ type Input = {
   onProgress?: ReportProgress;
 };
 
-const JPEG_QUALITY = 85;
+/** By the codes of the library that reads the files. */
+const CAUSES: Partial<Record<string, WorkbenchErrorCode>> = {
+  encrypted: "passwordNeeded",
+  "invalid-password": "wrongPassword",
+  "unsupported-encryption": "oldOffice",
+  "legacy-binary-format": "oldOffice",
+  "ooxml-resource-limit": "officeTooLarge",
+};
 
 const importReader = (name: string) => {
   if (/\.docx$/i.test(name)) return import("../office/openDocx");
@@ -26,39 +29,23 @@ const importReader = (name: string) => {
   return import("../office/openXlsx");
 };
 
-const explain = (error: unknown, name: string) => {
-  const { code } = error as { code?: string };
-  if (code === "encrypted")
-    return new WorkbenchError("passwordNeeded", { name });
-  if (code === "invalid-password")
-    return new WorkbenchError("wrongPassword", { name });
-  return new WorkbenchError("unreadableOffice", { name });
-};
-
-/** Each page is a picture, with its text laid over it to select and search. */
 export const officeToPdf = async ({ source, save, onProgress }: Input) => {
   const { name } = source;
   const [{ open }, bytes] = await Promise.all([
     importReader(name),
     readAll(source),
   ]);
-  const { pages, close } = await unlock(source, (password) =>
-    open(bytes.slice().buffer, password).catch((error: unknown) => {
-      throw explain(error, name);
+  const { pages, isDamaged, close } = await unlock(source, (password) =>
+    open(bytes.slice().buffer, { name, password }).catch((error: unknown) => {
+      const { code = "" } = error as { code?: string };
+      throw new WorkbenchError(CAUSES[code] ?? "unreadableOffice", { name });
     }),
   );
+  const pdf = await printPages(pages, (done) =>
+    onProgress?.(done / pages.length),
+  );
+  if (isDamaged()) throw new WorkbenchError("unreadableOffice", { name });
   if (pages.length === 0) throw new WorkbenchError("nothingToPrint", { name });
-
-  const document = await PDFDocument.create({ updateMetadata: false });
-  const writeText = createTextWriter(document);
-  for (const [index, { size, draw }] of pages.entries()) {
-    const { canvas, lines } = await draw(pixelsPerPoint(size));
-    const jpeg = await encodeImage(canvas, "jpeg", JPEG_QUALITY);
-    const page = document.addPage([size.width, size.height]);
-    page.drawImage(await document.embedJpg(jpeg), size);
-    writeText(page, canvas, lines);
-    onProgress?.((index + 1) / pages.length);
-  }
   close();
-  await saveBytes(save, ".pdf", await document.save());
+  await saveBytes(save, ".pdf", pdf);
 };

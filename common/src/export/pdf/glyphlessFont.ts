@@ -1,5 +1,7 @@
 import { PDFString, type PDFContext, type PDFRef } from "@cantoo/pdf-lib";
 
+import { toHex, writeUnicodeMap } from "./unicodeMap";
+
 /** Sizes in ems. Every glyph fills the same box, and draws nothing. */
 export const GLYPH = { width: 0.5, ascent: 0.8, descent: 0.2 };
 
@@ -69,28 +71,6 @@ const buildFontFile = (): Uint8Array => {
     return [...name, ...entry];
   });
   return toBytes([...header, ...directory, ...Object.values(TABLES).flat()]);
-};
-
-const toHex = (code: number) => code.toString(16).padStart(4, "0");
-
-const writeUnicodeMap = (codes: Map<string, number>) => {
-  const entries = [...codes].map(([character, code]) => {
-    const units = character.split("").map((unit) => toHex(unit.charCodeAt(0)));
-    return `<${toHex(code)}> <${units.join("")}>`;
-  });
-  const sections: string[] = [];
-  while (entries.length) {
-    const section = entries.splice(0, 100);
-    sections.push(`${section.length} beginbfchar`, ...section, "endbfchar");
-  }
-  return [
-    "/CIDInit /ProcSet findresource begin 12 dict begin begincmap",
-    "/CIDSystemInfo << /Registry (Adobe) /Ordering (UCS) /Supplement 0 >> def",
-    "/CMapName /Adobe-Identity-UCS def /CMapType 2 def",
-    "1 begincodespacerange <0000> <ffff> endcodespacerange",
-    ...sections,
-    "endcmap CMapName currentdict /CMap defineresource pop end end",
-  ].join("\n");
 };
 
 export type GlyphlessFont = {

@@ -1,16 +1,14 @@
 import type { Quad } from "@right-click/common/page/words";
 
-import { createPen, type Pen } from "../image/canvas";
-import { joinIntoLines, type Piece } from "./joinIntoLines";
-import type { Drawing } from "./types";
+import { createPen, type Pen } from "../../image/canvas";
+import type { Piece } from "./joinIntoLines";
+import { leftOfText } from "./pens";
 
 /** Where each word and space of some text falls, given the pen's state. */
 const locate = (pen: Pen, text: string, x: number, y: number): Piece[] => {
   const metrics = pen.measureText(text);
   const isRightToLeft = pen.direction === "rtl";
-  const start = isRightToLeft ? 1 : 0;
-  const shares = { left: 0, center: 0.5, right: 1, start, end: 1 - start };
-  const left = x - metrics.width * shares[pen.textAlign];
+  const left = leftOfText(pen, x, metrics.width);
   const top = y - metrics.fontBoundingBoxAscent;
   const bottom = y + metrics.fontBoundingBoxDescent;
   const transform = pen.getTransform();
@@ -32,13 +30,8 @@ const locate = (pen: Pen, text: string, x: number, y: number): Piece[] => {
   });
 };
 
-/**
- * Lets a renderer draw, and notes all the text that it puts on the canvas.
- * That finds text in charts, cells and turned shapes in one way.
- */
-export const recordDrawing = async (
-  render: (canvas: OffscreenCanvas) => Promise<void>,
-): Promise<Drawing> => {
+/** A canvas that notes where each word falls, in charts and turned shapes too. */
+export const recordPicture = () => {
   const pen = createPen({ width: 1, height: 1 });
   const pieces: Piece[] = [];
   const fillText = pen.fillText.bind(pen);
@@ -46,6 +39,5 @@ export const recordDrawing = async (
     pieces.push(...locate(pen, text, x, y));
     fillText(text, x, y, maxWidth);
   };
-  await render(pen.canvas);
-  return { canvas: pen.canvas, lines: joinIntoLines(pieces) };
+  return { canvas: pen.canvas, pieces };
 };
