@@ -3,6 +3,7 @@ import { mkdir, readdir, readFile, rm, writeFile } from "node:fs/promises";
 import { createRequire } from "node:module";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
+import { gzipSync } from "node:zlib";
 
 import { build } from "esbuild";
 
@@ -35,6 +36,21 @@ const folderPlugin = {
   },
 };
 
+/** Makes `gzip:package/path` a module of that file's bytes, packed. */
+const gzipPlugin = {
+  name: "gzip",
+  setup: ({ onResolve, onLoad }) => {
+    onResolve({ filter: /^gzip:/ }, (request) => ({
+      path: request.path.slice("gzip:".length),
+      namespace: "gzip",
+    }));
+    onLoad({ filter: /./, namespace: "gzip" }, async (request) => ({
+      contents: gzipSync(await readFile(findInPackages(request.path))),
+      loader: "binary",
+    }));
+  },
+};
+
 const shared = {
   absWorkingDir: root,
   bundle: true,
@@ -63,7 +79,7 @@ const taskOptions = {
   // Libraries reach for these only when they find themselves in Node.
   external: ["node:*", "fs", "path", "crypto"],
   alias: { "node:zlib": "./scripts/noZlib.ts" },
-  plugins: [folderPlugin],
+  plugins: [folderPlugin, gzipPlugin],
 };
 
 /** Bundles the workers' code, and the page that runs them on a phone. */

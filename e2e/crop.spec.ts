@@ -13,7 +13,7 @@ test("acceptance 6: a crop keeps the chosen ratio", async ({ app, page }) => {
   await app.run("photo.png", "Crop");
   await page.getByRole("radio", { name: "16:9" }).click();
   await app.expectAccessible();
-  await app.button("Save a copy").click();
+  await app.button("Save a Copy").click();
 
   const cropped = await outputOf(app, "photo-cropped.png");
   const [width, height] =
@@ -41,7 +41,7 @@ test("a corner and the box are dragged freely", async ({ app, page }) => {
   await expect(page.getByLabel("Top")).toHaveValue("0");
   await page.getByLabel("Height").fill("40");
   const width = await page.getByLabel("Width").inputValue();
-  await app.button("Save a copy").click();
+  await app.button("Save a Copy").click();
 
   const cropped = await outputOf(app, "photo-cropped.png");
   expect(describeImage(cropped)).toBe(`PNG ${width}x40`);

@@ -21,13 +21,13 @@ test("Rotate, Flip, Greyscale and Save to Photos", async ({ app, page }) => {
   );
 
   await app.run("a.jpg", "Rotate");
-  await app.button("90° left").click();
+  await app.button("90° Left").click();
   const rotated = await outputOf(app, "a-rotated.jpg");
   expect(describeImage(rotated)).toBe("JPEG 200x300");
   expect(quarterColours(rotated)).toBe("green white red blue");
 
   await app.run("a.jpg", "Flip");
-  await app.button("Top to bottom").click();
+  await app.button("Top to Bottom").click();
   expect(quarterColours(await outputOf(app, "a-flipped.jpg"))).toBe(
     "blue white red green",
   );

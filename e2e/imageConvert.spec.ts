@@ -23,10 +23,14 @@ const storedInEveryWay = async () => {
     .withMetadata({ orientation: 5 });
   return {
     "avif.avif": await sharp(png).avif({ lossless: true }).toBuffer(),
+    "big.tif": magick("in -type TrueColor TIFF64:-", png),
     "bmp.bmp": magick("in BMP:-", png),
     "cmyk-jpeg.jpg": magick("in -colorspace CMYK JPEG:-", png),
     "cmyk-tiff.tif": magick("in -colorspace CMYK TIFF:-", png),
     "deep.tif": tiff("-depth 16 -compress Zip -define tiff:endian=msb"),
+    "float.tif": tiff(
+      "-depth 32 -define quantum:format=floating-point -compress Zip",
+    ),
     "gif.gif": magick("in GIF:-", png),
     "misnamed.jpg": png,
     "mirrored.jpg": await mirrored.jpeg().toBuffer(),
@@ -49,10 +53,10 @@ test("every kind of image is read upright and in its true colours", async ({
 }) => {
   const images = await storedInEveryWay();
   const names = Object.keys(images);
-  await page.setViewportSize({ width: 390, height: 1400 });
+  await page.setViewportSize({ width: 390, height: 1600 });
   await app.start({ ...images, "z.png": "not an image" });
   await app.run([...names, "z.png"], "Convert Image");
-  await app.button("Convert 15 images").click();
+  await app.button("Convert 17 Images").click();
   await expect(page.getByText(/“z.png” is damaged/)).toBeVisible();
   await app.button("Retry").click();
   await expect(page.getByText(/“z.png” is damaged/)).toBeVisible();
@@ -62,7 +66,31 @@ test("every kind of image is read upright and in its true colours", async ({
     expect.soft(describeImage(converted), name).toBe("PNG 300x200");
     expect.soft(quarterColours(converted), name).toBe("red green blue white");
   }
-  expect(await app.list(), "a retry repeats nothing").toHaveLength(29);
+  expect(await app.list(), "a retry repeats nothing").toHaveLength(33);
+});
+
+test("TIFFs from print and photo editors keep their colours", async ({
+  app,
+}) => {
+  const blue = magick("-size 32x32 xc:#4682b4 PNG24:-");
+  const press = sharp(blue).withIccProfile("cmyk").toColourspace("cmyk");
+  const tiffs = {
+    cmyk: await press.tiff({ compression: "jpeg" }).toBuffer(),
+    lab: magick("in -colorspace Lab -depth 16 TIFF:-", blue),
+  };
+  await app.start({ "cmyk.tif": tiffs.cmyk, "lab.tif": tiffs.lab });
+  await app.run(["cmyk.tif", "lab.tif"], "Convert Image");
+  await app.button("Convert 2 Images").click();
+  for (const [name, tiff] of Object.entries(tiffs)) {
+    const png = await outputOf(app, `${name}.png`);
+    const [ours, libvips] = await Promise.all(
+      [png, tiff].map((image) => sharp(image).raw().toBuffer()),
+    );
+    // Without its profile, the CMYK one is 30 away.
+    for (const channel of [0, 1, 2]) {
+      expect(Math.abs(ours[channel] - libvips[channel]), name).toBeLessThan(15);
+    }
+  }
 });
 
 test("each format is written, with white where it has no transparency", async ({

@@ -25,7 +25,7 @@ test("acceptance 7: a saved size template makes each of its sizes", async ({
     ["600", "200"],
   ];
   for (const [index, [width, height]] of sizes.entries()) {
-    if (index > 0) await app.button("Add size").click();
+    if (index > 0) await app.button("Add Size").click();
     await size(index + 1)
       .getByLabel("Width")
       .fill(width);

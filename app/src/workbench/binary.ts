@@ -10,6 +10,14 @@ export const concatBytes = (parts: ArrayLike<number>[]): Bytes => {
   return bytes;
 };
 
+export const areEqual = (one: Uint8Array, other: Uint8Array) => {
+  if (one.length !== other.length) return false;
+  for (let at = 0; at < one.length; at++) {
+    if (one[at] !== other[at]) return false;
+  }
+  return true;
+};
+
 export const viewOf = ({ buffer, byteOffset, byteLength }: Uint8Array) =>
   new DataView(buffer, byteOffset, byteLength);
 

@@ -10,6 +10,12 @@ declare module "folder:*" {
   export default files;
 }
 
+/** The workbench's build turns `package/path` into that file's bytes, gzipped. */
+declare module "gzip:*" {
+  const bytes: Uint8Array<ArrayBuffer>;
+  export default bytes;
+}
+
 declare module "heic-decode" {
   type Frame = { width: number; height: number };
   type Pixels = Frame & { data: Uint8ClampedArray<ArrayBuffer> };

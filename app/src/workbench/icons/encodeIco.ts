@@ -4,7 +4,7 @@ import type { IconPainter } from "./iconPainter";
 const [HEADER_LENGTH, ENTRY_LENGTH] = [6, 16];
 
 export const encodeIco = async (painter: IconPainter, sides: number[]) => {
-  const pngs = await Promise.all(sides.map(painter.png));
+  const pngs = await Promise.all(sides.map((side) => painter.png(side)));
   let offset = HEADER_LENGTH + ENTRY_LENGTH * sides.length;
   const entries = pngs.map(({ length }, index) => {
     // A side is one byte, in which 0 stands for 256.

@@ -1,3 +1,5 @@
+import memoize from "lodash/memoize";
+
 import type { Bytes } from "../bytes";
 import { createPen, fillBehind, type Picture, redraw } from "../image/canvas";
 import { compactPng } from "../image/encode/compactPng";
@@ -28,9 +30,9 @@ export const createIconPainter = (source: Picture) => {
   };
   return {
     draw,
-    png: (side: number) => encodeImage(draw(side), "png"),
+    png: memoize((side: number) => encodeImage(draw(side), "png")),
     /** Apple refuses an iOS icon that has an alpha channel at all. */
-    opaquePng: (side: number) => compactPng(fillBehind(draw(side))),
+    opaquePng: memoize((side: number) => compactPng(fillBehind(draw(side)))),
     roundPng: (side: number) => drawInset(side, 1, true),
     adaptivePng: (side: number) => drawInset(side, ADAPTIVE_SHARE, false),
   };

@@ -1,14 +1,14 @@
 import { imageMeta } from "image-meta";
 
+import { areEqual } from "../binary";
 import { type Bytes, type ByteSource, readAll } from "../bytes";
 import { WorkbenchError } from "../errors";
-import type { Picture } from "./canvas";
 import { checkSize } from "./decode/checkSize";
 import { withoutMetadata } from "./metadata/withoutMetadata";
 import { orient } from "./orient";
 import { sniffFormat } from "./sniffFormat";
 
-type DecodePage = () => Promise<Picture>;
+type DecodePage = () => Promise<ImageBitmap>;
 
 /** Browsers disagree on the orientation of a PNG or WebP, so it is done here. */
 const decodeWithBrowser = async (file: Bytes) => {
@@ -18,7 +18,8 @@ const decodeWithBrowser = async (file: Bytes) => {
   };
   checkSize(imageMeta(bytes));
   const picture = await createImageBitmap(new Blob([bytes]));
-  return orientation === 1 ? picture : orient(picture, orientation);
+  if (orientation === 1) return picture;
+  return orient(picture, orientation).transferToImageBitmap();
 };
 
 /** WebKit reads HEIC itself, and far faster than the library. */
@@ -35,6 +36,16 @@ const listByFormat = async (bytes: Bytes): Promise<DecodePage[]> => {
   return [() => (format === "heic" ? decodeHeic : decodeWithBrowser)(bytes)];
 };
 
+let last: { bytes: Bytes; picture: Promise<ImageBitmap> } | undefined;
+
+/** A tool usually runs on the image that its screen has just shown. */
+const decodeOnce = (bytes: Bytes, decode: DecodePage) => {
+  if (!last || !areEqual(last.bytes, bytes)) {
+    last = { bytes, picture: decode() };
+  }
+  return last.picture;
+};
+
 /** A decoder for each page, upright and in sRGB. Only a TIFF has several. */
 export const listPages = async (name: string, bytes: Bytes) => {
   const refuse = (error?: unknown): never => {
@@ -43,7 +54,10 @@ export const listPages = async (name: string, bytes: Bytes) => {
   };
   const pages = await listByFormat(bytes).catch(refuse);
   if (pages.length === 0) refuse();
-  return pages.map((decode) => () => decode().catch(refuse));
+  return pages.map(
+    (decode, index) => () =>
+      (index === 0 ? decodeOnce(bytes, decode) : decode()).catch(refuse),
+  );
 };
 
 export const decodePages = async function* (name: string, bytes: Bytes) {

@@ -1,6 +1,7 @@
 import { type Bytes, saveBytes, type SaveOutput } from "../bytes";
 import { encodeCanvas, fillBehind, hasTransparency, pixelsOf } from "./canvas";
 import { encodeBmp } from "./encode/encodeBmp";
+import { encodeTiff } from "./encode/encodeTiff";
 import { EXTENSIONS, type ImageFormat } from "./formats";
 import { sniffFormat } from "./sniffFormat";
 
@@ -17,8 +18,7 @@ const ENCODERS: Record<ImageFormat, Encode> = {
       quality: quality / 100,
     }),
   bmp: async (canvas) => encodeBmp(pixelsOf(fillBehind(canvas))),
-  tiff: async (canvas) =>
-    (await import("./encode/encodeTiff")).encodeTiff(pixelsOf(canvas)),
+  tiff: async (canvas) => encodeTiff(pixelsOf(canvas)),
   gif: async (canvas) => (await import("./encode/encodeGif")).encodeGif(canvas),
 };
 

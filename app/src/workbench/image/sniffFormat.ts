@@ -6,7 +6,7 @@ const SIGNATURES = {
   gif: /^GIF8/,
   bmp: /^BM/,
   webp: /^RIFF.{4}WEBP/s,
-  tiff: /^(II\*\0|MM\0\*)/,
+  tiff: /^(II[*+]\0|MM\0[*+])/,
   heic: /^.{4}ftyp(hei[cx]|hev[cx]|m[is]f1)/s,
   pdf: /%PDF-/,
 };

@@ -64,13 +64,16 @@ export const makeIconSet = async (input: Input) => {
   }
   const largest = redraw(picture, fitWithin(picture, ICON_SOURCE_SIDE));
   const painter = createIconPainter(largest.transferToImageBitmap());
-  for (const [index, platform] of platforms.entries()) {
+  // The disk works on one platform's files while the next one's are drawn.
+  let saved = 0;
+  const savePlatform = async (platform: IconPlatform) => {
     const files = Object.entries(FILES[platform](painter));
     await Promise.all(
       files.map(async ([path, file]) =>
         saveBytes(save, `${platform}/${path}`, await toBytes(file)),
       ),
     );
-    onProgress?.((index + 1) / platforms.length);
-  }
+    onProgress?.(++saved / platforms.length);
+  };
+  await Promise.all(platforms.map(savePlatform));
 };

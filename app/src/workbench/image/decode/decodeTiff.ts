@@ -1,26 +1,82 @@
-import UTIF, { type IFD } from "utif2";
+import {
+  ColorProfile,
+  ColorSpace,
+  ImageMagick,
+  type IMagickImage,
+  initializeImageMagick,
+  MagickFormat,
+  MagickImageCollection,
+  MagickReadSettings,
+} from "@imagemagick/magick-wasm";
+import packed from "gzip:@imagemagick/magick-wasm/dist/x86/magick.wasm";
 
 import type { Bytes } from "../../bytes";
-import { orient } from "../orient";
+import type { Size } from "../geometry";
 import { checkSize } from "./checkSize";
 import { fromPixels } from "./fromPixels";
-import { readTiffPixels, valueOf, valuesOf } from "./tiffPixels";
 
-const REDUCED_COPY = 1;
+const unpacked = new Response(
+  new Blob([packed]).stream().pipeThrough(new DecompressionStream("gzip")),
+);
+const ready = unpacked
+  .arrayBuffer()
+  .then((wasm) => initializeImageMagick(new Uint8Array(wasm)));
 
-const decodePage = async (file: ArrayBuffer, page: IFD) => {
-  checkSize({ width: valueOf(page, "width"), height: valueOf(page, "height") });
-  const profile = valuesOf(page, "iccProfile");
-  const stored = await fromPixels(
-    // UTIF leaves the samples on the page it is given, so it gets a copy.
-    readTiffPixels(file, { ...page }),
-    profile && new Uint8Array(profile),
-  );
-  const orientation = valueOf(page, "orientation");
-  return orientation === 1 ? stored : orient(stored, orientation);
+const settingsFor = (frames?: Partial<MagickReadSettings>) => {
+  const format = MagickFormat.Tiff;
+  const settings = new MagickReadSettings({ format, ...frames });
+  // Photoshop's layers would come as further pages.
+  settings.setDefine(format, "ignore-layers", true);
+  return settings;
 };
 
-export const listTiffPages = ({ buffer }: Bytes) =>
-  UTIF.decode(buffer)
-    .filter((page) => !(valueOf(page, "subfileType", 0) & REDUCED_COPY))
-    .map((page) => () => decodePage(buffer, page));
+/** By orientation, what is left to do after libtiff's mirroring of YCbCr. */
+const AFTER_MIRRORING = [1, 1, 1, 1, 1, 5, 7, 5, 7] as const;
+
+const turnUpright = (image: IMagickImage) => {
+  if (image.getAttribute("tiff:photometric") === "YCBCR") {
+    image.orientation = AFTER_MIRRORING[image.orientation];
+  }
+  image.autoOrient();
+};
+
+/** Gives the profile of an RGB image, which the browser applies far faster. */
+const convertToRgb = async (image: IMagickImage) => {
+  const profile = image.getColorProfile();
+  if (profile?.colorSpace === ColorSpace.sRGB) return profile.data;
+  if (profile) {
+    const { getDefaultSRGBProfile } = await import("@cantoo/pdf-lib");
+    image.transformColorSpace(new ColorProfile(getDefaultSRGBProfile()));
+  }
+  image.colorSpace = ColorSpace.sRGB;
+  return undefined;
+};
+
+const decodePage = async (bytes: Bytes, frameIndex: number, size: Size) => {
+  checkSize(size);
+  const settings = settingsFor({ frameIndex, frameCount: 1 });
+  return ImageMagick.read(bytes, settings, async (image) => {
+    turnUpright(image);
+    const profile = await convertToRgb(image);
+    const { width, height } = image;
+    const { buffer } = image.getPixels((pixels) =>
+      pixels.toByteArray(0, 0, width, height, "RGBA"),
+    ) as Bytes;
+    const rgba = new Uint8ClampedArray(buffer);
+    return fromPixels(new ImageData(rgba, width, height), profile);
+  });
+};
+
+/** A small copy that is stored beside a page is no page of its own. */
+export const listTiffPages = async (bytes: Bytes) => {
+  await ready;
+  const frames = MagickImageCollection.create();
+  frames.ping(bytes, settingsFor());
+  const pages = [...frames].flatMap((frame, index) => {
+    const size = { width: frame.width, height: frame.height };
+    const isCopy = frame.getAttribute("tiff:subfiletype") === "REDUCEDIMAGE";
+    return isCopy ? [] : [() => decodePage(bytes, index, size)];
+  });
+  frames.dispose();
+  return pages;
+};

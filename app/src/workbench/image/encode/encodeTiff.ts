@@ -1,32 +1,47 @@
-import UTIF, { type IFD } from "utif2";
-
+import { littleEndian, tagBytes } from "../../binary";
 import { hasTransparency } from "../canvas";
-import { TAGS } from "../decode/tiffPixels";
 
-/** Room for the tags, which come first. */
-const PIXELS_OFFSET = 512;
+const [SHORT, LONG] = [3, 4];
+/** The header, then what does not fit in a tag, then the tags, then pixels. */
+const [DEPTHS_AT, TAGS_AT, PIXELS_AT] = [8, 16, 256];
+
+const tag = (id: number, type: number, value: number, count = 1) => [
+  ...littleEndian(2, id, type),
+  ...littleEndian(4, count, value),
+];
 
 /** Baseline and uncompressed, with an alpha channel only if one is needed. */
 export const encodeTiff = (pixels: ImageData) => {
   const { data, width, height } = pixels;
   const samples = hasTransparency(pixels) ? 4 : 3;
   const length = width * height * samples;
-  const tags = {
-    [TAGS.width]: [width],
-    [TAGS.height]: [height],
-    [TAGS.bitsPerSample]: Array<number>(samples).fill(8),
-    [TAGS.compression]: [1],
-    [TAGS.photometric]: [2],
-    [TAGS.stripOffsets]: [PIXELS_OFFSET],
-    [TAGS.samplesPerPixel]: [samples],
-    [TAGS.rowsPerStrip]: [height],
-    [TAGS.stripByteCounts]: [length],
-    ...(samples === 4 && { [TAGS.extraSamples]: [2] }),
-  };
-  const bytes = new Uint8Array(PIXELS_OFFSET + length);
-  bytes.set(new Uint8Array(UTIF.encode([tags as IFD])));
-  for (let from = 0, to = PIXELS_OFFSET; from < data.length; from += 4) {
-    for (let at = from; at < from + samples; at++) bytes[to++] = data[at];
+  const tags = Object.values({
+    width: tag(256, LONG, width),
+    height: tag(257, LONG, height),
+    bitsPerSample: tag(258, SHORT, DEPTHS_AT, samples),
+    uncompressed: tag(259, SHORT, 1),
+    rgb: tag(262, SHORT, 2),
+    stripOffset: tag(273, LONG, PIXELS_AT),
+    samplesPerPixel: tag(277, SHORT, samples),
+    rowsPerStrip: tag(278, LONG, height),
+    stripLength: tag(279, LONG, length),
+    ...(samples === 4 && { straightAlpha: tag(338, SHORT, 2) }),
+  });
+  const bytes = new Uint8Array(PIXELS_AT + length);
+  bytes.set([
+    ...tagBytes("II*\0"),
+    ...littleEndian(4, TAGS_AT),
+    ...littleEndian(2, 8, 8, 8, 8, tags.length),
+    ...tags.flat(),
+  ]);
+  if (samples === 4) {
+    bytes.set(data, PIXELS_AT);
+    return bytes;
+  }
+  for (let from = 0, to = PIXELS_AT; from < data.length; from += 4) {
+    bytes[to++] = data[from];
+    bytes[to++] = data[from + 1];
+    bytes[to++] = data[from + 2];
   }
   return bytes;
 };
