@@ -1,98 +1,78 @@
-import { between, distance } from "@right-click/common/page/geometry";
+import { best, lowest, sum } from "@right-click/common/layout/lists";
+import { distance, heightOf, widthOf } from "@right-click/common/page/geometry";
 import type { Point, Quad } from "@right-click/common/page/words";
+import clamp from "lodash/clamp";
 
 import { isConvex, scaleCorners, WHOLE_PHOTO } from "./corners";
+import { describeSurface, type Photo } from "./paper";
+import { findSides, type Side } from "./sides";
 
-/** A small copy of a photo, one brightness from 0 to 255 a pixel. */
-export type Grey = { data: Uint8Array; width: number; height: number };
+/** The longer side of the photo that the distances here are made for. */
+export const SEARCH_SIDE = 320;
 
-const LEAST_PAGE_SHARE = 0.2;
-const EDGE_SAMPLES = 20;
-/** In pixels to each side of an edge. */
-const EDGE_REACH = 5;
-const EDGE_CONTRAST = 25;
-const CORNER_DIRECTIONS = [
-  [-1, -1],
-  [1, -1],
-  [1, 1],
-  [-1, 1],
-];
+const LEAST_PAGE_SHARE = 0.06;
+/** A side counts for a page by how far its support passes this. */
+const LEAST_SUPPORT = 0.4;
+/** A line with more of the page beyond it is a fold, a shadow or a picture's edge. */
+const LOSS_COST = 10 * SEARCH_SIDE;
 
-const mean = (values: Uint8Array) =>
-  values.reduce((sum, value) => sum + value, 0) / values.length;
+type Line = Side["ends"];
 
-/** Halfway between the mean of the darker pixels and that of the lighter. */
-const thresholdOf = ({ data }: Grey) => {
-  const middle = mean(data);
+const crossing = ([[ax, ay], [bx, by]]: Line, [[cx, cy], [dx, dy]]: Line) => {
+  const share =
+    ((cx - ax) * (dy - cy) - (cy - ay) * (dx - cx)) /
+    ((bx - ax) * (dy - cy) - (by - ay) * (dx - cx));
+  return [ax + (bx - ax) * share, ay + (by - ay) * share] as Point;
+};
+
+/** Takes the top, right, bottom and left sides. */
+const cornersOf = (lines: Line[]) =>
+  lines.map((line, at) => crossing(lines[(at + 3) % 4], line)) as Quad;
+
+const weigh = (sides: Side[], { width, height }: Photo) => {
+  const corners = cornersOf(sides.map(({ ends }) => ends));
+  if (
+    !isConvex(scaleCorners(corners, 1 / width, 1 / height)) ||
+    widthOf(corners) * heightOf(corners) < LEAST_PAGE_SHARE * width * height
+  )
+    return -Infinity;
+  const seen = sides.flatMap((side, at) => {
+    const [from, to] = [corners[at], corners[(at + 1) % 4]];
+    return side.isFrame
+      ? []
+      : { support: side.support(from, to), length: distance(from, to) };
+  });
+  const weakest = lowest(seen, ({ support }) => support);
+  if (weakest < LEAST_SUPPORT) return -Infinity;
+  // Four clear sides make a page, whatever lies around it.
+  const doubt = seen.length < 4 ? 1 : (1 - weakest) ** 2;
   return (
-    (mean(data.filter((value) => value <= middle)) +
-      mean(data.filter((value) => value > middle))) /
-    2
+    sum(seen, ({ support, length }) => (support - LEAST_SUPPORT) * length) -
+    doubt * LOSS_COST * sum(sides, ({ loss }) => loss)
   );
 };
 
-const largestLightPatch = (grey: Grey) => {
-  const { data, width } = grey;
-  const threshold = thresholdOf(grey);
-  const isFree = data.map((value) => Number(value > threshold));
-  let largest: number[] = [];
-  for (
-    let seed = isFree.indexOf(1);
-    seed >= 0;
-    seed = isFree.indexOf(1, seed)
-  ) {
-    const patch = [seed];
-    isFree[seed] = 0;
-    for (const at of patch) {
-      const beside = [
-        at % width > 0 ? at - 1 : -1,
-        at % width < width - 1 ? at + 1 : -1,
-      ];
-      for (const next of [...beside, at - width, at + width]) {
-        if (!isFree[next]) continue;
-        isFree[next] = 0;
-        patch.push(next);
-      }
-    }
-    if (patch.length > largest.length) largest = patch;
-  }
-  return largest.map((at): Point => [
-    (at % width) + 0.5,
-    Math.floor(at / width) + 0.5,
-  ]);
-};
-
-/** Whether paper meets something darker, or the photo's own edge, all along a side. */
-const isPaperEdge = ({ data, width, height }: Grey, from: Point, to: Point) => {
-  const reach = EDGE_REACH / distance(from, to);
-  const [inX, inY] = [(from[1] - to[1]) * reach, (to[0] - from[0]) * reach];
-  const brightnessAt = (x: number, y: number) =>
-    x < 0 || y < 0 || x >= width || y >= height
-      ? 0
-      : data[Math.floor(y) * width + Math.floor(x)];
-  const sharp = Array.from({ length: EDGE_SAMPLES }, (_, step) =>
-    between(from, to, (step + 0.5) / EDGE_SAMPLES),
-  ).filter(
-    ([x, y]) =>
-      brightnessAt(x + inX, y + inY) - brightnessAt(x - inX, y - inY) >
-      EDGE_CONTRAST,
-  );
-  return sharp.length >= EDGE_SAMPLES * 0.85;
-};
-
-/** The corners of a light page on a darker ground. In any doubt, the whole photo's. */
-export const findCorners = (grey: Grey): Quad => {
-  const patch = largestLightPatch(grey);
-  if (patch.length < grey.data.length * LEAST_PAGE_SHARE) return WHOLE_PHOTO;
-  const found = CORNER_DIRECTIONS.map(([right, down]) => {
-    const reach = ([x, y]: Point) => x * right + y * down;
-    return patch.reduce((best, point) =>
-      reach(point) > reach(best) ? point : best,
+/**
+ * The corners of the page in a photo: where the four lines meet that paper's
+ * edges follow best. The photo's own border stands in for a side that is not seen.
+ */
+export const findCorners = (photo: Photo): Quad => {
+  const surface = describeSurface(photo);
+  const outlines = [0, 1, 2, 3]
+    .map((border) => findSides(surface, border))
+    .reduce<Side[][]>(
+      (begun, choices) =>
+        begun.flatMap((sides) => choices.map((side) => [...sides, side])),
+      [[]],
     );
-  }) as Quad;
-  const corners = scaleCorners(found, 1 / grey.width, 1 / grey.height);
-  const isPage =
-    isConvex(corners) &&
-    found.every((corner, at) => isPaperEdge(grey, corner, found[(at + 1) % 4]));
-  return isPage ? corners : WHOLE_PHOTO;
+  const sides = best(outlines, (outline) => weigh(outline, photo));
+  if (!sides) return WHOLE_PHOTO;
+  const rough = cornersOf(sides.map(({ ends }) => ends));
+  const corners = cornersOf(
+    sides.map(({ widened }, at) => widened(rough[at], rough[(at + 1) % 4])),
+  ).map(([x, y]) => [
+    clamp(x / photo.width, 0, 1),
+    clamp(y / photo.height, 0, 1),
+  ]) as Quad;
+  return isConvex(corners) ? corners : WHOLE_PHOTO;
 };
