@@ -16,7 +16,12 @@ const untranspiled = [
 const shared = {
   roots: ["<rootDir>/src", "<rootDir>/tests"],
   resolver: "react-native-worklets/jest/resolver.js",
-  moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
+  moduleNameMapper: {
+    "^@/(.*)$": "<rootDir>/src/$1",
+    "^@sqlite.org/": "<rootDir>/tests/support/sqliteWasm.ts",
+  },
+  // Looked up through the sandbox, it makes loops over pixels many times slower.
+  sandboxInjectedGlobals: ["Math"],
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: ["<rootDir>/tests/support/setup.ts"],
   transform: { "\\.mjs$": "babel-jest" },

@@ -1,33 +1,66 @@
 import { isUnspaced } from "@right-click/common/page/scripts";
-import MiniSearch from "minisearch";
+import startSqlite from "@sqlite.org/sqlite-wasm";
+import wasmBinary from "@sqlite.org/sqlite-wasm/sqlite3.wasm";
+import { fromByteArray, toByteArray } from "base64-js";
 
 import { termsOf } from "../search/terms";
 
-type Page = { id: string; text: string };
+type Page = { id: string; number: number; text: string };
 
 /** The start of a word any shorter would match nearly every page. */
 const SHORTEST_PREFIX = 3;
 
-/** An index of pages' words. A page that is given no text leaves it. */
-export const openTextIndex = async () => {
-  const index = new MiniSearch<Page>({
-    fields: ["text"],
-    tokenize: termsOf,
-    processTerm: (term) => term,
-    searchOptions: {
-      combineWith: "AND",
-      prefix: (term, at, terms) =>
-        isUnspaced(term) ||
-        (at === terms.length - 1 && term.length >= SHORTEST_PREFIX),
-    },
-  });
+/** In the worker's memory: the app stores what `save` gives. */
+const FILE = "/index";
+
+/** It holds no text, and takes the terms just as `termsOf` parts them. */
+const CREATE = `
+  CREATE VIRTUAL TABLE IF NOT EXISTS pages USING fts5(
+    terms, id UNINDEXED, number UNINDEXED,
+    content = '', contentless_delete = 1, contentless_unindexed = 1,
+    tokenize = "ascii tokenchars '.,'")`;
+const ADD = `
+  INSERT INTO pages (id, number, terms)
+  SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)`;
+const REMOVE = "DELETE FROM pages WHERE id IN (SELECT value FROM json_each(?))";
+const SEARCH = `
+  SELECT json_group_array(json_array(id, number) ORDER BY score) FROM (
+    SELECT id, number, min(rank) AS score FROM pages(?) GROUP BY id)`;
+
+const toMatch = (query: string) =>
+  termsOf(query)
+    .map((term, at, { length }) =>
+      isUnspaced(term) || (at === length - 1 && term.length >= SHORTEST_PREFIX)
+        ? `"${term}"*`
+        : `"${term}"`,
+    )
+    .join(" ") || '""';
+
+/**
+ * A full-text index of documents' pages, empty or as it was saved. What may be
+ * large crosses the bridge as one string, which the UI thread need not walk.
+ */
+export const openTextIndex = async ({ saved }: { saved?: string }) => {
+  const { capi, oo1 } = await startSqlite({ wasmBinary } as object);
+  if (saved) capi.sqlite3_js_posix_create_file(FILE, toByteArray(saved));
+  const database = new oo1.DB(FILE).exec(CREATE);
+  const run = (sql: string, items: unknown[]) =>
+    void database.exec(sql, { bind: [JSON.stringify(items)] });
+
   return {
-    update: async (pages: Page[]) => {
-      index.discardAll(pages.map(({ id }) => id).filter((id) => index.has(id)));
-      index.addAll(pages.filter(({ text }) => text));
-    },
-    /** The ids of the pages that hold every word, the best first. */
+    add: async (pages: Page[]) =>
+      run(
+        ADD,
+        pages.map(({ id, number, text }) => [
+          id,
+          number,
+          termsOf(text).join(" "),
+        ]),
+      ),
+    remove: async (ids: string[]) => run(REMOVE, ids),
+    /** JSON: `[id, page]` for each document with every word on a page, the best first. */
     search: async (query: string) =>
-      index.search(query).map(({ id }) => id as string),
+      database.selectValue(SEARCH, [toMatch(query)]) as string,
+    save: async () => fromByteArray(capi.sqlite3_js_db_export(database)),
   };
 };

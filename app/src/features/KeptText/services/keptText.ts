@@ -3,10 +3,12 @@ import { t } from "i18next";
 import compact from "lodash/compact";
 import once from "lodash/once";
 import range from "lodash/range";
+import { v4 as uuid } from "uuid";
 import { create } from "zustand";
 import { openTable } from "@/features/KeptText/services/table";
 import type {
   KeptDocument,
+  KeptIndex,
   PageSummary,
 } from "@/features/KeptText/services/types";
 import { type FileChange, followPath } from "@/files/changes";
@@ -20,28 +22,31 @@ const tableOf = <Value>(contents: string) =>
 
 const documents = tableOf<KeptDocument>("documents");
 const layouts = tableOf<PageLayout>("layouts");
-export const summaries = tableOf<PageSummary>("summaries");
+const summaries = tableOf<PageSummary>("summaries");
+const index = tableOf<KeptIndex>("index");
+
+/** Names what made the index. One made otherwise is not read, and is built anew. */
+const INDEX_KEY = "fts5-terms-1";
 
 const catalogue = new Map<string, KeptDocument>();
 
-/** `changedKeys` are the pages that the latest revision saved or dropped. */
-export const useKeptText = create(() => ({
-  revision: 0,
-  documentCount: 0,
-  changedKeys: [] as string[],
-}));
+export const useKeptText = create(() => ({ revision: 0, documentCount: 0 }));
 
-const publish = (changedKeys: string[] = []) =>
+const publish = () =>
   useKeptText.setState(({ revision }) => ({
     revision: revision + 1,
     documentCount: catalogue.size,
-    changedKeys,
   }));
 
-const keyOf = (id: string, pageNumber: number) => `${id}/${pageNumber}`;
+interface PageName {
+  id: string;
+  number: number;
+}
 
-const keysOf = ({ id, pageCount }: KeptDocument) =>
-  range(1, pageCount + 1).map((number) => keyOf(id, number));
+const keyOf = ({ id, number }: PageName) => `${id}/${number}`;
+
+export const pagesOf = ({ id, pageCount }: KeptDocument): PageName[] =>
+  range(1, pageCount + 1).map((number) => ({ id, number }));
 
 export const loadCatalogue = once(async () => {
   for (const document of compact(
@@ -53,6 +58,18 @@ export const loadCatalogue = once(async () => {
 
 export const documentById = (id: string) => catalogue.get(id);
 
+export const keptDocuments = () => [...catalogue.values()];
+
+export const keptIndex = async () => (await index.getMany([INDEX_KEY]))[0];
+
+/** The words of a text that is dropped must not outlive it in the stored index. */
+export const forgetIndex = () => index.clear();
+
+export const keepIndex = async (made: KeptIndex) => {
+  if (made.revisions.every(([id]) => catalogue.has(id)))
+    await index.set(INDEX_KEY, made);
+};
+
 export const keepDocument = async (document: KeptDocument) => {
   catalogue.set(document.id, document);
   await documents.set(document.id, document);
@@ -60,19 +77,20 @@ export const keepDocument = async (document: KeptDocument) => {
 };
 
 const drop = async (document: KeptDocument) => {
-  const keys = keysOf(document);
+  const keys = pagesOf(document).map(keyOf);
   catalogue.delete(document.id);
+  await forgetIndex();
   await summaries.remove(keys);
   await layouts.remove(keys);
   await documents.remove([document.id]);
-  publish(keys);
+  publish();
 };
 
 export const clearKeptText = async () => {
-  const keys = await summaries.keys();
   catalogue.clear();
-  for (const table of [summaries, layouts, documents]) await table.clear();
-  publish(keys);
+  for (const table of [index, summaries, layouts, documents])
+    await table.clear();
+  publish();
 };
 
 const findFile = (path: string) => statEntry(path).catch(() => undefined);
@@ -98,12 +116,12 @@ export const keptDocumentAt = async (path: string) => {
   return undefined;
 };
 
-/** By page, from the first. A page that has not been read has none. */
-export const keptSummaries = (document: KeptDocument) =>
-  summaries.getMany(keysOf(document));
+/** A page that has not been read has none. */
+export const summariesOf = (pages: PageName[]) =>
+  summaries.getMany(pages.map(keyOf));
 
-export const keptPage = async (id: string, pageNumber: number) => {
-  const [page] = await layouts.getMany([keyOf(id, pageNumber)]);
+export const keptPage = async (id: string, number: number) => {
+  const [page] = await layouts.getMany([keyOf({ id, number })]);
   if (!page) throw new Error(t("keptText.outdated"));
   return page;
 };
@@ -114,19 +132,19 @@ export const keepPage = async (
   page: PageLayout,
   summary: PageSummary,
 ) => {
-  const key = keyOf(id, page.number);
+  const key = keyOf({ id, number: page.number });
   await layouts.set(key, page);
   await summaries.set(key, summary);
-  publish([key]);
+  const document = catalogue.get(id);
+  if (document) await keepDocument({ ...document, revision: uuid() });
 };
 
 /** A move that copies gives the file a new date, though it is the same file. */
-const move = async (
-  document: KeptDocument,
-  path: string,
-  lastEventId?: string,
-) => {
-  const { modifiedAt } = (await findFile(path)) ?? document;
+const move = async (id: string, path: string, lastEventId?: string) => {
+  const file = await findFile(path);
+  const document = catalogue.get(id);
+  if (!document) return;
+  const { modifiedAt } = file ?? document;
   await keepDocument({ ...document, path, modifiedAt, lastEventId });
 };
 
@@ -135,10 +153,10 @@ export const followFiles = async (changes: FileChange[], eventId?: string) => {
   const rewritten = new Set(
     changes.flatMap((change) => (change.kind === "changed" ? change.path : [])),
   );
-  for (const document of [...catalogue.values()]) {
+  for (const document of keptDocuments()) {
     if (eventId && document.lastEventId === eventId) continue;
     const path = followPath(document.path, changes);
     if (!path || rewritten.has(path)) await drop(document);
-    else if (path !== document.path) await move(document, path, eventId);
+    else if (path !== document.path) await move(document.id, path, eventId);
   }
 };

@@ -8,6 +8,8 @@ export interface KeptDocument {
   modifiedAt: string | null;
   pageCount: number;
   engine: HealthReply["engine"];
+  /** New with each change to its text. */
+  revision?: string;
   /** The last move that it followed, which may be announced again after a kill. */
   lastEventId?: string;
 }
@@ -17,6 +19,12 @@ export interface PageSummary {
   text: string;
   doubtCount: number;
   hasFailed: boolean;
+}
+
+/** The search index, and the revision of each document that it holds. */
+export interface KeptIndex {
+  saved: string;
+  revisions: [id: string, revision: string][];
 }
 
 /** Async-storage is too small for this: 5 MB on web and 6 MB on Android. */

@@ -12,7 +12,8 @@ import {
   keepPage,
   keptDocumentAt,
   keptPage,
-  keptSummaries,
+  pagesOf,
+  summariesOf,
 } from "@/features/KeptText/services/keptText";
 import type {
   KeptDocument,
@@ -47,7 +48,7 @@ export const openReading = async (path: string) => {
     keptDocumentAt(path),
   ]);
   const id = kept?.id ?? uuid();
-  const keptSoFar = kept ? await keptSummaries(kept) : [];
+  const keptSoFar = kept ? await summariesOf(pagesOf(kept)) : [];
   const state = createStore<ReadingState>(() => ({
     summaries: keptSoFar,
     engine: kept?.engine,
@@ -84,7 +85,8 @@ export const openReading = async (path: string) => {
     });
     if (password !== undefined) return;
     const { size, modifiedAt } = file;
-    await keepDocument({ id, path, size, modifiedAt, pageCount, engine });
+    const document = { id, path, size, modifiedAt, pageCount, engine };
+    await keepDocument({ ...documentById(id), ...document });
     isKept = true;
   };
 

@@ -1,0 +1,17 @@
+import { readFileSync } from "node:fs";
+import { join } from "node:path";
+
+const build = join(
+  __dirname,
+  "../../../node_modules/@sqlite.org/sqlite-wasm/sqlite-wasm/jswasm/sqlite3",
+);
+
+/** The same SQLite through its classic script, loaded afresh as in a new worker. */
+export default () => {
+  jest.isolateModules(() => jest.requireActual(`${build}.js`));
+  // It would warn that Jest has no OPFS, which the index does not use.
+  globalThis.sqlite3ApiConfig = { warn: () => {} };
+  return globalThis.sqlite3InitModule({
+    wasmBinary: readFileSync(`${build}.wasm`),
+  });
+};
