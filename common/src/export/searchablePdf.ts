@@ -1,4 +1,4 @@
-import { PDFDocument } from "@cantoo/pdf-lib";
+import { degrees, PDFDocument, type PDFPage } from "@cantoo/pdf-lib";
 
 import { linesOf, wordsOf } from "../page/contents";
 import type { PageLayout } from "../page/layout";
@@ -16,15 +16,31 @@ export type SearchableSource =
   /** One for each of the pages, in their order. */
   | { pictures: Picture[] };
 
-const fromPictures = async (pages: PageLayout[], pictures: Picture[]) => {
+export type SearchableOptions = {
+  /** Turn each page so that its text stands up, instead of as in the source. */
+  isUpright?: boolean;
+};
+
+const turnUpright = (page: PDFPage, { rotation }: PageLayout) =>
+  page.setRotation(degrees((page.getRotation().angle + rotation) % 360));
+
+const fromPictures = async (
+  pages: PageLayout[],
+  pictures: Picture[],
+  { isUpright }: SearchableOptions,
+) => {
   const document = await PDFDocument.create({ updateMetadata: false });
   const write = createTextWriter(document);
   for (const [index, layout] of pages.entries()) {
     const page = await addPicturePage(document, pictures[index], layout);
     write(page, layout, linesOf(layout));
+    if (isUpright) turnUpright(page, layout);
   }
   return document.save({ objectsPerTick: Infinity });
 };
+
+const hasNewWords = (layout: PageLayout) =>
+  wordsOf(layout).some((word) => !word.isFromTextLayer);
 
 /** The words that the page's drawn text does not hold. */
 const undrawnLines = (layout: PageLayout) =>
@@ -36,17 +52,24 @@ const undrawnLines = (layout: PageLayout) =>
  * A page with anything new gets all its invisible text afresh: an older layer
  * was either not believed or has been corrected, and would double the words.
  */
-const fromPdf = (pages: PageLayout[], { pdf, password = "" }: PdfSource) => {
-  const changed = pages.filter((layout) =>
-    wordsOf(layout).some((word) => !word.isFromTextLayer),
+const fromPdf = (
+  pages: PageLayout[],
+  { pdf, password = "" }: PdfSource,
+  { isUpright }: SearchableOptions,
+) => {
+  const changed = pages.filter(
+    (layout) => hasNewWords(layout) || (isUpright && layout.rotation !== 0),
   );
   if (!changed.length) return pdf;
   return updatePdf(pdf, password, (document) => {
     const write = createTextWriter(document);
     return changed.map((layout) => {
       const page = document.getPage(layout.number - 1);
-      removeInvisibleText(page);
-      write(page, layout, undrawnLines(layout));
+      if (hasNewWords(layout)) {
+        removeInvisibleText(page);
+        write(page, layout, undrawnLines(layout));
+      }
+      if (isUpright) turnUpright(page, layout);
       return page.ref;
     });
   });
@@ -56,7 +79,8 @@ const fromPdf = (pages: PageLayout[], { pdf, password = "" }: PdfSource) => {
 export const toSearchablePdf = async (
   pages: PageLayout[],
   source: SearchableSource,
+  options: SearchableOptions = {},
 ): Promise<Uint8Array> =>
   "pdf" in source
-    ? fromPdf(pages, source)
-    : fromPictures(pages, source.pictures);
+    ? fromPdf(pages, source, options)
+    : fromPictures(pages, source.pictures, options);

@@ -55,6 +55,21 @@ test.each([false, true])(
   },
 );
 
+test.each([0, 90, 270])(
+  "turns a page upright when asked, from its own turn of %d°",
+  async (own) => {
+    const pdf = await makePdf(SHAPES, {
+      adjust: (page) => page.setRotation(degrees(own)),
+    });
+    const [width, height] = own ? [800, 600] : [600, 800];
+    const words = moved([run("word", 100, 100)], ([x, y]) => [y, height - x]);
+    const page = { ...pageOf(words, width, height), rotation: 90 };
+    const result = await toSearchablePdf([page], { pdf }, { isUpright: true });
+    expect(popplerCentre(result, "word")).toEqual([110, 105]);
+    expect(render(await toSearchablePdf([page], { pdf }))).toEqual(render(pdf));
+  },
+);
+
 test("any script can be copied out", async () => {
   const lines = [
     "Größe déjà €5",

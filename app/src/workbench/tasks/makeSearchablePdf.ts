@@ -1,5 +1,6 @@
 import {
   type Picture,
+  type SearchableOptions,
   toSearchablePdf,
 } from "@right-click/common/export/searchablePdf";
 import type { PageLayout } from "@right-click/common/page/layout";
@@ -8,7 +9,7 @@ import { type ByteSource, readAll, writeAll, type WriteBytes } from "../bytes";
 import { sniffFormat } from "../image/sniffFormat";
 import { picturesOf } from "../pdf/imageAsPdf";
 
-type Input = {
+type Input = SearchableOptions & {
   /** One PDF, or images whose pages follow one another. */
   sources: ByteSource[];
   password?: string;
@@ -16,13 +17,13 @@ type Input = {
   write: WriteBytes;
 };
 
-const makePdf = async ({ sources, password, pages }: Input) => {
+const makePdf = async ({ sources, password, pages, isUpright }: Input) => {
   const pictures: Picture[] = [];
   const sized: PageLayout[] = [];
   for (const source of sources) {
     const bytes = await readAll(source);
     if (sniffFormat(bytes) === "pdf")
-      return toSearchablePdf(pages, { pdf: bytes, password });
+      return toSearchablePdf(pages, { pdf: bytes, password }, { isUpright });
     for await (const { picture, size } of picturesOf(source.name, bytes)) {
       const page = pages[pictures.length];
       // A page that was not read has no size of its own, but must not be lost.
@@ -32,7 +33,7 @@ const makePdf = async ({ sources, password, pages }: Input) => {
       pictures.push(picture);
     }
   }
-  return toSearchablePdf(sized, { pictures });
+  return toSearchablePdf(sized, { pictures }, { isUpright });
 };
 
 export const makeSearchablePdf = async (input: Input) =>

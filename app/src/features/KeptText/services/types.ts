@@ -19,6 +19,8 @@ export interface PageSummary {
   text: string;
   doubtCount: number;
   hasFailed: boolean;
+  /** Its text lies sideways or upside down. */
+  isTurned?: boolean;
 }
 
 /** The search index, and the revision of each document that it holds. */

@@ -31,6 +31,7 @@ const FORMAT_ICONS: Record<FormatName, IconName> = {
   md: "language-markdown-outline",
   csv: "table-arrow-right",
   pdf: "file-find-outline",
+  uprightPdf: "file-rotate-right-outline",
 };
 
 const styles = StyleSheet.create({ menu: { padding: 8 } });
@@ -55,11 +56,18 @@ const openMenu = (label: string, items: Item[], anchor?: Point) =>
     ),
   });
 
+const formatsFor = ({ state }: Reading) =>
+  FORMAT_NAMES.filter(
+    (format) =>
+      format !== "uprightPdf" ||
+      state.getState().summaries.some((page) => page?.isTurned),
+  );
+
 export const openExports = (reading: Reading, anchor?: Point) =>
   openMenu(
     t("ocr.export"),
     [
-      ...FORMAT_NAMES.map((format) => ({
+      ...formatsFor(reading).map((format) => ({
         icon: FORMAT_ICONS[format],
         label: t(`ocr.saveAs.${format}`),
         run: () => runOnFile(reading.file.path, format),

@@ -23,31 +23,34 @@ interface Format {
   ) => Content;
 }
 
-export const FORMAT_NAMES = ["txt", "md", "csv", "pdf"] as const;
+export const FORMAT_NAMES = ["txt", "md", "csv", "pdf", "uprightPdf"] as const;
 export type FormatName = (typeof FORMAT_NAMES)[number];
 
 /** As the result screen shows it: in paragraphs, or with the page's line breaks. */
 export const plainText = (pages: PageLayout[]) =>
   toText(pages, { keepLineBreaks: settings.get().keepLineBreaks });
 
+const searchablePdf = (isUpright: boolean): Format => ({
+  ending: "-searchable.pdf",
+  write:
+    (pages, { file, state }, signal) =>
+    async (write) => {
+      const sources = [await fileSource(file.path)];
+      const { password } = state.getState();
+      await runTask(
+        "makeSearchablePdf",
+        { sources, password, pages, isUpright, write },
+        signal,
+      );
+    },
+});
+
 const formats: Record<FormatName, Format> = {
   txt: { ending: ".txt", write: (pages) => `${plainText(pages)}\n` },
   md: { ending: ".md", write: toMarkdown },
   csv: { ending: ".csv", write: toCsv },
-  pdf: {
-    ending: "-searchable.pdf",
-    write:
-      (pages, { file, state }, signal) =>
-      async (write) => {
-        const sources = [await fileSource(file.path)];
-        const { password } = state.getState();
-        await runTask(
-          "makeSearchablePdf",
-          { sources, password, pages, write },
-          signal,
-        );
-      },
-  },
+  pdf: searchablePdf(false),
+  uprightPdf: searchablePdf(true),
 };
 
 /** Saves a file's text beside it, corrections included. Gives the new path. */

@@ -9,13 +9,14 @@ import {
 import type { Block, Cell, PageLayout } from "@right-click/common/page/layout";
 import type { Point, Quad } from "@right-click/common/page/words";
 import clamp from "lodash/clamp";
+import cloneDeepWith from "lodash/cloneDeepWith";
 import minBy from "lodash/minBy";
 import { isInRange, type WordRange } from "@/features/Ocr/services/pageText";
 
 /** Two opposite corners. */
 export type Region = [Point, Point];
 
-/** The page turned so that its text stands up. Only its words' boxes are moved. */
+/** The page turned so that its text stands up. */
 export const standUpright = (page: PageLayout): PageLayout => {
   const { width, height, rotation } = page;
   if (rotation === 0) return page;
@@ -24,7 +25,10 @@ export const standUpright = (page: PageLayout): PageLayout => {
     return rotation === 90 ? [height - y, x] : [y, width - x];
   };
   return {
-    ...mapWords(page, (word) => ({ ...word, box: word.box.map(turn) as Quad })),
+    ...(cloneDeepWith(page, (value: Quad, key) =>
+      key === "box" ? value.map(turn) : undefined,
+    ) as PageLayout),
+    rotation: 0,
     ...(rotation !== 180 && { width: height, height: width }),
   };
 };

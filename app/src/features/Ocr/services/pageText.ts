@@ -91,4 +91,5 @@ export const summarise = (page: PageLayout): PageSummary => ({
   text: piecesOfPage(page).join(""),
   doubtCount: wordsOf(page).filter(isDoubtful).length,
   hasFailed: page.failure !== undefined,
+  isTurned: page.rotation !== 0,
 });

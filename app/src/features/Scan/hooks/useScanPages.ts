@@ -26,6 +26,8 @@ const without = (pages: ScanPage[], page: ScanPage) =>
 export const useScanPages = () => {
   const [pages, setPages] = useState<ScanPage[]>([]);
   const [chosenUri, choose] = useState<string>();
+  /** Every photo that was picked, those removed or retaken included. */
+  const [picked] = useState<string[]>([]);
   const current = pages.find(({ uri }) => uri === chosenUri) ?? pages.at(-1);
   const index = current ? pages.indexOf(current) : -1;
 
@@ -37,7 +39,9 @@ export const useScanPages = () => {
   const { mutate: capture, isPending: isCapturing } = useMutation({
     onError: showError,
     mutationFn: async ({ pick, replaced }: Capture) => {
-      for (const uri of await pick()) {
+      const uris = await pick();
+      picked.push(...uris);
+      for (const uri of uris) {
         const page = await toScanPage(uri).catch(showError);
         if (!page) continue;
         if (replaced) replace(replaced, page);
@@ -49,6 +53,7 @@ export const useScanPages = () => {
 
   return {
     pages,
+    picked,
     current,
     index,
     isCapturing,

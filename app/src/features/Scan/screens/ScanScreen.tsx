@@ -12,6 +12,7 @@ import { showToast } from "@/common/toast/toast";
 import { CornerFrame } from "@/features/Scan/components/CornerFrame";
 import { PageStrip } from "@/features/Scan/components/PageStrip";
 import { PageTools } from "@/features/Scan/components/PageTools";
+import { usePhotoCleanup } from "@/features/Scan/hooks/usePhotoCleanup";
 import { useScanPages } from "@/features/Scan/hooks/useScanPages";
 import { choosePhotos, takePhoto } from "@/features/Scan/services/photos";
 import { prepareSaving } from "@/features/Scan/services/saveScan";
@@ -31,6 +32,8 @@ export const ScanScreen = ({ route }: ScreenProps<Selection>) => {
   const { pages, current, capture, isCapturing } = scan;
   const { job, result, isBusy, start } = useJobRunner<string>();
   const leave = useEffectEvent(useDiscardGuard(pages.length > 0 && !isBusy));
+
+  usePhotoCleanup(scan.picked, job?.id);
 
   useEffect(() => {
     if (result) leave();

@@ -6,6 +6,7 @@ import {
   requestCameraPermissionsAsync,
 } from "expo-image-picker";
 import { t } from "i18next";
+import { platformFiles } from "@/files/volumes/platformFiles";
 import { type Bytes, bytesSource } from "@/workbench/bytes";
 import { runTask, type TaskResult } from "@/workbench/runTask";
 
@@ -26,6 +27,10 @@ export const toScanPage = async (uri: string): Promise<ScanPage> => ({
   uri,
   ...(await runTask("inspectPhoto", { source: await loadPhoto(uri) })),
 });
+
+/** Removes the picker's copies from the cache. */
+export const discardPhotos = (uris: string[]) =>
+  Promise.allSettled(uris.map((uri) => platformFiles.discardPicked(uri)));
 
 const urisOf = ({ assets }: ImagePickerResult) =>
   (assets ?? []).map(({ uri }) => uri);

@@ -2,6 +2,7 @@ import type { PageLayout } from "@right-click/common/page/layout";
 import dayjs from "dayjs";
 import { t } from "i18next";
 import { drainInLanes } from "@/features/Ocr/services/lanes";
+import { standUpright } from "@/features/Ocr/services/pageGeometry";
 import { readPart } from "@/features/Ocr/services/parts";
 import { openReading } from "@/features/Ocr/services/reading";
 import {
@@ -11,7 +12,6 @@ import {
 } from "@/features/Scan/services/photos";
 import { saveFile } from "@/files/output";
 import type { Task } from "@/files/types";
-import { platformFiles } from "@/files/volumes/platformFiles";
 import { remoteTools } from "@/remote/remoteTools";
 import type { ByteSource } from "@/workbench/bytes";
 import { runTask } from "@/workbench/runTask";
@@ -69,20 +69,17 @@ export const prepareSaving = ({ pages, folder, isSearchable }: Scan) => {
       (write) =>
         runTask(
           "makeSearchablePdf",
-          { sources, pages: layouts, write },
+          { sources, pages: layouts, isUpright: true, write },
           signal,
         ),
       { signal },
-    );
-    await Promise.allSettled(
-      pages.map(({ uri }) => platformFiles.discardPicked(uri)),
     );
     if (!health) return path;
 
     // Kept like any reading, so that the Browser's search finds the scan at once.
     const reading = await openReading(path);
     await reading.begin(layouts.length, health.engine);
-    for (const layout of layouts) await reading.savePage(layout);
+    for (const layout of layouts) await reading.savePage(standUpright(layout));
     return path;
   };
 };
