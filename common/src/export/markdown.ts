@@ -1,6 +1,6 @@
 import type { Block, PageLayout, Table } from "../page/layout";
 import { BULLET } from "../page/listMarkers";
-import { cellTexts, joinBlocks, joinLines } from "./text";
+import { areListItems, cellTexts, joinBlocks, joinLines } from "./text";
 
 /** Signs that would act as markup where they stand; "snake_case" is safe. */
 const INLINE_MARKUP =
@@ -41,4 +41,4 @@ const writeBlock = (block: Block): string => {
 };
 
 export const toMarkdown = (pages: PageLayout[]): string =>
-  `${joinBlocks(pages, writeBlock)}\n`;
+  `${joinBlocks(pages, writeBlock, areListItems)}\n`;

@@ -1,3 +1,4 @@
+import { angleOf, centreOf, heightOf, turnBy } from "../page/geometry";
 import type { Block, Line, PageLayout, Table } from "../page/layout";
 import { meetWithoutSpace } from "../page/scripts";
 import type { Word } from "../page/words";
@@ -8,7 +9,7 @@ export type TextOptions = {
 };
 
 const LINE_END_HYPHEN = /[-‐¬\u00ad]$/;
-const DASH_ON_A_WORD = /\S[-‐–—]$/;
+const DASH_ON_A_WORD = /[^\s-][-‐–—]+$/;
 
 export const lineText = ({ words }: { words: Word[] }): string =>
   words
@@ -49,20 +50,42 @@ export const blockText = (block: Block, options: TextOptions = {}): string => {
     : joinLines(block.lines);
 };
 
-/** Writes each block, with an empty line between all but a list's items. */
+const loneLineOf = (block?: Block) =>
+  block?.type === "paragraph" && block.lines.length === 1
+    ? block.lines[0].box
+    : undefined;
+
+/** Whether two blocks are single lines with no white between, as in an address. */
+export const areStacked = (above: Block | undefined, below: Block): boolean => {
+  const [upper, lower] = [above, below].map(loneLineOf);
+  if (!upper || !lower) return false;
+  const level = turnBy(-angleOf(upper));
+  const step = level(centreOf(lower))[1] - level(centreOf(upper))[1];
+  return step > 0 && step < 0.8 * (heightOf(upper) + heightOf(lower));
+};
+
+export const areListItems = (above: Block, below: Block): boolean =>
+  above.type === "listItem" && below.type === "listItem";
+
+/** Writes each block, with an empty line between those that are not close. */
 export const joinBlocks = (
   pages: PageLayout[],
   write: (block: Block) => string,
+  areClose: (above: Block, below: Block) => boolean,
 ): string =>
   pages
     .flatMap((page) => page.blocks)
-    .map((block) => ({ isItem: block.type === "listItem", text: write(block) }))
+    .map((block) => ({ block, text: write(block) }))
     .filter(({ text }) => text.trim())
-    .map(({ isItem, text }, index, written) => {
+    .map(({ block, text }, index, written) => {
       if (index === 0) return text;
-      return (isItem && written[index - 1].isItem ? "\n" : "\n\n") + text;
+      return (areClose(written[index - 1].block, block) ? "\n" : "\n\n") + text;
     })
     .join("");
 
 export const toText = (pages: PageLayout[], options?: TextOptions): string =>
-  joinBlocks(pages, (block) => blockText(block, options));
+  joinBlocks(
+    pages,
+    (block) => blockText(block, options),
+    (above, below) => areListItems(above, below) || areStacked(above, below),
+  );

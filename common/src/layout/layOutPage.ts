@@ -8,6 +8,7 @@ import { toParagraphs } from "./blocks/paragraphs";
 import { splitIntoColumns } from "./columns/columns";
 import { splitByDirection } from "./level/directions";
 import { straighten } from "./level/straighten";
+import { findLineNumbers } from "./lineNumbers";
 import { lowest } from "./lists";
 import { attachDropCapitals } from "./phrases/dropCapitals";
 import { toPhrases } from "./phrases/phrases";
@@ -20,13 +21,17 @@ const toDrafts = (runs: Span[][]): Draft[] => {
   straighten(runs);
   const pieces = attachDropCapitals(toPhrases(runs));
   const prose = findProse(pieces);
-  return splitIntoColumns(pieces, prose)
+  const margins = findLineNumbers(pieces, prose);
+  const numbers = new Set(margins.flat());
+  const body = pieces.filter((piece) => !numbers.has(piece));
+  return splitIntoColumns(body, prose)
     .flatMap((column) => splitOffTables(toRows(column), prose))
     .flatMap((stretch): Draft[] =>
       "grid" in stretch
         ? [stretch]
         : toParagraphs(stretch.rows, prose).map((lines) => ({ lines })),
-    );
+    )
+    .concat(margins.map((lines) => ({ lines })));
 };
 
 /** Text that reads another way comes first if it heads the page, else last. */

@@ -18,6 +18,10 @@ export const endsSentence = (text: string): boolean =>
 export const isFigure = (text: string): boolean =>
   /\d/.test(text) && text.replace(/[\d\s!-/:-@€£¥–—−]/g, "").length <= 2;
 
+/** As in "Invoice no: 12". */
+export const startsWithLabel = (text: string): boolean =>
+  /^[A-Z][^:,]{0,20}[:：] ?\S/.test(text);
+
 export const startsListItem = (text: string): boolean =>
   BULLET.test(text) || ORDINAL.test(text);
 

@@ -1,4 +1,4 @@
-import { blockText } from "../../src/export/text";
+import { blockText, toText } from "../../src/export/text";
 import { pageOf, run, typed } from "../support/pages";
 
 const blocksOf = (runs) =>
@@ -40,11 +40,20 @@ The fourth comes after a gap.`);
   ]);
 });
 
-test("an address keeps its lines", () => {
-  const lines = ["Acme Trading Ltd", "12 High Street", "London N1 4AB"];
-  expect(blocksOf(typed(lines.join("\n"))).map(([, text]) => text)).toEqual(
-    lines,
-  );
+test.each([
+  ["an address", "Acme Trading Ltd\n12 High Street\nLondon N1 4AB"],
+  ["a telephone number", "Acme Trading Ltd\n(202) 555-0100"],
+  [
+    "fields of one width",
+    "TAX ID NO : 000181747712 A\nINVOICE NO : 18418/102/T02\nCASHIER NO : 12 TILL 4 AM",
+  ],
+  [
+    "a centred address",
+    "CORNER MART TRADING COMPANY\nUNIT 12 OLD MARKET SQUARE N\n          LEEDS\nOPEN EVERY DAY FROM 8 TO 20",
+  ],
+])("%s keeps its lines, with no empty ones between", (_kind, drawing) => {
+  const page = pageOf(typed(drawing));
+  expect(toText([page])).toBe(drawing.replace(/^ +/gm, ""));
 });
 
 test("bullets and numbers make list items, not a table", () => {

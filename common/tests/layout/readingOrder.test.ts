@@ -109,15 +109,26 @@ HAPPENED TO ALL     A LARGE BAND OF
   ]);
 });
 
-test("line numbers stay out of the text", () => {
-  const page = typed(`
-1     The witness said that she had left
-2     the office at six and had walked to
-3     the station, where she met a friend
-4     who had been waiting for her there
-5     since the early afternoon.`);
-  expect(read(page).at(-1)).toMatch(/^The witness \D+ afternoon\.$/);
-});
+const TESTIMONY = [
+  "The witness said that she had left",
+  "the office at six and had walked to",
+  "the station, where she met a friend",
+  "who had been waiting for her there",
+  "since the early afternoon.",
+];
+
+test.each([1, 2])(
+  "line numbers follow the text of %d columns, each margin as one block",
+  (count) => {
+    const lines = TESTIMONY.map((line, at) =>
+      `${at + 1}    ${line}`.padEnd(44).repeat(count),
+    );
+    expect(read(typed(lines.join("\n")))).toEqual([
+      ...Array(count).fill(TESTIMONY.join(" ")),
+      ...Array(count).fill("1 2 3 4 5"),
+    ]);
+  },
+);
 
 test("vertical Japanese reads from right to left", () => {
   const columns = [

@@ -81,6 +81,17 @@ Salt     5.40     6.80`)[0][1],
   ).toEqual(["Coal", "1,200.50", "1,480.00"]);
 });
 
+test("a header below the top of a table is parted too", () => {
+  expect(
+    tablesIn(`
+Bill     1042
+Till        7
+Item      Qty    Price Amount
+Coal        2     4.70   9.40
+Salt        1     1.20   1.20`)[0][2],
+  ).toEqual(["Item", "Qty", "Price", "Amount"]);
+});
+
 test("text between two tables parts them", () => {
   const table = "Coal      12      14\nSalt       5       6";
   expect(

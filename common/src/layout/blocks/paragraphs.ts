@@ -18,6 +18,7 @@ import {
   isInCapitals,
   startsInLowerCase,
   startsListItem,
+  startsWithLabel,
   wordCount,
 } from "../wording";
 
@@ -58,6 +59,11 @@ const startsBullet = (line: Piece, paragraph: Piece[]) =>
     startsListItem(paragraph[0].text) ||
     endsSentence(lastOf(paragraph).text));
 
+/** Two centred lines of one width look justified, until the lines around them are seen. */
+const isAmongCentred = (line: Piece, around: Piece[]) =>
+  around.every((other) => areCentred(line, other)) &&
+  around.some((other) => Math.abs(other.left - line.left) > 2 * line.size);
+
 const startsParagraph = (
   line: Piece,
   paragraph: Piece[],
@@ -68,7 +74,9 @@ const startsParagraph = (
   const previous = lastOf(paragraph);
   const hasEnded = endsSentence(previous.text);
   const shift = (line.left - previous.left) / line.size;
-  const isCentred = areCentred(line, previous) && Math.abs(shift) > 1;
+  const isCentred =
+    areCentred(line, previous) &&
+    (Math.abs(shift) > 1 || isAmongCentred(line, around));
   const margins = extentOf(around);
   const room = isCentred
     ? lengthOf(margins) - lengthOf(previous)
@@ -77,7 +85,10 @@ const startsParagraph = (
   const wouldFit = room > firstWordWidth(line) + line.size;
   if (startsListItem(line.text))
     return wouldFit || hasEnded || startsListItem(paragraph[0].text);
-  if (/\S[-¬]$/.test(previous.text)) return false;
+  if (/[^\s-][-¬]$/.test(previous.text)) return false;
+  const isAfterField =
+    startsWithLabel(previous.text) || !hasLowerCase(previous.text);
+  if (isAfterField && startsWithLabel(line.text)) return true;
   if (prose.get(line)?.isCallout && prose.get(line) === prose.get(previous))
     return hasEnded;
   if (startsInLowerCase(line.text) && !hasEnded && wordCount(previous) > 2) {

@@ -121,11 +121,6 @@ export const formsRows = (
   return bands.length >= 3 && shareOf(bands, isRow) > 0.7;
 };
 
-const isLineNumbering = (bank: Piece[]) =>
-  bank.length >= 5 &&
-  shareOf(pairsOf(bank), ([a, b]) => Number(b.text) - Number(a.text) === 1) >
-    0.6;
-
 /**
  * How strongly a channel parts columns that are read one after the other; 0
  * when it lies between the cells of rows.
@@ -148,7 +143,6 @@ export const gutterStrength = (
   const isCallout = (bank: Piece[]) =>
     bank.every((piece) => prose.get(piece)?.isCallout);
   if (isBulleted(right) || banks.some(isCallout)) return lines;
-  if (shares[1] > 0.5 && isLineNumbering(left)) return 1;
   // What stands beside prose belongs to it only if it keeps to its baselines.
   const longest = highest(
     banks.flat(),

@@ -13,6 +13,15 @@ type TableLine = {
 
 const HEADER_LINES = 2;
 
+const countFigures = (row?: Row) =>
+  row?.pieces.filter(({ text }) => isFigure(text)).length ?? 0;
+
+/** A header stands at the top, or further down where the figures start. */
+const mayBeHeader = (rows: Row[], index: number) =>
+  index < HEADER_LINES ||
+  (!/\d/.test(joinPieces(rows[index].pieces).text) &&
+    countFigures(rows[index + 1]) > 1);
+
 const carriesOn = (above: Piece, below: Piece) =>
   startsInLowerCase(below.text) ||
   /^[(&]/.test(below.text) ||
@@ -67,9 +76,7 @@ const isWrapped = (
 const measureRowPitch = (rows: Row[]) => {
   const steps = pairsOf(rows);
   const pitchOf = ([a, b]: [Row, Row]) => b.y - a.y;
-  const toFigures = steps.filter(([, row]) =>
-    row.pieces.some(({ text }) => isFigure(text)),
-  );
+  const toFigures = steps.filter(([, row]) => countFigures(row));
   return toFigures.length > 1
     ? median(toFigures.map(pitchOf))
     : quantile(steps.map(pitchOf), 0.8);
@@ -78,7 +85,7 @@ const measureRowPitch = (rows: Row[]) => {
 /** The table's rows, each with its cells, each with its lines. */
 export const toGrid = (rows: Row[], columns: Extent[]): Piece[][][] => {
   const lines = rows
-    .map((row, index) => cutAtColumns(row, columns, index < HEADER_LINES))
+    .map((row, index) => cutAtColumns(row, columns, mayBeHeader(rows, index)))
     .map((row): TableLine => ({
       row,
       cells: toCells(row, columns).map((pieces) =>

@@ -3,6 +3,8 @@ import { EDITOR_HEIGHT } from "@/features/Ocr/hooks/useTextScroll";
 import { inks } from "@/features/Ocr/styles/inks";
 import { makeStyles } from "@/hooks/makeStyles";
 
+const BLOCK_GAP = 12;
+
 export const useTextStyles = makeStyles(({ colors, layout }) => {
   const body = {
     color: colors.onSurface,
@@ -16,11 +18,12 @@ export const useTextStyles = makeStyles(({ colors, layout }) => {
     end: { height: EDITOR_HEIGHT },
     notice: { padding: 12, paddingBottom: 0 },
     page: {
-      gap: 12,
+      gap: BLOCK_GAP,
       paddingHorizontal: layout.padding + 4,
       paddingTop: 16,
       paddingBottom: 8,
     },
+    stacked: { marginTop: -BLOCK_GAP },
     pageTitle: { flexDirection: "row", alignItems: "center", gap: 12 },
     rule: { flex: 1, height: 1, backgroundColor: colors.outlineVariant },
     quiet: { color: colors.onSurfaceVariant },

@@ -15,12 +15,15 @@ import { settings } from "@/storage/settings";
 interface BlockTextProps extends Marking {
   page: PageLayout;
   block: Block;
+  /** A line straight under another, with no gap between them. */
+  isStacked: boolean;
   reveal: Reveal;
 }
 
 export const BlockText = ({
   page,
   block,
+  isStacked,
   reveal,
   ...marking
 }: BlockTextProps) => {
@@ -41,7 +44,7 @@ export const BlockText = ({
   }, [focus, share, reveal]);
 
   return (
-    <View ref={frame} collapsable={false}>
+    <View ref={frame} collapsable={false} style={isStacked && styles.stacked}>
       {block.type === "table" ? (
         <TableText table={block} {...marking} />
       ) : (

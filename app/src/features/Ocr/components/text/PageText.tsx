@@ -1,3 +1,4 @@
+import { areStacked } from "@right-click/common/export/text";
 import type { PageLayout } from "@right-click/common/page/layout";
 import { memo, useMemo } from "react";
 import { useTranslation } from "react-i18next";
@@ -45,6 +46,7 @@ const Blocks = ({
     <BlockText
       key={at}
       {...{ page, block, reveal, focus, marksOf }}
+      isStacked={areStacked(page.blocks[at - 1], block)}
       onChoose={(kind, range) =>
         view.focusOn({ kind, pageNumber: page.number, ...range })
       }
