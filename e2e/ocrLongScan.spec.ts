@@ -24,8 +24,8 @@ test("ocr: a 100-page scan becomes a searchable PDF, cancelled and resumed once"
 
   letGo();
   await app.button("Resume").click();
-  await app.button("Save or share").click();
-  await page.getByRole("menuitem", { name: "Save as searchable PDF" }).click();
+  await app.button("Save or Share").click();
+  await page.getByRole("menuitem", { name: "Save as Searchable PDF" }).click();
   await page.getByText("Saved “ledger-searchable.pdf”").waitFor();
   const pdf = await app.readBytes("ledger-searchable.pdf");
   expect(pdfPages(pdf)).toHaveLength(100);

@@ -19,7 +19,7 @@ test("ocr: a financial table pastes into a spreadsheet as cells", async ({
   await app.run("accounts.png", "Extract Text");
   await expect(page.getByRole("cell")).toHaveText(ROWS.flat());
   await app.expectAccessible();
-  await app.button("Copy table").click();
+  await app.button("Copy Table").click();
   await expect
     .poll(() => clipboardOf(page))
     .toBe(ROWS.map((row) => row.join("\t")).join("\n"));

@@ -26,11 +26,11 @@ test("Scan saves photos as one searchable PDF, in the user's order and crop", as
 
   await app.start();
   await app.run(null, "Scan");
-  await take("Take photo", "Second page");
-  await take("Add page", "A mistake");
+  await take("Take Photo", "Second page");
+  await take("Add Page", "A mistake");
   await expect(thumbnails).toHaveCount(2);
   await app.button("Remove").click();
-  await take("Add page", "Heading\n\n\n\nFootnote");
+  await take("Add Page", "Heading\n\n\n\nFootnote");
   await expect(thumbnails).toHaveCount(2);
   await app.button("Earlier").click();
   await app.expectAccessible();

@@ -9,10 +9,10 @@ test("a server that does not answer leads to its setting", async ({
   await page.route("**/health", (route) => route.abort());
   await app.run("note.png", "Extract Text");
   await expect(page.getByText("The server is not answering")).toBeVisible();
-  await app.button("Server settings").click();
+  await app.button("Server Settings").click();
 
   await page.unroute("**/health");
-  await app.button("Test connection").click();
+  await app.button("Test Connection").click();
   await expect(page.getByText("Connected.")).toBeVisible();
   await app.expectAccessible();
   await app.button("Save").click();
@@ -26,7 +26,7 @@ test("a pairing link sets the token once the user agrees, and leaves the address
 }) => {
   await page.goto("/#pair?token=abc123");
   const probe = page.waitForRequest("**/health");
-  await app.button("Use server").click();
+  await app.button("Use Server").click();
   expect((await probe).headers().authorization).toBe("Bearer abc123");
   expect(page.url()).not.toContain("abc123");
 });

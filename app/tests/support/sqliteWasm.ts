@@ -9,8 +9,6 @@ const build = join(
 /** The same SQLite through its classic script, loaded afresh as in a new worker. */
 export default () => {
   jest.isolateModules(() => jest.requireActual(`${build}.js`));
-  // It would warn that Jest has no OPFS, which the index does not use.
-  globalThis.sqlite3ApiConfig = { warn: () => {} };
   return globalThis.sqlite3InitModule({
     wasmBinary: readFileSync(`${build}.wasm`),
   });

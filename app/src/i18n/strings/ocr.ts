@@ -12,11 +12,11 @@ export const ocr = defineStrings({
     side: "Show",
     options: "Text options",
     paragraphs: "Paragraphs",
-    lineBreaks: "Original line breaks",
+    lineBreaks: "Original Line Breaks",
     doubts_one: "{{count}} word to check",
     doubts_other: "{{count}} words to check",
     placeOf: "{{number}} of {{total}}",
-    export: "Save or share",
+    export: "Save or Share",
     saveAs: {
       txt: "Save as .txt",
       md: "Save as .md",
@@ -25,8 +25,8 @@ export const ocr = defineStrings({
       uprightPdf: "Save as Searchable PDF, Turned Upright",
     },
     share: "Share",
-    shareText: "Share text",
-    copyAll: "Copy all",
+    shareText: "Share Text",
+    copyAll: "Copy All",
     copied: "Copied “{{text}}”",
     butUnread_one: "{{message}}. {{count}} page could not be read.",
     butUnread_other: "{{message}}. {{count}} pages could not be read.",
@@ -41,7 +41,7 @@ export const ocr = defineStrings({
     nothing: {
       title: "Nothing to read here",
       message: "Text can be read from PDFs and images.",
-      choose: "Choose files",
+      choose: "Choose Files",
     },
     page: {
       title: "Page",
@@ -59,7 +59,7 @@ export const ocr = defineStrings({
     },
     table: {
       size: "Table, {{rows}} × {{columns}}",
-      copy: "Copy table",
+      copy: "Copy Table",
       copied: "Table copied. Paste it into a spreadsheet.",
     },
     find: {

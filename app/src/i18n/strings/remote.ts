@@ -12,9 +12,9 @@ export const remote = defineStrings({
     tokenHint: "Needed when the server is on another device. Never synced.",
     badToken: "A token has no spaces or accents",
     notSet: "No address set",
-    test: "Test connection",
+    test: "Test Connection",
     saved: "Server saved",
-    openSettings: "Server settings",
+    openSettings: "Server Settings",
     connected: {
       "pp-ocrv6": "Connected. The server reads with PP-OCRv6.",
       tesseract: "Connected. The server reads with its built-in engine.",
@@ -23,7 +23,7 @@ export const remote = defineStrings({
       title: "Use this server?",
       message:
         "Files that you read or cut out will be sent to {{address}}. Continue only if that server is yours.",
-      confirm: "Use server",
+      confirm: "Use Server",
       badLink:
         "This pairing link is incomplete. Copy it again from the server.",
     },

@@ -23,9 +23,12 @@ const ADD = `
   INSERT INTO pages (id, number, terms)
   SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)`;
 const REMOVE = "DELETE FROM pages WHERE id IN (SELECT value FROM json_each(?))";
+/** Words that are on thousands of pages tell none apart, so those go unranked. */
 const SEARCH = `
   SELECT json_group_array(json_array(id, number) ORDER BY score) FROM (
-    SELECT id, number, min(rank) AS score FROM pages(?) GROUP BY id)`;
+    SELECT id, number,
+      min(iif((SELECT count(*) FROM pages(?1)) > 2000, rowid, rank)) AS score
+    FROM pages(?1) GROUP BY id)`;
 
 const toMatch = (query: string) =>
   termsOf(query)
@@ -41,6 +44,8 @@ const toMatch = (query: string) =>
  * large crosses the bridge as one string, which the UI thread need not walk.
  */
 export const openTextIndex = async ({ saved }: { saved?: string }) => {
+  // It would warn that it cannot use OPFS, which the index does not need.
+  Object.assign(globalThis, { sqlite3ApiConfig: { warn: () => {} } });
   const { capi, oo1 } = await startSqlite({ wasmBinary } as object);
   if (saved) capi.sqlite3_js_posix_create_file(FILE, toByteArray(saved));
   const database = new oo1.DB(FILE).exec(CREATE);
