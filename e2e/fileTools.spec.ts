@@ -18,6 +18,7 @@ test("names, contents, trees and checksums reach the clipboard", async ({
     "Code/.env": "",
     "long.txt": long,
     "windows.txt": Buffer.from("\ufeffaño €", "utf16le"),
+    "ansi.csv": Buffer.from("Mu\xf1oz;12 \x80", "latin1"),
   });
 
   await app.run("long.txt", "Copy Name");
@@ -25,6 +26,8 @@ test("names, contents, trees and checksums reach the clipboard", async ({
 
   await app.run("windows.txt", "Copy Contents");
   await expectCopied(page, "año €");
+  await app.run("ansi.csv", "Copy Contents");
+  await expectCopied(page, "Muñoz;12 €");
   await app.run("long.txt", "Copy Contents");
   await expect(page.getByText("limit of 1 MB")).toBeVisible();
 

@@ -1,19 +1,16 @@
 import { chardet } from "jschardet";
 
-/** The detector calls both of these "UTF-16", which a decoder takes for the first. */
 const BYTE_ORDER_MARKS: Partial<Record<string, string>> = {
   "255,254": "utf-16le",
   "254,255": "utf-16be",
 };
 
-/** UTF-8, and what Windows saves as "ANSI" in each part of the world. */
-const ENCODINGS = [
-  "utf-8",
-  "windows-1252",
-  "windows-1250",
+const WESTERN = "windows-1252";
+
+/** What Windows saves as "ANSI" where the alphabet is another. */
+const OTHER_CODE_PAGES = [
   "windows-1251",
   "windows-1253",
-  "windows-1254",
   "windows-1255",
   "windows-1256",
   "shift_jis",
@@ -22,17 +19,31 @@ const ENCODINGS = [
   "euc-kr",
 ];
 
-/** Throws for bytes that are not text. */
-export const decodeText = (bytes: Uint8Array, { isCut = false } = {}) => {
-  const encoding =
-    BYTE_ORDER_MARKS[bytes.subarray(0, 2).join()] ??
-    chardet.detect(bytes, {
-      includeEncodings: ENCODINGS,
-      maxBytes: bytes.length + 1,
-    }).encoding;
-  if (!encoding) throw new TypeError("The file is not text");
-  // Streaming forgives a last character that is cut in two.
-  return new TextDecoder(encoding, { fatal: true }).decode(bytes, {
-    stream: isCut,
+/** Western text seldom has four different accents or signs in a row. */
+const ANOTHER_ALPHABET = /(?:(\P{ASCII})(?!\1)){4}/u;
+
+/** Asked about every file, the detector takes one short Western text in five for another. */
+const decodeAnsi = (bytes: Uint8Array) => {
+  const text = new TextDecoder(WESTERN).decode(bytes);
+  if (!ANOTHER_ALPHABET.test(text)) return text;
+  const { encoding } = chardet.detect(bytes, {
+    includeEncodings: [WESTERN, ...OTHER_CODE_PAGES],
+    maxBytes: bytes.length,
   });
+  return encoding && new TextDecoder(encoding).decode(bytes);
+};
+
+/** Reads Unicode, or else a Windows code page. Null for bytes that are not text. */
+export const decodeText = (bytes: Uint8Array, { isCut = false } = {}) => {
+  const unicode = BYTE_ORDER_MARKS[bytes.subarray(0, 2).join()];
+  let text;
+  try {
+    // Streaming forgives a last character that is cut in two.
+    text = new TextDecoder(unicode, { fatal: true }).decode(bytes, {
+      stream: isCut,
+    });
+  } catch {
+    text = decodeAnsi(bytes);
+  }
+  return text?.includes("\0") ? null : text;
 };

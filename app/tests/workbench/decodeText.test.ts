@@ -23,6 +23,19 @@ test.each([
   expect(decodeText(Buffer.from(hex, "hex"))).toBe(text);
 });
 
+test.each(["Muñoz", "£12.50", "São João", "Søren Ærø", "Hélène"])(
+  "a short Windows-1252 file with %s is not taken for another code page",
+  (name) => {
+    const text = `id,name\r\n1,${name}\r\n`;
+    expect(decodeText(Buffer.from(text, "latin1"))).toBe(text);
+  },
+);
+
+test("a log with a terminal's colours is text", () => {
+  const text = "\x1b[1mA\x1b[0m\n\x1b[32mok\x1b[0m\n";
+  expect(decodeText(Buffer.from(text))).toBe(text);
+});
+
 test("an accent far into a long file still decides its encoding", () => {
   const text = `${"plain line\r\n".repeat(30_000)}la canción del año`;
   expect(decodeText(Buffer.from(text, "latin1"))).toBe(text);
@@ -35,5 +48,5 @@ test("a character cut in two is dropped from a file that was cut", () => {
 
 test("other bytes are refused", () => {
   const bytes = Uint8Array.from({ length: 512 }, (_, at) => at * 7);
-  expect(() => decodeText(bytes)).toThrow("not text");
+  expect(decodeText(bytes)).toBeNull();
 });

@@ -7,6 +7,10 @@ export const automationFiles = ({ list, read, write, ...rest }: ScriptFolder) =>
     ...rest,
     list: async (path = ".") =>
       (await list(path)).map(({ name }) => name).sort(),
-    readText: async (path) => decodeText(await read(path)),
+    readText: async (path) => {
+      const text = decodeText(await read(path));
+      if (text === null) throw new Error(`${path} is not text`);
+      return text;
+    },
     writeText: (path, text) => write(path, new TextEncoder().encode(text)),
   }) satisfies Record<string, (...args: string[]) => Promise<unknown>>;

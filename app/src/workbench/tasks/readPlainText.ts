@@ -13,9 +13,7 @@ export const readPlainText = async ({
     ...source,
     size: Math.min(source.size, maxBytes),
   });
-  try {
-    return decodeText(bytes, { isCut: source.size > maxBytes });
-  } catch {
-    throw new WorkbenchError("notText", { name: source.name });
-  }
+  const text = decodeText(bytes, { isCut: source.size > maxBytes });
+  if (text === null) throw new WorkbenchError("notText", { name: source.name });
+  return text;
 };
