@@ -75,6 +75,35 @@ echo "done: $#"; exit 3`;
   await app.expectAccessible();
 });
 
+test("a shell script's log shows while it runs, and outlasts a cancel", async ({
+  app,
+  page,
+}) => {
+  const body = `for n in 1 2; do echo "step $(echo $n)"; done | sort
+while true; do [ "$seen" ] || { echo waiting; cat none; seen=1; }; done`;
+  await runNew({ app, page }, "Shell", body);
+
+  const log = page.getByTestId("code");
+  await expect(log).toHaveText(
+    /step 1\s+step 2\s+waiting\s+cat: none: No such/,
+  );
+  await app.button("Cancel").click();
+  await expect(page.getByText("Exit code 130")).toBeVisible();
+  await expect(log).toContainText("waiting");
+});
+
+test("a shell script keeps the accents of names and of Windows-1252 text", async ({
+  app,
+  page,
+}) => {
+  const body = `echo Y2Fm6SB4Cg== | base64 -d > año.csv
+ls *.csv | while IFS= read -r name; do sed -i s/x/y/ "$name"; done`;
+  await runNew({ app, page }, "Shell", body);
+
+  await expect(page.getByText("Exit code 0")).toBeVisible();
+  expect(await app.readText("Work/año.csv")).toBe("café y\n");
+});
+
 test("a shell script has no network, sees only its folder and respects locks", async ({
   app,
   page,

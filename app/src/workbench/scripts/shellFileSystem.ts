@@ -4,9 +4,11 @@ import {
   type IFileSystem,
   InMemoryFs,
 } from "just-bash/browser";
+import mapValues from "lodash/mapValues";
 
 import { concatBytes } from "../binary";
-import type { ScriptFolder } from "./types";
+import { decodeText } from "../decodeText";
+import type { ScriptFolder, ScriptItem } from "./types";
 
 type Encoding = BufferEncoding | { encoding?: BufferEncoding | null };
 
@@ -28,8 +30,31 @@ const unsupported = async (path: string) => {
   throw failure("ENOTSUP", "operation not supported", path);
 };
 
+/** A test such as `[ -f a ]` asks about its file twice in a row, and one answer serves both. */
+const sharingStats = (folder: ScriptFolder): ScriptFolder => {
+  let last: { path: string; item: Promise<ScriptItem | null> } | undefined;
+  const forgetting = mapValues(
+    folder,
+    (call: (...args: never[]) => unknown) =>
+      (...args: never[]) => {
+        last = undefined;
+        return call(...args);
+      },
+  ) as ScriptFolder;
+  return {
+    ...forgetting,
+    stat: (path) => {
+      const shared = last?.path === path ? last.item : undefined;
+      const item = shared ?? folder.stat(path);
+      last = shared ? undefined : { path, item };
+      return item;
+    },
+  };
+};
+
 /** Shows a script's folder to the shell. Drives have no links, modes or settable times. */
-export const shellFileSystem = (folder: ScriptFolder): IFileSystem => {
+export const shellFileSystem = (drive: ScriptFolder): IFileSystem => {
+  const folder = sharingStats(drive);
   const exists = async (path: string) => (await folder.stat(path)) !== null;
 
   const stat = async (path: string) => {
@@ -58,8 +83,12 @@ export const shellFileSystem = (folder: ScriptFolder): IFileSystem => {
     cp: (from, to) => folder.copy(from, to),
     mv: folder.move,
 
-    readFile: async (path, encoding) =>
-      (await holding(await folder.read(path))).readFile("/file", encoding),
+    // `sed`, `grep` and `awk` ask for text, and would lose the accents of any but UTF-8.
+    readFile: async (path, encoding) => {
+      const bytes = await folder.read(path);
+      const text = encoding ? null : decodeText(bytes);
+      return text ?? (await holding(bytes)).readFile("/file", encoding);
+    },
 
     writeFile: async (path, content, encoding) =>
       folder.write(path, await toBytes(content, encoding)),

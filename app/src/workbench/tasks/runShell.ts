@@ -1,6 +1,8 @@
 import { Bash, MountableFs } from "just-bash/browser";
 
 import { limitLog } from "../scripts/limitLog";
+import { liveLog, LoggingFs } from "../scripts/liveLog";
+import { decodeRead, READ_AS_TEXT } from "../scripts/readAsText";
 import { shellFileSystem } from "../scripts/shellFileSystem";
 import type { ScriptInput } from "../scripts/types";
 
@@ -23,15 +25,23 @@ export const runShell = async ({
   folder,
   print,
 }: ScriptInput) => {
+  const log = limitLog(print);
   const fs = new MountableFs({
+    base: new LoggingFs(log),
     mounts: [{ mountPoint: FOLDER, filesystem: shellFileSystem(folder) }],
   });
   await fs.mkdir("/tmp");
-  const shell = new Bash({ fs, cwd: FOLDER, executionLimits });
-  const script = body.replaceAll("\r\n", "\n");
+  const shell = new Bash({
+    fs,
+    cwd: FOLDER,
+    executionLimits,
+    customCommands: [decodeRead],
+  });
+  const script = READ_AS_TEXT + body.replaceAll("\r\n", "\n");
+  shell.registerTransformPlugin(liveLog(script));
   const { stdout, stderr, exitCode } = await shell.exec("bash", {
     args: ["-c", script, "script", ...selection.map(asOperand)],
   });
-  limitLog(print)(stdout + stderr);
+  log(stdout + stderr);
   return exitCode;
 };

@@ -16,6 +16,10 @@ import { useJobRunner } from "@/jobs/useJobRunner";
 import type { Script } from "@/storage/scripts";
 
 const REDRAW_MS = 200;
+/** Laying out all of a long log at each redraw would slow the script. */
+const LIVE_LINES = 20;
+
+const endOf = (log: string) => log.split("\n").slice(-LIVE_LINES).join("\n");
 
 type Params = { script: Script; selection: Selection };
 
@@ -40,7 +44,8 @@ export const ScriptLogScreen = ({ route }: ScreenProps<Params>) => {
   }, [script, selection, start]);
 
   const hasEnded = exitCode !== undefined;
-  const output = log.trim() === "" && hasEnded ? t("scripts.noOutput") : log;
+  const shown = job?.status === "running" ? endOf(log) : log;
+  const output = log.trim() === "" && hasEnded ? t("scripts.noOutput") : shown;
 
   return (
     <Screen

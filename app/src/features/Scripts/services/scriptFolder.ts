@@ -1,5 +1,5 @@
 import { t } from "i18next";
-import { sourceUpTo } from "@/features/QuickActions/services/sourceUpTo";
+import { tooLarge } from "@/features/QuickActions/services/sourceUpTo";
 import { FileError, isFileError } from "@/files/errors";
 import { bringIn } from "@/files/moves/arrivals";
 import { nameKey } from "@/files/names";
@@ -15,6 +15,7 @@ import {
   exists,
   listFolder,
   occupantsOf,
+  readBytes,
   readChunks,
   statEntry,
 } from "@/files/read";
@@ -128,8 +129,10 @@ export const openScriptFolder = (
     },
 
     read: async (path) => {
-      const { size, read } = await sourceUpTo(MAX_READ_MEGABYTES, at(path));
-      return read(0, size);
+      const limit = MAX_READ_MEGABYTES * 1e6;
+      const bytes = await readBytes(at(path), 0, limit + 1);
+      if (bytes.length <= limit) return bytes;
+      throw tooLarge(nameOf(path), MAX_READ_MEGABYTES);
     },
 
     write: async (path, bytes) => write(itemAt(path), bytes),
