@@ -16,10 +16,23 @@ export type ReportProgress = (fraction: number) => void;
 /** The most that crosses the bridge at once, so the UI thread stays free. */
 export const CHUNK_SIZE = 1024 * 1024;
 
-export const readChunks = async function* (source: ByteSource) {
-  for (let offset = 0; offset < source.size; offset += CHUNK_SIZE) {
-    yield source.read(offset, Math.min(CHUNK_SIZE, source.size - offset));
+const CHUNKS_AHEAD = 3;
+
+/** Reads ahead, so that the drive works while the task does. */
+export const readChunks = async function* (
+  source: ByteSource,
+  start = 0,
+  end = source.size,
+) {
+  const ahead: Promise<Bytes>[] = [];
+  for (let offset = start; offset < end; offset += CHUNK_SIZE) {
+    const chunk = source.read(offset, Math.min(CHUNK_SIZE, end - offset));
+    // A failure is thrown when its chunk's turn comes.
+    chunk.catch(() => {});
+    ahead.push(chunk);
+    if (ahead.length > CHUNKS_AHEAD) yield* ahead.splice(0, 1);
   }
+  yield* ahead;
 };
 
 export const readAll = async (source: ByteSource): Promise<Bytes> => {

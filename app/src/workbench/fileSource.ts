@@ -1,4 +1,5 @@
 import { readBytes, readChunks, statEntry } from "@/files/read";
+import type { FileEntry } from "@/files/types";
 
 import type { ByteSource } from "./bytes";
 
@@ -9,11 +10,16 @@ const measure = async (path: string) => {
   return size;
 };
 
-export const fileSource = async (path: string): Promise<ByteSource> => {
-  const { name, size } = await statEntry(path);
-  return {
-    name,
-    size: size || (await measure(path)),
-    read: (offset, length) => readBytes(path, offset, length),
-  };
-};
+/** For an entry whose details are at hand. */
+export const sourceOf = async ({
+  path,
+  name,
+  size,
+}: FileEntry): Promise<ByteSource> => ({
+  name,
+  size: size || (await measure(path)),
+  read: (offset, length) => readBytes(path, offset, length),
+});
+
+export const fileSource = async (path: string) =>
+  sourceOf(await statEntry(path));

@@ -31,16 +31,24 @@ type Input = {
 
 /** zip.js's name for AES-256. */
 const AES_256 = 3;
+const DEFLATE = 8;
 
-/** Deflate at level 0, since readers that stream refuse a streamed "stored" entry. */
-const AS_IT_IS = { compressionMethod: 8, level: 0 };
+const FILES_AT_ONCE = 64;
 
-const FILES_AT_ONCE = 16;
+/** Setting a codec up costs more than it saves on a file shorter than this. */
+const TINY_BYTES = 256;
+
+const methodFor = async (source: ByteSource, isEncrypted: boolean) => {
+  if (source.size < TINY_BYTES) return { level: 0, dataDescriptor: false };
+  if (await isWorthDeflating(source)) return {};
+  // Readers that stream refuse a streamed "stored" entry, but they read no AES either.
+  return isEncrypted ? { level: 0 } : { level: 0, compressionMethod: DEFLATE };
+};
 
 /** Small files spend their time waiting for the drive, so they are read together. */
 const readerOf = async ({ source }: ZipItem) => {
   if (!source) return undefined;
-  return source.size < CHUNK_SIZE
+  return source.size < CHUNK_SIZE / 4
     ? new Uint8ArrayReader(await readAll(source))
     : new SourceReader(source);
 };
@@ -64,7 +72,7 @@ export const writeZip = async ({
     if (!source)
       return zip.add(path, undefined, { directory: true, lastModDate });
     await zip.add(path, reader, {
-      ...(!(await isWorthDeflating(source)) && AS_IT_IS),
+      ...(await methodFor(source, password !== undefined)),
       lastModDate,
       password,
       encryptionStrength: AES_256,
@@ -73,8 +81,13 @@ export const writeZip = async ({
     done += source.size;
   };
 
-  for (const batch of chunk(items, FILES_AT_ONCE)) {
-    const readers = await Promise.all(batch.map(readerOf));
+  const batches = chunk(items, FILES_AT_ONCE);
+  const readBatch = (at: number) =>
+    Promise.all((batches[at] ?? []).map(readerOf));
+  let reading = readBatch(0);
+  for (const [index, batch] of batches.entries()) {
+    const readers = await reading;
+    reading = readBatch(index + 1);
     for (const [at, item] of batch.entries()) await add(item, readers[at]);
   }
   await zip.close();

@@ -1,3 +1,5 @@
+import sum from "lodash/sum";
+
 import { type ByteSource, CHUNK_SIZE } from "../bytes";
 
 const SAMPLE_BYTES = 16 * 1024;
@@ -7,14 +9,14 @@ const MIN_SAVING = 0.03;
 /** Photos and video don't shrink, and trying is most of an archive's time. */
 export const isWorthDeflating = async ({ size, read }: ByteSource) => {
   if (size < CHUNK_SIZE) return true;
-  const sample = new Blob(
-    await Promise.all(
-      SAMPLE_PLACES.map((at) => read(Math.floor(size * at), SAMPLE_BYTES)),
-    ),
-  );
-  const deflated = sample
-    .stream()
-    .pipeThrough(new CompressionStream("deflate"));
-  const { byteLength } = await new Response(deflated).arrayBuffer();
-  return byteLength < sample.size * (1 - MIN_SAVING);
+  // Each by itself, since Deflate cannot see that distant parts are alike.
+  const deflatedSizeAt = async (place: number) => {
+    const sample = await read(Math.floor(size * place), SAMPLE_BYTES);
+    const deflated = new Blob([sample])
+      .stream()
+      .pipeThrough(new CompressionStream("deflate"));
+    return (await new Response(deflated).arrayBuffer()).byteLength;
+  };
+  const sizes = await Promise.all(SAMPLE_PLACES.map(deflatedSizeAt));
+  return sum(sizes) < sizes.length * SAMPLE_BYTES * (1 - MIN_SAVING);
 };

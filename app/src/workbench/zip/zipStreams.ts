@@ -1,9 +1,14 @@
-import { configure, Reader } from "@zip.js/zip.js/lib/zip-core.js";
+import {
+  configure,
+  type CreateReadableOptions,
+  Reader,
+} from "@zip.js/zip.js/lib/zip-core.js";
 
 import {
   type Bytes,
   type ByteSource,
   CHUNK_SIZE,
+  readChunks,
   type WriteBytes,
 } from "../bytes";
 import { concatBytes } from "../binary";
@@ -23,6 +28,19 @@ export class SourceReader extends Reader<ByteSource> {
     this.size = source.size;
   }
 
+  override createReadable(options: CreateReadableOptions = {}) {
+    const { offset = 0, size = this.size - offset } = options;
+    if (size < CHUNK_SIZE) return super.createReadable(options);
+    const chunks = readChunks(this.source, offset, offset + size);
+    return new ReadableStream<Uint8Array>({
+      pull: async (controller) => {
+        const { done, value } = await chunks.next();
+        if (done) controller.close();
+        else controller.enqueue(value);
+      },
+    });
+  }
+
   override async readUint8Array(offset: number, length: number) {
     const end = Math.min(offset + length, this.size);
     if (!this.ahead || offset < this.ahead.start || end > this.ahead.end) {
@@ -35,15 +53,20 @@ export class SourceReader extends Reader<ByteSource> {
   }
 }
 
-/** Gathers zip.js's many small pieces, since each write crosses the bridge. */
+/**
+ * Gathers zip.js's many small pieces, since each write crosses the bridge. The
+ * next chunk is made while one is being written.
+ */
 export const chunkedSink = (write: WriteBytes) => {
   let pieces: Bytes[] = [];
   let length = 0;
+  let writing = Promise.resolve();
   const flush = async () => {
     const chunk = concatBytes(pieces);
     pieces = [];
     length = 0;
-    await write(chunk);
+    await writing;
+    writing = write(chunk);
   };
   return new WritableStream<Bytes>({
     write: async (piece) => {
@@ -51,6 +74,7 @@ export const chunkedSink = (write: WriteBytes) => {
       length += piece.length;
       if (length >= CHUNK_SIZE) await flush();
     },
-    close: flush,
+    close: () => flush().then(() => writing),
+    abort: () => writing,
   });
 };

@@ -5,15 +5,13 @@ import { showToast } from "@/common/toast/toast";
 import { claimName, splitName } from "@/files/names";
 import { saveFile } from "@/files/output";
 import { outermost, pathsOfEntries } from "@/files/paths";
-import { listTree, statEntry } from "@/files/read";
+import { CALLS_AT_ONCE, listTree, statEntry } from "@/files/read";
 import { inParallel } from "@/files/task";
 import type { FileEntry, Task } from "@/files/types";
 import { startJob } from "@/jobs/jobs";
-import { fileSource } from "@/workbench/fileSource";
+import { sourceOf } from "@/workbench/fileSource";
 import { runTask } from "@/workbench/runTask";
 import type { ZipItem } from "@/workbench/tasks/writeZip";
-
-const STATS_AT_ONCE = 200;
 
 /** Search results come from many folders, so two may share a name. */
 const listItems = async (paths: string[], signal: AbortSignal) => {
@@ -26,10 +24,10 @@ const listItems = async (paths: string[], signal: AbortSignal) => {
     const describe = async (entry: FileEntry) => ({
       path: name + entry.path.slice(path.length),
       modifiedAt: entry.modifiedAt,
-      source: entry.isDir ? null : await fileSource(entry.path),
+      source: entry.isDir ? null : await sourceOf(entry),
     });
     trees.push(
-      await inParallel([top, ...inside], STATS_AT_ONCE, { signal }, describe),
+      await inParallel([top, ...inside], CALLS_AT_ONCE, { signal }, describe),
     );
   }
   return trees.flat();
