@@ -1,12 +1,13 @@
 import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { ProgressBar, Text } from "react-native-paper";
+import { Text } from "react-native-paper";
 import { Button } from "@/common/components/Button";
 import { Icon } from "@/common/components/Icon";
 import { CARD_RADIUS } from "@/context/LayoutContext";
 import { useAppTheme } from "@/context/ThemeContext";
 import { makeStyles } from "@/hooks/makeStyles";
+import { ProgressFill } from "@/jobs/components/ProgressFill";
 import { cancelJob, dismissJob, type Job, retryJob } from "@/jobs/jobs";
 
 const useStyles = makeStyles(({ colors }) => ({
@@ -27,7 +28,12 @@ const useStyles = makeStyles(({ colors }) => ({
   line: { flexDirection: "row", alignItems: "center", gap: 8 },
   title: { flex: 1 },
   status: { color: colors.onSurfaceVariant, fontVariant: ["tabular-nums"] },
-  track: { height: 4, borderRadius: 2, overflow: "hidden" },
+  track: {
+    height: 4,
+    borderRadius: 2,
+    overflow: "hidden",
+    backgroundColor: colors.surfaceVariant,
+  },
 }));
 
 const ActiveJob = ({ job }: { job: Job }) => {
@@ -55,12 +61,7 @@ const ActiveJob = ({ job }: { job: Job }) => {
           aria-valuenow={percent}
           style={styles.track}
         >
-          <View aria-hidden style={styles.track}>
-            <ProgressBar
-              progress={job.progress}
-              indeterminate={!isQueued && !isMeasured}
-            />
-          </View>
+          <ProgressFill percent={isQueued || isMeasured ? percent : null} />
         </View>
       </View>
       <Button onPress={() => cancelJob(job.id)}>{t("common.cancel")}</Button>
