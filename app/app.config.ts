@@ -1,4 +1,5 @@
 import type { ExpoConfig } from "expo/config";
+import { withGradleProperties } from "expo/config-plugins";
 import { version } from "./package.json";
 
 const APP_ID = "app.rightclick.utility";
@@ -120,4 +121,14 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/** Android's own 6 MB would not hold the journal of a move of 20,000 files. */
+export default withGradleProperties(config, (project) => {
+  const key = "AsyncStorage_db_size_in_MB";
+  project.modResults = [
+    ...project.modResults.filter(
+      (line) => !("key" in line && line.key === key),
+    ),
+    { type: "property", key, value: "200" },
+  ];
+  return project;
+});
