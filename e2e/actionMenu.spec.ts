@@ -23,6 +23,17 @@ test("the menu offers what fits the whole selection", async ({ app, page }) => {
   await expect(app.menuItem("Download")).toBeHidden();
 });
 
+test("every group stays in sight on a small phone", async ({ app, page }) => {
+  await page.setViewportSize({ width: 360, height: 740 });
+  await app.button("Show as grid").click();
+  await app.button("Actions for a.txt").click();
+  await expect(app.menuItem("Cut")).toBeInViewport();
+  await expect(app.button("Privacy")).toBeInViewport({ ratio: 1 });
+  await app.button("Privacy").click();
+  await expect(app.menuItem("Lock")).toBeVisible();
+  await expect(app.menuItem("Cut")).toBeHidden();
+});
+
 test("the fallback trigger is a two-finger tap, or a shake", async ({
   app,
   page,

@@ -16,7 +16,7 @@ const EDGE = 8;
 const useStyles = makeStyles(({ colors }) => ({
   fill: { flex: 1 },
   dimmed: { flex: 1, backgroundColor: colors.backdrop },
-  spacer: { flexGrow: 1, minHeight: 40 },
+  spacer: { flexGrow: 1, minHeight: 24 },
   panel: {
     overflow: "hidden",
     outlineStyle: "solid",

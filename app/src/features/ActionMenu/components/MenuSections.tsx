@@ -1,10 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Text } from "react-native-paper";
 import { create } from "zustand";
-import { Icon } from "@/common/components/Icon";
-import { Touchable } from "@/common/components/Touchable";
-import { useAppTheme } from "@/context/ThemeContext";
+import { MenuGroup } from "@/features/ActionMenu/components/MenuGroup";
 import {
   MenuItems,
   type MenuItemsProps,
@@ -25,7 +22,6 @@ export const MenuSections = ({
 }: Omit<MenuItemsProps, "label">) => {
   const { t } = useTranslation();
   const styles = useMenuStyles();
-  const { colors } = useAppTheme();
   const lastOpen = useOpenGroup();
   const sections = bySection(entries);
   const openGroup =
@@ -33,33 +29,34 @@ export const MenuSections = ({
       ? "file"
       : lastOpen;
 
-  return sections.map(({ section, entries }) => {
-    const label = t(`menu.sections.${section}`);
-    const items = (
-      <MenuItems label={label} entries={entries} onChoose={onChoose} />
-    );
-    if (section === "pinned")
-      return (
-        <View key={section} style={styles.pinned}>
-          {items}
-        </View>
-      );
-    const isOpen = section === openGroup;
-    return (
-      <View key={section} style={styles.group}>
-        <Touchable
-          aria-expanded={isOpen}
-          style={styles.groupRow}
-          onPress={() => useOpenGroup.setState(isOpen ? null : section, true)}
-        >
-          <Icon name={sectionIcons[section]} size={22} color={colors.primary} />
-          <Text variant="labelLarge" style={styles.groupLabel}>
-            {label}
-          </Text>
-          <Icon name={isOpen ? "chevron-up" : "chevron-down"} size={20} />
-        </Touchable>
-        {isOpen && items}
-      </View>
-    );
-  });
+  return (
+    <View style={styles.sections}>
+      {sections.map(({ section, entries }) => {
+        const label = t(`menu.sections.${section}`);
+        const items = (
+          <MenuItems label={label} entries={entries} onChoose={onChoose} />
+        );
+        if (section === "pinned")
+          return (
+            <View key={section} style={styles.pinned}>
+              {items}
+            </View>
+          );
+        const isOpen = section === openGroup;
+        return (
+          <MenuGroup
+            key={section}
+            label={label}
+            icon={sectionIcons[section]}
+            isOpen={isOpen}
+            onToggle={() =>
+              useOpenGroup.setState(isOpen ? null : section, true)
+            }
+          >
+            {items}
+          </MenuGroup>
+        );
+      })}
+    </View>
+  );
 };

@@ -11,16 +11,20 @@ export const useMenuStyles = makeStyles(({ colors }) => ({
   summary: { color: colors.onSurfaceVariant },
   filter: { marginHorizontal: 12, marginVertical: 8 },
   items: { paddingHorizontal: 8 },
+  sections: { flexDirection: "row", flexWrap: "wrap", gap: 4 },
   pinned: {
-    marginBottom: 8,
+    width: "100%",
     borderRadius: 12,
     backgroundColor: colors.primaryContainer,
   },
-  group: {
-    borderTopWidth: 1,
+  openGroup: { width: "100%" },
+  closedGroup: {
+    flexGrow: 1,
+    borderRadius: 12,
+    borderWidth: 1,
     borderColor: colors.outlineVariant,
-    paddingVertical: 2,
   },
+  groupTile: { alignItems: "center", gap: 2, padding: 6, borderRadius: 12 },
   groupRow: {
     flexDirection: "row",
     alignItems: "center",
