@@ -16,7 +16,9 @@ export const centreOf = async (target: Locator): Promise<Point> => {
 export const touch = async (
   page: Page,
   fingers: Point[],
-  during?: (moveTo: (finger: Point) => Promise<unknown>) => Promise<unknown>,
+  during?: (
+    moveTo: (...fingers: Point[]) => Promise<unknown>,
+  ) => Promise<unknown>,
 ) => {
   const session = await page.context().newCDPSession(page);
   const send = (
@@ -28,7 +30,22 @@ export const touch = async (
       touchPoints: points.map((point, id) => ({ ...point, id })),
     });
   await send("touchStart", fingers);
-  await during?.((finger) => send("touchMove", [finger]));
+  await during?.((...moved) => send("touchMove", moved));
   await send("touchEnd", []);
+  await session.detach();
+};
+
+/** Drags files or folders from the computer's disk into the page. */
+export const dropOn = async (page: Page, files: string[]) => {
+  const session = await page.context().newCDPSession(page);
+  const data = { items: [], files, dragOperationsMask: 1 };
+  for (const type of ["dragEnter", "dragOver", "drop"] as const) {
+    await session.send("Input.dispatchDragEvent", {
+      type,
+      x: 200,
+      y: 400,
+      data,
+    });
+  }
   await session.detach();
 };

@@ -2,6 +2,9 @@ import { defineStrings } from "@/i18n/defineStrings";
 
 export const preview = defineStrings({
   en: {
+    previous: "Previous file",
+    next: "Next file",
+    position: "{{position, number}} of {{total, number}}",
     none: "No preview",
     kinds: "Images, PDFs and text can be shown here.",
     openElsewhere: "Open in Another App",
@@ -9,6 +12,9 @@ export const preview = defineStrings({
     cut: "Only the first {{size}} is shown.",
   },
   es: {
+    previous: "Archivo anterior",
+    next: "Archivo siguiente",
+    position: "{{position, number}} de {{total, number}}",
     none: "Sin vista previa",
     kinds: "Aquí se pueden ver imágenes, PDF y texto.",
     openElsewhere: "Abrir en otra app",

@@ -1,14 +1,15 @@
 import { type RefObject, useMemo } from "react";
+import { navigate } from "@/app/navigation";
 import { anchorOf } from "@/common/sheet/anchorOf";
 import { openSheet, useSheet } from "@/common/sheet/sheetStore";
 import type { EntryProps } from "@/features/Browser/hooks/useEntry";
 import {
+  openFolder,
   select,
   setCursor,
   toggleSelected,
   useBrowser,
 } from "@/features/Browser/services/browserStore";
-import { openEntry } from "@/features/Browser/services/openEntry";
 import {
   browserMenu,
   selectionAt,
@@ -46,7 +47,9 @@ export const useEntryHandlers = (shown: RefObject<FileEntry[]>) =>
         if (shiftKey) return selectUpTo(shown.current, entry);
         if (ctrlKey || metaKey || useBrowser.getState().selected)
           return toggleSelected(entry.path);
-        openEntry(entry);
+        if (entry.isDir) return openFolder(entry.path);
+        const siblings = shown.current.filter(({ isDir }) => !isDir);
+        navigate("Preview", { entry, siblings });
       },
       onMenu: (entry, event) =>
         openSheet(

@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 import { ZoomButtons } from "@/common/components/ZoomButtons";
 import { TOUCH_TARGET } from "@/context/LayoutContext";
-import { nameOf } from "@/files/paths";
+import type { FileEntry } from "@/files/types";
 import { makeStyles } from "@/hooks/makeStyles";
 import { useWheel } from "@/hooks/useWheel";
 import { useZoom } from "@/hooks/useZoom";
@@ -12,8 +12,16 @@ import { Checkerboard } from "@/workbench/components/Checkerboard";
 import { Pending } from "@/workbench/components/Pending";
 import { centredRect, type Size } from "@/workbench/image/geometry";
 import { useImagePreview } from "@/workbench/useImagePreview";
+import { useThumbnail } from "@/workbench/useThumbnail";
+
+interface ImagePreviewProps {
+  entry: FileEntry;
+  /** Given 1 for a swipe to the left, and -1 for one to the right. */
+  onSwipe: (direction: number) => void;
+}
 
 const DOUBLE_TAP_ZOOM = 3;
+const SWIPE_DISTANCE = 60;
 
 const useStyles = makeStyles(({ colors, layout }) => ({
   fill: { flex: 1 },
@@ -36,9 +44,10 @@ const useStyles = makeStyles(({ colors, layout }) => ({
 }));
 
 /** A picture that a pinch, a double tap, the wheel or its buttons zoom. */
-export const ImagePreview = ({ path }: { path: string }) => {
+export const ImagePreview = ({ entry, onSwipe }: ImagePreviewProps) => {
   const styles = useStyles();
-  const { data: image, error } = useImagePreview(path);
+  const { data: image, error } = useImagePreview(entry.path);
+  const thumbnail = useThumbnail(entry);
   const view = useRef<View>(null);
   const [room, setRoom] = useState<Size>({ width: 1, height: 1 });
   const [zoom, setZoom] = useState(1);
@@ -54,12 +63,33 @@ export const ImagePreview = ({ path }: { path: string }) => {
     .numberOfTaps(2)
     .onStart(() => lens.zoomTo(zoom > 1 ? 1 : DOUBLE_TAP_ZOOM));
 
+  const swipe = Gesture.Pan()
+    .runOnJS(true)
+    .maxPointers(1)
+    .onEnd(({ translationX }, isComplete) => {
+      if (isComplete && Math.abs(translationX) > SWIPE_DISTANCE)
+        onSwipe(-Math.sign(translationX));
+    });
+
+  const standIn =
+    thumbnail && !error ? (
+      <Image
+        aria-hidden
+        source={{ uri: thumbnail }}
+        resizeMode="contain"
+        style={StyleSheet.absoluteFill}
+      />
+    ) : (
+      <Pending error={error} />
+    );
+
   return (
     <View style={styles.fill}>
       <GestureDetector
         gesture={Gesture.Simultaneous(
           lens.pinch,
           lens.pan.enabled(zoom > 1),
+          swipe.enabled(zoom === 1),
           doubleTap,
         )}
       >
@@ -76,14 +106,14 @@ export const ImagePreview = ({ path }: { path: string }) => {
               <Checkerboard />
               <Image
                 accessible
-                aria-label={nameOf(path)}
+                aria-label={entry.name}
                 source={{ uri: image.uri }}
                 resizeMode="stretch"
                 style={StyleSheet.absoluteFill}
               />
             </Animated.View>
           ) : (
-            <Pending error={error} />
+            standIn
           )}
         </View>
       </GestureDetector>
