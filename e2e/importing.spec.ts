@@ -2,6 +2,7 @@ import { mkdir, readFile, writeFile } from "node:fs/promises";
 import { diskOf } from "./support/disk";
 import { quarters } from "./support/media";
 import { expect, test } from "./support/test";
+import { dropOn } from "./support/touch";
 
 test("a file comes in by the picker, and leaves as a download", async ({
   app,
@@ -54,19 +55,7 @@ test("files and folders come in by a drop or a paste", async ({
   await writeFile(outside("a.txt"), "dropped");
   await app.start({ "a.txt": "mine" });
 
-  const session = await page.context().newCDPSession(page);
-  const data = {
-    items: [],
-    files: [outside("Trip"), outside("a.txt")],
-    dragOperationsMask: 1,
-  };
-  for (const type of ["dragEnter", "dragOver", "drop"] as const)
-    await session.send("Input.dispatchDragEvent", {
-      type,
-      x: 200,
-      y: 400,
-      data,
-    });
+  await dropOn(page, [outside("Trip"), outside("a.txt")]);
   await expect(app.row("Trip")).toBeVisible();
   await expect(app.row("a-2.txt")).toBeVisible();
   expect(await app.list("Trip")).toEqual(["day.txt", "empty"]);
@@ -103,4 +92,21 @@ test("external storage opens once access is granted", async ({ app, page }) => {
   await app.button("Back").click();
   await app.goTo("External storage");
   await expect(app.button("Grant Access")).toBeVisible();
+});
+
+test("Share hands over a whole selection", async ({ app, page }) => {
+  await app.start({ "a.txt": "alpha", "b.txt": "beta" });
+  // Chromium has no share sheet on Linux.
+  await page.evaluate(() =>
+    Object.assign(navigator, {
+      canShare: () => true,
+      share: async ({ files }) => {
+        document.title = (
+          await Promise.all(files.map((file) => file.text()))
+        ).join();
+      },
+    }),
+  );
+  await app.run(["a.txt", "b.txt"], "Share");
+  await expect(page).toHaveTitle("alpha,beta");
 });

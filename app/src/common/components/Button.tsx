@@ -1,21 +1,33 @@
 import { StyleSheet } from "react-native";
-import { Button as PaperButton, type ButtonProps } from "react-native-paper";
+import {
+  Button as PaperButton,
+  type ButtonProps as PaperButtonProps,
+} from "react-native-paper";
 import type { IconName } from "@/common/components/Icon";
 import { TOUCH_TARGET } from "@/context/LayoutContext";
+import { useAppTheme } from "@/context/ThemeContext";
+
+type ButtonProps = PaperButtonProps & {
+  icon?: IconName;
+  /** Fills it with red. */
+  isDestructive?: boolean;
+};
 
 const styles = StyleSheet.create({
-  shape: { borderRadius: TOUCH_TARGET / 2 },
+  shape: { maxWidth: "100%", borderRadius: TOUCH_TARGET / 2 },
   content: { minHeight: TOUCH_TARGET },
 });
 
 /** Paper's button, tall enough for a thumb. */
-export const Button = ({
-  style,
-  ...props
-}: ButtonProps & { icon?: IconName }) => (
-  <PaperButton
-    style={[styles.shape, style]}
-    contentStyle={styles.content}
-    {...props}
-  />
-);
+export const Button = ({ style, isDestructive, ...props }: ButtonProps) => {
+  const { colors } = useAppTheme();
+  return (
+    <PaperButton
+      buttonColor={isDestructive ? colors.error : undefined}
+      textColor={isDestructive ? colors.onError : undefined}
+      style={[styles.shape, style]}
+      contentStyle={styles.content}
+      {...props}
+    />
+  );
+};

@@ -18,9 +18,9 @@ export const files = defineStrings({
         "This folder contains “{{name}}”, which is already a source. Remove that source first, or choose another folder.",
       inSource:
         "This folder is already open as “{{name}}”. Choose another folder.",
-      intoItself: "“{{name}}” can't go inside itself",
+      intoItself: "“{{name}}” can’t go inside itself",
       invalidName:
-        "“{{name}}” can't be a name. Leave out slashes and control characters, and use more than dots.",
+        "“{{name}}” can’t be a name. Leave out slashes and control characters, and use more than dots.",
       locked: "File is locked",
       longName: "This name is too long",
       noAccess:
@@ -29,7 +29,7 @@ export const files = defineStrings({
       originalsKept:
         "Everything was copied, but the originals could not be removed",
       readOnly: "“{{name}}” is in use, or its drive is read-only",
-      sourceRoot: "A source's top folder can't be moved, renamed or deleted",
+      sourceRoot: "A source’s top folder can’t be moved, renamed or deleted",
     },
   },
   es: {

@@ -9,6 +9,7 @@ export const trash = defineStrings({
     restoreAll: "Restore All",
     restoreNamed: "Restore {{name}}",
     deleteNamed: "Delete {{name}} permanently",
+    closed: "What was deleted in “{{name}}” shows once it has access again.",
     from: "From {{folder}}",
   },
   es: {
@@ -19,6 +20,7 @@ export const trash = defineStrings({
     restoreAll: "Restaurar todo",
     restoreNamed: "Restaurar {{name}}",
     deleteNamed: "Eliminar {{name}} para siempre",
+    closed: "Lo eliminado en «{{name}}» se verá cuando vuelva a tener acceso.",
     from: "De {{folder}}",
   },
 });

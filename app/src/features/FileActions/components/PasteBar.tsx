@@ -25,7 +25,12 @@ const useStyles = makeStyles(({ colors, layout }) => ({
     borderRadius: CARD_RADIUS,
     backgroundColor: colors.primaryContainer,
   },
-  text: { flex: 1, marginStart: 4, color: colors.onPrimaryContainer },
+  text: {
+    flex: 1,
+    minWidth: 0,
+    marginStart: 4,
+    color: colors.onPrimaryContainer,
+  },
 }));
 
 /** Shows what is cut or copied, and pastes it into `folder`. */

@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/common/components/Button";
 import { Notice } from "@/common/components/Notice";
 import { Dialog } from "@/common/dialogs/Dialog";
+import { kindOf } from "@/common/fileKinds";
 import { formatTime, formatSize } from "@/common/format";
 import { Fact } from "@/features/FileActions/components/Fact";
-import { mimeTypeOf } from "@/files/names";
 import { isRoot, parentOf, pathsOfEntries } from "@/files/paths";
 import { listTree, statEntry } from "@/files/read";
 import { displayPath } from "@/files/sources";
@@ -46,12 +46,10 @@ export const PropertiesDialog = ({
   const counting = error ? null : t("fileActions.facts.counting");
   const yesOrNo = (isSo: boolean) =>
     t(`fileActions.facts.${isSo ? "yes" : "no"}`);
-  const countItems = (count: number) => t("fileActions.items", { count });
+  const countItems = (count: number) => t("browser.items", { count });
   const isOneFolder = new Set(paths.map(parentOf)).size === 1;
   const facts = {
-    kind:
-      only &&
-      (only.isDir ? t("fileActions.facts.folder") : mimeTypeOf(only.name)),
+    kind: only && t(`fileActions.kinds.${kindOf(only)}`),
     size: data
       ? t("fileActions.facts.bytes", {
           size: formatSize(data.bytes),

@@ -2,6 +2,7 @@ import { t } from "i18next";
 import { showError, showToast, showUndoToast } from "@/common/toast/toast";
 import type { FileChange } from "@/files/changes";
 import { FileError, type FileErrorCode, isFileError } from "@/files/errors";
+import { findLeftBehind } from "@/files/leftBehind";
 import { nameOf } from "@/files/paths";
 import type { Task } from "@/files/types";
 import { undoChanges } from "@/files/undo";
@@ -52,11 +53,17 @@ export const runOperation = (
       subject: t("fileActions.subject", subjectOf(paths)),
     }),
     inputs: paths,
-    run: (task) => run(task).catch(sayRefusal),
-    onDone: (changes) => {
+    run: async (task) => {
+      const changes = await run(task).catch(sayRefusal);
+      return { changes, left: await findLeftBehind(changes) };
+    },
+    onDone: ({ changes, left }) => {
       const affected = affectedBy(kind, changes);
       if (affected.length === 0) return;
-      const message = t(`fileActions.done.${kind}`, subjectOf(affected));
+      const done = t(`fileActions.done.${kind}`, subjectOf(affected));
+      const message = left
+        ? t("fileActions.leftBehind", { done, name: left.name })
+        : done;
       if (kind === "forceDelete") return showToast(message);
       showUndoToast(message, () => undo(changes, affected));
     },

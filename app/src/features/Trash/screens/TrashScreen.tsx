@@ -8,6 +8,7 @@ import { Spinner } from "@/common/components/Spinner";
 import { attempt } from "@/common/toast/toast";
 import { askToDeleteForever } from "@/features/FileActions/services/deleteForever";
 import { runOperation } from "@/features/FileActions/services/operations";
+import { ClosedSourcesNotice } from "@/features/Trash/components/ClosedSourcesNotice";
 import { TrashRow } from "@/features/Trash/components/TrashRow";
 import { useTrash } from "@/features/Trash/hooks/useTrash";
 import { pathsOfEntries } from "@/files/paths";
@@ -58,9 +59,7 @@ export const TrashScreen = () => {
     <Screen
       title={t("trash.title")}
       subtitle={
-        hasEntries
-          ? t("fileActions.items", { count: entries.length })
-          : undefined
+        hasEntries ? t("browser.items", { count: entries.length }) : undefined
       }
       scrolls={false}
       footer={
@@ -71,6 +70,7 @@ export const TrashScreen = () => {
             </Button>
             <Button
               mode="contained"
+              isDestructive
               icon="delete-forever-outline"
               onPress={() => destroy(entries)}
             >
@@ -80,6 +80,7 @@ export const TrashScreen = () => {
         )
       }
     >
+      <ClosedSourcesNotice />
       {renderContent()}
     </Screen>
   );
