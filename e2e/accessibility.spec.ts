@@ -1,12 +1,81 @@
-import sharp from "sharp";
+import { readdirSync } from "node:fs";
+import type { Locator, Page } from "@playwright/test";
+import type { App } from "./support/driver";
+import { quarters } from "./support/media";
 import { expect, test } from "./support/test";
 
-const picture = await sharp({
-  create: { width: 64, height: 64, channels: 3, background: "teal" },
-})
-  .png()
-  .toBuffer();
-const files = { "Folder/": "", "a.txt": "alpha", "b.png": picture };
+const files = { "Folder/": "", "a.txt": "alpha", "b.png": quarters() };
+
+const pressing =
+  (...buttons: string[]) =>
+  async (app: App) => {
+    for (const name of buttons) await app.button(name).click();
+  };
+
+const running =
+  (target: string | null, action: string, ...buttons: string[]) =>
+  async (app: App) => {
+    await app.run(target, action);
+    await pressing(...buttons)(app);
+  };
+
+/** The way to each screen from the Browser. */
+const routes: Record<string, (app: App, page: Page) => Promise<unknown>> = {
+  AppCleanup: running(null, "App Cleanup"),
+  Background: running("b.png", "Remove Background"),
+  BatchRename: running("a.txt", "Batch Rename"),
+  Browser: pressing(),
+  ColourPicker: running("b.png", "Colour Picker"),
+  ConvertToolkit: running("b.png", "Merge into PDF"),
+  Crop: running("b.png", "Crop"),
+  EncryptedZip: running("a.txt", "Encrypted ZIP", "Create"),
+  FavouriteApp: running(null, "Favourites", "Add App"),
+  Favourites: running(null, "Favourites"),
+  FolderIcon: running("Folder", "Folder Icon"),
+  IconSet: running("b.png", "Icon Set"),
+  ImageConvert: running("b.png", "Convert Image"),
+  LinkedApp: running(null, "App Cleanup", "Link an App"),
+  MenuEditor: pressing("Menu Editor"),
+  NewFile: running(null, "New File"),
+  Preview: (app) => app.open("b.png"),
+  Privacy: running("a.txt", "Privacy"),
+  Resize: running("b.png", "Resize"),
+  Scan: running(null, "Scan"),
+  ScriptEditor: running(null, "Scripts", "New Script"),
+  ScriptLog: running(null, "Count Lines and Words"),
+  Scripts: running(null, "Scripts"),
+  Server: async (app, page) => {
+    await app.goTo("Settings");
+    await page.getByText("Server settings").click();
+  },
+  Settings: pressing("Settings"),
+  SizeTemplate: running("b.png", "Resize", "New Template"),
+  TemplateEditor: pressing("Templates", "Add Template", "Save"),
+  Templates: pressing("Templates"),
+  Trash: running("a.txt", "Delete", "Trash"),
+};
+
+test("axe: every screen", async ({ app, page }) => {
+  test.slow();
+  const screens = readdirSync("app/src/features", { recursive: true }).flatMap(
+    (path) => /screens.(\w+)Screen\.tsx$/.exec(String(path))?.[1] ?? [],
+  );
+  expect(Object.keys(routes)).toEqual(screens.sort());
+
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await app.start(files);
+  for (const [screen, open] of Object.entries(routes)) {
+    await test.step(screen, async () => {
+      await page.reload();
+      await app.row("a.txt").waitFor();
+      await open(app, page);
+      await expect(
+        page.getByRole("progressbar", { name: "Loading" }),
+      ).toBeHidden();
+      await app.expectAccessible();
+    });
+  }
+});
 
 test("axe: the Browser and its sheets", async ({ app, page }) => {
   await app.start();
@@ -34,35 +103,28 @@ test("axe: the Browser and its sheets", async ({ app, page }) => {
   await app.expectAccessible();
 });
 
-test("axe: previews, New File and Templates", async ({ app, page }) => {
-  await app.start(files);
-  for (const name of ["a.txt", "b.png"]) {
-    await app.open(name);
-    await expect(page.getByRole("progressbar")).toBeHidden();
-    await app.expectAccessible();
-    await app.button("Back").click();
-  }
-
-  await app.run(null, "New File");
-  await app.expectAccessible();
-  for (const step of ["Templates", "Add Template", "Save"]) {
-    await app.button(step).click();
-    await app.expectAccessible();
-  }
-});
-
-test("axe: the sidebar, Settings and the Menu Editor", async ({
+test("a dialog and the menu hold the focus, and give it back", async ({
   app,
   page,
 }) => {
-  await page.setViewportSize({ width: 1280, height: 800 });
+  const expectFocusStaysIn = async (layer: Locator) => {
+    for (let presses = 0; presses < 4; presses++) {
+      await page.keyboard.press("Tab");
+      await expect(layer.locator(":focus")).toHaveCount(1);
+    }
+  };
   await app.start(files);
-  await app.row("a.txt").waitFor();
+  const opener = app.button("Actions for a.txt");
+  await opener.press("Enter");
+  await expect(app.menu).toBeFocused();
+  await expectFocusStaysIn(app.menu);
+  await page.keyboard.press("Escape");
+  await expect(opener).toBeFocused();
+
+  await app.row("a.txt").press("F2");
+  await expect(app.field("Name")).toBeFocused();
+  await expectFocusStaysIn(page.getByRole("dialog", { name: "Rename" }));
   await app.expectAccessible();
-  await app.goTo("Settings");
-  await app.expectAccessible();
-  for (const step of ["Menu Editor", "Edit Cut"]) {
-    await app.button(step).click();
-    await app.expectAccessible();
-  }
+  await page.keyboard.press("Escape");
+  await expect(app.row("a.txt")).toBeFocused();
 });

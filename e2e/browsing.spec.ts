@@ -1,4 +1,5 @@
 import { expect, test } from "./support/test";
+import { centreOf, touch } from "./support/touch";
 
 test("a folder is sorted, and hidden files wait to be asked for", async ({
   app,
@@ -84,4 +85,24 @@ test("the language can be changed", async ({ app, page }) => {
   await page.reload();
   await expect(page.getByText("Aún no hay archivos")).toBeVisible();
   await expect(page.locator("html")).toHaveAttribute("lang", "es");
+});
+
+test("a folder's count follows the app, and a pull shows what others changed", async ({
+  app,
+  page,
+}) => {
+  await app.start({ "X/a.txt": "", "X/.b": "", "c.txt": "" });
+  await expect(app.row("X")).toContainText("1 item");
+  await app.run("c.txt", "Move To");
+  await page.getByRole("dialog").getByRole("button", { name: "X" }).click();
+  await app.button("Move Here").click();
+  await expect(app.row("X")).toContainText("2 items");
+
+  await app.write({ "d.txt": "", "X/e.txt": "" });
+  const { x, y } = await centreOf(app.row("X"));
+  await touch(page, [{ x, y }], async (moveTo) => {
+    for (const by of [40, 100, 200]) await moveTo({ x, y: y + by });
+  });
+  await expect(app.row("d.txt")).toBeVisible();
+  await expect(app.row("X")).toContainText("3 items");
 });

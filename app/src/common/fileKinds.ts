@@ -2,7 +2,7 @@ import { mimeTypeOf } from "@/files/names";
 import type { FileEntry } from "@/files/types";
 import { isImageName, isPdfName } from "@/workbench/fileKinds";
 
-/** Tried in order against a MIME type.  */
+/** Tried in order against a MIME type. */
 const patternsByKind = {
   document: /wordprocessing|msword|opendocument\.text|rtf$/,
   sheet: /spreadsheet|ms-excel|csv$/,

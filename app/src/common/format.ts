@@ -13,9 +13,16 @@ export const formatSize = (bytes: number) =>
     locale: i18next.language === "en" ? false : i18next.language,
   });
 
-/** "Jan 6, 2027 9:41 AM", in the device's time zone. */
-export const formatTime = (isoTime: string) =>
-  dayjs(isoTime).locale(i18next.language).format("ll LT");
+const NO_BREAK_SPACE = "\u00a0";
+
+/** "Jan 6, 2027 9:41 AM" or "Today 9:41 AM", in the device's time zone. */
+export const formatTime = (isoTime: string) => {
+  const time = dayjs(isoTime).locale(i18next.language);
+  const day = time.isSame(dayjs(), "day")
+    ? t("common.today")
+    : time.format("ll");
+  return `${day} ${time.format("LT").replace(" ", NO_BREAK_SPACE)}`;
+};
 
 export type DescribedEntry = FileEntry & { itemCount?: number };
 

@@ -17,9 +17,11 @@ export const AppProviders = ({ children }: PropsWithChildren) => (
         <QueryClientProvider client={queryClient}>
           <LayoutProvider>
             <ThemeProvider>
-              <SheetHost>{children}</SheetHost>
+              <SheetHost>
+                {children}
+                <ToastHost />
+              </SheetHost>
               <DialogHost />
-              <ToastHost />
             </ThemeProvider>
           </LayoutProvider>
         </QueryClientProvider>

@@ -13,6 +13,8 @@ export const MAX_CONTENT_WIDTH = 1200;
 export const MAX_FORM_WIDTH = 720;
 export const CARD_RADIUS = 16;
 export const TOUCH_TARGET = 44;
+/** Titles and bars follow large text only so far, as the systems' own do. */
+export const MAX_TITLE_SCALE = 1.3;
 
 const phone: Layout = {
   breakpoint: "phone",

@@ -30,7 +30,6 @@ const looks: Record<Exclude<FileKind, "folder">, [IconName, Ink]> = {
 
 const styles = StyleSheet.create({
   tile: { alignItems: "center", justifyContent: "center" },
-
   thumbnail: { borderWidth: 1 },
   page: { aspectRatio: 0.74, borderRadius: 4 },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Text } from "react-native-paper";
 import { Hint } from "@/common/components/Hint";
+import { MAX_TITLE_SCALE } from "@/context/LayoutContext";
 import { makeStyles } from "@/hooks/makeStyles";
 
 interface TopBarProps {
@@ -38,6 +39,7 @@ export const TopBar = ({ title, subtitle, leading, actions }: TopBarProps) => {
           aria-level={1}
           variant="titleLarge"
           numberOfLines={1}
+          maxFontSizeMultiplier={MAX_TITLE_SCALE}
           style={styles.title}
         >
           {title}

@@ -3,6 +3,7 @@ import { ScrollView, View } from "react-native";
 import { Text } from "react-native-paper";
 import { Hint } from "@/common/components/Hint";
 import { Overlay } from "@/common/dialogs/Overlay";
+import { MAX_TITLE_SCALE } from "@/context/LayoutContext";
 import { makeStyles } from "@/hooks/makeStyles";
 
 interface DialogProps extends PropsWithChildren {
@@ -46,7 +47,12 @@ export const Dialog = ({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >
-          <Text role="heading" aria-level={2} variant="titleLarge">
+          <Text
+            role="heading"
+            aria-level={2}
+            variant="titleLarge"
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
+          >
             {title}
           </Text>
           <Hint>{message}</Hint>

@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 import { Button } from "@/common/components/Button";
-import { useAppTheme } from "@/context/ThemeContext";
 
 interface DialogButtonsProps {
   confirmLabel?: string;
@@ -16,14 +15,12 @@ export const DialogButtons = ({
   onConfirm,
 }: DialogButtonsProps) => {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
   return (
     <>
       <Button onPress={onCancel}>{t("common.cancel")}</Button>
       <Button
         mode="contained"
-        buttonColor={isDestructive ? colors.error : undefined}
-        textColor={isDestructive ? colors.onError : undefined}
+        isDestructive={isDestructive}
         onPress={onConfirm}
       >
         {confirmLabel ?? t("common.ok")}

@@ -1,5 +1,6 @@
-import { Fragment, type ReactNode } from "react";
+import { Fragment, type ReactNode, useEffect } from "react";
 import { create } from "zustand";
+import { returnFocus } from "@/common/dialogs/returnFocus";
 
 interface OpenDialog {
   id: number;
@@ -30,5 +31,6 @@ export const showDialog = <Answer = void,>(
 /** One dialog at a time, the oldest first: iOS cannot present two at once. */
 export const DialogHost = () => {
   const dialog = useDialogs((open) => open.at(0));
+  useEffect(() => dialog && returnFocus, [dialog]);
   return dialog && <Fragment key={dialog.id}>{dialog.element}</Fragment>;
 };

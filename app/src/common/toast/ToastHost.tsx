@@ -28,7 +28,12 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.inverseSurface,
     boxShadow: "0 6px 20px rgba(2, 6, 23, 0.25)",
   },
-  message: { flex: 1, paddingVertical: 12, color: colors.inverseOnSurface },
+  message: {
+    flex: 1,
+    minWidth: 0,
+    paddingVertical: 12,
+    color: colors.inverseOnSurface,
+  },
 }));
 
 const ToastCard = ({
@@ -40,9 +45,13 @@ const ToastCard = ({
 }: ToastProps) => {
   const styles = useStyles();
   const { colors } = useAppTheme();
+  const marginBottom = useBarsHeight();
   if (!isVisible) return null;
   return (
-    <View role={type === "error" ? "alert" : "status"} style={styles.toast}>
+    <View
+      role={type === "error" ? "alert" : "status"}
+      style={[styles.toast, { marginBottom }]}
+    >
       {type === "error" && (
         <Icon name="alert-circle" color={colors.errorContainer} />
       )}
@@ -71,6 +80,6 @@ export const ToastHost = () => (
   <Toast
     config={config}
     position="bottom"
-    bottomOffset={useSafeAreaInsets().bottom + BOTTOM_GAP + useBarsHeight()}
+    bottomOffset={useSafeAreaInsets().bottom + BOTTOM_GAP}
   />
 );

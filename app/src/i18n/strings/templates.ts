@@ -10,7 +10,7 @@ export const templates = defineStrings({
     about: "A template gives a new file its extension and its first text.",
     extension: "File extension",
     extensionHint: "Such as .md or .html",
-    badExtension: "A file's name cannot end this way. Use letters and digits.",
+    badExtension: "A file’s name cannot end this way. Use letters and digits.",
     body: "Body text",
   },
   es: {

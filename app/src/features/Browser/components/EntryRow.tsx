@@ -33,7 +33,7 @@ export const EntryRow = memo((props: EntryProps) => {
             {entry.name}
           </Text>
           {!columns && (
-            <Text variant="bodySmall" numberOfLines={1} style={styles.detail}>
+            <Text variant="bodySmall" numberOfLines={2} style={styles.detail}>
               {detail || " "}
             </Text>
           )}

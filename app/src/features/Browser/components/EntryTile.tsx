@@ -27,7 +27,7 @@ export const EntryTile = memo((props: EntryProps) => {
     <View style={[styles.tile, highlight]}>
       <Touchable {...press} style={[styles.tileBody, cursorRing]}>
         <View style={styles.tilePicture}>
-          <BadgedIcon entry={entry} size={isWide ? 112 : 92} />
+          <BadgedIcon entry={entry} size={isWide ? 120 : 104} />
         </View>
         <View style={styles.tileTexts}>
           <Text variant="bodyMedium" numberOfLines={2}>

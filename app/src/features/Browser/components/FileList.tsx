@@ -46,11 +46,11 @@ export const FileList = ({
 }: FileListProps) => {
   const styles = useBrowserStyles();
   const isGrid = settings.use(({ view }) => view === "grid");
+  const window = useWindowDimensions();
   const tileWidth =
-    (useLayout().isWide ? 164 : 150) *
-    Math.max(1, useWindowDimensions().fontScale);
-  const [width, setWidth] = useState(0);
-  const columns = isGrid ? Math.max(2, Math.floor(width / tileWidth)) : 1;
+    (useLayout().isWide ? 164 : 150) * Math.max(1, window.fontScale);
+  const [width, setWidth] = useState(window.width);
+  const columns = isGrid ? Math.max(1, Math.floor(width / tileWidth)) : 1;
 
   const shownRef = useRef(shown);
   useLayoutEffect(() => {

@@ -1,3 +1,4 @@
+import clamp from "lodash/clamp";
 import { useRef, useState } from "react";
 import { type GestureResponderEvent, View } from "react-native";
 import { Icon } from "@/common/components/Icon";
@@ -22,7 +23,7 @@ const useStyles = makeStyles(({ colors }) => ({
 }));
 
 const fingerOf = ({ nativeEvent }: GestureResponderEvent) =>
-  nativeEvent.touches[0].pageY;
+  nativeEvent.changedTouches[0].pageY;
 
 /** React Native for Web's own refresh control does nothing. */
 export const PullToRefresh: typeof Native.PullToRefresh = ({
@@ -39,15 +40,15 @@ export const PullToRefresh: typeof Native.PullToRefresh = ({
     startY.current = list?.scrollTop === 0 ? fingerOf(event) : null;
   };
 
-  const follow = (event: GestureResponderEvent) => {
-    if (startY.current === null) return;
-    const share = (fingerOf(event) - startY.current) / FULL_PULL;
-    if (share < 0) startY.current = null;
-    setPulled(Math.max(0, Math.min(1, share)));
+  /** From 0 to 1. A finger that has gone up is scrolling. */
+  const pullOf = (event: GestureResponderEvent) => {
+    const distance = fingerOf(event) - (startY.current ?? Infinity);
+    if (distance < 0) startY.current = null;
+    return clamp(distance / FULL_PULL, 0, 1);
   };
 
-  const end = () => {
-    if (pulled === 1) onRefresh?.();
+  const end = (event: GestureResponderEvent) => {
+    if (pullOf(event) === 1) onRefresh?.();
     setPulled(0);
   };
 
@@ -59,7 +60,7 @@ export const PullToRefresh: typeof Native.PullToRefresh = ({
     <View
       style={styles.frame}
       onTouchStart={begin}
-      onTouchMove={follow}
+      onTouchMove={(event) => setPulled(pullOf(event))}
       onTouchEnd={end}
       onTouchCancel={() => setPulled(0)}
     >

@@ -5,6 +5,7 @@ import { Icon, type IconName } from "@/common/components/Icon";
 import { Touchable, type TouchableProps } from "@/common/components/Touchable";
 import { anchorOf } from "@/common/sheet/anchorOf";
 import { openSheet } from "@/common/sheet/sheetStore";
+import { MAX_TITLE_SCALE } from "@/context/LayoutContext";
 import { defaultLabel } from "@/features/ActionMenu/services/menu";
 import { useBrowser } from "@/features/Browser/services/browserStore";
 import {
@@ -37,7 +38,11 @@ export const SelectionBar = ({ shown }: { shown: FileEntry[] }) => {
       onPress={onPress}
     >
       <Icon name={icon} />
-      <Text variant="labelMedium" numberOfLines={1}>
+      <Text
+        variant="labelMedium"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_TITLE_SCALE}
+      >
         {label}
       </Text>
     </Touchable>

@@ -33,7 +33,7 @@ export const useEntryStyles = makeStyles(({ colors, layout }) => {
       backgroundColor: colors.elevation.level1,
     },
     tileBody: { flex: 1, borderRadius: CARD_RADIUS },
-    tilePicture: { alignItems: "center", padding: 12 },
+    tilePicture: { alignItems: "center", padding: 12, paddingBottom: 8 },
     tileTexts: {
       flex: 1,
       justifyContent: "center",

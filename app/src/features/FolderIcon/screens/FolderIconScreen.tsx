@@ -1,21 +1,39 @@
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Text } from "react-native-paper";
 import { describeSelection } from "@/actions/describeSelection";
 import type { Selection } from "@/actions/types";
 import { backToBrowser, type ScreenProps } from "@/app/navigation";
-import { Choices } from "@/common/components/Choices";
+import { Icon } from "@/common/components/Icon";
 import { Screen } from "@/common/components/Screen";
+import { Touchable } from "@/common/components/Touchable";
 import { attempt } from "@/common/toast/toast";
+import { CARD_RADIUS } from "@/context/LayoutContext";
 import {
   type FolderIconId,
   folderIconOf,
   folderIcons,
 } from "@/features/FolderIcon/services/folderIcons";
 import { setFolderIcon } from "@/files/marks";
+import { makeStyles } from "@/hooks/makeStyles";
 
 const ICON_IDS = Object.keys(folderIcons) as FolderIconId[];
 
+const useStyles = makeStyles(({ colors }) => ({
+  grid: { flexDirection: "row", flexWrap: "wrap" },
+  tile: {
+    alignItems: "center",
+    minWidth: 110,
+    padding: 12,
+    borderRadius: CARD_RADIUS,
+  },
+  chosen: { backgroundColor: colors.primaryContainer },
+  icon: { color: colors.tertiary },
+}));
+
 export const FolderIconScreen = ({ route }: ScreenProps<Selection>) => {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { entries } = route.params;
 
   const apply = async (iconId: string | null) => {
@@ -25,16 +43,30 @@ export const FolderIconScreen = ({ route }: ScreenProps<Selection>) => {
 
   return (
     <Screen title={t("folderIcon.title")} subtitle={describeSelection(entries)}>
-      <Choices<string | null>
-        label={t("folderIcon.choose")}
-        options={[null, ...ICON_IDS].map((value) => ({
-          value,
-          label: t(`folderIcon.icons.${value ?? "none"}`),
-          icon: folderIconOf(value),
-        }))}
-        value={entries[0].iconId}
-        onChange={(iconId) => attempt(() => apply(iconId))}
-      />
+      <View
+        role="radiogroup"
+        aria-label={t("folderIcon.choose")}
+        style={styles.grid}
+      >
+        {[null, ...ICON_IDS].map((iconId) => (
+          <Touchable
+            key={iconId}
+            role="radio"
+            aria-checked={iconId === entries[0].iconId}
+            style={[styles.tile, iconId === entries[0].iconId && styles.chosen]}
+            onPress={() => attempt(() => apply(iconId))}
+          >
+            <Icon
+              name={folderIconOf(iconId)}
+              size={56}
+              color={styles.icon.color}
+            />
+            <Text variant="bodyMedium">
+              {t(`folderIcon.icons.${iconId ?? "none"}`)}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
     </Screen>
   );
 };
