@@ -17,7 +17,7 @@ test.each([
 
 test.each([
   ["Windows-1252", "4d61f1616e6120656e20656c20636166e9", "Mañana en el café"],
-  ["Windows-1251", "cff0e8e2e5f22c20eae0ea20e4e5ebe03f", "Привет, как дела?"],
+  ["Shift JIS", "93fa967b8cea82cc95b68f9182c582b78142", "日本語の文書です。"],
   ["nothing", "", ""],
 ])("%s is read", (_, hex, text) => {
   expect(decodeText(Buffer.from(hex, "hex"))).toBe(text);

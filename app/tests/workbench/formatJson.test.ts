@@ -1,5 +1,9 @@
+import { TextDecoder } from "node:util";
 import fc from "fast-check";
 import { formatJson } from "@/workbench/tasks/formatJson";
+
+// It runs in a browser's worker, whose decoder knows more than Expo's.
+Object.assign(globalThis, { TextDecoder });
 
 const format = async (content) => {
   const bytes = Buffer.from(content);
