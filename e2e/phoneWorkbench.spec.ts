@@ -2,10 +2,23 @@ import { readFile } from "node:fs/promises";
 import { expect, type Page, test } from "@playwright/test";
 import { build } from "esbuild";
 import { inProject } from "../scripts/paths";
+import { makePdf } from "./support/documents";
 import { magick, quarterColours, quarters } from "./support/media";
 
 const folder = inProject("app/src/workbench");
-const readChunk = (name: string) => readFile(`${folder}/dist/${name}`, "utf8");
+/** iOS cannot iterate a stream. */
+const AS_ON_IOS = "delete ReadableStream.prototype[Symbol.asyncIterator];";
+
+const readChunk = async (name: string) =>
+  (name === "worker.txt" ? AS_ON_IOS : "") +
+  (await readFile(`${folder}/dist/${name}`, "utf8"));
+
+const sourceOf = (name: string, bytes: Uint8Array) => ({
+  name,
+  size: bytes.length,
+  read: async (offset: number, length: number) =>
+    new Uint8Array(bytes.subarray(offset, offset + length)),
+});
 
 /** The phone's side of the bridge, in Node, with a page as its WebView. */
 const connectAsPhone = async (page: Page) => {
@@ -42,12 +55,7 @@ test("a task runs through the WebView's page, which passes only text", async ({
 }) => {
   const pool = await connectAsPhone(page);
   const bitmap = magick("in -type TrueColor BMP:-", quarters(900, 600));
-  const source = {
-    name: "a.bmp",
-    size: bitmap.length,
-    read: async (offset: number, length: number) =>
-      new Uint8Array(bitmap.subarray(offset, offset + length)),
-  };
+  const source = sourceOf("a.bmp", bitmap);
   const chunks: Uint8Array[] = [];
   const save = (
     _: string,
@@ -58,4 +66,25 @@ test("a task runs through the WebView's page, which passes only text", async ({
   await pool.start("editImage", { source, save, edit, format: "tiff" });
   expect(chunks.length).toBeGreaterThan(1);
   expect(quarterColours(Buffer.concat(chunks))).toBe("white blue green red");
+});
+
+test("a PDF's own text is found with what iOS offers", async ({ page }) => {
+  const pool = await connectAsPhone(page);
+  const source = sourceOf("a.pdf", await makePdf(["Hello"]));
+  const { result } = await pool.start("openPagedFile", { source });
+  const word = {
+    text: "Hello",
+    box: [
+      [20, 38],
+      [55, 38],
+      [55, 52],
+      [20, 52],
+    ],
+  };
+  const blocks = [{ type: "paragraph", lines: [{ words: [word] }] }];
+  const layout = { number: 1, width: 200, height: 300, rotation: 0, blocks };
+  const marked = await result.markOwnText(layout);
+  expect(marked.blocks[0].lines[0].words).toMatchObject([
+    { isFromTextLayer: true },
+  ]);
 });

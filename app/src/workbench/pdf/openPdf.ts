@@ -1,3 +1,4 @@
+import "./iterableStreams";
 import "pdfjs-dist/legacy/build/pdf.worker.mjs";
 
 import {
