@@ -5,6 +5,7 @@ import { describeSaved } from "@/common/format";
 import { showToast } from "@/common/toast/toast";
 import { planExtraction } from "@/features/Archive/services/planExtraction";
 import { isFileError } from "@/files/errors";
+import { COPIES_AT_ONCE } from "@/files/moves/trees";
 import { saveFolder } from "@/files/output";
 import { parentOf } from "@/files/paths";
 import { inParallel, withLifetime } from "@/files/task";
@@ -14,9 +15,6 @@ import { fileSource } from "@/workbench/fileSource";
 import { openTask, type TaskResult } from "@/workbench/runTask";
 
 type OpenZip = TaskResult<"openZip">;
-
-/** Small files spend their time waiting for the drive. */
-const FILES_AT_ONCE = 8;
 
 const askPassword = (name: string, zip: OpenZip) =>
   prompt({
@@ -62,7 +60,7 @@ const extractBeside = async (
     plan.name,
     async ({ addFolder, addFile }) => {
       for (const folder of plan.folders) await addFolder(folder);
-      await inParallel(plan.files, FILES_AT_ONCE, { signal }, (file) =>
+      await inParallel(plan.files, COPIES_AT_ONCE, { signal }, (file) =>
         addFile(file.path, contentOf(file.index)),
       );
     },
