@@ -64,7 +64,11 @@ test("search looks through subfolders, whatever the case or accents", async ({
     ".private/menu.txt": "",
     "other.txt": "",
   });
+  await expect(app.row("A")).toContainText("1 item");
+  await app.write({ "A/late.txt": "" });
   await app.button("Search").click();
+  await page.getByRole("searchbox").fill("late");
+  await expect(app.row("late.txt")).toBeVisible();
   await page.getByRole("searchbox").fill("dia MENU");
   await expect(app.row("Menú del día.txt")).toContainText("Workspace/A/B");
   await page.getByRole("searchbox").fill("menu.txt");

@@ -9,7 +9,7 @@ import type { FileEntry } from "@/files/types";
  */
 
 const MAX_FOLDERS = 200;
-/** How long another app's change may go unseen by a count or a search. */
+/** How long another app's change may go unseen by a count. */
 const FRESH_MS = 60_000;
 
 type Recent = {

@@ -1,10 +1,10 @@
+import noop from "lodash/noop";
 import throttle from "lodash/throttle";
 import { useEffect, useState } from "react";
 import { showError } from "@/common/toast/toast";
 import { onFileChanges } from "@/files/changes";
-import { parentOf } from "@/files/paths";
 import { walk } from "@/files/read";
-import { listRecent } from "@/files/recentListings";
+import { lastListing, listRecent } from "@/files/recentListings";
 import type { FileEntry } from "@/files/types";
 
 const SHOW_EVERY_MS = 100;
@@ -27,16 +27,25 @@ export const useDescendants = (folder: string, isWanted: boolean) => {
     if (!isWanted) return;
     const controller = new AbortController();
     const { signal } = controller;
-    const listings: FileEntry[][] = [];
+    const listings = new Map<string, FileEntry[]>();
     const show = (isComplete: boolean) =>
-      signal.aborted || setFound({ entries: listings.flat(), isComplete });
+      signal.aborted ||
+      setFound({ entries: [...listings.values()].flat(), isComplete });
     const showSoFar = throttle(() => show(false), SHOW_EVERY_MS);
-    const collect = (entries: FileEntry[]) => {
-      if (entries.length === 0 || parentOf(entries[0].path) === folder) return;
-      listings.push(entries);
+    const collect = (subfolder: string, entries?: FileEntry[]) => {
+      if (!entries) return;
+      listings.set(subfolder, entries);
       showSoFar();
     };
-    walk(folder, collect, signal, listRecent)
+    /** What a subfolder last held shows while it is listed afresh. */
+    const list = async (at: string) => {
+      if (at === folder) return listRecent(at);
+      collect(at, lastListing(at));
+      const entries = await listRecent(at, 0);
+      collect(at, entries);
+      return entries;
+    };
+    walk(folder, noop, signal, list)
       .catch((error: unknown) => signal.aborted || showError(error))
       .finally(() => {
         showSoFar.cancel();
