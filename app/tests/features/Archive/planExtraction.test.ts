@@ -46,6 +46,10 @@ test("backslashes separate names, and an absolute path stays inside", () => {
   });
 });
 
+test("a name of only spaces gets a mark", () => {
+  expect(plan("a", " /b").files).toEqual(["a", "_/b"]);
+});
+
 test("names that a drive could not tell apart are all kept", () => {
   expect(plan("a.txt", "A.txt", "lib", "Lib/x").files).toEqual([
     "a.txt",

@@ -16,7 +16,8 @@ const namesIn = (path: string) =>
     .normalize("NFC")
     .replace(/\p{Cc}/gu, "_")
     .split(/[/\\]/)
-    .filter((name) => name !== "" && name !== ".");
+    .filter((name) => name !== "" && name !== ".")
+    .map((name) => (name.trim() === "" ? "_" : name));
 
 const assertExtractable = (entries: ZipEntry[]) => {
   if (

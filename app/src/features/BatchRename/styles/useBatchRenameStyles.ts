@@ -5,7 +5,7 @@ export const useBatchRenameStyles = makeStyles(({ colors, layout }) => ({
   form: { gap: 16, paddingBottom: 8 },
   fields: { flexDirection: "row", flexWrap: "wrap", gap: 12 },
   choices: { width: "100%" },
-  textField: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  textField: { flexGrow: 1, flexShrink: 1, flexBasis: 240 },
   numberField: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
   line: {
     flexDirection: "row",
