@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Text } from "react-native-paper";
 import { Hint } from "@/common/components/Hint";
-import { MAX_TITLE_SCALE } from "@/context/LayoutContext";
+import { Title } from "@/common/components/Title";
 import { makeStyles } from "@/hooks/makeStyles";
 
 interface TopBarProps {
@@ -34,16 +33,9 @@ export const TopBar = ({ title, subtitle, leading, actions }: TopBarProps) => {
     <View style={styles.bar}>
       {leading}
       <View style={styles.titles}>
-        <Text
-          role="heading"
-          aria-level={1}
-          variant="titleLarge"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_TITLE_SCALE}
-          style={styles.title}
-        >
+        <Title aria-level={1} numberOfLines={1} style={styles.title}>
           {title}
-        </Text>
+        </Title>
         <Hint variant="bodySmall" numberOfLines={1}>
           {subtitle}
         </Hint>

@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { ScrollView, View } from "react-native";
-import { Text } from "react-native-paper";
 import { Hint } from "@/common/components/Hint";
+import { Title } from "@/common/components/Title";
+import { DialogFooter } from "@/common/dialogs/DialogFooter";
 import { Overlay } from "@/common/dialogs/Overlay";
-import { MAX_TITLE_SCALE } from "@/context/LayoutContext";
 import { makeStyles } from "@/hooks/makeStyles";
 
 interface DialogProps extends PropsWithChildren {
@@ -23,13 +23,6 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.elevation.level3,
   },
   content: { gap: 16, padding: 24, paddingBottom: 8 },
-  buttons: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "flex-end",
-    gap: 8,
-    padding: 16,
-  },
 }));
 
 export const Dialog = ({
@@ -47,18 +40,11 @@ export const Dialog = ({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >
-          <Text
-            role="heading"
-            aria-level={2}
-            variant="titleLarge"
-            maxFontSizeMultiplier={MAX_TITLE_SCALE}
-          >
-            {title}
-          </Text>
+          <Title>{title}</Title>
           <Hint>{message}</Hint>
           {children}
         </ScrollView>
-        <View style={styles.buttons}>{buttons}</View>
+        <DialogFooter>{buttons}</DialogFooter>
       </View>
     </Overlay>
   );

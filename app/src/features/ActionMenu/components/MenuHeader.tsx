@@ -4,6 +4,7 @@ import { Text } from "react-native-paper";
 import type { Selection } from "@/actions/types";
 import { EntryIcon } from "@/common/components/EntryIcon";
 import { IconButton } from "@/common/components/IconButton";
+import { Title } from "@/common/components/Title";
 import { describeEntry } from "@/common/format";
 import { closeSheet, closeSheetAnd } from "@/common/sheet/sheetStore";
 import { useMenuStyles } from "@/features/ActionMenu/styles/useMenuStyles";
@@ -34,14 +35,9 @@ export const MenuHeader = ({
     <View style={styles.header}>
       <EntryIcon entry={first} size={40} />
       <View style={styles.titles}>
-        <Text
-          role="heading"
-          aria-level={2}
-          variant="titleMedium"
-          numberOfLines={1}
-        >
+        <Title variant="titleMedium" numberOfLines={1}>
           {isMany ? t("browser.items", { count: entries.length }) : first.name}
-        </Text>
+        </Title>
         <Text variant="bodySmall" numberOfLines={1} style={styles.summary}>
           {isBackground ? t("menu.thisFolder") : summary}
         </Text>

@@ -13,20 +13,12 @@ import { useEntryStyles } from "@/features/Browser/styles/useEntryStyles";
 export const EntryRow = memo((props: EntryProps) => {
   const styles = useEntryStyles();
   const isDesktop = useLayout().breakpoint === "desktop";
-  const {
-    entry,
-    detail,
-    isSelected,
-    highlight,
-    cursorRing,
-    press,
-    menuButton,
-  } = useEntry(props);
+  const { entry, detail, isSelected, ...parts } = useEntry(props);
   const columns = isDesktop && !props.isMatch && detailsOf(entry);
 
   return (
-    <View style={[styles.row, highlight]}>
-      <Touchable {...press} style={[styles.rowBody, cursorRing]}>
+    <View style={[styles.row, parts.highlight]}>
+      <Touchable {...parts.press} style={[styles.rowBody, parts.cursorRing]}>
         <BadgedIcon entry={entry} size={isDesktop ? 38 : 44} />
         <View style={styles.texts}>
           <Text variant="bodyLarge" numberOfLines={2}>
@@ -56,7 +48,7 @@ export const EntryRow = memo((props: EntryProps) => {
         )}
         {isSelected !== undefined && <CheckMark isChecked={isSelected} />}
       </Touchable>
-      {isSelected === undefined && <IconButton {...menuButton} />}
+      {isSelected === undefined && <IconButton {...parts.menuButton} />}
     </View>
   );
 });

@@ -13,19 +13,11 @@ import { useEntryStyles } from "@/features/Browser/styles/useEntryStyles";
 export const EntryTile = memo((props: EntryProps) => {
   const styles = useEntryStyles();
   const { isWide } = useLayout();
-  const {
-    entry,
-    detail,
-    isSelected,
-    highlight,
-    cursorRing,
-    press,
-    menuButton,
-  } = useEntry(props);
+  const { entry, detail, isSelected, ...parts } = useEntry(props);
 
   return (
-    <View style={[styles.tile, highlight]}>
-      <Touchable {...press} style={[styles.tileBody, cursorRing]}>
+    <View style={[styles.tile, parts.highlight]}>
+      <Touchable {...parts.press} style={[styles.tileBody, parts.cursorRing]}>
         <View style={styles.tilePicture}>
           <BadgedIcon entry={entry} size={isWide ? 120 : 104} />
         </View>
@@ -44,7 +36,7 @@ export const EntryTile = memo((props: EntryProps) => {
         )}
       </Touchable>
       {isSelected === undefined && (
-        <IconButton {...menuButton} style={styles.tileMenu} />
+        <IconButton {...parts.menuButton} style={styles.tileMenu} />
       )}
     </View>
   );

@@ -4,6 +4,8 @@ import { View } from "react-native";
 import { Text } from "react-native-paper";
 import { Button } from "@/common/components/Button";
 import { IconButton } from "@/common/components/IconButton";
+import { Title } from "@/common/components/Title";
+import { DialogFooter } from "@/common/dialogs/DialogFooter";
 import { Overlay } from "@/common/dialogs/Overlay";
 import { SourceList } from "@/features/FilePicker/components/SourceList";
 import { usePickerStyles } from "@/features/FilePicker/styles/usePickerStyles";
@@ -36,15 +38,9 @@ export const PickerFrame = ({
   return (
     <Overlay label={title} onDismiss={onCancel}>
       <View style={styles.card}>
-        <Text
-          role="heading"
-          aria-level={2}
-          variant="titleLarge"
-          numberOfLines={2}
-          style={styles.title}
-        >
+        <Title numberOfLines={2} style={styles.title}>
           {title}
-        </Text>
+        </Title>
         <View style={styles.place}>
           <IconButton
             icon="arrow-up"
@@ -67,10 +63,10 @@ export const PickerFrame = ({
         <View style={styles.list}>
           {folder ? children : <SourceList onOpen={onOpen} />}
         </View>
-        <View style={styles.buttons}>
+        <DialogFooter>
           <Button onPress={onCancel}>{t("common.cancel")}</Button>
           {confirm}
-        </View>
+        </DialogFooter>
       </View>
     </Overlay>
   );

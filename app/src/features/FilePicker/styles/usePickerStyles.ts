@@ -29,11 +29,4 @@ export const usePickerStyles = makeStyles(({ colors }) => ({
   note: { padding: 32, textAlign: "center", color: colors.onSurfaceVariant },
   inset: { padding: 12 },
   naming: { gap: 4, paddingHorizontal: 16, paddingTop: 12 },
-  buttons: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "flex-end",
-    gap: 8,
-    padding: 16,
-  },
 }));

@@ -3,9 +3,9 @@ import { View } from "react-native";
 import { Text } from "react-native-paper";
 import { useStore } from "zustand";
 import { IconButton } from "@/common/components/IconButton";
+import { ZoomButtons } from "@/common/components/ZoomButtons";
 import { useLayout } from "@/context/LayoutContext";
 import { Pager } from "@/features/Ocr/components/page/Pager";
-import { MAX_ZOOM } from "@/hooks/useZoom";
 import type { ResultView } from "@/features/Ocr/services/resultView";
 import { usePageStyles } from "@/features/Ocr/styles/usePageStyles";
 
@@ -16,10 +16,8 @@ interface PageControlsProps {
   /** Whether a drag copies even though the page is zoomed. */
   isToolOn: boolean;
   onToggleTool: () => void;
-  onZoom: (factor: number) => void;
+  onZoom: (zoom: number) => void;
 }
-
-const ZOOM_STEP = 2;
 
 export const PageControls = ({
   view,
@@ -56,18 +54,7 @@ export const PageControls = ({
           onPress={onToggleTool}
         />
       )}
-      <IconButton
-        icon="magnify-minus-outline"
-        label={t("ocr.page.zoomOut")}
-        disabled={!isZoomed}
-        onPress={() => onZoom(1 / ZOOM_STEP)}
-      />
-      <IconButton
-        icon="magnify-plus-outline"
-        label={t("ocr.page.zoomIn")}
-        disabled={zoom >= MAX_ZOOM}
-        onPress={() => onZoom(ZOOM_STEP)}
-      />
+      <ZoomButtons zoom={zoom} onZoom={onZoom} />
     </View>
   );
 };

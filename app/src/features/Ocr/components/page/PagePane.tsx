@@ -125,7 +125,7 @@ export const PagePane = ({ view, pictures, isBusy }: PagePaneProps) => {
         canCopy={page !== undefined}
         isToolOn={isToolOn}
         onToggleTool={() => setToolOn(!isToolOn)}
-        onZoom={(factor) => lens.zoomTo(zoom * factor)}
+        onZoom={lens.zoomTo}
       />
     </View>
   );
