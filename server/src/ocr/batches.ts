@@ -4,8 +4,8 @@ import { aspectOf, type Ribbon } from "@/ocr/ribbon";
 /** In line heights: long enough to be worth a message to a thread. */
 const BATCH_LENGTH = 40;
 
-/** Shares ribbons out between the threads. Readings come in the ribbons' order. */
-export const readInBatches = async <Reading>(
+/** Shares ribbons out between the threads, and gives each one's reading as it comes. */
+export const readInBatches = <Reading>(
   ribbons: Ribbon[],
   threadCount: number,
   read: (batch: Ribbon[]) => Promise<Reading[]>,
@@ -23,5 +23,8 @@ export const readInBatches = async <Reading>(
     room -= aspectOf(ribbon);
     left -= aspectOf(ribbon);
   }
-  return (await Promise.all(batches.map(read))).flat();
+  return batches.flatMap((batch) => {
+    const readings = read(batch);
+    return batch.map(async (_, i) => (await readings)[i]);
+  });
 };

@@ -1,71 +1,103 @@
 import { crossSectionAt, type Ribbon } from "@/ocr/ribbon";
 import type { Raster } from "@/pixels/raster";
 
+/** Places are in 256ths of a pixel, since integers are faster here. */
+const BITS = 8;
+const PIXEL = 1 << BITS;
+
 /** Four numbers a column: its top, from the first pixel's centre, and the way to its bottom. */
 const sectionsOf = (ribbon: Ribbon, columns: number) => {
   const sections = new Float64Array(4 * columns);
   for (let column = 0; column < columns; column++) {
     const [top, bottom] = crossSectionAt(ribbon, (column + 0.5) / columns);
-    sections[4 * column] = top[0] - 0.5;
-    sections[4 * column + 1] = top[1] - 0.5;
-    sections[4 * column + 2] = bottom[0] - top[0];
-    sections[4 * column + 3] = bottom[1] - top[1];
+    sections[4 * column] = (top[0] - 0.5) * PIXEL;
+    sections[4 * column + 1] = (top[1] - 0.5) * PIXEL;
+    sections[4 * column + 2] = (bottom[0] - top[0]) * PIXEL;
+    sections[4 * column + 3] = (bottom[1] - top[1]) * PIXEL;
   }
   return sections;
 };
 
-/**
- * Flattens a ribbon into `[channels, height, width]`, from 0 to 255: blue, green
- * and red, or grey alone.
- */
+/** Three numbers a column: the pixel above and left of its sample, and how far right and down that is. */
+const placeRow = (
+  { width, height, channels }: Raster,
+  sections: Float64Array,
+  down: number,
+  places: Int32Array,
+) => {
+  const lastX = Math.max(0, (width - 1) * PIXEL - 1);
+  const lastY = Math.max(0, (height - 1) * PIXEL - 1);
+  for (let from = 0, to = 0; to < places.length; from += 4, to += 3) {
+    let x = (sections[from] + down * sections[from + 2]) | 0;
+    let y = (sections[from + 1] + down * sections[from + 3]) | 0;
+    x = x > 0 ? (x < lastX ? x : lastX) : 0;
+    y = y > 0 ? (y < lastY ? y : lastY) : 0;
+    places[to] = ((y >> BITS) * width + (x >> BITS)) * channels;
+    places[to + 1] = x & (PIXEL - 1);
+    places[to + 2] = y & (PIXEL - 1);
+  }
+};
+
+/** Adds one channel's samples, each times `PIXEL` squared, to `sums`. */
+const addRow = (
+  { width, height, channels, data }: Raster,
+  channel: number,
+  places: Int32Array,
+  sums: Int32Array,
+) => {
+  const right = width > 1 ? channels : 0;
+  const below = height > 1 ? width * channels : 0;
+  for (let from = 0, to = 0; to < sums.length; from += 3, to++) {
+    const at = places[from] + channel;
+    const across = places[from + 1];
+    const topLeft = data[at];
+    const bottomLeft = data[at + below];
+    const top =
+      (topLeft << BITS) + Math.imul(data[at + right] - topLeft, across);
+    const bottom =
+      (bottomLeft << BITS) +
+      Math.imul(data[at + below + right] - bottomLeft, across);
+    sums[to] += (top << BITS) + Math.imul(bottom - top, places[from + 2]);
+  }
+};
+
+/** Flattens a ribbon into `[channels, height, width]`: blue, green and red, or grey alone. */
 export const sampleRibbon = (
   page: Raster,
   ribbon: Ribbon,
   height: number,
   width: number,
 ) => {
-  const { data, channels } = page;
-  const plane = height * width;
-  const crop = new Float32Array(channels * plane);
+  const { channels } = page;
   /** Large text is averaged over a grid of samples, or thin strokes vanish. */
   const grid = Math.max(
     1,
     Math.min(4, Math.round(ribbon.height / height + 0.1)),
   );
-  const weight = 1 / (grid * grid);
-  const [lastX, lastY] = [page.width - 1, page.height - 1];
-  const stride = page.width * channels;
-  const columns = width * grid;
-  const sections = sectionsOf(ribbon, columns);
-  for (let row = 0; row < height * grid; row++) {
-    const down = (row + 0.5) / (height * grid);
-    let to = Math.floor(row / grid) * width;
-    for (let column = 0, filled = 0; column < columns; column++) {
-      const section = 4 * column;
-      let x = sections[section] + down * sections[section + 2];
-      let y = sections[section + 1] + down * sections[section + 3];
-      x = x > 0 ? (x < lastX ? x : lastX) : 0;
-      y = y > 0 ? (y < lastY ? y : lastY) : 0;
-      const left = x | 0;
-      const top = y | 0;
-      const right = left < lastX ? channels : 0;
-      const below = top < lastY ? stride : 0;
-      let at = top * stride + left * channels;
-      for (
-        let into = to + (channels - 1) * plane;
-        into >= 0;
-        into -= plane, at++
-      ) {
-        const upper = data[at] + (data[at + right] - data[at]) * (x - left);
-        const lower =
-          data[at + below] +
-          (data[at + below + right] - data[at + below]) * (x - left);
-        crop[into] += (upper + (lower - upper) * (y - top)) * weight;
-      }
-      if (++filled < grid) continue;
-      filled = 0;
-      to += 1;
+  const weight = 1 / (grid * PIXEL) ** 2;
+  const sections = sectionsOf(ribbon, width * grid);
+  const places = new Int32Array(3 * width * grid);
+  const sumsByChannel = Array.from(
+    { length: channels },
+    () => new Int32Array(width * grid),
+  );
+  const crop = new Uint8Array(channels * height * width);
+  for (let row = 0; row < height; row++) {
+    for (let step = 0.5; step < grid; step++) {
+      placeRow(page, sections, (row + step / grid) / height, places);
+      sumsByChannel.forEach((sums, channel) =>
+        addRow(page, channel, places, sums),
+      );
     }
+    sumsByChannel.forEach((sums, channel) => {
+      const start = ((channels - 1 - channel) * height + row) * width;
+      for (let column = 0, from = 0; column < width; column++) {
+        let total = 0;
+        for (let step = 0; step < grid; step++) total += sums[from++];
+        crop[start + column] = total * weight + 0.5;
+      }
+      sums.fill(0);
+    });
   }
   return crop;
 };

@@ -49,7 +49,9 @@ export const createPaddleEngine =
     const found = await findLines(models.tiny_det, page, workers);
     const direction = await findDirection(found, tools, hints.rotation);
     const lines = await faceLines(found, direction, tools);
-    const spelled = await spellLines(lines, tools);
+    const spelled = await (direction.isJapanese
+      ? spellLines(lines, tools.careful)
+      : spellLines(lines, tools.quick, tools.careful));
     const glyphsByLine = spelled.map((words) =>
       words.flatMap(({ glyphs }) => glyphs),
     );

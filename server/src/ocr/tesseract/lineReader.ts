@@ -16,8 +16,10 @@ export type ReadLines = (
 export const lineReader =
   (page: Raster, workers: Workers): ReadLines =>
   (ribbons, language) =>
-    readInBatches(ribbons, workers.size, (batch) =>
-      workers.run("readWithTesseract", { page, ribbons: batch, language }),
+    Promise.all(
+      readInBatches(ribbons, workers.size, (batch) =>
+        workers.run("readWithTesseract", { page, ribbons: batch, language }),
+      ),
     );
 
 export const readRuns = async (

@@ -22,23 +22,27 @@ const profileOf = (
   sin: number,
   mapWidth: number,
 ): Profile => {
-  const along = new Float32Array(blob.pixels.length);
-  const across = new Float32Array(blob.pixels.length);
-  let [start, end] = [Infinity, -Infinity];
-  blob.pixels.forEach((pixel, i) => {
-    const x = (pixel % mapWidth) + 0.5 - blob.x;
-    const y = Math.floor(pixel / mapWidth) + 0.5 - blob.y;
+  const { pixels } = blob;
+  const along = new Float32Array(pixels.length);
+  const across = new Float32Array(pixels.length);
+  let start = Infinity;
+  let end = -Infinity;
+  for (let i = 0; i < pixels.length; i++) {
+    const row = (pixels[i] / mapWidth) | 0;
+    const x = pixels[i] - row * mapWidth + 0.5 - blob.x;
+    const y = row + 0.5 - blob.y;
     along[i] = x * cos + y * sin;
     across[i] = y * cos - x * sin;
     start = Math.min(start, along[i] - 0.5);
     end = Math.max(end, along[i] + 0.5);
-  });
+  }
   const counts = new Float64Array(Math.ceil(end - start));
   const offsets = new Float64Array(counts.length);
-  along.forEach((place, i) => {
-    counts[Math.floor(place - start)] += 1;
-    offsets[Math.floor(place - start)] += across[i];
-  });
+  for (let i = 0; i < pixels.length; i++) {
+    const bin = (along[i] - start) | 0;
+    counts[bin] += 1;
+    offsets[bin] += across[i];
+  }
   return { start, length: end - start, counts, offsets };
 };
 

@@ -1,16 +1,25 @@
-import { create } from "@bufbuild/protobuf";
+import { create, fromBinary, toBinary } from "@bufbuild/protobuf";
 import {
   AttributeProto_AttributeType,
   type GraphProto,
+  ModelProtoSchema,
   type NodeProto,
   NodeProtoSchema,
+  OperatorSetIdProtoSchema,
   type TensorProto,
   TensorProto_DataType,
   TensorProtoSchema,
+  type TensorShapeProto,
+  TensorShapeProtoSchema,
+  ValueInfoProtoSchema,
 } from "onnx-buf";
 
 /** Where ONNX Runtime keeps its own operators. */
 export const RUNTIME_DOMAIN = "com.microsoft";
+
+/** The names of a rewritten model's input and output. */
+export const PIXELS = "pixels";
+export const ANSWER = "answer";
 
 type Constant = Int8Array | Float32Array | BigInt64Array;
 
@@ -41,6 +50,15 @@ export const makeNode = (
     ),
   });
 
+export const castNode = (
+  input: string,
+  output: string,
+  to: keyof typeof TensorProto_DataType,
+) =>
+  makeNode("Cast", [input], output, {
+    attributes: { to: TensorProto_DataType[to] },
+  });
+
 const typeOf = (values: Constant) => {
   if (values instanceof Int8Array) return TensorProto_DataType.INT8;
   return values instanceof Float32Array
@@ -53,7 +71,7 @@ export const addConstant = (
   graph: GraphProto,
   name: string,
   values: Constant,
-  dims: number[],
+  dims = [values.length],
 ) => {
   graph.initializer.push(
     create(TensorProtoSchema, {
@@ -71,7 +89,7 @@ export const floatsOf = ({ rawData }: TensorProto) =>
   new Float32Array(new Uint8Array(rawData).buffer);
 
 /** Removes the nodes that only rename a value, which hide patterns. */
-export const dropIdentities = (graph: GraphProto) => {
+const dropIdentities = (graph: GraphProto) => {
   const originals = new Map<string, string>();
   graph.node = graph.node.filter((node) => {
     node.input = node.input.map((name) => originals.get(name) ?? name);
@@ -96,7 +114,52 @@ export const replaceRuns = (
   }
 };
 
-export const dropUnusedConstants = (graph: GraphProto) => {
+const dropUnusedConstants = (graph: GraphProto) => {
   const used = new Set(graph.node.flatMap(({ input }) => input));
   graph.initializer = graph.initializer.filter(({ name }) => used.has(name));
+};
+
+/** With its sizes named, the runtime can tell which steps it may fuse. */
+const ONE_PICTURE = create(TensorShapeProtoSchema, {
+  dim: [
+    { value: { case: "dimValue", value: 1n } },
+    ...["outer", "middle", "inner"].map((value) => ({
+      value: { case: "dimParam" as const, value },
+    })),
+  ],
+});
+
+const valueOf = (
+  name: string,
+  elemType: TensorProto_DataType,
+  shape?: TensorShapeProto,
+) =>
+  create(ValueInfoProtoSchema, {
+    name,
+    type: { value: { case: "tensorType", value: { elemType, shape } } },
+  });
+
+/**
+ * Rewrites a published model in memory. It then takes the bytes `PIXELS`, from
+ * which `edit` must make the old input, and gives the `ANSWER` that `edit` makes
+ * from the old output.
+ */
+export const rewriteModel = (
+  bytes: Uint8Array,
+  answerType: TensorProto_DataType,
+  edit: (graph: GraphProto, input: string, output: string) => void,
+) => {
+  const model = fromBinary(ModelProtoSchema, bytes);
+  const { graph } = model;
+  if (!graph) throw new Error("The file is not an ONNX model.");
+  dropIdentities(graph);
+  edit(graph, graph.input[0].name, graph.output[0].name);
+  dropUnusedConstants(graph);
+  graph.input = [valueOf(PIXELS, TensorProto_DataType.UINT8, ONE_PICTURE)];
+  graph.output = [valueOf(ANSWER, answerType)];
+  graph.valueInfo = [];
+  model.opsetImport.push(
+    create(OperatorSetIdProtoSchema, { domain: RUNTIME_DOMAIN, version: 1n }),
+  );
+  return toBinary(ModelProtoSchema, model);
 };

@@ -1,6 +1,11 @@
 import { best, shareOf, sum } from "@right-click/common/layout/lists";
 import type { Rotation } from "@right-click/common/page/words";
-import { evidenceOf, type Glyph, isIdeograph } from "@/ocr/paddle/read/lattice";
+import {
+  evidenceOf,
+  type Glyph,
+  isIdeograph,
+  isKana,
+} from "@/ocr/paddle/read/lattice";
 import {
   glanceAtSets,
   type Reader,
@@ -17,7 +22,11 @@ import {
 } from "@/ocr/ribbon";
 
 /** `angle` is the way level text runs. A vertical page has columns of Chinese or Japanese. */
-export type Direction = { angle: number; isVertical: boolean };
+export type Direction = {
+  angle: number;
+  isVertical: boolean;
+  isJapanese?: boolean;
+};
 
 export type PageTools = Readers & {
   cutIntoRows: (stacks: Ribbon[]) => Promise<Ribbon[][]>;
@@ -109,13 +118,19 @@ export const findDirection = async (
     samplesAlong(lines, expected, 4),
   );
   const hasIdeographs = shareOf(whole.glyphs, isIdeograph) > 0.5;
+  const isJapanese = hasIdeographs && shareOf(whole.glyphs, isKana) > 0.15;
   if (told !== undefined)
-    return { angle: level, isVertical: hasIdeographs && !isMostlyLevel };
+    return {
+      angle: level,
+      isVertical: hasIdeographs && !isMostlyLevel,
+      isJapanese,
+    };
   // Junk both ways up, as a script that the readers lack gives, is no reason to turn.
   if (whole.evidence < 0.2 * whole.glyphs.length)
     return { angle: expected, isVertical: false };
   const angle = expected + whole.turn;
-  if (isMostlyLevel && !whole.turn) return { angle, isVertical: false };
+  if (isMostlyLevel && !whole.turn)
+    return { angle, isVertical: false, isJapanese };
 
   // If the samples are true lines, their rows hold glyphs on their sides, which read best backwards.
   const [rows] = await readBothWays(
@@ -125,6 +140,6 @@ export const findDirection = async (
   const isStacked =
     !rows.turn && (hasIdeographs || rows.evidence > 0.4 * whole.evidence);
   return isStacked
-    ? { angle: angle - QUARTER_TURN, isVertical: hasIdeographs }
-    : { angle, isVertical: false };
+    ? { angle: angle - QUARTER_TURN, isVertical: hasIdeographs, isJapanese }
+    : { angle, isVertical: false, isJapanese };
 };

@@ -21,8 +21,12 @@ export const likeliestGlyphs = (lattice: Lattice): Glyph[] =>
 export const isSpace = ({ text }: Option) => text === " ";
 
 /** A Chinese or Japanese character, not their punctuation. */
-export const isIdeograph = ({ text }: Option) =>
+export const isIdeograph = ({ text }: Pick<Option, "text">) =>
   isUnspaced(text) && /\p{L}/u.test(text);
+
+/** The quick reader has no kana, so its opinion of Japanese is worthless. */
+export const isKana = ({ text }: Option) =>
+  /[\p{Script=Hiragana}\p{Script=Katakana}]/u.test(text);
 
 export const inkedGlyphs = (lattices: Lattice[]) =>
   lattices.flatMap(likeliestGlyphs).filter((glyph) => !isSpace(glyph));

@@ -1,20 +1,31 @@
-import { readFileSync } from "node:fs";
+import { readFile } from "node:fs/promises";
 import path from "node:path";
 import memoize from "lodash/memoize.js";
 import { parse } from "yaml";
 import { z } from "zod";
-import { OPTIONS_PER_STEP } from "@/ocr/paddle/network/adaptReader";
-import { runNetwork } from "@/ocr/paddle/network/runNetwork";
-import { cropLine } from "@/ocr/paddle/read/cropLine";
-import type { Lattice, Option } from "@/ocr/paddle/read/lattice";
+import {
+  adaptReader,
+  OPTIONS_PER_STEP,
+} from "@/ocr/paddle/network/adaptReader";
+import { openNetwork } from "@/ocr/paddle/network/openNetwork";
+import {
+  isIdeograph,
+  type Lattice,
+  type Option,
+} from "@/ocr/paddle/read/lattice";
 import { aspectOf, type Ribbon } from "@/ocr/ribbon";
+import { sampleRibbon } from "@/ocr/sampleRibbon";
 import type { Raster } from "@/pixels/raster";
 
 /** A model's folder, and the pixels that it is shown of each square of a line. */
 export type ReaderModel = { folder: string; rows: number; columns: number };
 
-/** A ribbon, and how many times wider than usual to show it. */
-export type Excerpt = Ribbon & { widening?: number };
+export type Excerpt = Ribbon & {
+  /** How many times wider than usual to show it. */
+  widening?: number;
+  /** Ideographs are most of a reader's classes, and an eighth of its work. */
+  hasNoIdeographs?: boolean;
+};
 
 /** A reader answers once for every so many columns. */
 const STEP_COLUMNS = 8;
@@ -27,13 +38,29 @@ const configSchema = z.object({
 });
 
 /** Class 0 is the blank and the last class is a space. */
-const alphabetOf = memoize((folder: string) => {
-  const config = readFileSync(path.join(folder, "inference.yml"), "utf8");
+const alphabetIn = memoize(async (folder: string) => {
+  const config = await readFile(path.join(folder, "inference.yml"), "utf8");
   const { PostProcess } = configSchema.parse(
     parse(config, { schema: "failsafe" }),
   );
   return ["", ...PostProcess.character_dict, " "];
 });
+
+const readerIn = memoize(
+  async (folder: string, hasNoIdeographs: boolean) => {
+    const all = await alphabetIn(folder);
+    const classes = [...all.keys()].filter(
+      (at) => !(hasNoIdeographs && isIdeograph({ text: all[at] })),
+    );
+    return {
+      alphabet: classes.map((at) => all[at]),
+      read: await openNetwork<Float32Array>(folder, (published) =>
+        adaptReader(published, classes),
+      ),
+    };
+  },
+  (...key) => key.join(),
+);
 
 const optionsAt = (output: Float32Array, step: number, alphabet: string[]) => {
   const options: Option[] = [];
@@ -51,22 +78,17 @@ const optionsAt = (output: Float32Array, step: number, alphabet: string[]) => {
 const readLine = async (
   { folder, rows, columns }: ReaderModel,
   page: Raster,
-  ribbon: Excerpt,
+  { widening = 1, hasNoIdeographs = false, ...ribbon }: Excerpt,
 ): Promise<Lattice> => {
+  const { read, alphabet } = await readerIn(folder, hasNoIdeographs);
   const aspect = aspectOf(ribbon);
   const steps = Math.max(
     2,
-    Math.round((aspect * columns * (ribbon.widening ?? 1)) / STEP_COLUMNS),
+    Math.round((aspect * columns * widening) / STEP_COLUMNS),
   );
   const width = steps * STEP_COLUMNS;
-  const crop = cropLine(page, ribbon, rows, width);
-  const output = await runNetwork(
-    { folder, kind: "reader" },
-    crop,
-    rows,
-    width,
-  );
-  const alphabet = alphabetOf(folder);
+  const crop = sampleRibbon(page, ribbon, rows, width);
+  const output = await read(crop, [page.channels, rows, width]);
   return Array.from({ length: steps }, (_, step) => ({
     at: ((step + 0.5) / steps) * aspect,
     options: optionsAt(output, step, alphabet),

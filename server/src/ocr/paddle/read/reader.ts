@@ -6,7 +6,7 @@ import type { Raster } from "@/pixels/raster";
 import type { Workers } from "@/workers/pool";
 
 /** One model at work on one page. Lattices come in the ribbons' order. */
-export type Reader = (ribbons: Ribbon[]) => Promise<Lattice[]>;
+export type Reader = (ribbons: Ribbon[]) => Promise<Lattice>[];
 
 /** The quick one reads everything; the careful one, at five times the cost, what is in doubt. */
 export type Readers = { quick: Reader; careful: Reader };
@@ -19,11 +19,11 @@ export const createReader =
     );
 
 /** Reads several sets of ribbons at once, and keeps them apart. */
-export const readSets = async (read: Reader, sets: Ribbon[][]) => {
-  const lattices = await read(sets.flat());
-  return sets.map((set) => lattices.splice(0, set.length));
+export const readSets = (read: Reader, sets: Ribbon[][]) => {
+  const lattices = read(sets.flat());
+  return sets.map((set) => Promise.all(lattices.splice(0, set.length)));
 };
 
 /** The likeliest glyphs of each set, for comparing ways to read one place. */
 export const glanceAtSets = async (read: Reader, sets: Ribbon[][]) =>
-  (await readSets(read, sets)).map(inkedGlyphs);
+  (await Promise.all(readSets(read, sets))).map(inkedGlyphs);

@@ -1,5 +1,10 @@
 import clamp from "lodash/clamp.js";
-import { type Lattice, likeliestGlyphs } from "@/ocr/paddle/read/lattice";
+import {
+  isIdeograph,
+  isKana,
+  type Lattice,
+  likeliestGlyphs,
+} from "@/ocr/paddle/read/lattice";
 import type { Excerpt } from "@/ocr/paddle/read/readLines";
 import { crowdingOf } from "@/ocr/paddle/spell/crowding";
 import { choose } from "@/ocr/paddle/spell/choose";
@@ -20,8 +25,6 @@ const CONTEXT = 0.7;
 const SLACK = 0.4;
 
 const QUICK_READER_WEIGHT = 0.25;
-
-const KANA = /[\p{Script=Hiragana}\p{Script=Katakana}]/u;
 
 /** Joins stretches so near that reading them apart would cost more. */
 export const joinNear = (stretches: Stretch[]) => {
@@ -48,6 +51,7 @@ export const excerptOf = (
   return {
     ...partOf(line, startOf(stretch) / length, end / length),
     widening: clamp(crowdingOf(glyphs), 1, 1.6),
+    hasNoIdeographs: !quick.some(({ options }) => options.some(isIdeograph)),
   };
 };
 
@@ -68,8 +72,7 @@ export const reconsider = (
   const carefulSpaces = spacesOf(careful, 0);
   const twinOf = (place: number) =>
     carefulSpaces.find((at) => Math.abs(at - place) < SLACK);
-  // The quick reader has no kana, so its opinion of Japanese is worthless.
-  const isJapanese = careful.some(({ options }) => KANA.test(options[0].text));
+  const isJapanese = careful.some(({ options }) => isKana(options[0]));
   const weight = isJapanese ? 0 : QUICK_READER_WEIGHT;
   const sharedSpaces = spacesOf(quick).filter((at) => twinOf(at) !== undefined);
   return splitAt(stretch, sharedSpaces).map((word) => {

@@ -1,4 +1,5 @@
-import { type Readers, readSets } from "@/ocr/paddle/read/reader";
+import type { Lattice } from "@/ocr/paddle/read/lattice";
+import { type Reader, readSets } from "@/ocr/paddle/read/reader";
 import { type Choice, choose } from "@/ocr/paddle/spell/choose";
 import { mayHaveLostDigit } from "@/ocr/paddle/spell/crowding";
 import {
@@ -25,57 +26,67 @@ const SURE_WORD = 0.8;
 const riskOf = ({ text, chance, belief }: Choice, oddness: Oddness) =>
   (1 - chance) * Math.exp(0.5 * (oddness(text) - UNKNOWN)) + (1 - belief) * 0.5;
 
+const draftOf = (lattice: Lattice) => ({
+  lattice,
+  words: splitAt(WHOLE_LINE, spacesOf(lattice)).map((word) => ({
+    ...word,
+    spellings: spellingsWithin(lattice, word),
+  })),
+});
+
+const isDoubtful = (choice: Choice, oddness: Oddness) =>
+  riskOf(choice, oddness) > GREATEST_RISK || mayHaveLostDigit(choice);
+
 /**
- * Reads lines into words. The quick reader sees them all; the careful one sees
- * only the words that neither the quick reader nor the word lists can settle.
+ * Reads lines into words. The `first` reader sees them all; a `second` sees only
+ * the words that neither the first nor the word lists can settle. Each line is
+ * spelled as it arrives, while the threads read on.
  */
 export const spellLines = async (
   lines: Ribbon[],
-  readers: Readers,
+  first: Reader,
+  second?: Reader,
 ): Promise<Choice[][]> => {
-  const lattices = await readers.quick(lines);
-  const drafts = lattices.map((lattice) =>
-    splitAt(WHOLE_LINE, spacesOf(lattice)).map((word) => ({
-      ...word,
-      spellings: spellingsWithin(lattice, word),
-    })),
+  const drafts = await Promise.all(
+    first(lines).map(async (lattice) => draftOf(await lattice)),
   );
   const oddness = createOddness(
     drafts
-      .flat()
+      .flatMap(({ words }) => words)
       .flatMap(({ spellings: [{ text, chance }] }) =>
         chance > SURE_WORD ? [text] : [],
       ),
   );
-  const wordsByLine = drafts.map((words) =>
+  const wordsByLine = drafts.map(({ words }) =>
     words.map(({ spellings, ...word }) => ({
       ...word,
       choice: choose([{ spellings, weight: 1 }], oddness),
     })),
   );
+  if (!second)
+    return wordsByLine.map((words) => words.map(({ choice }) => choice));
+
   const doubtsByLine = wordsByLine.map((words) =>
-    joinNear(
-      words.filter(
-        ({ choice }) =>
-          riskOf(choice, oddness) > GREATEST_RISK || mayHaveLostDigit(choice),
-      ),
-    ),
+    joinNear(words.filter(({ choice }) => isDoubtful(choice, oddness))),
   );
-  const closeUps = await readSets(
-    readers.careful,
-    doubtsByLine.map((doubts, line) =>
-      doubts.map((doubt) => excerptOf(lines[line], doubt, lattices[line])),
-    ),
+  const excerptsByLine = doubtsByLine.map((doubts, line) =>
+    doubts.map((doubt) => excerptOf(lines[line], doubt, drafts[line].lattice)),
   );
-  return doubtsByLine.map((doubts, line) => {
+  const respell = (closeUps: Lattice[], line: number) => {
+    const doubts = doubtsByLine[line];
     const settled = wordsByLine[line].filter(({ from, to }) =>
       doubts.every((doubt) => from < doubt.from || to > doubt.to),
     );
     const reconsidered = doubts.flatMap((doubt, i) =>
-      reconsider(doubt, lattices[line], closeUps[line][i], oddness),
+      reconsider(doubt, drafts[line].lattice, closeUps[i], oddness),
     );
     return [...settled, ...reconsidered]
       .sort((a, b) => a.from - b.from)
       .map(({ choice }) => choice);
-  });
+  };
+  return Promise.all(
+    readSets(second, excerptsByLine).map(async (closeUps, line) =>
+      respell(await closeUps, line),
+    ),
+  );
 };

@@ -7,8 +7,8 @@ export const LINE_HEIGHT = 48;
 /** Light is evened out in stretches of this many pixels. */
 const STRETCH = 2 * LINE_HEIGHT;
 
-const greyOf = (planes: Float32Array, size: number) => {
-  if (planes.length === size) return Uint8Array.from(planes);
+const greyOf = (planes: Uint8Array, size: number) => {
+  if (planes.length === size) return planes;
   const grey = new Uint8Array(size);
   for (let at = 0; at < size; at++)
     grey[at] =
