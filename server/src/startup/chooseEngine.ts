@@ -11,8 +11,9 @@ import type { Engine } from "@/ocr/engine";
 import { createPaddleEngine } from "@/ocr/paddle/engine";
 import { createTesseractEngine } from "@/ocr/tesseract/engine";
 import { withOtherScripts } from "@/ocr/tesseract/otherScripts";
+import { withVietnamese } from "@/ocr/tesseract/vietnamese";
 import samplePage from "@/startup/samplePage.png";
-import type { Pool } from "@/workers/pool";
+import type { Pool, Workers } from "@/workers/pool";
 
 export type ChosenEngine = {
   name: HealthReply["engine"];
@@ -22,11 +23,19 @@ export type ChosenEngine = {
 
 const models = Object.values(ocrModels);
 
-/** Reads a page on every thread, so that no request waits for a model to load. */
-const warmUp = async (engine: Engine, pool: Pool) => {
+const onEveryThread = (
+  pool: Pool,
+  job: (workers: Workers) => Promise<unknown>,
+) => {
   const workers = pool.share(new AbortController().signal);
-  const read = () => readDocument(samplePage, {}, engine, workers);
-  await Promise.all(Array.from({ length: pool.size }, read));
+  return Promise.all(Array.from({ length: pool.size }, () => job(workers)));
+};
+
+/** Reads a page, so that no request waits for a model to load. */
+const warmUp = async (engine: Engine, pool: Pool) => {
+  await onEveryThread(pool, (workers) =>
+    readDocument(samplePage, {}, engine, workers),
+  );
   return engine;
 };
 
@@ -38,8 +47,15 @@ const startPaddle = async (source: ModelSource, pool: Pool) => {
       join(source.folder, name),
     ]),
   ) as Record<keyof typeof ocrModels, string>;
+  // The sample page is too clean to need the careful reader.
+  await onEveryThread(pool, (workers) =>
+    workers.run("preloadReader", folders.small_rec),
+  );
   return warmUp(
-    withOtherScripts(createPaddleEngine(folders), source.folder),
+    withOtherScripts(
+      withVietnamese(createPaddleEngine(folders), source.folder),
+      source.folder,
+    ),
     pool,
   );
 };

@@ -27,7 +27,7 @@ const UNLISTED_WORTH = 0.8;
 export const facing = (ribbons: Ribbon[], { isReversed }: Guess) =>
   isReversed ? ribbons.map(reversed) : ribbons;
 
-/** Stretches of the longer lines, from all over the page. */
+/** Stretches of the longer lines, from all over the page. Few lines give several each. */
 export const probesOf = (
   ribbons: Ribbon[],
   count: number,
@@ -39,11 +39,19 @@ export const probesOf = (
       rank < count ||
       aspectOf(ribbon) > Math.min(length, aspectOf(longest[0]) / 2),
   );
-  const step = Math.max(1, long.length / count);
-  return Array.from({ length: Math.min(count, long.length) }, (_, index) => {
-    const ribbon = long[Math.floor(index * step)];
-    return partOf(ribbon, 0, Math.min(1, length / aspectOf(ribbon)));
+  const eachCount = Math.ceil(count / long.length);
+  const stretches = long.flatMap((ribbon) => {
+    const share = Math.min(1, length / aspectOf(ribbon));
+    const fitting = Math.min(eachCount, Math.round(1 / share));
+    return Array.from({ length: fitting }, (_, index) =>
+      partOf(ribbon, index * share, Math.min(1, (index + 1) * share)),
+    );
   });
+  const step = Math.max(1, stretches.length / count);
+  return Array.from(
+    { length: Math.min(count, stretches.length) },
+    (_, index) => stretches[Math.floor(index * step)],
+  );
 };
 
 /** Languages in the Latin script share their letters, so only dictionaries tell them apart. */

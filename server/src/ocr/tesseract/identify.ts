@@ -4,7 +4,7 @@ import { aspectOf, type Ribbon } from "@/ocr/ribbon";
 import { wordsIn } from "@/ocr/runs";
 import { type Guess, probesOf, type TriedGuess } from "@/ocr/tesseract/guess";
 import type { Language } from "@/ocr/tesseract/languages";
-import { isWellRead, shareRead } from "@/ocr/tesseract/suspects";
+import { isWellRead, shareRead, splitByLines } from "@/ocr/tesseract/suspects";
 import type { Raster } from "@/pixels/raster";
 import type { Workers } from "@/workers/pool";
 
@@ -33,6 +33,8 @@ const MIN_SHARE_READ = 0.12;
 /** In heights of a line: less than this may be a logo or a signature. */
 const MIN_UNKNOWN_LENGTH = 12;
 
+/** Their letters are joined, or in pieces, so on a line or two the detector misses them. */
+const ELUSIVE_SCRIPTS = ["Devanagari", "Korean"];
 const CJK_SCRIPTS = ["Chinese", "Japanese"];
 
 /** Most scripts that an engine lacks come out as a stray ideograph or two. */
@@ -43,15 +45,23 @@ const hasReadCjk = ({ runs }: Reading) =>
       /[\p{Script=Han}\p{Script=Hiragana}]/u.test(word.text),
   ).length >= 4;
 
+const detect = async ({ page, first, suspects }: Inquiry, workers: Workers) => {
+  const ribbons = probesOf(suspects, 8, 16);
+  const script = await workers.run("detectScript", { page, ribbons });
+  // Of Latin, however worn, the first reading would have made something.
+  const isMistaken =
+    script.name === "Latin" &&
+    splitByLines(first.runs, suspects).on.length === 0;
+  return isMistaken ? { ...script, name: "", confidence: 0 } : script;
+};
+
 /** Asks Tesseract's script detector, and holds its answer against trial readings. */
 export const identify = async (
-  { page, first, suspects, languages, guessAmong }: Inquiry,
+  inquiry: Inquiry,
   workers: Workers,
 ): Promise<Verdict> => {
-  const { name, confidence, isWriting } = await workers.run("detectScript", {
-    page,
-    ribbons: probesOf(suspects, 8, 16),
-  });
+  const { first, suspects, languages, guessAmong } = inquiry;
+  const { name, confidence, isWriting } = await detect(inquiry, workers);
   const suspectLength = sum(suspects, aspectOf);
   const pageShareRead = shareRead(first.lines, wordsIn(first.runs));
   const isJunk =
@@ -65,12 +75,15 @@ export const identify = async (
   if (isSure && (name === "Latin" || (isCjk && hasReadCjk(first)))) return {};
 
   const isLargelyRead = pageShareRead >= LARGELY_READ;
-  if (isLargelyRead && name === "Latin") return {};
+  if (isLargelyRead && (name === "Latin" || !isWriting)) return {};
 
-  const likely = languages.filter(({ script = name }) => script === name);
+  const likelyScripts = name ? [name] : ELUSIVE_SCRIPTS;
+  const likely = languages.filter(
+    ({ script }) => !script || likelyScripts.includes(script),
+  );
   const unlikely = languages.filter((language) => !likely.includes(language));
   const rounds = isSure ? [likely, unlikely] : [languages];
-  for (const candidates of isLargelyRead && !isSure ? [likely] : rounds) {
+  for (const candidates of isLargelyRead ? [likely] : rounds) {
     if (candidates.length === 0) continue;
     const guess = await guessAmong(candidates);
     const isLikely = guess.language.script === name && !isLargelyRead;

@@ -31,7 +31,7 @@ const ANCIENT_GREEK_ACCENTS = String.fromCharCode(
 );
 
 const builtIn = [
-  ...["eng", "deu", "fra", "spa"].map((code) => packaged(code, "Latin")),
+  ...["eng", "deu", "fra", "spa", "vie"].map((code) => packaged(code, "Latin")),
   // The Kyrgyz alphabet holds all of the Russian one.
   {
     ...packaged("kir", "Cyrillic"),

@@ -1,10 +1,11 @@
+import { shareOf } from "@right-click/common/layout/lists";
 import type { TextRun, Word } from "@right-click/common/page/words";
 import { keepWords, searchByPlace } from "@/ocr/runs";
 import { isMostlyWellRead, isWellRead, sizeOf } from "@/ocr/tesseract/suspects";
 
-/** Cyrillic and Greek pass for Latin, so a reading must be this much surer to displace them. */
+/** Cyrillic, Greek and Vietnamese pass for plain Latin, so a reading must be this much surer to displace them. */
 const LEAD = 0.25;
-const PASSES_FOR_LATIN = /[\p{Script=Cyrillic}\p{Script=Greek}]/u;
+const PASSES_FOR_LATIN = /[\p{Script=Cyrillic}\p{Script=Greek}à-ưẠ-ỹ]/u;
 const PLAIN_LATIN = /^[!-~]*[a-z\d][!-~]*$/i;
 
 const isBetter = (rival: Word, word: Word) => {
@@ -29,7 +30,7 @@ export const mergeScripts = (other: TextRun[], first: TextRun[]): TextRun[] => {
     );
   };
   const merged = other
-    .filter(({ words }) => sizeOf(words.filter(isOutdone)) < sizeOf(words) / 2)
+    .filter(({ words }) => shareOf(words, isOutdone) < 0.5)
     .map(({ words }) => ({
       words: [
         ...new Set(

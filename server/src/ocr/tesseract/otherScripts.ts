@@ -1,5 +1,7 @@
+import type { TextRun } from "@right-click/common/page/words";
 import type { Engine, Reading } from "@/ocr/engine";
 import { angleOf, aspectOf, pointedAt, type Ribbon } from "@/ocr/ribbon";
+import { wordsIn } from "@/ocr/runs";
 import { facing, guessReading } from "@/ocr/tesseract/guess";
 import { identify, type Verdict } from "@/ocr/tesseract/identify";
 import {
@@ -10,7 +12,11 @@ import {
 } from "@/ocr/tesseract/languages";
 import { lineReader, readRuns } from "@/ocr/tesseract/lineReader";
 import { mergeScripts } from "@/ocr/tesseract/mergeScripts";
-import { suspectLines, withoutJunk } from "@/ocr/tesseract/suspects";
+import {
+  findSuspects,
+  splitByLines,
+  withoutJunk,
+} from "@/ocr/tesseract/suspects";
 
 /** Makes all lines run the way the longest does; a misreading may have turned some. */
 const aligned = (lines: Ribbon[], all: Ribbon[]) => {
@@ -18,6 +24,14 @@ const aligned = (lines: Ribbon[], all: Ribbon[]) => {
     aspectOf(line) > aspectOf(best) ? line : best,
   );
   return lines.map((line) => pointedAt(line, angleOf(longest)));
+};
+
+/** Takes another reading of a few lines, unless it is only lone letters, which any script has. */
+const amended = (first: Reading, lines: Ribbon[], other: TextRun[]) => {
+  if (!wordsIn(other).some(({ text }) => /[\p{L}\p{M}]{3}/u.test(text)))
+    return first;
+  const { on, off } = splitByLines(first.runs, lines);
+  return { ...first, runs: [...off, ...mergeScripts(other, on)] };
 };
 
 /**
@@ -32,11 +46,14 @@ export const withOtherScripts = (engine: Engine, folder?: string): Engine => {
       return engine(page, hints, workers);
     const told = hints.language && languageNamed(hints.language, languages);
     const first = await engine(page, hints, workers);
-    const doubted = told ? first.lines : suspectLines(first);
+    const { lines: doubted, areFew } = told
+      ? { lines: first.lines, areFew: false }
+      : findSuspects(first);
     if (doubted.length === 0) return first;
     const suspects = aligned(doubted, doubted);
     const read = lineReader(page, workers);
-    const directions = hints.rotation === undefined ? undefined : [false];
+    const isUpKnown = areFew || hints.rotation !== undefined;
+    const directions = isUpKnown ? [false] : undefined;
     const guessAmong = (languages: Language[]) =>
       guessReading(suspects, languages, read, directions);
     const { guess, unreadScript }: Verdict = told
@@ -45,9 +62,15 @@ export const withOtherScripts = (engine: Engine, folder?: string): Engine => {
           { page, first, suspects, languages: others, guessAmong },
           workers,
         );
-    if (unreadScript)
+    if (unreadScript && !areFew)
       return { ...first, runs: withoutJunk(first, suspects), unreadScript };
     if (!guess) return first;
+    if (areFew)
+      return amended(
+        first,
+        suspects,
+        await readRuns(suspects, guess.language, read),
+      );
     const lines = facing(aligned(first.lines, suspects), guess);
     return {
       lines,

@@ -1,6 +1,7 @@
 import { sum } from "@right-click/common/layout/lists";
 import { widthOf } from "@right-click/common/page/geometry";
 import type { TextRun, Word } from "@right-click/common/page/words";
+import partition from "lodash/partition.js";
 import type { Reading } from "@/ocr/engine";
 import { aspectOf, boxBetween, lengthOf, type Ribbon } from "@/ocr/ribbon";
 import { keepWords, searchByPlace, wordsIn } from "@/ocr/runs";
@@ -13,7 +14,11 @@ const SURE = 0.75;
 const CERTAIN = 0.97;
 const MIN_SHARE_READ = 0.3;
 /** Any page has a few lines of handwriting or damage. */
-const MIN_SUSPECT_SHARE = 0.15;
+const FEW_SHARE = 0.15;
+/** In heights: among so few, only a line this long can show what script it is in. */
+const TELLING_LENGTH = 8;
+/** On a page that is read less well than this, a few poor lines are only worn. */
+const CLEAN_SHARE_READ = 0.85;
 
 /** Cyrillic read as Latin gives words such as "npnBeT" and "pa6oTa". */
 const LOOK_ALIKE = /\p{Ll}\p{Lu}|\p{L}[036]\p{Ll}/u;
@@ -49,25 +54,38 @@ const searchByLine = (runs: TextRun[]) => {
   };
 };
 
+/** Lines that may be in another script. If they are few, the rest of the page stands. */
+export type Suspects = { lines: Ribbon[]; areFew: boolean };
+
 /** The lines that a first reading made little of, if they are enough to matter. */
-export const suspectLines = ({ lines, runs }: Reading): Ribbon[] => {
+export const findSuspects = ({ lines, runs }: Reading): Suspects => {
   const minLength = lines.length <= 3 ? MIN_LONE_LENGTH : MIN_LENGTH;
   const long = lines.filter((line) => aspectOf(line) >= minLength);
   const wordsOn = searchByLine(runs);
-  const suspects = long.filter(
+  const [poor, fair] = partition(
+    long,
     (line) => shareRead([line], wordsOn(line)) < MIN_SHARE_READ,
   );
-  return sum(suspects, aspectOf) >= MIN_SUSPECT_SHARE * sum(long, aspectOf)
-    ? suspects
-    : [];
+  const areFew = sum(poor, aspectOf) < FEW_SHARE * sum(long, aspectOf);
+  if (!areFew) return { lines: poor, areFew };
+  const standOut =
+    poor.some((line) => aspectOf(line) >= TELLING_LENGTH) &&
+    shareRead(fair, fair.flatMap(wordsOn)) >= CLEAN_SHARE_READ;
+  return { lines: standOut ? poor : [], areFew };
+};
+
+/** The words that lie on some lines, and the others. */
+export const splitByLines = (runs: TextRun[], lines: Ribbon[]) => {
+  const words = new Set(lines.flatMap(searchByLine(runs)));
+  return {
+    on: keepWords(runs, (word) => words.has(word)),
+    off: keepWords(runs, (word) => !words.has(word)),
+  };
 };
 
 /** What is left of a reading beside lines in a script that cannot be read. */
 export const withoutJunk = ({ runs }: Reading, unread: Ribbon[]) => {
-  const junk = new Set(unread.flatMap(searchByLine(runs)));
-  const sound = keepWords(runs, (word) => !junk.has(word)).filter(
-    isMostlyWellRead,
-  );
+  const sound = splitByLines(runs, unread).off.filter(isMostlyWellRead);
   // Page numbers and stray digits alone would pass for the page's text.
   return wordsIn(sound).some(({ text }) => /\p{L}{4}/u.test(text)) ? sound : [];
 };

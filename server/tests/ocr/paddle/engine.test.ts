@@ -170,6 +170,11 @@ for (const [language, lines] of Object.entries({ chinese, japanese }))
       ]);
   });
 
+test("reads kana and ideographs among English words", async () => {
+  const lines = [...LETTER, "They said ありがとう and left for 北京"];
+  assert.equal(await textOf(await drawText(lines, cjk)), squeeze(lines));
+});
+
 test("reads vertical Japanese from the right", async () => {
   const columns = [
     "来週の月曜日に設備の点検を行います",

@@ -18,7 +18,7 @@ const assertRead = (lines: string[], text: string) =>
   assert.ok(shareFound(lines, text) >= 0.8, text);
 
 for (const [engine, { post, textOf }] of Object.entries(servers)) {
-  for (const code of ["rus", "ukr", "ell", "kor", "ara", "hin"])
+  for (const code of ["rus", "ukr", "ell", "kor", "ara", "hin", "vie"])
     test(`${engine}: notices and reads ${code}`, async () => {
       assertRead(notices[code], await textOf(await drawNotice(notices[code])));
     });
@@ -43,6 +43,17 @@ for (const [engine, { post, textOf }] of Object.entries(servers)) {
       );
     });
 }
+
+for (const code of ["rus", "kor", "hin"])
+  test(`reads a single line of ${code} on an English page`, async () => {
+    const english = [...LETTER, ...LETTER, ...LETTER];
+    const line = notices[code][1];
+    const text = await servers["PP-OCRv6"].textOf(
+      await drawNotice([...english, line]),
+    );
+    assert.ok(text.startsWith(squeeze(english)), text);
+    assertRead([line], text);
+  });
 
 test("`language` overrides the guess", async () => {
   const text = await servers["PP-OCRv6"].textOf(await drawNotice(notices.ukr), {

@@ -15,8 +15,11 @@ export type Glyph = Option & { at: number };
 /** The likeliest option at each step, less blanks and repeats. */
 export const likeliestGlyphs = (lattice: Lattice): Glyph[] =>
   lattice
-    .map(({ at, options }) => ({ ...options[0], at }))
-    .filter(({ text }, i, all) => text && text !== all[i - 1]?.text);
+    .filter(
+      ({ options: [{ text }] }, i) =>
+        text && text !== lattice[i - 1]?.options[0].text,
+    )
+    .map(({ at, options: [{ text, chance }] }) => ({ text, chance, at }));
 
 export const isSpace = ({ text }: Option) => text === " ";
 

@@ -1,18 +1,6 @@
-import { readFile } from "node:fs/promises";
-import path from "node:path";
-import memoize from "lodash/memoize.js";
-import { parse } from "yaml";
-import { z } from "zod";
-import {
-  adaptReader,
-  OPTIONS_PER_STEP,
-} from "@/ocr/paddle/network/adaptReader";
-import { openNetwork } from "@/ocr/paddle/network/openNetwork";
-import {
-  isIdeograph,
-  type Lattice,
-  type Option,
-} from "@/ocr/paddle/read/lattice";
+import { OPTIONS_PER_STEP } from "@/ocr/paddle/network/adaptReader";
+import type { Lattice, Option } from "@/ocr/paddle/read/lattice";
+import { loadReader } from "@/ocr/paddle/read/loadReader";
 import { aspectOf, type Ribbon } from "@/ocr/ribbon";
 import { sampleRibbon } from "@/ocr/sampleRibbon";
 import type { Raster } from "@/pixels/raster";
@@ -23,7 +11,6 @@ export type ReaderModel = { folder: string; rows: number; columns: number };
 export type Excerpt = Ribbon & {
   /** How many times wider than usual to show it. */
   widening?: number;
-  /** Ideographs are most of a reader's classes, and an eighth of its work. */
   hasNoIdeographs?: boolean;
 };
 
@@ -32,35 +19,6 @@ const STEP_COLUMNS = 8;
 
 /** No word list could make an option less likely than this the winner. */
 const LEAST_CHANCE = 0.002;
-
-const configSchema = z.object({
-  PostProcess: z.object({ character_dict: z.array(z.string()) }),
-});
-
-/** Class 0 is the blank and the last class is a space. */
-const alphabetIn = memoize(async (folder: string) => {
-  const config = await readFile(path.join(folder, "inference.yml"), "utf8");
-  const { PostProcess } = configSchema.parse(
-    parse(config, { schema: "failsafe" }),
-  );
-  return ["", ...PostProcess.character_dict, " "];
-});
-
-const readerIn = memoize(
-  async (folder: string, hasNoIdeographs: boolean) => {
-    const all = await alphabetIn(folder);
-    const classes = [...all.keys()].filter(
-      (at) => !(hasNoIdeographs && isIdeograph({ text: all[at] })),
-    );
-    return {
-      alphabet: classes.map((at) => all[at]),
-      read: await openNetwork<Float32Array>(folder, (published) =>
-        adaptReader(published, classes),
-      ),
-    };
-  },
-  (...key) => key.join(),
-);
 
 const optionsAt = (output: Float32Array, step: number, alphabet: string[]) => {
   const options: Option[] = [];
@@ -80,7 +38,7 @@ const readLine = async (
   page: Raster,
   { widening = 1, hasNoIdeographs = false, ...ribbon }: Excerpt,
 ): Promise<Lattice> => {
-  const { read, alphabet } = await readerIn(folder, hasNoIdeographs);
+  const { read, alphabet } = await loadReader(folder, hasNoIdeographs);
   const aspect = aspectOf(ribbon);
   const steps = Math.max(
     2,

@@ -19,7 +19,7 @@ import {
 import { aspectOf, partOf, type Ribbon } from "@/ocr/ribbon";
 
 /** In line heights: the careful reader is shown a little of each neighbouring word. */
-const CONTEXT = 0.7;
+const CONTEXT = 0.5;
 
 /** In line heights: how far apart two readers may place the same space. */
 const SLACK = 0.4;
