@@ -56,8 +56,15 @@ test("Compress Image makes a smaller copy, or says that it cannot", async ({
     photo,
   );
   const tiny = magick("in -quality 5 JPEG:-", photo);
-  await app.start({ "a.jpg": photo, "b.png": sticker, "c.jpg": tiny });
-  await app.run(["a.jpg", "b.png", "c.jpg"], "Compress Image");
+  const flat = magick("in -transparent lime -quality 1 PNG32:-", quarters());
+  const images = {
+    "a.jpg": photo,
+    "b.png": sticker,
+    "b2.png": flat,
+    "c.jpg": tiny,
+  };
+  await app.start(images);
+  await app.run(Object.keys(images), "Compress Image");
   await expect(page.getByText(/“c.jpg” is already as small/)).toBeVisible();
 
   const smallPhoto = await app.readBytes("a-compressed.jpg");
@@ -66,6 +73,9 @@ test("Compress Image makes a smaller copy, or says that it cannot", async ({
   expect(smallPhoto.length).toBeLessThan(photo.length / 2);
   expect(smallSticker.length).toBeLessThan(sticker.length / 2);
   expect(quarterColours(smallSticker)).toMatch(/^clear \d/);
+  expect(quarterColours(await app.readBytes("b2-compressed.png"))).toBe(
+    "red clear blue white",
+  );
 });
 
 test("Strip Metadata leaves the same pixels, the same way up", async ({

@@ -26,18 +26,6 @@ declare module "heic-decode" {
   >;
 }
 
-declare module "@pdf-lib/upng" {
-  const UPNG: {
-    encode: (
-      frames: ArrayBuffer[],
-      width: number,
-      height: number,
-      colours: number,
-    ) => ArrayBuffer;
-  };
-  export default UPNG;
-}
-
 declare module "gifenc" {
   type Palette = number[][];
   export const quantize: (

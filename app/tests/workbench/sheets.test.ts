@@ -1,11 +1,16 @@
 import { parseAreas } from "@/workbench/office/sheets/areas";
+import { coveredArea } from "@/workbench/office/sheets/drawings";
 import { parseSections } from "@/workbench/office/sheets/headerFooter";
 import { readPageSetup } from "@/workbench/office/sheets/pageSetup";
 import { paginateSheet } from "@/workbench/office/sheets/paginateSheet";
 import { parseXml } from "@/workbench/office/sheets/xml";
 
 const bands = (count, size) =>
-  Array.from({ length: count }, (_, at) => ({ index: at + 1, size }));
+  Array.from({ length: count }, (_, at) => ({
+    index: at + 1,
+    start: at * size,
+    size,
+  }));
 
 const paginate = (rows, columns, xml = "", names = {}) => {
   const all = { rows, columns };
@@ -65,6 +70,19 @@ test("titles take room on the later pages", () => {
 test("a cell that is larger than the page shrinks the sheet", () => {
   const setup = `<pageSetup orientation="portrait"/>`;
   expect(paginate(bands(1, 20), bands(1, 1300), setup).zoom).toBeCloseTo(0.5);
+});
+
+test("a drawing of a given size covers the cells under it", () => {
+  const cell = { fromRow: 1, fromCol: 1, toRow: 1, toCol: 1 };
+  const offsets = { fromRowOff: 0, fromColOff: 0, toRowOff: 0, toColOff: 0 };
+  const size = { anchorExtCx: 200 * 9525, anchorExtCy: 50 * 9525 };
+  const all = { rows: bands(9, 20), columns: bands(9, 64) };
+  expect(coveredArea({ ...cell, ...offsets, ...size }, all)).toEqual({
+    top: 2,
+    left: 2,
+    bottom: 4,
+    right: 5,
+  });
 });
 
 test("ranges are read whatever the sheet is called", () => {

@@ -123,8 +123,8 @@ export const images = defineStrings({
   es: {
     width: "Ancho",
     height: "Alto",
-    left: "Izquierda",
-    top: "Arriba",
+    left: "X",
+    top: "Y",
     saveCopy: "Guardar una copia",
     greyscale: "Escala de grises",
     compress: "Comprimir imagen",
@@ -145,7 +145,7 @@ export const images = defineStrings({
       },
     },
     icons: {
-      title: "Conjunto de iconos",
+      title: "Juego de iconos",
       platforms: "Plataformas",
       start: "Exportar",
       ios: {

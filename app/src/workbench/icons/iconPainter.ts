@@ -1,8 +1,8 @@
 import memoize from "lodash/memoize";
 
 import type { Bytes } from "../bytes";
-import { createPen, fillBehind, type Picture, redraw } from "../image/canvas";
-import { compactPng } from "../image/encode/compactPng";
+import { createPen, type Picture, redraw } from "../image/canvas";
+import { opaquePng } from "../image/encode/opaquePng";
 import { encodeImage } from "../image/encodeImage";
 
 /** The files of one platform, by their paths in its folder. */
@@ -32,7 +32,7 @@ export const createIconPainter = (source: Picture) => {
     draw,
     png: memoize((side: number) => encodeImage(draw(side), "png")),
     /** Apple refuses an iOS icon that has an alpha channel at all. */
-    opaquePng: memoize((side: number) => compactPng(fillBehind(draw(side)))),
+    opaquePng: memoize((side: number) => opaquePng(draw(side))),
     roundPng: (side: number) => drawInset(side, 1, true),
     adaptivePng: (side: number) => drawInset(side, ADAPTIVE_SHARE, false),
   };

@@ -9,7 +9,7 @@ import type { Bytes } from "../bytes";
 import { WorkbenchError } from "../errors";
 import { redraw } from "../image/canvas";
 import { decodePages } from "../image/decodeImage";
-import { compactPng } from "../image/encode/compactPng";
+import { opaquePng } from "../image/encode/opaquePng";
 import { encodeImage, formatLike } from "../image/encodeImage";
 import type { Size } from "../image/geometry";
 import { withoutMetadata } from "../image/metadata/withoutMetadata";
@@ -17,10 +17,15 @@ import { sniffFormat } from "../image/sniffFormat";
 
 type Page = { picture: Picture; size: Size };
 
+const [PNG_COLOUR_TYPE_AT, HAS_ALPHA] = [25, 4];
+
 /** A JPEG or PNG goes in as it is, less where and when it was taken. */
 const asStored = (file: Bytes): Page | undefined => {
   const format = sniffFormat(file);
   if (format !== "jpeg" && format !== "png") return undefined;
+  // pdf-lib would take seconds to part a large PNG from its alpha channel.
+  if (format === "png" && file[PNG_COLOUR_TYPE_AT] & HAS_ALPHA)
+    return undefined;
   const bare = withoutMetadata(file);
   if (bare?.orientation !== 1) return undefined;
   const { width, height, orientation = 1 } = imageMeta(bare.bytes);
@@ -43,7 +48,7 @@ export const picturesOf = async function* (
     const picture: Picture =
       formatLike(file, canvas) === "jpeg"
         ? { format: "jpeg", bytes: await encodeImage(canvas, "jpeg") }
-        : { format: "png", bytes: compactPng(canvas) };
+        : { format: "png", bytes: await opaquePng(canvas, true) };
     yield { picture, size: canvas };
   }
 };

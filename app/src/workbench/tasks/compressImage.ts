@@ -2,7 +2,6 @@ import { type ByteSource, readAll, saveBytes, type SaveOutput } from "../bytes";
 import { WorkbenchError } from "../errors";
 import { hasTransparency, pixelsOf, redraw } from "../image/canvas";
 import { decodePages } from "../image/decodeImage";
-import { compactPng } from "../image/encode/compactPng";
 import { encodeImage } from "../image/encodeImage";
 import { EXTENSIONS } from "../image/formats";
 import { sniffFormat } from "../image/sniffFormat";
@@ -10,7 +9,6 @@ import { sniffFormat } from "../image/sniffFormat";
 type Input = { source: ByteSource; save: SaveOutput };
 
 const JPEG_QUALITY = 70;
-const PALETTE_SIZE = 256;
 
 /** A photo becomes a JPEG; flat or see-through art, a PNG with a palette. */
 const shrink = async (canvas: OffscreenCanvas, source: Uint8Array) => {
@@ -20,7 +18,8 @@ const shrink = async (canvas: OffscreenCanvas, source: Uint8Array) => {
       bytes.length >= source.length && sniffFormat(source) === "png";
     if (!isFlatArt) return { bytes, extension: EXTENSIONS.jpeg };
   }
-  return { bytes: compactPng(canvas, PALETTE_SIZE), extension: EXTENSIONS.png };
+  const { palettePng } = await import("../image/encode/palettePng");
+  return { bytes: await palettePng(canvas), extension: EXTENSIONS.png };
 };
 
 export const compressImage = async ({ source, save }: Input) => {

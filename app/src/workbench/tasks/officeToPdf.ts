@@ -35,15 +35,16 @@ export const officeToPdf = async ({ source, save, onProgress }: Input) => {
     importReader(name),
     readAll(source),
   ]);
+  const explain = (error: { code?: string }): never => {
+    const cause = CAUSES[error.code ?? ""] ?? "unreadableOffice";
+    throw new WorkbenchError(cause, { name });
+  };
   const { pages, isDamaged, close } = await unlock(source, (password) =>
-    open(bytes.slice().buffer, { name, password }).catch((error: unknown) => {
-      const { code = "" } = error as { code?: string };
-      throw new WorkbenchError(CAUSES[code] ?? "unreadableOffice", { name });
-    }),
+    open(bytes.slice().buffer, { name, password }).catch(explain),
   );
   const pdf = await printPages(pages, (done) =>
     onProgress?.(done / pages.length),
-  );
+  ).catch(explain);
   if (isDamaged()) throw new WorkbenchError("unreadableOffice", { name });
   if (pages.length === 0) throw new WorkbenchError("nothingToPrint", { name });
   close();

@@ -1,6 +1,6 @@
 import clamp from "lodash/clamp";
 import { useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { TextField } from "@/common/components/TextField";
 
 export interface NumberFieldProps {
@@ -12,8 +12,11 @@ export interface NumberFieldProps {
 }
 
 const styles = StyleSheet.create({
-  field: { flex: 1, minWidth: 0, maxWidth: 120 },
+  field: { flex: 1, maxWidth: 120 },
 });
+
+/** Four digits fit in this, at the usual size of text. */
+const LEAST_WIDTH = 72;
 
 /** A whole number in a range. Leaving the field shows the number that was taken. */
 export const NumberField = ({
@@ -23,6 +26,7 @@ export const NumberField = ({
   max,
   onChange,
 }: NumberFieldProps) => {
+  const { fontScale } = useWindowDimensions();
   const [typed, setTyped] = useState<string>();
   const [shownValue, setShownValue] = useState<number | "awaited">(value);
 
@@ -37,7 +41,7 @@ export const NumberField = ({
       label={label}
       inputMode="numeric"
       selectTextOnFocus
-      style={styles.field}
+      style={[styles.field, { minWidth: LEAST_WIDTH * fontScale }]}
       value={typed ?? String(value)}
       onChangeText={(entered) => {
         const digits = entered.replace(/\D/g, "");

@@ -1,7 +1,12 @@
 import { makeStyles } from "@/hooks/makeStyles";
 
 export const useImageToolStyles = makeStyles(({ colors }) => ({
-  fields: { flexDirection: "row", alignItems: "flex-end", gap: 8 },
+  fields: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "flex-end",
+    gap: 8,
+  },
   sizeRow: { flexDirection: "row", alignItems: "flex-start", gap: 8 },
   /** Level with a field's box, which lies under its label. */
   besideField: { marginTop: 28 },

@@ -3,24 +3,16 @@ import {
   ColorSpace,
   ImageMagick,
   type IMagickImage,
-  initializeImageMagick,
   MagickFormat,
   MagickImageCollection,
   MagickReadSettings,
 } from "@imagemagick/magick-wasm";
-import packed from "gzip:@imagemagick/magick-wasm/dist/x86/magick.wasm";
 
 import type { Bytes } from "../../bytes";
 import type { Size } from "../geometry";
+import { magickLoaded } from "../magick";
 import { checkSize } from "./checkSize";
 import { fromPixels } from "./fromPixels";
-
-const unpacked = new Response(
-  new Blob([packed]).stream().pipeThrough(new DecompressionStream("gzip")),
-);
-const ready = unpacked
-  .arrayBuffer()
-  .then((wasm) => initializeImageMagick(new Uint8Array(wasm)));
 
 const settingsFor = (frames?: Partial<MagickReadSettings>) => {
   const format = MagickFormat.Tiff;
@@ -69,7 +61,7 @@ const decodePage = async (bytes: Bytes, frameIndex: number, size: Size) => {
 
 /** A small copy that is stored beside a page is no page of its own. */
 export const listTiffPages = async (bytes: Bytes) => {
-  await ready;
+  await magickLoaded;
   const frames = MagickImageCollection.create();
   frames.ping(bytes, settingsFor());
   const pages = [...frames].flatMap((frame, index) => {

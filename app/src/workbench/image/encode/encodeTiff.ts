@@ -1,5 +1,6 @@
 import { littleEndian, tagBytes } from "../../binary";
 import { hasTransparency } from "../canvas";
+import { firstChannels } from "./channels";
 
 const [SHORT, LONG] = [3, 4];
 /** The header, then what does not fit in a tag, then the tags, then pixels. */
@@ -12,7 +13,7 @@ const tag = (id: number, type: number, value: number, count = 1) => [
 
 /** Baseline and uncompressed, with an alpha channel only if one is needed. */
 export const encodeTiff = (pixels: ImageData) => {
-  const { data, width, height } = pixels;
+  const { width, height } = pixels;
   const samples = hasTransparency(pixels) ? 4 : 3;
   const length = width * height * samples;
   const tags = Object.values({
@@ -27,21 +28,12 @@ export const encodeTiff = (pixels: ImageData) => {
     stripLength: tag(279, LONG, length),
     ...(samples === 4 && { straightAlpha: tag(338, SHORT, 2) }),
   });
-  const bytes = new Uint8Array(PIXELS_AT + length);
+  const bytes = firstChannels(pixels, samples, PIXELS_AT);
   bytes.set([
     ...tagBytes("II*\0"),
     ...littleEndian(4, TAGS_AT),
     ...littleEndian(2, 8, 8, 8, 8, tags.length),
     ...tags.flat(),
   ]);
-  if (samples === 4) {
-    bytes.set(data, PIXELS_AT);
-    return bytes;
-  }
-  for (let from = 0, to = PIXELS_AT; from < data.length; from += 4) {
-    bytes[to++] = data[from];
-    bytes[to++] = data[from + 1];
-    bytes[to++] = data[from + 2];
-  }
   return bytes;
 };

@@ -79,6 +79,7 @@ export const recordVectors = (tools: Tools) => {
     const isPart = at.length === 8;
     const part = toRect(isPart ? at : [0, 0, width, height]);
     const to = toRect(isPart ? at.slice(4) : [...at, width, height]);
+    if (!(part.width && part.height)) return;
     const matrix = pen
       .getTransform()
       .translate(to.x, to.y + to.height)

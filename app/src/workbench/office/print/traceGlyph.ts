@@ -5,11 +5,11 @@ import type { Pen } from "../../image/canvas";
 import { NotVector } from "./operators";
 
 /** In pixels: the size at which a character is drawn to be traced. */
-export const TRACED_SIZE = 200;
+export const TRACED_SIZE = 125;
 /** A glyph's space has a thousand units to the em. */
 export const UNITS_PER_PIXEL = 1000 / TRACED_SIZE;
 /** How far an outline may stray, in those pixels. */
-const TOLERANCE = 0.2;
+const TOLERANCE = 0.15;
 const PADDING = 2;
 
 /**

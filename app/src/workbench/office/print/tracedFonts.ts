@@ -14,15 +14,24 @@ type Glyph = ReturnType<typeof traceGlyph> & { character: string };
 /** The codes of such a font are single bytes. */
 const GLYPHS_PER_FONT = 256;
 
-/** Poppler judges a font's size by the glyphs that are named as letters. */
-const nameOf = ({ character }: Glyph, code: number) =>
-  /^[a-z]$/i.test(character) ? character : `g${code}`;
+/**
+ * Viewers guess the size of such a font from its box and its "m", and break a
+ * line where the guess changes. So every font starts with this, never shown.
+ */
+const YARDSTICK: Glyph = {
+  character: "m",
+  advance: 600,
+  box: [0, -200, 600, 800],
+  outline: "",
+};
+
+const nameOf = (code: number) => (code === 0 ? "m" : `g${code}`);
 
 const toFont = (context: PDFContext, name: string, glyphs: Glyph[]) => {
   const add = (content: string) =>
     context.register(context.flateStream(content));
   const procedures = glyphs.map<[string, PDFRef]>((glyph, code) => [
-    nameOf(glyph, code),
+    nameOf(code),
     add(`${numbers(glyph.advance, 0, ...glyph.box)} d1 ${glyph.outline}`),
   ]);
   const FontBBox = [Math.min, Math.min, Math.max, Math.max].map((pick, side) =>
@@ -41,7 +50,7 @@ const toFont = (context: PDFContext, name: string, glyphs: Glyph[]) => {
     FirstChar: 0,
     LastChar: glyphs.length - 1,
     Widths: glyphs.map(({ advance }) => advance),
-    Encoding: { Differences: [0, ...glyphs.map(nameOf)] },
+    Encoding: { Differences: [0, ...[...glyphs.keys()].map(nameOf)] },
     CharProcs: Object.fromEntries(procedures),
     ToUnicode: add(writeUnicodeMap(codes, 1)),
   });
@@ -60,7 +69,7 @@ export const createTracedFonts = (context: PDFContext) => {
       pen.font = cssFont;
       const glyph = { character, ...traceGlyph(pen, character) };
       if (!glyphs || glyphs.length === GLYPHS_PER_FONT) {
-        fonts.push((glyphs = []));
+        fonts.push((glyphs = [YARDSTICK]));
       }
       const code = toHex(glyphs.push(glyph) - 1, 1);
       return { font: `F${fonts.indexOf(glyphs)}`, code, ...glyph };

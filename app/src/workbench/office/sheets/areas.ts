@@ -48,18 +48,11 @@ export const stretchesOf = (
     return [{ top: index, bottom: index, left, right }];
   });
 
-/** The values and drawings that a sheet holds. */
-export const contentOf = (sheet: Worksheet): Area[] => {
-  const drawings = [
-    ...sheet.images,
-    ...sheet.charts,
-    ...(sheet.shapeGroups ?? []),
-  ].map((anchor) => ({
-    top: anchor.fromRow + 1,
-    left: anchor.fromCol + 1,
-    bottom: Math.max(anchor.fromRow, anchor.toRow) + 1,
-    right: Math.max(anchor.fromCol, anchor.toCol) + 1,
-  }));
-  const values = stretchesOf(sheet, ({ value }) => value.type !== "empty");
-  return [...values, ...drawings, ...sheet.mergeCells];
-};
+/** The cells of a sheet that show something. */
+export const filledAreasOf = (sheet: Worksheet): Area[] => [
+  ...stretchesOf(sheet, ({ value }) => value.type !== "empty"),
+  ...sheet.mergeCells,
+  ...(sheet.sparklineGroups ?? [])
+    .flatMap(({ sparklines }) => sparklines)
+    .map(({ row, col }) => ({ top: row, bottom: row, left: col, right: col })),
+];

@@ -3,15 +3,15 @@ import type {
   ViewportRange,
   Worksheet,
   XlsxTextRunInfo,
-  XlsxWorkbook,
 } from "@silurus/ooxml/xlsx";
 
 import { createInklessPen, leftOfText } from "../print/pens";
 import { type Area, LAST_COLUMN, LAST_ROW } from "./areas";
-import type { Band } from "./paginateSheet";
+import { bandAt } from "./bands";
+import type { OpenSheet } from "./cellsLayer";
 
-/** How many empty columns the text of the last cells may run on into. */
-const SPILL_COLUMNS = 200;
+/** How many more rows and columns text and drawings may run on into. */
+const SPILL = 200;
 /** Larger than any sheet, in pixels, and drawn at almost no resolution. */
 const BOUNDLESS = { width: 1e6, height: 1e8, dpr: 1e-5 };
 
@@ -45,17 +45,15 @@ const addRulers = (sheet: Worksheet, rowCount: number, columnCount: number) => {
 };
 
 /**
- * The sizes of the rows and columns up to `reach`, where the renderer puts the
- * first cell, and the areas that text runs on into from its own cell.
+ * The rows and columns to somewhat past `reach`, where the renderer puts the
+ * first cell, and by row, the last column that text runs on into.
  */
 export const measureSheet = async (
-  workbook: XlsxWorkbook,
-  index: number,
-  sheet: Worksheet,
+  { workbook, index, model: sheet }: OpenSheet,
   reach: Area,
 ) => {
-  const rows = Math.min(reach.bottom, LAST_ROW - 1);
-  const cols = Math.min(reach.right + SPILL_COLUMNS, LAST_COLUMN - 1);
+  const rows = Math.min(reach.bottom + SPILL, LAST_ROW - 1);
+  const cols = Math.min(reach.right + SPILL, LAST_COLUMN - 1);
   addRulers(sheet, rows, cols);
 
   const survey = async (range: ViewportRange, pen = createInklessPen()) => {
@@ -95,15 +93,14 @@ export const measureSheet = async (
 
   return {
     origin: { x: columns[0]?.start ?? 0, y: down[0]?.y ?? 0 },
-    rows: down.map<Band>(({ row, height }) => ({ index: row, size: height })),
+    rows: down.map(({ row, y, height }) => ({
+      index: row,
+      start: y,
+      size: height,
+    })),
     columns,
-    /** By row, the last column that text reaches. */
     textReach: new Map(
-      down.map(({ row, y }) => {
-        const end = textEnds.get(y) ?? 0;
-        const next = columns.find(({ start, size }) => start + size >= end);
-        return [row, next?.index ?? cols];
-      }),
+      down.map(({ row, y }) => [row, bandAt(columns, textEnds.get(y) ?? 0)]),
     ),
   };
 };

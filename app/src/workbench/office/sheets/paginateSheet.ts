@@ -1,10 +1,12 @@
 import type { Size } from "../../image/geometry";
+import {
+  type Band,
+  type Bands,
+  POINTS_PER_PIXEL,
+  total,
+  within,
+} from "./bands";
 import type { AxisSetup, PageSetup } from "./pageSetup";
-
-/** A row or column: its number, and its size in the sheet's pixels. */
-export type Band = { index: number; size: number };
-
-export type Bands = { rows: Band[]; columns: Band[] };
 
 /** Rows or columns that follow one another, and the pixels that they take. */
 export type Span = { first: number; last: number; size: number };
@@ -12,16 +14,10 @@ export type Span = { first: number; last: number; size: number };
 /** The rows or columns of a page: its own, and the titles that come before. */
 export type Strip = { titles?: Span; body: Span };
 
-export const POINTS_PER_PIXEL = 72 / 96;
 /** Shrunk any further unasked, a sheet could not be read. */
 const LEAST_CHOSEN_ZOOM = 0.5;
 /** Excel's own limit, and its step. */
 const [LEAST_ZOOM, ZOOM_STEP] = [0.1, 0.01];
-
-const total = (bands: Band[]) => bands.reduce((sum, { size }) => sum + size, 0);
-
-export const within = (bands: Band[], first: number, last: number) =>
-  bands.filter(({ index }) => index >= first && index <= last);
 
 export const sizeOf = ({ titles, body }: Strip) =>
   (titles?.size ?? 0) + body.size;
@@ -29,8 +25,11 @@ export const sizeOf = ({ titles, body }: Strip) =>
 export const roomOf = (side: number, { margins }: AxisSetup) =>
   side - margins[0] - margins[1];
 
-const titlesOf = (all: Band[], { titles }: AxisSetup): Span | undefined =>
-  titles && { ...titles, size: total(within(all, titles.first, titles.last)) };
+const titlesOf = (all: Band[], { titles }: AxisSetup): Span | undefined => {
+  if (!titles) return undefined;
+  const size = total(within(all, titles.first, titles.last));
+  return size > 0 ? { ...titles, size } : undefined;
+};
 
 const split = (
   bands: Band[],

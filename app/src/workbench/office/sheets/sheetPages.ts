@@ -1,87 +1,38 @@
-import type { Worksheet, XlsxWorkbook } from "@silurus/ooxml/xlsx";
+import type { Worksheet } from "@silurus/ooxml/xlsx";
 
-import type { Point, Size } from "../../image/geometry";
-import type { Layer, Link } from "../types";
-import { type Area, contentOf, intersect, reachOf, stretchesOf } from "./areas";
+import type { Size } from "../../image/geometry";
+import type { Layer } from "../types";
+import {
+  type Area,
+  filledAreasOf,
+  intersect,
+  reachOf,
+  stretchesOf,
+} from "./areas";
+import { POINTS_PER_PIXEL, within } from "./bands";
+import { cellsLayer, type OpenSheet } from "./cellsLayer";
+import {
+  anchoredArea,
+  coveredArea,
+  drawingsOf,
+  EMU_PER_PIXEL,
+} from "./drawings";
 import { measureSheet } from "./measureSheet";
 import type { AxisSetup, PageSetup } from "./pageSetup";
 import {
   paginateSheet,
-  POINTS_PER_PIXEL,
   roomOf,
   sizeOf,
-  type Span,
   type Strip,
   turn,
-  within,
 } from "./paginateSheet";
 
-type Sheet = {
-  workbook: XlsxWorkbook;
-  index: number;
-  model: Worksheet;
-  setup: PageSetup;
-  hasBorder: boolean[];
-};
+type Sheet = OpenSheet & { setup: PageSetup; hasBorder: boolean[] };
 
 export type SheetPage = { paper: Size; zoom: number; layers: Layer[] };
 
-const EMU_PER_PIXEL = 9525;
 /** A print area with more blank rows or columns means "to the end". */
 const MOST_BLANK = 1000;
-/** In pixels: the borders of the outer cells reach this far past them. */
-const BORDER = 1.5;
-/** Keeps those borders clear of the headings, which are cut off. */
-const GAP = 2 * BORDER;
-
-/** Draws a block of cells at a place, without the headings before `origin`. */
-const cellsLayer = (
-  { workbook, index, model }: Sheet,
-  { rows, columns }: { rows: Span; columns: Span },
-  { at, origin, zoom }: { at: Point; origin: Point; zoom: number },
-): Layer => {
-  const points = zoom * POINTS_PER_PIXEL;
-  const [width, height] = [columns.size + GAP, rows.size + GAP];
-  const range = {
-    row: rows.first,
-    rows: rows.last - rows.first + 1,
-    col: columns.first,
-    cols: columns.last - columns.first + 1,
-  };
-  const render: Layer["render"] = async (canvas, scale) => {
-    const dpr = scale * points;
-    const links: Link[] = [];
-    await workbook.renderViewport(canvas, index, range, {
-      width: origin.x + BORDER + width,
-      height: origin.y + BORDER + height,
-      scrollOffsetX: -GAP,
-      scrollOffsetY: -GAP,
-      dpr,
-      onTextRun: (cell) => {
-        const target = model.hyperlinks?.find(
-          ({ row, col }) => row === cell.row && col === cell.col,
-        )?.url;
-        const [x, y] = [cell.x * dpr, cell.y * dpr];
-        const size = { width: cell.width * dpr, height: cell.height * dpr };
-        if (target) links.push({ rect: { x, y, ...size }, target });
-      },
-    });
-    return links;
-  };
-  return {
-    place: {
-      x: at.x - BORDER * points,
-      y: at.y - BORDER * points,
-      width: width * points,
-      height: height * points,
-    },
-    inset: {
-      x: model.rightToLeft ? 0 : (origin.x + BORDER) * points,
-      y: (origin.y + BORDER) * points,
-    },
-    render,
-  };
-};
 
 /** Each span of a strip, and where on its side of the paper it starts. */
 const placeStrip = (
@@ -133,52 +84,65 @@ const showUnsolvedFormulas = ({ rows }: Worksheet) => {
   }
 };
 
+/** The sheet's rows and columns, the areas with ink, and all that is in use. */
+const survey = async (
+  { hasBorder, setup, ...sheet }: Sheet,
+  content: Area[],
+) => {
+  const { model } = sheet;
+  const filled = reachOf(content);
+  const reach = reachOf([
+    filled,
+    ...stretchesOf(model, (cell) => hasBorder[cell.styleIndex ?? 0]),
+    ...setup.areas.filter(
+      ({ bottom, right }) =>
+        Math.max(bottom - filled.bottom, right - filled.right) < MOST_BLANK,
+    ),
+  ]);
+  const { origin, textReach, ...bands } = await measureSheet(sheet, reach);
+  const inked = [
+    ...drawingsOf(model).map((anchor) => coveredArea(anchor, bands)),
+    ...content.map((area) => ({
+      ...area,
+      right: Math.max(area.right, textReach.get(area.top) ?? 0),
+    })),
+  ];
+  return { origin, bands, inked, used: reachOf([reach, ...inked]) };
+};
+
+const areaOf = ({
+  rows,
+  columns,
+}: Record<"rows" | "columns", Strip>): Area => ({
+  top: rows.body.first,
+  bottom: rows.body.last,
+  left: columns.body.first,
+  right: columns.body.last,
+});
+
 /** The pages that Excel would print of a sheet, less any that are blank. */
 export const sheetPages = async (sheet: Sheet): Promise<SheetPage[]> => {
-  const { workbook, index, model, setup, hasBorder } = sheet;
+  const { model, setup } = sheet;
   showUnsolvedFormulas(model);
-  const content = contentOf(model);
+  const content = [
+    ...filledAreasOf(model),
+    ...drawingsOf(model).map(anchoredArea),
+  ];
   if (content.length === 0) return [];
   // Excel prints neither the buttons of a filter nor the marks of notes.
   Object.assign(model, { autoFilter: null, commentRefs: [] });
   model.showGridlines = setup.hasGrid;
   if (model.isChartSheet) return [chartPage(sheet)];
-
-  const ruled = stretchesOf(model, (cell) => hasBorder[cell.styleIndex ?? 0]);
-  const filled = reachOf(content);
-  const bounded = setup.areas.filter(
-    ({ bottom, right }) =>
-      Math.max(bottom - filled.bottom, right - filled.right) < MOST_BLANK,
-  );
-  const reach = reachOf([...content, ...ruled, ...bounded]);
-  const { origin, textReach, ...all } = await measureSheet(
-    workbook,
-    index,
-    model,
-    reach,
-  );
-  const inked = content.map((area) => ({
-    ...area,
-    right: Math.max(area.right, textReach.get(area.top) ?? 0),
-  }));
-  const used = reachOf([reach, ...inked]);
+  const { origin, bands, inked, used } = await survey(sheet, content);
 
   const pagesOf = ({ top, left, bottom, right }: Area) => {
     const printed = {
-      rows: within(all.rows, top, bottom),
-      columns: within(all.columns, left, Math.min(right, used.right)),
+      rows: within(bands.rows, top, Math.min(bottom, used.bottom)),
+      columns: within(bands.columns, left, Math.min(right, used.right)),
     };
-    const { paper, zoom, parts } = paginateSheet(setup, printed, all);
+    const { paper, zoom, parts } = paginateSheet(setup, printed, bands);
     return parts
-      .filter(({ rows: { body: rows }, columns: { body: columns } }) => {
-        const shown = {
-          top: rows.first,
-          bottom: rows.last,
-          left: columns.first,
-          right: columns.last,
-        };
-        return inked.some((area) => intersect(area, shown));
-      })
+      .filter((part) => inked.some((area) => intersect(area, areaOf(part))))
       .map(({ rows, columns }) => {
         const down = placeStrip(rows, paper.height, setup.rows, zoom);
         const across = placeStrip(
