@@ -48,7 +48,7 @@ const paperLevel = (plane: Uint8Array, { width, height }: Photo) =>
     0.85,
   );
 
-/** The photo's colours with the print wiped off, and which pixels are paper or print. */
+/** The photo's colours with the print wiped off, and which pixels are blank paper or print. */
 export const describeSurface = (photo: Photo) => {
   const { data, width, height } = photo;
   const planes = [0, 1, 2].map((channel) =>

@@ -23,12 +23,13 @@ const ADD = `
   INSERT INTO pages (id, number, terms)
   SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)`;
 const REMOVE = "DELETE FROM pages WHERE id IN (SELECT value FROM json_each(?))";
-/** Words that are on thousands of pages tell none apart, so those go unranked. */
-const SEARCH = `
-  SELECT json_group_array(json_array(id, number) ORDER BY score) FROM (
-    SELECT id, number,
-      min(iif((SELECT count(*) FROM pages(?1)) > 2000, rowid, rank)) AS score
-    FROM pages(?1) GROUP BY id)`;
+const COUNT = "SELECT count(*) FROM pages(?)";
+const searchBy = (order: "rank" | "rowid") => `
+  SELECT json_group_array(json_array(id, number) ORDER BY place) FROM (
+    SELECT id, number, min(${order}) AS place FROM pages(?) GROUP BY id)`;
+
+/** Words that are on more pages than this tell none apart, and are slow to rank. */
+const MOST_RANKED = 2000;
 
 const toMatch = (query: string) =>
   termsOf(query)
@@ -64,8 +65,12 @@ export const openTextIndex = async ({ saved }: { saved?: string }) => {
       ),
     remove: async (ids: string[]) => run(REMOVE, ids),
     /** JSON: `[id, page]` for each document with every word on a page, the best first. */
-    search: async (query: string) =>
-      database.selectValue(SEARCH, [toMatch(query)]) as string,
+    search: async (query: string) => {
+      const select = (sql: string) =>
+        database.selectValue(sql, [toMatch(query)]);
+      const isRanked = Number(select(COUNT)) <= MOST_RANKED;
+      return select(searchBy(isRanked ? "rank" : "rowid")) as string;
+    },
     save: async () => fromByteArray(capi.sqlite3_js_db_export(database)),
   };
 };

@@ -76,7 +76,7 @@ export const ResultToolbar = ({
         <View style={styles.fill} />
         <DoubtsButton view={view} />
         <IconButton
-          icon={isFinding ? "magnify-close" : "magnify"}
+          icon={isFinding ? "close" : "magnify"}
           label={t(isFinding ? "ocr.find.close" : "ocr.find.title")}
           disabled={!canFind}
           onPress={() =>

@@ -27,6 +27,8 @@ export const markWords = (page: PageLayout, query: string) => {
   return (word: Word): WordMarks => {
     const index = indexes.get(word) ?? -1;
     const isHit = hits.some((hit) => isInRange(index, hit));
-    return { index, isHit, isDoubt: isDoubtful(word), href: hrefs[index] };
+    // Doubts would pass for hits, so they make way while Find is on.
+    const isDoubt = !query && isDoubtful(word);
+    return { index, isHit, isDoubt, href: hrefs[index] };
   };
 };

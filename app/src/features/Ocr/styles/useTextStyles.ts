@@ -75,10 +75,11 @@ export const useTextStyles = makeStyles(({ colors, layout }) => {
     grid: { flexGrow: 1 },
     row: {
       flexDirection: "row",
+      paddingHorizontal: 6,
       borderTopWidth: 1,
       borderColor: colors.outlineVariant,
     },
-    cell: { paddingHorizontal: 8, paddingVertical: 8 },
+    cell: { paddingHorizontal: 6, paddingVertical: 8 },
     cellText: { ...body, fontSize: 14, lineHeight: 20 },
     amount: { textAlign: "right", fontVariant: ["tabular-nums"] },
   };

@@ -6,6 +6,9 @@ import { Image, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 import { useStore } from "zustand";
+import { EmptyState } from "@/common/components/EmptyState";
+import { Spinner } from "@/common/components/Spinner";
+import { messageOf } from "@/common/messageOf";
 import { PageControls } from "@/features/Ocr/components/page/PageControls";
 import { PageMarks } from "@/features/Ocr/components/page/PageMarks";
 import { Sweep } from "@/features/Ocr/components/page/Sweep";
@@ -19,7 +22,6 @@ import { SHEET_MARGIN, useZoom } from "@/hooks/useZoom";
 import { outlinesOf } from "@/features/Ocr/services/pageGeometry";
 import type { ResultView } from "@/features/Ocr/services/resultView";
 import { usePageStyles } from "@/features/Ocr/styles/usePageStyles";
-import { Pending } from "@/workbench/components/Pending";
 import { centredRect, type Size } from "@/workbench/image/geometry";
 
 interface PagePaneProps {
@@ -39,6 +41,9 @@ const fitSheet = (shape: Size, { width, height }: Size) => {
     height: Math.max(1, fitted.height),
   };
 };
+
+const NoPicture = ({ error }: { error: unknown }) =>
+  error ? <EmptyState icon="file-hidden" title={messageOf(error)} /> : <Spinner />;
 
 /** The page on show, with its words marked. A drag pans it when zoomed, and otherwise copies. */
 export const PagePane = ({ view, pictures, isBusy }: PagePaneProps) => {
@@ -115,7 +120,7 @@ export const PagePane = ({ view, pictures, isBusy }: PagePaneProps) => {
               {!page && isBusy && <Sweep distance={sheet.height} />}
             </Animated.View>
           ) : (
-            <Pending error={isBusy ? undefined : error} />
+            <NoPicture error={isBusy ? null : error} />
           )}
         </View>
       </GestureDetector>

@@ -1,10 +1,8 @@
 import { toTabSeparated } from "@right-click/common/export/spreadsheet";
 import { cellTexts } from "@right-click/common/export/text";
 import type { Cell, Table } from "@right-click/common/page/layout";
-import max from "lodash/max";
 import sumBy from "lodash/sumBy";
-import unzip from "lodash/unzip";
-import { useEffect, useRef } from "react";
+import { useEffect, useMemo, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { Text } from "react-native-paper";
@@ -15,33 +13,11 @@ import {
   type Marking,
 } from "@/features/Ocr/components/text/LinesText";
 import { copyAndQuote } from "@/features/Ocr/services/clipboard";
+import { shapeTable } from "@/features/Ocr/services/tableShape";
 import { useTextStyles } from "@/features/Ocr/styles/useTextStyles";
 
 const LETTER_WIDTH = 9;
-const CELL_PADDING = 18;
-/** Cells wrap to fit the screen, but never within a word nor below this many letters. */
-const LEAST_WRAP = 9;
-const AMOUNT = /^\P{L}*\d\P{L}*$/u;
-
-const longest = (texts: string[]) =>
-  max(texts.map(({ length }) => length)) ?? 0;
-
-const describeColumn = (texts: string[], fontScale: number) => {
-  const filled = texts.filter(Boolean);
-  const words = filled.flatMap((text) => text.split(" "));
-  const letters = Math.max(
-    longest(words),
-    Math.min(longest(filled), LEAST_WRAP),
-  );
-  return {
-    holdsAmounts:
-      filled.filter((text) => AMOUNT.test(text)).length * 2 > filled.length,
-    size: {
-      width: letters * LETTER_WIDTH * fontScale + CELL_PADDING,
-      flexGrow: longest(filled) - letters + 1,
-    },
-  };
-};
+const CELL_PADDING = 14;
 
 const columnInFocus = ({ rows }: Table, { focus, marksOf }: Marking) => {
   const holdsFocus = ({ lines }: Cell) =>
@@ -60,13 +36,21 @@ export const TableText = ({
   const { t } = useTranslation();
   const styles = useTextStyles();
   const { fontScale } = useWindowDimensions();
-  const columns = unzip(cellTexts(table)).map((texts) =>
-    describeColumn(texts, fontScale),
+  const { rows, columns } = useMemo(
+    () => shapeTable(cellTexts(table)),
+    [table],
   );
+  const sizeOf = (first: number, count: number) => {
+    const spanned = columns.slice(first, first + count);
+    const letters = sumBy(spanned, "letters") * LETTER_WIDTH * fontScale;
+    return {
+      width: letters + count * CELL_PADDING,
+      flexGrow: sumBy(spanned, "growth"),
+    };
+  };
   const scroller = useRef<ScrollView>(null);
   const focused = columnInFocus(table, marking);
-  const focusedX =
-    focused < 0 ? undefined : sumBy(columns.slice(0, focused), "size.width");
+  const focusedX = focused < 0 ? undefined : sizeOf(0, focused).width;
 
   useEffect(() => {
     if (focusedX !== undefined) scroller.current?.scrollTo({ x: focusedX });
@@ -77,7 +61,7 @@ export const TableText = ({
       <View style={styles.tableBar}>
         <Text variant="labelMedium" style={styles.quiet}>
           {t("ocr.table.size", {
-            rows: table.rows.length,
+            rows: rows.length,
             columns: columns.length,
           })}
         </Text>
@@ -99,15 +83,25 @@ export const TableText = ({
         contentContainerStyle={styles.grid}
       >
         <View role="table" style={styles.grid}>
-          {table.rows.map((cells, row) => (
+          {rows.map((cells, row) => (
             <View key={row} role="row" style={styles.row}>
-              {columns.map(({ size, holdsAmounts }, column) => (
-                <View key={column} role="cell" style={[styles.cell, size]}>
+              {cells.map(({ column, span }) => (
+                <View
+                  key={column}
+                  role="cell"
+                  aria-colspan={span}
+                  style={[styles.cell, sizeOf(column, span)]}
+                >
                   <LinesText
                     {...marking}
-                    lines={cells[column].lines}
+                    lines={table.rows[row][column].lines}
                     keepsLineBreaks={false}
-                    style={[styles.cellText, holdsAmounts && styles.amount]}
+                    style={[
+                      styles.cellText,
+                      span === 1 &&
+                        columns[column].holdsAmounts &&
+                        styles.amount,
+                    ]}
                   />
                 </View>
               ))}
