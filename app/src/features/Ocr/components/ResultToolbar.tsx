@@ -73,22 +73,23 @@ export const ResultToolbar = ({
             onChange={(chosen) => view.state.setState({ side: chosen })}
           />
         )}
-        <View style={styles.fill} />
-        <DoubtsButton view={view} />
-        <IconButton
-          icon={isFinding ? "close" : "magnify"}
-          label={t(isFinding ? "ocr.find.close" : "ocr.find.title")}
-          disabled={!canFind}
-          onPress={() =>
-            view.state.setState({ query: isFinding ? null : "", focus: null })
-          }
-        />
-        <IconButton
-          icon="dots-vertical"
-          label={t("ocr.options")}
-          disabled={!isOpened}
-          onPress={(event) => openOptions(view, anchorOf(event))}
-        />
+        <View style={styles.tools}>
+          <DoubtsButton view={view} />
+          <IconButton
+            icon={isFinding ? "close" : "magnify"}
+            label={t(isFinding ? "ocr.find.close" : "ocr.find.title")}
+            disabled={!canFind}
+            onPress={() =>
+              view.state.setState({ query: isFinding ? null : "", focus: null })
+            }
+          />
+          <IconButton
+            icon="dots-vertical"
+            label={t("ocr.options")}
+            disabled={!isOpened}
+            onPress={(event) => openOptions(view, anchorOf(event))}
+          />
+        </View>
       </View>
       {isFinding && <FindBar view={view} query={query} />}
     </>

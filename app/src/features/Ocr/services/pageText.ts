@@ -11,10 +11,13 @@ export interface WordRange {
   last: number;
 }
 
-const DOUBT_BELOW = 0.8;
+/** A wrong letter shows in its word, but a wrong digit does not. */
+const DOUBT_BELOW = { word: 0.6, figure: 0.8 };
 
 export const isDoubtful = ({ text, confidence }: Word) =>
-  confidence < DOUBT_BELOW && /[\p{L}\p{N}]/u.test(text);
+  /\p{N}/u.test(text)
+    ? confidence < DOUBT_BELOW.figure
+    : confidence < DOUBT_BELOW.word && /\p{L}/u.test(text);
 
 export const isInRange = (index: number, { first, last }: WordRange) =>
   index >= first && index <= last;

@@ -41,6 +41,7 @@ export const useResultStyles = makeStyles(({ colors, layout }) => {
       borderBottomWidth: 1,
       borderColor: colors.outlineVariant,
     },
+    tools: { flexDirection: "row", gap: 4, marginStart: "auto" },
     toolbarTitle: { paddingStart: layout.padding - 8 },
     doubts: {
       flexDirection: "row",
@@ -66,6 +67,6 @@ export const useResultStyles = makeStyles(({ colors, layout }) => {
       borderTopWidth: 1,
       borderColor: colors.outlineVariant,
     },
-    action: { flexGrow: 1, flexBasis: 140 },
+    action: { flexGrow: 1, minWidth: 140 },
   };
 });
