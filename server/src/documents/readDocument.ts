@@ -40,12 +40,12 @@ export const readDocument = async (
   engine: Engine,
   workers: Workers,
 ): Promise<ReadDocument> => {
-  const { format, pageCount } = await workers.run("inspectDocument", {
+  const { format, pageCount, hasMasks } = await workers.run("inspectDocument", {
     bytes,
     password,
   });
   const readPage = createPageReader(
-    { bytes, password, format },
+    { bytes, password, format, hasMasks },
     { language, rotation },
     engine,
     workers,

@@ -3,10 +3,9 @@ import { layOutPage } from "@right-click/common/layout/layOutPage";
 import type { PageLayout } from "@right-click/common/page/layout";
 import type { TextRun } from "@right-click/common/page/words";
 import { ApiError } from "@/apiError";
-import type { Format } from "@/documents/format";
 import { toPageWords, transformRuns } from "@/documents/pageWords";
 import { unreadableScript } from "@/documents/refusals";
-import type { Source, SourcePage } from "@/documents/source";
+import type { InspectedSource, SourcePage } from "@/documents/source";
 import type { Engine, Reading, ReadingHints } from "@/ocr/engine";
 import type { Raster } from "@/pixels/raster";
 import type { Workers } from "@/workers/pool";
@@ -29,7 +28,7 @@ const isInvisible = ({ words }: TextRun) => words[0].isInvisible;
 
 /** Makes the function that reads one page of a document, by its number. */
 export const createPageReader = (
-  source: Source & { format: Format },
+  source: InspectedSource,
   hints: ReadingHints,
   engine: Engine,
   workers: Workers,

@@ -1,11 +1,15 @@
 import type { TextRun } from "@right-click/common/page/words";
 import type { Matrix } from "transformation-matrix";
+import type { Format } from "@/documents/format";
 import type { Raster } from "@/pixels/raster";
 
 export type Size = { width: number; height: number };
 
 /** An uploaded file. `bytes` should be shared memory, as every task gets it. */
 export type Source = { bytes: Uint8Array; password?: string };
+
+/** With what is learnt once from the whole file. `hasMasks` errs towards true. */
+export type InspectedSource = Source & { format: Format; hasMasks: boolean };
 
 /** The part of a page that only OCR can read. */
 export type Picture = {

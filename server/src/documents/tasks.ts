@@ -1,10 +1,11 @@
-import { type Format, formatOf } from "@/documents/format";
+import { asBuffer, type Format, formatOf } from "@/documents/format";
 import { loadImagePage } from "@/documents/image/imagePage";
 import { tiffPagesOf } from "@/documents/image/tiffPages";
+import { mayHaveMasks } from "@/documents/pdf/jpegScan";
 import { countPdfPages } from "@/documents/pdf/openPdf";
 import { loadPdfPage } from "@/documents/pdf/pdfPage";
 import { checkPageCount } from "@/documents/refusals";
-import type { Source, SourcePage } from "@/documents/source";
+import type { InspectedSource, Source, SourcePage } from "@/documents/source";
 
 const countPages = async (source: Source, format: Format) => {
   if (format === "PDF") return countPdfPages(source);
@@ -15,16 +16,17 @@ const inspectDocument = async (source: Source) => {
   const format = await formatOf(source.bytes);
   const pageCount = await countPages(source, format);
   checkPageCount(pageCount);
-  return { format, pageCount };
+  const hasMasks = format === "PDF" && mayHaveMasks(asBuffer(source.bytes));
+  return { format, pageCount, hasMasks };
 };
 
-const loadPage = ({
-  format,
-  index,
-  ...source
-}: Source & { format: Format; index: number }): Promise<SourcePage> =>
-  format === "PDF"
-    ? loadPdfPage(source, index)
-    : loadImagePage({ bytes: source.bytes, format, index });
+const loadPage = (
+  page: InspectedSource & { index: number },
+): Promise<SourcePage> => {
+  const { bytes, format, index } = page;
+  return format === "PDF"
+    ? loadPdfPage(page, index)
+    : loadImagePage({ bytes, format, index });
+};
 
 export const documentTasks = { inspectDocument, loadPage };

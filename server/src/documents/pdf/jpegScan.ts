@@ -24,16 +24,15 @@ const bytesFrom = (
 };
 
 /** PDFium does not tell whether an image has a mask, but its dictionary is always plain text. */
-const mayHaveMasks = (file: Buffer) =>
+export const mayHaveMasks = (file: Buffer) =>
   file.includes("/SMask") || file.includes("/Mask");
 
-/** The image as a JPEG file, if the page shows exactly that: upright, whole and opaque. */
+/** An opaque image as a JPEG file, if the page shows exactly that: upright and whole. */
 export const asJpegScan = (
   pdfium: Pdfium,
   { handle, bounds, placement: { a, b, c, d } }: PlacedImage,
   region: Rect,
   resolution: number,
-  file: Uint8Array,
 ): JpegScan | undefined => {
   const isUpright = a > 0 && d < 0 && Math.abs(b) + Math.abs(c) < 0.01;
   const isClipped =
@@ -43,11 +42,7 @@ export const asJpegScan = (
   const filter = bytesFrom(pdfium, (name, size) =>
     pdfium.FPDFImageObj_GetImageFilter(handle, 0, name, size),
   );
-  if (
-    asBuffer(filter).toString() !== "DCTDecode\0" ||
-    mayHaveMasks(asBuffer(file))
-  )
-    return undefined;
+  if (asBuffer(filter).toString() !== "DCTDecode\0") return undefined;
   const jpeg = bytesFrom(pdfium, (data, size) =>
     pdfium.FPDFImageObj_GetImageDataRaw(handle, data, size),
   );

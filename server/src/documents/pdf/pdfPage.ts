@@ -18,7 +18,7 @@ import {
   rectAround,
   widthOf,
 } from "@/documents/rect";
-import type { Source, SourcePage } from "@/documents/source";
+import type { InspectedSource, SourcePage } from "@/documents/source";
 import { wordsIn } from "@/ocr/runs";
 
 /** In points: what is thinner than this holds no legible text. */
@@ -30,7 +30,7 @@ const isLegible = (rect: Rect) =>
 
 type Survey = SourcePage & { scan?: JpegScan };
 
-const survey = (page: OpenPage, file: Uint8Array): Survey => {
+const survey = (page: OpenPage, hasMasks: boolean): Survey => {
   const { pdfium, width, height } = page;
   const objects = objectsOf(page);
   const images = imagesOf(page, objects);
@@ -62,7 +62,9 @@ const survey = (page: OpenPage, file: Uint8Array): Survey => {
     images.length === 1 &&
     objects.filter(({ kind }) => kind !== "text").length === 1;
   const scan =
-    isOneImage && asJpegScan(pdfium, images[0], region, resolution, file);
+    isOneImage &&
+    !hasMasks &&
+    asJpegScan(pdfium, images[0], region, resolution);
   if (scan) return { width, height, layer, scan };
 
   // What is known is left out of the picture, so OCR cannot find it again.
@@ -73,11 +75,11 @@ const survey = (page: OpenPage, file: Uint8Array): Survey => {
 
 /** A page's own text, and a picture of whatever else on it may be text. */
 export const loadPdfPage = async (
-  source: Source,
+  source: InspectedSource,
   index: number,
 ): Promise<SourcePage> => {
   const { scan, ...page } = await withPdf(source, (pdf) =>
-    withPage(pdf, index, (opened) => survey(opened, source.bytes)),
+    withPage(pdf, index, (opened) => survey(opened, source.hasMasks)),
   );
   return scan ? { ...page, picture: await decodeJpegScan(scan) } : page;
 };

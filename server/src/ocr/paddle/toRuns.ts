@@ -32,14 +32,18 @@ const groupsOf = (choice: Choice) => {
 
 const textOf = ({ glyphs }: Group) => glyphs.map(({ text }) => text).join("");
 
-/** A stretch of ideographs is too long for its rivals to say much about any one. */
+/** A word list vouches for no number, and for no scrap of a word. */
+const WHOLE_WORD = /^\P{N}*\p{L}{3}\P{N}*$/u;
+
 const confidenceOf = (group: Group) => {
   const { glyphs, choice } = group;
-  const weakest = Math.min(...glyphs.map(({ chance }) => chance));
-  const confidence = isIdeograph(glyphs[0])
-    ? weakest
-    : beliefIn(textOf(group), choice) * Math.sqrt(weakest * meanChance(glyphs));
-  return Math.min(1, confidence);
+  const weakest = Math.min(1, ...glyphs.map(({ chance }) => chance));
+  // A stretch of ideographs is too long for its rivals to say much about any one.
+  if (isIdeograph(glyphs[0])) return weakest;
+  const text = textOf(group);
+  const shakiness = 1 - Math.sqrt(weakest * meanChance(glyphs));
+  const fragility = WHOLE_WORD.test(text) ? Math.min(1, choice.fragility) : 1;
+  return Math.min(1, beliefIn(text, choice) * (1 - shakiness * fragility));
 };
 
 /** In line heights. */

@@ -1,5 +1,5 @@
 import { sum } from "@right-click/common/layout/lists";
-import type { Oddness } from "@/ocr/paddle/spell/oddness";
+import { type Oddness, UNKNOWN } from "@/ocr/paddle/spell/oddness";
 import type { Spelling } from "@/ocr/paddle/spell/spellings";
 
 /** One reader's spellings of a stretch, and how much its word counts. */
@@ -8,6 +8,8 @@ export type Opinion = { spellings: Spelling[]; weight: number };
 /** `belief` sums to 1 over a choice and its rivals. */
 export type Choice = Spelling & {
   belief: number;
+  /** How much shaky letters count against it: 1 in an unknown word, far less in a common one. */
+  fragility: number;
   rivals: { text: string; belief: number }[];
 };
 
@@ -49,7 +51,8 @@ export const choose = (opinions: Opinion[], oddness: Oddness): Choice => {
     text,
     belief: Math.exp(score - winner.score) / total,
   }));
-  return { ...winner.spelling, belief: 1 / total, rivals };
+  const fragility = Math.exp(0.5 * (oddness(winner.spelling.text) - UNKNOWN));
+  return { ...winner.spelling, belief: 1 / total, fragility, rivals };
 };
 
 const unspaced = (text: string) => text.replaceAll(" ", "");

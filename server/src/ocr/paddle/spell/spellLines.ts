@@ -2,11 +2,7 @@ import type { Lattice } from "@/ocr/paddle/read/lattice";
 import { type Reader, readSets } from "@/ocr/paddle/read/reader";
 import { type Choice, choose } from "@/ocr/paddle/spell/choose";
 import { mayHaveLostDigit } from "@/ocr/paddle/spell/crowding";
-import {
-  createOddness,
-  type Oddness,
-  UNKNOWN,
-} from "@/ocr/paddle/spell/oddness";
+import { createOddness } from "@/ocr/paddle/spell/oddness";
 import { joinNear, excerptOf, reconsider } from "@/ocr/paddle/spell/secondLook";
 import {
   spacesOf,
@@ -22,9 +18,9 @@ const GREATEST_RISK = 0.1;
 /** A word read this surely shows what language the page is in. */
 const SURE_WORD = 0.8;
 
-/** Roughly the chance of being wrong: a shaky reading of a common word is seldom so. */
-const riskOf = ({ text, chance, belief }: Choice, oddness: Oddness) =>
-  (1 - chance) * Math.exp(0.5 * (oddness(text) - UNKNOWN)) + (1 - belief) * 0.5;
+/** Roughly the chance of being wrong. */
+const riskOf = ({ chance, belief, fragility }: Choice) =>
+  (1 - chance) * fragility + (1 - belief) * 0.5;
 
 const draftOf = (lattice: Lattice) => ({
   lattice,
@@ -34,8 +30,8 @@ const draftOf = (lattice: Lattice) => ({
   })),
 });
 
-const isDoubtful = (choice: Choice, oddness: Oddness) =>
-  riskOf(choice, oddness) > GREATEST_RISK || mayHaveLostDigit(choice);
+const isDoubtful = (choice: Choice) =>
+  riskOf(choice) > GREATEST_RISK || mayHaveLostDigit(choice);
 
 /**
  * Reads lines into words. The `first` reader sees them all; a `second` sees only
@@ -67,7 +63,7 @@ export const spellLines = async (
     return wordsByLine.map((words) => words.map(({ choice }) => choice));
 
   const doubtsByLine = wordsByLine.map((words) =>
-    joinNear(words.filter(({ choice }) => isDoubtful(choice, oddness))),
+    joinNear(words.filter(({ choice }) => isDoubtful(choice))),
   );
   const excerptsByLine = doubtsByLine.map((doubts, line) =>
     doubts.map((doubt) => excerptOf(lines[line], doubt, drafts[line].lattice)),
