@@ -10,22 +10,8 @@ type Encode = (canvas: OffscreenCanvas, quality: number) => Promise<Bytes>;
 /** High enough that saving an edited photo again does not show. */
 const DEFAULT_QUALITY = 92;
 
-/** In pixels. Below it, the browser's own encoder is quick enough. */
-const LARGE_IMAGE = 6_000_000;
-
-const encodePng = async (canvas: OffscreenCanvas) => {
-  const area = canvas.width * canvas.height;
-  if (area > LARGE_IMAGE) {
-    const { hastyPng } = await import("./encode/hastyPng");
-    const bytes = await hastyPng(pixelsOf(canvas));
-    // At under a byte a pixel it is flat art, which a browser packs far better.
-    if (bytes.length > area) return bytes;
-  }
-  return encodeCanvas(canvas, { type: "image/png" });
-};
-
 const ENCODERS: Record<ImageFormat, Encode> = {
-  png: encodePng,
+  png: (canvas) => encodeCanvas(canvas, { type: "image/png" }),
   jpeg: (canvas, quality) =>
     encodeCanvas(fillBehind(canvas), {
       type: "image/jpeg",
