@@ -55,20 +55,20 @@ const routes: Record<string, (app: App, page: Page) => Promise<unknown>> = {
   Trash: running("a.txt", "Delete", "Trash"),
 };
 
-test("axe: every screen", async ({ app, page }) => {
-  test.slow();
-  const screens = readdirSync("app/src/features", { recursive: true }).flatMap(
+test.describe("axe: every screen", () => {
+  test.use({ viewport: { width: 1280, height: 800 } });
+  const screens = readdirSync(new URL("../app/src/features", import.meta.url), {
+    recursive: true,
+  }).flatMap(
     (path) => /screens.(\w+)Screen\.tsx$/.exec(String(path))?.[1] ?? [],
   );
-  expect(Object.keys(routes)).toEqual(screens.sort());
 
-  await page.setViewportSize({ width: 1280, height: 800 });
-  await app.start(files);
-  for (const [screen, open] of Object.entries(routes)) {
-    await test.step(screen, async () => {
-      await page.reload();
+  for (const screen of screens) {
+    test(screen, async ({ app, page }) => {
+      expect(routes).toHaveProperty(screen);
+      await app.start(files);
       await app.row("a.txt").waitFor();
-      await open(app, page);
+      await routes[screen](app, page);
       await expect(
         page.getByRole("progressbar", { name: "Loading" }),
       ).toBeHidden();
