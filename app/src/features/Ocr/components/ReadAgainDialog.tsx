@@ -28,6 +28,7 @@ const LANGUAGES = {
   spa: "Español",
   fra: "Français",
   deu: "Deutsch",
+  vie: "Tiếng Việt",
   rus: "Русский",
   ukr: "Українська",
   ell: "Ελληνικά",

@@ -46,24 +46,19 @@ const unreadNumbers = ({ state }: Reading) =>
     .getState()
     .summaries.flatMap((summary, index) => (isRead(summary) ? [] : index + 1));
 
-const trackProgress = (
-  { state }: Reading,
-  total: number,
-  onProgress: Task["onProgress"],
-) => {
+const trackProgress = ({ state }: Reading, total: number) => {
   const startedAt = Date.now();
   let readNow = 0;
   return (waiting: number) => {
     const msAPage = (Date.now() - startedAt) / readNow++;
     const secondsLeft = readNow > 2 ? (waiting * msAPage) / 1000 : undefined;
     state.setState({ progress: { done: total - waiting, total, secondsLeft } });
-    onProgress?.(1 - waiting / total);
   };
 };
 
 const readInParts = async (
   reading: Reading,
-  { signal, onProgress }: Required<Task>,
+  signal: AbortSignal,
   again?: Rereading,
 ) => {
   const { engine } = await remoteTools.check();
@@ -73,11 +68,7 @@ const readInParts = async (
 
   const waiting = again?.numbers ?? new Set(unreadNumbers(reading));
   const queue = [...waiting];
-  const report = trackProgress(
-    reading,
-    again ? waiting.size : pageCount,
-    onProgress,
-  );
+  const report = trackProgress(reading, again ? waiting.size : pageCount);
   const pace = createPace();
   let firstRefusal: RemoteError | undefined;
 
@@ -119,21 +110,25 @@ const readInParts = async (
 const whenCancelled = (signal: AbortSignal) =>
   new Promise((resolve) => signal.addEventListener("abort", resolve));
 
-/** Reads the pages that still need it. `task.signal` must abort once the work is over. */
+/** Reads the pages that still need it. `signal` must abort once the work is over. */
 export const readPages = async (
   reading: Reading,
-  task: Required<Task>,
+  { signal, onProgress }: Required<Task>,
   again?: Rereading,
 ) => {
   const { turn, state } = reading;
+  // A job that waits for its turn shows how far the one before it has come.
+  const stopWatching = state.subscribe(
+    ({ progress }) => progress && onProgress(progress.done / progress.total),
+  );
   const work = turn.runExclusive(async () => {
-    stopIfCancelled(task.signal);
+    stopIfCancelled(signal);
     if (!again && isFinished(state.getState())) return;
-    await readInParts(reading, task, again).finally(() =>
+    await readInParts(reading, signal, again).finally(() =>
       state.setState({ progress: undefined }),
     );
   });
   // Cancel must not wait for another job's turn, nor for a password.
-  await Promise.race([work, whenCancelled(task.signal)]);
-  stopIfCancelled(task.signal);
+  await Promise.race([work, whenCancelled(signal)]).finally(stopWatching);
+  stopIfCancelled(signal);
 };
