@@ -36,6 +36,8 @@ export const ocr = defineStrings({
     notResumed: "Reading did not go on: {{reason}}",
     reading_one: "Reading “{{name}}”",
     reading_other: "Reading {{count}} files",
+    exporting_one: "Exporting the text of “{{name}}”",
+    exporting_other: "Exporting the text of {{count}} files",
     builtInEngine:
       "The server read this with its built-in engine, which makes more mistakes. Test the connection in Settings to see how to get the better one.",
     nothing: {
@@ -140,6 +142,8 @@ export const ocr = defineStrings({
     notResumed: "La lectura no continuó: {{reason}}",
     reading_one: "Leyendo «{{name}}»",
     reading_other: "Leyendo {{count}} archivos",
+    exporting_one: "Exportando el texto de «{{name}}»",
+    exporting_other: "Exportando el texto de {{count}} archivos",
     builtInEngine:
       "El servidor lo leyó con su motor integrado, que comete más errores. Prueba la conexión en Ajustes para ver cómo obtener el mejor.",
     nothing: {

@@ -25,6 +25,8 @@ const SHORTEST_EDGE = 14;
 const BEND = 13;
 /** Tilts up to 40°, as pixels across for each pixel along. */
 const STEEPEST = 0.85;
+/** Taken off each side, so that no sliver of the ground is left. */
+const TRIM = 1.5;
 const CANDIDATES = 8;
 
 /**
@@ -193,7 +195,7 @@ export const findSides = (surface: Surface, border: number): Side[] => {
         endsAt(
           isFrame
             ? 0
-            : quantile(offsetsBetween(from, to).filter(closeness), 0.1),
+            : quantile(offsetsBetween(from, to).filter(closeness), 0.1) + TRIM,
         ),
     };
   };

@@ -69,9 +69,13 @@ const needsServer = async (paths: string[]) => {
 export const startBatch = async ({ paths, goal, pathsLeft, run }: Batch) => {
   if (await needsServer(pathsLeft())) await remoteTools.check();
   dismissFailedJobOn(paths);
+  const isExport = goal !== "read" && goal !== "copy";
   return startJob({
     kind: KIND,
-    title: t("ocr.reading", { count: paths.length, name: nameOf(paths[0]) }),
+    title: t(isExport ? "ocr.exporting" : "ocr.reading", {
+      count: paths.length,
+      name: nameOf(paths[0]),
+    }),
     inputs: paths,
     run,
     onDone: (outcomes) => attempt(() => announce(goal, outcomes)),
