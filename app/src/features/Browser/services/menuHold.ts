@@ -6,8 +6,8 @@ import {
 } from "@/common/sheet/sheetStore";
 import { acknowledgeHold } from "@/features/Browser/services/pressFeedback";
 
-/** By now a press is neither a tap nor a scroll, so the menu is worth laying out. */
-const PREPARE_MS = 150;
+/** By now most taps have ended and a scroll has begun, so the menu is worth laying out. */
+const PREPARE_MS = 100;
 
 /**
  * Lays the menu out while a finger is still down, so that it opens at once.
