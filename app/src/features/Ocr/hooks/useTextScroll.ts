@@ -33,7 +33,7 @@ export const useTextScroll = ({ state }: ResultView) => {
   const jump = useRef<Promise<void>>(undefined);
   // The list also scrolls as it settles after a jump, which must not turn the page.
   const isUsersScroll = useRef(false);
-  const revealed = useRef<Focus>(undefined);
+  const revealed = useRef<Parameters<Reveal>>(undefined);
 
   const isOnScreen = useCallback((pageNumber: number) => {
     const { startIndex = -1, endIndex = -1 } =
@@ -72,11 +72,9 @@ export const useTextScroll = ({ state }: ResultView) => {
     [state, follow],
   );
 
-  const reveal: Reveal = useCallback(async (focus, block, share) => {
+  const bringIntoView: Reveal = useCallback(async (focus, block, share) => {
     await jump.current;
-    // A block comes back whenever the user scrolls to it again.
-    if (revealed.current === focus || !frame.current || !list.current) return;
-    revealed.current = focus;
+    if (!frame.current || !list.current) return;
     const [room, place] = await Promise.all([
       measure(frame.current),
       measure(block),
@@ -90,6 +88,25 @@ export const useTextScroll = ({ state }: ResultView) => {
       animated: true,
     });
   }, []);
+
+  const reveal: Reveal = useCallback(
+    async (...place) => {
+      // A block comes back whenever the user scrolls to it again.
+      const isNew = revealed.current?.[0] !== place[0];
+      revealed.current = place;
+      if (isNew || !isUsersScroll.current) await bringIntoView(...place);
+    },
+    [bringIntoView],
+  );
+
+  /** The pages around the focus push it away as their own heights come in. */
+  const keepFocusInView = async () => {
+    const { focus } = state.getState();
+    if (!focus || isUsersScroll.current) return;
+    await follow();
+    if (revealed.current?.[0] === focus && isOnScreen(focus.pageNumber))
+      await bringIntoView(...revealed.current);
+  };
 
   const onScroll = () => {
     const { pageNumber, focus } = state.getState();
@@ -124,11 +141,15 @@ export const useTextScroll = ({ state }: ResultView) => {
       onTouchStart: takeOver,
       onPointerDown: takeOver,
       onWheel: takeOver,
+      onKeyDown: takeOver,
     },
     list,
     frame,
     reveal,
-    onScroll,
-    onLoad: () => state.getState().pageNumber > 1 && attempt(follow),
+    listEvents: {
+      onScroll,
+      onContentSizeChange: () => attempt(keepFocusInView),
+      onLoad: () => state.getState().pageNumber > 1 && attempt(follow),
+    },
   };
 };

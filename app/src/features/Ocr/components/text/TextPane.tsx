@@ -23,8 +23,7 @@ export const TextPane = ({ view }: { view: ResultView }) => {
     ({ engine }) => engine === "tesseract",
   );
   const numbers = useMemo(() => range(1, pageCount + 1), [pageCount]);
-  const { touches, list, frame, reveal, onScroll, onLoad } =
-    useTextScroll(view);
+  const { touches, list, frame, reveal, listEvents } = useTextScroll(view);
 
   return (
     <View
@@ -52,8 +51,7 @@ export const TextPane = ({ view }: { view: ResultView }) => {
           ) : null
         }
         ListFooterComponent={<View style={styles.end} />}
-        onScroll={onScroll}
-        onLoad={onLoad}
+        {...listEvents}
       />
     </View>
   );
