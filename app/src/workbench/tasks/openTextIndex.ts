@@ -13,20 +13,31 @@ const SHORTEST_PREFIX = 3;
 /** In the worker's memory: the app stores what `save` gives. */
 const FILE = "/index";
 
+/** A page's row id is its document's slot and then its number, so a search looks up no row. */
+const NUMBER_BITS = 20;
+
 /** It holds no text, and takes the terms just as `termsOf` parts them. */
 const CREATE = `
+  CREATE TABLE IF NOT EXISTS documents (slot INTEGER PRIMARY KEY, id UNIQUE);
   CREATE VIRTUAL TABLE IF NOT EXISTS pages USING fts5(
-    terms, id UNINDEXED, number UNINDEXED,
-    content = '', contentless_delete = 1, contentless_unindexed = 1,
+    terms, content = '', contentless_delete = 1,
     tokenize = "ascii tokenchars '.,'")`;
-const ADD = `
-  INSERT INTO pages (id, number, terms)
-  SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)`;
-const REMOVE = "DELETE FROM pages WHERE id IN (SELECT value FROM json_each(?))";
+const ADD_DOCUMENTS =
+  "INSERT OR IGNORE INTO documents (id) SELECT value FROM json_each(?)";
+const ADD_PAGES = `
+  INSERT INTO pages (rowid, terms)
+  SELECT (slot << ${NUMBER_BITS}) + (value ->> 1), value ->> 2
+  FROM json_each(?) CROSS JOIN documents ON documents.id = value ->> 0`;
+const REMOVE = `
+  DELETE FROM pages WHERE rowid >> ${NUMBER_BITS} IN (
+    SELECT slot FROM documents WHERE id IN (SELECT value FROM json_each(?)))`;
 const COUNT = "SELECT count(*) FROM pages(?)";
 const searchBy = (order: "rank" | "rowid") => `
   SELECT json_group_array(json_array(id, number) ORDER BY place) FROM (
-    SELECT id, number, min(${order}) AS place FROM pages(?) GROUP BY id)`;
+    SELECT rowid >> ${NUMBER_BITS} AS slot, rowid % ${2 ** NUMBER_BITS} AS number,
+      min(${order}) AS place
+    FROM pages(?) GROUP BY slot
+  ) JOIN documents USING (slot)`;
 
 /** Words that are on more pages than this tell none apart, and are slow to rank. */
 const MOST_RANKED = 2000;
@@ -54,15 +65,20 @@ export const openTextIndex = async ({ saved }: { saved?: string }) => {
     void database.exec(sql, { bind: [JSON.stringify(items)] });
 
   return {
-    add: async (pages: Page[]) =>
+    add: async (pages: Page[]) => {
       run(
-        ADD,
+        ADD_DOCUMENTS,
+        pages.map(({ id }) => id),
+      );
+      run(
+        ADD_PAGES,
         pages.map(({ id, number, text }) => [
           id,
           number,
           termsOf(text).join(" "),
         ]),
-      ),
+      );
+    },
     remove: async (ids: string[]) => run(REMOVE, ids),
     /** JSON: `[id, page]` for each document with every word on a page, the best first. */
     search: async (query: string) => {
