@@ -100,7 +100,7 @@ test("Share hands over a whole selection", async ({ app, page }) => {
   await page.evaluate(() =>
     Object.assign(navigator, {
       canShare: () => true,
-      share: async ({ files }) => {
+      share: async ({ files = [] }: ShareData) => {
         document.title = (
           await Promise.all(files.map((file) => file.text()))
         ).join();

@@ -36,11 +36,14 @@ const test = base.extend<{ drive: string }>({
     await app.goTo("External storage");
     // Nor can it work the system's picker, but a drop gives the same kind of handle.
     await page.evaluate(() => {
-      const takeHandle = (event) => {
+      const takeHandle = (event: DragEvent) => {
         event.stopImmediatePropagation();
         event.preventDefault();
         if (event.type !== "drop") return;
-        const handle = event.dataTransfer.items[0].getAsFileSystemHandle();
+        const item = event.dataTransfer?.items[0] as DataTransferItem & {
+          getAsFileSystemHandle: () => unknown;
+        };
+        const handle = item.getAsFileSystemHandle();
         Object.assign(window, { showDirectoryPicker: () => handle });
       };
       addEventListener("dragover", takeHandle, true);

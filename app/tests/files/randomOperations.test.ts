@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import fc from "fast-check";
+import { Platform } from "react-native";
 import { setLocked } from "@/files/marks";
 import { journal } from "@/files/moves/journal";
 import { replaceFile, saveFile } from "@/files/output";
@@ -11,6 +12,9 @@ import { undoChanges } from "@/files/undo";
 import { loadStoredValues } from "@/storage/storedValue";
 import { FAULTS, restart, runWithFault } from "./support/faults";
 import { addDrive, VOLUME_KINDS } from "./support/volumes";
+
+// Drive "a" tells the two forms of an accent apart, which no path on iOS can.
+jest.replaceProperty(Platform, "OS", "android");
 
 const ROOTS = ["/a", "/b"];
 const NAMES = ["a", "A", "X", "x", ".a", "a-2", "\u00e9", "e\u0301", "a:b"];

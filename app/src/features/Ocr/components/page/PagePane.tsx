@@ -43,7 +43,11 @@ const fitSheet = (shape: Size, { width, height }: Size) => {
 };
 
 const NoPicture = ({ error }: { error: unknown }) =>
-  error ? <EmptyState icon="file-hidden" title={messageOf(error)} /> : <Spinner />;
+  error ? (
+    <EmptyState icon="file-hidden" title={messageOf(error)} />
+  ) : (
+    <Spinner />
+  );
 
 /** The page on show, with its words marked. A drag pans it when zoomed, and otherwise copies. */
 export const PagePane = ({ view, pictures, isBusy }: PagePaneProps) => {
