@@ -36,22 +36,21 @@ export const choose = (opinions: Opinion[], oddness: Oddness): Choice => {
   const candidates = new Map(
     offered.map((spelling) => [spelling.text, spelling]),
   );
-  const scored = [...candidates.values()].map((spelling) => ({
-    spelling,
-    score:
-      sum(
-        opinions,
-        (opinion) => opinion.weight * logChance(opinion, spelling.text),
-      ) -
-      ODDNESS_WEIGHT * oddness(spelling.text),
-  }));
+  const scored = [...candidates.values()].map((spelling) => {
+    const cost = oddness(spelling.text);
+    const fit = sum(
+      opinions,
+      (opinion) => opinion.weight * logChance(opinion, spelling.text),
+    );
+    return { spelling, cost, score: fit - ODDNESS_WEIGHT * cost };
+  });
   const [winner, ...others] = scored.sort((a, b) => b.score - a.score);
   const total = sum(scored, ({ score }) => Math.exp(score - winner.score));
   const rivals = others.map(({ spelling: { text }, score }) => ({
     text,
     belief: Math.exp(score - winner.score) / total,
   }));
-  const fragility = Math.exp(0.5 * (oddness(winner.spelling.text) - UNKNOWN));
+  const fragility = Math.exp(0.5 * (winner.cost - UNKNOWN));
   return { ...winner.spelling, belief: 1 / total, fragility, rivals };
 };
 
