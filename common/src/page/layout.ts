@@ -13,15 +13,33 @@ export const lineSchema = z.object({
     .describe("Its last hyphen is there only because the line was full."),
 });
 
-/** An empty cell has no lines. */
-export const cellSchema = z.object({ lines: z.array(lineSchema) });
+const spanSchema = z.int().min(2).optional();
 
-const textShape = { box: quadSchema, lines: z.array(lineSchema) };
+/** An empty cell has no lines, and nor has a place that a merged cell covers. */
+export const cellSchema = z.object({
+  lines: z.array(lineSchema),
+  rowSpan: spanSchema,
+  colSpan: spanSchema,
+});
+
+const textShape = {
+  box: quadSchema,
+  lines: z.array(lineSchema),
+  role: z
+    .enum(["runningHead", "caption", "footnote"])
+    .optional()
+    .describe("Set apart from the prose. Feet and page numbers are heads too."),
+};
 
 export const tableSchema = z.object({
   type: z.literal("table"),
   box: quadSchema,
   rows: z.array(z.array(cellSchema)).describe("All of the same length."),
+  headerRows: z
+    .int()
+    .nonnegative()
+    .optional()
+    .describe("How many of the first rows are headings."),
 });
 
 export const blockSchema = z.discriminatedUnion("type", [
@@ -43,6 +61,14 @@ export const pageLayoutSchema = z.object({
   height: z.number(),
   rotation: rotationSchema,
   blocks: z.array(blockSchema).describe("In reading order."),
+  pictures: z
+    .array(z.object({ box: quadSchema, beforeBlock: z.int().nonnegative() }))
+    .optional()
+    .describe("Each with the index of the block that follows it."),
+  unreadRegions: z
+    .array(quadSchema)
+    .optional()
+    .describe("Print that could not be read."),
   failure: z
     .object({ code: z.string(), message: z.string() })
     .optional()

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import type { PageInk } from "./ink";
 
 export const pointSchema = z.tuple([z.number(), z.number()]);
 
@@ -30,6 +31,8 @@ export const wordSchema = z.object({
     .boolean()
     .optional()
     .describe("That text is not drawn: an earlier OCR run left it."),
+  isBold: z.boolean().optional(),
+  isFixedWidth: z.boolean().optional().describe("Set in a typewriter font."),
 });
 
 /** Degrees that the page must turn clockwise for its text to be upright. */
@@ -53,4 +56,5 @@ export type PageWords = {
   height: number;
   rotation: Rotation;
   runs: TextRun[];
+  ink?: PageInk;
 };
