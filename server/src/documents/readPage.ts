@@ -1,5 +1,4 @@
 import { createHash } from "node:crypto";
-import { layOutPage } from "@right-click/common/layout/layOutPage";
 import type { PageLayout } from "@right-click/common/page/layout";
 import type { TextRun } from "@right-click/common/page/words";
 import { ApiError } from "@/apiError";
@@ -70,9 +69,7 @@ export const createPageReader = (
     const { page, read, failure } = await workers
       .run("loadPage", { ...source, index: number - 1 })
       .then(readPage, asUnloadedPage);
-    return {
-      layout: layOutPage(toPageWords(page, read, hints.rotation), number),
-      failure,
-    };
+    const words = toPageWords(page, read, hints.rotation);
+    return { layout: await workers.run("layOut", { words, number }), failure };
   };
 };

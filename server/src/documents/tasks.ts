@@ -1,3 +1,5 @@
+import { layOutPage } from "@right-click/common/layout/layOutPage";
+import type { PageWords } from "@right-click/common/page/words";
 import { asBuffer, type Format, formatOf } from "@/documents/format";
 import { loadImagePage } from "@/documents/image/imagePage";
 import { tiffPagesOf } from "@/documents/image/tiffPages";
@@ -29,4 +31,7 @@ const loadPage = (
     : loadImagePage({ bytes, format, index });
 };
 
-export const documentTasks = { inspectDocument, loadPage };
+const layOut = ({ words, number }: { words: PageWords; number: number }) =>
+  layOutPage(words, number);
+
+export const documentTasks = { inspectDocument, loadPage, layOut };
