@@ -4,7 +4,7 @@ import {
   type Mark,
   middleOf,
   widthOf,
-} from "@/ocr/tesseract/detect/marks";
+} from "@/ink/marks";
 
 /** A line's letters from their ascenders to their descenders, straight or bent. */
 export type Band = {

@@ -4,7 +4,7 @@ import {
   heightOf,
   type Mark,
   widthOf,
-} from "@/ocr/tesseract/detect/marks";
+} from "@/ink/marks";
 
 /** Marks that follow one another. `top` and `bottom` are those of its right end. */
 type Chain = Box & { marks: Mark[] };

@@ -1,4 +1,4 @@
-import { type Mark, middleOf } from "@/ocr/tesseract/detect/marks";
+import { type Mark, middleOf } from "@/ink/marks";
 
 /** Letters this many heights apart still vote. */
 const REACH = 7;

@@ -5,7 +5,7 @@ import type { Ribbon } from "@/ocr/ribbon";
 import { type Band, toBands } from "@/ocr/tesseract/detect/bands";
 import { chainMarks, isLetterLike } from "@/ocr/tesseract/detect/chains";
 import { tiltOf } from "@/ocr/tesseract/detect/direction";
-import { inkMask, type Plane } from "@/ocr/tesseract/detect/inkMask";
+import { inkMask, type Plane } from "@/ink/inkMask";
 import {
   eraseRules,
   heightOf,
@@ -13,7 +13,7 @@ import {
   marksOf,
   shapesOf,
   widthOf,
-} from "@/ocr/tesseract/detect/marks";
+} from "@/ink/marks";
 import type { Raster } from "@/pixels/raster";
 
 /** Small print still has separate letters when a page is this many pixels across. */

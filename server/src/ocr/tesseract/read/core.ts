@@ -1,5 +1,5 @@
 import { createRequire } from "node:module";
-import type { Plane } from "@/ocr/tesseract/detect/inkMask";
+import type { Plane } from "@/ink/inkMask";
 import { type Language, readLanguageData } from "@/ocr/tesseract/languages";
 
 /** The part of Tesseract's C++ interface that is used here. */

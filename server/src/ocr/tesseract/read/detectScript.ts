@@ -1,6 +1,6 @@
 import { sum } from "@right-click/common/layout/lists";
 import type { Ribbon } from "@/ocr/ribbon";
-import type { Plane } from "@/ocr/tesseract/detect/inkMask";
+import type { Plane } from "@/ink/inkMask";
 import { scriptDetector } from "@/ocr/tesseract/languages";
 import { ENGINE_MODE, withSession } from "@/ocr/tesseract/read/core";
 import { LINE_HEIGHT, lineImage } from "@/ocr/tesseract/read/lineImage";

@@ -1,6 +1,6 @@
 import { aspectOf, type Ribbon } from "@/ocr/ribbon";
 import { sampleRibbon } from "@/ocr/sampleRibbon";
-import type { Plane } from "@/ocr/tesseract/detect/inkMask";
+import type { Plane } from "@/ink/inkMask";
 import type { Raster } from "@/pixels/raster";
 
 export const LINE_HEIGHT = 48;

@@ -1,4 +1,4 @@
-import type { Plane } from "@/ocr/tesseract/detect/inkMask";
+import type { Plane } from "@/ink/inkMask";
 
 /** A box in a frame turned so that the text runs left to right. */
 export type Box = { left: number; right: number; top: number; bottom: number };
