@@ -37,7 +37,7 @@ const prevailingRotation = (runs: TextRun[]): Rotation => {
 
 /** Puts a page's own text together with the runs that OCR found on it. */
 export const toPageWords = (
-  { width, height, layer }: SourcePage,
+  { width, height, layer, ink }: SourcePage,
   read: TextRun[],
   rotation?: Rotation,
 ): PageWords => {
@@ -46,6 +46,7 @@ export const toPageWords = (
     width,
     height,
     runs,
+    ink,
     rotation: rotation ?? prevailingRotation(runs),
   };
 };

@@ -1,3 +1,4 @@
+import type { PageInk } from "@right-click/common/page/ink";
 import type { TextRun } from "@right-click/common/page/words";
 import type { Matrix } from "transformation-matrix";
 import type { Format } from "@/documents/format";
@@ -26,7 +27,12 @@ export type TextLayer = {
 };
 
 /** A page before OCR, measured as a viewer shows it. */
-export type SourcePage = Size & { layer?: TextLayer; picture?: Picture };
+export type SourcePage = Size & {
+  layer?: TextLayer;
+  /** What a PDF draws as paths and images. */
+  ink?: PageInk;
+  picture?: Picture;
+};
 
 /** A picture with more pixels than this costs memory and reads no better. */
 export const AMPLE_PIXELS = 24_000_000;

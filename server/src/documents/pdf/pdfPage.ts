@@ -7,6 +7,7 @@ import {
 import { type OpenPage, withPage } from "@/documents/pdf/openPage";
 import { withPdf } from "@/documents/pdf/openPdf";
 import { objectsOf } from "@/documents/pdf/pageObjects";
+import { inkOf } from "@/documents/pdf/pdfInk";
 import { render, resolutionFor } from "@/documents/pdf/render";
 import { readTextLayer } from "@/documents/pdf/textLayer";
 import {
@@ -35,6 +36,7 @@ const survey = (page: OpenPage, hasMasks: boolean): Survey => {
   const objects = objectsOf(page);
   const images = imagesOf(page, objects);
   const { layer, trustedObjects } = readTextLayer(page, objects, images);
+  const known = { width, height, layer, ink: inkOf(page, objects) };
   const whole = { left: 0, top: 0, right: width, bottom: height };
 
   const isAllDrawing =
@@ -53,7 +55,7 @@ const survey = (page: OpenPage, hasMasks: boolean): Survey => {
     ...vectors.map((rect) => grow(rect, VECTOR_MARGIN)),
   ];
   const region = intersect(whole, rectAround(places.flatMap(cornersOf)));
-  if (!isLegible(region)) return { width, height, layer };
+  if (!isLegible(region)) return known;
 
   const hasVectors = vectors.length > 0;
   const resolution = resolutionFor(page, { region, images, hasVectors });
@@ -65,12 +67,12 @@ const survey = (page: OpenPage, hasMasks: boolean): Survey => {
     isOneImage &&
     !hasMasks &&
     asJpegScan(pdfium, images[0], region, resolution);
-  if (scan) return { width, height, layer, scan };
+  if (scan) return { ...known, scan };
 
   // What is known is left out of the picture, so OCR cannot find it again.
   for (const object of trustedObjects)
     pdfium.FPDFPageObj_SetIsActive(object, false);
-  return { width, height, layer, picture: render(page, region, resolution) };
+  return { ...known, picture: render(page, region, resolution) };
 };
 
 /** A page's own text, and a picture of whatever else on it may be text. */
