@@ -1,3 +1,4 @@
+import type { Font } from "@/documents/pdf/fonts";
 import type { Glyph } from "@/documents/pdf/glyphs";
 
 const NO_CHARACTER = /[\p{Cc}\p{Co}\p{Cn}\ufffd]/u;
@@ -52,8 +53,8 @@ const isUnlikeLanguage = (glyphs: Glyph[]) => {
 };
 
 /** The fonts whose characters may not be the ones that their glyphs show. */
-export const suspectFonts = (glyphs: Glyph[]): Set<number> => {
-  const glyphsByFont = new Map<number, Glyph[]>();
+export const suspectFonts = (glyphs: Glyph[]): Set<Font> => {
+  const glyphsByFont = new Map<Font, Glyph[]>();
   for (const glyph of glyphs) {
     const ofFont = glyphsByFont.get(glyph.style.font);
     if (ofFont) ofFont.push(glyph);

@@ -1,6 +1,6 @@
 import type { Point, TextRun, Word } from "@right-click/common/page/words";
 import { meetWithoutSpace } from "@right-click/common/page/scripts";
-import type { Glyph } from "@/documents/pdf/glyphs";
+import type { Glyph, TextStyle } from "@/documents/pdf/glyphs";
 
 /** A stretch of text, measured along its direction and across it. */
 type Span = { start: number; end: number; top: number; bottom: number };
@@ -8,12 +8,14 @@ type Piece = Span & {
   text: string;
   direction: Point;
   isVertical: boolean;
-  isInvisible: boolean;
+  /** That of its first letter or digit. */
+  style: TextStyle;
 };
 
 /** Gaps, in heights of the text, that end a word (by the space there) and a run. */
 const WORD_GAP = { written: -Infinity, inferred: 0.1, none: 0.3 };
 const RUN_GAP = 0.9;
+const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 
 const dot = ([ax, ay]: Point, [bx, by]: Point) => ax * bx + ay * by;
 const turnClockwise = ([x, y]: Point): Point => [-y, x];
@@ -49,7 +51,7 @@ const toPiece = (glyph: Glyph, isVertical: boolean): Piece => {
     text,
     direction,
     isVertical,
-    isInvisible: style.isInvisible,
+    style,
     start: along - length / 2,
     end: along + length / 2,
     top: across - height / 2,
@@ -67,6 +69,8 @@ const gapBetween = (a: Piece, b: Piece) => {
 };
 
 const extend = (word: Piece, piece: Piece) => {
+  if (word.style !== piece.style && !LETTER_OR_DIGIT.test(word.text))
+    word.style = piece.style;
   word.text += piece.text;
   word.start = Math.min(word.start, piece.start);
   word.end = Math.max(word.end, piece.end);
@@ -81,7 +85,7 @@ const toWord = ({
   end,
   top,
   bottom,
-  isInvisible,
+  style: { isInvisible, isBold, font },
 }: Piece): Word => {
   const at = (along: number, across: number): Point => [
     along * x - across * y,
@@ -93,6 +97,8 @@ const toWord = ({
     confidence: 1,
     isFromTextLayer: true,
     ...(isInvisible && { isInvisible }),
+    ...(!isInvisible && isBold && { isBold }),
+    ...(!isInvisible && font.isFixedWidth && { isFixedWidth: true }),
   };
 };
 

@@ -1,16 +1,18 @@
 import type { Point } from "@right-click/common/page/words";
 import { isRightToLeft } from "@right-click/common/page/scripts";
 import { applyToPoint, compose } from "transformation-matrix";
+import { createFontFinder, type Font } from "@/documents/pdf/fonts";
 import type { OpenPage } from "@/documents/pdf/openPage";
 import { readMatrix } from "@/documents/pdf/pageObjects";
 
 /** What the glyphs of one text object share. */
 export type TextStyle = {
   object: number;
-  font: number;
+  font: Font;
   /** The font's size on the page. */
   em: number;
   isInvisible: boolean;
+  isBold: boolean;
   /** The unit vector along which it is written, on the page as shown. */
   direction: Point;
 };
@@ -28,7 +30,7 @@ export type Glyph = {
   isUnmapped: boolean;
 };
 
-const INVISIBLE_MODE = 3;
+const RENDER_MODE = { filledAndStroked: 2, invisible: 3 };
 const MIDDLE_ABOVE_BASELINE = 0.3;
 /** PDFium's mark for a hyphen at the end of a line. */
 const LINE_END_HYPHEN = 2;
@@ -45,6 +47,7 @@ const styleAt = (
   { pdfium, toShown }: OpenPage,
   textPage: number,
   index: number,
+  fontOf: (object: number) => Font,
 ): TextStyle => {
   const object = pdfium.FPDFText_GetTextObject(textPage, index);
   const { a, b, c, d } = compose(
@@ -55,12 +58,15 @@ const styleAt = (
   );
   const size = pdfium.FPDFText_GetFontSize(textPage, index);
   const stretch = Math.hypot(a, b) * (size < 0 ? -1 : 1);
+  const font = fontOf(object);
+  const mode = pdfium.FPDFTextObj_GetTextRenderMode(object);
   return {
     object,
-    font: pdfium.FPDFTextObj_GetFont(object),
+    font,
     em: Math.abs(size) * Math.hypot(c, d),
-    isInvisible:
-      pdfium.FPDFTextObj_GetTextRenderMode(object) === INVISIBLE_MODE,
+    isInvisible: mode === RENDER_MODE.invisible,
+    // Word processors thicken a font that has no bold by stroking it.
+    isBold: font.isBold || mode === RENDER_MODE.filledAndStroked,
     direction: [a / stretch, b / stretch],
   };
 };
@@ -113,6 +119,7 @@ const isSameLigature = (a: Glyph | undefined, b: Glyph) =>
 export const glyphsOf = (page: OpenPage): Glyph[] => {
   const { pdfium } = page;
   const textPage = pdfium.FPDFText_LoadPage(page.page);
+  const fontOf = createFontFinder(pdfium);
   const glyphs: Glyph[] = [];
   let style: TextStyle | undefined;
   let spaceBefore: Glyph["spaceBefore"];
@@ -126,7 +133,7 @@ export const glyphsOf = (page: OpenPage): Glyph[] => {
       continue;
     }
     if (style?.object !== pdfium.FPDFText_GetTextObject(textPage, index))
-      style = styleAt(page, textPage, index);
+      style = styleAt(page, textPage, index, fontOf);
     const box = pdfium.floats(4, (at) =>
       pdfium.FPDFText_GetLooseCharBox(textPage, index, at),
     );
