@@ -10,8 +10,8 @@ import {
 import type { Engine } from "@/ocr/engine";
 import { createPaddleEngine } from "@/ocr/paddle/engine";
 import { createTesseractEngine } from "@/ocr/tesseract/engine";
-import { withOtherScripts } from "@/ocr/tesseract/otherScripts";
-import { withVietnamese } from "@/ocr/tesseract/vietnamese";
+import { withOtherScripts } from "@/ocr/routing/otherScripts";
+import { withVietnamese } from "@/ocr/routing/vietnamese";
 import samplePage from "@/startup/samplePage.png";
 import type { Pool, Workers } from "@/workers/pool";
 

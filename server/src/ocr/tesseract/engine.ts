@@ -14,8 +14,8 @@ import {
   type ReadLines,
   readRuns,
 } from "@/ocr/tesseract/lineReader";
-import { withOtherScripts } from "@/ocr/tesseract/otherScripts";
-import { isMostlyWellRead, sizeOf } from "@/ocr/tesseract/suspects";
+import { withOtherScripts } from "@/ocr/routing/otherScripts";
+import { isMostlyWellRead, sizeOf } from "@/ocr/routing/suspects";
 
 /** Lines that read worse than this may have been chained the wrong way. */
 const POOR_FIT = 0.6;

@@ -4,7 +4,7 @@ import { aspectOf, type Ribbon } from "@/ocr/ribbon";
 import { wordsIn } from "@/ocr/runs";
 import { type Guess, probesOf, type TriedGuess } from "@/ocr/tesseract/guess";
 import type { Language } from "@/ocr/tesseract/languages";
-import { isWellRead, shareRead, splitByLines } from "@/ocr/tesseract/suspects";
+import { isWellRead, shareRead, splitByLines } from "@/ocr/routing/suspects";
 import type { Raster } from "@/pixels/raster";
 import type { Workers } from "@/workers/pool";
 

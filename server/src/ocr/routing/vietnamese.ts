@@ -3,7 +3,7 @@ import type { Engine, Reading } from "@/ocr/engine";
 import { wordsIn } from "@/ocr/runs";
 import { findLanguages, languageNamed } from "@/ocr/tesseract/languages";
 import { lineReader, readRuns } from "@/ocr/tesseract/lineReader";
-import { mergeScripts } from "@/ocr/tesseract/mergeScripts";
+import { mergeScripts } from "@/ocr/routing/mergeScripts";
 
 /** No other language has these, and about one Vietnamese word in eight does. */
 const HORNED_VOWEL = /[a-zđ][ơư]/i;

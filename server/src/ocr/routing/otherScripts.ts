@@ -3,7 +3,7 @@ import type { Engine, Reading } from "@/ocr/engine";
 import { angleOf, aspectOf, pointedAt, type Ribbon } from "@/ocr/ribbon";
 import { wordsIn } from "@/ocr/runs";
 import { facing, guessReading } from "@/ocr/tesseract/guess";
-import { identify, type Verdict } from "@/ocr/tesseract/identify";
+import { identify, type Verdict } from "@/ocr/routing/identify";
 import {
   findLanguages,
   isLatinOrCjk,
@@ -11,12 +11,12 @@ import {
   languageNamed,
 } from "@/ocr/tesseract/languages";
 import { lineReader, readRuns } from "@/ocr/tesseract/lineReader";
-import { mergeScripts } from "@/ocr/tesseract/mergeScripts";
+import { mergeScripts } from "@/ocr/routing/mergeScripts";
 import {
   findSuspects,
   splitByLines,
   withoutJunk,
-} from "@/ocr/tesseract/suspects";
+} from "@/ocr/routing/suspects";
 
 /** Makes all lines run the way the longest does; a misreading may have turned some. */
 const aligned = (lines: Ribbon[], all: Ribbon[]) => {

@@ -1,7 +1,7 @@
 import { shareOf } from "@right-click/common/layout/lists";
 import type { TextRun, Word } from "@right-click/common/page/words";
 import { keepWords, searchByPlace } from "@/ocr/runs";
-import { isMostlyWellRead, isWellRead, sizeOf } from "@/ocr/tesseract/suspects";
+import { isMostlyWellRead, isWellRead, sizeOf } from "@/ocr/routing/suspects";
 
 /** Cyrillic, Greek and Vietnamese pass for plain Latin, so a reading must be this much surer to displace them. */
 const LEAD = 0.25;

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { withOtherScripts } from "@/ocr/tesseract/otherScripts";
+import { withOtherScripts } from "@/ocr/routing/otherScripts";
 import { temporaryFolder } from "../../harness/folders";
 import { assertRefused } from "../../harness/replies";
 import { buildPdf, scannedPage } from "../../support/pdfs";
