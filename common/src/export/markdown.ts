@@ -1,6 +1,7 @@
-import type { Block, PageLayout, Table } from "../page/layout";
-import { BULLET } from "../page/listMarkers";
-import { areListItems, cellTexts, joinBlocks, joinLines } from "./text";
+import { highest } from "../layout/lists";
+import type { PageLayout, Table } from "../page/layout";
+import { toFlow, type FlowItem } from "./flow";
+import { cellTexts } from "./text";
 
 /** Signs that would act as markup where they stand; "snake_case" is safe. */
 const INLINE_MARKUP =
@@ -14,11 +15,17 @@ const escapeInline = (text: string) =>
 const escapeBlock = (text: string) =>
   escapeInline(text).replace(BLOCK_MARKUP, "\\$&").replace(NUMBERED, "$1\\$2");
 
-const writeListItem = (text: string) => {
-  const number = NUMBERED.exec(text)?.[0];
-  return number
-    ? `${number} ${escapeBlock(text.slice(number.length).trim())}`
-    : `- ${escapeBlock(text.replace(BULLET, ""))}`;
+/** Markdown counts only in figures, so "(b)" stays in the text of a bullet. */
+const writeListItem = (text: string, depth: number, ordinal = "") =>
+  "    ".repeat(depth) +
+  (NUMBERED.test(ordinal)
+    ? `${ordinal} ${escapeBlock(text)}`
+    : `- ${escapeBlock(`${ordinal} ${text}`.trim())}`);
+
+const writeCode = (text: string) => {
+  const ticks = highest(text.match(/`+/g) ?? [], (run) => run.length);
+  const fence = "`".repeat(Math.max(3, ticks + 1));
+  return `${fence}\n${text}\n${fence}`;
 };
 
 const writeTable = (table: Table) => {
@@ -30,15 +37,22 @@ const writeTable = (table: Table) => {
     .join("\n");
 };
 
-const writeBlock = (block: Block): string => {
-  if (block.type === "table") return writeTable(block);
-  const text = joinLines(block.lines);
-  if (!text) return "";
-  if (block.type === "paragraph") return escapeBlock(text);
-  if (block.type === "listItem") return writeListItem(text);
-  const title = escapeInline(text).replace(/#$/, "\\#");
-  return `${"#".repeat(block.level)} ${title}`;
+const writeItem = (item: Exclude<FlowItem, { type: "picture" }>): string => {
+  if (item.type === "table") return writeTable(item.table);
+  if (item.type === "paragraph") return escapeBlock(item.text);
+  if (item.type === "code") return writeCode(item.text);
+  if (item.type === "listItem")
+    return writeListItem(item.text, item.depth, item.ordinal);
+  const title = escapeInline(item.text).replace(/#$/, "\\#");
+  return `${"#".repeat(item.rank)} ${title}`;
 };
 
 export const toMarkdown = (pages: PageLayout[]): string =>
-  `${joinBlocks(pages, writeBlock, areListItems)}\n`;
+  toFlow(pages)
+    .filter((item) => item.type !== "picture")
+    .map((item, index, items) => {
+      const next = items.at(index + 1);
+      const isInList = item.type === "listItem" && next?.type === "listItem";
+      return writeItem(item) + (isInList || !next ? "\n" : "\n\n");
+    })
+    .join("");

@@ -1,3 +1,4 @@
+import { joinPages } from "../layout/document/joinPages";
 import { angleOf, centreOf, heightOf, turnBy } from "../page/geometry";
 import type { Block, Line, PageLayout, Table } from "../page/layout";
 import { meetWithoutSpace } from "../page/scripts";
@@ -45,8 +46,10 @@ export const blockText = (block: Block, options: TextOptions = {}): string => {
       .map((row) => row.join("\t").trimEnd())
       .join("\n");
   }
-  return options.keepLineBreaks
-    ? block.lines.map(lineText).join("\n")
+  return options.keepLineBreaks || block.role === "code"
+    ? block.lines
+        .map((line) => " ".repeat(line.indent ?? 0) + lineText(line))
+        .join("\n")
     : joinLines(block.lines);
 };
 
@@ -64,28 +67,22 @@ export const areStacked = (above: Block | undefined, below: Block): boolean => {
   return step > 0 && step < 0.8 * (heightOf(upper) + heightOf(lower));
 };
 
-export const areListItems = (above: Block, below: Block): boolean =>
-  above.type === "listItem" && below.type === "listItem";
-
-/** Writes each block, with an empty line between those that are not close. */
-export const joinBlocks = (
+/** All the words of a document, running heads included. */
+export const toText = (
   pages: PageLayout[],
-  write: (block: Block) => string,
-  areClose: (above: Block, below: Block) => boolean,
-): string =>
-  pages
-    .flatMap((page) => page.blocks)
-    .map((block) => ({ block, text: write(block) }))
+  options: TextOptions = {},
+): string => {
+  const blocks = options.keepLineBreaks
+    ? pages.flatMap((page) => page.blocks)
+    : joinPages(pages).map(({ block }) => block);
+  return blocks
+    .map((block) => ({ block, text: blockText(block, options) }))
     .filter(({ text }) => text.trim())
     .map(({ block, text }, index, written) => {
       if (index === 0) return text;
-      return (areClose(written[index - 1].block, block) ? "\n" : "\n\n") + text;
+      const above = written[index - 1].block;
+      const areItems = above.type === "listItem" && block.type === "listItem";
+      return (areItems || areStacked(above, block) ? "\n" : "\n\n") + text;
     })
     .join("");
-
-export const toText = (pages: PageLayout[], options?: TextOptions): string =>
-  joinBlocks(
-    pages,
-    (block) => blockText(block, options),
-    (above, below) => areListItems(above, below) || areStacked(above, below),
-  );
+};

@@ -25,6 +25,12 @@ export const startsWithLabel = (text: string): boolean =>
 export const startsListItem = (text: string): boolean =>
   BULLET.test(text) || ORDINAL.test(text);
 
+/** 1 for "3 Results" or "IV. Results", 2 for "3.1 Yield", and 0 without a number. */
+export const sectionDepth = (text: string): number =>
+  /^(\d{1,2}(?:\.\d{1,2})*|[IVX]{1,4}(?=\.))\.? [^a-z\d]/
+    .exec(text)?.[1]
+    .split(".").length ?? 0;
+
 /** Two characters of Chinese or Japanese say about as much as a word. */
 export const wordCount = ({ text, spans }: Piece): number =>
   isUnspaced(text) ? text.replaceAll(" ", "").length / 2 : spans.length;

@@ -11,6 +11,11 @@ export const lineSchema = z.object({
     .boolean()
     .optional()
     .describe("Its last hyphen is there only because the line was full."),
+  indent: z
+    .int()
+    .positive()
+    .optional()
+    .describe("The spaces before a line of code."),
 });
 
 const spanSchema = z.int().min(2).optional();
@@ -26,7 +31,7 @@ const textShape = {
   box: quadSchema,
   lines: z.array(lineSchema),
   role: z
-    .enum(["runningHead", "caption", "footnote"])
+    .enum(["runningHead", "caption", "footnote", "code"])
     .optional()
     .describe("Set apart from the prose. Feet and page numbers are heads too."),
 };

@@ -18,15 +18,17 @@ const countWords = (runs: TextRun[]) => {
   return counts;
 };
 
+export type BreakTest = (before: string, after: string) => boolean;
+
 /**
  * Makes a test of whether two words at a line break are the halves of one. How
  * the page spells the word elsewhere decides, where it does.
  */
-export const createBreakTest = (runs: TextRun[]) => {
+export const createBreakTest = (runs: TextRun[]): BreakTest => {
   let counts: Map<string, number> | undefined;
   const timesSeen = (text: string) =>
     (counts ??= countWords(runs)).get(text) ?? 0;
-  return (before: string, after: string): boolean => {
+  return (before, after) => {
     if (/.[¬\u00ad]$/.test(before)) return true;
     if (!/[^\d\s!-/][-‐]$/.test(before) || /^[\d!-/]/.test(after)) return false;
     const [head, tail] = [bare(before.slice(0, -1)), bare(after)];

@@ -1,0 +1,73 @@
+import { linesOf } from "../../page/contents";
+import { widthOf } from "../../page/geometry";
+import type { Line, PageLayout, TextBlock } from "../../page/layout";
+import { createBreakTest, type BreakTest } from "../blocks/hyphens";
+import { lastOf } from "../lists";
+import { endsSentence, startsInLowerCase } from "../wording";
+import { isText, typeSizeOf, wordingOf, type Placed } from "./placed";
+import { findRepeatedHeads } from "./repeatedHeads";
+
+/** Fewer words than this are a label or a field, and no sentence. */
+const SHORTEST_SENTENCE = 5;
+
+const isProse = (placed: Placed): placed is Placed<TextBlock> =>
+  isText(placed) && !placed.block.role;
+
+const goesOn = (before: Placed<TextBlock>, after: Placed<TextBlock>) => {
+  if (before.block.type === "heading" || after.block.type !== "paragraph")
+    return false;
+  const [last, previous] = before.block.lines.slice(-2).reverse();
+  const [ending, opening] = [[last], after.block.lines].map(wordingOf);
+  if (!ending || !opening || endsSentence(ending)) return false;
+  const ratio = typeSizeOf(before) / typeSizeOf(after);
+  if (Math.max(ratio, 1 / ratio) > 1.25) return false;
+  if (last.words.length < SHORTEST_SENTENCE && !previous) return false;
+  if (startsInLowerCase(opening)) return true;
+  return (
+    previous !== undefined &&
+    widthOf(last.box) > 0.95 * widthOf(previous.box) &&
+    (after.block.lines.length > 1 || endsSentence(opening))
+  );
+};
+
+const joinLinesOver = (before: Line[], after: Line[], isBroken: BreakTest) => {
+  const last = lastOf(before);
+  const endsInBrokenWord = isBroken(
+    lastOf(last.words).text,
+    after[0].words[0].text,
+  );
+  return [...before.slice(0, -1), { ...last, endsInBrokenWord }, ...after];
+};
+
+/**
+ * A document's blocks in order, with running heads marked. A paragraph that
+ * goes on overleaf is whole, and what stood in its way follows it.
+ */
+export const joinPages = (pages: PageLayout[]): Placed[] => {
+  const heads = findRepeatedHeads(pages);
+  const isBroken = createBreakTest(pages.flatMap(linesOf));
+  let open: { start: Placed<TextBlock>; end: Placed<TextBlock> } | undefined;
+  return pages.flatMap((page) => {
+    const placed = page.blocks.map((block, index): Placed => ({
+      block:
+        block.type !== "table" && heads.has(block)
+          ? { ...block, role: "runningHead" }
+          : block,
+      page,
+      index,
+    }));
+    const prose = placed.filter(isProse);
+    const [first, last] = [prose.at(0), prose.at(-1)];
+    const earlier = open;
+    open = last && { start: last, end: last };
+    if (!first || earlier?.end.page.number !== page.number - 1) return placed;
+    if (!goesOn(earlier.end, first)) return placed;
+    const { start } = earlier;
+    start.block = {
+      ...start.block,
+      lines: joinLinesOver(start.block.lines, first.block.lines, isBroken),
+    };
+    if (first === last) open = { start, end: last };
+    return placed.filter((each) => each !== first);
+  });
+};
