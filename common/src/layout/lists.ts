@@ -21,8 +21,10 @@ export const best = <Item>(
 };
 
 /** The fraction of the items that pass; 0 of none. */
-export const shareOf = <Item>(items: Item[], passes: (item: Item) => unknown) =>
-  sum(items, (item) => (passes(item) ? 1 : 0)) / (items.length || 1);
+export const shareOf = <Item>(
+  items: Item[],
+  passes: (item: Item, index: number) => unknown,
+) => items.filter(passes).length / (items.length || 1);
 
 /** The value that `fraction` of the values lie below; 0 of none. */
 export const quantile = (values: ArrayLike<number>, fraction: number): number =>

@@ -2,6 +2,7 @@ import { angleOf, enclose } from "../../page/geometry";
 import type { Block, Line } from "../../page/layout";
 import { lastOf, sum } from "../lists";
 import type { Piece } from "../piece";
+import { piecesIn, toTable } from "../tables/grid";
 import { startsListItem } from "../wording";
 import { joinDrafts, linesIn, type Draft } from "./drafts";
 import { createHeadingTest } from "./headings";
@@ -35,7 +36,7 @@ const toLines = (pieces: Piece[], { angle, isBroken }: Context): Line[] =>
 export const toBlocks = (drafts: Draft[], context: Context): Block[] => {
   const headingLevel = createHeadingTest(
     drafts.flatMap((draft) =>
-      "grid" in draft ? draft.grid.flat(2) : draft.lines,
+      "grid" in draft ? piecesIn(draft.grid) : draft.lines,
     ),
   );
   const boxOf = (lines: Line[]) =>
@@ -45,13 +46,11 @@ export const toBlocks = (drafts: Draft[], context: Context): Block[] => {
     );
   return joinDrafts(drafts, headingLevel).map((draft, index, joined): Block => {
     if ("grid" in draft) {
-      const rows = draft.grid.map((cells) =>
-        cells.map((cell) => ({ lines: toLines(cell, context) })),
-      );
+      const table = toTable(draft.grid, (cell) => toLines(cell, context));
       return {
         type: "table",
-        box: boxOf(rows.flat().flatMap((cell) => cell.lines)),
-        rows,
+        box: boxOf(table.rows.flat().flatMap((cell) => cell.lines)),
+        ...table,
       };
     }
     const lines = toLines(draft.lines, context);

@@ -1,5 +1,6 @@
 import { lastOf } from "../lists";
 import { lengthOf, overlapOf, sizeRatio, type Piece } from "../piece";
+import type { Grid } from "../tables/grid";
 import {
   endsSentence,
   startsInLowerCase,
@@ -9,7 +10,7 @@ import {
 import type { HeadingTest } from "./headings";
 
 /** A paragraph's lines, or a table's cells. */
-export type Draft = { lines: Piece[] } | { grid: Piece[][][] };
+export type Draft = { lines: Piece[] } | { grid: Grid };
 
 export const linesIn = (draft: Draft | undefined) =>
   draft && "lines" in draft ? draft.lines : [];

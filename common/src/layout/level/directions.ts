@@ -6,7 +6,7 @@ import {
   widthOf,
 } from "../../page/geometry";
 import { isRightToLeft, isUnspaced } from "../../page/scripts";
-import type { TextRun, Word } from "../../page/words";
+import type { Point, TextRun, Word } from "../../page/words";
 import { best, sum } from "../lists";
 import type { Span } from "../piece";
 
@@ -22,7 +22,12 @@ type Heading = {
 };
 
 /** Runs that read the same way, turned so that they read towards greater x. */
-export type Direction = { angle: number; runs: Span[][] };
+export type Direction = {
+  angle: number;
+  runs: Span[][];
+  /** From the page to where the runs now lie. */
+  place: (point: Point) => Point;
+};
 
 const toHeading = (words: Word[]): Heading => {
   const along = (axis: number) =>
@@ -62,15 +67,19 @@ const mainAngle = (headings: Heading[]): number => {
   );
 };
 
-const level = (headings: Heading[], angle: number): Span[][] => {
+const level = (headings: Heading[], angle: number): Direction => {
   const turn = turnBy(-angle);
   const rightToLeft = sum(headings, ({ words, length }) =>
     words.some((word) => isRightToLeft(word.text)) ? length : -length,
   );
   // A mirror makes right-to-left columns, indents and tables like any others.
   const mirror = rightToLeft > 0 ? -1 : 1;
+  const place = (point: Point): Point => {
+    const [x, y] = turn(point);
+    return [mirror * x, y];
+  };
   const toSpan = (word: Word): Span => {
-    const [x, y] = turn(centreOf(word.box));
+    const [x, y] = place(centreOf(word.box));
     const slant = angleOf(word.box) - angle;
     const [half, size] = [widthOf(word.box) / 2, heightOf(word.box)];
     const isAlong = Math.cos(slant) > Math.cos(WIDEST_BEND);
@@ -78,14 +87,14 @@ const level = (headings: Heading[], angle: number): Span[][] => {
     const rise = isAlong ? mirror * half * Math.sin(slant) : 0;
     return {
       word,
-      left: mirror * x - reach,
-      right: mirror * x + reach,
+      left: x - reach,
+      right: x + reach,
       leftY: y - rise,
       rightY: y + rise,
       size: Math.max(isAlong ? size : 2 * half, Number.EPSILON),
     };
   };
-  return headings.map(({ words }) => words.map(toSpan));
+  return { angle, place, runs: headings.map(({ words }) => words.map(toSpan)) };
 };
 
 /**
@@ -111,7 +120,7 @@ export const splitByDirection = (runs: TextRun[]): Direction[] => {
       (heading.isStub &&
         (isUnspaced(heading.words[0].text) ||
           !others.some((other) => follows(heading, other.angle))));
-    directions.push({ angle, runs: level(rest.filter(belongs), angle) });
+    directions.push(level(rest.filter(belongs), angle));
     rest = rest.filter((heading) => !belongs(heading));
   }
   return directions;

@@ -1,3 +1,4 @@
+import type { Point } from "../../page/words";
 import { highest, lastOf, lowest, median } from "../lists";
 import { chainsOf, findNeighbours } from "../neighbours";
 import {
@@ -82,11 +83,14 @@ const strokesDownMargins = (pieces: Piece[]): Stroke[] => {
 
 /**
  * Moves the words of a photographed page to where they would lie if it were
- * flat. Only their places in the layout move, not their boxes.
+ * flat. Only their places in the layout move, not their boxes. The result
+ * moves any other point in the same way.
  */
-export const straighten = (runs: Span[][]): void => {
+export const straighten = (runs: Span[][]): ((point: Point) => Point) => {
+  const moves: ((point: Point) => Point)[] = [];
+  const flatten = (point: Point) => moves.reduce((at, move) => move(at), point);
   if (runs.every(([{ word }]) => word.isFromTextLayer && !word.isInvisible))
-    return;
+    return flatten;
   const spans = runs.flat();
   const { left, right } = extentOf(spans);
   const xs: Bounds = [left, right];
@@ -102,6 +106,7 @@ export const straighten = (runs: Span[][]): void => {
       ys,
       size,
     );
+    moves.push(([x, y]) => [x, y - sag(x, y)]);
     for (const span of spans) {
       span.leftY -= sag(span.left, span.leftY);
       span.rightY -= sag(span.right, span.rightY);
@@ -115,9 +120,11 @@ export const straighten = (runs: Span[][]): void => {
       xs,
       3 * size,
     );
+    moves.push(([x, y]) => [x - lean(y, x), y]);
     for (const span of spans) {
       span.left -= lean(span.leftY, span.left);
       span.right -= lean(span.rightY, span.right);
     }
   }
+  return flatten;
 };

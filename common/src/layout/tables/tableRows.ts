@@ -2,6 +2,7 @@ import { lastOf, median, pairsOf, quantile, splitBefore } from "../lists";
 import { joinPieces, type Extent, type Piece } from "../piece";
 import type { Row } from "../rows";
 import { isFigure, startsInLowerCase, wordCount } from "../wording";
+import type { Grid } from "./grid";
 import { columnsUnder, cutAtColumns, toCells } from "./tableColumns";
 
 /** One baseline of a table: what each column has on it. */
@@ -83,7 +84,7 @@ const measureRowPitch = (rows: Row[]) => {
 };
 
 /** The table's rows, each with its cells, each with its lines. */
-export const toGrid = (rows: Row[], columns: Extent[]): Piece[][][] => {
+export const toGrid = (rows: Row[], columns: Extent[]): Grid => {
   const lines = rows
     .map((row, index) => cutAtColumns(row, columns, mayBeHeader(rows, index)))
     .map((row): TableLine => ({
@@ -96,13 +97,18 @@ export const toGrid = (rows: Row[], columns: Extent[]): Piece[][][] => {
       ),
     }));
   const rowPitch = measureRowPitch(rows);
-  return splitBefore(lines, (line, above) => {
+  const cells = splitBefore(lines, (line, above) => {
     const pitch = line.row.y - lastOf(above).row.y;
     if (pitch > Math.min(1.2 * rowPitch, 2.2 * line.row.size)) return true;
     return !isWrapped(line, above, pitch / rowPitch);
-  }).map((group) =>
-    columns.map((_, column) =>
-      group.flatMap(({ cells }) => cells[column] ?? []),
-    ),
+  }).flatMap((group, row) =>
+    columns.map((_, column) => ({
+      lines: group.flatMap(({ cells }) => cells[column] ?? []),
+      row,
+      lastRow: row,
+      column,
+      lastColumn: column,
+    })),
   );
+  return { cells: cells.filter((cell) => cell.lines.length), headerRows: 1 };
 };

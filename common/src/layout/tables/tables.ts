@@ -1,12 +1,14 @@
+import type { LevelInk } from "../level/levelInk";
 import { lastOf, median, pairsOf, shareOf, splitBefore, sum } from "../lists";
 import { extentOf, lengthOf, overlapOf, sizeRatio, type Piece } from "../piece";
 import { LONGEST_CELL, type Prose } from "../prose";
 import type { Row } from "../rows";
+import type { Grid } from "./grid";
 import { columnsUnder, findColumns } from "./tableColumns";
 import { toGrid } from "./tableRows";
 
 /** A stretch of a column: a table's cells, or rows that are not one. */
-export type Stretch = { grid: Piece[][][] } | { rows: Row[] };
+export type Stretch = { grid: Grid } | { rows: Row[] };
 
 const hasCells = (row: Row) => row.pieces.length > 1;
 
@@ -72,7 +74,9 @@ const wrappedTail = (table: Row[], lines: Row[]) => {
   const end = lines.findIndex(
     (row, index) =>
       hasCells(row) ||
-      toGrid([...last, ...lines.slice(0, index + 1)], columns).length > 1,
+      toGrid([...last, ...lines.slice(0, index + 1)], columns).cells.some(
+        (cell) => cell.row > 0,
+      ),
   );
   return end < 0 ? lines.length : end;
 };
@@ -86,12 +90,22 @@ const isRiver = (rows: Row[], prose: Prose) =>
     ),
   );
 
-const toStretch = (rows: Row[], prose: Prose): Stretch => {
+const toStretch = (rows: Row[], prose: Prose, ink: LevelInk): Stretch => {
+  const pieces = rows.flatMap((row) => row.pieces);
+  const isOnPicture = (piece: Piece) =>
+    ink.pictures.some(
+      (box) =>
+        overlapOf(box, piece) > 0 && piece.y > box.top && piece.y < box.bottom,
+    );
+  if (shareOf(pieces, isOnPicture) > 0.5 && rows.length < 4) return { rows };
   if (rows.filter(hasCells).length < 2 || isRiver(rows, prose)) return { rows };
   const columns = findColumns(rows);
   const grid = toGrid(rows, columns);
-  const counts = grid
-    .map((cells) => cells.filter((cell) => cell.length).length)
+  const counts = splitBefore(
+    grid.cells,
+    (cell, [first]) => cell.row !== first.row,
+  )
+    .map((cells) => cells.length)
     .filter((count) => count > 1);
   // Cells that line up with nothing are a form's scattered fields.
   const isTable =
@@ -100,7 +114,11 @@ const toStretch = (rows: Row[], prose: Prose): Stretch => {
 };
 
 /** Finds the tables among a column's rows. */
-export const splitOffTables = (rows: Row[], prose: Prose): Stretch[] => {
+export const splitOffTables = (
+  rows: Row[],
+  prose: Prose,
+  ink: LevelInk,
+): Stretch[] => {
   const pitch = median(
     pairsOf(rows)
       .filter((pair) => pair.every(hasCells))
@@ -128,7 +146,7 @@ export const splitOffTables = (rows: Row[], prose: Prose): Stretch[] => {
       part.push(...next.splice(0, wrappedTail(part, next)));
   }
   return splitBefore(
-    parts.map((part) => toStretch(part, prose)),
+    parts.map((part) => toStretch(part, prose, ink)),
     (stretch, [first]) => "grid" in stretch || "grid" in first,
   ).map((group) =>
     "grid" in group[0]
