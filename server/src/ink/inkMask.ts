@@ -4,6 +4,9 @@ import type { Raster } from "@/pixels/raster";
 /** One byte a pixel. */
 export type Plane = Pick<Raster, "width" | "height" | "data">;
 
+/** `paper` is the brightness behind the ink, in squares of `cell` pixels. */
+export type InkMask = Plane & { paper: Plane; cell: number };
+
 /** Paper is the median of this many cells each way, a few lines of text in all. */
 const PAPER_CELLS = 15;
 /** Ink is judged against the strongest mark within this many cells. */
@@ -17,6 +20,7 @@ const paperOf = (
   cell: number,
   columns: number,
   rows: number,
+  paperCells: number,
 ) => {
   const samples = new Uint8Array(columns * rows);
   for (let row = 0; row < rows; row++)
@@ -27,72 +31,68 @@ const paperOf = (
       samples[row * columns + column] = data[y * width + x];
     }
   return sharp(samples, { raw: { width: columns, height: rows, channels: 1 } })
-    .median(Math.min(PAPER_CELLS, columns, rows))
+    .median(Math.min(paperCells, columns, rows))
     .toColourspace("b-w")
     .raw()
     .toBuffer();
+};
+
+const extremesOf = ({ data, width, height }: Plane, cell: number, columns: number, rows: number) => {
+  const darkest = new Uint8Array(columns * rows).fill(255);
+  const lightest = new Uint8Array(columns * rows);
+  for (let y = 0, pixel = 0; y < height; y++) {
+    const rowEnd = pixel + width;
+    for (let at = Math.floor(y / cell) * columns; pixel < rowEnd; at++) {
+      let dark = darkest[at];
+      let light = lightest[at];
+      for (const end = Math.min(rowEnd, pixel + cell); pixel < end; pixel++) {
+        const value = data[pixel];
+        if (value < dark) dark = value;
+        if (value > light) light = value;
+      }
+      darkest[at] = dark;
+      lightest[at] = light;
+    }
+  }
+  return { darkest, lightest };
 };
 
 /**
  * Marks ink with 1: dark on light paper and light on dark, side by side if the
  * page has both. `reach`, in pixels, must be well over the thickest stroke.
  */
-export const inkMask = async (grey: Plane, reach: number): Promise<Plane> => {
+export const inkMask = async (grey: Plane, reach: number, paperCells = PAPER_CELLS): Promise<InkMask> => {
   const { data, width, height } = grey;
-  const cell = Math.max(2, Math.round(reach / PAPER_CELLS));
+  const cell = Math.max(2, Math.round(reach / paperCells));
   const [columns, rows] = [Math.ceil(width / cell), Math.ceil(height / cell)];
-  const paper = await paperOf(grey, cell, columns, rows);
-  const columnOf = Uint32Array.from({ length: width }, (_, x) => x / cell);
-
-  const darkest = new Uint8Array(paper.length).fill(255);
-  const lightest = new Uint8Array(paper.length);
-  for (let y = 0, pixel = 0; y < height; y++) {
-    const rowStart = Math.floor(y / cell) * columns;
-    for (let x = 0; x < width; x++, pixel++) {
-      const at = rowStart + columnOf[x];
-      if (data[pixel] < darkest[at]) darkest[at] = data[pixel];
-      if (data[pixel] > lightest[at]) lightest[at] = data[pixel];
-    }
-  }
-
-  const inkBelow = new Uint8Array(paper.length);
-  const inkAbove = new Uint8Array(paper.length).fill(255);
-  for (let row = 0, at = 0; row < rows; row++)
-    for (let column = 0; column < columns; column++, at++) {
-      let [dark, light] = [0, 0];
-      for (
-        let y = Math.max(0, row - INK_REACH);
-        y <= Math.min(rows - 1, row + INK_REACH);
-        y++
-      )
-        for (
-          let x = Math.max(0, column - INK_REACH);
-          x <= Math.min(columns - 1, column + INK_REACH);
-          x++
-        ) {
-          const near = y * columns + x;
-          dark = Math.max(
-            dark,
-            Math.min(paper[at], paper[near]) - darkest[near],
-          );
-          light = Math.max(
-            light,
-            lightest[near] - Math.max(paper[at], paper[near]),
-          );
-        }
-      if (Math.max(dark, light) < MIN_CONTRAST) continue;
-      if (dark >= light) inkBelow[at] = paper[at] - dark * INK_SHARE;
-      else inkAbove[at] = paper[at] + light * INK_SHARE;
-    }
+  const paper = await paperOf(grey, cell, columns, rows, paperCells);
+  const { darkest, lightest } = extremesOf(grey, cell, columns, rows);
 
   const mask = new Uint8Array(data.length);
-  for (let y = 0, pixel = 0; y < height; y++) {
-    const rowStart = Math.floor(y / cell) * columns;
-    for (let x = 0; x < width; x++, pixel++) {
-      const at = rowStart + columnOf[x];
-      if (data[pixel] < inkBelow[at] || data[pixel] > inkAbove[at])
-        mask[pixel] = 1;
+  for (let row = 0, at = 0; row < rows; row++)
+    for (let column = 0; column < columns; column++, at++) {
+      const tone = paper[at];
+      const ownContrast = Math.max(tone - darkest[at], lightest[at] - tone);
+      if (ownContrast < MIN_CONTRAST * INK_SHARE) continue;
+      let dark = 0;
+      let light = 0;
+      const lastRow = Math.min(rows - 1, row + INK_REACH);
+      const lastColumn = Math.min(columns - 1, column + INK_REACH);
+      for (let y = Math.max(0, row - INK_REACH); y <= lastRow; y++)
+        for (let x = Math.max(0, column - INK_REACH); x <= lastColumn; x++) {
+          const near = y * columns + x;
+          dark = Math.max(dark, Math.min(tone, paper[near]) - darkest[near]);
+          light = Math.max(light, lightest[near] - Math.max(tone, paper[near]));
+        }
+      if (Math.max(dark, light) < MIN_CONTRAST) continue;
+      const below = dark >= light ? (tone - dark * INK_SHARE) | 0 : 0;
+      const above = dark >= light ? 255 : (tone + light * INK_SHARE) | 0;
+      const span = Math.min(cell, width - column * cell);
+      for (let y = row * cell; y < Math.min(height, (row + 1) * cell); y++) {
+        const first = y * width + column * cell;
+        for (let pixel = first; pixel < first + span; pixel++)
+          mask[pixel] = ((data[pixel] - below) | (above - data[pixel])) >>> 31;
+      }
     }
-  }
-  return { data: mask, width, height };
+  return { data: mask, width, height, cell, paper: { data: paper, width: columns, height: rows } };
 };

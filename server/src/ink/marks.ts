@@ -6,75 +6,93 @@ export type Box = { left: number; right: number; top: number; bottom: number };
 /** Ink that hangs together: a letter, a few that touch, a dot or a rule. */
 export type Mark = Box & { area: number };
 
-/** An unbroken stretch of ink in row `y`, from `start` up to `end`. */
-type Stroke = { y: number; start: number; end: number };
+/**
+ * Unbroken stretches of ink in a row, four numbers each: the row, the first
+ * column, the column after the last, and the shape that it is part of.
+ */
+export type Shapes = { strokes: Int32Array; count: number };
 
 export const heightOf = ({ top, bottom }: Box) => bottom - top;
 export const widthOf = ({ left, right }: Box) => right - left;
 export const middleOf = ({ top, bottom }: Box) => (top + bottom) / 2;
 
-/** Groups the ink into shapes, each a list of strokes that touch. */
-export const shapesOf = ({ data, width, height }: Plane): Stroke[][] => {
-  const strokes: Stroke[] = [];
-  const parents: number[] = [];
-  const rootOf = (index: number) => {
-    while (parents[index] !== index)
-      index = parents[index] = parents[parents[index]];
-    return index;
+/** Groups the pixels that hold 1 into shapes that hang together. */
+export const shapesOf = ({ data, width, height }: Plane): Shapes => {
+  let strokes = new Int32Array(1 << 16);
+  let length = 0;
+  /** Until the end, a stroke's fourth number points at an earlier one of its shape. */
+  const rootOf = (at: number) => {
+    while (strokes[at + 3] !== at)
+      at = strokes[at + 3] = strokes[strokes[at + 3] + 3];
+    return at;
   };
-  let above = 0;
-  for (let y = 0; y < height; y++) {
-    const rowFirst = strokes.length;
-    for (let x = 0; x < width; x++) {
-      if (!data[y * width + x]) continue;
+  for (let y = 0, above = 0; y < height; y++) {
+    const row = data.subarray(y * width, (y + 1) * width);
+    const rowFirst = length;
+    for (let x = row.indexOf(1); x >= 0; x = row.indexOf(1, x)) {
+      if (length === strokes.length) {
+        const full = strokes;
+        strokes = new Int32Array(2 * length);
+        strokes.set(full);
+      }
       const start = x;
-      while (x < width && data[y * width + x]) x++;
-      const index = strokes.push({ y, start, end: x }) - 1;
-      parents.push(index);
-      while (above < rowFirst && strokes[above].end < start) above++;
-      for (
-        let other = above;
-        other < rowFirst && strokes[other].start <= x;
-        other++
-      )
-        parents[rootOf(index)] = rootOf(other);
+      while (x < width && row[x] === 1) x++;
+      strokes[length] = y;
+      strokes[length + 1] = start;
+      strokes[length + 2] = x;
+      strokes[length + 3] = length;
+      while (above < rowFirst && strokes[above + 2] < start) above += 4;
+      for (let at = above; at < rowFirst && strokes[at + 1] <= x; at += 4) {
+        const mine = rootOf(length);
+        const other = rootOf(at);
+        strokes[Math.max(mine, other) + 3] = Math.min(mine, other);
+      }
+      length += 4;
     }
     above = rowFirst;
   }
-  const shapes = new Map<number, Stroke[]>();
-  strokes.forEach((stroke, index) => {
-    const root = rootOf(index);
-    if (!shapes.get(root)?.push(stroke)) shapes.set(root, [stroke]);
-  });
-  return [...shapes.values()];
+  let count = 0;
+  for (let at = 0; at < length; at += 4)
+    strokes[at + 3] =
+      strokes[at + 3] === at ? count++ : strokes[strokes[at + 3] + 3];
+  return { strokes: strokes.subarray(0, length), count };
 };
 
-/** Measures shapes in a frame turned clockwise by `angle` radians. */
-export const marksOf = (shapes: Stroke[][], angle: number): Mark[] => {
+/** Measures shapes, in their order, in a frame turned clockwise by `angle` radians. */
+export const marksOf = ({ strokes, count }: Shapes, angle = 0): Mark[] => {
   const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
-  return shapes.map((strokes) => {
-    const mark = {
-      left: Infinity,
-      right: -Infinity,
-      top: Infinity,
-      bottom: -Infinity,
-      area: 0,
-    };
-    const include = (x: number, y: number) => {
-      const along = x * cos + y * sin;
-      const across = y * cos - x * sin;
-      mark.left = Math.min(mark.left, along - 0.5);
-      mark.right = Math.max(mark.right, along + 0.5);
-      mark.top = Math.min(mark.top, across - 0.5);
-      mark.bottom = Math.max(mark.bottom, across + 0.5);
-    };
-    for (const { y, start, end } of strokes) {
-      include(start + 0.5, y + 0.5);
-      include(end - 0.5, y + 0.5);
-      mark.area += end - start;
-    }
-    return mark;
-  });
+  const marks = Array.from({ length: count }, () => ({
+    left: Infinity,
+    right: -Infinity,
+    top: Infinity,
+    bottom: -Infinity,
+    area: 0,
+  }));
+  const include = (mark: Mark, x: number, y: number) => {
+    const along = x * cos + y * sin;
+    const across = y * cos - x * sin;
+    mark.left = Math.min(mark.left, along - 0.5);
+    mark.right = Math.max(mark.right, along + 0.5);
+    mark.top = Math.min(mark.top, across - 0.5);
+    mark.bottom = Math.max(mark.bottom, across + 0.5);
+  };
+  for (let at = 0; at < strokes.length; at += 4) {
+    const mark = marks[strokes[at + 3]];
+    include(mark, strokes[at + 1] + 0.5, strokes[at] + 0.5);
+    include(mark, strokes[at + 2] - 0.5, strokes[at] + 0.5);
+    mark.area += strokes[at + 2] - strokes[at + 1];
+  }
+  return marks;
+};
+
+/** The shape that each pixel belongs to, or -1. */
+export const labelsOf = ({ strokes }: Shapes, { width, height }: Plane) => {
+  const labels = new Int32Array(width * height).fill(-1);
+  for (let at = 0; at < strokes.length; at += 4) {
+    const row = strokes[at] * width;
+    labels.fill(strokes[at + 3], row + strokes[at + 1], row + strokes[at + 2]);
+  }
+  return labels;
 };
 
 /** Wipes out level and upright lines of ink, so that letters come free of them. */

@@ -1,0 +1,145 @@
+import { median, shareOf } from "@right-click/common/layout/lists";
+import type { Rule } from "@right-click/common/page/ink";
+import type { Point } from "@right-click/common/page/words";
+import { grow } from "@/documents/rect";
+import { holds } from "@/ink/boxes";
+import type { Plane } from "@/ink/inkMask";
+import { heightOf } from "@/ink/marks";
+import type { PlacedWords } from "@/ink/placedWords";
+import type { Sheet } from "@/ink/sheet";
+
+/** In units. */
+const LEAST_LENGTH = { level: 2, upright: 1.25 };
+const GREATEST_THICKNESS = 0.3;
+const GREATEST_BREAK = 0.12;
+const GREATEST_SAG = 0.15;
+/** The rest of a rule may be broken, or touched by letters and other rules. */
+const LEAST_CLEAR_SHARE = 0.65;
+const GREATEST_SLOPE = 0.15;
+/** Of a word's height: a line between these is a part of its letters. */
+const CORE = { top: 0.12, bottom: 0.75 };
+
+/** What a rule's pixels hold in the mask, in place of 1. */
+const RULE = 2;
+
+/** The mask, seen along one of its axes. */
+type View = {
+  data: Uint8Array;
+  length: number;
+  breadth: number;
+  alongStep: number;
+  acrossStep: number;
+  pointAt: (along: number, across: number) => Point;
+};
+
+/** Where a line passes at one step along it. It is clear if nothing else touches it there. */
+type Section = { along: number; middle: number; thickness: number; isClear: boolean };
+
+const viewsOf = ({ data, width, height }: Plane): Record<keyof typeof LEAST_LENGTH, View> => ({
+  level: { data, length: width, breadth: height, alongStep: 1, acrossStep: width, pointAt: (x, y) => [x, y] },
+  upright: { data, length: height, breadth: width, alongStep: width, acrossStep: 1, pointAt: (y, x) => [x, y] },
+});
+
+/** Follows thin ink one way from a section, across small breaks and what crosses it. */
+const follow = (view: View, start: Section, step: 1 | -1, unit: number) => {
+  const { data, length, breadth, alongStep, acrossStep } = view;
+  const widest = Math.min(GREATEST_THICKNESS * unit, 1.5 * start.thickness + 1) + 1;
+  const sections: Section[] = [];
+  let { middle } = start;
+  let [kept, sinceInk, sinceClear] = [0, 0, 0];
+  for (let along = start.along + step; along >= 0 && along < length; along += step) {
+    const isInk = (across: number) =>
+      across >= 0 && across < breadth && data[along * alongStep + across * acrossStep] > 0;
+    let first = Math.floor(middle);
+    if (!isInk(first)) first += isInk(first - 1) ? -1 : 1;
+    let end = first;
+    while (end - first <= widest && isInk(end)) end++;
+    if (end > first) while (end - first <= widest && isInk(first - 1)) first--;
+    const thickness = end - first;
+    const isClear = thickness > 0 && thickness <= widest;
+    sinceInk = thickness > 0 ? 0 : sinceInk + 1;
+    sinceClear = isClear ? 0 : sinceClear + 1;
+    if (sinceInk > GREATEST_BREAK * unit || sinceClear > unit) break;
+    if (isClear) middle += ((first + end) / 2 - middle) / 3;
+    sections.push({ along, middle, thickness, isClear });
+    if (thickness > 0 && sinceClear <= GREATEST_THICKNESS * unit) kept = sections.length;
+  }
+  return sections.slice(0, kept);
+};
+
+/** Cuts a bent line into pieces that are as good as straight. */
+const straightPieces = (sections: Section[], sag: number): [Section, Section][] => {
+  const [first, last] = [sections[0], sections[sections.length - 1]];
+  const slope = (last.middle - first.middle) / (last.along - first.along);
+  const isStraight = sections.every(
+    ({ along, middle }) => Math.abs(first.middle + slope * (along - first.along) - middle) <= sag,
+  );
+  if (isStraight || sections.length < 3) return [[first, last]];
+  const half = sections.length >> 1;
+  return [...straightPieces(sections.slice(0, half + 1), sag), ...straightPieces(sections.slice(half), sag)];
+};
+
+const erase = ({ data, breadth, alongStep, acrossStep }: View, sections: Section[], usual: number) => {
+  for (const { along, middle, thickness, isClear } of sections) {
+    const half = isClear ? thickness / 2 + 1 : usual / 2 + 0.5;
+    const end = Math.min(breadth, Math.round(middle + half));
+    for (let across = Math.max(0, Math.round(middle - half)); across < end; across++)
+      if (data[along * alongStep + across * acrossStep]) data[along * alongStep + across * acrossStep] = RULE;
+  }
+};
+
+/** Each place where thin ink, not yet known as a rule, crosses the view at `along`. */
+const seedsAt = ({ data, breadth, alongStep, acrossStep }: View, along: number, unit: number) => {
+  const seeds: Section[] = [];
+  for (let across = 0, thickness = 0, at = along * alongStep; across <= breadth; across++, at += acrossStep) {
+    if (across < breadth && data[at] === 1) {
+      thickness++;
+      continue;
+    }
+    if (thickness > 0 && thickness <= GREATEST_THICKNESS * unit)
+      seeds.push({ along, middle: across - thickness / 2, thickness, isClear: true });
+    thickness = 0;
+  }
+  return seeds;
+};
+
+/** A large letter's stem, a dash within a line, or the bar that joins Hindi letters. */
+const isLettering = (points: Point[], isLevel: boolean, words: PlacedWords, unit: number) => {
+  if (!isLevel) {
+    const word = words.at(points[points.length >> 1], unit / 4);
+    return word && points.every((point) => holds(grow(word, heightOf(word) / 6), point));
+  }
+  const isInCore = (point: Point) => {
+    const word = words.at(point, unit / 4);
+    const depth = word ? (point[1] - word.top) / heightOf(word) : 0;
+    return depth > CORE.top && depth < CORE.bottom;
+  };
+  return shareOf(points, isInCore) > 0.6;
+};
+
+/** Finds the sheet's rules, and takes them out of its mask, so that letters come free of them. */
+export const liftRules = ({ mask, unit }: Sheet, words: PlacedWords): Rule[] => {
+  const rules: Rule[] = [];
+  const views = viewsOf(mask);
+  for (const axis of ["level", "upright"] as const) {
+    const view = views[axis];
+    const leastLength = LEAST_LENGTH[axis] * unit;
+    const pointOf = ({ along, middle }: Section) => view.pointAt(along + 0.5, middle);
+    for (let along = 0; along < view.length; along += Math.ceil(leastLength / 2))
+      for (const seed of seedsAt(view, along, unit)) {
+        const [back, ahead] = [follow(view, seed, -1, unit), follow(view, seed, 1, unit)];
+        if (back.length + ahead.length < leastLength) continue;
+        const sections = [...back.reverse(), seed, ...ahead];
+        const clear = sections.filter(({ isClear }) => isClear);
+        const rise = sections[sections.length - 1].middle - sections[0].middle;
+        if (clear.length < LEAST_CLEAR_SHARE * sections.length || Math.abs(rise) > GREATEST_SLOPE * sections.length) continue;
+        const pieces = straightPieces(sections, GREATEST_SAG * unit);
+        const probes = sections.filter((_, i) => i % 8 === 0).map(pointOf);
+        if (sections.length < pieces.length * leastLength || isLettering(probes, axis === "level", words, unit)) continue;
+        const thickness = median(clear.map((section) => section.thickness));
+        erase(view, sections, thickness);
+        for (const [from, to] of pieces) rules.push({ from: pointOf(from), to: pointOf(to), thickness });
+      }
+  }
+  return rules;
+};

@@ -1,0 +1,3 @@
+import { surveyInk } from "@/ink/surveyInk";
+
+export const inkTasks = { surveyInk };
