@@ -38,6 +38,17 @@ export const uprightBounds = (box: Quad, { rotation }: PageLayout) => {
   };
 };
 
+export const sheetBounds = (page: PageLayout) =>
+  uprightBounds(
+    [
+      [0, 0],
+      [page.width, 0],
+      [page.width, page.height],
+      [0, page.height],
+    ],
+    page,
+  );
+
 /** The same for a line, mirrored if it reads leftwards, so that `left` is its start. */
 export const lineBounds = (line: Line, page: PageLayout) => {
   const bounds = uprightBounds(line.box, page);

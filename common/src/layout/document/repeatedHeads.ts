@@ -1,6 +1,6 @@
 import type { Block, PageLayout, TextBlock } from "../../page/layout";
 import { highest, lowest } from "../lists";
-import { uprightBounds, wordingOf } from "./placed";
+import { sheetBounds, uprightBounds, wordingOf } from "./placed";
 
 /** The share of a page's height, at its top and its foot, that heads stand in. */
 const MARGIN = 0.13;
@@ -12,16 +12,7 @@ type Candidate = { block: TextBlock; text: string; isAtTop: boolean };
 
 /** The short blocks in a page's margins that have no other text beyond them. */
 const candidatesOf = (page: PageLayout): Candidate[] => {
-  const { width, height } = page;
-  const sheet = uprightBounds(
-    [
-      [0, 0],
-      [width, 0],
-      [width, height],
-      [0, height],
-    ],
-    page,
-  );
+  const sheet = sheetBounds(page);
   const margin = MARGIN * (sheet.bottom - sheet.top);
   const placed = page.blocks.map((block) => ({
     block,
