@@ -22,5 +22,5 @@ export const buildServer = ({
     format: "esm",
     external: Object.keys(dependencies),
     banner: { js: defineRequire },
-    loader: { ".png": "binary" },
+    loader: { ".png": "binary", ".html": "text" },
   });

@@ -8,13 +8,14 @@ import { version } from "../../package.json";
 const main = async () => {
   const { values } = parseArgs({
     options: {
+      phone: { type: "boolean" },
       help: { type: "boolean", short: "h" },
       version: { type: "boolean", short: "v" },
     },
   });
   if (values.help) return console.log(help);
   if (values.version) return console.log(version);
-  await serve(readConfig(process.env));
+  await serve(readConfig(process.env, values.phone));
   // A model's download may still be running.
   process.exit();
 };

@@ -5,6 +5,8 @@ import {
   type ServerResponse,
 } from "node:http";
 import type { AddressInfo } from "node:net";
+import type { TlsOptions } from "node:tls";
+import { alsoSpeakTls } from "@/http/alsoSpeakTls";
 
 /** Longer than a proxy's usual 60 s, so it never reuses a closing connection. */
 const keepAliveTimeout = 65_000;
@@ -15,8 +17,8 @@ const makeLastOnConnection = (response: ServerResponse) => {
 
 export const listen = async (
   app: RequestListener,
-  host: string,
-  port: number,
+  { host, port }: { host: string; port: number },
+  tls?: TlsOptions,
 ) => {
   const running = new Set<ServerResponse>();
   const server = createServer({ keepAliveTimeout }, (request, response) => {
@@ -25,6 +27,7 @@ export const listen = async (
     response.on("close", () => running.delete(response));
     app(request, response);
   });
+  if (tls) alsoSpeakTls(server, tls);
   await once(server.listen(port, host), "listening");
 
   /** Takes no new connections, and lets the running requests finish. */

@@ -1,13 +1,29 @@
-import { createHash, randomUUID } from "node:crypto";
-import { createReadStream, existsSync } from "node:fs";
-import { mkdir, rename, rm, writeFile } from "node:fs/promises";
+import { createHash } from "node:crypto";
+import { constants, createReadStream, existsSync, statSync } from "node:fs";
+import { mkdir, open, rename, rm } from "node:fs/promises";
 import { dirname } from "node:path";
 import { pipeline } from "node:stream/promises";
+import pRetry, { AbortError } from "p-retry";
 
-export type Download = { url: string; target: string; sha256: string };
+export type Download = {
+  url: string;
+  target: string;
+  bytes: number;
+  sha256: string;
+};
 
-/** Silence for this long ends a download, so a dead hub cannot delay a start. */
+/** Silence for this long ends a try, so a dead hub cannot delay a start. */
 const silenceMs = 8000;
+/** Only the tries that bring nothing count. */
+const patience = { retries: 2, minTimeout: 250 };
+
+const partOf = (target: string) => `${target}.part`;
+
+const sizeOf = (path: string) =>
+  statSync(path, { throwIfNoEntry: false })?.size ?? 0;
+
+export const bytesObtained = ({ target, bytes }: Download) =>
+  sizeOf(partOf(target)) || Math.min(sizeOf(target), bytes);
 
 export const hasHash = async (path: string, sha256: string) => {
   if (!existsSync(path)) return false;
@@ -16,43 +32,61 @@ export const hasHash = async (path: string, sha256: string) => {
   return hash.digest("hex") === sha256;
 };
 
-const fetchChunks = async function* (
-  url: string,
-  onBytes: (count: number) => void,
-) {
+/** Writes by position, so that servers which share a cache write the same bytes. */
+const fetchRest = async (url: string, part: string, onBytes: () => void) => {
   const { host } = new URL(url);
+  const start = sizeOf(part);
   const stop = new AbortController();
   const timer = setTimeout(() => stop.abort(), silenceMs);
+  const file = await open(part, constants.O_WRONLY | constants.O_CREAT);
   try {
-    const response = await fetch(url, { signal: stop.signal });
-    if (!response.ok) throw new Error(`${host} answered ${response.status}`);
-    for await (const chunk of response.body as AsyncIterable<Uint8Array>) {
+    const { ok, status, body } = await fetch(url, {
+      signal: stop.signal,
+      headers: start > 0 ? { range: `bytes=${start}-` } : {},
+    });
+    if (!ok) {
+      const refusal = new Error(`${host} answered ${status}`);
+      throw status >= 500 || status === 429 ? refusal : new AbortError(refusal);
+    }
+    let position = status === 206 ? start : 0;
+    for await (const chunk of body as AsyncIterable<Uint8Array>) {
       timer.refresh();
-      onBytes(chunk.length);
-      yield chunk;
+      await file.write(chunk, 0, chunk.length, position);
+      position += chunk.length;
+      onBytes();
     }
   } catch (error) {
-    const isNetworkFault = stop.signal.aborted || error instanceof TypeError;
-    throw isNetworkFault ? new Error(`${host} could not be reached`) : error;
+    if (!stop.signal.aborted && !(error instanceof TypeError)) throw error;
+    const fault = new Error(`${host} could not be reached`);
+    const isDead = stop.signal.aborted && sizeOf(part) === start;
+    throw isDead ? new AbortError(fault) : fault;
   } finally {
     clearTimeout(timer);
+    await file.close();
   }
 };
 
-/** The target appears whole and checked, or not at all. */
+/**
+ * The target appears whole and checked, or not at all. What has arrived is kept
+ * beside it, and the next try, or the next start, goes on from there.
+ */
 export const download = async (
-  { url, target, sha256 }: Download,
-  onBytes: (count: number) => void,
+  { url, target, bytes, sha256 }: Download,
+  onBytes: () => void,
 ) => {
-  const partial = `${target}.${randomUUID()}.part`;
+  const part = partOf(target);
   await mkdir(dirname(target), { recursive: true });
-  try {
-    await writeFile(partial, fetchChunks(url, onBytes));
-    if (!(await hasHash(partial, sha256))) {
+  let sizeBefore = 0;
+  await pRetry(
+    async () => {
+      // Another server that shares the cache may have finished it.
+      if (await hasHash(target, sha256)) return;
+      sizeBefore = sizeOf(part);
+      if (sizeBefore < bytes) await fetchRest(url, part, onBytes);
+      if (await hasHash(part, sha256)) return rename(part, target);
+      await rm(part, { force: true });
       throw new Error(`${url} failed its SHA-256 check`);
-    }
-    await rename(partial, target);
-  } finally {
-    await rm(partial, { force: true });
-  }
+    },
+    { ...patience, shouldConsumeRetry: () => sizeOf(part) <= sizeBefore },
+  );
 };

@@ -1,24 +1,30 @@
 import { existsSync } from "node:fs";
 import { join } from "node:path";
 import { SingleBar } from "cli-progress";
+import sumBy from "lodash/sumBy.js";
 import type { Model } from "@/models/catalogue";
-import { type Download, download, hasHash } from "@/models/download";
+import {
+  bytesObtained,
+  type Download,
+  download,
+  hasHash,
+} from "@/models/download";
+import { whyModelsCannotRun } from "@/models/runtime";
 
 /** Where models are kept. Without a hub, the folder is used as it is. */
 export type ModelSource = { folder: string; hubUrl?: string };
 
 const toMegabytes = (bytes: number) => Math.ceil(bytes / 1e6);
 
-const downloadAll = async (files: (Download & { bytes: number })[]) => {
+const downloadAll = async (files: Download[]) => {
   const bar = new SingleBar({
     format: "Downloading models {bar} {value} of {total} MB",
     formatValue: (bytes) => String(toMegabytes(bytes)),
     noTTYOutput: true,
   });
-  const total = files.reduce((sum, { bytes }) => sum + bytes, 0);
-  const advance = (count: number) => {
-    if (!bar.isActive) bar.start(total, 0);
-    bar.increment(count);
+  const advance = () => {
+    if (!bar.isActive) bar.start(sumBy(files, "bytes"), 0);
+    bar.update(sumBy(files, bytesObtained));
   };
   const results = await Promise.allSettled(
     files.map((file) => download(file, advance)),
@@ -33,6 +39,8 @@ export const obtainModels = async (
   models: Model[],
   { folder, hubUrl }: ModelSource,
 ) => {
+  const obstacle = whyModelsCannotRun();
+  if (obstacle) throw new Error(obstacle);
   const missing = [];
   for (const { owner, name, revision, files } of models) {
     for (const file of files) {
@@ -51,10 +59,11 @@ export const obtainModels = async (
 /** Tells a person why `models` are missing and how to supply them. */
 export const explainMissing = (models: Model[], error: unknown) => {
   const cause = error instanceof Error ? error.message : String(error);
+  if (whyModelsCannotRun()) return cause;
   const repositories = models.map(({ owner, name }) => `${owner}/${name}`);
   return (
-    `${cause}. Start the server with huggingface.co in reach and MODELS_DIR ` +
-    `unset, or set MODELS_DIR to a folder that holds a copy of ` +
+    `${cause}. With MODELS_DIR unset, the server tries huggingface.co ` +
+    `again by itself. Or set MODELS_DIR to a folder that holds a copy of ` +
     `${repositories.join(", ")} from there (folders named without the owner).`
   );
 };

@@ -1,12 +1,15 @@
 import { join } from "node:path";
+import pRetry from "p-retry";
 import type { HealthReply } from "@right-click/common/api/health";
 import { readDocument } from "@/documents/readDocument";
+import { log } from "@/log";
 import { ocrModels } from "@/models/catalogue";
 import {
   explainMissing,
   type ModelSource,
   obtainModels,
 } from "@/models/obtainModels";
+import { whyModelsCannotRun } from "@/models/runtime";
 import type { Engine } from "@/ocr/engine";
 import { createPaddleEngine } from "@/ocr/paddle/engine";
 import { createTesseractEngine } from "@/ocr/tesseract/engine";
@@ -15,6 +18,7 @@ import { withVietnamese } from "@/ocr/routing/vietnamese";
 import samplePage from "@/startup/samplePage.png";
 import type { Pool, Workers } from "@/workers/pool";
 
+/** Changes in place, should the better engine start late. */
 export type ChosenEngine = {
   name: HealthReply["engine"];
   advice?: string;
@@ -22,6 +26,13 @@ export type ChosenEngine = {
 };
 
 const models = Object.values(ocrModels);
+
+const laterTries = {
+  retries: Infinity,
+  minTimeout: 2000,
+  maxTimeout: 5 * 60_000,
+  unref: true,
+};
 
 const onEveryThread = (
   pool: Pool,
@@ -60,6 +71,18 @@ const startPaddle = async (source: ModelSource, pool: Pool) => {
   );
 };
 
+const switchOnceDownloaded = async (
+  chosen: ChosenEngine,
+  source: ModelSource,
+  pool: Pool,
+) => {
+  await pRetry(() => obtainModels(models, source), laterTries);
+  chosen.read = await startPaddle(source, pool);
+  chosen.name = "pp-ocrv6";
+  chosen.advice = undefined;
+  log.info("the models have arrived: now reading with PP-OCRv6");
+};
+
 /** PP-OCRv6 if its models can be had and run, or else the built-in Tesseract. */
 export const chooseEngine = async (
   source: ModelSource,
@@ -68,10 +91,16 @@ export const chooseEngine = async (
   try {
     return { name: "pp-ocrv6", read: await startPaddle(source, pool) };
   } catch (error) {
-    return {
+    const chosen: ChosenEngine = {
       name: "tesseract",
       advice: `Reading with the built-in Tesseract, as the more accurate PP-OCRv6 could not start: ${explainMissing(models, error)}`,
       read: await warmUp(createTesseractEngine(source.folder), pool),
     };
+    if (source.hubUrl && !whyModelsCannotRun()) {
+      switchOnceDownloaded(chosen, source, pool).catch((err: unknown) =>
+        log.error({ err }, "PP-OCRv6 could not start"),
+      );
+    }
+    return chosen;
   }
 };

@@ -25,16 +25,25 @@ export const environmentSchema = z.object({
     .describe("The port to listen on (3000)"),
   HOST: z
     .string()
-    .default("127.0.0.1")
-    .describe("The address to listen on (127.0.0.1); 0.0.0.0 lets phones in"),
+    .optional()
+    .describe("The address to listen on (127.0.0.1, or all with --phone)"),
   API_TOKEN: z
     .string()
     .regex(/^[!-~]+$/, "must be ASCII, without spaces")
     .optional()
     .describe("The token to require; beyond loopback one is made if unset"),
+  SHOW_TOKEN: z
+    .stringbool()
+    .optional()
+    .describe("1 prints the pairing code, even if the output is no terminal"),
   PUBLIC_URL: webAddress
     .optional()
-    .describe("The address that a proxy in front of this server has"),
+    .describe("The address that a proxy or a container gives this server"),
+  TLS_CERT: z
+    .string()
+    .optional()
+    .describe("With --phone, the PEM file of a certificate of your own"),
+  TLS_KEY: z.string().optional().describe("The PEM file of its key"),
   MODELS_DIR: z
     .string()
     .optional()
@@ -50,19 +59,29 @@ export const environmentSchema = z.object({
     .describe(`Worker threads (one a core, up to ${maxDefaultWorkers})`),
 });
 
-export const readConfig = (environment: NodeJS.ProcessEnv) => {
+export const readConfig = (
+  environment: NodeJS.ProcessEnv,
+  isForPhones = false,
+) => {
   const filled = Object.entries(environment).filter(([, value]) => value);
   const { data, error } = environmentSchema.safeParse(
     Object.fromEntries(filled),
   );
   if (error) throw new Error(z.prettifyError(error));
+  const { TLS_CERT: cert, TLS_KEY: key } = data;
+  if ((cert || key) && !(cert && key && isForPhones))
+    throw new Error("TLS_CERT and TLS_KEY go together, and with --phone.");
 
   const models: ModelSource = data.MODELS_DIR
     ? { folder: resolve(data.MODELS_DIR) }
     : { folder: join(userFolders.cache, "models"), hubUrl: data.HF_ENDPOINT };
   return {
     port: data.PORT,
-    host: data.HOST,
+    host: data.HOST ?? (isForPhones ? "0.0.0.0" : "127.0.0.1"),
+    isForPhones,
+    tlsFiles: cert && key ? { cert, key } : undefined,
+    certificatesFolder: join(userFolders.config, "certificates"),
+    showsToken: data.SHOW_TOKEN ?? process.stdout.isTTY,
     apiToken: data.API_TOKEN,
     tokenFile: join(userFolders.config, "token"),
     publicUrl: data.PUBLIC_URL,

@@ -7,8 +7,11 @@ const variables = Object.entries(environmentSchema.shape).map(
 
 export const help = `${description}
 
-Usage: ${name} [--help] [--version]
+Usage: ${name} [--phone] [--help] [--version]
 
-Serves the app and its API from one address. It reads these variables:
+Serves the app and its API from one address. With --phone, it serves
+them to the local network over HTTPS, and prints a code for a phone to scan.
+
+It reads these variables:
 
 ${variables.join("\n")}`;

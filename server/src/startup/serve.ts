@@ -4,6 +4,7 @@ import type { Config } from "@/startup/config";
 import { chooseEngine } from "@/startup/chooseEngine";
 import { createApp } from "@/http/app";
 import { listen } from "@/http/listen";
+import { preparePhones } from "@/phone/preparePhones";
 import { chooseToken } from "@/startup/token";
 import { log } from "@/log";
 import { createPool } from "@/workers/pool";
@@ -30,13 +31,14 @@ export const serve = async (config: Config) => {
   );
   keepFreeingSharedMemory();
   const token = await chooseToken(config);
+  const phones = config.isForPhones ? await preparePhones(config) : undefined;
   const pool = createPool({ workerFile, size: config.workerCount });
   const engine = await chooseEngine(config.models, pool);
-  const app = createApp({ config, token, pool, engine });
-  const { port, drain } = await listen(app, config.host, config.port);
+  const app = createApp({ config, token, phones, pool, engine });
+  const { port, drain } = await listen(app, config, phones?.tls);
   const stopped = stopSignal();
   console.log(engine.advice ?? "Reading with PP-OCRv6.");
-  console.log(banner({ ...config, port, token }));
+  console.log(banner({ ...config, port, token, phones }));
 
   await stopped;
   const drained = drain();

@@ -17,17 +17,24 @@ export const toForm = (
 };
 
 /** Builds the real server and starts it on a free loopback port. */
-export const startServer = async (env: NodeJS.ProcessEnv = {}) => {
+export const startServer = async (
+  env: NodeJS.ProcessEnv = {},
+  args: string[] = [],
+) => {
   await buildServer();
-  const child = spawn(process.execPath, [inProject("server/dist/main.js")], {
-    env: {
-      ...process.env,
-      HOST: "127.0.0.1",
-      PORT: "0",
-      MODELS_DIR: testModelsDir,
-      ...env,
+  const child = spawn(
+    process.execPath,
+    [inProject("server/dist/main.js"), ...args],
+    {
+      env: {
+        ...process.env,
+        HOST: "127.0.0.1",
+        PORT: "0",
+        MODELS_DIR: testModelsDir,
+        ...env,
+      },
     },
-  });
+  );
   const exited = once(child, "close");
   const { output, printed } = watchOutput(child);
   const [, url] = await printed(/Ready at (\S+)\n/);

@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
 import { createHash } from "node:crypto";
-import { readdirSync, readFileSync, writeFileSync } from "node:fs";
+import { existsSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { test } from "node:test";
-import { obtainModels } from "@/models/obtainModels";
+import { explainMissing, obtainModels } from "@/models/obtainModels";
 import { temporaryFolder } from "../harness/folders";
 import { startHub } from "../harness/hub";
 
@@ -21,7 +21,6 @@ const setUp = async (answer) => {
   const folder = temporaryFolder();
   return {
     hub,
-    files: () => readdirSync(join(folder, "net/onnx")),
     target: join(folder, "net/onnx/model.onnx"),
     obtain: () => obtainModels([model], { folder, hubUrl: hub.url }),
   };
@@ -52,6 +51,60 @@ test("replaces a cached file that has been damaged", async () => {
   assert.equal(readFileSync(target, "utf8"), weights);
 });
 
+test("goes on from where each broken connection stopped", async () => {
+  const starts = [];
+  const { target, obtain } = await setUp(({ headers }, response) => {
+    const start = Number(/\d+/.exec(headers.range) ?? 0);
+    starts.push(start);
+    response.statusCode = start > 0 ? 206 : 200;
+    response.write(weights[start], () =>
+      setTimeout(() => response.destroy(), 30),
+    );
+  });
+  await obtain();
+  assert.equal(readFileSync(target, "utf8"), weights);
+  assert.deepEqual(starts, [0, 1, 2, 3, 4, 5, 6]);
+});
+
+test("outlasts a 503, and a mirror that ignores ranges", async () => {
+  const answers = [
+    (response) => response.write("wei", () => response.destroy()),
+    (response) => response.writeHead(503).end(),
+    (response) => response.end(weights),
+  ];
+  const { target, obtain } = await setUp((_, response) =>
+    answers.shift()(response),
+  );
+  await obtain();
+  assert.equal(readFileSync(target, "utf8"), weights);
+});
+
+test("two servers that share a cache both get the model", async () => {
+  const { target, obtain } = await setUp((_, response) =>
+    response.end(weights),
+  );
+  await Promise.all([obtain(), obtain()]);
+  assert.equal(readFileSync(target, "utf8"), weights);
+});
+
+test("on an Intel Mac, downloads nothing and does not blame the hub", async (t) => {
+  const { hub, obtain } = await setUp((_, response) => response.end(weights));
+  const { platform, arch } = process;
+  const pretend = (platform, arch) =>
+    Object.defineProperties(process, {
+      platform: { value: platform },
+      arch: { value: arch },
+    });
+  pretend("darwin", "x64");
+  t.after(() => pretend(platform, arch));
+  const advice = await obtain().catch((error) =>
+    explainMissing([model], error),
+  );
+  assert.match(advice, /Intel Mac/);
+  assert.doesNotMatch(advice, /huggingface|MODELS_DIR/);
+  assert.deepEqual(hub.asked, []);
+});
+
 const faults = {
   "a wrong hash": [(_, response) => response.end("tampered"), /SHA-256/],
   "a refusal": [(_, response) => response.writeHead(403).end(), /answered 403/],
@@ -63,10 +116,10 @@ const faults = {
 };
 
 for (const [fault, [answer, message]] of Object.entries(faults)) {
-  test(`names the cause and keeps nothing after ${fault}`, async () => {
-    const { files, obtain } = await setUp(answer);
+  test(`names the cause and leaves no model after ${fault}`, async () => {
+    const { target, obtain } = await setUp(answer);
     await assert.rejects(obtain(), message);
-    assert.deepEqual(files(), []);
+    assert.equal(existsSync(target), false);
   });
 }
 

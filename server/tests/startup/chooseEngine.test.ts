@@ -21,15 +21,17 @@ const startAndRead = async (env) => {
   return { server, ...(await (await fetch(`${server.url}/health`)).json()) };
 };
 
+const sendModel = ({ url }, response) => {
+  const [, , name, , , file] = url.split("/");
+  const bytes = readFileSync(join(testModelsDir, name, file));
+  // A copy made on Windows has other line ends than the hub's file.
+  response.end(
+    file.endsWith(".yml") ? String(bytes).replaceAll("\r", "") : bytes,
+  );
+};
+
 test("downloads PP-OCRv6 at the first start, and not at the second", async () => {
-  const hub = await startHub(({ url }, response) => {
-    const [, , name, , , file] = url.split("/");
-    const bytes = readFileSync(join(testModelsDir, name, file));
-    // A copy made on Windows has other line ends than the hub's file.
-    response.end(
-      file.endsWith(".yml") ? String(bytes).replaceAll("\r", "") : bytes,
-    );
-  });
+  const hub = await startHub(sendModel);
   const env = { ...emptyHome(), MODELS_DIR: "", HF_ENDPOINT: hub.url };
   const first = await startAndRead(env);
   assert.equal(first.engine, "pp-ocrv6");
@@ -39,8 +41,11 @@ test("downloads PP-OCRv6 at the first start, and not at the second", async () =>
   assert.deepEqual(hub.asked, []);
 });
 
-test("without the hub, reads with Tesseract and says how to get the models", async () => {
-  const hub = await startHub((_, response) => response.writeHead(403).end());
+test("without the hub, reads with Tesseract and says why, until the hub is back", async () => {
+  let isBack = false;
+  const hub = await startHub((request, response) =>
+    isBack ? sendModel(request, response) : response.writeHead(403).end(),
+  );
   const env = { ...emptyHome(), MODELS_DIR: "", HF_ENDPOINT: hub.url };
   const { server, engine, advice } = await startAndRead(env);
   assert.equal(engine, "tesseract");
@@ -52,6 +57,11 @@ test("without the hub, reads with Tesseract and says how to get the models", asy
     await assertRefused(cutout, 503, "model_unavailable"),
     /MODELS_DIR.*isnet-general-onnx/,
   );
+
+  isBack = true;
+  await server.printed(/now reading with PP-OCRv6/);
+  const health = await (await fetch(`${server.url}/health`)).json();
+  assert.deepEqual([health.engine, health.advice], ["pp-ocrv6", undefined]);
 });
 
 test("with damaged models in MODELS_DIR, falls back and downloads nothing", async () => {

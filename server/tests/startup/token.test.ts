@@ -30,7 +30,10 @@ test("a token that the server makes is kept, for its owner's eyes only", async (
 });
 
 test("the pairing links carry the public address and the token", () => {
-  const config = readConfig({ PUBLIC_URL: "https://example.com/" });
+  const config = readConfig({
+    PUBLIC_URL: "https://example.com/",
+    SHOW_TOKEN: "1",
+  });
   const text = banner({ ...config, token: "a&b" });
   const { searchParams } = new URL(/rightclick:\/\/pair\S+/.exec(text)[0]);
   assert.deepEqual(Object.fromEntries(searchParams), {
@@ -38,4 +41,11 @@ test("the pairing links carry the public address and the token", () => {
     token: "a&b",
   });
   assert.ok(text.includes("https://example.com/#pair?token=a%26b"));
+});
+
+test("the token is kept out of output that is no terminal", () => {
+  const config = readConfig({ HOST: "0.0.0.0" });
+  const text = banner({ ...config, token: "open-sesame" });
+  assert.doesNotMatch(text, /open-sesame|█/);
+  assert.match(text, /SHOW_TOKEN=1/);
 });

@@ -3,3 +3,8 @@ declare module "*.png" {
   const bytes: Uint8Array;
   export default bytes;
 }
+
+declare module "*.html" {
+  const text: string;
+  export default text;
+}
