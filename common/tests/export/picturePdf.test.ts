@@ -2,6 +2,7 @@ import { PDFDocument } from "@cantoo/pdf-lib";
 import sharp from "sharp";
 
 import { toSearchablePdf } from "../../src/export/searchablePdf";
+import { faxPagesOf } from "../../src/pictures/fax";
 import { pageOf, run } from "../support/pages";
 import { popplerCentre, qpdf, render } from "../support/pdfTools";
 
@@ -22,7 +23,7 @@ const greysOf = async (image: Buffer) => {
 };
 
 test.each([1, 2, 3, 4, 5, 6, 7, 8])(
-  "a JPEG with EXIF orientation %d keeps its bytes and stands as it is shown",
+  "a JPEG with EXIF orientation %d keeps its pixels and stands as it is shown",
   async (orientation) => {
     const bytes = await quarters()
       .withMetadata({ orientation })
@@ -33,7 +34,8 @@ test.each([1, 2, 3, 4, 5, 6, 7, 8])(
     const pdf = await toSearchablePdf([layout], {
       pictures: [{ format: "jpeg", bytes }],
     });
-    expect(Buffer.from(pdf).includes(bytes)).toBe(true);
+    const pixels = bytes.subarray(bytes.lastIndexOf("\xff\xda", -1, "latin1"));
+    expect(Buffer.from(pdf).includes(pixels)).toBe(true);
     expect(await greysOf(render(pdf))).toEqual(await greysOf(bytes));
     expect(popplerCentre(pdf, "word")).toEqual([30, 30]);
   },
@@ -72,3 +74,52 @@ test.each([
   const size = (await PDFDocument.load(pdf)).getPage(0).getSize();
   expect([size.width, size.height].map(Math.round)).toEqual(expected);
 });
+
+const pdfOf = async (picture) =>
+  Buffer.from(
+    await toSearchablePdf([pageOf([], 160, 80)], { pictures: [picture] }),
+  );
+
+test("a photo's place, its camera and what follows it stay out of the PDF", async () => {
+  const photo = await quarters()
+    .withExif({ IFD0: { Model: "Snapper" }, IFD3: { GPSMapDatum: "Home" } })
+    .jpeg()
+    .toBuffer();
+  const bytes = Buffer.concat([photo, Buffer.from("A film")]);
+  const pdf = await pdfOf({ format: "jpeg", bytes });
+  for (const secret of ["Snapper", "Home", "A film"])
+    expect([bytes.includes(secret), pdf.includes(secret)]).toEqual([
+      true,
+      false,
+    ]);
+});
+
+test.each(["jpeg", "png"] as const)(
+  "a Display P3 %s keeps its colours",
+  async (format) => {
+    const background = "#e02020";
+    const bytes = await sharp({
+      create: { width: 160, height: 80, channels: 3, background },
+    })
+      .withIccProfile("p3")
+      .toFormat(format)
+      .toBuffer();
+    const shown = render(await pdfOf({ format, bytes }));
+    const [red, green] = await sharp(shown).resize(1, 1).raw().toBuffer();
+    expect(Math.abs(red - 0xe0) + Math.abs(green - 0x20)).toBeLessThan(8);
+  },
+);
+
+test.each([true, false])(
+  "a Group 4 TIFF keeps its data (white is zero: %s)",
+  async (miniswhite) => {
+    const tiff = await quarters()
+      .toColourspace("b-w")
+      .tiff({ compression: "ccittfax4", bitdepth: 1, miniswhite })
+      .toBuffer();
+    const [picture] = faxPagesOf(tiff);
+    const pdf = await pdfOf(picture);
+    expect(pdf.includes(Buffer.from(picture.bytes))).toBe(true);
+    expect(await greysOf(render(pdf))).toEqual([0, 0, 3, 3]);
+  },
+);

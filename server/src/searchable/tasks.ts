@@ -6,11 +6,12 @@ import {
 import type { PageLayout } from "@right-click/common/page/layout";
 import type { ImageFormat } from "@/documents/format";
 import { type ImagePage, withImage } from "@/documents/image/openImage";
+import { encodeBilevel } from "@/searchable/encodeBilevel";
 
 /** As PNG these would grow tenfold, to keep detail that they never held. */
 const photoFormats: ImageFormat[] = ["HEIC", "AVIF"];
 
-/** A JPEG goes in as it is. Other pictures are encoded as a viewer shows them. */
+/** A JPEG keeps its pixels. Other pictures are encoded as a viewer shows them. */
 const encodePicture = (page: ImagePage) =>
   withImage(page, async ({ image, isGrey }): Promise<Picture> => {
     const { density: dpi, bitsPerSample } = await image.metadata();
@@ -21,6 +22,8 @@ const encodePicture = (page: ImagePage) =>
       image.flatten({ background: "white" }).jpeg({ quality: 92 });
       return { format: "jpeg", bytes: await image.toBuffer(), dpi };
     }
+    if (bitsPerSample === 1 && isGrey)
+      return { ...(await encodeBilevel(image)), dpi };
     image.png(bitsPerSample === 1 ? { colours: 2, effort: 1 } : {});
     return { format: "png", bytes: await image.toBuffer(), dpi };
   });

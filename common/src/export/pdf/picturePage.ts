@@ -9,13 +9,15 @@ import {
 } from "@cantoo/pdf-lib";
 import { imageMeta } from "image-meta";
 
+import type { FaxPicture } from "../../pictures/fax";
+import { embedFax, embedJpeg } from "./embed";
 import type { Size } from "./pageSpace";
 import { embedPng } from "./png";
 
 /** One page's picture. A JPEG's EXIF orientation is honoured. */
-export type Picture = {
-  format: "jpeg" | "png";
-  bytes: Uint8Array;
+export type Picture = (
+  { format: "jpeg" | "png"; bytes: Uint8Array } | FaxPicture
+) & {
   /** Dots per inch across the layout's width, where the source states it. */
   dpi?: number;
 };
@@ -45,20 +47,24 @@ const pointsPerPixel = ({ width, height }: Size, dpi = SCREEN_DPI) =>
     LONGEST_SIDE / Math.max(width, height),
   );
 
-/** Adds a page that the picture fills; `size` is the picture's as it is shown. */
-export const addPicturePage = async (
-  document: PDFDocument,
-  { format, bytes, dpi }: Picture,
+const embed = (document: PDFDocument, picture: Picture) => {
+  if (picture.format === "fax") return embedFax(document, picture);
+  const embedFile = picture.format === "jpeg" ? embedJpeg : embedPng;
+  return embedFile(document, picture.bytes);
+};
+
+/** Sizes a blank page for the picture, which fills it; `size` is the picture's as it is shown. */
+export const fillWithPicture = async (
+  page: PDFPage,
+  picture: Picture,
   size: Size,
-): Promise<PDFPage> => {
-  const isJpeg = format === "jpeg";
-  const image = isJpeg
-    ? (await document.embedJpg(bytes)).ref
-    : await embedPng(document, bytes);
-  const orientation = (isJpeg && imageMeta(bytes).orientation) || 1;
-  const scale = pointsPerPixel(size, dpi);
+) => {
+  const image = await embed(page.doc, picture);
+  const orientation =
+    (picture.format === "jpeg" && imageMeta(picture.bytes).orientation) || 1;
+  const scale = pointsPerPixel(size, picture.dpi);
   const [width, height] = [size.width * scale, size.height * scale];
-  const page = document.addPage([width, height]);
+  page.setMediaBox(0, 0, width, height);
   page.pushOperators(
     pushGraphicsState(),
     concatTransformationMatrix(width, 0, 0, height, 0, 0),
@@ -70,3 +76,9 @@ export const addPicturePage = async (
   );
   return page;
 };
+
+export const addPicturePage = (
+  document: PDFDocument,
+  picture: Picture,
+  size: Size,
+): Promise<PDFPage> => fillWithPicture(document.addPage(), picture, size);

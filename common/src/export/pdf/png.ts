@@ -6,6 +6,8 @@ import {
   type PDFRef,
 } from "@cantoo/pdf-lib";
 
+import { colourSpace } from "./embed";
+
 const SIGNATURE_LENGTH = 8;
 const [GREY, RGB, PALETTE] = [0, 2, 3];
 
@@ -46,7 +48,13 @@ export const embedPng = async (
   const join = (type: string) =>
     mergeIntoTypedArray(...(chunks.get(type) ?? []));
   const palette = join("PLTE");
-  const device = colourType === GREY ? "DeviceGray" : "DeviceRGB";
+  const profile = join("iCCP");
+  const device = colourSpace(
+    document,
+    colourType === GREY ? 1 : 3,
+    // Its name and its compression's number come first.
+    profile.subarray(profile.indexOf(0) + 2),
+  );
   const image = document.context.stream(join("IDAT"), {
     Type: "XObject",
     Subtype: "Image",
