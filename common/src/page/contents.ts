@@ -51,6 +51,13 @@ export const correctWord = (
 ): PageLayout =>
   mapWords(page, (word, at) =>
     at === index
-      ? { ...word, text, confidence: 1, isFromTextLayer: false }
+      ? {
+          ...word,
+          text,
+          confidence: 1,
+          isFromTextLayer: false,
+          ...(word.isFromTextLayer &&
+            !word.isInvisible && { replacesDrawnText: true }),
+        }
       : word,
   );

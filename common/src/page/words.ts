@@ -31,6 +31,10 @@ export const wordSchema = z.object({
     .boolean()
     .optional()
     .describe("That text is not drawn: an earlier OCR run left it."),
+  replacesDrawnText: z
+    .boolean()
+    .optional()
+    .describe("The PDF draws text here, but spells it otherwise."),
   isBold: z.boolean().optional(),
   isFixedWidth: z.boolean().optional().describe("Set in a typewriter font."),
 });

@@ -5,7 +5,7 @@ import type {
   TextRun,
 } from "@right-click/common/page/words";
 import { applyToPoints, type Matrix } from "transformation-matrix";
-import { mergeText } from "@/documents/mergeText";
+import { mergeText } from "@right-click/common/page/mergeText";
 import type { SourcePage } from "@/documents/source";
 
 const rotations: Rotation[] = [0, 90, 180, 270];

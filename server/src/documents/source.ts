@@ -1,5 +1,5 @@
 import type { PageInk } from "@right-click/common/page/ink";
-import type { TextRun } from "@right-click/common/page/words";
+import type { TextLayer } from "@right-click/common/page/mergeText";
 import type { Matrix } from "transformation-matrix";
 import type { Format } from "@/documents/format";
 import type { Raster } from "@/pixels/raster";
@@ -17,13 +17,6 @@ export type Picture = {
   raster: Raster;
   /** From the raster's pixels to the page's units. */
   toPage: Matrix;
-};
-
-/** The text that a PDF page holds already. */
-export type TextLayer = {
-  trusted: TextRun[];
-  /** Hidden or odd, so believed only if the page's picture bears it out. */
-  doubted: TextRun[];
 };
 
 /** A page before OCR, measured as a viewer shows it. */

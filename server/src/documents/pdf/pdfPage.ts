@@ -20,7 +20,7 @@ import {
   widthOf,
 } from "@/documents/rect";
 import type { InspectedSource, SourcePage } from "@/documents/source";
-import { wordsIn } from "@/ocr/runs";
+import { wordsIn } from "@right-click/common/page/runs";
 
 /** In points: what is thinner than this holds no legible text. */
 const MIN_SIDE = 4;

@@ -1,3 +1,4 @@
+import type { TextLayer } from "@right-click/common/page/mergeText";
 import type { PlacedImage } from "@/documents/pdf/artwork";
 import { isNoCharacter, suspectFonts } from "@/documents/pdf/garbling";
 import { toRuns } from "@/documents/pdf/glyphRuns";
@@ -5,7 +6,6 @@ import { type Glyph, glyphsOf } from "@/documents/pdf/glyphs";
 import type { OpenPage } from "@/documents/pdf/openPage";
 import { boundsOf, type PageObject } from "@/documents/pdf/pageObjects";
 import { shareWithin } from "@/documents/rect";
-import type { TextLayer } from "@/documents/source";
 
 /** Where Symbol and Wingdings fonts keep the bullets that word processors use. */
 const SYMBOL_BULLET = /[\uf06c\uf06e\uf076\uf0a7\uf0b7\uf0d8\uf0fc]/;

@@ -1,7 +1,7 @@
 import { sum } from "@right-click/common/layout/lists";
 import type { Reading } from "@/ocr/engine";
 import { aspectOf, type Ribbon } from "@/ocr/ribbon";
-import { wordsIn } from "@/ocr/runs";
+import { wordsIn } from "@right-click/common/page/runs";
 import { type Guess, probesOf, type TriedGuess } from "@/ocr/tesseract/guess";
 import type { Language } from "@/ocr/tesseract/languages";
 import { isWellRead, shareRead, splitByLines } from "@/ocr/routing/suspects";

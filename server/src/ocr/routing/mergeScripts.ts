@@ -1,6 +1,6 @@
 import { shareOf } from "@right-click/common/layout/lists";
 import type { TextRun, Word } from "@right-click/common/page/words";
-import { keepWords, searchByPlace } from "@/ocr/runs";
+import { keepWords, searchByPlace } from "@right-click/common/page/runs";
 import { isMostlyWellRead, isWellRead, sizeOf } from "@/ocr/routing/suspects";
 
 /** Cyrillic, Greek and Vietnamese pass for plain Latin, so a reading must be this much surer to displace them. */

@@ -1,7 +1,7 @@
 import type { TextRun } from "@right-click/common/page/words";
 import type { Engine, Reading } from "@/ocr/engine";
 import { angleOf, aspectOf, pointedAt, type Ribbon } from "@/ocr/ribbon";
-import { wordsIn } from "@/ocr/runs";
+import { wordsIn } from "@right-click/common/page/runs";
 import { facing, guessReading } from "@/ocr/tesseract/guess";
 import { identify, type Verdict } from "@/ocr/routing/identify";
 import {

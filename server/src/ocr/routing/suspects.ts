@@ -4,7 +4,11 @@ import type { TextRun, Word } from "@right-click/common/page/words";
 import partition from "lodash/partition.js";
 import type { Reading } from "@/ocr/engine";
 import { aspectOf, boxBetween, lengthOf, type Ribbon } from "@/ocr/ribbon";
-import { keepWords, searchByPlace, wordsIn } from "@/ocr/runs";
+import {
+  keepWords,
+  searchByPlace,
+  wordsIn,
+} from "@right-click/common/page/runs";
 
 /** In heights: a shorter line may be an icon, a stamp or a smudge. */
 const MIN_LENGTH = 3.5;

@@ -1,6 +1,6 @@
 import { shareOf } from "@right-click/common/layout/lists";
 import type { Engine, Reading } from "@/ocr/engine";
-import { wordsIn } from "@/ocr/runs";
+import { wordsIn } from "@right-click/common/page/runs";
 import { findLanguages, languageNamed } from "@/ocr/tesseract/languages";
 import { lineReader, readRuns } from "@/ocr/tesseract/lineReader";
 import { mergeScripts } from "@/ocr/routing/mergeScripts";

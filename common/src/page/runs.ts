@@ -1,11 +1,5 @@
-import {
-  angleOf,
-  centreOf,
-  heightOf,
-  turnBy,
-  widthOf,
-} from "@right-click/common/page/geometry";
-import type { TextRun, Word } from "@right-click/common/page/words";
+import { angleOf, centreOf, heightOf, turnBy, widthOf } from "./geometry";
+import type { TextRun, Word } from "./words";
 
 export const wordsIn = (runs: TextRun[]) => runs.flatMap(({ words }) => words);
 
