@@ -1,4 +1,3 @@
-import { join } from "node:path";
 import pRetry from "p-retry";
 import type { HealthReply } from "@right-click/common/api/health";
 import { readDocument } from "@/documents/readDocument";
@@ -11,10 +10,7 @@ import {
 } from "@/models/obtainModels";
 import { whyModelsCannotRun } from "@/models/runtime";
 import type { Engine } from "@/ocr/engine";
-import { createPaddleEngine } from "@/ocr/paddle/engine";
-import { createTesseractEngine } from "@/ocr/tesseract/engine";
-import { withOtherScripts } from "@/ocr/routing/otherScripts";
-import { withVietnamese } from "@/ocr/routing/vietnamese";
+import { engines, paddleModelsIn } from "@/ocr/engines";
 import samplePage from "@/startup/samplePage.png";
 import type { Pool, Workers } from "@/workers/pool";
 
@@ -52,23 +48,11 @@ const warmUp = async (engine: Engine, pool: Pool) => {
 
 const startPaddle = async (source: ModelSource, pool: Pool) => {
   await obtainModels(models, source);
-  const folders = Object.fromEntries(
-    Object.entries(ocrModels).map(([key, { name }]) => [
-      key,
-      join(source.folder, name),
-    ]),
-  ) as Record<keyof typeof ocrModels, string>;
   // The sample page is too clean to need the careful reader.
   await onEveryThread(pool, (workers) =>
-    workers.run("preloadReader", folders.small_rec),
+    workers.run("preloadReader", paddleModelsIn(source.folder).small_rec),
   );
-  return warmUp(
-    withOtherScripts(
-      withVietnamese(createPaddleEngine(folders), source.folder),
-      source.folder,
-    ),
-    pool,
-  );
+  return warmUp(engines["pp-ocrv6"](source.folder), pool);
 };
 
 const switchOnceDownloaded = async (
@@ -94,7 +78,7 @@ export const chooseEngine = async (
     const chosen: ChosenEngine = {
       name: "tesseract",
       advice: `Reading with the built-in Tesseract, as the more accurate PP-OCRv6 could not start: ${explainMissing(models, error)}`,
-      read: await warmUp(createTesseractEngine(source.folder), pool),
+      read: await warmUp(engines.tesseract(source.folder), pool),
     };
     if (source.hubUrl && !whyModelsCannotRun()) {
       switchOnceDownloaded(chosen, source, pool).catch((err: unknown) =>

@@ -1,0 +1,60 @@
+import type { PageLayout } from "../../common/src/page/layout";
+import type { PageWords } from "../../common/src/page/words";
+import { ApiError } from "@/apiError";
+import { readDocument } from "@/documents/readDocument";
+import type { Picture, SourcePage } from "@/documents/source";
+import type { Engine } from "@/ocr/engine";
+import type { Ribbon } from "@/ocr/ribbon";
+import type { Workers } from "@/workers/pool";
+import type { TaskInput } from "@/workers/tasks";
+
+/** What each stage made of a page. `lines` are in the picture's pixels. */
+export type Trace = {
+  picture?: Picture;
+  lines?: Ribbon[];
+  words?: PageWords;
+  layout: PageLayout;
+};
+
+/** Reads a file as the server does, and notes what passes between the stages. A refused file has no pages. */
+export const traceReading = async (
+  bytes: Uint8Array,
+  engine: Engine,
+  workers: Workers,
+): Promise<Trace[]> => {
+  const pictures = new Map<number, Picture | undefined>();
+  const words = new Map<number, PageWords>();
+  const lines = new Map<unknown, Ribbon[]>();
+  const run: Workers["run"] = (name, input) =>
+    workers.run(name, input).then((output) => {
+      if (name === "loadPage") {
+        const { index } = input as TaskInput<"loadPage">;
+        pictures.set(index + 1, (output as SourcePage).picture);
+      }
+      if (name === "layOut") {
+        const page = input as TaskInput<"layOut">;
+        words.set(page.number, page.words);
+      }
+      return output;
+    });
+  const watched: Engine = async (raster, ...rest) => {
+    const reading = await engine(raster, ...rest);
+    lines.set(raster, reading.lines);
+    return reading;
+  };
+  try {
+    const { pages } = await readDocument(bytes, {}, watched, {
+      ...workers,
+      run,
+    });
+    return pages.map((layout) => ({
+      picture: pictures.get(layout.number),
+      lines: lines.get(pictures.get(layout.number)?.raster),
+      words: words.get(layout.number),
+      layout,
+    }));
+  } catch (error) {
+    if (!(error instanceof ApiError)) throw error;
+    return [];
+  }
+};
