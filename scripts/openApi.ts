@@ -82,6 +82,10 @@ export const openApi = {
           "text/plain": {},
           "text/markdown": {},
           "text/csv": {},
+          "application/vnd.openxmlformats-officedocument.wordprocessingml.document":
+            {},
+          "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet":
+            {},
           "application/pdf": {},
         }),
       },

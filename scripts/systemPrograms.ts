@@ -32,6 +32,8 @@ const programsByPackage = {
   nginx,
   "p7zip-full": ["7z"],
   "poppler-utils": ["pdftotext"],
+  "python3-docx": ["/usr/lib/python3/dist-packages/docx"],
+  "python3-openpyxl": ["/usr/lib/python3/dist-packages/openpyxl"],
   "python3-pip": ["pip3"],
   qpdf: ["qpdf"],
 };

@@ -3,7 +3,14 @@ import { pageLayoutSchema } from "../page/layout";
 import { rotationSchema } from "../page/words";
 import { pageRangesSchema } from "./pageRanges";
 
-export const ocrFormatSchema = z.enum(["text", "markdown", "csv", "pdf"]);
+export const ocrFormatSchema = z.enum([
+  "text",
+  "markdown",
+  "csv",
+  "docx",
+  "xlsx",
+  "pdf",
+]);
 
 /** The form fields that may go beside `file`. A form holds only strings. */
 export const ocrFieldsSchema = z.strictObject({

@@ -14,12 +14,16 @@ const BYTE_ORDER_MARK = "\ufeff";
 const FORMULA =
   /^(?![-+] ?[$€£¥]? ?[.,]?\d(?:[\d.,]| \d{3})* ?[%$€£¥]?$|-+$)\s*[-+=@]/;
 
-const writeRows = (rows: string[][], delimiter: string, newline: string) =>
-  Papa.unparse(rows, { delimiter, newline, escapeFormulae: FORMULA });
+const writeRows = (rows: string[][]) =>
+  Papa.unparse(rows, { newline: "\r\n", escapeFormulae: FORMULA });
 
 /** For the clipboard: a spreadsheet pastes this as cells. */
 export const toTabSeparated = (table: Table): string =>
-  writeRows(cellTexts(table), "\t", "\n");
+  Papa.unparse(cellTexts(table), {
+    delimiter: "\t",
+    newline: "\n",
+    escapeFormulae: FORMULA,
+  });
 
 /**
  * The pages' tables, with an empty row between them. Pages without any table
@@ -30,6 +34,6 @@ export const toCsv = (pages: PageLayout[]): string => {
   const sheets = tables.length
     ? tables
     : [pages.flatMap(linesOf).map((line) => [lineText(line)])];
-  const parts = sheets.map((rows) => `${writeRows(rows, ",", "\r\n")}\r\n`);
+  const parts = sheets.map((rows) => `${writeRows(rows)}\r\n`);
   return BYTE_ORDER_MARK + parts.join("\r\n");
 };

@@ -1,5 +1,6 @@
 import { cutoutTasks } from "@/cutout/tasks";
 import { documentTasks } from "@/documents/tasks";
+import { officeTasks } from "@/office/tasks";
 import { paddleTasks } from "@/ocr/paddle/tasks";
 import { tesseractTasks } from "@/ocr/tesseract/tasks";
 import { searchableTasks } from "@/searchable/tasks";
@@ -8,6 +9,7 @@ import { searchableTasks } from "@/searchable/tasks";
 export const tasks = {
   ...cutoutTasks,
   ...documentTasks,
+  ...officeTasks,
   ...searchableTasks,
   ...paddleTasks,
   ...tesseractTasks,

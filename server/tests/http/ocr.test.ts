@@ -4,6 +4,7 @@ import { after, test } from "node:test";
 import { PDFDocument } from "@cantoo/pdf-lib";
 import { ocrReplySchema } from "@right-click/common/api/ocr";
 import { wordsOf } from "@right-click/common/page/contents";
+import { TextWriter, ZipReader } from "@zip.js/zip.js";
 import sharp from "sharp";
 import { assertRefused } from "../harness/replies";
 import { startServer } from "../harness/startServer";
@@ -81,6 +82,18 @@ for (const [format, type] of Object.entries({
     const reply = await server.post("/ocr", letter, { format });
     assert.equal(reply.headers.get("content-type"), `${type}; charset=utf-8`);
     assert.ok((await reply.text()).includes(LETTER[0]));
+  });
+}
+
+for (const format of ["docx", "xlsx"]) {
+  test(`format=${format} returns that file`, async () => {
+    const reply = await server.post("/ocr", letter, { format });
+    assert.match(reply.headers.get("content-type"), /officedocument/);
+    const entries = await new ZipReader(reply.body).getEntries();
+    const xml = await entries
+      .find(({ filename }) => /(document|sharedStrings)\.xml$/.test(filename))
+      .getData(new TextWriter());
+    assert.ok(xml.includes(LETTER[0]));
   });
 }
 

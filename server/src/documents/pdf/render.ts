@@ -22,7 +22,9 @@ const MINOR_IMAGE_SHARE = 0.1;
 /** An image this small is a fill, whose shape may come from a finer mask. */
 const FILL_PIXELS = 64;
 
-const GREY_BITMAP = 1;
+/** PDFium's kind of bitmap, by its number of channels. */
+const BITMAP_KINDS = { 1: 1, 3: 2 };
+const RED_FIRST = 0x10;
 const WHITE = 0xffffffff;
 
 /** As sharp as the region's main pictures, within what reading can use. */
@@ -58,11 +60,12 @@ export const resolutionFor = (
   );
 };
 
-/** Draws one region of a page in grey, at `resolution` pixels a point. */
+/** Draws one region of a page in grey or colour, at `resolution` pixels a point. */
 export const render = (
   page: OpenPage,
   region: Rect,
   resolution: number,
+  channels: 1 | 3 = 1,
 ): Picture => {
   const { pdfium } = page;
   const toPixels = (points: number) => Math.round(points * resolution);
@@ -73,14 +76,14 @@ export const render = (
     page.width,
     page.height,
   ].map((points) => Math.max(1, toPixels(points)));
-  const raster = createRaster(width, height, 1);
+  const raster = createRaster(width, height, channels);
   pdfium.borrow(raster.data.length, (pixels) => {
     const bitmap = pdfium.FPDFBitmap_CreateEx(
       width,
       height,
-      GREY_BITMAP,
+      BITMAP_KINDS[channels],
       pixels,
-      width,
+      width * channels,
     );
     pdfium.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, WHITE);
     pdfium.FPDF_RenderPageBitmap(
@@ -91,7 +94,7 @@ export const render = (
       pageWidth,
       pageHeight,
       0,
-      0,
+      channels === 3 ? RED_FIRST : 0,
     );
     pdfium.FPDFBitmap_Destroy(bitmap);
     raster.data.set(

@@ -1,6 +1,7 @@
 import {
   type OcrFields,
   ocrFieldsSchema,
+  type OcrFormat,
   type OcrReply,
 } from "@right-click/common/api/ocr";
 import { toMarkdown } from "@right-click/common/export/markdown";
@@ -12,8 +13,10 @@ import type { UploadRoute } from "@/http/uploadRoute";
 import type { Engine } from "@/ocr/engine";
 import { makeSearchable } from "@/searchable/makeSearchable";
 
-const textExporters = { text: toText, markdown: toMarkdown, csv: toCsv };
-const extensions = { text: "txt", markdown: "md", csv: "csv", pdf: "pdf" };
+const extensions: Partial<Record<OcrFormat, string>> = {
+  text: "txt",
+  markdown: "md",
+};
 
 const unreadAmong = (pages: PageLayout[]) =>
   pages.flatMap(({ number, failure }) =>
@@ -37,12 +40,23 @@ export const ocrRoute = (engine: Engine): UploadRoute<OcrFields> => ({
     const { format, layout, password } = fields;
     if (!format) return response.json(toReply(document.pages, layout));
 
-    const file =
-      format === "pdf"
-        ? await makeSearchable({ bytes, password }, document, workers)
-        : textExporters[format](document.pages);
-    const unread = unreadAmong(document.pages).map(({ number }) => number);
+    const { pages } = document;
+    const source = { bytes, password };
+    const file = await {
+      text: () => toText(pages),
+      markdown: () => toMarkdown(pages),
+      csv: () => toCsv(pages),
+      docx: () =>
+        workers.withPageRoom(() =>
+          workers.run("writeDocx", { ...source, ...document }),
+        ),
+      xlsx: () => workers.run("writeXlsx", pages),
+      pdf: () => makeSearchable(source, document, workers),
+    }[format]();
+    const unread = unreadAmong(pages).map(({ number }) => number);
     if (unread.length > 0) response.set("Unread-Pages", unread.join(","));
-    return response.attachment(`ocr.${extensions[format]}`).send(file);
+    return response
+      .attachment(`ocr.${extensions[format] ?? format}`)
+      .send(file);
   },
 });
