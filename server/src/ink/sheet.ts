@@ -6,7 +6,7 @@ import { applyToPoint, compose, inverse, rotate, scale, translate } from "transf
 import { cornersOf, rectAround } from "@/documents/rect";
 import { inkMask, type InkMask, type Plane } from "@/ink/inkMask";
 import type { Box } from "@/ink/marks";
-import { wordsIn } from "@/ocr/runs";
+import { wordsIn } from "@right-click/common/page/runs";
 import type { Raster } from "@/pixels/raster";
 
 /** A page turned level, and scaled so that its text has a handy size. */
