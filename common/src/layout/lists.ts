@@ -53,3 +53,54 @@ export const splitBefore = <Item>(
 };
 
 export const lastOf = <Item>(items: Item[]): Item => items[items.length - 1];
+
+/** How many of the sorted items have a value below `limit`. */
+export const countBelow = <Item>(
+  sorted: Item[],
+  limit: number,
+  valueOf: (item: Item) => number,
+): number => {
+  let [low, high] = [0, sorted.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (valueOf(sorted[middle]) < limit) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+};
+
+/** Makes a function that finds the items whose value lies in a range, lowest first. */
+export const indexBy = <Item>(
+  items: Item[],
+  valueOf: (item: Item) => number,
+) => {
+  const sorted = [...items].sort((a, b) => valueOf(a) - valueOf(b));
+  return (from: number, to: number): Item[] =>
+    sorted.slice(
+      countBelow(sorted, from, valueOf),
+      countBelow(sorted, to, valueOf),
+    );
+};
+
+export const groupBy = <Item, Key>(
+  items: Item[],
+  keyOf: (item: Item) => Key,
+): Map<Key, Item[]> => {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+};
+
+/** The items before the first that fails. */
+export const takeWhile = <Item>(
+  items: Item[],
+  passes: (item: Item, index: number) => boolean,
+): Item[] => {
+  const end = items.findIndex((item, index) => !passes(item, index));
+  return end < 0 ? items : items.slice(0, end);
+};

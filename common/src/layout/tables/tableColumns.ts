@@ -75,16 +75,26 @@ export const findColumns = (rows: Row[]): Extent[] => {
   return merged;
 };
 
+const HEADER_LINES = 2;
+
+/** A header stands at the top, or further down where the figures start. */
+const mayBeHeader = (rows: Row[], index: number) =>
+  index < HEADER_LINES ||
+  (!rows[index].pieces.some(({ text }) => /\d/.test(text)) &&
+    (rows[index + 1]?.pieces.filter(({ text }) => isFigure(text)).length ?? 0) >
+      1);
+
 /**
  * Cuts pieces at the spaces between columns, where cells are set so close that
  * they were taken for one. A title over several columns stays whole: its parts
  * would neither be figures nor name every column.
  */
 export const cutAtColumns = (
-  row: Row,
+  rows: Row[],
+  index: number,
   columns: Extent[],
-  isHeader: boolean,
 ): Row => {
+  const row = rows[index];
   if (
     row.pieces.length === 1 &&
     !isFigure(lastOf(row.pieces[0].spans).word.text)
@@ -103,29 +113,15 @@ export const cutAtColumns = (
       : [piece],
   );
   const fillsHeader =
-    isHeader && cuts.flat().length >= Math.max(3, 0.8 * columns.length);
+    mayBeHeader(rows, index) &&
+    cuts.flat().length >= Math.max(3, 0.8 * columns.length);
   const areCells = (parts: Piece[]) =>
     parts.every((part) => columnsUnder(part, columns).length === 1) &&
     (fillsHeader || parts.some((part) => isFigure(part.text)));
   return {
     ...row,
-    pieces: cuts.flatMap((parts, index) =>
-      areCells(parts) ? parts : row.pieces[index],
+    pieces: cuts.flatMap((parts, at) =>
+      areCells(parts) ? parts : row.pieces[at],
     ),
   };
-};
-
-/** A row's pieces by column. One that spans several stands in the first. */
-export const toCells = (row: Row, columns: Extent[]): Piece[][] => {
-  const cells = columns.map((): Piece[] => []);
-  let least = 0;
-  for (const piece of row.pieces) {
-    const under = columnsUnder(piece, columns);
-    const column =
-      under.find((each) => !cells[columns.indexOf(each)].length) ??
-      best(columns, (each) => overlapOf(piece, each));
-    least = Math.max(least, columns.indexOf(column ?? columns[0]));
-    cells[least].push(piece);
-  }
-  return cells;
 };

@@ -1,32 +1,18 @@
 import { lastOf, median, pairsOf, quantile, splitBefore } from "../lists";
-import { joinPieces, type Extent, type Piece } from "../piece";
-import type { Row } from "../rows";
-import { isFigure, startsInLowerCase, wordCount } from "../wording";
-import type { Grid } from "./grid";
-import { columnsUnder, cutAtColumns, toCells } from "./tableColumns";
+import type { Piece } from "../piece";
+import { startsInLowerCase, wordCount } from "../wording";
+import { isValue, labelOf, valuesOf, type TableLine } from "./tableLines";
 
-/** One baseline of a table: what each column has on it. */
-type TableLine = {
-  row: Row;
-  cells: (Piece | undefined)[];
-  isSpanning: boolean;
-};
+/** In sizes: baselines nearer than this belong to cells centred beside each other. */
+const HALF_LINE = 0.72;
 
-const HEADER_LINES = 2;
-
-const countFigures = (row?: Row) =>
-  row?.pieces.filter(({ text }) => isFigure(text)).length ?? 0;
-
-/** A header stands at the top, or further down where the figures start. */
-const mayBeHeader = (rows: Row[], index: number) =>
-  index < HEADER_LINES ||
-  (!/\d/.test(joinPieces(rows[index].pieces).text) &&
-    countFigures(rows[index + 1]) > 1);
-
-const carriesOn = (above: Piece, below: Piece) =>
+export const carriesOn = (above: Piece, below: Piece): boolean =>
   startsInLowerCase(below.text) ||
   /^[(&]/.test(below.text) ||
-  /[a-z]-$|[,&/]$/i.test(above.text);
+  /[a-z]-$|[,&/]$| (?:and|or|of|for|to|in|the|with|by)$/i.test(above.text);
+
+const isSpanning = ({ entries }: TableLine) =>
+  entries.some(({ column, lastColumn }) => column > 0 && lastColumn > column);
 
 /**
  * Whether a line holds the rest of the cells above it. `tightness` is its
@@ -37,24 +23,24 @@ const isWrapped = (
   above: TableLine[],
   tightness: number,
 ): boolean => {
-  if (line.isSpanning || lastOf(above).isSpanning) return false;
-  const tops = line.cells.map(
-    (_, column) => above.findLast(({ cells }) => cells[column])?.cells[column],
+  const tops = new Map(
+    above.flatMap(({ entries }) =>
+      entries.map(({ column, piece }) => [column, piece]),
+    ),
   );
-  const stacks = line.cells.flatMap((below, column) => {
-    const top = tops[column];
-    return below && top ? [[top, below]] : [];
+  const stacks = line.entries.flatMap(({ column, piece }) => {
+    const top = tops.get(column);
+    return top ? [[top, piece]] : [];
   });
-  if (stacks.some((stack) => stack.every((piece) => isFigure(piece.text))))
-    return false;
-  const [filled, filledAbove] = [line.cells, tops].map(
-    (cells) => cells.filter(Boolean).length,
-  );
+  if (stacks.some((stack) => stack.every(isValue))) return false;
+  if (line.y - lastOf(above).y < HALF_LINE * line.size) return true;
+  if (isSpanning(line) || isSpanning(lastOf(above))) return false;
+  const [filled, filledAbove] = [line.entries.length, tops.size];
   const goesOn =
     stacks.length > 0 && stacks.every(([top, below]) => carriesOn(top, below));
   const oneGoesOn = stacks.some(([top, below]) => carriesOn(top, below));
   const isNewLabel =
-    line.cells[0] && tops[0] && (stacks.length > 1 || tightness > 0.78);
+    labelOf(line) && tops.has(0) && (stacks.length > 1 || tightness > 0.78);
   if (tightness < 0.85)
     return (
       oneGoesOn ||
@@ -63,52 +49,66 @@ const isWrapped = (
   // A label that wraps has its figures on its last line.
   if (stacks.length < filled) return goesOn && filledAbove === 1;
   if (filled < filledAbove)
-    return goesOn || (!line.cells[0] && filled <= filledAbove / 2);
+    return goesOn || (!labelOf(line) && filled <= filledAbove / 2);
   // Every cell wraps, if each is a phrase that began with a capital.
   return (
     oneGoesOn &&
     stacks.every(([top]) => wordCount(top) > 1) &&
-    above[0].cells.every((first) => !first || !startsInLowerCase(first.text)) &&
+    above[0].entries.every(({ piece }) => !startsInLowerCase(piece.text)) &&
     stacks.some(([top]) => wordCount(top) > 3)
   );
 };
 
 /** Lines with figures start rows; without any, the wider steps do. */
-const measureRowPitch = (rows: Row[]) => {
-  const steps = pairsOf(rows);
-  const pitchOf = ([a, b]: [Row, Row]) => b.y - a.y;
-  const toFigures = steps.filter(([, row]) => countFigures(row));
+const measureRowPitch = (lines: TableLine[]) => {
+  const steps = pairsOf(lines).filter(
+    ([a, b]) => b.y - a.y > HALF_LINE * b.size,
+  );
+  const pitchOf = ([a, b]: TableLine[]) => b.y - a.y;
+  const toFigures = steps.filter(([, line]) => valuesOf(line).length);
   return toFigures.length > 1
     ? median(toFigures.map(pitchOf))
     : quantile(steps.map(pitchOf), 0.8);
 };
 
-/** The table's rows, each with its cells, each with its lines. */
-export const toGrid = (rows: Row[], columns: Extent[]): Grid => {
-  const lines = rows
-    .map((row, index) => cutAtColumns(row, columns, mayBeHeader(rows, index)))
-    .map((row): TableLine => ({
-      row,
-      cells: toCells(row, columns).map((pieces) =>
-        pieces.length ? joinPieces(pieces) : undefined,
-      ),
-      isSpanning: row.pieces.some(
-        (piece) => columnsUnder(piece, columns).length > 1,
-      ),
-    }));
-  const rowPitch = measureRowPitch(rows);
-  const cells = splitBefore(lines, (line, above) => {
-    const pitch = line.row.y - lastOf(above).row.y;
-    if (pitch > Math.min(1.2 * rowPitch, 2.2 * line.row.size)) return true;
+/** Gathers lines that no rule parts into rows, by their spacing and wording. */
+export const gatherRows = (lines: TableLine[]): TableLine[][] => {
+  const rowPitch = measureRowPitch(lines) || Infinity;
+  return splitBefore(lines, (line, above) => {
+    const pitch = line.y - lastOf(above).y;
+    if (pitch > Math.min(1.2 * rowPitch, 2.2 * line.size)) return true;
     return !isWrapped(line, above, pitch / rowPitch);
-  }).flatMap((group, row) =>
-    columns.map((_, column) => ({
-      lines: group.flatMap(({ cells }) => cells[column] ?? []),
-      row,
-      lastRow: row,
-      column,
-      lastColumn: column,
-    })),
-  );
-  return { cells: cells.filter((cell) => cell.lines.length), headerRows: 1 };
+  });
+};
+
+/** Whether lines between two rules are several rows, each a label with its figures. */
+const holdsRecords = (band: TableLine[]) => {
+  const records = band.filter((line, index) => {
+    const [label, values] = [labelOf(line), valuesOf(line)];
+    return (
+      label &&
+      values.length >= line.entries.length / 2 - 0.5 &&
+      values.length > 0 &&
+      (index === 0 || !values.every(({ piece }) => piece.text.startsWith("(")))
+    );
+  });
+  return records.length > 1;
+};
+
+/** A band with more lines than this, and most of its table's, is no single row. */
+const DEEPEST_LONE_ROW = 4;
+
+/** Takes the body's lines as its rules part them. Rules may stand at every row, or at few. */
+export const findRows = (bands: TableLine[][]): TableLine[][] => {
+  const lineCount = bands.flat().length;
+  const records = bands.filter(holdsRecords);
+  return bands.flatMap((band) => {
+    const isMostOfTable =
+      bands.length === 1 ||
+      (band.length > DEEPEST_LONE_ROW && band.length > 0.6 * lineCount);
+    const isFewRules = records.length > 0 && records.length >= bands.length / 3;
+    return isMostOfTable || isFewRules || records.includes(band)
+      ? gatherRows(band)
+      : [band];
+  });
 };

@@ -1,11 +1,30 @@
-import type { LevelInk } from "../level/levelInk";
-import { lastOf, median, pairsOf, shareOf, splitBefore, sum } from "../lists";
-import { extentOf, lengthOf, overlapOf, sizeRatio, type Piece } from "../piece";
+import type { Box, LevelInk } from "../level/levelInk";
+import {
+  lastOf,
+  lowest,
+  takeWhile,
+  median,
+  pairsOf,
+  shareOf,
+  splitBefore,
+  sum,
+} from "../lists";
+import {
+  extentOf,
+  lengthOf,
+  overlapOf,
+  sizeRatio,
+  type Extent,
+  type Piece,
+} from "../piece";
 import { LONGEST_CELL, type Prose } from "../prose";
 import type { Row } from "../rows";
 import type { Grid } from "./grid";
 import { columnsUnder, findColumns } from "./tableColumns";
-import { toGrid } from "./tableRows";
+import { CAPTION } from "./frames";
+import { isAmount, toTableLine } from "./tableLines";
+import { gatherRows } from "./tableRows";
+import { toOpenGrid } from "./toGrid";
 
 /** A stretch of a column: a table's cells, or rows that are not one. */
 export type Stretch = { grid: Grid } | { rows: Row[] };
@@ -67,18 +86,67 @@ const continuesTable = (table: Row[], between: Row[], next: Row[]) => {
   );
 };
 
-/** The lines under a table's last row that are the rest of its cells. */
-const wrappedTail = (table: Row[], lines: Row[]) => {
-  const columns = findColumns(table);
-  const last = table.slice(-1);
-  const end = lines.findIndex(
-    (row, index) =>
-      hasCells(row) ||
-      toGrid([...last, ...lines.slice(0, index + 1)], columns).cells.some(
-        (cell) => cell.row > 0,
-      ),
+/** The rules that run across a table, or nearly. */
+const rulesAcross = (columns: Extent[], across: Box[]) => {
+  const table = extentOf(columns);
+  return across.filter(
+    (rule) => overlapOf(rule, table) > 0.85 * lengthOf(table),
   );
-  return end < 0 ? lines.length : end;
+};
+
+/** How many of the lines under a table's last row are the rest of its cells. */
+const countTail = (table: Row[], lines: Row[], across: Box[]) => {
+  const columns = findColumns(table);
+  const rules = rulesAcross(columns, across);
+  const last = lastOf(table);
+  const foot = lowest(
+    rules.filter(({ top }) => top > last.y),
+    ({ top }) => top,
+  );
+  const inside = takeWhile(
+    lines.slice(0, LONGEST_CELL + 1),
+    (row, index) =>
+      !hasCells(row) &&
+      row.y < foot &&
+      columnsUnder(row.pieces[0], columns).length < 2 &&
+      row.y - (lines[index - 1] ?? last).y < 2 * row.size,
+  );
+  if (inside.length && foot - lastOf(inside).y < 2 * last.size)
+    return inside.length;
+  const [first] = gatherRows(
+    [last, ...inside].map((row) => toTableLine(row, columns)),
+  );
+  return first.length - 1;
+};
+
+/** How many of the lines over a table, from the nearest up, are more of its headings. */
+const countHead = (table: Row[], lines: Row[], across: Box[]) => {
+  const columns = findColumns(table);
+  const rules = rulesAcross(columns, across);
+  const width = extentOf(columns);
+  const above = lines.slice(-LONGEST_CELL - 2).reverse();
+  const isRuledOff = (row: Row, below: Row) =>
+    rules.some(({ top }) => row.y < top && top < below.y);
+  const hasHeader = !table[0].pieces.slice(1).some(isAmount);
+  const near = takeWhile(above, (row, index) => {
+    const below = above[index - 1] ?? table[0];
+    const [first] = row.pieces;
+    const isOverLabels = overlapOf(first, columns[0]) > 0;
+    return (
+      below.y - row.y < 2.6 * row.size &&
+      sizeRatio(row, table[0]) < 1.4 &&
+      !CAPTION.test(first.text) &&
+      lastOf(row.pieces).right < width.right + 3 * row.size &&
+      !(isOverLabels && first.right > columns[1].left + row.size) &&
+      !(isRuledOff(row, below) && (hasHeader || index > 0) && !hasCells(row))
+    );
+  });
+  const isUnderRule = (row: Row) =>
+    rules.some(({ top }) => top < row.y && row.y - top < 2 * row.size);
+  const ruled = near.findLastIndex(isUnderRule) + 1;
+  const overColumns =
+    near.findLastIndex((row) => lastOf(row.pieces).left > columns[0].right) + 1;
+  return Math.max(ruled, overColumns);
 };
 
 /** Wide spaces in justified text line up by chance, but not for long. */
@@ -100,7 +168,8 @@ const toStretch = (rows: Row[], prose: Prose, ink: LevelInk): Stretch => {
   if (shareOf(pieces, isOnPicture) > 0.5 && rows.length < 4) return { rows };
   if (rows.filter(hasCells).length < 2 || isRiver(rows, prose)) return { rows };
   const columns = findColumns(rows);
-  const grid = toGrid(rows, columns);
+  if (columns.length < 2) return { rows };
+  const grid = toOpenGrid(rows, columns, ink.across);
   const counts = splitBefore(
     grid.cells,
     (cell, [first]) => cell.row !== first.row,
@@ -141,9 +210,30 @@ export const splitOffTables = (
       parts.push([...parts.splice(at).flat(), ...run]);
     } else parts.push(run);
   }
-  for (const [part, next] of pairsOf(parts)) {
+  const isTable = (part: Row[]) =>
+    part.filter(hasCells).length > 1 && findColumns(part).length > 1;
+  for (const [part, next] of pairsOf(parts))
     if (part.some(hasCells))
-      part.push(...next.splice(0, wrappedTail(part, next)));
+      part.push(...next.splice(0, countTail(part, next, ink.across)));
+  for (let at = parts.length - 1; at > 0; at--) {
+    if (!isTable(parts[at])) continue;
+    let from = at;
+    while (
+      from > 0 &&
+      (parts[from - 1].length < 4 || !isTable(parts[from - 1])) &&
+      at - from < LONGEST_CELL
+    )
+      from--;
+    const lines = parts.slice(from, at).flat();
+    for (
+      let count = countHead(parts[at], lines, ink.across), source = at - 1;
+      count > 0;
+      source--
+    ) {
+      const moved = parts[source].splice(-count);
+      parts[at].unshift(...moved);
+      count -= moved.length;
+    }
   }
   return splitBefore(
     parts.map((part) => toStretch(part, prose, ink)),

@@ -1,0 +1,91 @@
+import { groupBy, lastOf, splitBefore } from "../lists";
+import { byY, type Extent } from "../piece";
+import type { GridCell } from "./grid";
+import { isDrawnAt, middleOf, type Border } from "./ruling";
+import { isValue } from "./tableLines";
+import { carriesOn } from "./tableRows";
+
+/** A row or a column, with the border before it, if that is ruled anywhere. */
+export type Track = Extent & { border?: Border };
+
+const isOpen = (track: Track | undefined, crossing: Track) =>
+  track?.border !== undefined && !isDrawnAt(track.border, middleOf(crossing));
+
+/** The stretches of tracks that a missing rule leaves open to each other: the first of each, by track. */
+const stretchesOf = (tracks: Track[], crossing: Track) => {
+  let first = 0;
+  return tracks.map((track, index) =>
+    isOpen(track, crossing) ? first : (first = index),
+  );
+};
+
+const joinCells = (cells: GridCell[]): GridCell => ({
+  ...cells[0],
+  lines: cells.flatMap((cell) => cell.lines).sort(byY),
+  lastRow: lastOf(cells).lastRow,
+});
+
+const mergeAcross = (cells: GridCell[], row: Track, columns: Track[]) => {
+  const stretches = stretchesOf(columns, row);
+  return [...groupBy(cells, (cell) => stretches[cell.column])].flatMap(
+    ([column, group]) =>
+      group.length > 1
+        ? group
+        : {
+            ...group[0],
+            column,
+            lastColumn: Math.max(
+              group[0].lastColumn,
+              stretches.lastIndexOf(column),
+            ),
+          },
+  );
+};
+
+const readsOn = (above: GridCell, below: GridCell, rows: Track[]) => {
+  const [last, first] = [lastOf(above.lines), below.lines[0]];
+  const step = first.y - last.y;
+  const rowStep = middleOf(rows[below.row]) - middleOf(rows[above.row]);
+  if (isValue(last) && isValue(first)) return false;
+  return (
+    step < 1.7 * first.size &&
+    (carriesOn(last, first) ||
+      step < 0.9 * rowStep ||
+      above.lines.length + below.lines.length > 2)
+  );
+};
+
+const mergeDown = (cells: GridCell[], rows: Track[], columns: Track[]) => {
+  const { column, lastColumn } = cells[0];
+  const crossed = columns.slice(column, lastColumn + 1);
+  const stretches = stretchesOf(rows, crossed[0]);
+  return [...groupBy(cells, (cell) => stretches[cell.row])].flatMap(
+    ([row, group]) => {
+      const texts = splitBefore(
+        group,
+        (cell, text) => !readsOn(lastOf(text), cell, rows),
+      ).map(joinCells);
+      const lastRow = stretches.lastIndexOf(row);
+      if (texts.length === 1) return { ...texts[0], row, lastRow };
+      return texts.map((text, index) =>
+        isValue(text.lines[0]) && column > 0
+          ? text
+          : { ...text, lastRow: (texts[index + 1]?.row ?? lastRow + 1) - 1 },
+      );
+    },
+  );
+};
+
+/** Lets each cell of a ruled table fill the box that its rules draw. Takes them row by row. */
+export const mergeCells = (
+  cells: GridCell[],
+  rows: Track[],
+  columns: Track[],
+): GridCell[] => {
+  const wide = [...groupBy(cells, (cell) => cell.row)].flatMap(([row, group]) =>
+    mergeAcross(group, rows[row], columns),
+  );
+  return [
+    ...groupBy(wide, (cell) => `${cell.column} ${cell.lastColumn}`).values(),
+  ].flatMap((group) => mergeDown(group, rows, columns));
+};

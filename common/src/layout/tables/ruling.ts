@@ -1,0 +1,43 @@
+import { transpose, type Box, type LevelInk } from "../level/levelInk";
+import { countBelow, indexBy, lastOf, splitBefore } from "../lists";
+import { toPiece, type Extent, type Piece } from "../piece";
+
+export type Rules = Pick<LevelInk, "across" | "down">;
+
+/** The rules that lie on one line, turned to run across. */
+export type Border = { at: number; rules: Box[] };
+
+/** In sizes: no text fits between rules as close as this, so they are one border. */
+const NARROWEST_CELL = 0.55;
+
+export const middleOf = ({ left, right }: Extent): number => (left + right) / 2;
+
+export const toBorders = (rules: Box[], size: number): Border[] =>
+  splitBefore(
+    [...rules].sort((a, b) => a.top - b.top),
+    (rule, [first]) => rule.top - first.top > NARROWEST_CELL * size,
+  ).map((group) => ({
+    at: (group[0].top + lastOf(group).top) / 2,
+    rules: group,
+  }));
+
+export const isDrawnAt = ({ rules }: Border, place: number): boolean =>
+  rules.some(({ left, right }) => left <= place && place <= right);
+
+/** The number of the strip between borders that a place lies in. */
+export const stripOf = (borders: Border[], place: number): number =>
+  countBelow(borders, place, ({ at }) => at);
+
+/** Cuts each piece where a rule runs down between its words. */
+export const cutAtRules = (pieces: Piece[], down: Box[]): Piece[] => {
+  const between = indexBy(down.map(transpose), ({ top }) => top);
+  return pieces.flatMap((piece) => {
+    const parts = splitBefore(piece.spans, (span, part) => {
+      const ends = [middleOf(lastOf(part)), middleOf(span)];
+      return between(Math.min(...ends), Math.max(...ends)).some(
+        ({ left, right }) => left < piece.y && piece.y < right,
+      );
+    });
+    return parts.length === 1 ? piece : parts.map(toPiece);
+  });
+};
