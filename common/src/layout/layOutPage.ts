@@ -80,5 +80,12 @@ export const layOutPage = (
   const blocks = splitByDirection(runs).map((direction) =>
     toBlocks(toDrafts(direction, ink), { angle: direction.angle, isBroken }),
   );
-  return { number, width, height, rotation, blocks: arrange(blocks, rotation) };
+  return {
+    number,
+    width,
+    height,
+    rotation,
+    blocks: arrange(blocks, rotation),
+    ...(ink?.unread.length && { unreadRegions: ink.unread }),
+  };
 };

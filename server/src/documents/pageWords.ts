@@ -1,11 +1,17 @@
+import type { PageInk } from "@right-click/common/page/ink";
 import type {
   PageWords,
   Quad,
   Rotation,
   TextRun,
 } from "@right-click/common/page/words";
-import { applyToPoints, type Matrix } from "transformation-matrix";
 import { mergeText } from "@right-click/common/page/mergeText";
+import {
+  applyToPoint,
+  applyToPoints,
+  type Matrix,
+} from "transformation-matrix";
+import { rectAround, shareWithin } from "@/documents/rect";
 import type { SourcePage } from "@/documents/source";
 
 const rotations: Rotation[] = [0, 90, 180, 270];
@@ -18,6 +24,32 @@ export const transformRuns = (runs: TextRun[], matrix: Matrix): TextRun[] =>
       box: applyToPoints(matrix, word.box) as Quad,
     })),
   }));
+
+/** Adds the ink that was seen in a page's picture to what its own paths gave. */
+export const withInk = (
+  page: SourcePage,
+  seen: PageInk,
+  toPage: Matrix,
+): SourcePage => {
+  const { rules = [], fills = [], pictures = [] } = page.ink ?? {};
+  const place = (quad: Quad) => applyToPoints(toPage, quad) as Quad;
+  const isNew = (quad: Quad) =>
+    pictures.every(
+      (known) => shareWithin(rectAround(quad), rectAround(known)) < 0.5,
+    );
+  const seenRules = seen.rules.map(({ from, to, thickness }) => ({
+    from: applyToPoint(toPage, from),
+    to: applyToPoint(toPage, to),
+    thickness: thickness * Math.hypot(toPage.a, toPage.b),
+  }));
+  const ink = {
+    rules: [...rules, ...seenRules],
+    fills: [...fills, ...seen.fills.map(place)],
+    pictures: [...pictures, ...seen.pictures.map(place).filter(isNew)],
+    unread: seen.unread.map(place),
+  };
+  return { ...page, ink };
+};
 
 /** The turn that sets most of the text upright. */
 const prevailingRotation = (runs: TextRun[]): Rotation => {

@@ -2,10 +2,11 @@ import { createHash } from "node:crypto";
 import type { PageLayout } from "@right-click/common/page/layout";
 import type { TextRun } from "@right-click/common/page/words";
 import { ApiError } from "@/apiError";
-import { toPageWords, transformRuns } from "@/documents/pageWords";
+import { toPageWords, transformRuns, withInk } from "@/documents/pageWords";
 import { unreadableScript } from "@/documents/refusals";
 import type { InspectedSource, SourcePage } from "@/documents/source";
-import type { Engine, Reading, ReadingHints } from "@/ocr/engine";
+import { type InkedReading, readPicture } from "@/ink/readPicture";
+import type { Engine, ReadingHints } from "@/ocr/engine";
 import type { Raster } from "@/pixels/raster";
 import type { Workers } from "@/workers/pool";
 
@@ -32,7 +33,9 @@ export const createPageReader = (
   engine: Engine,
   workers: Workers,
 ) => {
-  const readings = new Map<string, Promise<Reading>>();
+  const readings = new Map<string, Promise<InkedReading>>();
+  const readAnew = (raster: Raster) =>
+    readPicture(engine, raster, hints, workers);
 
   /** A logo or a letterhead is the same on every page, so it is read once. */
   const readOnce = (raster: Raster) => {
@@ -40,19 +43,21 @@ export const createPageReader = (
       .update(`${raster.width}:`)
       .update(raster.data)
       .digest("hex");
-    const reading = readings.get(key) ?? engine(raster, hints, workers);
+    const reading = readings.get(key) ?? readAnew(raster);
     readings.set(key, reading);
     return reading;
   };
 
-  const readPage = async (page: SourcePage): Promise<Outcome> => {
-    if (!page.picture) return { page, read: [] };
-    const { raster, toPage } = page.picture;
+  const readPage = async (loaded: SourcePage): Promise<Outcome> => {
+    if (!loaded.picture) return { page: loaded, read: [] };
+    const { raster, toPage } = loaded.picture;
     const isSmallPart =
-      page.layer?.trusted.length && raster.data.length <= MAX_REMEMBERED_BYTES;
-    const { runs, unreadScript } = await (isSmallPart
+      loaded.layer?.trusted.length &&
+      raster.data.length <= MAX_REMEMBERED_BYTES;
+    const { runs, ink, unreadScript } = await (isSmallPart
       ? readOnce(raster)
-      : engine(raster, hints, workers));
+      : readAnew(raster));
+    const page = withInk(loaded, ink, toPage);
     const read = transformRuns(runs, toPage);
     if (!unreadScript) return { page, read };
     if (!page.layer?.doubted.some(isInvisible))

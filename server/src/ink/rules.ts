@@ -15,6 +15,8 @@ const GREATEST_BREAK = 0.12;
 const GREATEST_SAG = 0.15;
 /** The rest of a rule may be broken, or touched by letters and other rules. */
 const LEAST_CLEAR_SHARE = 0.65;
+/** Among words, only a line with this much of its ink is taken for a rule. */
+const WHOLE_SHARE = 0.98;
 const GREATEST_SLOPE = 0.15;
 /** Of a word's height: a line between these is a part of its letters. */
 const CORE = { top: 0.12, bottom: 0.75 };
@@ -33,23 +35,53 @@ type View = {
 };
 
 /** Where a line passes at one step along it. It is clear if nothing else touches it there. */
-type Section = { along: number; middle: number; thickness: number; isClear: boolean };
+type Section = {
+  along: number;
+  middle: number;
+  thickness: number;
+  isClear: boolean;
+};
 
-const viewsOf = ({ data, width, height }: Plane): Record<keyof typeof LEAST_LENGTH, View> => ({
-  level: { data, length: width, breadth: height, alongStep: 1, acrossStep: width, pointAt: (x, y) => [x, y] },
-  upright: { data, length: height, breadth: width, alongStep: width, acrossStep: 1, pointAt: (y, x) => [x, y] },
+const viewsOf = ({
+  data,
+  width,
+  height,
+}: Plane): Record<keyof typeof LEAST_LENGTH, View> => ({
+  level: {
+    data,
+    length: width,
+    breadth: height,
+    alongStep: 1,
+    acrossStep: width,
+    pointAt: (x, y) => [x, y],
+  },
+  upright: {
+    data,
+    length: height,
+    breadth: width,
+    alongStep: width,
+    acrossStep: 1,
+    pointAt: (y, x) => [x, y],
+  },
 });
 
 /** Follows thin ink one way from a section, across small breaks and what crosses it. */
 const follow = (view: View, start: Section, step: 1 | -1, unit: number) => {
   const { data, length, breadth, alongStep, acrossStep } = view;
-  const widest = Math.min(GREATEST_THICKNESS * unit, 1.5 * start.thickness + 1) + 1;
+  const widest =
+    Math.min(GREATEST_THICKNESS * unit, 1.5 * start.thickness + 1) + 1;
   const sections: Section[] = [];
   let { middle } = start;
   let [kept, sinceInk, sinceClear] = [0, 0, 0];
-  for (let along = start.along + step; along >= 0 && along < length; along += step) {
+  for (
+    let along = start.along + step;
+    along >= 0 && along < length;
+    along += step
+  ) {
     const isInk = (across: number) =>
-      across >= 0 && across < breadth && data[along * alongStep + across * acrossStep] > 0;
+      across >= 0 &&
+      across < breadth &&
+      data[along * alongStep + across * acrossStep] > 0;
     let first = Math.floor(middle);
     if (!isInk(first)) first += isInk(first - 1) ? -1 : 1;
     let end = first;
@@ -62,83 +94,154 @@ const follow = (view: View, start: Section, step: 1 | -1, unit: number) => {
     if (sinceInk > GREATEST_BREAK * unit || sinceClear > unit) break;
     if (isClear) middle += ((first + end) / 2 - middle) / 3;
     sections.push({ along, middle, thickness, isClear });
-    if (thickness > 0 && sinceClear <= GREATEST_THICKNESS * unit) kept = sections.length;
+    if (thickness > 0 && sinceClear <= GREATEST_THICKNESS * unit)
+      kept = sections.length;
   }
   return sections.slice(0, kept);
 };
 
 /** Cuts a bent line into pieces that are as good as straight. */
-const straightPieces = (sections: Section[], sag: number): [Section, Section][] => {
+const straightPieces = (
+  sections: Section[],
+  sag: number,
+): [Section, Section][] => {
   const [first, last] = [sections[0], sections[sections.length - 1]];
   const slope = (last.middle - first.middle) / (last.along - first.along);
   const isStraight = sections.every(
-    ({ along, middle }) => Math.abs(first.middle + slope * (along - first.along) - middle) <= sag,
+    ({ along, middle }) =>
+      Math.abs(first.middle + slope * (along - first.along) - middle) <= sag,
   );
   if (isStraight || sections.length < 3) return [[first, last]];
   const half = sections.length >> 1;
-  return [...straightPieces(sections.slice(0, half + 1), sag), ...straightPieces(sections.slice(half), sag)];
+  return [
+    ...straightPieces(sections.slice(0, half + 1), sag),
+    ...straightPieces(sections.slice(half), sag),
+  ];
 };
 
-const erase = ({ data, breadth, alongStep, acrossStep }: View, sections: Section[], usual: number) => {
+const erase = (
+  { data, breadth, alongStep, acrossStep }: View,
+  sections: Section[],
+  usual: number,
+) => {
   for (const { along, middle, thickness, isClear } of sections) {
     const half = isClear ? thickness / 2 + 1 : usual / 2 + 0.5;
     const end = Math.min(breadth, Math.round(middle + half));
-    for (let across = Math.max(0, Math.round(middle - half)); across < end; across++)
-      if (data[along * alongStep + across * acrossStep]) data[along * alongStep + across * acrossStep] = RULE;
+    for (
+      let across = Math.max(0, Math.round(middle - half));
+      across < end;
+      across++
+    )
+      if (data[along * alongStep + across * acrossStep])
+        data[along * alongStep + across * acrossStep] = RULE;
   }
 };
 
 /** Each place where thin ink, not yet known as a rule, crosses the view at `along`. */
-const seedsAt = ({ data, breadth, alongStep, acrossStep }: View, along: number, unit: number) => {
+const seedsAt = (
+  { data, breadth, alongStep, acrossStep }: View,
+  along: number,
+  unit: number,
+) => {
   const seeds: Section[] = [];
-  for (let across = 0, thickness = 0, at = along * alongStep; across <= breadth; across++, at += acrossStep) {
+  for (
+    let across = 0, thickness = 0, at = along * alongStep;
+    across <= breadth;
+    across++, at += acrossStep
+  ) {
     if (across < breadth && data[at] === 1) {
       thickness++;
       continue;
     }
     if (thickness > 0 && thickness <= GREATEST_THICKNESS * unit)
-      seeds.push({ along, middle: across - thickness / 2, thickness, isClear: true });
+      seeds.push({
+        along,
+        middle: across - thickness / 2,
+        thickness,
+        isClear: true,
+      });
     thickness = 0;
   }
   return seeds;
 };
 
-/** A large letter's stem, a dash within a line, or the bar that joins Hindi letters. */
-const isLettering = (points: Point[], isLevel: boolean, words: PlacedWords, unit: number) => {
+/** A large letter's stem, a row of serifs, a dash within a line, or the bar that joins Hindi letters. */
+const isLettering = (
+  points: Point[],
+  isLevel: boolean,
+  isWhole: boolean,
+  words: PlacedWords,
+  unit: number,
+) => {
+  const holders = points.map((point) => words.at(point, unit / 4));
+  if (shareOf(holders, Boolean) < 0.6) return false;
   if (!isLevel) {
-    const word = words.at(points[points.length >> 1], unit / 4);
-    return word && points.every((point) => holds(grow(word, heightOf(word) / 6), point));
+    const word = holders[holders.length >> 1];
+    return (
+      !isWhole ||
+      (word &&
+        points.every((point) => holds(grow(word, heightOf(word) / 6), point)))
+    );
   }
-  const isInCore = (point: Point) => {
-    const word = words.at(point, unit / 4);
-    const depth = word ? (point[1] - word.top) / heightOf(word) : 0;
-    return depth > CORE.top && depth < CORE.bottom;
-  };
-  return shareOf(points, isInCore) > 0.6;
+  const depths = holders.flatMap((word, i) =>
+    word ? [(points[i][1] - word.top) / heightOf(word)] : [],
+  );
+  const depth = median(depths);
+  return (
+    depth > 0 &&
+    depth < 1 &&
+    (!isWhole || (depth > CORE.top && depth < CORE.bottom))
+  );
 };
 
 /** Finds the sheet's rules, and takes them out of its mask, so that letters come free of them. */
-export const liftRules = ({ mask, unit }: Sheet, words: PlacedWords): Rule[] => {
+export const liftRules = (
+  { mask, unit }: Sheet,
+  words: PlacedWords,
+): Rule[] => {
   const rules: Rule[] = [];
   const views = viewsOf(mask);
   for (const axis of ["level", "upright"] as const) {
     const view = views[axis];
     const leastLength = LEAST_LENGTH[axis] * unit;
-    const pointOf = ({ along, middle }: Section) => view.pointAt(along + 0.5, middle);
-    for (let along = 0; along < view.length; along += Math.ceil(leastLength / 2))
+    const pointOf = ({ along, middle }: Section) =>
+      view.pointAt(along + 0.5, middle);
+    for (
+      let along = 0;
+      along < view.length;
+      along += Math.ceil(leastLength / 2)
+    )
       for (const seed of seedsAt(view, along, unit)) {
-        const [back, ahead] = [follow(view, seed, -1, unit), follow(view, seed, 1, unit)];
+        const [back, ahead] = [
+          follow(view, seed, -1, unit),
+          follow(view, seed, 1, unit),
+        ];
         if (back.length + ahead.length < leastLength) continue;
         const sections = [...back.reverse(), seed, ...ahead];
         const clear = sections.filter(({ isClear }) => isClear);
         const rise = sections[sections.length - 1].middle - sections[0].middle;
-        if (clear.length < LEAST_CLEAR_SHARE * sections.length || Math.abs(rise) > GREATEST_SLOPE * sections.length) continue;
+        if (
+          clear.length < LEAST_CLEAR_SHARE * sections.length ||
+          Math.abs(rise) > GREATEST_SLOPE * sections.length
+        )
+          continue;
         const pieces = straightPieces(sections, GREATEST_SAG * unit);
         const probes = sections.filter((_, i) => i % 8 === 0).map(pointOf);
-        if (sections.length < pieces.length * leastLength || isLettering(probes, axis === "level", words, unit)) continue;
+        if (
+          sections.length < pieces.length * leastLength ||
+          isLettering(
+            probes,
+            axis === "level",
+            shareOf(sections, ({ thickness }) => thickness) > WHOLE_SHARE,
+            words,
+            unit,
+          )
+        )
+          continue;
         const thickness = median(clear.map((section) => section.thickness));
         erase(view, sections, thickness);
-        for (const [from, to] of pieces) rules.push({ from: pointOf(from), to: pointOf(to), thickness });
+        for (const [from, to] of pieces)
+          rules.push({ from: pointOf(from), to: pointOf(to), thickness });
       }
   }
   return rules;

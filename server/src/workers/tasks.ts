@@ -1,6 +1,7 @@
 import { cutoutTasks } from "@/cutout/tasks";
 import { documentTasks } from "@/documents/tasks";
 import { officeTasks } from "@/office/tasks";
+import { inkTasks } from "@/ink/tasks";
 import { paddleTasks } from "@/ocr/paddle/tasks";
 import { tesseractTasks } from "@/ocr/tesseract/tasks";
 import { searchableTasks } from "@/searchable/tasks";
@@ -10,6 +11,7 @@ export const tasks = {
   ...cutoutTasks,
   ...documentTasks,
   ...officeTasks,
+  ...inkTasks,
   ...searchableTasks,
   ...paddleTasks,
   ...tesseractTasks,
