@@ -2,7 +2,14 @@ import { best, quantile, sum } from "@right-click/common/layout/lists";
 import { angleOf, heightOf, widthOf } from "@right-click/common/page/geometry";
 import type { Point, Quad, TextRun } from "@right-click/common/page/words";
 import sharp from "sharp";
-import { applyToPoint, compose, inverse, rotate, scale, translate } from "transformation-matrix";
+import {
+  applyToPoint,
+  compose,
+  inverse,
+  rotate,
+  scale,
+  translate,
+} from "transformation-matrix";
 import { cornersOf, rectAround } from "@/documents/rect";
 import { inkMask, type InkMask, type Plane } from "@/ink/inkMask";
 import type { Box } from "@/ink/marks";
@@ -47,27 +54,45 @@ const angleOfText = (runs: TextRun[]) => {
   );
   const tilt = Math.atan2(sin, cos) / 4;
   const turns = best([0, 1, 2, 3], (turn) =>
-    sum(words, ({ angle, length }) => length * Math.cos(angle - tilt - turn * QUARTER_TURN) ** 3),
+    sum(
+      words,
+      ({ angle, length }) =>
+        length * Math.cos(angle - tilt - turn * QUARTER_TURN) ** 3,
+    ),
   );
-  return (turns ?? 0) * QUARTER_TURN + (Math.abs(tilt) < NEGLIGIBLE_TILT ? 0 : tilt);
+  return (
+    (turns ?? 0) * QUARTER_TURN + (Math.abs(tilt) < NEGLIGIBLE_TILT ? 0 : tilt)
+  );
 };
 
 /** Green is most of a colour's brightness, and one channel is scaled in a third of the time. */
 const greenOf = ({ data, channels }: Raster) => {
   if (channels === 1) return data;
   const green = new Uint8Array(data.length / 3);
-  for (let pixel = 0; pixel < green.length; pixel++) green[pixel] = data[3 * pixel + 1];
+  for (let pixel = 0; pixel < green.length; pixel++)
+    green[pixel] = data[3 * pixel + 1];
   return green;
 };
 
 /** What fills the corners that turning a page leaves. */
 const usualToneOf = (pixels: Uint8Array, count = 499) =>
-  quantile(Array.from({ length: count }, (_, i) => pixels[Math.floor((i * pixels.length) / count)]), 0.5);
+  quantile(
+    Array.from(
+      { length: count },
+      (_, i) => pixels[Math.floor((i * pixels.length) / count)],
+    ),
+    0.5,
+  );
 
-export const sheetOf = async (page: Raster, runs: TextRun[]): Promise<Sheet> => {
+export const sheetOf = async (
+  page: Raster,
+  runs: TextRun[],
+): Promise<Sheet> => {
   const pageUnit =
-    quantile(wordsIn(runs).map(({ box }) => heightOf(box)), 0.5) ||
-    Math.max(page.width, page.height) / USUAL_LINE_COUNT;
+    quantile(
+      wordsIn(runs).map(({ box }) => heightOf(box)),
+      0.5,
+    ) || Math.max(page.width, page.height) / USUAL_LINE_COUNT;
   const factor = Math.min(
     GREATEST_SCALE,
     HANDY_UNIT / pageUnit,
@@ -84,7 +109,9 @@ export const sheetOf = async (page: Raster, runs: TextRun[]): Promise<Sheet> => 
     limitInputPixels: false,
   })
     .resize(width, height, { fit: "fill", kernel: "cubic" })
-    .rotate((-angle * 180) / Math.PI, { background: { r: tone, g: tone, b: tone } })
+    .rotate((-angle * 180) / Math.PI, {
+      background: { r: tone, g: tone, b: tone },
+    })
     .toColourspace("b-w")
     .raw()
     .toBuffer({ resolveWithObject: true });
@@ -104,6 +131,7 @@ export const sheetOf = async (page: Raster, runs: TextRun[]): Promise<Sheet> => 
     unit,
     toPage,
     quadOnPage: (box) => cornersOf(box).map(toPage) as Quad,
-    boxOnSheet: (quad) => rectAround(quad.map((point) => applyToPoint(onSheet, point))),
+    boxOnSheet: (quad) =>
+      rectAround(quad.map((point) => applyToPoint(onSheet, point))),
   };
 };
