@@ -14,6 +14,8 @@ export type Reading = {
   runs: TextRun[];
   /** Every line that was found, read or not, facing the way it was read. */
   lines: Ribbon[];
+  /** Reads further lines, of any picture, with care and in this page's language. */
+  readMore?: (picture: Raster, lines: Ribbon[]) => Promise<TextRun[]>;
   /** Writing on the page that nothing here can read, such as "the Thai script". */
   unreadScript?: string;
 };
