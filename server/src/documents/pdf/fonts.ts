@@ -1,6 +1,6 @@
 import type { Pdfium } from "@/documents/pdf/pdfium";
 
-export type Font = { isBold: boolean; isFixedWidth: boolean };
+export type Font = { name: string; isBold: boolean; isFixedWidth: boolean };
 
 const FLAG = { fixedPitch: 1, forceBold: 1 << 18 };
 const NAME_BYTES = 128;
@@ -19,6 +19,7 @@ const describeFont = (pdfium: Pdfium, handle: number): Font => {
   });
   const flags = Math.max(0, pdfium.FPDFFont_GetFlags(handle));
   return {
+    name,
     isBold: BOLD_NAME.test(name) || (flags & FLAG.forceBold) !== 0,
     isFixedWidth:
       FIXED_WIDTH_NAME.test(name) ||

@@ -1,7 +1,8 @@
+import { NO_CHARACTER } from "@right-click/common/page/mergeText";
 import type { Font } from "@/documents/pdf/fonts";
 import type { Glyph } from "@/documents/pdf/glyphs";
+import { groupBy } from "@/documents/pdf/glyphSteps";
 
-const NO_CHARACTER = /[\p{Cc}\p{Co}\p{Cn}\ufffd]/u;
 const IDEOGRAPH = /[\u3400-\u9fff\uac00-\ud7a3]/;
 /** Acronyms, units and part numbers follow no language. */
 const CODE = /^\P{L}*(\p{Lu}{1,4}|\p{L}{1,2})\P{L}*$|\d.*\d/u;
@@ -53,15 +54,9 @@ const isUnlikeLanguage = (glyphs: Glyph[]) => {
 };
 
 /** The fonts whose characters may not be the ones that their glyphs show. */
-export const suspectFonts = (glyphs: Glyph[]): Set<Font> => {
-  const glyphsByFont = new Map<Font, Glyph[]>();
-  for (const glyph of glyphs) {
-    const ofFont = glyphsByFont.get(glyph.style.font);
-    if (ofFont) ofFont.push(glyph);
-    else glyphsByFont.set(glyph.style.font, [glyph]);
-  }
-  const suspects = [...glyphsByFont].filter(
-    ([, ofFont]) => hasMisnamedWord(ofFont) || isUnlikeLanguage(ofFont),
+export const suspectFonts = (glyphs: Glyph[]): Set<Font> =>
+  new Set(
+    [...groupBy(glyphs, ({ style }) => style.font)]
+      .filter(([, ofFont]) => hasMisnamedWord(ofFont) || isUnlikeLanguage(ofFont))
+      .map(([font]) => font),
   );
-  return new Set(suspects.map(([font]) => font));
-};

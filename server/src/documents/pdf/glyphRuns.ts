@@ -1,10 +1,13 @@
 import type { Point, TextRun, Word } from "@right-click/common/page/words";
 import { meetWithoutSpace } from "@right-click/common/page/scripts";
 import type { Glyph, TextStyle } from "@/documents/pdf/glyphs";
+import { stepBetween } from "@/documents/pdf/glyphSteps";
 
 /** A stretch of text, measured along its direction and across it. */
 type Span = { start: number; end: number; top: number; bottom: number };
-type Piece = Span & {
+/** A glyph, or a word of them. */
+export type Piece = Span & {
+  glyphs: Glyph[];
   text: string;
   direction: Point;
   isVertical: boolean;
@@ -24,14 +27,10 @@ const turnClockwise = ([x, y]: Point): Point => [-y, x];
 const isStacked = (upper?: Glyph, lower?: Glyph) => {
   if (!upper || !lower || !meetWithoutSpace(upper.text, lower.text))
     return false;
-  const { direction, em } = upper.style;
-  const step: Point = [
-    lower.centre[0] - upper.centre[0],
-    lower.centre[1] - upper.centre[1],
-  ];
-  const drop = dot(step, turnClockwise(direction));
+  const { em } = upper.style;
+  const [along, drop] = stepBetween(upper, lower);
   return (
-    Math.abs(dot(step, direction)) < 0.4 * em &&
+    Math.abs(along) < 0.4 * em &&
     drop > 0.4 * em &&
     drop < 1.15 * em
   );
@@ -48,6 +47,7 @@ const toPiece = (glyph: Glyph, isVertical: boolean): Piece => {
   const along = dot(centre, direction);
   const across = dot(centre, turnClockwise(direction));
   return {
+    glyphs: [glyph],
     text,
     direction,
     isVertical,
@@ -68,10 +68,18 @@ const gapBetween = (a: Piece, b: Piece) => {
   return Math.max(b.start - a.end, a.start - b.end) / height;
 };
 
+const linkBetween = (word: Piece, piece: Piece): Glyph["continues"] => {
+  const gap = gapBetween(word, piece);
+  // Hidden text over drawn text is another reading of it, not more of it.
+  if (gap > RUN_GAP || word.style.isInvisible !== piece.style.isInvisible) return;
+  return gap > WORD_GAP[piece.glyphs[0].spaceBefore ?? "none"] ? "run" : "word";
+};
+
 const extend = (word: Piece, piece: Piece) => {
   if (word.style !== piece.style && !LETTER_OR_DIGIT.test(word.text))
     word.style = piece.style;
   word.text += piece.text;
+  word.glyphs.push(...piece.glyphs);
   word.start = Math.min(word.start, piece.start);
   word.end = Math.max(word.end, piece.end);
   word.top = Math.min(word.top, piece.top);
@@ -103,7 +111,7 @@ const toWord = ({
 };
 
 /** Groups glyphs into words, and words into runs along a baseline. */
-export const toRuns = (glyphs: Glyph[]): TextRun[] => {
+export const groupGlyphs = (glyphs: Glyph[]): Piece[][] => {
   const runs: Piece[][] = [];
   glyphs.forEach((glyph, index) => {
     const isVertical =
@@ -112,13 +120,15 @@ export const toRuns = (glyphs: Glyph[]): TextRun[] => {
     const piece = toPiece(glyph, isVertical);
     const run = runs.at(-1) ?? [];
     const word = run.at(-1);
-    const gap = word ? gapBetween(word, piece) : Infinity;
-    if (!word || gap > RUN_GAP) runs.push([piece]);
-    else if (gap > WORD_GAP[glyph.spaceBefore ?? "none"]) run.push(piece);
+    const continues = word && (glyph.continues ?? linkBetween(word, piece));
+    if (!continues) runs.push([piece]);
+    else if (continues === "run") run.push(piece);
     else extend(word, piece);
   });
-  return runs.map((run) => ({
-    words: run.map(toWord),
-    ...(run[0].isVertical && { isVertical: true }),
-  }));
+  return runs;
 };
+
+export const toRun = (pieces: Piece[]): TextRun => ({
+  words: pieces.map(toWord),
+  ...(pieces[0].isVertical && { isVertical: true }),
+});

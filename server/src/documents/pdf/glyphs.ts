@@ -1,9 +1,10 @@
 import type { Point } from "@right-click/common/page/words";
-import { isRightToLeft } from "@right-click/common/page/scripts";
 import { applyToPoint, compose } from "transformation-matrix";
 import { createFontFinder, type Font } from "@/documents/pdf/fonts";
+import { groupBy } from "@/documents/pdf/glyphSteps";
 import type { OpenPage } from "@/documents/pdf/openPage";
 import { readMatrix } from "@/documents/pdf/pageObjects";
+import { symbolIn } from "@/documents/pdf/symbolFonts";
 
 /** What the glyphs of one text object share. */
 export type TextStyle = {
@@ -28,10 +29,20 @@ export type Glyph = {
   spaceBefore?: "written" | "inferred";
   /** The font does not say which character this is. */
   isUnmapped: boolean;
+  /** What it carries on, however wide the gap: set within letter-spaced text. */
+  continues?: "word" | "run";
 };
 
+type Unsized = { glyph: Glyph; origin: Point; ink: number };
+
 const RENDER_MODE = { filledAndStroked: 2, invisible: 3 };
-const MIDDLE_ABOVE_BASELINE = 0.3;
+/** These five are in ems. A box outside the two heights is not the line's. */
+export const MIDDLE_ABOVE_BASELINE = 0.3;
+const MIN_HEIGHT = 0.85;
+const MAX_HEIGHT = 6;
+const TALL_LETTER = 0.69;
+const MIN_INK = 0.3;
+const NAMELESS = "\ufffd";
 /** PDFium's mark for a hyphen at the end of a line. */
 const LINE_END_HYPHEN = 2;
 /** Ligatures, radicals and Arabic letter forms, which stand for plain letters. */
@@ -105,15 +116,37 @@ const seatOnBaseline = (glyph: Glyph, [originX, originY]: Point) => {
   glyph.height = em;
 };
 
-/** PDFium reverses right-to-left text letter by letter, within ligatures too. */
-const isSameLigature = (a: Glyph | undefined, b: Glyph) =>
-  a?.style === b.style &&
-  isRightToLeft(a.text) &&
-  isRightToLeft(b.text) &&
-  Math.abs(a.length - b.length) < 0.01 &&
-  (b.centre[0] - a.centre[0]) * b.style.direction[0] +
-    (b.centre[1] - a.centre[1]) * b.style.direction[1] >
-    -0.01;
+export const isOnPage = ({ width, height }: OpenPage, { centre: [x, y] }: Glyph) =>
+  x >= 0 && x <= width && y >= 0 && y <= height;
+
+/** Whether a glyph that the font calls a space is drawn. Slanted boxes cannot tell. */
+const showsInk = ({ isInvisible, em, direction: [x, y] }: TextStyle, ink: number) =>
+  !isInvisible && ink > MIN_INK * em && Math.abs(x * y) < 0.01;
+
+/** How far a glyph's ink reaches across its line. */
+const inkHeight = (
+  page: OpenPage,
+  textPage: number,
+  index: number,
+  style: TextStyle,
+) => {
+  const box = page.pdfium.doubles(4, (at) =>
+    page.pdfium.FPDFText_GetCharBox(textPage, index, at, at + 16, at + 8, at + 24),
+  );
+  return measure(page, box, style).height;
+};
+
+/** Bitmap fonts, as older TeX files have, state no true size: their tall letters tell it. */
+const sizeByInk = (unsized: Unsized[]) => {
+  for (const ofFont of groupBy(unsized, ({ glyph }) => glyph.style.font).values()) {
+    const heights = ofFont.map(({ ink }) => ink).sort((a, b) => a - b);
+    const em = heights[Math.floor(0.85 * heights.length)] / TALL_LETTER;
+    for (const { glyph, origin } of ofFont) {
+      glyph.style.em = em;
+      seatOnBaseline(glyph, origin);
+    }
+  }
+};
 
 /** The characters that lie within the page's crop box, in the file's order. */
 export const glyphsOf = (page: OpenPage): Glyph[] => {
@@ -121,49 +154,51 @@ export const glyphsOf = (page: OpenPage): Glyph[] => {
   const textPage = pdfium.FPDFText_LoadPage(page.page);
   const fontOf = createFontFinder(pdfium);
   const glyphs: Glyph[] = [];
+  const unsized: Unsized[] = [];
   let style: TextStyle | undefined;
   let spaceBefore: Glyph["spaceBefore"];
+  const originAt = (index: number) => {
+    const [x, y] = pdfium.doubles(2, (at) =>
+      pdfium.FPDFText_GetCharOrigin(textPage, index, at, at + 8),
+    );
+    return applyToPoint(page.toShown, [x, y] as Point);
+  };
   const count = pdfium.FPDFText_CountChars(textPage);
   for (let index = 0; index < count; index++) {
-    const text = characterOf(pdfium.FPDFText_GetUnicode(textPage, index));
-    if (!text.trim()) {
-      spaceBefore = pdfium.FPDFText_IsGenerated(textPage, index)
-        ? (spaceBefore ?? "inferred")
-        : "written";
+    const code = pdfium.FPDFText_GetUnicode(textPage, index);
+    const isBlank = !characterOf(code).trim();
+    if (isBlank && pdfium.FPDFText_IsGenerated(textPage, index)) {
+      spaceBefore ??= "inferred";
       continue;
     }
     if (style?.object !== pdfium.FPDFText_GetTextObject(textPage, index))
       style = styleAt(page, textPage, index, fontOf);
+    if (isBlank && !showsInk(style, inkHeight(page, textPage, index, style))) {
+      spaceBefore = "written";
+      continue;
+    }
     const box = pdfium.floats(4, (at) =>
       pdfium.FPDFText_GetLooseCharBox(textPage, index, at),
     );
     const { centre, length, height } = measure(page, box, style);
-    const [x, y] = centre;
-    if (!(x >= 0 && x <= page.width && y >= 0 && y <= page.height)) continue;
-    const isUnmapped =
-      pdfium.FPDFText_HasUnicodeMapError(textPage, index) === 1;
     const glyph = {
-      text,
+      text: isBlank ? NAMELESS : (symbolIn(style.font.name, code) ?? characterOf(code)),
       style,
       centre,
       length,
       height,
       spaceBefore,
-      isUnmapped,
+      isUnmapped: pdfium.FPDFText_HasUnicodeMapError(textPage, index) === 1,
     };
-    if (height < 0.85 * style.em) {
-      const [originX, originY] = pdfium.doubles(2, (at) =>
-        pdfium.FPDFText_GetCharOrigin(textPage, index, at, at + 8),
-      );
-      seatOnBaseline(glyph, applyToPoint(page.toShown, [originX, originY]));
-    }
-    const previous = glyphs[glyphs.length - 1];
-    if (!spaceBefore && isSameLigature(previous, glyph)) {
-      glyphs.splice(-1, 0, { ...glyph, spaceBefore: previous.spaceBefore });
-      previous.spaceBefore = undefined;
-    } else glyphs.push(glyph);
+    if (height > MAX_HEIGHT * style.em) {
+      const ink = inkHeight(page, textPage, index, style);
+      unsized.push({ glyph, origin: originAt(index), ink });
+    } else if (height < MIN_HEIGHT * style.em)
+      seatOnBaseline(glyph, originAt(index));
+    glyphs.push(glyph);
     spaceBefore = undefined;
   }
   pdfium.FPDFText_ClosePage(textPage);
-  return glyphs;
+  sizeByInk(unsized);
+  return glyphs.filter((glyph) => isOnPage(page, glyph));
 };

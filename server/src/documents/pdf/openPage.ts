@@ -5,6 +5,7 @@ import {
   translate,
 } from "transformation-matrix";
 import type { OpenPdf } from "@/documents/pdf/openPdf";
+import { takeTickBox, type TickBox } from "@/documents/pdf/tickBoxes";
 import { damagedFile } from "@/documents/refusals";
 import type { Size } from "@/documents/source";
 
@@ -13,27 +14,32 @@ export type OpenPage = OpenPdf &
     page: number;
     /** From PDF space to the page as shown: cropped, turned, y running down. */
     toShown: Matrix;
+    tickBoxes: TickBox[];
   };
 
 const ANNOTATION = { link: 2, popup: 16, widget: 20 };
 const NORMAL_APPEARANCE = 0;
 const FLATTEN_FOR_DISPLAY = 0;
 
-/** Gives each form field an appearance, and says if there is any to show. */
+/** Takes out the tick boxes, gives other fields an appearance, and says if there is any to show. */
 const prepareAnnotations = ({ pdfium }: OpenPdf, page: number) => {
+  const tickBoxes: TickBox[] = [];
   let isAnyShown = false;
   for (let index = 0; index < pdfium.FPDFPage_GetAnnotCount(page); index++) {
     const annotation = pdfium.FPDFPage_GetAnnot(page, index);
     const subtype = pdfium.FPDFAnnot_GetSubtype(annotation);
     isAnyShown ||= subtype !== ANNOTATION.link && subtype !== ANNOTATION.popup;
-    if (
-      subtype === ANNOTATION.widget &&
+    const isWidget = subtype === ANNOTATION.widget;
+    const tickBox = isWidget && takeTickBox(pdfium, annotation);
+    if (tickBox) tickBoxes.push(tickBox);
+    else if (
+      isWidget &&
       !pdfium.EPDFAnnot_HasAppearanceStream(annotation, NORMAL_APPEARANCE)
     )
       pdfium.EPDFAnnot_GenerateFormFieldAP(annotation);
     pdfium.FPDFPage_CloseAnnot(annotation);
   }
-  return isAnyShown;
+  return { isAnyShown, tickBoxes };
 };
 
 const visibleBox = ({ pdfium }: OpenPdf, page: number) =>
@@ -44,14 +50,15 @@ const loadFlattened = (pdf: OpenPdf, index: number) => {
   const { pdfium, document } = pdf;
   const page = pdfium.FPDF_LoadPage(document, index);
   if (!page) throw damagedFile("page");
-  if (!prepareAnnotations(pdf, page)) return page;
+  const { isAnyShown, tickBoxes } = prepareAnnotations(pdf, page);
+  if (!isAnyShown) return { page, tickBoxes };
   // Flattening overlooks boxes that the page inherits.
   const [left, top, right, bottom] = visibleBox(pdf, page);
   pdfium.FPDFPage_SetMediaBox(page, left, bottom, right, top);
   pdfium.FPDFPage_SetCropBox(page, left, bottom, right, top);
   pdfium.FPDFPage_Flatten(page, FLATTEN_FOR_DISPLAY);
   pdfium.FPDF_ClosePage(page);
-  return pdfium.FPDF_LoadPage(document, index);
+  return { page: pdfium.FPDF_LoadPage(document, index), tickBoxes };
 };
 
 export const withPage = <Result>(
@@ -60,7 +67,7 @@ export const withPage = <Result>(
   use: (page: OpenPage) => Result,
 ) => {
   const { pdfium } = pdf;
-  const page = loadFlattened(pdf, index);
+  const { page, tickBoxes } = loadFlattened(pdf, index);
   try {
     const width = pdfium.FPDF_GetPageWidthF(page);
     const height = pdfium.FPDF_GetPageHeightF(page);
@@ -77,7 +84,7 @@ export const withPage = <Result>(
         f: (top + bottom) / 2,
       },
     );
-    return use({ ...pdf, page, width, height, toShown });
+    return use({ ...pdf, page, width, height, toShown, tickBoxes });
   } finally {
     pdfium.FPDF_ClosePage(page);
   }

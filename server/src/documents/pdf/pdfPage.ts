@@ -20,7 +20,6 @@ import {
   widthOf,
 } from "@/documents/rect";
 import type { InspectedSource, SourcePage } from "@/documents/source";
-import { wordsIn } from "@right-click/common/page/runs";
 
 /** In points: what is thinner than this holds no legible text. */
 const MIN_SIDE = 4;
@@ -35,20 +34,17 @@ const survey = (page: OpenPage, hasMasks: boolean): Survey => {
   const { pdfium, width, height } = page;
   const objects = objectsOf(page);
   const images = imagesOf(page, objects);
-  const { layer, trustedObjects } = readTextLayer(page, objects, images);
+  const { layer, unneeded, drawnDoubts } = readTextLayer(page, objects, images);
   const known = { width, height, layer, ink: inkOf(page, objects) };
   const whole = { left: 0, top: 0, right: width, bottom: height };
 
   const isAllDrawing =
     images.length === 0 && layer.trusted.length === 0 && objects.length > 0;
-  const shownButDoubted = wordsIn(layer.doubted).filter(
-    (word) => !word.isInvisible,
-  );
   const vectors = isAllDrawing
     ? [whole]
     : [
         ...outlinesOf(page, objects),
-        ...shownButDoubted.map(({ box }) => rectAround(box)),
+        ...drawnDoubts,
       ];
   const places = [
     ...images.map(({ bounds }) => bounds),
@@ -70,7 +66,7 @@ const survey = (page: OpenPage, hasMasks: boolean): Survey => {
   if (scan) return { ...known, scan };
 
   // What is known is left out of the picture, so OCR cannot find it again.
-  for (const object of trustedObjects)
+  for (const object of unneeded)
     pdfium.FPDFPageObj_SetIsActive(object, false);
   return { ...known, picture: render(page, region, resolution) };
 };

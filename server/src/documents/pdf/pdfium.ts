@@ -43,6 +43,8 @@ const start = async (): Promise<Pdfium> => {
     // The library's wrappers cost more than the calls, and only strings need them.
     ...runtime.wasmExports,
     FPDF_LoadCustomDocument: library.FPDF_LoadCustomDocument,
+    FPDFAnnot_GetStringValue: library.FPDFAnnot_GetStringValue,
+    FPDFAnnot_GetNumberValue: library.FPDFAnnot_GetNumberValue,
     floats: reader("HEAPF32"),
     integers: reader("HEAP32"),
     doubles: reader("HEAPF64"),

@@ -1,14 +1,18 @@
-import type { TextLayer } from "@right-click/common/page/mergeText";
+import { NO_CHARACTER, type TextLayer } from "@right-click/common/page/mergeText";
+import { withAccentsOnLetters } from "@/documents/pdf/accents";
 import type { PlacedImage } from "@/documents/pdf/artwork";
 import { isNoCharacter, suspectFonts } from "@/documents/pdf/garbling";
-import { toRuns } from "@/documents/pdf/glyphRuns";
+import { groupGlyphs, type Piece, toRun } from "@/documents/pdf/glyphRuns";
 import { type Glyph, glyphsOf } from "@/documents/pdf/glyphs";
+import { stretchesOf } from "@/documents/pdf/glyphSteps";
+import { markLetterSpacing } from "@/documents/pdf/letterSpacing";
+import { suspectLigatures } from "@/documents/pdf/ligatures";
 import type { OpenPage } from "@/documents/pdf/openPage";
 import { boundsOf, type PageObject } from "@/documents/pdf/pageObjects";
+import { withRightToLeftMended } from "@/documents/pdf/rightToLeft";
+import { markSuperscripts } from "@/documents/pdf/superscripts";
+import { withTickBoxes } from "@/documents/pdf/tickBoxes";
 import { shareWithin } from "@/documents/rect";
-
-/** Where Symbol and Wingdings fonts keep the bullets that word processors use. */
-const SYMBOL_BULLET = /[\uf06c\uf06e\uf076\uf0a7\uf0b7\uf0d8\uf0fc]/;
 
 /** Text that cannot be seen: clear, or under a picture, as some OCR tools put it. */
 const hiddenObjects = (
@@ -34,31 +38,68 @@ const hiddenObjects = (
   return new Set(objects.filter(isHidden).map(({ handle }) => handle));
 };
 
-const withoutNameless = (glyphs: Glyph[]) =>
-  glyphs
-    .map((glyph) =>
-      SYMBOL_BULLET.test(glyph.text) ? { ...glyph, text: "•" } : glyph,
-    )
-    .filter((glyph) => !isNoCharacter(glyph));
+const mendedGlyphs = (page: OpenPage) => {
+  const glyphs = withAccentsOnLetters(withRightToLeftMended(glyphsOf(page)));
+  markLetterSpacing(glyphs);
+  markSuperscripts(glyphs);
+  return withTickBoxes(page, glyphs);
+};
 
-/** A page's own text, and the objects that draw only trusted text. */
+/** Signs that have no name, such as the parts of a tall bracket, spell nothing. */
+const withoutNameless = (run: Piece[]) =>
+  run.flatMap((word) => {
+    if (!NO_CHARACTER.test(word.text)) return word;
+    const named = word.glyphs.filter((glyph) => !isNoCharacter(glyph));
+    const text = named.map((glyph) => glyph.text).join("");
+    return text ? { ...word, text } : [];
+  });
+
+const objectsIn = (runs: Piece[][]) => {
+  const objects = new Set<number>();
+  for (const run of runs)
+    for (const word of run)
+      for (const { style } of word.glyphs) objects.add(style.object);
+  return objects;
+};
+
+/** A page's own text, the objects that OCR need not see, and the places that it must. */
 export const readTextLayer = (
   page: OpenPage,
   objects: PageObject[],
   images: PlacedImage[],
 ) => {
-  const glyphs = glyphsOf(page);
+  const glyphs = mendedGlyphs(page);
+  const runs = groupGlyphs(glyphs);
   const hidden = hiddenObjects(page, objects, images);
-  const suspects = suspectFonts(glyphs);
-  const isDoubted = ({ style }: Glyph) =>
-    style.isInvisible || hidden.has(style.object) || suspects.has(style.font);
-  const trusted = glyphs.filter((glyph) => !isDoubted(glyph));
+  const fonts = suspectFonts(glyphs);
+  const ligatures = suspectLigatures(runs.flat());
+  const isSuspect = (glyph: Glyph) =>
+    glyph.style.isInvisible ||
+    hidden.has(glyph.style.object) ||
+    fonts.has(glyph.style.font) ||
+    ligatures.has(glyph);
+  const doubted = new Set(runs.flat().filter((word) => word.glyphs.some(isSuspect)));
+  const stretches = runs.flatMap((run) =>
+    stretchesOf(run, (a, b) => doubted.has(a) === doubted.has(b)),
+  );
   const layer: TextLayer = {
-    trusted: toRuns(withoutNameless(trusted)),
-    doubted: toRuns(glyphs.filter(isDoubted)),
+    trusted: stretches
+      .filter(([word]) => !doubted.has(word))
+      .map(withoutNameless)
+      .filter((run) => run.length > 0)
+      .map(toRun),
+    doubted: stretches.filter(([word]) => doubted.has(word)).map(toRun),
   };
+  // A doubted word is read best within its whole line.
+  const toRead = runs.filter((run) => run.some((word) => doubted.has(word)));
+  const needed = objectsIn(toRead);
+  const unneeded = [...objectsIn(runs)].filter((object) => object && !needed.has(object));
+  const drawn = objectsIn(toRead.filter(([word]) => !word.style.isInvisible));
   return {
     layer,
-    trustedObjects: new Set(trusted.map(({ style }) => style.object)),
+    unneeded,
+    drawnDoubts: objects
+      .filter(({ handle }) => drawn.has(handle))
+      .map((object) => boundsOf(page.pdfium, object)),
   };
 };

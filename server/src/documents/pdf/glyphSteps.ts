@@ -1,0 +1,40 @@
+import type { Point } from "@right-click/common/page/words";
+import type { Glyph } from "@/documents/pdf/glyphs";
+
+/** From one glyph's centre to another's: along the first one's line, and down from it. */
+export const stepBetween = (from: Glyph, to: Glyph): Point => {
+  const [cos, sin] = from.style.direction;
+  const x = to.centre[0] - from.centre[0];
+  const y = to.centre[1] - from.centre[1];
+  return [x * cos + y * sin, y * cos - x * sin];
+};
+
+/** The room between two glyphs along their line, in ems of the first. */
+export const gapInEms = (from: Glyph, to: Glyph) =>
+  (Math.abs(stepBetween(from, to)[0]) - (from.length + to.length) / 2) /
+  from.style.em;
+
+/** Cuts a list wherever an item does not carry on from the one before it. */
+export const stretchesOf = <Item>(
+  items: Item[],
+  carriesOn: (previous: Item, item: Item) => boolean,
+) => {
+  const stretches: Item[][] = [];
+  items.forEach((item, index) => {
+    if (index > 0 && carriesOn(items[index - 1], item))
+      stretches[stretches.length - 1].push(item);
+    else stretches.push([item]);
+  });
+  return stretches;
+};
+
+export const groupBy = <Item, Key>(items: Item[], keyOf: (item: Item) => Key) => {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+};
