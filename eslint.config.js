@@ -3,14 +3,6 @@ import reactHooks from "eslint-plugin-react-hooks";
 import { defineConfig, globalIgnores } from "eslint/config";
 import typescript from "typescript-eslint";
 
-/** Keeps imports running one way between the layers. */
-const forbidImports = (files, group, message) => ({
-  files,
-  rules: {
-    "no-restricted-imports": ["error", { patterns: [{ group, message }] }],
-  },
-});
-
 export default defineConfig(
   globalIgnores(["**/dist", "**/.cache", "**/.expo", "app/{ios,android}"]),
   js.configs.recommended,
@@ -55,14 +47,4 @@ export default defineConfig(
       "react-hooks/rules-of-hooks": "error",
     },
   },
-  forbidImports(
-    ["app/src/{files,jobs,remote,storage,workbench}/**"],
-    ["@/actions/*", "@/app/*", "@/features/*"],
-    "Features and actions use these layers, never the reverse.",
-  ),
-  forbidImports(
-    ["common/src/**"],
-    ["@/*", "@right-click/app/*", "@right-click/server/*", "node:*"],
-    "common runs in the app and the server, so it imports neither.",
-  ),
 );

@@ -1,4 +1,4 @@
-import { degrees, type PDFDocument, PDFName, PDFString } from "pdf-lib";
+import { degrees, type PDFDocument, PDFName, PDFString } from "@cantoo/pdf-lib";
 import sharp from "sharp";
 import { makePdf } from "./support/documents";
 import {

@@ -1,5 +1,9 @@
 import { randomBytes } from "node:crypto";
-import { PDFName, setTextRenderingMode, TextRenderingMode } from "pdf-lib";
+import {
+  PDFName,
+  setTextRenderingMode,
+  TextRenderingMode,
+} from "@cantoo/pdf-lib";
 import { buildPdf, placePicture } from "../server/tests/support/pdfs";
 import { outputOf, runOn } from "./support/media";
 import { drawText } from "./support/ocr";

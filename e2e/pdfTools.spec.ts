@@ -1,4 +1,4 @@
-import { drawObject, PDFName, PDFString } from "pdf-lib";
+import { drawObject, PDFName, PDFString } from "@cantoo/pdf-lib";
 import { makePdf } from "./support/documents";
 import {
   describeImage,

@@ -22,7 +22,7 @@ const sourceOf = (name: string, bytes: Uint8Array) => ({
 
 /** The phone's side of the bridge, in Node, with a page as its WebView. */
 const connectAsPhone = async (page: Page) => {
-  const contents = `export * from "./bridge/createWorkerPool"; export * from "./host/pageLink"`;
+  const contents = `export * from "./createWorkerPool"; export * from "./host/pageLink"`;
   const { outputFiles } = await build({
     stdin: { contents, resolveDir: folder },
     bundle: true,

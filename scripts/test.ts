@@ -4,7 +4,9 @@ import { run } from "./run";
 const checks = [
   "run lint",
   "run typecheck",
+  "run layers --workspace=app",
   "test --workspace=common",
+  "test --workspace=workbench",
   "test --workspace=app",
   "test --workspace=server",
   "run build:native --workspace=app",

@@ -1,6 +1,7 @@
-import type { Action, Selection } from "@/actions/types";
-import { navigate } from "@/app/navigation";
+import type { Action } from "@/actions/types";
 import { attempt } from "@/common/toast/toast";
+import type { Selection } from "@/files/selection";
+import { navigate } from "@/navigation/navigate";
 
 export const runAction = (action: Action, selection: Selection) =>
   attempt(() =>

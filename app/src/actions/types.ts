@@ -1,17 +1,8 @@
-import type { ScreenName, ScreenParams } from "@/app/navigation";
 import type { IconName } from "@/common/components/Icon";
-import type { FileEntry } from "@/files/types";
+import type { Selection } from "@/files/selection";
 import type { TextKey } from "@/i18n/i18n";
+import type { ScreenName, ScreenParams } from "@/navigation/screenParams";
 import type { MenuGroup, MenuItem } from "@/storage/menuItems";
-
-/** What the menu was opened on. */
-export interface Selection {
-  /** Never empty: on empty space it holds the open folder itself. */
-  entries: FileEntry[];
-  /** The folder that holds the first entry, or the open folder on empty space. */
-  folder: string;
-  isBackground: boolean;
-}
 
 export type Preset = "general" | "developer" | "designer";
 

@@ -1,13 +1,13 @@
 import { hide, preventAutoHideAsync } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useState } from "react";
-import { AppNavigator } from "@/app/AppNavigator";
+import { Foundations } from "@/app/Foundations";
 import { NeedsHttps, needsHttps } from "@/app/NeedsHttps";
-import { screens } from "@/app/screens";
+import { screensByName } from "@/app/screens";
+import { ScreenStack } from "@/app/ScreenStack";
 import { prepare, startupTasks } from "@/app/startup";
 import { attempt } from "@/common/toast/toast";
-import { AppProviders } from "@/context/AppProviders";
-import { useAppTheme } from "@/context/ThemeContext";
+import { useAppTheme } from "@/context/useAppTheme";
 import { JobTray } from "@/jobs/components/JobTray";
 import { WorkbenchHost } from "@/workbench/host/platform";
 
@@ -25,7 +25,7 @@ const Shell = () => {
     <>
       <StatusBar style={dark ? "light" : "dark"} />
       <WorkbenchHost />
-      <AppNavigator screens={screens} first="Browser" />
+      <ScreenStack screens={screensByName} first="Browser" />
       <JobTray />
     </>
   );
@@ -39,5 +39,5 @@ export const App = () => {
   }, []);
 
   if (!isReady) return null;
-  return <AppProviders>{needsHttps ? <NeedsHttps /> : <Shell />}</AppProviders>;
+  return <Foundations>{needsHttps ? <NeedsHttps /> : <Shell />}</Foundations>;
 };

@@ -1,3 +1,4 @@
+import type { FunctionComponent } from "react";
 import { AppCleanupScreen } from "@/features/AppCleanup/screens/AppCleanupScreen";
 import { LinkedAppScreen } from "@/features/AppCleanup/screens/LinkedAppScreen";
 import { EncryptedZipScreen } from "@/features/Archive/screens/EncryptedZipScreen";
@@ -15,7 +16,6 @@ import { ImageConvertScreen } from "@/features/Images/screens/ImageConvertScreen
 import { ResizeScreen } from "@/features/Images/screens/ResizeScreen";
 import { SizeTemplateScreen } from "@/features/Images/screens/SizeTemplateScreen";
 import { MenuEditorScreen } from "@/features/MenuEditor/screens/MenuEditorScreen";
-import { NewFileScreen } from "@/features/NewFile/screens/NewFileScreen";
 import { PreviewScreen } from "@/features/Preview/screens/PreviewScreen";
 import { PrivacyScreen } from "@/features/Privacy/screens/PrivacyScreen";
 import { ScanScreen } from "@/features/Scan/screens/ScanScreen";
@@ -24,12 +24,15 @@ import { ScriptLogScreen } from "@/features/Scripts/screens/ScriptLogScreen";
 import { ScriptsScreen } from "@/features/Scripts/screens/ScriptsScreen";
 import { ServerScreen } from "@/features/Server/screens/ServerScreen";
 import { SettingsScreen } from "@/features/Settings/screens/SettingsScreen";
+import { NewFileScreen } from "@/features/Templates/screens/NewFileScreen";
 import { TemplateEditorScreen } from "@/features/Templates/screens/TemplateEditorScreen";
 import { TemplatesScreen } from "@/features/Templates/screens/TemplatesScreen";
 import { TrashScreen } from "@/features/Trash/screens/TrashScreen";
+import type { ScreenName, ScreenProps } from "@/navigation/screenParams";
 
-/** Every screen, by the name that `navigate` takes. */
-export const screens = {
+export const screensByName: {
+  [Name in ScreenName]: FunctionComponent<ScreenProps<Name>>;
+} = {
   AppCleanup: AppCleanupScreen,
   Background: BackgroundScreen,
   BatchRename: BatchRenameScreen,

@@ -1,18 +1,18 @@
 import { loadAsync } from "expo-font";
 import { fontFiles } from "@/assets/fonts";
 import { followLinkedApps } from "@/features/AppCleanup/services/footprint";
-import { followFavourites } from "@/features/Favourites/services/favouriteItems";
-import { startKeptText } from "@/features/KeptText/services/searchKeptText";
-import { resumeOcrJobs } from "@/features/Ocr/services/ocrJobs";
-import { listenForPairing } from "@/features/Server/services/pairing";
-import { startAutoSync } from "@/features/Sync/services/autoSync";
 import { onFileChanges } from "@/files/changes";
 import { resumeInterrupted } from "@/files/moves/transaction";
 import { openSources } from "@/files/sources";
 import { platformFiles } from "@/files/volumes/platformFiles";
 import { applyLanguage } from "@/i18n/i18n";
+import { listenForPairing } from "@/remote/pairing";
 import { settings } from "@/storage/settings";
 import { loadStoredValues } from "@/storage/storedValue";
+import { startAutoSync } from "@/sync/autoSync";
+import { startKeptText } from "@/text/kept/searchKeptText";
+import { resumeOcrJobs } from "@/text/reading/ocrJobs";
+import { followFavourites } from "@/tools/favouriteItems";
 
 /** What the first screen cannot do without. */
 export const prepare = async () => {

@@ -48,3 +48,9 @@ export const describeEntry = (entry: DescribedEntry) =>
 /** Names the one output of a tool, or counts several. */
 export const describeSaved = (paths: string[]) =>
   t("common.saved", { count: paths.length, name: nameOf(paths[0]) });
+
+/** A tool's subtitle: one item's name, or how many there are. */
+export const describeSelection = (entries: FileEntry[]) =>
+  entries.length === 1
+    ? entries[0].name
+    : t("browser.items", { count: entries.length });

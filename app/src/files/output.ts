@@ -1,13 +1,13 @@
 import { pathsOf } from "@/files/changes";
 import { toStream } from "@/files/content";
 import { disk } from "@/files/disk";
+import { FileError } from "@/files/errors";
 import { assertMovable } from "@/files/marks";
 import { assertCanHold, bringIn } from "@/files/moves/arrivals";
 import { transact } from "@/files/moves/transaction";
 import { planTrashing } from "@/files/moves/trashSlots";
 import { assertValidName, nameKey } from "@/files/names";
 import { joinPath, nameOf, parentOf } from "@/files/paths";
-import { FileError } from "@/files/errors";
 import { occupantsOf, statEntry } from "@/files/read";
 import { stopIfCancelled } from "@/files/task";
 import type { Content, Task } from "@/files/types";

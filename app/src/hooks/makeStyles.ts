@@ -1,8 +1,8 @@
 import memoize from "lodash/memoize";
 import { StyleSheet } from "react-native";
 import type { AppColors } from "@/assets/themes";
-import { type Layout, useLayout } from "@/context/LayoutContext";
-import { useAppTheme } from "@/context/ThemeContext";
+import { type Layout, useLayout } from "@/context/breakpoints";
+import { useAppTheme } from "@/context/useAppTheme";
 
 /** Makes a style hook. Its sheet is built once for each theme and breakpoint, however many rows use it. */
 export const makeStyles = <Styles extends StyleSheet.NamedStyles<Styles>>(

@@ -1,4 +1,5 @@
 import type { Point } from "@right-click/common/page/words";
+import type { Size } from "@right-click/workbench/image/geometry";
 import { Gesture } from "react-native-gesture-handler";
 import {
   clamp,
@@ -8,7 +9,6 @@ import {
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import type { Wheel } from "@/hooks/useWheel";
-import type { Size } from "@/workbench/image/geometry";
 
 export const MAX_ZOOM = 8;
 /** The gap that is kept between the sheet and the edge of its room. */

@@ -1,8 +1,8 @@
 import { v4 as uuid } from "uuid";
 import { create } from "zustand";
-import { messageOf } from "@/common/messageOf";
 import { isFileError } from "@/files/errors";
 import type { Task } from "@/files/types";
+import { messageOf } from "@/i18n/messageOf";
 
 /** Kinds queue apart, so that a delete never waits for a long OCR. */
 const MAX_RUNNING_OF_A_KIND = 2;

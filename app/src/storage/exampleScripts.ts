@@ -1,10 +1,8 @@
-import type { ScriptFields } from "@/storage/scripts";
-
-export const exampleScripts: (ScriptFields & { id: string })[] = [
+export const exampleScripts = [
   {
     id: "example-count",
     name: "Count Lines and Words",
-    language: "shell",
+    language: "shell" as const,
     confirmBeforeRun: false,
     body: `# The selected files, or else all the files here.
 [ $# -gt 0 ] || set -- *
@@ -21,7 +19,7 @@ done
   {
     id: "example-sort",
     name: "Sort by Extension",
-    language: "automation",
+    language: "automation" as const,
     confirmBeforeRun: true,
     body: `// Moves each file into a folder named for its extension.
 const paths = selection.length > 0 ? selection : await files.list();

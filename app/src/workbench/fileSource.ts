@@ -1,7 +1,6 @@
+import type { ByteSource } from "@right-click/workbench/bytes";
 import { readBytes, readChunks, statEntry } from "@/files/read";
 import type { FileEntry } from "@/files/types";
-
-import type { ByteSource } from "./bytes";
 
 /** Some of Android's providers report no size, and the file is not empty. */
 const measure = async (path: string) => {

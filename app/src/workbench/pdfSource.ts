@@ -1,9 +1,7 @@
+import type { PdfSource } from "@right-click/workbench/pdf/unlock";
 import { t } from "i18next";
-
 import { prompt } from "@/common/dialogs/prompt";
-
-import { fileSource } from "./fileSource";
-import type { PdfSource } from "./pdf/unlock";
+import { fileSource } from "@/workbench/fileSource";
 
 export const askPdfPassword = (
   name: string,

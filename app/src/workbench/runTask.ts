@@ -1,9 +1,8 @@
+import { WorkbenchError } from "@right-click/workbench/errors";
+import type { tasks } from "@right-click/workbench/tasks/tasks";
 import { t } from "i18next";
-
-import { createWorkerPool } from "./bridge/createWorkerPool";
-import { WorkbenchError } from "./errors";
-import { readChunk, startWorker } from "./host/platform";
-import type { tasks } from "./tasks/tasks";
+import { createWorkerPool } from "@/workbench/createWorkerPool";
+import { readChunk, startWorker } from "@/workbench/host/platform";
 
 export type TaskName = keyof typeof tasks;
 

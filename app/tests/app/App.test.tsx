@@ -1,11 +1,11 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
 import { App } from "@/app/App";
-import { navigate, navigationRef } from "@/app/navigation";
-import { screens } from "@/app/screens";
+import { screensByName } from "@/app/screens";
 import { queryClient } from "@/common/queryClient";
 import { closeSheet } from "@/common/sheet/sheetStore";
 import { statEntry } from "@/files/read";
+import { navigate, navigationRef } from "@/navigation/navigate";
 import { exampleScripts } from "@/storage/exampleScripts";
 import { seedFiles } from "../support/files";
 
@@ -113,7 +113,7 @@ test("the Browser lists the workspace, and opens the menu", async () => {
 });
 
 test.each([
-  ...Object.keys(screens).map((name) => [name, "a.png", {}]),
+  ...Object.keys(screensByName).map((name) => [name, "a.png", {}]),
   ["Preview", "b.pdf", {}],
   ["Preview", "c.txt", {}],
   ["ConvertToolkit", "b.pdf", { tab: "merge" }],

@@ -1,5 +1,5 @@
-import { journal } from "@/files/moves/journal";
 import { marksOf, setFolderIcon, setLocked } from "@/files/marks";
+import { journal } from "@/files/moves/journal";
 import { replaceFile, saveFolder } from "@/files/output";
 import { readText } from "@/files/read";
 import { renameAll } from "@/files/rename";

@@ -1,5 +1,5 @@
-import NetInfo from "@react-native-community/netinfo";
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import NetInfo from "@react-native-community/netinfo";
 import axios, { AxiosError } from "axios";
 import { queryClient } from "@/common/queryClient";
 import { remoteTools } from "@/remote/remoteTools";

@@ -1,8 +1,8 @@
 import { render } from "@testing-library/react-native";
 import type { ComponentType } from "react";
-import { AppNavigator } from "@/app/AppNavigator";
+import { Foundations } from "@/app/Foundations";
+import { ScreenStack } from "@/app/ScreenStack";
 import { queryClient } from "@/common/queryClient";
-import { AppProviders } from "@/context/AppProviders";
 
 // Its clean-up timers would keep Jest running.
 afterEach(() => queryClient.clear());
@@ -14,11 +14,11 @@ export const renderScreen = (
   otherScreens: Record<string, ComponentType<never>> = {},
 ) =>
   render(
-    <AppProviders>
-      <AppNavigator
+    <Foundations>
+      <ScreenStack
         screens={{ Subject, ...otherScreens }}
         first="Subject"
         firstParams={params}
       />
-    </AppProviders>,
+    </Foundations>,
   );

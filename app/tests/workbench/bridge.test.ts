@@ -1,11 +1,8 @@
-import { connect } from "@/workbench/bridge/connect";
-import {
-  createWorkerPool,
-  IDLE_LIFE_MS,
-} from "@/workbench/bridge/createWorkerPool";
-import { decodeMessage, encodeMessage } from "@/workbench/bridge/textCodec";
-import { WorkbenchError } from "@/workbench/errors";
+import { connect } from "@right-click/workbench/bridge/connect";
+import { WorkbenchError } from "@right-click/workbench/errors";
+import { createWorkerPool, IDLE_LIFE_MS } from "@/workbench/createWorkerPool";
 import { createPageLink } from "@/workbench/host/pageLink";
+import { decodeMessage, encodeMessage } from "@/workbench/textCodec";
 
 /** The real pool and link, to a page whose workers are these functions. */
 const startPhone = (tasks) => {

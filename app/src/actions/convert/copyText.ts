@@ -1,8 +1,5 @@
 import type { Action } from "@/actions/types";
-import {
-  mayHoldPages,
-  runOnSelection,
-} from "@/features/Ocr/services/selection";
+import { mayHoldPages, runOnSelection } from "@/text/reading/selection";
 
 export const copyText: Action = {
   key: "copyText",

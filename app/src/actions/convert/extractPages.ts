@@ -2,8 +2,8 @@ import { pageRangesSchema } from "@right-click/common/api/pageRanges";
 import { t } from "i18next";
 import type { Action } from "@/actions/types";
 import { prompt } from "@/common/dialogs/prompt";
+import { startTool } from "@/tools/startTool";
 import { runTask } from "@/workbench/runTask";
-import { startTool } from "@/workbench/startTool";
 
 export const extractPages: Action = {
   key: "extractPages",

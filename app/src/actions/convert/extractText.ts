@@ -1,6 +1,6 @@
 import type { Action } from "@/actions/types";
-import { navigate } from "@/app/navigation";
-import { mayHoldPages } from "@/features/Ocr/services/selection";
+import { navigate } from "@/navigation/navigate";
+import { mayHoldPages } from "@/text/reading/selection";
 
 export const extractText: Action = {
   key: "extractText",

@@ -1,5 +1,5 @@
 import type { Action } from "@/actions/types";
-import { startMerge } from "@/features/Pdf/services/merge";
+import { startMerge } from "@/tools/pdf/merge";
 
 export const imageToPdf: Action = {
   key: "imageToPdf",

@@ -1,6 +1,6 @@
 import type { Action } from "@/actions/types";
-import { navigate } from "@/app/navigation";
-import { canMerge } from "@/features/Pdf/services/merge";
+import { navigate } from "@/navigation/navigate";
+import { canMerge } from "@/tools/pdf/merge";
 
 export const merge: Action = {
   key: "merge",

@@ -1,6 +1,6 @@
 import type { Action } from "@/actions/types";
-import { navigate } from "@/app/navigation";
-import { isOfficeFile } from "@/features/Pdf/services/office";
+import { navigate } from "@/navigation/navigate";
+import { isOfficeFile } from "@/tools/pdf/office";
 
 export const officeToPdf: Action = {
   key: "officeToPdf",

@@ -1,6 +1,6 @@
 import type { Action } from "@/actions/types";
+import { startTool } from "@/tools/startTool";
 import { runTask } from "@/workbench/runTask";
-import { startTool } from "@/workbench/startTool";
 
 export const pdfToImages: Action = {
   key: "pdfToImages",

@@ -1,7 +1,7 @@
 import type { Action } from "@/actions/types";
-import { askForTurn } from "@/features/Images/services/edits";
+import { askForTurn } from "@/tools/images/edits";
+import { startTool } from "@/tools/startTool";
 import { runTask } from "@/workbench/runTask";
-import { startTool } from "@/workbench/startTool";
 
 export const rotatePdf: Action = {
   key: "rotatePdf",

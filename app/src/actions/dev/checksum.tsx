@@ -1,9 +1,9 @@
 import { t } from "i18next";
 import type { Action } from "@/actions/types";
 import { showDialog } from "@/common/dialogs/showDialog";
-import { ChecksumDialog } from "@/features/QuickActions/components/ChecksumDialog";
-import { sha256Of } from "@/features/QuickActions/services/sha256";
 import { startJob } from "@/jobs/jobs";
+import { ChecksumDialog } from "@/tools/checksum/ChecksumDialog";
+import { sha256Of } from "@/tools/checksum/sha256";
 
 export const checksum: Action = {
   key: "checksum",

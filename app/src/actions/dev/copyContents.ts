@@ -1,7 +1,7 @@
 import type { Action } from "@/actions/types";
 import { copyText } from "@/common/copyText";
-import { type FileKind, kindOf } from "@/common/fileKinds";
-import { sourceUpTo } from "@/features/QuickActions/services/sourceUpTo";
+import { type FileKind, kindOf } from "@/files/fileKinds";
+import { sourceUpTo } from "@/tools/sourceUpTo";
 import { runTask } from "@/workbench/runTask";
 
 const MAX_MEGABYTES = 1;

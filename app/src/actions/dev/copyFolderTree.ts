@@ -1,9 +1,9 @@
 import { t } from "i18next";
 import type { Action } from "@/actions/types";
 import { copyText } from "@/common/copyText";
-import { drawFolderTree } from "@/features/QuickActions/services/folderTree";
 import { startJob } from "@/jobs/jobs";
 import { settings } from "@/storage/settings";
+import { drawFolderTree } from "@/tools/folderTree";
 
 export const copyFolderTree: Action = {
   key: "copyFolderTree",

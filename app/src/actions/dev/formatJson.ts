@@ -2,10 +2,10 @@ import { t } from "i18next";
 import type { Action } from "@/actions/types";
 import { describeSaved } from "@/common/format";
 import { showToast } from "@/common/toast/toast";
-import { sourceUpTo } from "@/features/QuickActions/services/sourceUpTo";
 import { splitName } from "@/files/names";
 import { saveFile } from "@/files/output";
 import { startJob } from "@/jobs/jobs";
+import { sourceUpTo } from "@/tools/sourceUpTo";
 import { runTask } from "@/workbench/runTask";
 
 const MAX_MEGABYTES = 25;

@@ -1,5 +1,5 @@
 import type { Action } from "@/actions/types";
-import { openTerminal } from "@/features/Terminal/services/openTerminal";
+import { openTerminal } from "@/tools/terminal/openTerminal";
 
 export const openInTerminal: Action = {
   key: "openInTerminal",

@@ -1,5 +1,5 @@
 import type { Action } from "@/actions/types";
-import { isInOneFolder } from "@/features/Scripts/services/runScript";
+import { isInOneFolder } from "@/tools/scripts/runScript";
 
 export const openScripts: Action = {
   key: "openScripts",

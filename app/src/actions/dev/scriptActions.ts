@@ -1,7 +1,7 @@
 import type { Action } from "@/actions/types";
-import { launchScript } from "@/features/Scripts/services/launchScript";
-import { isInOneFolder } from "@/features/Scripts/services/runScript";
 import { scripts } from "@/storage/scripts";
+import { launchScript } from "@/tools/scripts/launchScript";
+import { isInOneFolder } from "@/tools/scripts/runScript";
 
 /** One menu item for each script. */
 export const scriptActions = () =>

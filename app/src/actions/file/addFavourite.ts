@@ -1,9 +1,6 @@
 import type { Action } from "@/actions/types";
-import {
-  addFavouriteFolders,
-  isFavouriteFolder,
-} from "@/features/Favourites/services/favouriteItems";
 import { pathsOfEntries } from "@/files/paths";
+import { addFavouriteFolders, isFavouriteFolder } from "@/tools/favouriteItems";
 
 export const addFavourite: Action = {
   key: "addFavourite",

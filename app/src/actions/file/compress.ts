@@ -1,5 +1,5 @@
 import type { Action } from "@/actions/types";
-import { compressItems } from "@/features/Archive/services/compressItems";
+import { compressItems } from "@/tools/archive/compressItems";
 
 export const compress: Action = {
   key: "compress",

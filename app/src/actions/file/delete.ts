@@ -1,5 +1,5 @@
 import type { Action } from "@/actions/types";
-import { runOperation } from "@/features/FileActions/services/operations";
+import { runOperation } from "@/commands/operations";
 import { pathsOfEntries } from "@/files/paths";
 import { trashItems } from "@/files/trash";
 

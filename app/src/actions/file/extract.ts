@@ -1,5 +1,5 @@
 import type { Action } from "@/actions/types";
-import { extractArchive } from "@/features/Archive/services/extractArchive";
+import { extractArchive } from "@/tools/archive/extractArchive";
 
 export const extract: Action = {
   key: "extract",

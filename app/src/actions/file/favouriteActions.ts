@@ -1,10 +1,6 @@
 import type { Action } from "@/actions/types";
-import {
-  favouriteIcons,
-  isShown,
-  openFavourite,
-} from "@/features/Favourites/services/favouriteItems";
 import { favourites } from "@/storage/favourites";
+import { favouriteIcons, isShown, openFavourite } from "@/tools/favouriteItems";
 
 /** One menu item for each favourite folder and app. */
 export const favouriteActions = () =>

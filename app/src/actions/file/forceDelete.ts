@@ -1,5 +1,5 @@
 import type { Action } from "@/actions/types";
-import { askToDeleteForever } from "@/features/FileActions/services/deleteForever";
+import { askToDeleteForever } from "@/commands/deleteForever";
 import { pathsOfEntries } from "@/files/paths";
 
 export const forceDelete: Action = {

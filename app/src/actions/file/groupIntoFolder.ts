@@ -1,8 +1,8 @@
 import { t } from "i18next";
 import type { Action } from "@/actions/types";
+import { createNamedFolder } from "@/commands/newFolder";
+import { runOperation } from "@/commands/operations";
 import { prompt } from "@/common/dialogs/prompt";
-import { createNamedFolder } from "@/features/FileActions/services/newFolder";
-import { runOperation } from "@/features/FileActions/services/operations";
 import { assertMovable } from "@/files/marks";
 import { pathsOfEntries } from "@/files/paths";
 import { moveItems } from "@/files/transfer";

@@ -1,5 +1,5 @@
 import type { Action } from "@/actions/types";
-import { importFromFiles } from "@/features/Browser/services/importing";
+import { importFromFiles } from "@/commands/importing";
 
 export const importFiles: Action = {
   key: "importFiles",

@@ -1,5 +1,5 @@
 import type { Action } from "@/actions/types";
-import { importFromPhotos } from "@/features/Browser/services/importing";
+import { importFromPhotos } from "@/commands/importing";
 
 export const importPhotos: Action = {
   key: "importPhotos",

@@ -1,14 +1,11 @@
 import { t } from "i18next";
 import type { Action } from "@/actions/types";
-import {
-  runOperation,
-  subjectOf,
-} from "@/features/FileActions/services/operations";
-import { askAboutConflicts } from "@/features/FileActions/services/transfer";
-import { pickFolder } from "@/features/FilePicker/services/pick";
+import { runOperation, subjectOf } from "@/commands/operations";
+import { askAboutConflicts } from "@/commands/transfer";
 import { assertMovable } from "@/files/marks";
 import { parentOf, pathsOfEntries } from "@/files/paths";
 import { moveItems } from "@/files/transfer";
+import { pickFolder } from "@/picking/pick";
 
 export const moveTo: Action = {
   key: "moveTo",

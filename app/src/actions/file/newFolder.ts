@@ -1,7 +1,7 @@
 import { t } from "i18next";
 import type { Action } from "@/actions/types";
+import { createNamedFolder } from "@/commands/newFolder";
 import { prompt } from "@/common/dialogs/prompt";
-import { createNamedFolder } from "@/features/FileActions/services/newFolder";
 import { assertUnlocked } from "@/files/marks";
 import { freeName, nameKeysOf } from "@/files/names";
 import { occupantsOf } from "@/files/read";

@@ -1,5 +1,5 @@
 import type { Action } from "@/actions/types";
-import { navigate } from "@/app/navigation";
+import { navigate } from "@/navigation/navigate";
 
 export const openFavourites: Action = {
   key: "openFavourites",

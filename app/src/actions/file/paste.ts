@@ -1,5 +1,5 @@
 import type { Action } from "@/actions/types";
-import { pasteInto } from "@/features/FileActions/services/transfer";
+import { pasteInto } from "@/commands/transfer";
 import { readClipboard } from "@/files/clipboard";
 
 export const paste: Action = {

@@ -1,6 +1,6 @@
 import type { Action } from "@/actions/types";
+import { PropertiesDialog } from "@/commands/components/PropertiesDialog";
 import { showDialog } from "@/common/dialogs/showDialog";
-import { PropertiesDialog } from "@/features/FileActions/components/PropertiesDialog";
 
 export const properties: Action = {
   key: "properties",

@@ -1,7 +1,7 @@
 import { t } from "i18next";
 import type { Action } from "@/actions/types";
+import { runOperation } from "@/commands/operations";
 import { prompt } from "@/common/dialogs/prompt";
-import { runOperation } from "@/features/FileActions/services/operations";
 import { assertUnlocked } from "@/files/marks";
 import { splitName } from "@/files/names";
 import { planRenames, renameAll } from "@/files/rename";

@@ -1,7 +1,7 @@
 import { t } from "i18next";
 import type { Action } from "@/actions/types";
 import { choose } from "@/common/dialogs/choose";
-import { startEdit } from "@/features/Images/services/edits";
+import { startEdit } from "@/tools/images/edits";
 
 const TOOL = { title: "images.flip.title", suffix: "-flipped" } as const;
 

@@ -1,5 +1,5 @@
 import type { Action } from "@/actions/types";
-import { startEdit } from "@/features/Images/services/edits";
+import { startEdit } from "@/tools/images/edits";
 
 export const greyscale: Action = {
   key: "greyscale",

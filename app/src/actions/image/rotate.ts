@@ -1,5 +1,5 @@
 import type { Action } from "@/actions/types";
-import { askForTurn, startEdit } from "@/features/Images/services/edits";
+import { askForTurn, startEdit } from "@/tools/images/edits";
 
 const TOOL = { title: "images.rotate.title", suffix: "-rotated" } as const;
 const EXIF_ORIENTATIONS = { 90: 6, 180: 3, 270: 8 };

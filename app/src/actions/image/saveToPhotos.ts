@@ -1,6 +1,6 @@
 import type { Action } from "@/actions/types";
-import { addToPhotos } from "@/features/Images/services/photoLibrary";
 import { pathsOfEntries } from "@/files/paths";
+import { addToPhotos } from "@/tools/images/photoLibrary";
 
 export const saveToPhotos: Action = {
   key: "saveToPhotos",

@@ -1,7 +1,7 @@
 import { t } from "i18next";
 import type { Action } from "@/actions/types";
+import { subjectOf } from "@/commands/operations";
 import { showToast } from "@/common/toast/toast";
-import { subjectOf } from "@/features/FileActions/services/operations";
 import { setLocked } from "@/files/marks";
 import { pathsOfEntries } from "@/files/paths";
 

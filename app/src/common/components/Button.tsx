@@ -4,8 +4,8 @@ import {
   type ButtonProps as PaperButtonProps,
 } from "react-native-paper";
 import type { IconName } from "@/common/components/Icon";
-import { TOUCH_TARGET } from "@/context/LayoutContext";
-import { useAppTheme } from "@/context/ThemeContext";
+import { TOUCH_TARGET } from "@/context/breakpoints";
+import { useAppTheme } from "@/context/useAppTheme";
 
 type ButtonProps = PaperButtonProps & {
   icon?: IconName;

@@ -1,5 +1,5 @@
 import { Icon } from "@/common/components/Icon";
-import { useAppTheme } from "@/context/ThemeContext";
+import { useAppTheme } from "@/context/useAppTheme";
 
 export const CheckMark = ({ isChecked }: { isChecked: boolean }) => {
   const { colors } = useAppTheme();

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { Text } from "react-native-paper";
 import { Hint } from "@/common/components/Hint";
 import { Icon, type IconName } from "@/common/components/Icon";
-import { useAppTheme } from "@/context/ThemeContext";
+import { useAppTheme } from "@/context/useAppTheme";
 import { makeStyles } from "@/hooks/makeStyles";
 
 interface EmptyStateProps extends PropsWithChildren {

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { Button } from "@/common/components/Button";
 import { EmptyState } from "@/common/components/EmptyState";
-import { messageOf } from "@/common/messageOf";
+import { messageOf } from "@/i18n/messageOf";
 
 interface ErrorStateProps {
   error: unknown;

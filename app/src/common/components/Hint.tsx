@@ -1,5 +1,5 @@
 import { Text, type TextProps } from "react-native-paper";
-import { useAppTheme } from "@/context/ThemeContext";
+import { useAppTheme } from "@/context/useAppTheme";
 
 type HintProps = Omit<TextProps<never>, "children"> & { children?: string };
 

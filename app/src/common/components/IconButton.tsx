@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 import { Icon, type IconName } from "@/common/components/Icon";
 import { Touchable, type TouchableProps } from "@/common/components/Touchable";
-import { TOUCH_TARGET } from "@/context/LayoutContext";
+import { TOUCH_TARGET } from "@/context/breakpoints";
 
 interface IconButtonProps extends Omit<TouchableProps, "children"> {
   icon: IconName;

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { Text } from "react-native-paper";
 import { Icon, type IconName } from "@/common/components/Icon";
 import { Touchable, type TouchableProps } from "@/common/components/Touchable";
-import { useAppTheme } from "@/context/ThemeContext";
+import { useAppTheme } from "@/context/useAppTheme";
 import { makeStyles } from "@/hooks/makeStyles";
 
 interface MenuRowProps extends Omit<TouchableProps, "children"> {

@@ -1,10 +1,10 @@
 import type { PropsWithChildren } from "react";
 import { View } from "react-native";
 import { Text } from "react-native-paper";
-import { Icon, type IconName } from "@/common/components/Icon";
 import type { AppColors } from "@/assets/themes";
-import { CARD_RADIUS } from "@/context/LayoutContext";
-import { useAppTheme } from "@/context/ThemeContext";
+import { Icon, type IconName } from "@/common/components/Icon";
+import { CARD_RADIUS } from "@/context/breakpoints";
+import { useAppTheme } from "@/context/useAppTheme";
 import { makeStyles } from "@/hooks/makeStyles";
 
 interface NoticeProps extends PropsWithChildren {

@@ -4,12 +4,12 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { SafeAreaView } from "react-native-safe-area-context";
-import { goBack } from "@/app/navigation";
 import { IconButton } from "@/common/components/IconButton";
 import { TopBar } from "@/common/components/TopBar";
-import { MAX_CONTENT_WIDTH, MAX_FORM_WIDTH } from "@/context/LayoutContext";
+import { MAX_CONTENT_WIDTH, MAX_FORM_WIDTH } from "@/context/breakpoints";
 import { makeStyles } from "@/hooks/makeStyles";
 import { useBackHandler } from "@/hooks/useBackHandler";
+import { goBack } from "@/navigation/navigate";
 
 interface ScreenProps extends PropsWithChildren {
   title: string;

@@ -2,8 +2,8 @@ import { useState } from "react";
 import { TextInput, type TextInputProps, View } from "react-native";
 import { fontFamilies } from "@/assets/fonts";
 import { Icon } from "@/common/components/Icon";
-import { TOUCH_TARGET } from "@/context/LayoutContext";
-import { useAppTheme } from "@/context/ThemeContext";
+import { TOUCH_TARGET } from "@/context/breakpoints";
+import { useAppTheme } from "@/context/useAppTheme";
 import { makeStyles } from "@/hooks/makeStyles";
 
 const useStyles = makeStyles(({ colors }) => ({

@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from "react";
 import { View } from "react-native";
 import { Text } from "react-native-paper";
-import { CARD_RADIUS } from "@/context/LayoutContext";
+import { CARD_RADIUS } from "@/context/breakpoints";
 import { makeStyles } from "@/hooks/makeStyles";
 
 interface SectionProps extends PropsWithChildren {

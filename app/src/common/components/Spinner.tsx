@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet } from "react-native";
-import { useAppTheme } from "@/context/ThemeContext";
+import { useAppTheme } from "@/context/useAppTheme";
 
 const styles = StyleSheet.create({ centred: { flexGrow: 1, padding: 24 } });
 

@@ -1,7 +1,6 @@
 import { useState } from "react";
-
-import { backToBrowser } from "@/app/navigation";
 import { Button } from "@/common/components/Button";
+import { backToBrowser } from "@/navigation/navigate";
 
 interface StartButtonProps {
   label: string;

@@ -1,5 +1,5 @@
 import { Text, type TextProps } from "react-native-paper";
-import { MAX_TITLE_SCALE } from "@/context/LayoutContext";
+import { MAX_TITLE_SCALE } from "@/context/breakpoints";
 
 /** The heading of a screen, a dialog or a sheet. */
 export const Title = (props: TextProps<never>) => (

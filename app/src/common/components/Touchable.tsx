@@ -6,7 +6,7 @@ import {
   type View,
   type ViewStyle,
 } from "react-native";
-import { TOUCH_TARGET } from "@/context/LayoutContext";
+import { TOUCH_TARGET } from "@/context/breakpoints";
 import { makeStyles } from "@/hooks/makeStyles";
 
 export interface TouchableProps extends Omit<

@@ -3,7 +3,7 @@ import { TextField } from "@/common/components/TextField";
 import { Dialog } from "@/common/dialogs/Dialog";
 import { DialogButtons } from "@/common/dialogs/DialogButtons";
 import { showDialog } from "@/common/dialogs/showDialog";
-import { messageOf } from "@/common/messageOf";
+import { messageOf } from "@/i18n/messageOf";
 
 interface Prompt {
   title: string;

@@ -1,6 +1,6 @@
 import { Dimensions, type GestureResponderEvent } from "react-native";
 import type { Point } from "@/common/sheet/sheetStore";
-import { layoutFor } from "@/context/LayoutContext";
+import { layoutFor } from "@/context/breakpoints";
 
 /** Where a button's menu opens: at the press on a wide screen, from the bottom on a phone. */
 export const anchorOf = ({

@@ -6,7 +6,7 @@ import { Button } from "@/common/components/Button";
 import { Icon } from "@/common/components/Icon";
 import { attempt, type ToastButton } from "@/common/toast/toast";
 import { useBarsHeight } from "@/common/toast/useToastClearance";
-import { useAppTheme } from "@/context/ThemeContext";
+import { useAppTheme } from "@/context/useAppTheme";
 import { makeStyles } from "@/hooks/makeStyles";
 
 type ToastProps = ToastConfigParams<{ button?: ToastButton }>;

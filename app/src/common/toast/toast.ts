@@ -1,7 +1,7 @@
 import { t } from "i18next";
 import { AccessibilityInfo } from "react-native";
 import Toast from "react-native-toast-message";
-import { messageOf } from "@/common/messageOf";
+import { messageOf } from "@/i18n/messageOf";
 
 export interface ToastButton {
   label: string;

@@ -1,11 +1,11 @@
 import { Directory, Paths } from "expo-file-system";
-import { messageOf } from "@/common/messageOf";
 import { isWithin, segmentsOf } from "@/files/paths";
 import { createDocumentTree } from "@/files/volumes/documentTree";
 import { folderGrants } from "@/files/volumes/folderGrants";
 import { createLocalTree } from "@/files/volumes/localTree";
 import { type Grants, WORKSPACE_TOKEN } from "@/files/volumes/types";
 import { createUriVolume } from "@/files/volumes/uriVolume";
+import { messageOf } from "@/i18n/messageOf";
 
 const isDocument = (uri: string) => uri.startsWith("content://");
 

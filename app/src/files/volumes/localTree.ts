@@ -1,9 +1,9 @@
 import { Directory, File, FileMode } from "expo-file-system";
 import { Platform } from "react-native";
 import BlobUtil from "react-native-blob-util";
-import { messageOf } from "@/common/messageOf";
 import type { Location } from "@/files/volumes/types";
 import type { UriTree } from "@/files/volumes/uriVolume";
+import { messageOf } from "@/i18n/messageOf";
 
 export const toSystemPath = (uri: string) =>
   decodeURIComponent(uri.replace(/^file:\/\/|\/$/g, ""));

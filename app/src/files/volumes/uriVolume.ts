@@ -1,7 +1,7 @@
 import { Directory, File, FileMode } from "expo-file-system";
-import { messageOf } from "@/common/messageOf";
 import { FileError, type FileErrorCode, isFileError } from "@/files/errors";
 import type { Item, Location, Volume } from "@/files/volumes/types";
+import { messageOf } from "@/i18n/messageOf";
 
 export type Found = Required<Item> & { uri: string };
 

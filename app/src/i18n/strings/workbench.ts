@@ -1,3 +1,4 @@
+import type { WorkbenchErrorCode } from "@right-click/workbench/errors";
 import { defineStrings } from "@/i18n/defineStrings";
 
 export const workbench = defineStrings({
@@ -32,7 +33,7 @@ export const workbench = defineStrings({
       unreadableOffice: "“{{name}}” is damaged or is not an Office file.",
       unreadablePdf: "“{{name}}” is damaged or is not a PDF.",
       wrongPassword: "That is not the password of “{{name}}”.",
-    },
+    } satisfies Record<WorkbenchErrorCode, string>,
   },
   es: {
     page: "Página {{number}}",

@@ -1,6 +1,6 @@
 import { type PropsWithChildren, useLayoutEffect } from "react";
-import { JobView } from "@/jobs/components/JobView";
 import { useJobsOnScreen } from "@/jobs/components/JobTray";
+import { JobView } from "@/jobs/components/JobView";
 import { isOpen, type Job } from "@/jobs/jobs";
 
 /** Shows a job inside a screen, and keeps it out of the tray meanwhile. */

@@ -4,7 +4,7 @@ import { ScrollView } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { create } from "zustand";
 import { useToastClearance } from "@/common/toast/useToastClearance";
-import { MAX_FORM_WIDTH } from "@/context/LayoutContext";
+import { MAX_FORM_WIDTH } from "@/context/breakpoints";
 import { makeStyles } from "@/hooks/makeStyles";
 import { JobView } from "@/jobs/components/JobView";
 import { isOpen, useJobs } from "@/jobs/jobs";

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import Animated, { css } from "react-native-reanimated";
-import { useAppTheme } from "@/context/ThemeContext";
+import { useAppTheme } from "@/context/useAppTheme";
 
 const styles = css.create({
   sweep: {

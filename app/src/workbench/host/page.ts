@@ -1,7 +1,10 @@
-import type { PageCommand, PageEvent } from "../bridge/protocol";
-import { decodeMessage, encodeMessage } from "../bridge/textCodec";
-import { startBrowserWorker } from "./startBrowserWorker";
-import type { WorkerHandle } from "./types";
+import { startBrowserWorker } from "@/workbench/host/startBrowserWorker";
+import type {
+  WorkerHandle,
+  PageCommand,
+  PageEvent,
+} from "@/workbench/host/types";
+import { decodeMessage, encodeMessage } from "@/workbench/textCodec";
 
 declare const ReactNativeWebView: { postMessage: (text: string) => void };
 

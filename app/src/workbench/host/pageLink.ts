@@ -1,6 +1,10 @@
-import type { PageCommand, PageEvent } from "../bridge/protocol";
-import { decodeMessage, encodeMessage } from "../bridge/textCodec";
-import type { StartWorker, WorkerEvents } from "./types";
+import type {
+  StartWorker,
+  WorkerEvents,
+  PageCommand,
+  PageEvent,
+} from "@/workbench/host/types";
+import { decodeMessage, encodeMessage } from "@/workbench/textCodec";
 
 type PostText = (text: string) => void;
 

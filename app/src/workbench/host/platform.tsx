@@ -1,11 +1,10 @@
+import type { ReadChunk } from "@right-click/workbench/bridge/protocol";
 import { File } from "expo-file-system";
 import { useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { WebView } from "react-native-webview";
-
-import { chunkAsset } from "./chunkAssets";
-import { createPageLink } from "./pageLink";
-import type { ReadChunk } from "./types";
+import { chunkAsset } from "@/workbench/host/chunkAssets";
+import { createPageLink } from "@/workbench/host/pageLink";
 
 /** Workers and Web Crypto need a secure origin. Nothing is fetched from it. */
 const PAGE_ORIGIN = "https://workbench.invalid/";

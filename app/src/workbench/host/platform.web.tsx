@@ -1,11 +1,10 @@
+import type { ReadChunk } from "@right-click/workbench/bridge/protocol";
+import { WorkbenchError } from "@right-click/workbench/errors";
 import pLimit from "p-limit";
 import { useEffect } from "react";
+import { chunkAsset, chunkNames } from "@/workbench/host/chunkAssets";
 
-import { WorkbenchError } from "../errors";
-import { chunkAsset, chunkNames } from "./chunkAssets";
-import type { ReadChunk } from "./types";
-
-export { startBrowserWorker as startWorker } from "./startBrowserWorker";
+export { startBrowserWorker as startWorker } from "@/workbench/host/startBrowserWorker";
 
 /** Half of a browser's connections stay free for what is needed right now. */
 const inBackground = pLimit(3);

@@ -1,4 +1,4 @@
-import type { StartWorker } from "./types";
+import type { StartWorker } from "@/workbench/host/types";
 
 /** Runs in a browser's page and in a phone's WebView alike. */
 export const startBrowserWorker: StartWorker = (code, events) => {

@@ -1,3 +1,5 @@
+import type { ReadChunk } from "@right-click/workbench/bridge/protocol";
+
 export type WorkerEvents = {
   onMessage: (message: unknown) => void;
   onCrash: () => void;
@@ -10,7 +12,17 @@ export type WorkerHandle = {
 
 export type StartWorker = (code: string, events: WorkerEvents) => WorkerHandle;
 
-/** Reads one of the files that the workbench's build makes. */
-export type ReadChunk = (name: string) => Promise<string>;
-
 export type Host = { startWorker: StartWorker; readChunk: ReadChunk };
+
+/** What a phone's app tells its WebView. */
+export type PageCommand = { id: number } & (
+  | { type: "start"; code: string }
+  | { type: "message"; message: unknown }
+  | { type: "stop" }
+);
+
+/** What the WebView tells the app. */
+export type PageEvent =
+  | { type: "ready" }
+  | { type: "message"; id: number; message: unknown }
+  | { type: "crash"; id: number };

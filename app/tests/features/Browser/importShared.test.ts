@@ -19,7 +19,7 @@ const mockResolve = jest.fn(async () => {
   }));
 });
 
-jest.mock("@/app/navigation");
+jest.mock("@/navigation/navigate");
 jest.mock("expo-sharing", () => ({
   getSharedPayloads: () => mockShared,
   getResolvedSharedPayloadsAsync: () => mockResolve(),

@@ -1,12 +1,12 @@
 import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { navigate } from "@/app/navigation";
 import { Button } from "@/common/components/Button";
 import { Row } from "@/common/components/Row";
 import { formatSize } from "@/common/format";
 import { attempt } from "@/common/toast/toast";
 import { measureFootprint } from "@/features/AppCleanup/services/footprint";
 import { uninstall } from "@/features/AppCleanup/services/uninstall";
+import { navigate } from "@/navigation/navigate";
 import type { LinkedApp } from "@/storage/linkedApps";
 
 export const LinkedAppRow = ({ app }: { app: LinkedApp }) => {

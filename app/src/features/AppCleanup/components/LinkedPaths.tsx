@@ -5,9 +5,9 @@ import { IconButton } from "@/common/components/IconButton";
 import { Row } from "@/common/components/Row";
 import { Section } from "@/common/components/Section";
 import { attempt } from "@/common/toast/toast";
-import { pickFiles, pickFolder } from "@/features/FilePicker/services/pick";
 import { isInTrash, pathsOfEntries, WORKSPACE } from "@/files/paths";
 import { displayPath } from "@/files/sources";
+import { pickFiles, pickFolder } from "@/picking/pick";
 
 interface LinkedPathsProps {
   paths: string[];

@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-import { navigate } from "@/app/navigation";
 import { Button } from "@/common/components/Button";
 import { EmptyState } from "@/common/components/EmptyState";
 import { Notice } from "@/common/components/Notice";
@@ -7,6 +6,7 @@ import { Screen } from "@/common/components/Screen";
 import { Section } from "@/common/components/Section";
 import { LinkedAppRow } from "@/features/AppCleanup/components/LinkedAppRow";
 import { canUninstallApps } from "@/features/AppCleanup/services/uninstall";
+import { navigate } from "@/navigation/navigate";
 import { linkedApps } from "@/storage/linkedApps";
 
 export const AppCleanupScreen = () => {

@@ -3,15 +3,15 @@ import { t } from "i18next";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
-import type { ScreenProps } from "@/app/navigation";
 import { Button } from "@/common/components/Button";
 import { FormField } from "@/common/components/FormField";
 import { Notice } from "@/common/components/Notice";
 import { Screen } from "@/common/components/Screen";
+import { useDiscardGuard } from "@/common/dialogs/useDiscardGuard";
 import { attempt } from "@/common/toast/toast";
 import { LinkedPaths } from "@/features/AppCleanup/components/LinkedPaths";
 import { canUninstallApps } from "@/features/AppCleanup/services/uninstall";
-import { useDiscardGuard } from "@/hooks/useDiscardGuard";
+import type { ScreenProps } from "@/navigation/screenParams";
 import { linkedApps } from "@/storage/linkedApps";
 
 const formSchema = z.object({
@@ -32,7 +32,7 @@ const BLANK: z.input<typeof formSchema> = {
   packageName: "",
 };
 
-export const LinkedAppScreen = ({ route }: ScreenProps<{ id?: string }>) => {
+export const LinkedAppScreen = ({ route }: ScreenProps<"LinkedApp">) => {
   const { id } = route.params;
   const { t } = useTranslation();
   const { control, handleSubmit, formState } = useForm({

@@ -3,14 +3,14 @@ import { t } from "i18next";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
-import { describeSelection } from "@/actions/describeSelection";
-import type { Selection } from "@/actions/types";
-import { backToBrowser, type ScreenProps } from "@/app/navigation";
 import { Button } from "@/common/components/Button";
 import { FormField } from "@/common/components/FormField";
 import { Notice } from "@/common/components/Notice";
 import { Screen } from "@/common/components/Screen";
-import { compressItems } from "@/features/Archive/services/compressItems";
+import { describeSelection } from "@/common/format";
+import { backToBrowser } from "@/navigation/navigate";
+import type { ScreenProps } from "@/navigation/screenParams";
+import { compressItems } from "@/tools/archive/compressItems";
 
 const MIN_PASSWORD_LENGTH = 8;
 
@@ -31,7 +31,7 @@ const passwordSchema = z
     error: () => t("archive.passwordsDiffer"),
   });
 
-export const EncryptedZipScreen = ({ route }: ScreenProps<Selection>) => {
+export const EncryptedZipScreen = ({ route }: ScreenProps<"EncryptedZip">) => {
   const { t } = useTranslation();
   const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(passwordSchema),

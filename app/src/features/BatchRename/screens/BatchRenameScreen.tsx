@@ -3,13 +3,12 @@ import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Text } from "react-native-paper";
-import { describeSelection } from "@/actions/describeSelection";
-import type { Selection } from "@/actions/types";
-import { backToBrowser, type ScreenProps } from "@/app/navigation";
+import { runOperation } from "@/commands/operations";
 import { Button } from "@/common/components/Button";
 import { ErrorState } from "@/common/components/ErrorState";
 import { Screen } from "@/common/components/Screen";
 import { Spinner } from "@/common/components/Spinner";
+import { describeSelection } from "@/common/format";
 import { ModeFields } from "@/features/BatchRename/components/ModeFields";
 import { ModePicker } from "@/features/BatchRename/components/ModePicker";
 import { PreviewLine } from "@/features/BatchRename/components/PreviewLine";
@@ -22,11 +21,12 @@ import {
   type RenameMode,
 } from "@/features/BatchRename/services/renameModes";
 import { useBatchRenameStyles } from "@/features/BatchRename/styles/useBatchRenameStyles";
-import { runOperation } from "@/features/FileActions/services/operations";
 import { pathsOfEntries } from "@/files/paths";
 import { renameAll } from "@/files/rename";
+import { backToBrowser } from "@/navigation/navigate";
+import type { ScreenProps } from "@/navigation/screenParams";
 
-export const BatchRenameScreen = ({ route }: ScreenProps<Selection>) => {
+export const BatchRenameScreen = ({ route }: ScreenProps<"BatchRename">) => {
   const { t } = useTranslation();
   const styles = useBatchRenameStyles();
   const { entries } = route.params;

@@ -4,14 +4,14 @@ import { IconButton } from "@/common/components/IconButton";
 import { MenuRow } from "@/common/components/MenuRow";
 import { anchorOf } from "@/common/sheet/anchorOf";
 import { closeSheetAnd, openSheet } from "@/common/sheet/sheetStore";
-import { useAppTheme } from "@/context/ThemeContext";
-import { defaultLabel } from "@/features/ActionMenu/services/menu";
+import { useAppTheme } from "@/context/useAppTheme";
 import {
   background,
   findAction,
   runByKey,
 } from "@/features/Browser/services/selections";
 import { useBrowserStyles } from "@/features/Browser/styles/useBrowserStyles";
+import { defaultLabel } from "@/menu/menu";
 
 const ADDING_KEYS = [
   "newFolder",

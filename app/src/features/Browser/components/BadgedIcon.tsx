@@ -1,9 +1,9 @@
 import { View } from "react-native";
-import { EntryIcon } from "@/common/components/EntryIcon";
 import { Icon, type IconName } from "@/common/components/Icon";
 import { useEntryStyles } from "@/features/Browser/styles/useEntryStyles";
 import { useClipboard } from "@/files/clipboard";
 import type { FileEntry } from "@/files/types";
+import { EntryIcon } from "@/viewing/EntryIcon";
 
 /** An entry's icon, faded while it is hidden or cut, with a badge for each of cut, hidden and locked. */
 export const BadgedIcon = ({

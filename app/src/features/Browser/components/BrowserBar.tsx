@@ -5,15 +5,9 @@ import { SearchField } from "@/common/components/SearchField";
 import { TopBar } from "@/common/components/TopBar";
 import { anchorOf } from "@/common/sheet/anchorOf";
 import { openSheet } from "@/common/sheet/sheetStore";
-import { useLayout } from "@/context/LayoutContext";
+import { useLayout } from "@/context/breakpoints";
 import { Places } from "@/features/Browser/components/Places";
 import type { Listing } from "@/features/Browser/hooks/useListing";
-import {
-  select,
-  setQuery,
-  stopSelecting,
-  useBrowser,
-} from "@/features/Browser/services/browserStore";
 import {
   background,
   browserMenu,
@@ -21,6 +15,12 @@ import {
 } from "@/features/Browser/services/selections";
 import { useBrowserStyles } from "@/features/Browser/styles/useBrowserStyles";
 import { pathsOfEntries } from "@/files/paths";
+import {
+  select,
+  setQuery,
+  stopSelecting,
+  useBrowser,
+} from "@/navigation/browserStore";
 
 interface BrowserBarProps extends Pick<Listing, "folder" | "shown"> {
   isGranted: boolean;

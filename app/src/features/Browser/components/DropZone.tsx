@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { EmptyState } from "@/common/components/EmptyState";
+import { useIsInFront } from "@/common/useIsInFront";
 import { useIncomingFiles } from "@/features/Browser/hooks/useIncomingFiles";
 import { folderTitle } from "@/features/Browser/services/selections";
 import { useBrowserStyles } from "@/features/Browser/styles/useBrowserStyles";
-import { useIsInFront } from "@/hooks/useIsInFront";
 
 /** Takes in files from other apps, and shows where a drag would put them. */
 export const DropZone = ({

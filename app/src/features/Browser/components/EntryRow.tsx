@@ -5,7 +5,7 @@ import { CheckMark } from "@/common/components/CheckMark";
 import { IconButton } from "@/common/components/IconButton";
 import { Touchable } from "@/common/components/Touchable";
 import { detailsOf } from "@/common/format";
-import { useLayout } from "@/context/LayoutContext";
+import { useLayout } from "@/context/breakpoints";
 import { BadgedIcon } from "@/features/Browser/components/BadgedIcon";
 import { type EntryProps, useEntry } from "@/features/Browser/hooks/useEntry";
 import { useEntryStyles } from "@/features/Browser/styles/useEntryStyles";

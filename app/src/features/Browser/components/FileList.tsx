@@ -9,7 +9,7 @@ import {
 import { useWindowDimensions, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import type { Point } from "@/common/sheet/sheetStore";
-import { useLayout } from "@/context/LayoutContext";
+import { useLayout } from "@/context/breakpoints";
 import { EntryRow } from "@/features/Browser/components/EntryRow";
 import { EntryTile } from "@/features/Browser/components/EntryTile";
 import { ListControls } from "@/features/Browser/components/ListControls";

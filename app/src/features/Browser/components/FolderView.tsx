@@ -6,10 +6,10 @@ import { Spinner } from "@/common/components/Spinner";
 import { AddButton } from "@/features/Browser/components/AddButton";
 import { EmptyFolder } from "@/features/Browser/components/EmptyFolder";
 import { FileList } from "@/features/Browser/components/FileList";
+import { TextMatches } from "@/features/Browser/components/TextMatches";
 import type { Listing } from "@/features/Browser/hooks/useListing";
-import { useBrowser } from "@/features/Browser/services/browserStore";
 import { useBrowserStyles } from "@/features/Browser/styles/useBrowserStyles";
-import { TextMatches } from "@/features/KeptText/components/TextMatches";
+import { useBrowser } from "@/navigation/browserStore";
 
 const Nothing = ({
   isLoading,

@@ -1,5 +1,6 @@
 import { useEffect } from "react";
 import { openSheet, rehearseSheet } from "@/common/sheet/sheetStore";
+import { useIsInFront } from "@/common/useIsInFront";
 import {
   type Grid,
   useBrowserShortcuts,
@@ -9,7 +10,6 @@ import {
   browserMenu,
   selectionAt,
 } from "@/features/Browser/services/selections";
-import { useIsInFront } from "@/hooks/useIsInFront";
 import { settings } from "@/storage/settings";
 
 /** After this, the rows are drawn and the app is idle. */

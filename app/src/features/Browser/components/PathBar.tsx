@@ -10,10 +10,10 @@ import { openSheet } from "@/common/sheet/sheetStore";
 import { attempt } from "@/common/toast/toast";
 import { ViewOptions } from "@/features/Browser/components/ViewOptions";
 import type { Listing } from "@/features/Browser/hooks/useListing";
-import { goUp, openFolder } from "@/features/Browser/services/browserStore";
 import { folderTitle } from "@/features/Browser/services/selections";
 import { useBrowserStyles } from "@/features/Browser/styles/useBrowserStyles";
 import { ancestorsOf, isRoot } from "@/files/paths";
+import { goUp, openFolder } from "@/navigation/browserStore";
 import { changeSettings, settings } from "@/storage/settings";
 
 /** The breadcrumb, and how the folder is shown. */

@@ -1,15 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { Text } from "react-native-paper";
-import { navigate } from "@/app/navigation";
 import type { IconName } from "@/common/components/Icon";
 import { IconButton } from "@/common/components/IconButton";
 import { MenuRow } from "@/common/components/MenuRow";
 import { closeSheetAnd } from "@/common/sheet/sheetStore";
-import {
-  openFolder,
-  useBrowser,
-} from "@/features/Browser/services/browserStore";
 import { forgetSource } from "@/features/Browser/services/forgetSource";
 import { useBrowserStyles } from "@/features/Browser/styles/useBrowserStyles";
 import { rootOf } from "@/files/paths";
@@ -20,6 +15,8 @@ import {
   sourceName,
   useSources,
 } from "@/files/sources";
+import { openFolder, useBrowser } from "@/navigation/browserStore";
+import { navigate } from "@/navigation/navigate";
 
 const sourceIcons: Record<Source["kind"], IconName> = {
   workspace: "home-outline",

@@ -1,5 +1,5 @@
 import { RefreshControl, type RefreshControlProps } from "react-native";
-import { useAppTheme } from "@/context/ThemeContext";
+import { useAppTheme } from "@/context/useAppTheme";
 
 /** A list's `refreshControl`. The list gives it a style, and itself as its child. */
 export const PullToRefresh = (

@@ -2,7 +2,7 @@ import clamp from "lodash/clamp";
 import { useRef, useState } from "react";
 import { type GestureResponderEvent, View } from "react-native";
 import { Icon } from "@/common/components/Icon";
-import { useAppTheme } from "@/context/ThemeContext";
+import { useAppTheme } from "@/context/useAppTheme";
 import { makeStyles } from "@/hooks/makeStyles";
 import type * as Native from "./PullToRefresh";
 

@@ -5,9 +5,7 @@ import { Icon, type IconName } from "@/common/components/Icon";
 import { Touchable, type TouchableProps } from "@/common/components/Touchable";
 import { anchorOf } from "@/common/sheet/anchorOf";
 import { openSheet } from "@/common/sheet/sheetStore";
-import { MAX_TITLE_SCALE } from "@/context/LayoutContext";
-import { defaultLabel } from "@/features/ActionMenu/services/menu";
-import { useBrowser } from "@/features/Browser/services/browserStore";
+import { MAX_TITLE_SCALE } from "@/context/breakpoints";
 import {
   browserMenu,
   findAction,
@@ -16,6 +14,8 @@ import {
 } from "@/features/Browser/services/selections";
 import { useBrowserStyles } from "@/features/Browser/styles/useBrowserStyles";
 import type { FileEntry } from "@/files/types";
+import { defaultLabel } from "@/menu/menu";
+import { useBrowser } from "@/navigation/browserStore";
 
 const QUICK_KEYS = ["cut", "copy", "moveTo", "delete"];
 

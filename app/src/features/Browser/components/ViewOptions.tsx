@@ -5,8 +5,8 @@ import { Choices } from "@/common/components/Choices";
 import { Row } from "@/common/components/Row";
 import { SwitchRow } from "@/common/components/SwitchRow";
 import { closeSheetAnd } from "@/common/sheet/sheetStore";
+import { useSetting } from "@/common/useSetting";
 import { useBrowserStyles } from "@/features/Browser/styles/useBrowserStyles";
-import { useSetting } from "@/hooks/useSetting";
 
 const SORT_KEYS = ["name", "modified", "size", "kind"] as const;
 

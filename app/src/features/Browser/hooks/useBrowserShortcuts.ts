@@ -1,13 +1,5 @@
 import clamp from "lodash/clamp";
 import {
-  goUp,
-  select,
-  setCursor,
-  setQuery,
-  toggleSelected,
-  useBrowser,
-} from "@/features/Browser/services/browserStore";
-import {
   background,
   runByKey,
   selectionAt,
@@ -16,6 +8,14 @@ import { useClipboard } from "@/files/clipboard";
 import { pathsOfEntries } from "@/files/paths";
 import type { FileEntry } from "@/files/types";
 import { useShortcuts } from "@/hooks/useShortcuts";
+import {
+  goUp,
+  select,
+  setCursor,
+  setQuery,
+  toggleSelected,
+  useBrowser,
+} from "@/navigation/browserStore";
 
 export interface Grid {
   shown: FileEntry[];

@@ -3,14 +3,11 @@ import { useTranslation } from "react-i18next";
 import type { GestureResponderEvent, View } from "react-native";
 import { describeEntry } from "@/common/format";
 import { useDetails } from "@/features/Browser/hooks/useDetails";
-import {
-  setCursor,
-  useBrowser,
-} from "@/features/Browser/services/browserStore";
 import { useEntryStyles } from "@/features/Browser/styles/useEntryStyles";
 import { parentOf } from "@/files/paths";
 import { displayPath } from "@/files/sources";
 import type { FileEntry } from "@/files/types";
+import { setCursor, useBrowser } from "@/navigation/browserStore";
 
 export interface EntryProps {
   entry: FileEntry;

@@ -1,21 +1,21 @@
 import { type RefObject, useMemo } from "react";
-import { navigate } from "@/app/navigation";
 import { anchorOf } from "@/common/sheet/anchorOf";
 import { openSheet, useSheet } from "@/common/sheet/sheetStore";
 import type { EntryProps } from "@/features/Browser/hooks/useEntry";
-import {
-  openFolder,
-  select,
-  setCursor,
-  toggleSelected,
-  useBrowser,
-} from "@/features/Browser/services/browserStore";
 import {
   browserMenu,
   selectionAt,
 } from "@/features/Browser/services/selections";
 import { pathsOfEntries } from "@/files/paths";
 import type { FileEntry } from "@/files/types";
+import {
+  openFolder,
+  select,
+  setCursor,
+  toggleSelected,
+  useBrowser,
+} from "@/navigation/browserStore";
+import { navigate } from "@/navigation/navigate";
 
 /** On web, a press is a mouse or a keyboard event. */
 type WebPress = Partial<

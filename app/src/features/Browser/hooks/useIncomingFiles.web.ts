@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
-import { useBrowser } from "@/features/Browser/services/browserStore";
 import { importTransfer } from "@/features/Browser/services/importTransfer";
+import { useBrowser } from "@/navigation/browserStore";
 import type * as Native from "./useIncomingFiles";
 
 export const useIncomingFiles: typeof Native.useIncomingFiles = (canDrop) => {

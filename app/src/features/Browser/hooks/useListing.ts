@@ -1,10 +1,13 @@
+import {
+  foldForSearch,
+  matcherFor,
+} from "@right-click/common/search/searchText";
 import { useDeferredValue, useMemo } from "react";
-import { foldForSearch, matcherFor } from "@/common/searchText";
 import { useDescendants } from "@/features/Browser/hooks/useDescendants";
-import { useBrowser } from "@/features/Browser/services/browserStore";
 import { sortEntries } from "@/features/Browser/services/sortEntries";
 import { useMarks, withMarks } from "@/files/marks";
 import { useFolder } from "@/files/useFolder";
+import { useBrowser } from "@/navigation/browserStore";
 import { settings } from "@/storage/settings";
 
 /** What the Browser shows: the open folder in order, or a search's matches, nearest first. */

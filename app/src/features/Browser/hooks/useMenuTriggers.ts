@@ -1,9 +1,9 @@
 import { type MouseEvent, useMemo } from "react";
 import { Gesture, PointerType } from "react-native-gesture-handler";
-import type { Selection } from "@/actions/types";
 import { openSheet, type Point } from "@/common/sheet/sheetStore";
 import { createMenuHold } from "@/features/Browser/services/menuHold";
 import { browserMenu } from "@/features/Browser/services/selections";
+import type { Selection } from "@/files/selection";
 import { settings } from "@/storage/settings";
 
 interface Touch extends Point {

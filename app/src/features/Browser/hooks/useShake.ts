@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from "react";
-import { watchMotion } from "@/features/Browser/services/motion";
 import { createShakeDetector } from "@/features/Browser/services/shakeDetector";
+import { watchMotion } from "@/hooks/motion";
 
 export const useShake = (isActive: boolean, onShake: () => void) => {
   const answer = useEffectEvent(onShake);

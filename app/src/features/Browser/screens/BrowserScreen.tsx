@@ -1,7 +1,8 @@
 import { useIsFocused } from "@react-navigation/native";
 import { View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
-import { useLayout } from "@/context/LayoutContext";
+import { PasteBar } from "@/commands/components/PasteBar";
+import { useLayout } from "@/context/breakpoints";
 import { BrowserBar } from "@/features/Browser/components/BrowserBar";
 import { DropZone } from "@/features/Browser/components/DropZone";
 import { FolderView } from "@/features/Browser/components/FolderView";
@@ -11,16 +12,11 @@ import { SelectionBar } from "@/features/Browser/components/SelectionBar";
 import { Sidebar } from "@/features/Browser/components/Sidebar";
 import { UnreadableDataNotice } from "@/features/Browser/components/UnreadableDataNotice";
 import { useListing } from "@/features/Browser/hooks/useListing";
-import {
-  canStepBack,
-  stepBack,
-  useBrowser,
-} from "@/features/Browser/services/browserStore";
 import { useBrowserStyles } from "@/features/Browser/styles/useBrowserStyles";
-import { PasteBar } from "@/features/FileActions/components/PasteBar";
 import { useSource } from "@/files/sources";
 import { useBackHandler } from "@/hooks/useBackHandler";
 import { useOnForeground } from "@/hooks/useOnForeground";
+import { canStepBack, stepBack, useBrowser } from "@/navigation/browserStore";
 
 export const BrowserScreen = () => {
   const styles = useBrowserStyles();

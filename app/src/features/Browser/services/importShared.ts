@@ -4,10 +4,10 @@ import {
   getSharedPayloads,
 } from "expo-sharing";
 import { t } from "i18next";
-import { showFolder } from "@/features/Browser/services/browserStore";
-import { startImport } from "@/features/Browser/services/importing";
+import { startImport } from "@/commands/importing";
 import { discardPicked, importFiles } from "@/files/importFiles";
 import { nameOf, WORKSPACE } from "@/files/paths";
+import { showFolder } from "@/navigation/browserStore";
 
 /** Shares that a job has taken. One that fails stays on offer for Retry, since clearing it deletes its files. */
 const taken = new Set<string>();

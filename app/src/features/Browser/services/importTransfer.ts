@@ -1,4 +1,4 @@
-import { importInto, startImport } from "@/features/Browser/services/importing";
+import { importInto, startImport } from "@/commands/importing";
 import { type FolderWriter, saveFolder } from "@/files/output";
 import type { Task } from "@/files/types";
 import { platformFiles } from "@/files/volumes/platformFiles";

@@ -1,28 +1,18 @@
 import { listActions } from "@/actions/listActions";
 import { runAction } from "@/actions/runAction";
-import type { Selection } from "@/actions/types";
 import type { Point } from "@/common/sheet/sheetStore";
-import { fits } from "@/features/ActionMenu/services/menu";
-import { menuSheet } from "@/features/ActionMenu/services/menuSheet";
-import {
-  select,
-  stopSelecting,
-  useBrowser,
-} from "@/features/Browser/services/browserStore";
 import { marksOf } from "@/files/marks";
 import { isHiddenName } from "@/files/names";
-import { nameOf, parentOf, pathsOfEntries } from "@/files/paths";
+import { nameOf, pathsOfEntries } from "@/files/paths";
+import { selectionOf, type Selection } from "@/files/selection";
 import { displayPath } from "@/files/sources";
 import type { FileEntry } from "@/files/types";
+import { fits } from "@/menu/menu";
+import { menuSheet } from "@/menu/menuSheet";
+import { select, stopSelecting, useBrowser } from "@/navigation/browserStore";
 
 /** A source's root goes by the source's name. */
 export const folderTitle = (folder: string) => nameOf(displayPath(folder));
-
-export const selectionOf = (entries: FileEntry[]): Selection => ({
-  entries,
-  folder: parentOf(entries[0].path),
-  isBackground: false,
-});
 
 /** The open folder itself, which is what empty space stands for. */
 export const background = (): Selection => {

@@ -1,4 +1,4 @@
-import { CARD_RADIUS, MAX_CONTENT_WIDTH } from "@/context/LayoutContext";
+import { CARD_RADIUS, MAX_CONTENT_WIDTH } from "@/context/breakpoints";
 import { makeStyles } from "@/hooks/makeStyles";
 
 export const useBrowserStyles = makeStyles(({ colors, layout }) => ({

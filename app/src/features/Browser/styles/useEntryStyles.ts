@@ -1,4 +1,4 @@
-import { CARD_RADIUS, TOUCH_TARGET } from "@/context/LayoutContext";
+import { CARD_RADIUS, TOUCH_TARGET } from "@/context/breakpoints";
 import { makeStyles } from "@/hooks/makeStyles";
 
 export const useEntryStyles = makeStyles(({ colors, layout }) => {

@@ -1,10 +1,11 @@
-import type { Selection } from "@/actions/types";
-import type { IconName } from "@/common/components/Icon";
-import { OcrTab } from "@/features/Ocr/screens/OcrTab";
-import { MergeTab } from "@/features/Pdf/components/MergeTab";
-import { OfficeTab } from "@/features/Pdf/components/OfficeTab";
-import type { TextKey } from "@/i18n/i18n";
 import type { ComponentType } from "react";
+import type { IconName } from "@/common/components/Icon";
+import { MergeTab } from "@/features/ConvertToolkit/components/MergeTab";
+import { OcrTab } from "@/features/ConvertToolkit/components/OcrTab";
+import { OfficeTab } from "@/features/ConvertToolkit/components/OfficeTab";
+import type { Selection } from "@/files/selection";
+import type { TextKey } from "@/i18n/i18n";
+import type { ToolkitTab } from "@/navigation/screenParams";
 
 interface Tab {
   label: TextKey;
@@ -13,7 +14,7 @@ interface Tab {
   Content: ComponentType<Selection>;
 }
 
-export const tabs = {
+export const tabs: Record<ToolkitTab, Tab> = {
   ocr: { label: "toolkit.ocr", icon: "text-recognition", Content: OcrTab },
   merge: {
     label: "toolkit.merge",
@@ -25,6 +26,4 @@ export const tabs = {
     icon: "file-word-outline",
     Content: OfficeTab,
   },
-} satisfies Record<string, Tab>;
-
-export type TabName = keyof typeof tabs;
+};

@@ -1,18 +1,14 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import type { Selection } from "@/actions/types";
-import type { ScreenProps } from "@/app/navigation";
 import { Screen } from "@/common/components/Screen";
 import { Tabs } from "@/common/components/Tabs";
-import { useLayout } from "@/context/LayoutContext";
-import { type TabName, tabs } from "@/features/ConvertToolkit/components/tabs";
-import type { OcrOptions } from "@/features/Ocr/screens/OcrTab";
+import { useLayout } from "@/context/breakpoints";
+import { tabs } from "@/features/ConvertToolkit/components/tabs";
 import { makeStyles } from "@/hooks/makeStyles";
+import type { ScreenProps, ToolkitTab } from "@/navigation/screenParams";
 
-type Params = Selection & OcrOptions & { tab: TabName };
-
-const TAB_NAMES = Object.keys(tabs) as TabName[];
+const TAB_NAMES = Object.keys(tabs) as ToolkitTab[];
 
 const useStyles = makeStyles(() => ({
   inTopBar: { marginEnd: 8 },
@@ -20,7 +16,9 @@ const useStyles = makeStyles(() => ({
   hidden: { display: "none" },
 }));
 
-export const ConvertToolkitScreen = ({ route }: ScreenProps<Params>) => {
+export const ConvertToolkitScreen = ({
+  route,
+}: ScreenProps<"ConvertToolkit">) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isWide } = useLayout();

@@ -3,12 +3,9 @@ import { IconButton } from "@/common/components/IconButton";
 import { Row } from "@/common/components/Row";
 import { Section } from "@/common/components/Section";
 import { attempt, showUndoToast } from "@/common/toast/toast";
-import {
-  favouriteIcons,
-  openFavourite,
-} from "@/features/Favourites/services/favouriteItems";
 import { displayPath } from "@/files/sources";
 import { type Favourite, favourites } from "@/storage/favourites";
+import { favouriteIcons, openFavourite } from "@/tools/favouriteItems";
 
 interface FavouriteListProps {
   kind: Favourite["kind"];

@@ -6,10 +6,10 @@ import { z } from "zod";
 import { Button } from "@/common/components/Button";
 import { FormField } from "@/common/components/FormField";
 import { Screen } from "@/common/components/Screen";
+import { useDiscardGuard } from "@/common/dialogs/useDiscardGuard";
 import { attempt } from "@/common/toast/toast";
-import { isAppLink } from "@/features/Favourites/services/favouriteItems";
-import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { favourites } from "@/storage/favourites";
+import { isAppLink } from "@/tools/favouriteItems";
 
 const appSchema = z.object({
   label: z

@@ -1,16 +1,13 @@
 import { useTranslation } from "react-i18next";
-import { navigate } from "@/app/navigation";
 import { Button } from "@/common/components/Button";
 import { EmptyState } from "@/common/components/EmptyState";
 import { Screen } from "@/common/components/Screen";
 import { attempt } from "@/common/toast/toast";
 import { FavouriteList } from "@/features/Favourites/components/FavouriteList";
-import {
-  addFavouriteFolders,
-  isShown,
-} from "@/features/Favourites/services/favouriteItems";
-import { pickFolder } from "@/features/FilePicker/services/pick";
+import { navigate } from "@/navigation/navigate";
+import { pickFolder } from "@/picking/pick";
 import { favourites } from "@/storage/favourites";
+import { addFavouriteFolders, isShown } from "@/tools/favouriteItems";
 
 const addFolder = async () => {
   const folder = await pickFolder();

@@ -1,21 +1,21 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Text } from "react-native-paper";
-import { describeSelection } from "@/actions/describeSelection";
-import type { Selection } from "@/actions/types";
-import { backToBrowser, type ScreenProps } from "@/app/navigation";
 import { Icon } from "@/common/components/Icon";
 import { Screen } from "@/common/components/Screen";
 import { Touchable } from "@/common/components/Touchable";
+import { describeSelection } from "@/common/format";
 import { attempt } from "@/common/toast/toast";
-import { CARD_RADIUS } from "@/context/LayoutContext";
+import { CARD_RADIUS } from "@/context/breakpoints";
+import { setFolderIcon } from "@/files/marks";
+import { makeStyles } from "@/hooks/makeStyles";
+import { backToBrowser } from "@/navigation/navigate";
+import type { ScreenProps } from "@/navigation/screenParams";
 import {
   type FolderIconId,
   folderIconOf,
   folderIcons,
-} from "@/features/FolderIcon/services/folderIcons";
-import { setFolderIcon } from "@/files/marks";
-import { makeStyles } from "@/hooks/makeStyles";
+} from "@/viewing/folderIcons";
 
 const ICON_IDS = Object.keys(folderIcons) as FolderIconId[];
 
@@ -31,7 +31,7 @@ const useStyles = makeStyles(({ colors }) => ({
   icon: { color: colors.tertiary },
 }));
 
-export const FolderIconScreen = ({ route }: ScreenProps<Selection>) => {
+export const FolderIconScreen = ({ route }: ScreenProps<"FolderIcon">) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const { entries } = route.params;

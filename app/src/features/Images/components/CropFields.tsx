@@ -1,3 +1,4 @@
+import type { Rect } from "@right-click/workbench/image/geometry";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { NumberField } from "@/features/Images/components/NumberField";
@@ -7,7 +8,6 @@ import {
   resizeBox,
 } from "@/features/Images/services/cropBox";
 import { useImageToolStyles } from "@/features/Images/styles/useImageToolStyles";
-import type { Rect } from "@/workbench/image/geometry";
 
 interface CropFieldsProps {
   box: Rect;

@@ -1,15 +1,15 @@
+import type { Point, Rect } from "@right-click/workbench/image/geometry";
 import { type PropsWithChildren, useRef } from "react";
 import { StyleSheet, View, type ViewStyle } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Svg, { Path } from "react-native-svg";
-import { TOUCH_TARGET } from "@/context/LayoutContext";
+import { TOUCH_TARGET } from "@/context/breakpoints";
 import {
   type Corner,
   type CropLimits,
   moveBox,
   resizeBox,
 } from "@/features/Images/services/cropBox";
-import type { Point, Rect } from "@/workbench/image/geometry";
 
 interface CropFrameProps {
   box: Rect;

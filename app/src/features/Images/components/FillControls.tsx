@@ -1,15 +1,15 @@
+import type { Fill } from "@right-click/workbench/tasks/fillBackground";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Choices } from "@/common/components/Choices";
 import { Row } from "@/common/components/Row";
 import { Section } from "@/common/components/Section";
-import { kindOf } from "@/common/fileKinds";
 import { attempt } from "@/common/toast/toast";
-import { pickFiles } from "@/features/FilePicker/services/pick";
 import { ColourField } from "@/features/Images/components/ColourField";
 import { SliderField } from "@/features/Images/components/SliderField";
+import { kindOf } from "@/files/fileKinds";
 import { nameOf } from "@/files/paths";
-import type { Fill } from "@/workbench/tasks/fillBackground";
+import { pickFiles } from "@/picking/pick";
 
 type FillType = Fill<string>["type"];
 

@@ -1,9 +1,9 @@
+import { gradientLine, type Size } from "@right-click/workbench/image/geometry";
+import type { Fill } from "@right-click/workbench/tasks/fillBackground";
 import { useId } from "react";
 import { Image, StyleSheet, View } from "react-native";
 import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
-import { gradientLine, type Size } from "@/workbench/image/geometry";
-import type { Fill } from "@/workbench/tasks/fillBackground";
-import { useImagePreview } from "@/workbench/useImagePreview";
+import { useImagePreview } from "@/viewing/useImagePreview";
 
 const ImageFill = ({ path }: { path: string }) => {
   const { data } = useImagePreview(path);

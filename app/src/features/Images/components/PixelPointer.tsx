@@ -1,7 +1,7 @@
+import type { Point, Rect } from "@right-click/workbench/image/geometry";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { pixelAt } from "@/features/Images/services/zoomRegion";
-import type { Point, Rect } from "@/workbench/image/geometry";
 
 interface PixelPointerProps {
   point: Point;

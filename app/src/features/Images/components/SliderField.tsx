@@ -1,7 +1,7 @@
 import Slider from "@react-native-community/slider";
 import { StyleSheet, View } from "react-native";
-import { TOUCH_TARGET } from "@/context/LayoutContext";
-import { useAppTheme } from "@/context/ThemeContext";
+import { TOUCH_TARGET } from "@/context/breakpoints";
+import { useAppTheme } from "@/context/useAppTheme";
 import {
   NumberField,
   type NumberFieldProps,

@@ -1,3 +1,4 @@
+import { bytesSource } from "@right-click/workbench/bytes";
 import { t } from "i18next";
 import { useEffect, useState } from "react";
 import { nameOf } from "@/files/paths";
@@ -5,7 +6,6 @@ import type { Task } from "@/files/types";
 import { dismissJob } from "@/jobs/jobs";
 import { useJobRunner } from "@/jobs/useJobRunner";
 import { remoteTools } from "@/remote/remoteTools";
-import { bytesSource } from "@/workbench/bytes";
 import { runTask } from "@/workbench/runTask";
 
 export type Cutout = Awaited<ReturnType<typeof cutOut>>;

@@ -1,22 +1,22 @@
+import type { Fill } from "@right-click/workbench/tasks/fillBackground";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import type { Selection } from "@/actions/types";
-import { goBack, type ScreenProps } from "@/app/navigation";
+import { StartButton } from "@/common/components/StartButton";
 import { FillControls } from "@/features/Images/components/FillControls";
 import { FillPreview } from "@/features/Images/components/FillPreview";
 import { ImageScreen } from "@/features/Images/components/ImageScreen";
 import { PictureAndControls } from "@/features/Images/components/PictureAndControls";
 import { type Cutout, useCutout } from "@/features/Images/hooks/useCutout";
-import { ServerRemedy } from "@/features/Server/components/ServerProblem";
 import type { FileEntry } from "@/files/types";
 import { JobCard } from "@/jobs/components/JobCard";
-import { ImageStage } from "@/workbench/components/ImageStage";
-import { ImageView } from "@/workbench/components/ImageView";
-import { StartButton } from "@/common/components/StartButton";
+import { goBack } from "@/navigation/navigate";
+import type { ScreenProps } from "@/navigation/screenParams";
+import { ServerRemedy } from "@/remote/ServerProblem";
+import { startTool } from "@/tools/startTool";
+import { ImageStage } from "@/viewing/ImageStage";
+import { ImageView } from "@/viewing/ImageView";
 import { fileSource } from "@/workbench/fileSource";
 import { runTask } from "@/workbench/runTask";
-import { startTool } from "@/workbench/startTool";
-import type { Fill } from "@/workbench/tasks/fillBackground";
 
 const TITLE = "images.background.title";
 
@@ -41,7 +41,7 @@ const saveFilled = (
     },
   });
 
-export const BackgroundScreen = ({ route }: ScreenProps<Selection>) => {
+export const BackgroundScreen = ({ route }: ScreenProps<"Background">) => {
   const { entries, folder } = route.params;
   const [{ path, name }] = entries;
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
+import type { Point } from "@right-click/workbench/image/geometry";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { colorKit } from "reanimated-color-picker";
-import type { Selection } from "@/actions/types";
-import type { ScreenProps } from "@/app/navigation";
 import { IconButton } from "@/common/components/IconButton";
+import { Pending } from "@/common/components/Pending";
 import { ColourValues } from "@/features/Images/components/ColourValues";
 import { ImageScreen } from "@/features/Images/components/ImageScreen";
 import { NumberField } from "@/features/Images/components/NumberField";
@@ -14,10 +14,9 @@ import { PixelPointer } from "@/features/Images/components/PixelPointer";
 import { canZoomIn, zoomRegion } from "@/features/Images/services/zoomRegion";
 import { useImageToolStyles } from "@/features/Images/styles/useImageToolStyles";
 import type { FileEntry } from "@/files/types";
-import { ImageStage } from "@/workbench/components/ImageStage";
-import { Pending } from "@/workbench/components/Pending";
+import type { ScreenProps } from "@/navigation/screenParams";
+import { ImageStage } from "@/viewing/ImageStage";
 import { fileSource } from "@/workbench/fileSource";
-import type { Point } from "@/workbench/image/geometry";
 import { openTask, type TaskResult } from "@/workbench/runTask";
 import { useOpenTask } from "@/workbench/useOpenTask";
 
@@ -112,7 +111,7 @@ const Picker = ({ entry, image }: PickerProps) => {
   );
 };
 
-export const ColourPickerScreen = ({ route }: ScreenProps<Selection>) => {
+export const ColourPickerScreen = ({ route }: ScreenProps<"ColourPicker">) => {
   const { entries } = route.params;
   const { data: image, error } = useOpenTask(entries[0].path, inspect);
   return (

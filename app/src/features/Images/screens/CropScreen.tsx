@@ -1,8 +1,9 @@
+import type { Rect } from "@right-click/workbench/image/geometry";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import type { Selection } from "@/actions/types";
-import type { ScreenProps } from "@/app/navigation";
 import { Choices } from "@/common/components/Choices";
+import { Pending } from "@/common/components/Pending";
+import { StartButton } from "@/common/components/StartButton";
 import { CropFields } from "@/features/Images/components/CropFields";
 import { CropFrame } from "@/features/Images/components/CropFrame";
 import { ImageScreen } from "@/features/Images/components/ImageScreen";
@@ -12,16 +13,14 @@ import {
   RATIOS,
   toWholePixels,
 } from "@/features/Images/services/cropBox";
-import { startEdit } from "@/features/Images/services/edits";
-import { ImageStage } from "@/workbench/components/ImageStage";
-import { Pending } from "@/workbench/components/Pending";
-import { StartButton } from "@/common/components/StartButton";
-import type { Rect } from "@/workbench/image/geometry";
-import { useImagePreview } from "@/workbench/useImagePreview";
+import type { ScreenProps } from "@/navigation/screenParams";
+import { startEdit } from "@/tools/images/edits";
+import { ImageStage } from "@/viewing/ImageStage";
+import { useImagePreview } from "@/viewing/useImagePreview";
 
 const TOOL = { title: "images.crop.title", suffix: "-cropped" } as const;
 
-export const CropScreen = ({ route }: ScreenProps<Selection>) => {
+export const CropScreen = ({ route }: ScreenProps<"Crop">) => {
   const { entries } = route.params;
   const { t } = useTranslation();
   const { data: image, error } = useImagePreview(entries[0].path);

@@ -1,21 +1,23 @@
+import {
+  ICON_PLATFORMS,
+  isIconSource,
+} from "@right-click/workbench/icons/platforms";
 import xor from "lodash/xor";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import type { Selection } from "@/actions/types";
-import type { ScreenProps } from "@/app/navigation";
 import { Notice } from "@/common/components/Notice";
 import { Section } from "@/common/components/Section";
+import { StartButton } from "@/common/components/StartButton";
 import { SwitchRow } from "@/common/components/SwitchRow";
 import { ImageScreen } from "@/features/Images/components/ImageScreen";
 import { PictureAndControls } from "@/features/Images/components/PictureAndControls";
-import { ImageView } from "@/workbench/components/ImageView";
-import { StartButton } from "@/common/components/StartButton";
-import { ICON_PLATFORMS, isIconSource } from "@/workbench/icons/platforms";
+import type { ScreenProps } from "@/navigation/screenParams";
+import { startTool } from "@/tools/startTool";
+import { ImageView } from "@/viewing/ImageView";
+import { useImagePreview } from "@/viewing/useImagePreview";
 import { runTask } from "@/workbench/runTask";
-import { startTool } from "@/workbench/startTool";
-import { useImagePreview } from "@/workbench/useImagePreview";
 
-export const IconSetScreen = ({ route }: ScreenProps<Selection>) => {
+export const IconSetScreen = ({ route }: ScreenProps<"IconSet">) => {
   const { entries } = route.params;
   const { t } = useTranslation();
   const { data: image } = useImagePreview(entries[0].path);

@@ -1,21 +1,20 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native-paper";
-import type { Selection } from "@/actions/types";
-import type { ScreenProps } from "@/app/navigation";
 import { Choices } from "@/common/components/Choices";
+import { StartButton } from "@/common/components/StartButton";
 import { ImageScreen } from "@/features/Images/components/ImageScreen";
 import { PictureAndControls } from "@/features/Images/components/PictureAndControls";
 import { SliderField } from "@/features/Images/components/SliderField";
 import { useImageToolStyles } from "@/features/Images/styles/useImageToolStyles";
-import { ImageView } from "@/workbench/components/ImageView";
-import { StartButton } from "@/common/components/StartButton";
+import type { ScreenProps } from "@/navigation/screenParams";
+import { startTool } from "@/tools/startTool";
+import { ImageView } from "@/viewing/ImageView";
 import { runTask } from "@/workbench/runTask";
-import { startTool } from "@/workbench/startTool";
 
 const FORMATS = ["png", "jpeg", "bmp", "tiff", "gif", "pdf"] as const;
 
-export const ImageConvertScreen = ({ route }: ScreenProps<Selection>) => {
+export const ImageConvertScreen = ({ route }: ScreenProps<"ImageConvert">) => {
   const { entries } = route.params;
   const { t } = useTranslation();
   const styles = useImageToolStyles();

@@ -1,11 +1,10 @@
 import { useTranslation } from "react-i18next";
-import type { Selection } from "@/actions/types";
-import { navigate, type ScreenProps } from "@/app/navigation";
 import { Button } from "@/common/components/Button";
 import { Choices } from "@/common/components/Choices";
 import { IconButton } from "@/common/components/IconButton";
 import { Row } from "@/common/components/Row";
 import { Section } from "@/common/components/Section";
+import { StartButton } from "@/common/components/StartButton";
 import { attempt, showUndoToast } from "@/common/toast/toast";
 import { ImageScreen } from "@/features/Images/components/ImageScreen";
 import { PictureAndControls } from "@/features/Images/components/PictureAndControls";
@@ -14,11 +13,12 @@ import {
   chooseSizeTemplate,
   useChosenSizeTemplate,
 } from "@/features/Images/services/resizeStore";
+import { navigate } from "@/navigation/navigate";
+import type { ScreenProps } from "@/navigation/screenParams";
 import { type SizeTemplate, sizeTemplates } from "@/storage/sizeTemplates";
-import { ImageView } from "@/workbench/components/ImageView";
-import { StartButton } from "@/common/components/StartButton";
+import { startTool } from "@/tools/startTool";
+import { ImageView } from "@/viewing/ImageView";
 import { runTask } from "@/workbench/runTask";
-import { startTool } from "@/workbench/startTool";
 
 const TemplateButtons = ({ template }: { template: SizeTemplate }) => {
   const { t } = useTranslation();
@@ -47,7 +47,7 @@ const TemplateButtons = ({ template }: { template: SizeTemplate }) => {
   );
 };
 
-export const ResizeScreen = ({ route }: ScreenProps<Selection>) => {
+export const ResizeScreen = ({ route }: ScreenProps<"Resize">) => {
   const { entries } = route.params;
   const { t } = useTranslation();
   const chosenId = useChosenSizeTemplate();

@@ -4,11 +4,11 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Text } from "react-native-paper";
 import { v4 as uuid } from "uuid";
-import type { ScreenProps } from "@/app/navigation";
 import { Button } from "@/common/components/Button";
 import { FormField } from "@/common/components/FormField";
 import { IconButton } from "@/common/components/IconButton";
 import { Screen } from "@/common/components/Screen";
+import { useDiscardGuard } from "@/common/dialogs/useDiscardGuard";
 import { attempt } from "@/common/toast/toast";
 import { chooseSizeTemplate } from "@/features/Images/services/resizeStore";
 import {
@@ -17,12 +17,8 @@ import {
   toFormValues,
 } from "@/features/Images/services/sizeTemplateForm";
 import { useImageToolStyles } from "@/features/Images/styles/useImageToolStyles";
-import { useDiscardGuard } from "@/hooks/useDiscardGuard";
-import {
-  SIZE_LIMITS,
-  type SizeTemplate,
-  sizeTemplates,
-} from "@/storage/sizeTemplates";
+import type { ScreenProps } from "@/navigation/screenParams";
+import { SIZE_LIMITS, sizeTemplates } from "@/storage/sizeTemplates";
 
 const COLUMNS = [
   { field: "w", label: "images.width", inputMode: "numeric" },
@@ -30,9 +26,7 @@ const COLUMNS = [
   { field: "suffix", label: "images.resize.suffix", inputMode: "text" },
 ] as const;
 
-export const SizeTemplateScreen = ({
-  route,
-}: ScreenProps<{ template?: SizeTemplate }>) => {
+export const SizeTemplateScreen = ({ route }: ScreenProps<"SizeTemplate">) => {
   const { template } = route.params;
   const { t } = useTranslation();
   const styles = useImageToolStyles();

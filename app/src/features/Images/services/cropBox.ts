@@ -1,10 +1,10 @@
-import clamp from "lodash/clamp";
 import {
   centredRect,
   type Point,
   type Rect,
   type Size,
-} from "@/workbench/image/geometry";
+} from "@right-click/workbench/image/geometry";
+import clamp from "lodash/clamp";
 
 /** Width over height. */
 export const RATIOS = { "1:1": 1, "4:3": 4 / 3, "16:9": 16 / 9, "5:7": 5 / 7 };

@@ -1,10 +1,10 @@
-import clamp from "lodash/clamp";
 import {
   type Point,
   type Rect,
   scaleSize,
   type Size,
-} from "@/workbench/image/geometry";
+} from "@right-click/workbench/image/geometry";
+import clamp from "lodash/clamp";
 
 /** At the closest zoom, about this many pixels lie along the longer side. */
 const FEWEST_PIXELS = 16;

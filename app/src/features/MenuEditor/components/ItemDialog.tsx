@@ -8,13 +8,9 @@ import { TextField } from "@/common/components/TextField";
 import { Dialog } from "@/common/dialogs/Dialog";
 import { DialogButtons } from "@/common/dialogs/DialogButtons";
 import { attempt } from "@/common/toast/toast";
-import {
-  defaultLabel,
-  labelOf,
-  type MenuEntry,
-} from "@/features/ActionMenu/services/menu";
 import { editItem, moveTo } from "@/features/MenuEditor/services/menuEdits";
 import { useMenuEditorStyles } from "@/features/MenuEditor/styles/useMenuEditorStyles";
+import { defaultLabel, labelOf, type MenuEntry } from "@/menu/menu";
 import { menuGroups } from "@/storage/menuItems";
 
 export interface ItemDialogProps {

@@ -8,14 +8,14 @@ import { SwitchTrack } from "@/common/components/SwitchTrack";
 import { Touchable } from "@/common/components/Touchable";
 import { showDialog } from "@/common/dialogs/showDialog";
 import { attempt } from "@/common/toast/toast";
-import { useAppTheme } from "@/context/ThemeContext";
-import { labelOf } from "@/features/ActionMenu/services/menu";
+import { useAppTheme } from "@/context/useAppTheme";
 import {
   ItemDialog,
   type ItemDialogProps,
 } from "@/features/MenuEditor/components/ItemDialog";
 import { editItem } from "@/features/MenuEditor/services/menuEdits";
 import { useMenuEditorStyles } from "@/features/MenuEditor/styles/useMenuEditorStyles";
+import { labelOf } from "@/menu/menu";
 
 export const ItemRow = ({ entry, section }: Omit<ItemDialogProps, "close">) => {
   const { t } = useTranslation();

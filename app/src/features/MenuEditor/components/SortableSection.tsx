@@ -4,12 +4,9 @@ import type Animated from "react-native-reanimated";
 import Sortable from "react-native-sortables";
 import { Section } from "@/common/components/Section";
 import { attempt } from "@/common/toast/toast";
-import type {
-  MenuEntry,
-  MenuSection,
-} from "@/features/ActionMenu/services/menu";
 import { ItemRow } from "@/features/MenuEditor/components/ItemRow";
 import { reorder } from "@/features/MenuEditor/services/menuEdits";
+import type { MenuEntry, MenuSection } from "@/menu/menu";
 
 interface SortableSectionProps {
   section: MenuSection;

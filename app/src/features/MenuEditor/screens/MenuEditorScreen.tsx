@@ -9,7 +9,6 @@ import { Screen } from "@/common/components/Screen";
 import { Section } from "@/common/components/Section";
 import { SwitchRow } from "@/common/components/SwitchRow";
 import { attempt, showUndoToast } from "@/common/toast/toast";
-import { buildMenu, bySection } from "@/features/ActionMenu/services/menu";
 import { SortableSection } from "@/features/MenuEditor/components/SortableSection";
 import {
   applyPreset,
@@ -19,6 +18,7 @@ import {
   undoably,
 } from "@/features/MenuEditor/services/menuEdits";
 import { useMenuEditorStyles } from "@/features/MenuEditor/styles/useMenuEditorStyles";
+import { buildMenu, bySection } from "@/menu/menu";
 import { menuItems } from "@/storage/menuItems";
 
 const sweep = (message: string, change: () => Promise<void>) =>

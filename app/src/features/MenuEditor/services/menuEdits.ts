@@ -1,9 +1,5 @@
 import type { Action, Preset } from "@/actions/types";
-import {
-  type MenuEntry,
-  sectionOf,
-  UNPLACED,
-} from "@/features/ActionMenu/services/menu";
+import { type MenuEntry, sectionOf, UNPLACED } from "@/menu/menu";
 import { type MenuGroup, type MenuItem, menuItems } from "@/storage/menuItems";
 
 export const presets = [

@@ -1,4 +1,4 @@
-import { TOUCH_TARGET } from "@/context/LayoutContext";
+import { TOUCH_TARGET } from "@/context/breakpoints";
 import { makeStyles } from "@/hooks/makeStyles";
 
 export const useMenuEditorStyles = makeStyles(({ colors, layout }) => ({

@@ -1,18 +1,18 @@
+import { centredRect, type Size } from "@right-click/workbench/image/geometry";
 import { useRef, useState } from "react";
 import { Image, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
+import { Pending } from "@/common/components/Pending";
 import { ZoomButtons } from "@/common/components/ZoomButtons";
-import { TOUCH_TARGET } from "@/context/LayoutContext";
+import { TOUCH_TARGET } from "@/context/breakpoints";
 import type { FileEntry } from "@/files/types";
 import { makeStyles } from "@/hooks/makeStyles";
 import { useWheel } from "@/hooks/useWheel";
 import { useZoom } from "@/hooks/useZoom";
-import { Checkerboard } from "@/workbench/components/Checkerboard";
-import { Pending } from "@/workbench/components/Pending";
-import { centredRect, type Size } from "@/workbench/image/geometry";
-import { useImagePreview } from "@/workbench/useImagePreview";
-import { useThumbnail } from "@/workbench/useThumbnail";
+import { Checkerboard } from "@/viewing/Checkerboard";
+import { useImagePreview } from "@/viewing/useImagePreview";
+import { useThumbnail } from "@/viewing/useThumbnail";
 
 interface ImagePreviewProps {
   entry: FileEntry;

@@ -1,33 +1,27 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { goBack, type ScreenProps } from "@/app/navigation";
 import { IconButton } from "@/common/components/IconButton";
 import { Screen } from "@/common/components/Screen";
-import { kindOf } from "@/common/fileKinds";
 import { describeEntry } from "@/common/format";
 import { anchorOf } from "@/common/sheet/anchorOf";
 import { openSheet } from "@/common/sheet/sheetStore";
-import { menuSheet } from "@/features/ActionMenu/services/menuSheet";
-import { selectionOf } from "@/features/Browser/services/selections";
+import { useIsInFront } from "@/common/useIsInFront";
 import { ImagePreview } from "@/features/Preview/components/ImagePreview";
 import { Stepper } from "@/features/Preview/components/Stepper";
 import { TextPreview } from "@/features/Preview/components/TextPreview";
 import { useShownFile } from "@/features/Preview/hooks/useShownFile";
-import type { FileEntry } from "@/files/types";
-import { useIsInFront } from "@/hooks/useIsInFront";
+import { kindOf } from "@/files/fileKinds";
+import { selectionOf } from "@/files/selection";
 import { useShortcuts } from "@/hooks/useShortcuts";
-import { PdfView } from "@/workbench/components/PdfView";
-
-interface PreviewParams {
-  entry: FileEntry;
-  /** The files that can be stepped through, this one among them. */
-  siblings?: FileEntry[];
-}
+import { menuSheet } from "@/menu/menuSheet";
+import { goBack } from "@/navigation/navigate";
+import type { ScreenProps } from "@/navigation/screenParams";
+import { PdfView } from "@/viewing/PdfView";
 
 export const PreviewScreen = ({
   route: { params },
-}: ScreenProps<PreviewParams>) => {
+}: ScreenProps<"Preview">) => {
   const { t } = useTranslation();
   const { entry, ...run } = useShownFile(
     params.entry,

@@ -1,4 +1,4 @@
-import { hasErrorCode } from "@/workbench/errors";
+import { hasErrorCode } from "@right-click/workbench/errors";
 import { fileSource } from "@/workbench/fileSource";
 import { runTask } from "@/workbench/runTask";
 

@@ -1,17 +1,18 @@
 import { useTranslation } from "react-i18next";
-import { describeSelection } from "@/actions/describeSelection";
 import { encryptedZip } from "@/actions/privacy/encryptedZip";
 import { hide } from "@/actions/privacy/hide";
 import { lock } from "@/actions/privacy/lock";
 import { show } from "@/actions/privacy/show";
 import { unlock } from "@/actions/privacy/unlock";
 import { runAction } from "@/actions/runAction";
-import type { Action, Selection } from "@/actions/types";
-import { backToBrowser, type ScreenProps } from "@/app/navigation";
+import type { Action } from "@/actions/types";
 import { Row } from "@/common/components/Row";
 import { Screen } from "@/common/components/Screen";
 import { Section } from "@/common/components/Section";
-import { defaultLabel, fits } from "@/features/ActionMenu/services/menu";
+import { describeSelection } from "@/common/format";
+import { defaultLabel, fits } from "@/menu/menu";
+import { backToBrowser } from "@/navigation/navigate";
+import type { ScreenProps } from "@/navigation/screenParams";
 
 const TOOLS = [
   ["hide", hide],
@@ -22,7 +23,7 @@ const TOOLS = [
 ] as const;
 
 /** The privacy actions side by side, each with what it protects against. */
-export const PrivacyScreen = ({ route }: ScreenProps<Selection>) => {
+export const PrivacyScreen = ({ route }: ScreenProps<"Privacy">) => {
   const { t } = useTranslation();
   const selection = route.params;
 

@@ -1,14 +1,14 @@
 import type { Point, Quad } from "@right-click/common/page/words";
+import type { Size } from "@right-click/workbench/image/geometry";
+import { isConvex, scaleCorners } from "@right-click/workbench/scan/corners";
 import clamp from "lodash/clamp";
 import { useRef } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Svg from "react-native-svg";
-import { Boxes, Veil } from "@/features/Ocr/components/page/Boxes";
-import { inks } from "@/features/Ocr/styles/inks";
 import { useScanStyles } from "@/features/Scan/styles/useScanStyles";
-import type { Size } from "@/workbench/image/geometry";
-import { isConvex, scaleCorners } from "@/workbench/scan/corners";
+import { Boxes, Veil } from "@/text/result/components/page/Boxes";
+import { inks } from "@/text/result/styles/inks";
 
 interface CornerFrameProps extends Size {
   corners: Quad;

@@ -1,3 +1,4 @@
+import { WHOLE_PHOTO } from "@right-click/workbench/scan/corners";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Text } from "react-native-paper";
@@ -6,7 +7,6 @@ import { Touchable, type TouchableProps } from "@/common/components/Touchable";
 import type { ScanPages } from "@/features/Scan/hooks/useScanPages";
 import { type ScanPage, takePhoto } from "@/features/Scan/services/photos";
 import { useScanStyles } from "@/features/Scan/styles/useScanStyles";
-import { WHOLE_PHOTO } from "@/workbench/scan/corners";
 
 const Tool = ({
   icon,

@@ -1,12 +1,11 @@
 import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import type { Selection } from "@/actions/types";
-import type { ScreenProps } from "@/app/navigation";
 import { Button } from "@/common/components/Button";
 import { EmptyState } from "@/common/components/EmptyState";
 import { IconButton } from "@/common/components/IconButton";
 import { Screen } from "@/common/components/Screen";
+import { useDiscardGuard } from "@/common/dialogs/useDiscardGuard";
 import { describeSaved } from "@/common/format";
 import { showToast } from "@/common/toast/toast";
 import { CornerFrame } from "@/features/Scan/components/CornerFrame";
@@ -17,15 +16,15 @@ import { useScanPages } from "@/features/Scan/hooks/useScanPages";
 import { choosePhotos, takePhoto } from "@/features/Scan/services/photos";
 import { prepareSaving } from "@/features/Scan/services/saveScan";
 import { useScanStyles } from "@/features/Scan/styles/useScanStyles";
-import { ServerRemedy } from "@/features/Server/components/ServerProblem";
-import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { JobCard } from "@/jobs/components/JobCard";
 import { dismissJob } from "@/jobs/jobs";
 import { useJobRunner } from "@/jobs/useJobRunner";
+import type { ScreenProps } from "@/navigation/screenParams";
 import { isRemoteError } from "@/remote/errors";
-import { ImageStage } from "@/workbench/components/ImageStage";
+import { ServerRemedy } from "@/remote/ServerProblem";
+import { ImageStage } from "@/viewing/ImageStage";
 
-export const ScanScreen = ({ route }: ScreenProps<Selection>) => {
+export const ScanScreen = ({ route }: ScreenProps<"Scan">) => {
   const { t } = useTranslation();
   const styles = useScanStyles();
   const scan = useScanPages();

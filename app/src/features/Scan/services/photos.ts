@@ -1,4 +1,5 @@
 import type { Quad } from "@right-click/common/page/words";
+import { type Bytes, bytesSource } from "@right-click/workbench/bytes";
 import {
   type ImagePickerResult,
   launchCameraAsync,
@@ -7,7 +8,6 @@ import {
 } from "expo-image-picker";
 import { t } from "i18next";
 import { platformFiles } from "@/files/volumes/platformFiles";
-import { type Bytes, bytesSource } from "@/workbench/bytes";
 import { runTask, type TaskResult } from "@/workbench/runTask";
 
 export interface ScanPage {

@@ -1,10 +1,7 @@
 import type { PageLayout } from "@right-click/common/page/layout";
+import type { ByteSource } from "@right-click/workbench/bytes";
 import dayjs from "dayjs";
 import { t } from "i18next";
-import { drainInLanes } from "@/features/Ocr/services/lanes";
-import { standUpright } from "@/features/Ocr/services/pageGeometry";
-import { readPart } from "@/features/Ocr/services/parts";
-import { openReading } from "@/features/Ocr/services/reading";
 import {
   loadPhoto,
   photoSource,
@@ -13,7 +10,10 @@ import {
 import { saveFile } from "@/files/output";
 import type { Task } from "@/files/types";
 import { remoteTools } from "@/remote/remoteTools";
-import type { ByteSource } from "@/workbench/bytes";
+import { drainInLanes } from "@/text/reading/lanes";
+import { standUpright } from "@/text/reading/pageGeometry";
+import { readPart } from "@/text/reading/parts";
+import { openReading } from "@/text/reading/reading";
 import { runTask } from "@/workbench/runTask";
 
 interface Scan {

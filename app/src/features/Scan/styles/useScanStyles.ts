@@ -1,6 +1,6 @@
-import { TOUCH_TARGET } from "@/context/LayoutContext";
-import { inks } from "@/features/Ocr/styles/inks";
+import { TOUCH_TARGET } from "@/context/breakpoints";
 import { makeStyles } from "@/hooks/makeStyles";
+import { inks } from "@/text/result/styles/inks";
 
 export const useScanStyles = makeStyles(({ colors, layout }) => ({
   // Padded so that a handle at the photo's edge is still whole.

@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next";
-import type { Selection } from "@/actions/types";
-import { navigate } from "@/app/navigation";
 import { DeleteRecordButton } from "@/common/components/DeleteRecordButton";
 import { IconButton } from "@/common/components/IconButton";
 import { Row } from "@/common/components/Row";
 import { formatTime } from "@/common/format";
 import { attempt } from "@/common/toast/toast";
-import { launchScript } from "@/features/Scripts/services/launchScript";
+import type { Selection } from "@/files/selection";
+import { navigate } from "@/navigation/navigate";
 import { type Script, scripts, scriptStates } from "@/storage/scripts";
+import { launchScript } from "@/tools/scripts/launchScript";
 
 interface ScriptRowProps {
   script: Script;

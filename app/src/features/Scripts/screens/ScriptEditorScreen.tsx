@@ -3,17 +3,17 @@ import { t } from "i18next";
 import { Controller, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
-import type { ScreenProps } from "@/app/navigation";
 import { Button } from "@/common/components/Button";
 import { Choices } from "@/common/components/Choices";
 import { FormField } from "@/common/components/FormField";
 import { Screen } from "@/common/components/Screen";
 import { Section } from "@/common/components/Section";
 import { SwitchRow } from "@/common/components/SwitchRow";
+import { useDiscardGuard } from "@/common/dialogs/useDiscardGuard";
 import { attempt } from "@/common/toast/toast";
-import { saveScript } from "@/features/Scripts/services/approval";
-import { useDiscardGuard } from "@/hooks/useDiscardGuard";
+import type { ScreenProps } from "@/navigation/screenParams";
 import { type ScriptFields, scripts, scriptSchema } from "@/storage/scripts";
+import { saveScript } from "@/tools/scripts/approval";
 
 const required = { error: () => t("common.required") };
 
@@ -29,7 +29,7 @@ const BLANK: ScriptFields = {
   confirmBeforeRun: true,
 };
 
-export const ScriptEditorScreen = ({ route }: ScreenProps<{ id?: string }>) => {
+export const ScriptEditorScreen = ({ route }: ScreenProps<"ScriptEditor">) => {
   const { id } = route.params;
   const { t } = useTranslation();
   const { control, handleSubmit, formState, setValue } = useForm({

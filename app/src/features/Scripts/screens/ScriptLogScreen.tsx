@@ -2,18 +2,17 @@ import i18next from "i18next";
 import throttle from "lodash/throttle";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import type { Selection } from "@/actions/types";
-import { backToBrowser, type ScreenProps } from "@/app/navigation";
 import { Button } from "@/common/components/Button";
 import { CodeBlock } from "@/common/components/CodeBlock";
 import { Notice } from "@/common/components/Notice";
 import { Screen } from "@/common/components/Screen";
-import { runScript } from "@/features/Scripts/services/runScript";
 import { pathsOfEntries } from "@/files/paths";
 import { displayPath } from "@/files/sources";
 import { JobCard } from "@/jobs/components/JobCard";
 import { useJobRunner } from "@/jobs/useJobRunner";
-import type { Script } from "@/storage/scripts";
+import { backToBrowser } from "@/navigation/navigate";
+import type { ScreenProps } from "@/navigation/screenParams";
+import { runScript } from "@/tools/scripts/runScript";
 
 const REDRAW_MS = 200;
 /** Laying out all of a long log at each redraw would slow the script. */
@@ -21,10 +20,8 @@ const LIVE_LINES = 20;
 
 const endOf = (log: string) => log.split("\n").slice(-LIVE_LINES).join("\n");
 
-type Params = { script: Script; selection: Selection };
-
 /** Runs a script as it opens, and shows what the script prints. */
-export const ScriptLogScreen = ({ route }: ScreenProps<Params>) => {
+export const ScriptLogScreen = ({ route }: ScreenProps<"ScriptLog">) => {
   const { script, selection } = route.params;
   const { t } = useTranslation();
   const [log, setLog] = useState("");

@@ -1,18 +1,16 @@
 import { useTranslation } from "react-i18next";
-import type { Selection } from "@/actions/types";
-import { navigate, type ScreenProps } from "@/app/navigation";
 import { Button } from "@/common/components/Button";
 import { EmptyState } from "@/common/components/EmptyState";
 import { Screen } from "@/common/components/Screen";
 import { Section } from "@/common/components/Section";
 import { ScriptRow } from "@/features/Scripts/components/ScriptRow";
 import { displayPath } from "@/files/sources";
+import { navigate } from "@/navigation/navigate";
+import type { ScreenProps } from "@/navigation/screenParams";
 import { scripts } from "@/storage/scripts";
 
 /** Opened from Settings it has no selection, so it only edits. */
-export const ScriptsScreen = ({
-  route,
-}: ScreenProps<Selection | undefined>) => {
+export const ScriptsScreen = ({ route }: ScreenProps<"Scripts">) => {
   const { t } = useTranslation();
   const selection = route.params;
   const all = scripts.useAll();

@@ -9,8 +9,8 @@ import { FormField } from "@/common/components/FormField";
 import { Notice } from "@/common/components/Notice";
 import { Screen } from "@/common/components/Screen";
 import { Section } from "@/common/components/Section";
+import { useDiscardGuard } from "@/common/dialogs/useDiscardGuard";
 import { attempt, showToast } from "@/common/toast/toast";
-import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { probe } from "@/remote/remoteTools";
 import { loadServer, saveServer, serverSchema } from "@/remote/server";
 

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { Choices } from "@/common/components/Choices";
 import { Section } from "@/common/components/Section";
-import { useSetting } from "@/hooks/useSetting";
+import { useSetting } from "@/common/useSetting";
 
 const THEMES = ["system", "light", "dark"] as const;
 const LANGUAGES = ["system", "en", "es"] as const;

@@ -1,12 +1,11 @@
 import { t } from "i18next";
 import { useTranslation } from "react-i18next";
-
-import { navigate } from "@/app/navigation";
 import { Button } from "@/common/components/Button";
 import { Choices } from "@/common/components/Choices";
 import { Section } from "@/common/components/Section";
 import { attempt } from "@/common/toast/toast";
-import { mayWatchMotion } from "@/features/Browser/services/motion";
+import { mayWatchMotion } from "@/hooks/motion";
+import { navigate } from "@/navigation/navigate";
 import { changeSettings, type Settings, settings } from "@/storage/settings";
 
 const chooseTrigger = async (fallbackTrigger: Settings["fallbackTrigger"]) => {

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
-import { navigate } from "@/app/navigation";
 import { Icon } from "@/common/components/Icon";
 import { Row } from "@/common/components/Row";
 import { Section } from "@/common/components/Section";
+import { navigate } from "@/navigation/navigate";
 
 const LINKS = [
   { screen: "Favourites", icon: "star-outline", title: "favourites.title" },

@@ -1,12 +1,12 @@
 import type { ComponentType } from "react";
-import { KeptTextSection } from "@/features/KeptText/components/KeptTextSection";
-import { ServerSection } from "@/features/Server/components/ServerSection";
 import { AppearanceSection } from "@/features/Settings/components/AppearanceSection";
 import { ExternalDriveSection } from "@/features/Settings/components/ExternalDriveSection";
+import { KeptTextSection } from "@/features/Settings/components/KeptTextSection";
 import { MenuSection } from "@/features/Settings/components/MenuSection";
+import { ServerSection } from "@/features/Settings/components/ServerSection";
+import { SyncSection } from "@/features/Settings/components/SyncSection";
+import { TerminalSection } from "@/features/Settings/components/TerminalSection";
 import { ToolsSection } from "@/features/Settings/components/ToolsSection";
-import { SyncSection } from "@/features/Sync/components/SyncSection";
-import { TerminalSection } from "@/features/Terminal/components/TerminalSection";
 
 /** The Settings screen, from top to bottom. */
 export const sections: Record<string, ComponentType> = {

@@ -1,18 +1,18 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import type { ScreenProps } from "@/app/navigation";
 import { Button } from "@/common/components/Button";
 import { FormField } from "@/common/components/FormField";
 import { Screen } from "@/common/components/Screen";
+import { useDiscardGuard } from "@/common/dialogs/useDiscardGuard";
 import { attempt } from "@/common/toast/toast";
 import { templateFormSchema } from "@/features/Templates/services/templateForm";
-import { useDiscardGuard } from "@/hooks/useDiscardGuard";
-import { type Template, templates } from "@/storage/templates";
+import type { ScreenProps } from "@/navigation/screenParams";
+import { templates } from "@/storage/templates";
 
 export const TemplateEditorScreen = ({
   route,
-}: ScreenProps<{ template?: Template }>) => {
+}: ScreenProps<"TemplateEditor">) => {
   const { template } = route.params;
   const { t } = useTranslation();
   const { control, handleSubmit, formState } = useForm({

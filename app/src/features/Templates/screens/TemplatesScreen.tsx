@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-import { navigate } from "@/app/navigation";
 import { Button } from "@/common/components/Button";
 import { DeleteRecordButton } from "@/common/components/DeleteRecordButton";
 import { EmptyState } from "@/common/components/EmptyState";
@@ -7,6 +6,7 @@ import { Row } from "@/common/components/Row";
 import { Screen } from "@/common/components/Screen";
 import { Section } from "@/common/components/Section";
 import { suffixOf } from "@/features/Templates/services/templateForm";
+import { navigate } from "@/navigation/navigate";
 import { templates } from "@/storage/templates";
 
 export const TemplatesScreen = () => {

@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
-import { EntryIcon } from "@/common/components/EntryIcon";
 import { IconButton } from "@/common/components/IconButton";
 import { Row } from "@/common/components/Row";
 import { describeEntry } from "@/common/format";
 import { parentOf } from "@/files/paths";
 import { displayPath } from "@/files/sources";
 import type { TrashedEntry } from "@/files/trash";
+import { EntryIcon } from "@/viewing/EntryIcon";
 
 type TrashRowProps = {
   entry: TrashedEntry;

@@ -1,13 +1,13 @@
 import { FlashList } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
+import { askToDeleteForever } from "@/commands/deleteForever";
+import { runOperation } from "@/commands/operations";
 import { Button } from "@/common/components/Button";
 import { EmptyState } from "@/common/components/EmptyState";
 import { ErrorState } from "@/common/components/ErrorState";
 import { Screen } from "@/common/components/Screen";
 import { Spinner } from "@/common/components/Spinner";
 import { attempt } from "@/common/toast/toast";
-import { askToDeleteForever } from "@/features/FileActions/services/deleteForever";
-import { runOperation } from "@/features/FileActions/services/operations";
 import { ClosedSourcesNotice } from "@/features/Trash/components/ClosedSourcesNotice";
 import { TrashRow } from "@/features/Trash/components/TrashRow";
 import { useTrash } from "@/features/Trash/hooks/useTrash";

@@ -1,0 +1,59 @@
+import type { Selection } from "@/files/selection";
+import type { FileEntry } from "@/files/types";
+import type { Script } from "@/storage/scripts";
+import type { SizeTemplate } from "@/storage/sizeTemplates";
+import type { Template } from "@/storage/templates";
+import type { Goal } from "@/storage/unfinishedJobs";
+
+/** Where a result opens: at a search's hit. */
+export interface Start {
+  pageNumber: number;
+  query: string;
+}
+
+export interface OcrOptions {
+  goal?: Goal;
+  start?: Start;
+}
+
+export type ToolkitTab = "ocr" | "merge" | "office";
+
+/** Every screen, by the name that `navigate` takes, with what it is given. */
+export interface ScreenParams {
+  AppCleanup: undefined;
+  Background: Selection;
+  BatchRename: Selection;
+  Browser: undefined;
+  ColourPicker: Selection;
+  ConvertToolkit: Selection & OcrOptions & { tab: ToolkitTab };
+  Crop: Selection;
+  EncryptedZip: Selection;
+  FavouriteApp: undefined;
+  Favourites: undefined;
+  FolderIcon: Selection;
+  IconSet: Selection;
+  ImageConvert: Selection;
+  LinkedApp: { id?: string };
+  MenuEditor: undefined;
+  NewFile: Selection;
+  /** `siblings` are the files that can be stepped through, this one among them. */
+  Preview: { entry: FileEntry; siblings?: FileEntry[] };
+  Privacy: Selection;
+  Resize: Selection;
+  Scan: Selection;
+  ScriptEditor: { id?: string };
+  ScriptLog: { script: Script; selection: Selection };
+  Scripts: Selection | undefined;
+  Server: undefined;
+  Settings: undefined;
+  SizeTemplate: { template?: SizeTemplate };
+  TemplateEditor: { template?: Template };
+  Templates: undefined;
+  Trash: undefined;
+}
+
+export type ScreenName = keyof ScreenParams;
+
+export interface ScreenProps<Name extends ScreenName> {
+  route: { params: ScreenParams[Name] };
+}

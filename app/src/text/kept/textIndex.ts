@@ -1,0 +1,86 @@
+import { Mutex } from "async-mutex";
+import chunk from "lodash/chunk";
+import {
+  forgetIndex,
+  keepIndex,
+  keptDocuments,
+  keptIndex,
+  pagesOf,
+  summariesOf,
+} from "@/text/kept/keptText";
+import { openTask } from "@/workbench/runTask";
+
+const PAGES_AT_ONCE = 250;
+
+/** Opens the stored index in a worker. It may lag behind the text until `catchUp`. */
+const openIndex = async (signal: AbortSignal) => {
+  const stored = await keptIndex();
+  const { add, remove, search, save } = await openTask(
+    "openTextIndex",
+    { saved: stored?.saved },
+    signal,
+  );
+  let indexed = new Map(stored?.revisions);
+
+  /** Indexes afresh each document whose text has changed. False if none has. */
+  const catchUp = async () => {
+    const documents = keptDocuments();
+    const current = new Map(
+      documents.map(({ id, revision = "" }) => [id, revision]),
+    );
+    const differs = (id: string) => indexed.get(id) !== current.get(id);
+    const outdated = [...indexed.keys()].filter(differs);
+    const missing = documents.filter(({ id }) => differs(id)).flatMap(pagesOf);
+    if (outdated.length > 0) await remove(outdated);
+    for (const pages of chunk(missing, PAGES_AT_ONCE)) {
+      const summaries = await summariesOf(pages);
+      await add(
+        pages.map((page, at) => ({ ...page, text: summaries[at]?.text ?? "" })),
+      );
+    }
+    indexed = current;
+    return outdated.length + missing.length > 0;
+  };
+
+  const store = async () =>
+    keepIndex({ saved: await save(), revisions: [...indexed] });
+
+  return { catchUp, search, store };
+};
+
+type Index = Awaited<ReturnType<typeof openIndex>>;
+
+const turn = new Mutex();
+let open: { index: Promise<Index>; life: AbortController } | undefined;
+
+const start = (life: AbortController) => ({
+  index: openIndex(life.signal),
+  life,
+});
+
+/** An index that failed is given up, stored copy and all, and the next use builds another. */
+const withIndex = <Result>(work: (index: Index) => Promise<Result>) =>
+  turn.runExclusive(async () => {
+    const { index, life } = (open ??= start(new AbortController()));
+    try {
+      return await work(await index);
+    } catch (error) {
+      life.abort();
+      open = undefined;
+      await forgetIndex();
+      throw error;
+    }
+  });
+
+/** Brings the stored index up to date, so that the next start has less to do. */
+export const refreshIndex = () =>
+  withIndex(async ({ catchUp, store }) => {
+    if (await catchUp()) await store();
+  });
+
+/** Each document with every word on one page, and that page. The best come first. */
+export const searchIndex = (query: string) =>
+  withIndex(async ({ catchUp, search }) => {
+    await catchUp();
+    return JSON.parse(await search(query)) as [id: string, number: number][];
+  });

@@ -1,0 +1,91 @@
+import type { Line } from "@right-click/common/page/layout";
+import type { Word } from "@right-click/common/page/words";
+import { openURL } from "expo-linking";
+import { Fragment } from "react";
+import { type StyleProp, Text, type TextStyle } from "react-native";
+import { attempt } from "@/common/toast/toast";
+import {
+  isInRange,
+  printedPieces,
+  runningPieces,
+  type WordRange,
+} from "@/text/reading/pageText";
+import type { WordMarks } from "@/text/result/services/marks";
+import type { Focus } from "@/text/result/services/resultView";
+import { useTextStyles } from "@/text/result/styles/useTextStyles";
+
+/** What each part of a page's text needs in order to show and answer its marks. */
+export interface Marking {
+  marksOf: (word: Word) => WordMarks;
+  focus: Focus | null;
+  onChoose: (kind: Focus["kind"], range: WordRange) => void;
+}
+
+interface LinesTextProps extends Marking {
+  lines: Line[];
+  keepsLineBreaks: boolean;
+  style: StyleProp<TextStyle>;
+}
+
+/** Running text in which a line can be touched. Only marked words are elements of their own. */
+export const LinesText = ({
+  lines,
+  keepsLineBreaks,
+  style,
+  marksOf,
+  focus,
+  onChoose,
+}: LinesTextProps) => {
+  const styles = useTextStyles();
+  const pieces = keepsLineBreaks
+    ? printedPieces(lines)
+    : runningPieces(lines, " ");
+
+  const showWord = (word: Word, piece: string) => {
+    const { index, isDoubt, isHit, href } = marksOf(word);
+    if (!piece || !(isDoubt || isHit || href)) return piece;
+    const letters = piece.trimEnd();
+    const isCurrent = focus && focus.kind !== "line" && isInRange(index, focus);
+    const check = isDoubt
+      ? () => onChoose("doubt", { first: index, last: index })
+      : undefined;
+    return (
+      <Fragment key={index}>
+        <Text
+          role={href ? "link" : undefined}
+          onPress={href ? () => attempt(() => openURL(href)) : check}
+          style={[
+            isDoubt && styles.doubt,
+            href && styles.link,
+            isHit && styles.hit,
+            isCurrent && styles.currentMark,
+          ]}
+        >
+          {letters}
+        </Text>
+        {piece.slice(letters.length)}
+      </Fragment>
+    );
+  };
+
+  const showLine = ({ words }: Line, at: number) => {
+    const first = marksOf(words[0]).index;
+    return (
+      <Text
+        key={first}
+        style={focus?.kind === "line" && focus.first === first && styles.focus}
+        onPress={() =>
+          onChoose("line", { first, last: first + words.length - 1 })
+        }
+      >
+        {words.map((word, place) => showWord(word, pieces[at][place]))}
+      </Text>
+    );
+  };
+
+  return (
+    <Text selectable style={style}>
+      {lines.map(showLine)}
+    </Text>
+  );
+};

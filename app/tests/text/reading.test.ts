@@ -1,0 +1,191 @@
+import { waitFor } from "@testing-library/react-native";
+import range from "lodash/range";
+import { cancelJob, retryJob, useJobs } from "@/jobs/jobs";
+import { RemoteError } from "@/remote/errors";
+import { noteUnfinished, unfinishedJobs } from "@/storage/unfinishedJobs";
+import { createBatch } from "@/text/reading/batch";
+import { resumeOcrJobs, startBatch } from "@/text/reading/ocrJobs";
+import { askPdfPassword } from "@/workbench/pdfSource";
+import { readFiles, seedFiles } from "../support/files";
+import { storedRows } from "../support/keyValueFakes";
+import { standIn } from "../support/remoteStandIn";
+import { ended, pdfOf, read, start, textsOf } from "./support";
+
+jest.mock("@/remote/remoteTools", () =>
+  jest.requireActual("../support/remoteStandIn"),
+);
+jest.mock("@/workbench/runTask", () => ({
+  openTask: jest.fn(),
+  runTask: jest.fn(),
+}));
+jest.mock("@/workbench/pdfSource", () => ({ askPdfPassword: jest.fn() }));
+
+const never = new Promise(() => {});
+const pagesAsked = () =>
+  standIn.calls.flatMap(({ pages }) => pages).sort((a, b) => a - b);
+const pageTexts = (count) =>
+  range(1, count + 1).map((number) => `page ${number}`);
+
+beforeEach(async () => {
+  standIn.text = "page #";
+  await seedFiles({ "book.pdf": pdfOf(12), "a.png": "a", "b.png": "b" });
+});
+
+test("reads each page once, the first alone, and keeps them in order", async () => {
+  await read("book.pdf", "txt");
+  expect(standIn.calls[0].pages).toEqual([1]);
+  expect(pagesAsked()).toEqual(range(1, 13));
+  expect((await readFiles())["book.txt"]).toBe(
+    `${pageTexts(12).join("\n\n")}\n`,
+  );
+});
+
+test("offline, starts no job and leaves nothing to resume", async () => {
+  standIn.failure = "offline";
+  await expect(start("a.png", "txt")).rejects.toThrow("Needs connection");
+  expect(useJobs.getState().jobs).toEqual([]);
+  expect(unfinishedJobs.get()).toEqual({});
+});
+
+test("exports kept text offline", async () => {
+  await read("a.png");
+  standIn.failure = "offline";
+  await read("a.png", "txt");
+  expect((await readFiles())["a.txt"]).toBe("page 1\n");
+});
+
+test("a failed job changes no file, and Retry finishes it", async () => {
+  const before = await readFiles();
+  standIn.failure = "http500";
+  const job = await read("a.png", "txt");
+  expect(job).toMatchObject({
+    status: "failed",
+    error: expect.stringContaining("server failed"),
+  });
+  expect(await readFiles()).toEqual(before);
+
+  standIn.failure = undefined;
+  retryJob(job.id);
+  await ended(job.id);
+  expect(await readFiles()).toEqual({ ...before, "a.txt": "page 1\n" });
+});
+
+test("Cancel hangs up, and the next job goes on from the first unfinished page", async () => {
+  standIn.delay = (pages) => pages[0] > 1 && never;
+  const id = await start("book.pdf");
+  await waitFor(() => expect(standIn.calls).toHaveLength(4));
+  cancelJob(id);
+  expect((await ended(id)).status).toBe("cancelled");
+  expect(standIn.calls.at(-1).signal.aborted).toBe(true);
+  expect(unfinishedJobs.get()).toEqual({});
+
+  Object.assign(standIn, { delay: undefined, calls: [] });
+  await read("book.pdf");
+  expect(pagesAsked()).toEqual(range(2, 13));
+  expect(await textsOf("book.pdf")).toEqual(pageTexts(12));
+});
+
+test("a job that waits behind another on the same file cancels at once", async () => {
+  standIn.delay = never;
+  const first = await start("a.png");
+  await waitFor(() => expect(standIn.calls).toHaveLength(1));
+  const second = await start("a.png", "txt");
+  await waitFor(() =>
+    expect(Object.keys(unfinishedJobs.get())).toHaveLength(2),
+  );
+  for (const id of [second, first]) {
+    cancelJob(id);
+    expect((await ended(id)).status).toBe("cancelled");
+  }
+  expect(standIn.calls).toHaveLength(1);
+});
+
+test.each(["damaged_file", "internal_error"] as const)(
+  "a page refused as %s spares the others",
+  async (code) => {
+    standIn.delay = (pages) =>
+      pages.includes(5) && Promise.reject(new RemoteError(code, "Torn"));
+    expect((await read("book.pdf")).status).toBe("done");
+    expect(await textsOf("book.pdf")).toEqual(pageTexts(12).with(4, ""));
+  },
+);
+
+test("pages that time out together are sent one by one", async () => {
+  standIn.delay = (pages) =>
+    pages.length > 1 && Promise.reject(new RemoteError("timeout"));
+  await read("book.pdf");
+  expect(standIn.calls.some(({ pages }) => pages.length > 1)).toBe(true);
+  expect(await textsOf("book.pdf")).toEqual(pageTexts(12));
+});
+
+test("Read Again replaces only the chosen pages, and never with a failure", async () => {
+  await read("book.pdf");
+  standIn.text = "again";
+  await read("book.pdf", "read", {
+    numbers: new Set([2]),
+    hints: { language: "deu" },
+  });
+  expect(standIn.calls.at(-1).fields).toMatchObject({
+    pages: "2",
+    language: "deu",
+  });
+
+  standIn.failure = "http500";
+  expect(
+    (await read("book.pdf", "read", { numbers: new Set([3]), hints: {} }))
+      .status,
+  ).toBe("failed");
+  expect(await textsOf("book.pdf")).toEqual(pageTexts(12).with(1, "again"));
+});
+
+test("one bad file does not stop a batch, and Retry saves no file twice", async () => {
+  const paths = ["a.png", "gone.png", "b.png"].map(
+    (name) => `/workspace/${name}`,
+  );
+  const batch = createBatch({ paths, goal: "txt" });
+  const job = await ended(await startBatch(batch));
+  expect(job.error).toMatch(/1 file failed.*gone\.png/);
+  expect(
+    Object.values(batch.files.getState()).map(({ status }) => status),
+  ).toEqual(["done", "failed", "done"]);
+
+  retryJob(job.id);
+  await ended(job.id);
+  expect(
+    Object.keys(await readFiles())
+      .filter((name) => name.endsWith(".txt"))
+      .sort(),
+  ).toEqual(["a.txt", "b.txt"]);
+});
+
+test("a protected PDF is read with its password, and neither is kept", async () => {
+  await seedFiles({ "secret.pdf": pdfOf(2, "sesame") });
+  jest
+    .mocked(askPdfPassword)
+    .mockResolvedValueOnce("wrong")
+    .mockResolvedValueOnce("sesame");
+  await read("secret.pdf", "txt");
+  expect(standIn.calls.at(-1).fields.password).toBe("sesame");
+  expect((await readFiles())["secret.txt"]).toBe("page 1\n\npage 2\n");
+  expect(storedRows()).toEqual([]);
+  expect(await textsOf("secret.pdf")).toEqual([]);
+});
+
+describe("after the app was killed", () => {
+  beforeEach(() =>
+    noteUnfinished("killed", { paths: ["/workspace/a.png"], goal: "txt" }),
+  );
+
+  test("the job goes on", async () => {
+    await resumeOcrJobs();
+    await ended(useJobs.getState().jobs[0].id);
+    expect((await readFiles())["a.txt"]).toBe("page 1\n");
+  });
+
+  test("offline, nothing stays queued", async () => {
+    standIn.failure = "offline";
+    await resumeOcrJobs();
+    expect(useJobs.getState().jobs).toEqual([]);
+    expect(unfinishedJobs.get()).toEqual({});
+  });
+});

@@ -1,0 +1,116 @@
+import { existsSync } from "node:fs";
+import { mkdir, readdir, readFile, rm, writeFile } from "node:fs/promises";
+import { createRequire } from "node:module";
+import path from "node:path";
+import { fileURLToPath } from "node:url";
+import { gzipSync } from "node:zlib";
+
+import { context } from "esbuild";
+
+const root = fileURLToPath(new URL("src", import.meta.url));
+const { resolve } = createRequire(import.meta.url);
+
+/** By path, since packages do not export their data files. */
+const findInPackages = (folder) =>
+  resolve
+    .paths(folder)
+    .map((modules) => path.join(modules, folder))
+    .find(existsSync);
+
+/** Makes `folder:package/path?pattern` a module of the matching files' bytes. */
+const folderPlugin = {
+  name: "folder",
+  setup: ({ onResolve, onLoad }) => {
+    onResolve({ filter: /^folder:/ }, (request) => {
+      const [folder, pattern] = request.path.slice("folder:".length).split("?");
+      return { path: folder, suffix: `?${pattern}`, namespace: "folder" };
+    });
+    onLoad({ filter: /./, namespace: "folder" }, async (request) => {
+      const resolveDir = findInPackages(request.path);
+      const pattern = new RegExp(request.suffix.slice(1));
+      const entries = (await readdir(resolveDir))
+        .filter((file) => pattern.test(file))
+        .map((file) => `"${file}": require("./${file}")`);
+      return { contents: `export default {${entries}}`, resolveDir };
+    });
+  },
+};
+
+/** Makes `gzip:package/path` a module of that file's bytes, packed. */
+const gzipPlugin = {
+  name: "gzip",
+  setup: ({ onResolve, onLoad }) => {
+    onResolve({ filter: /^gzip:/ }, (request) => ({
+      path: request.path.slice("gzip:".length),
+      namespace: "gzip",
+    }));
+    onLoad({ filter: /./, namespace: "gzip" }, async (request) => ({
+      contents: gzipSync(await readFile(findInPackages(request.path))),
+      loader: "binary",
+    }));
+  },
+};
+
+const shared = {
+  absWorkingDir: root,
+  bundle: true,
+  format: "esm",
+  minify: true,
+  target: ["chrome100", "safari16.4"],
+  // Metro would compile a .js file into the app; it ships a .txt as it is.
+  outExtension: { ".js": ".txt" },
+  write: false,
+  logLevel: "error",
+};
+
+const taskOptions = {
+  entryPoints: { tasks: "tasks/tasks.ts" },
+  splitting: true,
+  chunkNames: "[name]-[hash]",
+  publicPath: "chunk:/",
+  loader: Object.fromEntries(
+    [".bcmap", ".pfb", ".ttf", ".wasm", ".woff2"].map((type) => [
+      type,
+      "binary",
+    ]),
+  ),
+  // Libraries resolve paths against their own URL, which a blob's cannot do.
+  define: { "import.meta.url": '"https://workbench.invalid/"' },
+  // Libraries reach for these only when they find themselves in Node.
+  external: ["node:*", "fs", "path", "crypto"],
+  alias: { "node:zlib": "./scripts/noZlib.ts" },
+};
+
+/** Metro may be reading the folder, so only what changed is touched. */
+const writeChanged = async (outdir, outputs) => {
+  await mkdir(outdir, { recursive: true });
+  for (const output of outputs) {
+    const before = await readFile(output.path, "utf8").catch(() => "");
+    if (before !== output.text) await writeFile(output.path, output.contents);
+  }
+  for (const name of await readdir(outdir)) {
+    const file = path.join(outdir, name);
+    const isStale = outputs.every((output) => output.path !== file);
+    if (isStale) await rm(file, { force: true });
+  }
+};
+
+/** Bundles the workers' code, and the `page` that runs them on a phone. */
+export const buildWorkbench = async ({ outdir, page, shouldWatch }) => {
+  const outputs = [];
+  const start = async (options, index, builds) => {
+    const onBuilt = async ({ errors, outputFiles }) => {
+      if (errors.length > 0) return;
+      outputs[index] = outputFiles;
+      if (builds.every((_, other) => outputs[other]))
+        await writeChanged(outdir, outputs.flat());
+    };
+    const writer = { name: "write", setup: ({ onEnd }) => onEnd(onBuilt) };
+    const plugins = [folderPlugin, gzipPlugin, writer];
+    const build = await context({ ...shared, ...options, outdir, plugins });
+    await build.rebuild();
+    await (shouldWatch ? build.watch() : build.dispose());
+  };
+  const entryPoints = { page, worker: "worker/main.ts" };
+  await Promise.all([{ entryPoints }, taskOptions].map(start));
+};

@@ -1,0 +1,32 @@
+import { PDFArray, PDFDict, PDFName, type PDFObject } from "@cantoo/pdf-lib";
+
+type Holder = PDFDict | undefined;
+
+// Real files hold nulls and wrong types, on which pdf-lib's own look-ups throw.
+
+export const dictAt = (holder: Holder, key: string) => {
+  const value = holder?.lookup(PDFName.of(key));
+  return value instanceof PDFDict ? value : undefined;
+};
+
+export const arrayAt = (holder: Holder, key: string) => {
+  const value = holder?.lookup(PDFName.of(key));
+  return value instanceof PDFArray ? value.asArray() : [];
+};
+
+export const dictsIn = (holder: Holder, key: string) =>
+  arrayAt(holder, key)
+    .map((item) => holder?.context.lookup(item))
+    .filter((item) => item instanceof PDFDict);
+
+export const ensureDict = (holder: PDFDict, key: string) => {
+  const dict = dictAt(holder, key) ?? holder.context.obj({});
+  holder.set(PDFName.of(key), dict);
+  return dict;
+};
+
+export const appendTo = (holder: PDFDict, key: string, items: PDFObject[]) =>
+  holder.set(
+    PDFName.of(key),
+    holder.context.obj([...arrayAt(holder, key), ...items]),
+  );
