@@ -13,7 +13,7 @@ const REACH = 0.5;
 const LONGEST_HEADING = 7;
 
 export const CAPTION =
-  /^(?:tab(?:le|elle|la|leau|\.)|exhibit|fig(?:ure|ura|\.)|cuadro|sources?|notes?)\b/i;
+  /^(?:(?:tab(?:le|elle|la|leau|\.)|exhibit|fig(?:ure|ura|\.)|cuadro) ?[A-Z]{0,3}[-–.]?\d|(?:sources?|notes?|fuente|quelle) ?:)/i;
 
 /** Groups the rules that meet. The smallest frames come first, as they may lie in others. */
 export const findFrames = ({ across, down }: Rules, size: number): Frame[] => {

@@ -2,14 +2,9 @@ import type { Box } from "../level/levelInk";
 import { best, highest, lastOf, shareOf } from "../lists";
 import { extentOf, lengthOf, overlapOf, type Extent } from "../piece";
 import type { GridCell } from "./grid";
-import { middleOf } from "./ruling";
-import {
-  isAmount,
-  labelOf,
-  valuesOf,
-  type Entry,
-  type TableLine,
-} from "./tableLines";
+import { middleOf, rulesAcross } from "./ruling";
+import { labelOf, valuesOf, type Entry, type TableLine } from "./tableLines";
+import { isAmount } from "./values";
 
 const DEEPEST_HEADER = 10;
 
@@ -25,10 +20,7 @@ export const countHeaderLines = (
   columns: Extent[],
   across: Box[],
 ): number => {
-  const table = extentOf(columns);
-  const wide = across.filter(
-    (rule) => overlapOf(rule, table) > 0.85 * lengthOf(table),
-  );
+  const wide = rulesAcross(columns, across);
   const top = lines.slice(0, DEEPEST_HEADER + 1);
   const named = new Set<number>();
   const ruled = top.findIndex((line, index) => {

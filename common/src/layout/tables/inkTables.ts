@@ -5,7 +5,7 @@ import {
   type Box,
   type LevelInk,
 } from "../level/levelInk";
-import { groupBy, indexBy, median, shareOf, splitBefore, sum } from "../lists";
+import { indexBy, median, shareOf, splitBefore } from "../lists";
 import { toPhrases } from "../phrases/phrases";
 import {
   byY,
@@ -20,36 +20,19 @@ import { findProse } from "../prose";
 import { toRows } from "../rows";
 import { findFrames, splitFrame } from "./frames";
 import { piecesIn, type Grid } from "./grid";
+import { isRuledTable, LONGEST_TEXT } from "./lookalikes";
 import { cutAtRules, middleOf } from "./ruling";
-import { isValue } from "./tableLines";
+import { isValue } from "./values";
 import { splitOffTables } from "./tables";
 import { toRuledGrid } from "./toGrid";
 
 export type InkTable = Box & { grid: Grid };
 
-/** A text with more lines than this is an article, and no cell. */
-const LONGEST_CELL = 14;
 /** In sizes. */
 const SHORTEST_TABLE = 8;
 const SAME_MARGIN = 1.5;
 const FARTHEST_RULE = 2.5;
 const FARTHEST_ROW = 8;
-
-const holdsArticles = ({ cells }: Grid) =>
-  sum(cells, ({ lines }) => (lines.length > LONGEST_CELL ? lines.length : 0)) >
-  sum(cells, ({ lines }) => lines.length) / 2;
-
-const isRuledTable = (grid: Grid) => {
-  const rows = [...groupBy(grid.cells, (cell) => cell.row).values()];
-  const columns = new Set(
-    grid.cells.flatMap((cell) => [cell.column, cell.lastColumn]),
-  );
-  return (
-    rows.filter((row) => row.length > 1).length > 1 &&
-    columns.size > 0.6 * (Math.max(...columns) + 1) &&
-    !holdsArticles(grid)
-  );
-};
 
 /** Rules of one width, one below another, as over and under a table's rows. */
 const findLadders = (across: Box[], size: number): Box[][] => {
@@ -98,7 +81,7 @@ const tablesOnLadder = (
   const prose = findProse(pieces);
   const isForeign = (piece: Piece) =>
     lengthOf(piece) - overlapOf(piece, lane) > SAME_MARGIN * size ||
-    (prose.get(piece)?.lineCount ?? 0) > LONGEST_CELL;
+    (prose.get(piece)?.lineCount ?? 0) > LONGEST_TEXT;
   return splitBefore(
     toRows(pieces),
     (row, [first]) =>

@@ -2,7 +2,7 @@ import { groupBy, lastOf, splitBefore } from "../lists";
 import { byY, type Extent } from "../piece";
 import type { GridCell } from "./grid";
 import { isDrawnAt, middleOf, type Border } from "./ruling";
-import { isValue } from "./tableLines";
+import { isValue } from "./values";
 import { carriesOn } from "./tableRows";
 
 /** A row or a column, with the border before it, if that is ruled anywhere. */

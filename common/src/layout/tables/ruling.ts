@@ -1,6 +1,13 @@
 import { transpose, type Box, type LevelInk } from "../level/levelInk";
 import { countBelow, indexBy, lastOf, splitBefore } from "../lists";
-import { toPiece, type Extent, type Piece } from "../piece";
+import {
+  extentOf,
+  lengthOf,
+  overlapOf,
+  toPiece,
+  type Extent,
+  type Piece,
+} from "../piece";
 
 export type Rules = Pick<LevelInk, "across" | "down">;
 
@@ -40,4 +47,12 @@ export const cutAtRules = (pieces: Piece[], down: Box[]): Piece[] => {
     });
     return parts.length === 1 ? piece : parts.map(toPiece);
   });
+};
+
+/** The rules that run across all of a table's columns, or nearly. */
+export const rulesAcross = (columns: Extent[], across: Box[]): Box[] => {
+  const table = extentOf(columns);
+  return across.filter(
+    (rule) => overlapOf(rule, table) > 0.85 * lengthOf(table),
+  );
 };

@@ -10,6 +10,7 @@ import {
 } from "../piece";
 import type { Row } from "../rows";
 import { isFigure } from "../wording";
+import { isAmount } from "./values";
 
 type Column = Extent & { cells: Map<Row, Piece> };
 
@@ -75,19 +76,13 @@ export const findColumns = (rows: Row[]): Extent[] => {
   return merged;
 };
 
-const HEADER_LINES = 2;
-
-/** A header stands at the top, or further down where the figures start. */
-const mayBeHeader = (rows: Row[], index: number) =>
-  index < HEADER_LINES ||
-  (!rows[index].pieces.some(({ text }) => /\d/.test(text)) &&
-    (rows[index + 1]?.pieces.filter(({ text }) => isFigure(text)).length ?? 0) >
-      1);
+const countFigures = (row?: Row) =>
+  row?.pieces.filter(({ text }) => isFigure(text)).length ?? 0;
 
 /**
  * Cuts pieces at the spaces between columns, where cells are set so close that
  * they were taken for one. A title over several columns stays whole: its parts
- * would neither be figures nor name every column.
+ * would not be figures, nor keep to the columns' edges, nor name every column.
  */
 export const cutAtColumns = (
   rows: Row[],
@@ -112,12 +107,25 @@ export const cutAtColumns = (
         ).map(toPiece)
       : [piece],
   );
+  const next = rows.at(index + 1);
+  const isLastOfHeader =
+    (index < 2 || !countFigures(row)) && next?.pieces.some(isAmount);
   const fillsHeader =
-    mayBeHeader(rows, index) &&
-    cuts.flat().length >= Math.max(3, 0.8 * columns.length);
+    isLastOfHeader && cuts.flat().length >= Math.max(3, 0.8 * columns.length);
+  const areFlush = (parts: Piece[], side: keyof Extent) =>
+    parts.every((part) => {
+      const column = columnOf(part) ?? part;
+      return (
+        column === columns[0] ||
+        Math.abs(part[side] - column[side]) < 0.3 * part.size
+      );
+    });
   const areCells = (parts: Piece[]) =>
-    parts.every((part) => columnsUnder(part, columns).length === 1) &&
-    (fillsHeader || parts.some((part) => isFigure(part.text)));
+    areFlush(parts, "left") ||
+    areFlush(parts, "right") ||
+    parts.every((part) => isFigure(part.text)) ||
+    (parts.every((part) => columnsUnder(part, columns).length === 1) &&
+      (fillsHeader || parts.some(isAmount)));
   return {
     ...row,
     pieces: cuts.flatMap((parts, at) =>

@@ -1,25 +1,14 @@
 import { best, lastOf, splitBefore } from "../lists";
 import { joinPieces, overlapOf, type Extent, type Piece } from "../piece";
 import type { Row } from "../rows";
-import { isFigure } from "../wording";
 import { columnsUnder } from "./tableColumns";
+import { isValue } from "./values";
 
 /** A line of a cell, with the columns that it stands in. */
 export type Entry = { piece: Piece; column: number; lastColumn: number };
 
 /** One baseline of a table. */
 export type TableLine = { y: number; size: number; entries: Entry[] };
-
-const YEAR = /^\D{0,3}(?:19|20)\d\d(?:\D{1,3}\d{2,4})?\D?$/;
-const NIL = /^(?:[-–—−†‡#*.…]{1,3}|n\.?\/?a\.?)$/i;
-
-/** A figure, or a sign that stands for a missing one. */
-export const isValue = ({ text }: Piece): boolean =>
-  isFigure(text) || NIL.test(text);
-
-/** A value that is unlikely to be a column's heading. */
-export const isAmount = (piece: Piece): boolean =>
-  isValue(piece) && !YEAR.test(piece.text);
 
 export const labelOf = ({ entries: [first] }: TableLine): Piece | undefined =>
   first.column === 0 ? first.piece : undefined;

@@ -1,10 +1,12 @@
 import { lastOf, median, pairsOf, quantile, splitBefore } from "../lists";
 import type { Piece } from "../piece";
 import { startsInLowerCase, wordCount } from "../wording";
-import { isValue, labelOf, valuesOf, type TableLine } from "./tableLines";
+import { labelOf, valuesOf, type TableLine } from "./tableLines";
+import { isValue } from "./values";
 
 /** In sizes: baselines nearer than this belong to cells centred beside each other. */
 const HALF_LINE = 0.72;
+const BLANK_LINE = 1.8;
 
 export const carriesOn = (above: Piece, below: Piece): boolean =>
   startsInLowerCase(below.text) ||
@@ -95,6 +97,19 @@ const holdsRecords = (band: TableLine[]) => {
   return records.length > 1;
 };
 
+/** After white across a whole row, a new label with more beside it starts another. */
+const splitAtBlankLines = (band: TableLine[]) =>
+  splitBefore(band, (line, above) => {
+    const label = labelOf(line);
+    return (
+      label !== undefined &&
+      !startsInLowerCase(label.text) &&
+      line.entries.length > 1 &&
+      labelOf(above[0]) !== undefined &&
+      line.y - lastOf(above).y > BLANK_LINE * line.size
+    );
+  });
+
 /** A band with more lines than this, and most of its table's, is no single row. */
 const DEEPEST_LONE_ROW = 4;
 
@@ -109,6 +124,6 @@ export const findRows = (bands: TableLine[][]): TableLine[][] => {
     const isFewRules = records.length > 0 && records.length >= bands.length / 3;
     return isMostOfTable || isFewRules || records.includes(band)
       ? gatherRows(band)
-      : [band];
+      : splitAtBlankLines(band);
   });
 };

@@ -27,7 +27,8 @@ import {
   type Rules,
 } from "./ruling";
 import { columnsUnder, cutAtColumns, findColumns } from "./tableColumns";
-import { isAmount, isValue, toTableLine, type TableLine } from "./tableLines";
+import { toTableLine, type TableLine } from "./tableLines";
+import { isAmount, isValue } from "./values";
 import { findRows } from "./tableRows";
 
 const toCells = (rows: TableLine[][], firstRow: number): GridCell[] =>

@@ -185,10 +185,12 @@ export const inkOf = (
   objects: PageObject[],
 ): PageInk => {
   const page = { left: 0, top: 0, right: width, bottom: height };
+  const isForeground = (rect: Rect) =>
+    areaOf(rect) < BACKGROUND_SHARE * areaOf(page);
   const marks = objects
     .flatMap((object) => marksOf(pdfium, object, page))
     .filter(({ rect }) => rect.left <= rect.right && rect.top <= rect.bottom)
-    .filter(({ rect }) => areaOf(rect) < BACKGROUND_SHARE * areaOf(page));
+    .filter(({ rect }) => isForeground(rect));
   const rectsOf = (kind: Mark["kind"], isWhite = false) =>
     marks
       .filter((mark) => mark.kind === kind && !mark.isWhite === !isWhite)
@@ -200,7 +202,7 @@ export const inkOf = (
   return {
     rules: [...rectsOf("rule"), ...whiteRules].map(toRule),
     fills: fills.map(toQuad),
-    pictures: gather(rectsOf("figure")).map(toQuad),
+    pictures: gather(rectsOf("figure")).filter(isForeground).map(toQuad),
     unread: [],
   };
 };

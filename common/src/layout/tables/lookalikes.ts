@@ -1,0 +1,161 @@
+import { BULLET } from "../../page/listMarkers";
+import type { Box } from "../level/levelInk";
+import { groupBy, highest, pairsOf, shareOf, sum } from "../lists";
+import { overlapOf, type Extent, type Piece } from "../piece";
+import type { Row } from "../rows";
+import { wordCount } from "../wording";
+import { piecesIn, type Grid, type GridCell } from "./grid";
+import { toEntry } from "./tableLines";
+import { isValue } from "./values";
+
+/** A text with more lines than this is an article, and no cell. */
+export const LONGEST_TEXT = 14;
+const FEWEST_TICKS = 4;
+
+const INDEX_ENTRY = /\p{L}.*[\s,]\d{1,4}(?:\s?[,–-]\s?\d{1,4})*$/u;
+const ADDRESS_LINE =
+  /\b\d{4,5},? \p{Lu}\p{L}|\p{L},? \d{5}(?:-\d{4})?$|\b[A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2}\b|\b[A-Z]\d[A-Z] \d[A-Z]\d\b|^\d+\w?,? \p{Lu}.* (?:St|Street|Rd|Road|Ave|Avenue|Lane|Way|Drive)\b/u;
+const MARKER = /^(?:[^\p{L}\p{N}]{1,3}|\d+(?:\.\d+)*\.?)$/u;
+
+const columnsOf = ({ cells }: Grid) => [
+  ...groupBy(cells, (cell) => cell.column).values(),
+];
+const rowsOf = ({ cells }: Grid) => [
+  ...groupBy(cells, (cell) => cell.row).values(),
+];
+
+const holdsArticles = ({ cells }: Grid) =>
+  sum(cells, ({ lines }) => (lines.length > LONGEST_TEXT ? lines.length : 0)) >
+  sum(cells, ({ lines }) => lines.length) / 2;
+
+/** Numbers that fall in equal steps, as up the side of a chart. Years do so in tables too. */
+const isAxis = (column: GridCell[]) => {
+  const ticks = column
+    .flatMap((cell) => cell.lines)
+    .filter(isValue)
+    .map(({ text }) => Number(text.replace(/[^\d.-]/g, "")));
+  const steps = pairsOf(ticks).map(([a, b]) => a - b);
+  const isStep = (step: number, at: number) =>
+    step > 0 && Math.abs(step - steps[at + 1]) < step / 100;
+  return (
+    ticks.length >= FEWEST_TICKS &&
+    shareOf(steps.slice(0, -1), isStep) > 0.6 &&
+    !ticks.every((tick) => tick > 1800 && tick < 2200)
+  );
+};
+
+/** The share of a grid's places that hold text. */
+const densityOf = (cells: GridCell[], rowCount: number) =>
+  sum(
+    cells,
+    (cell) =>
+      (cell.lastRow - cell.row + 1) * (cell.lastColumn - cell.column + 1),
+  ) /
+  (rowCount *
+    new Set(cells.flatMap((cell) => [cell.column, cell.lastColumn])).size || 1);
+
+/** A chart has little beside its axes; a sparse table still has a row of headings and a column of labels. */
+const isChart = (grid: Grid) => {
+  const [rows, columns] = [rowsOf(grid), columnsOf(grid)];
+  const plotted = columns.filter((column) => !isAxis(column));
+  if (densityOf(plotted.flat(), rows.length) > 0.6) return false;
+  const hasHeadings = rows
+    .slice(0, grid.headerRows + 1)
+    .some((row) => row.length > 0.6 * columns.length);
+  const hasLabels =
+    highest(columns.slice(0, 2), ({ length }) => length) > 0.5 * rows.length;
+  return (
+    plotted.length < columns.length ||
+    !(hasHeadings || (hasLabels && densityOf(grid.cells, rows.length) > 0.4))
+  );
+};
+
+export const isRuledTable = (grid: Grid): boolean => {
+  const columns = new Set(
+    grid.cells.flatMap((cell) => [cell.column, cell.lastColumn]),
+  );
+  return (
+    rowsOf(grid).filter((row) => row.length > 1).length > 1 &&
+    // The bars of a chart are ruled too, and leave empty columns between them.
+    columns.size > 0.6 * (Math.max(...columns) + 1) &&
+    !holdsArticles(grid) &&
+    !isChart(grid)
+  );
+};
+
+/** Bullets, note marks or section numbers, each before a sentence or a title. */
+const isList = (rows: GridCell[][]) =>
+  shareOf(
+    rows,
+    ([first, ...rest]) =>
+      rest.length === 1 &&
+      (BULLET.test(first.lines[0].text) || MARKER.test(first.lines[0].text)) &&
+      wordCount(rest[0].lines[0]) > 4,
+  ) >= 0.5;
+
+export const isOpenTable = (grid: Grid, pictures: Box[]): boolean => {
+  const [all, columns] = [rowsOf(grid), columnsOf(grid)];
+  const rows = all.filter((row) => row.length > 1);
+  const pieces = piecesIn(grid);
+  const isOnPicture = (piece: Piece) =>
+    pictures.some(
+      (box) =>
+        overlapOf(box, piece) > 0 && piece.y > box.top && piece.y < box.bottom,
+    );
+  // Labels on a picture line up by chance, so it takes more of them.
+  if (
+    shareOf(pieces, isOnPicture) > 0.5 &&
+    (rows.length < 4 || densityOf(grid.cells, all.length) < 0.75)
+  )
+    return false;
+  // Two pairs of words are a page's head or foot, unless they are labels with their values.
+  if (
+    rows.length === 2 &&
+    columns.length === 2 &&
+    !rows.every(
+      ([label, value]) =>
+        /[:：]$/.test(label.lines[0].text) ||
+        (!isValue(label.lines[0]) && isValue(value.lines[0])),
+    )
+  )
+    return false;
+  return (
+    rows.length > 1 &&
+    // Cells that line up with nothing are a form's scattered fields.
+    rows.flat().length >= 1.6 * columns.length &&
+    !isList(rows) &&
+    !isChart(grid)
+  );
+};
+
+const isAddress = (lines: Piece[]) => {
+  const share = shareOf(lines, ({ text }) => ADDRESS_LINE.test(text));
+  return (
+    lines.length > 2 &&
+    lines.length < 10 &&
+    share > 0 &&
+    share < 0.7 &&
+    !ADDRESS_LINE.test(lines[0].text)
+  );
+};
+
+const isIndex = (lines: Piece[]) =>
+  lines.length > 3 &&
+  shareOf(lines, ({ text }) => INDEX_ENTRY.test(text)) > 0.6 &&
+  shareOf(
+    pairsOf(lines),
+    ([a, b]) =>
+      a.text.toLowerCase().split(/[\s,]+\d/)[0] <
+      b.text.toLowerCase().split(/[\s,]+\d/)[0],
+  ) > 0.6;
+
+/** Addresses side by side, or the columns of an index, which only share their baselines. */
+export const findSeparateLists = (
+  rows: Row[],
+  columns: Extent[],
+): Piece[][] | undefined => {
+  const lists = columns.map((): Piece[] => []);
+  for (const piece of rows.flatMap((row) => row.pieces))
+    lists[toEntry(piece, columns).column].push(piece);
+  return lists.every(isAddress) || lists.every(isIndex) ? lists : undefined;
+};

@@ -1,0 +1,88 @@
+import type { Box } from "../level/levelInk";
+import { lastOf, lowest, takeWhile } from "../lists";
+import { extentOf, overlapOf, sizeRatio } from "../piece";
+import { LONGEST_CELL } from "../prose";
+import type { Row } from "../rows";
+import { CAPTION } from "./frames";
+import { rulesAcross } from "./ruling";
+import { columnsUnder, findColumns } from "./tableColumns";
+import { toTableLine } from "./tableLines";
+import { isAmount } from "./values";
+import { gatherRows } from "./tableRows";
+
+/** In sizes: from a line's middle to the rule that closes its cell. */
+const FARTHEST_RULE = 2;
+const FARTHEST_HEADING = 2.6;
+
+export const isCaption = ({ pieces }: Row): boolean =>
+  CAPTION.test(pieces[0].text);
+
+export const hasCells = (row: Row): boolean =>
+  row.pieces.length > 2 || (row.pieces.length === 2 && !isCaption(row));
+
+/** How many of the lines under a table's last row are the rest of its cells. */
+export const countTail = (
+  table: Row[],
+  lines: Row[],
+  across: Box[],
+): number => {
+  const columns = findColumns(table);
+  const last = lastOf(table);
+  const foot = lowest(
+    rulesAcross(columns, across).filter(({ top }) => top > last.y),
+    ({ top }) => top,
+  );
+  const inside = takeWhile(
+    lines.slice(0, 2 * LONGEST_CELL),
+    (row, index) =>
+      row.pieces.length === 1 &&
+      row.y < foot &&
+      !isCaption(row) &&
+      columnsUnder(row.pieces[0], columns).length < 2 &&
+      row.y - (lines[index - 1] ?? last).y < 2 * row.size,
+  );
+  if (inside.length && foot - lastOf(inside).y < FARTHEST_RULE * last.size)
+    return inside.length;
+  const [first] = gatherRows(
+    [last, ...inside].map((row) => toTableLine(row, columns)),
+  );
+  return first.length - 1;
+};
+
+/** How many of the lines over a table, from the nearest up, are more of its headings. */
+export const countHead = (
+  table: Row[],
+  lines: Row[],
+  across: Box[],
+): number => {
+  const columns = findColumns(table);
+  const rules = rulesAcross(columns, across);
+  const above = lines.slice(-2 * LONGEST_CELL).reverse();
+  const isRuledOff = (row: Row, below: Row) =>
+    rules.some(({ top }) => row.y < top && top < below.y);
+  let hasHeader = !table[0].pieces.slice(1).some(isAmount);
+  const near = takeWhile(above, (row, index) => {
+    const below = above[index - 1] ?? table[0];
+    const [first] = row.pieces;
+    const isTitle =
+      overlapOf(first, columns[0]) > 0 &&
+      first.right > columns[1].left + row.size;
+    const isBeyondTop = hasHeader && isRuledOff(row, below);
+    hasHeader ||= hasCells(row);
+    return (
+      below.y - row.y < FARTHEST_HEADING * row.size &&
+      sizeRatio(row, table[0]) < 1.4 &&
+      lastOf(row.pieces).right < extentOf(columns).right + 3 * row.size &&
+      !(isCaption(row) || isTitle || isBeyondTop)
+    );
+  });
+  const isUnderRule = (row: Row) =>
+    rules.some(
+      ({ top }) => top < row.y && row.y - top < FARTHEST_RULE * row.size,
+    );
+  const isOverColumns = (row: Row) =>
+    lastOf(row.pieces).left > columns[0].right;
+  return (
+    near.findLastIndex((row) => isUnderRule(row) || isOverColumns(row)) + 1
+  );
+};
