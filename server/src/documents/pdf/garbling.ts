@@ -57,6 +57,8 @@ const isUnlikeLanguage = (glyphs: Glyph[]) => {
 export const suspectFonts = (glyphs: Glyph[]): Set<Font> =>
   new Set(
     [...groupBy(glyphs, ({ style }) => style.font)]
-      .filter(([, ofFont]) => hasMisnamedWord(ofFont) || isUnlikeLanguage(ofFont))
+      .filter(
+        ([, ofFont]) => hasMisnamedWord(ofFont) || isUnlikeLanguage(ofFont),
+      )
       .map(([font]) => font),
   );

@@ -29,11 +29,7 @@ const isStacked = (upper?: Glyph, lower?: Glyph) => {
     return false;
   const { em } = upper.style;
   const [along, drop] = stepBetween(upper, lower);
-  return (
-    Math.abs(along) < 0.4 * em &&
-    drop > 0.4 * em &&
-    drop < 1.15 * em
-  );
+  return Math.abs(along) < 0.4 * em && drop > 0.4 * em && drop < 1.15 * em;
 };
 
 const toPiece = (glyph: Glyph, isVertical: boolean): Piece => {
@@ -71,7 +67,8 @@ const gapBetween = (a: Piece, b: Piece) => {
 const linkBetween = (word: Piece, piece: Piece): Glyph["continues"] => {
   const gap = gapBetween(word, piece);
   // Hidden text over drawn text is another reading of it, not more of it.
-  if (gap > RUN_GAP || word.style.isInvisible !== piece.style.isInvisible) return;
+  if (gap > RUN_GAP || word.style.isInvisible !== piece.style.isInvisible)
+    return;
   return gap > WORD_GAP[piece.glyphs[0].spaceBefore ?? "none"] ? "run" : "word";
 };
 

@@ -2,7 +2,7 @@ import type { Point } from "@right-click/common/page/words";
 import type { Glyph } from "@/documents/pdf/glyphs";
 
 /** From one glyph's centre to another's: along the first one's line, and down from it. */
-export const stepBetween = (from: Glyph, to: Glyph): Point => {
+export const stepBetween = (from: Glyph, to: Pick<Glyph, "centre">): Point => {
   const [cos, sin] = from.style.direction;
   const x = to.centre[0] - from.centre[0];
   const y = to.centre[1] - from.centre[1];
@@ -28,7 +28,10 @@ export const stretchesOf = <Item>(
   return stretches;
 };
 
-export const groupBy = <Item, Key>(items: Item[], keyOf: (item: Item) => Key) => {
+export const groupBy = <Item, Key>(
+  items: Item[],
+  keyOf: (item: Item) => Key,
+) => {
   const groups = new Map<Key, Item[]>();
   for (const item of items) {
     const key = keyOf(item);

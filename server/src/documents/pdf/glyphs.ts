@@ -1,4 +1,5 @@
 import type { Point } from "@right-click/common/page/words";
+import { isRightToLeft } from "@right-click/common/page/scripts";
 import { applyToPoint, compose } from "transformation-matrix";
 import { createFontFinder, type Font } from "@/documents/pdf/fonts";
 import { groupBy } from "@/documents/pdf/glyphSteps";
@@ -27,6 +28,8 @@ export type Glyph = {
   height: number;
   /** A space that the file holds, or one that PDFium infers, not always rightly. */
   spaceBefore?: "written" | "inferred";
+  /** Where a written space starts. Known only after a right-to-left letter. */
+  spaceAt?: Point;
   /** The font does not say which character this is. */
   isUnmapped: boolean;
   /** What it carries on, however wide the gap: set within letter-spaced text. */
@@ -116,12 +119,16 @@ const seatOnBaseline = (glyph: Glyph, [originX, originY]: Point) => {
   glyph.height = em;
 };
 
-export const isOnPage = ({ width, height }: OpenPage, { centre: [x, y] }: Glyph) =>
-  x >= 0 && x <= width && y >= 0 && y <= height;
+export const isOnPage = (
+  { width, height }: OpenPage,
+  { centre: [x, y] }: Glyph,
+) => x >= 0 && x <= width && y >= 0 && y <= height;
 
 /** Whether a glyph that the font calls a space is drawn. Slanted boxes cannot tell. */
-const showsInk = ({ isInvisible, em, direction: [x, y] }: TextStyle, ink: number) =>
-  !isInvisible && ink > MIN_INK * em && Math.abs(x * y) < 0.01;
+const showsInk = (
+  { isInvisible, em, direction: [x, y] }: TextStyle,
+  ink: number,
+) => !isInvisible && ink > MIN_INK * em && Math.abs(x * y) < 0.01;
 
 /** How far a glyph's ink reaches across its line. */
 const inkHeight = (
@@ -131,14 +138,24 @@ const inkHeight = (
   style: TextStyle,
 ) => {
   const box = page.pdfium.doubles(4, (at) =>
-    page.pdfium.FPDFText_GetCharBox(textPage, index, at, at + 16, at + 8, at + 24),
+    page.pdfium.FPDFText_GetCharBox(
+      textPage,
+      index,
+      at,
+      at + 16,
+      at + 8,
+      at + 24,
+    ),
   );
   return measure(page, box, style).height;
 };
 
 /** Bitmap fonts, as older TeX files have, state no true size: their tall letters tell it. */
 const sizeByInk = (unsized: Unsized[]) => {
-  for (const ofFont of groupBy(unsized, ({ glyph }) => glyph.style.font).values()) {
+  for (const ofFont of groupBy(
+    unsized,
+    ({ glyph }) => glyph.style.font,
+  ).values()) {
     const heights = ofFont.map(({ ink }) => ink).sort((a, b) => a - b);
     const em = heights[Math.floor(0.85 * heights.length)] / TALL_LETTER;
     for (const { glyph, origin } of ofFont) {
@@ -157,6 +174,7 @@ export const glyphsOf = (page: OpenPage): Glyph[] => {
   const unsized: Unsized[] = [];
   let style: TextStyle | undefined;
   let spaceBefore: Glyph["spaceBefore"];
+  let spaceAt: Point | undefined;
   const originAt = (index: number) => {
     const [x, y] = pdfium.doubles(2, (at) =>
       pdfium.FPDFText_GetCharOrigin(textPage, index, at, at + 8),
@@ -175,6 +193,7 @@ export const glyphsOf = (page: OpenPage): Glyph[] => {
       style = styleAt(page, textPage, index, fontOf);
     if (isBlank && !showsInk(style, inkHeight(page, textPage, index, style))) {
       spaceBefore = "written";
+      if (isRightToLeft(glyphs.at(-1)?.text ?? "")) spaceAt = originAt(index);
       continue;
     }
     const box = pdfium.floats(4, (at) =>
@@ -182,12 +201,15 @@ export const glyphsOf = (page: OpenPage): Glyph[] => {
     );
     const { centre, length, height } = measure(page, box, style);
     const glyph = {
-      text: isBlank ? NAMELESS : (symbolIn(style.font.name, code) ?? characterOf(code)),
+      text: isBlank
+        ? NAMELESS
+        : (symbolIn(style.font.name, code) ?? characterOf(code)),
       style,
       centre,
       length,
       height,
       spaceBefore,
+      spaceAt,
       isUnmapped: pdfium.FPDFText_HasUnicodeMapError(textPage, index) === 1,
     };
     if (height > MAX_HEIGHT * style.em) {
@@ -196,7 +218,7 @@ export const glyphsOf = (page: OpenPage): Glyph[] => {
     } else if (height < MIN_HEIGHT * style.em)
       seatOnBaseline(glyph, originAt(index));
     glyphs.push(glyph);
-    spaceBefore = undefined;
+    spaceBefore = spaceAt = undefined;
   }
   pdfium.FPDFText_ClosePage(textPage);
   sizeByInk(unsized);

@@ -1,9 +1,5 @@
 import type { Glyph } from "@/documents/pdf/glyphs";
-import {
-  gapInEms,
-  stepBetween,
-  stretchesOf,
-} from "@/documents/pdf/glyphSteps";
+import { gapInEms, stepBetween, stretchesOf } from "@/documents/pdf/glyphSteps";
 
 /** Gaps, in ems: between ordinary letters, the widest letter spacing, and its widest space. */
 const GAP = { tight: 0.03, spaced: 0.8, betweenWords: 2 };

@@ -7,20 +7,33 @@ import { wordListsFor } from "@/ocr/paddle/spell/wordLists";
 
 type Use = { word: Piece; glyph: Glyph };
 
-const LIGATURES = ["fi", "fl", "ff", "ffi", "ffl", "ti", "tt", "tti", "ft", "tf", "Th"];
+const LIGATURES = [
+  "fi",
+  "fl",
+  "ff",
+  "ffi",
+  "ffl",
+  "ti",
+  "tt",
+  "tti",
+  "ft",
+  "tf",
+  "Th",
+];
 /** Small letters, and the marks that stand in and around ordinary words. */
-const ORDINARY = /^[a-zß-öø-ž.,'’()-]/;
+const ORDINARY = /^[a-zß-öø-ž.,'’()\p{No}-]/u;
 const HAS_SMALL_LETTERS = /\p{Ll}.*\p{Ll}/u;
 /** A word that holds something else than a capital, small letters and closing marks. */
 const UNUSUAL = /^(?![(“"‘']*\p{Lu}?[a-zß-öø-ž'’-]*[.,;:!?)”"]*$)/u;
 const EDGE_MARKS = /^\P{L}+|\P{L}+$/gu;
-/** In ems. An f or a t that is wider than this has another letter on it. */
+/** In ems. A narrow letter that is wider than this has another letter on it. */
 const WIDEST_LETTER = 0.5;
-const MIN_WORD_LENGTH = 4;
+const LONG_WORD = /\p{L}{4}/u;
+const ORDINAL = /\d(st|nd|rd|th)\b/;
 
-/** Fonts often name a ligature by its first letter alone. */
+/** Fonts often name a ligature by one of its letters. */
 const isTooWide = (glyph: Glyph, index: number, glyphs: Glyph[]) =>
-  (glyph.text === "f" || glyph.text === "t") &&
+  "ftil".includes(glyph.text) &&
   glyph.length > WIDEST_LETTER * glyph.style.em &&
   !glyph.style.font.isFixedWidth &&
   glyphs[index - 1]?.length !== glyph.length &&
@@ -47,6 +60,7 @@ const spell = ({ word, glyph }: Use, text: string) =>
 
 const isSpoilt = ({ word, glyph }: Use) =>
   HAS_SMALL_LETTERS.test(word.text) &&
+  !ORDINAL.test(word.text) &&
   (UNUSUAL.test(word.text) || ORDINARY.test(glyph.text));
 
 /**
@@ -62,11 +76,13 @@ export const suspectLigatures = (words: Piece[]): Set<Glyph> => {
   );
   const isKnown = (text: string) => {
     const bare = text.replace(EDGE_MARKS, "");
-    return bare.length >= MIN_WORD_LENGTH && lists().some((list) => list.has(bare));
+    return lists().some((list) => list.has(bare));
   };
   const needsLigature = (use: Use) =>
-    LIGATURES.some((ligature) => isKnown(spell(use, ligature))) &&
-    !isKnown(spell(use, use.glyph.text));
+    LIGATURES.map((ligature) => spell(use, ligature)).some(
+      (text) => LONG_WORD.test(text) && isKnown(text),
+    ) &&
+    (/\p{Lu}/u.test(use.glyph.text) || !isKnown(spell(use, use.glyph.text)));
   const isMisnamed = (ofShape: Use[]) => {
     const spoilt = ofShape.filter(isSpoilt);
     return (

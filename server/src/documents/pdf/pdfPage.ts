@@ -42,10 +42,7 @@ const survey = (page: OpenPage, hasMasks: boolean): Survey => {
     images.length === 0 && layer.trusted.length === 0 && objects.length > 0;
   const vectors = isAllDrawing
     ? [whole]
-    : [
-        ...outlinesOf(page, objects),
-        ...drawnDoubts,
-      ];
+    : [...outlinesOf(page, objects), ...drawnDoubts];
   const places = [
     ...images.map(({ bounds }) => bounds),
     ...vectors.map((rect) => grow(rect, VECTOR_MARGIN)),
@@ -66,8 +63,7 @@ const survey = (page: OpenPage, hasMasks: boolean): Survey => {
   if (scan) return { ...known, scan };
 
   // What is known is left out of the picture, so OCR cannot find it again.
-  for (const object of unneeded)
-    pdfium.FPDFPageObj_SetIsActive(object, false);
+  for (const object of unneeded) pdfium.FPDFPageObj_SetIsActive(object, false);
   return { ...known, picture: render(page, region, resolution) };
 };
 

@@ -1,10 +1,6 @@
 import { isRightToLeft } from "@right-click/common/page/scripts";
 import type { Glyph } from "@/documents/pdf/glyphs";
-import {
-  gapInEms,
-  stepBetween,
-  stretchesOf,
-} from "@/documents/pdf/glyphSteps";
+import { gapInEms, stepBetween, stretchesOf } from "@/documents/pdf/glyphSteps";
 
 const SAME_PLACE = 0.01;
 /** In ems. Letters this close have no space between them, whatever the file lists. */
@@ -36,10 +32,10 @@ const inReadingOrder = (ligature: Glyph[]) => {
 
 /** Word breaks a join with a space of no width, which PDFium lists a letter early. */
 const withoutFalseSpace = (glyph: Glyph, index: number, glyphs: Glyph[]) =>
-  index > 0 &&
-  glyph.spaceBefore &&
+  glyph.spaceAt &&
   isRightToLeft(glyph.text) &&
-  isRightToLeft(glyphs[index - 1].text) &&
+  index > 0 &&
+  stepBetween(glyph, { centre: glyph.spaceAt })[0] < 0 &&
   gapInEms(glyphs[index - 1], glyph) < TOUCHING
     ? { ...glyph, spaceBefore: undefined }
     : glyph;

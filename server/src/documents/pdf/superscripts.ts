@@ -31,7 +31,9 @@ const formsFor = (script: Glyph[], before?: Glyph, after?: Glyph) => {
   if (rise > SHIFT.up) return RAISED;
   // H2O is searched for as that, so only a number keeps its subscript apart.
   if (rise < -SHIFT.down && /\d/.test(before?.text ?? "")) return LOWERED;
-  return riseOver(after, script[script.length - 1]) > SHIFT.up ? RAISED : "";
+  const last = script[script.length - 1];
+  const isPrefix = after && stepBetween(last, after)[0] > 0;
+  return isPrefix && riseOver(after, last) > SHIFT.up ? RAISED : "";
 };
 
 /** Writes raised numbers as raised characters, so that 10⁴ does not read as 104. */

@@ -1,4 +1,7 @@
-import { NO_CHARACTER, type TextLayer } from "@right-click/common/page/mergeText";
+import {
+  NO_CHARACTER,
+  type TextLayer,
+} from "@right-click/common/page/mergeText";
 import { withAccentsOnLetters } from "@/documents/pdf/accents";
 import type { PlacedImage } from "@/documents/pdf/artwork";
 import { isNoCharacter, suspectFonts } from "@/documents/pdf/garbling";
@@ -78,7 +81,9 @@ export const readTextLayer = (
     hidden.has(glyph.style.object) ||
     fonts.has(glyph.style.font) ||
     ligatures.has(glyph);
-  const doubted = new Set(runs.flat().filter((word) => word.glyphs.some(isSuspect)));
+  const doubted = new Set(
+    runs.flat().filter((word) => word.glyphs.some(isSuspect)),
+  );
   const stretches = runs.flatMap((run) =>
     stretchesOf(run, (a, b) => doubted.has(a) === doubted.has(b)),
   );
@@ -93,7 +98,9 @@ export const readTextLayer = (
   // A doubted word is read best within its whole line.
   const toRead = runs.filter((run) => run.some((word) => doubted.has(word)));
   const needed = objectsIn(toRead);
-  const unneeded = [...objectsIn(runs)].filter((object) => object && !needed.has(object));
+  const unneeded = [...objectsIn(runs)].filter(
+    (object) => object && !needed.has(object),
+  );
   const drawn = objectsIn(toRead.filter(([word]) => !word.style.isInvisible));
   return {
     layer,

@@ -85,7 +85,7 @@ export const withTickBoxes = (page: OpenPage, glyphs: Glyph[]) => {
   if (page.tickBoxes.length === 0) return glyphs;
   const boxes = page.tickBoxes
     .map((box) => toGlyph(page, box, glyphs))
-    .filter((box) => box.length > 0 && isOnPage(page, box)    );
+    .filter((box) => box.length > 0 && isOnPage(page, box));
   const isUnderBox = ({ text, centre }: Glyph) =>
     !/[\p{L}\p{N}]/u.test(text) &&
     boxes.some((box) => distance(box.centre, centre) < box.length / 2);
