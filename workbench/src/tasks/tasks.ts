@@ -22,6 +22,7 @@ export const tasks = {
   openZip: () => import("./openZip"),
   pdfToImages: () => import("./pdfToImages"),
   previewImage: () => import("./previewImage"),
+  readCodes: () => import("./readCodes"),
   readPlainText: () => import("./readPlainText"),
   resizeImage: () => import("./resizeImage"),
   rotatePdf: () => import("./editPdf"),
