@@ -33,6 +33,9 @@ export const boxAround = (boxes: Box[]): Box => ({
   bottom: highest(boxes, ({ bottom }) => bottom),
 });
 
+export const boxOfPoints = (points: Point[]): Box =>
+boxAround(points.map(([x, y]) => ({ left: x, right: x, top: y, bottom: y })));
+
 const middleOf = ({ top, bottom }: Box) => (top + bottom) / 2;
 
 /** Joins the pieces of rules that run across: dashes, and the borders of single cells. */
@@ -66,12 +69,7 @@ export const levelInk = (
   place: (point: Point) => Point,
   size: number,
 ): LevelInk => {
-  const toBox = (points: Point[]) =>
-    boxAround(
-      points
-        .map(place)
-        .map(([x, y]) => ({ left: x, right: x, top: y, bottom: y })),
-    );
+const toBox = (points: Point[]) => boxOfPoints(points.map(place));
   const rules = ink?.rules.map(({ from, to }) => toBox([from, to])) ?? [];
   const join = (boxes: Box[]) =>
     joinRules(

@@ -10,7 +10,7 @@ export type Frame = Box & Rules;
 /** In sizes: rules that end this near each other meet. */
 const REACH = 0.5;
 /** A longer text over all the columns is a title or a note. */
-const LONGEST_HEADING = 7;
+export const LONGEST_HEADING = 7;
 
 export const CAPTION =
   /^(?:(?:tab(?:le|elle|la|leau|\.)|exhibit|fig(?:ure|ura|\.)|cuadro) ?[A-Z]{0,3}[-–.]?\d|(?:sources?|notes?|fuente|quelle) ?:)/i;

@@ -1,16 +1,18 @@
 import type { Box } from "../level/levelInk";
-import { best, highest, lastOf, shareOf } from "../lists";
+import { best, highest, lastOf } from "../lists";
 import { extentOf, lengthOf, overlapOf, type Extent } from "../piece";
 import type { GridCell } from "./grid";
 import { middleOf, rulesAcross } from "./ruling";
 import { labelOf, valuesOf, type Entry, type TableLine } from "./tableLines";
-import { isAmount } from "./values";
+import { HALF_LINE } from "./tableRows";
+import { isAmount, isValue } from "./values";
 
 const DEEPEST_HEADER = 10;
 
-const isRecord = (line: TableLine) =>
-  labelOf(line) !== undefined &&
-  valuesOf(line).some(({ piece }) => isAmount(piece));
+/** A label with its amounts. A label of two lines stands half a line above them. */
+const isRecord = (line: TableLine, index: number, lines: TableLine[]) =>
+  valuesOf(line).some(({ piece }) => isAmount(piece)) &&
+  lines.slice(Math.max(0, index - 1), index + 1).some((each) => labelOf(each) && line.y - each.y < HALF_LINE * line.size);
 
 const hasHeadings = ({ entries }: TableLine) => lastOf(entries).lastColumn > 0;
 
@@ -76,65 +78,42 @@ const centreOver = (entry: Entry, free: number[], columns: Extent[]): Entry => {
   );
 };
 
+/** The rule right under a heading that is longer than it, and so shows how far it reaches. */
+const ruleUnder = ({ piece }: Entry, floor: number, across: Box[]) =>
+  across.find(
+    (rule) =>
+      rule.top > piece.y &&
+      rule.top < floor &&
+      overlapOf(rule, piece) > 0.8 * lengthOf(piece) &&
+      lengthOf(rule) > lengthOf(piece) + piece.size,
+  );
+
 /** Widens the headings of a line that stand over several columns, as a rule beneath or their centring shows. */
-const widen = (
-  line: TableLine,
-  below: TableLine[],
-  columns: Extent[],
-  across: Box[],
-): Entry[] => {
-  const indexes = columns.map((_, index) => index);
+const widen = (line: TableLine, below: TableLine[], columns: Extent[], across: Box[]): Entry[] => {
   const lower = below.flatMap(({ entries }) => entries);
+  const isSparse = line.entries.length <= columns.length / 3;
   let taken = 0;
   return line.entries.map((entry, at) => {
-    const { piece } = entry;
-    const isUnder = (other: Entry) =>
-      other.column <= entry.lastColumn && other.lastColumn >= entry.column;
-    const next = lower.find(isUnder);
-    const rule = across.find(
-      (each) =>
-        each.top > piece.y &&
-        each.top < (next?.piece.y ?? lastOf([line, ...below]).y) &&
-        overlapOf(each, piece) > 0.8 * lengthOf(piece) &&
-        lengthOf(each) > lengthOf(piece) + piece.size,
-    );
+    const { piece, column, lastColumn } = entry;
+    const next = lower.find((other) => other.column <= lastColumn && other.lastColumn >= column);
+    const rule = ruleUnder(entry, (next?.piece ?? below.at(-1) ?? line).y, across);
     const limit = line.entries[at + 1]?.column ?? columns.length;
-    const free = indexes.filter(
-      (column) =>
-        column > taken &&
-        column < limit &&
-        (!rule ||
-          overlapOf(rule, columns[column]) > lengthOf(columns[column]) / 2),
+    const free = [...columns.keys()].filter(
+      (each) => each > taken && each < limit && (!rule || overlapOf(rule, columns[each]) > lengthOf(columns[each]) / 2),
     );
-    const isAlone =
-      rule &&
-      line.entries.every(
-        (other) => other === entry || overlapOf(rule, other.piece) <= 0,
-      );
-    const isBetween =
-      overlapOf(piece, columns[entry.column]) <
-      0.3 * Math.min(lengthOf(piece), lengthOf(columns[entry.column]));
-    const isGroup =
-      entry.column > 0 &&
-      below.length > 0 &&
-      free.length > 0 &&
-      (rule ||
-        isBetween ||
-        entry.lastColumn > entry.column ||
-        (line.entries.length <= columns.length / 3 &&
-          shareOf(below[0].entries, () => true) &&
-          below[0].entries.length >= columns.length - 1 &&
-          next?.piece &&
-          /^\d/.test(next.piece.text)));
-    let widened = entry;
-    if (isGroup)
-      widened = isAlone
-        ? {
-            piece,
-            column: Math.min(entry.column, free[0]),
-            lastColumn: Math.max(entry.lastColumn, lastOf(free)),
-          }
-        : centreOver(entry, free, columns);
+    const isInOneColumn =
+      column === lastColumn &&
+      overlapOf(piece, columns[column]) > 0.3 * Math.min(lengthOf(piece), lengthOf(columns[column]));
+    // Years and numbers do not go on from the line above them.
+    const isOverFigures = isSparse && next && isValue(next.piece);
+    const isGroup = rule || !isInOneColumn || isOverFigures;
+    const ownsRule = rule && line.entries.every((other) => other === entry || overlapOf(rule, other.piece) <= 0);
+    const widened =
+      column === 0 || !below.length || !free.length || !isGroup
+        ? entry
+        : ownsRule
+          ? { piece, column: Math.min(column, free[0]), lastColumn: Math.max(lastColumn, lastOf(free)) }
+          : centreOver(entry, free, columns);
     taken = widened.lastColumn;
     return widened;
   });

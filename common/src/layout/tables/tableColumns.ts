@@ -1,4 +1,4 @@
-import { best, lastOf, shareOf, splitBefore } from "../lists";
+import { best, highest, lastOf, lowest, pairsOf, shareOf, splitBefore } from "../lists";
 import {
   byLeft,
   extentOf,
@@ -79,6 +79,12 @@ export const findColumns = (rows: Row[]): Extent[] => {
 const countFigures = (row?: Row) =>
   row?.pieces.filter(({ text }) => isFigure(text)).length ?? 0;
 
+/** Whether the parts lie further apart than the words of any one of them. */
+const isCutAtWidest = (parts: Piece[]) => {
+  const gapOf = ([a, b]: Extent[]) => b.left - a.right;
+  return lowest(pairsOf(parts), gapOf) > 1.1 * highest(parts.flatMap(({ spans }) => pairsOf(spans)), gapOf);
+};
+
 /**
  * Cuts pieces at the spaces between columns, where cells are set so close that
  * they were taken for one. A title over several columns stays whole: its parts
@@ -121,8 +127,7 @@ export const cutAtColumns = (
       );
     });
   const areCells = (parts: Piece[]) =>
-    areFlush(parts, "left") ||
-    areFlush(parts, "right") ||
+    (isCutAtWidest(parts) && (areFlush(parts, "left") || areFlush(parts, "right"))) ||
     parts.every((part) => isFigure(part.text)) ||
     (parts.every((part) => columnsUnder(part, columns).length === 1) &&
       (fillsHeader || parts.some(isAmount)));

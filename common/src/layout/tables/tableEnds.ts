@@ -1,9 +1,10 @@
 import type { Box } from "../level/levelInk";
 import { lastOf, lowest, takeWhile } from "../lists";
-import { extentOf, overlapOf, sizeRatio } from "../piece";
+import { extentOf, overlapOf, sizeRatio, type Extent, type Piece } from "../piece";
 import { LONGEST_CELL } from "../prose";
 import type { Row } from "../rows";
-import { CAPTION } from "./frames";
+import { wordCount } from "../wording";
+import { CAPTION, LONGEST_HEADING } from "./frames";
 import { rulesAcross } from "./ruling";
 import { columnsUnder, findColumns } from "./tableColumns";
 import { toTableLine } from "./tableLines";
@@ -19,6 +20,12 @@ export const isCaption = ({ pieces }: Row): boolean =>
 
 export const hasCells = (row: Row): boolean =>
   row.pieces.length > 2 || (row.pieces.length === 2 && !isCaption(row));
+
+const isLong = (piece: Piece) => wordCount(piece) > LONGEST_HEADING;
+
+/** A mark with its note: two pieces, but no cells. */
+export const isNote = ({ pieces }: Row, columns: Extent[]): boolean =>
+  pieces.length === 2 && isLong(pieces[1]) && columnsUnder(pieces[1], columns).length > 1;
 
 /** How many of the lines under a table's last row are the rest of its cells. */
 export const countTail = (
@@ -60,29 +67,24 @@ export const countHead = (
   const above = lines.slice(-2 * LONGEST_CELL).reverse();
   const isRuledOff = (row: Row, below: Row) =>
     rules.some(({ top }) => row.y < top && top < below.y);
-  let hasHeader = !table[0].pieces.slice(1).some(isAmount);
-  const near = takeWhile(above, (row, index) => {
-    const below = above[index - 1] ?? table[0];
-    const [first] = row.pieces;
-    const isTitle =
-      overlapOf(first, columns[0]) > 0 &&
-      first.right > columns[1].left + row.size;
-    const isBeyondTop = hasHeader && isRuledOff(row, below);
+const isUnderRule = (row: Row) => rules.some(({ top }) => top < row.y && row.y - top < FARTHEST_RULE * row.size);
+const isOverColumns = (row: Row) => lastOf(row.pieces).left > columns[0].right;
+const isTitle = (row: Row) => isCaption(row) ||
+ row.pieces.some((piece) => piece.left < columns[0].right && piece.right > columns[1].left + row.size && (row.pieces.length === 1 || isLong(piece)));
+let hasHeader = !table[0].pieces.slice(1).some(isAmount);
+const near = takeWhile(above, (row, index) => {
+    const [below, before] = [above[index - 1] ?? table[0], above.at(index + 1)];
+    const endsTitle =
+      before && isTitle(before) && !isRuledOff(before, row) && row.pieces.length === 1 &&
+      row.y - before.y < Math.min(1.5 * row.size, below.y - row.y);
+    const isBeyondTop = hasHeader && isRuledOff(row, below) && !(isUnderRule(row) && isOverColumns(row));
     hasHeader ||= hasCells(row);
     return (
       below.y - row.y < FARTHEST_HEADING * row.size &&
       sizeRatio(row, table[0]) < 1.4 &&
       lastOf(row.pieces).right < extentOf(columns).right + 3 * row.size &&
-      !(isCaption(row) || isTitle || isBeyondTop)
+      !(isTitle(row) || endsTitle || isBeyondTop)
     );
   });
-  const isUnderRule = (row: Row) =>
-    rules.some(
-      ({ top }) => top < row.y && row.y - top < FARTHEST_RULE * row.size,
-    );
-  const isOverColumns = (row: Row) =>
-    lastOf(row.pieces).left > columns[0].right;
-  return (
-    near.findLastIndex((row) => isUnderRule(row) || isOverColumns(row)) + 1
-  );
+  return near.findLastIndex((row) => isUnderRule(row) || isOverColumns(row)) + 1;
 };

@@ -5,7 +5,7 @@ import { labelOf, valuesOf, type TableLine } from "./tableLines";
 import { isValue } from "./values";
 
 /** In sizes: baselines nearer than this belong to cells centred beside each other. */
-const HALF_LINE = 0.72;
+export const HALF_LINE = 0.72;
 const BLANK_LINE = 1.8;
 
 export const carriesOn = (above: Piece, below: Piece): boolean =>
@@ -43,8 +43,11 @@ const isWrapped = (
   const oneGoesOn = stacks.some(([top, below]) => carriesOn(top, below));
   const isNewLabel =
     labelOf(line) && tops.has(0) && (stacks.length > 1 || tightness > 0.78);
-  if (tightness < 0.85)
-    return (
+  const [label, labelAbove] = [labelOf(line), tops.get(0)];
+if (label && labelAbove && label.y - labelAbove.y > BLANK_LINE * line.size && !startsInLowerCase(label.text)) return false;
+const isPhrase = ([top, below]: Piece[]) => wordCount(top) > 1 && carriesOn(top, below);
+if (isNewLabel && stacks.length > 1 && !stacks.some(isPhrase)) return false;
+if (tightness < 0.85) return (
       oneGoesOn ||
       (!isNewLabel && stacks.length < Math.max(filled, filledAbove))
     );
@@ -61,6 +64,13 @@ const isWrapped = (
   );
 };
 
+/** Whether a line starts a cell of the next line's row, which is centred or set at its foot. */
+const leadsInto = (line: TableLine, next: TableLine, pitchAbove: number) =>
+  line.entries.length < next.entries.length &&
+  pitchAbove > HALF_LINE * line.size &&
+  pitchAbove > 1.15 * (next.y - line.y) &&
+  !line.entries.some(({ piece }) => startsInLowerCase(piece.text));
+
 /** Lines with figures start rows; without any, the wider steps do. */
 const measureRowPitch = (lines: TableLine[]) => {
   const steps = pairsOf(lines).filter(
@@ -76,9 +86,11 @@ const measureRowPitch = (lines: TableLine[]) => {
 /** Gathers lines that no rule parts into rows, by their spacing and wording. */
 export const gatherRows = (lines: TableLine[]): TableLine[][] => {
   const rowPitch = measureRowPitch(lines) || Infinity;
-  return splitBefore(lines, (line, above) => {
+  return splitBefore(lines, (line, above, index) => {
     const pitch = line.y - lastOf(above).y;
     if (pitch > Math.min(1.2 * rowPitch, 2.2 * line.size)) return true;
+    const next = lines.at(index + 1);
+    if (next && leadsInto(line, next, pitch)) return true;
     return !isWrapped(line, above, pitch / rowPitch);
   });
 };
@@ -117,7 +129,8 @@ const DEEPEST_LONE_ROW = 4;
 export const findRows = (bands: TableLine[][]): TableLine[][] => {
   const lineCount = bands.flat().length;
   const records = bands.filter(holdsRecords);
-  return bands.flatMap((band) => {
+  return bands.flatMap((band, index) => {
+ if (index < bands.indexOf(records[0]) && band.length <= DEEPEST_LONE_ROW && band[0].entries.length > 1) return [band];
     const isMostOfTable =
       bands.length === 1 ||
       (band.length > DEEPEST_LONE_ROW && band.length > 0.6 * lineCount);

@@ -5,9 +5,9 @@ import { LONGEST_CELL, type Prose } from "../prose";
 import { toRows, type Row } from "../rows";
 import type { Grid } from "./grid";
 import { findSeparateLists, isOpenTable } from "./lookalikes";
-import { countHead, countTail, hasCells, isCaption } from "./tableEnds";
+import { countHead, countTail, hasCells, isCaption, isNote } from "./tableEnds";
 import { columnsUnder, findColumns } from "./tableColumns";
-import { isAmount } from "./values";
+import { isAmount, isValue } from "./values";
 import { toOpenGrid } from "./toGrid";
 
 /** A stretch of a column: a table's cells, or rows that are not one. */
@@ -79,19 +79,17 @@ const continuesTable = (rows: Row[], table: Range, next: Range) => {
 
 /** Whether a row of headings follows rows of figures, and so starts a table that touches theirs. */
 const isNewHeader = (rows: Row[], index: number) => {
-  const [before, last, row, next] = [-2, -1, 0, 1].map(
-    (step) => rows[index + step],
-  );
-  if (!before || !next || row.pieces.length < 3) return false;
-  const isRecord = ({ pieces }: Row) =>
-    pieces.length > 2 && pieces.slice(1).every(isAmount);
-  const isSetOff =
-    row.y - last.y > 1.3 * (last.y - before.y) ||
-    row.pieces.every(({ spans }) => spans[0].word.isBold);
+  const row = rows[index];
+  if (row.pieces.slice(1).some((piece) => isValue(piece) && (isAmount(piece) || row.pieces.length < 3))) return false;
+  const [before, last] = rows.slice(Math.max(0, index - 5), index).filter(hasCells).slice(-2);
+  if (!last) return false;
+  const amountsOf = ({ pieces }: Row) => pieces.slice(1).filter(isAmount);
+  const isHeaded = (amount: Piece) => row.pieces.some((piece) => overlapOf(piece, amount) > 0);
+  const isSetOff = row.y - last.y > 1.3 * (last.y - before.y) || row.pieces.every(({ spans }) => spans[0].word.isBold);
   return (
     isSetOff &&
-    [before, last, next].every(isRecord) &&
-    !row.pieces.some(isAmount)
+    [before, last].every((record) => shareOf(amountsOf(record), isHeaded) > 0.6) &&
+    rows.slice(index + 1, index + 1 + DEEPEST_HEADER).some((next) => amountsOf(next).some(isHeaded))
   );
 };
 
@@ -168,7 +166,9 @@ export const splitOffTables = (
   // From the bottom up, so that a table claims its headings before they pass for one.
   for (let body = bodies.pop(); body; body = bodies.pop()) {
     const own = rows.slice(body.start, Math.min(body.end, limit));
-    if (findColumns(own).length < 2) continue;
+    const columns = findColumns(own);
+own.splice(own.findLastIndex((row) => hasCells(row) && !isNote(row, columns)) + 1);
+if (findColumns(own).length < 2) continue;
     const floor = bodies.findLast(
       ({ start, end }) => end - start > DEEPEST_HEADER,
     )?.end;
@@ -177,7 +177,7 @@ export const splitOffTables = (
     const end =
       body.start +
       own.length +
-      countTail(own, rows.slice(body.end, limit), across);
+      countTail(own, rows.slice(body.start + own.length, limit), across);
     const stretches = toStretches(rows.slice(start, end), prose, {
       ...pageInk,
       across,
