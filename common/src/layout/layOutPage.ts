@@ -20,6 +20,7 @@ import { toRows } from "./rows";
 import { piecesIn } from "./tables/grid";
 import { takeInkTables } from "./tables/inkTables";
 import { splitOffTables } from "./tables/tables";
+import { adoptTurnedHeadings } from "./tables/turnedHeadings";
 
 const toDrafts = (direction: Direction, pageInk?: PageInk): Draft[] => {
   const flatten = straighten(direction.runs);
@@ -77,7 +78,7 @@ export const layOutPage = (
   number: number,
 ): PageLayout => {
   const isBroken = createBreakTest(runs);
-  const blocks = splitByDirection(runs).map((direction) =>
+  const blocks = adoptTurnedHeadings(splitByDirection(runs)).map((direction) =>
     toBlocks(toDrafts(direction, ink), { angle: direction.angle, isBroken }),
   );
   return {

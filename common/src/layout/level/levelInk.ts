@@ -34,7 +34,7 @@ export const boxAround = (boxes: Box[]): Box => ({
 });
 
 export const boxOfPoints = (points: Point[]): Box =>
-boxAround(points.map(([x, y]) => ({ left: x, right: x, top: y, bottom: y })));
+  boxAround(points.map(([x, y]) => ({ left: x, right: x, top: y, bottom: y })));
 
 const middleOf = ({ top, bottom }: Box) => (top + bottom) / 2;
 
@@ -69,7 +69,7 @@ export const levelInk = (
   place: (point: Point) => Point,
   size: number,
 ): LevelInk => {
-const toBox = (points: Point[]) => boxOfPoints(points.map(place));
+  const toBox = (points: Point[]) => boxOfPoints(points.map(place));
   const rules = ink?.rules.map(({ from, to }) => toBox([from, to])) ?? [];
   const join = (boxes: Box[]) =>
     joinRules(

@@ -12,7 +12,9 @@ const DEEPEST_HEADER = 10;
 /** A label with its amounts. A label of two lines stands half a line above them. */
 const isRecord = (line: TableLine, index: number, lines: TableLine[]) =>
   valuesOf(line).some(({ piece }) => isAmount(piece)) &&
-  lines.slice(Math.max(0, index - 1), index + 1).some((each) => labelOf(each) && line.y - each.y < HALF_LINE * line.size);
+  lines
+    .slice(Math.max(0, index - 1), index + 1)
+    .some((each) => labelOf(each) && line.y - each.y < HALF_LINE * line.size);
 
 const hasHeadings = ({ entries }: TableLine) => lastOf(entries).lastColumn > 0;
 
@@ -89,30 +91,53 @@ const ruleUnder = ({ piece }: Entry, floor: number, across: Box[]) =>
   );
 
 /** Widens the headings of a line that stand over several columns, as a rule beneath or their centring shows. */
-const widen = (line: TableLine, below: TableLine[], columns: Extent[], across: Box[]): Entry[] => {
+const widen = (
+  line: TableLine,
+  below: TableLine[],
+  columns: Extent[],
+  across: Box[],
+): Entry[] => {
   const lower = below.flatMap(({ entries }) => entries);
   const isSparse = line.entries.length <= columns.length / 3;
   let taken = 0;
   return line.entries.map((entry, at) => {
     const { piece, column, lastColumn } = entry;
-    const next = lower.find((other) => other.column <= lastColumn && other.lastColumn >= column);
-    const rule = ruleUnder(entry, (next?.piece ?? below.at(-1) ?? line).y, across);
+    const next = lower.find(
+      (other) => other.column <= lastColumn && other.lastColumn >= column,
+    );
+    const rule = ruleUnder(
+      entry,
+      (next?.piece ?? below.at(-1) ?? line).y,
+      across,
+    );
     const limit = line.entries[at + 1]?.column ?? columns.length;
     const free = [...columns.keys()].filter(
-      (each) => each > taken && each < limit && (!rule || overlapOf(rule, columns[each]) > lengthOf(columns[each]) / 2),
+      (each) =>
+        each > taken &&
+        each < limit &&
+        (!rule || overlapOf(rule, columns[each]) > lengthOf(columns[each]) / 2),
     );
     const isInOneColumn =
       column === lastColumn &&
-      overlapOf(piece, columns[column]) > 0.3 * Math.min(lengthOf(piece), lengthOf(columns[column]));
+      overlapOf(piece, columns[column]) >
+        0.3 * Math.min(lengthOf(piece), lengthOf(columns[column]));
     // Years and numbers do not go on from the line above them.
     const isOverFigures = isSparse && next && isValue(next.piece);
     const isGroup = rule || !isInOneColumn || isOverFigures;
-    const ownsRule = rule && line.entries.every((other) => other === entry || overlapOf(rule, other.piece) <= 0);
+    const ownsRule =
+      rule &&
+      line.entries.every(
+        (other) => other === entry || overlapOf(rule, other.piece) <= 0,
+      );
     const widened =
       column === 0 || !below.length || !free.length || !isGroup
         ? entry
         : ownsRule
-          ? { piece, column: Math.min(column, free[0]), lastColumn: Math.max(lastColumn, lastOf(free)) }
+          ? {
+              piece,
+              column: Math.min(column, free[0]),
+              lastColumn: Math.max(lastColumn, lastOf(free)),
+            }
           : centreOver(entry, free, columns);
     taken = widened.lastColumn;
     return widened;

@@ -1,4 +1,12 @@
-import { best, highest, lastOf, lowest, pairsOf, shareOf, splitBefore } from "../lists";
+import {
+  best,
+  highest,
+  lastOf,
+  lowest,
+  pairsOf,
+  shareOf,
+  splitBefore,
+} from "../lists";
 import {
   byLeft,
   extentOf,
@@ -82,7 +90,14 @@ const countFigures = (row?: Row) =>
 /** Whether the parts lie further apart than the words of any one of them. */
 const isCutAtWidest = (parts: Piece[]) => {
   const gapOf = ([a, b]: Extent[]) => b.left - a.right;
-  return lowest(pairsOf(parts), gapOf) > 1.1 * highest(parts.flatMap(({ spans }) => pairsOf(spans)), gapOf);
+  return (
+    lowest(pairsOf(parts), gapOf) >
+    1.1 *
+      highest(
+        parts.flatMap(({ spans }) => pairsOf(spans)),
+        gapOf,
+      )
+  );
 };
 
 /**
@@ -127,7 +142,8 @@ export const cutAtColumns = (
       );
     });
   const areCells = (parts: Piece[]) =>
-    (isCutAtWidest(parts) && (areFlush(parts, "left") || areFlush(parts, "right"))) ||
+    (isCutAtWidest(parts) &&
+      (areFlush(parts, "left") || areFlush(parts, "right"))) ||
     parts.every((part) => isFigure(part.text)) ||
     (parts.every((part) => columnsUnder(part, columns).length === 1) &&
       (fillsHeader || parts.some(isAmount)));

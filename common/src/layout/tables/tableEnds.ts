@@ -1,6 +1,12 @@
 import type { Box } from "../level/levelInk";
 import { lastOf, lowest, takeWhile } from "../lists";
-import { extentOf, overlapOf, sizeRatio, type Extent, type Piece } from "../piece";
+import {
+  extentOf,
+  overlapOf,
+  sizeRatio,
+  type Extent,
+  type Piece,
+} from "../piece";
 import { LONGEST_CELL } from "../prose";
 import type { Row } from "../rows";
 import { wordCount } from "../wording";
@@ -25,7 +31,9 @@ const isLong = (piece: Piece) => wordCount(piece) > LONGEST_HEADING;
 
 /** A mark with its note: two pieces, but no cells. */
 export const isNote = ({ pieces }: Row, columns: Extent[]): boolean =>
-  pieces.length === 2 && isLong(pieces[1]) && columnsUnder(pieces[1], columns).length > 1;
+  pieces.length === 2 &&
+  isLong(pieces[1]) &&
+  columnsUnder(pieces[1], columns).length > 1;
 
 /** How many of the lines under a table's last row are the rest of its cells. */
 export const countTail = (
@@ -67,17 +75,33 @@ export const countHead = (
   const above = lines.slice(-2 * LONGEST_CELL).reverse();
   const isRuledOff = (row: Row, below: Row) =>
     rules.some(({ top }) => row.y < top && top < below.y);
-const isUnderRule = (row: Row) => rules.some(({ top }) => top < row.y && row.y - top < FARTHEST_RULE * row.size);
-const isOverColumns = (row: Row) => lastOf(row.pieces).left > columns[0].right;
-const isTitle = (row: Row) => isCaption(row) ||
- row.pieces.some((piece) => piece.left < columns[0].right && piece.right > columns[1].left + row.size && (row.pieces.length === 1 || isLong(piece)));
-let hasHeader = !table[0].pieces.slice(1).some(isAmount);
-const near = takeWhile(above, (row, index) => {
+  const isUnderRule = (row: Row) =>
+    rules.some(
+      ({ top }) => top < row.y && row.y - top < FARTHEST_RULE * row.size,
+    );
+  const isOverColumns = (row: Row) =>
+    lastOf(row.pieces).left > columns[0].right;
+  const isTitle = (row: Row) =>
+    isCaption(row) ||
+    row.pieces.some(
+      (piece) =>
+        piece.left < columns[0].right &&
+        piece.right > columns[1].left + row.size &&
+        (row.pieces.length === 1 || isLong(piece)),
+    );
+  let hasHeader = !table[0].pieces.slice(1).some(isAmount);
+  const near = takeWhile(above, (row, index) => {
     const [below, before] = [above[index - 1] ?? table[0], above.at(index + 1)];
     const endsTitle =
-      before && isTitle(before) && !isRuledOff(before, row) && row.pieces.length === 1 &&
+      before &&
+      isTitle(before) &&
+      !isRuledOff(before, row) &&
+      row.pieces.length === 1 &&
       row.y - before.y < Math.min(1.5 * row.size, below.y - row.y);
-    const isBeyondTop = hasHeader && isRuledOff(row, below) && !(isUnderRule(row) && isOverColumns(row));
+    const isBeyondTop =
+      hasHeader &&
+      isRuledOff(row, below) &&
+      !(isUnderRule(row) && isOverColumns(row));
     hasHeader ||= hasCells(row);
     return (
       below.y - row.y < FARTHEST_HEADING * row.size &&
@@ -86,5 +110,7 @@ const near = takeWhile(above, (row, index) => {
       !(isTitle(row) || endsTitle || isBeyondTop)
     );
   });
-  return near.findLastIndex((row) => isUnderRule(row) || isOverColumns(row)) + 1;
+  return (
+    near.findLastIndex((row) => isUnderRule(row) || isOverColumns(row)) + 1
+  );
 };

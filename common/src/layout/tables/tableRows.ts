@@ -44,10 +44,18 @@ const isWrapped = (
   const isNewLabel =
     labelOf(line) && tops.has(0) && (stacks.length > 1 || tightness > 0.78);
   const [label, labelAbove] = [labelOf(line), tops.get(0)];
-if (label && labelAbove && label.y - labelAbove.y > BLANK_LINE * line.size && !startsInLowerCase(label.text)) return false;
-const isPhrase = ([top, below]: Piece[]) => wordCount(top) > 1 && carriesOn(top, below);
-if (isNewLabel && stacks.length > 1 && !stacks.some(isPhrase)) return false;
-if (tightness < 0.85) return (
+  if (
+    label &&
+    labelAbove &&
+    label.y - labelAbove.y > BLANK_LINE * line.size &&
+    !startsInLowerCase(label.text)
+  )
+    return false;
+  const isPhrase = ([top, below]: Piece[]) =>
+    wordCount(top) > 1 && carriesOn(top, below);
+  if (isNewLabel && stacks.length > 1 && !stacks.some(isPhrase)) return false;
+  if (tightness < 0.85)
+    return (
       oneGoesOn ||
       (!isNewLabel && stacks.length < Math.max(filled, filledAbove))
     );
@@ -130,7 +138,12 @@ export const findRows = (bands: TableLine[][]): TableLine[][] => {
   const lineCount = bands.flat().length;
   const records = bands.filter(holdsRecords);
   return bands.flatMap((band, index) => {
- if (index < bands.indexOf(records[0]) && band.length <= DEEPEST_LONE_ROW && band[0].entries.length > 1) return [band];
+    if (
+      index < bands.indexOf(records[0]) &&
+      band.length <= DEEPEST_LONE_ROW &&
+      band[0].entries.length > 1
+    )
+      return [band];
     const isMostOfTable =
       bands.length === 1 ||
       (band.length > DEEPEST_LONE_ROW && band.length > 0.6 * lineCount);

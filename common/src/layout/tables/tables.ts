@@ -80,16 +80,33 @@ const continuesTable = (rows: Row[], table: Range, next: Range) => {
 /** Whether a row of headings follows rows of figures, and so starts a table that touches theirs. */
 const isNewHeader = (rows: Row[], index: number) => {
   const row = rows[index];
-  if (row.pieces.slice(1).some((piece) => isValue(piece) && (isAmount(piece) || row.pieces.length < 3))) return false;
-  const [before, last] = rows.slice(Math.max(0, index - 5), index).filter(hasCells).slice(-2);
+  if (
+    row.pieces
+      .slice(1)
+      .some(
+        (piece) => isValue(piece) && (isAmount(piece) || row.pieces.length < 3),
+      )
+  )
+    return false;
+  const [before, last] = rows
+    .slice(Math.max(0, index - 5), index)
+    .filter(hasCells)
+    .slice(-2);
   if (!last) return false;
   const amountsOf = ({ pieces }: Row) => pieces.slice(1).filter(isAmount);
-  const isHeaded = (amount: Piece) => row.pieces.some((piece) => overlapOf(piece, amount) > 0);
-  const isSetOff = row.y - last.y > 1.3 * (last.y - before.y) || row.pieces.every(({ spans }) => spans[0].word.isBold);
+  const isHeaded = (amount: Piece) =>
+    row.pieces.some((piece) => overlapOf(piece, amount) > 0);
+  const isSetOff =
+    row.y - last.y > 1.3 * (last.y - before.y) ||
+    row.pieces.every(({ spans }) => spans[0].word.isBold);
   return (
     isSetOff &&
-    [before, last].every((record) => shareOf(amountsOf(record), isHeaded) > 0.6) &&
-    rows.slice(index + 1, index + 1 + DEEPEST_HEADER).some((next) => amountsOf(next).some(isHeaded))
+    [before, last].every(
+      (record) => shareOf(amountsOf(record), isHeaded) > 0.6,
+    ) &&
+    rows
+      .slice(index + 1, index + 1 + DEEPEST_HEADER)
+      .some((next) => amountsOf(next).some(isHeaded))
   );
 };
 
@@ -167,8 +184,10 @@ export const splitOffTables = (
   for (let body = bodies.pop(); body; body = bodies.pop()) {
     const own = rows.slice(body.start, Math.min(body.end, limit));
     const columns = findColumns(own);
-own.splice(own.findLastIndex((row) => hasCells(row) && !isNote(row, columns)) + 1);
-if (findColumns(own).length < 2) continue;
+    own.splice(
+      own.findLastIndex((row) => hasCells(row) && !isNote(row, columns)) + 1,
+    );
+    if (findColumns(own).length < 2) continue;
     const floor = bodies.findLast(
       ({ start, end }) => end - start > DEEPEST_HEADER,
     )?.end;

@@ -11,7 +11,10 @@ const FARTHEST_CELL = 8;
 const WIDEST_CELL = 10;
 
 /** Each run of `guest` that is one of a row of headings over columns of `host`, as if written level there. */
-const findTurnedHeadings = (host: Direction, guest: Direction): Map<Span[], Span[]> => {
+const findTurnedHeadings = (
+  host: Direction,
+  guest: Direction,
+): Map<Span[], Span[]> => {
   const runsBetween = indexBy(host.runs, ([span]) => span.leftY);
   const candidates = guest.runs
     .filter((run) => run.length <= LONGEST_HEADING)
@@ -21,19 +24,33 @@ const findTurnedHeadings = (host: Direction, guest: Direction): Map<Span[], Span
       ...boxOfPoints(run.flatMap(({ word }) => word.box.map(host.place))),
     }))
     .sort((a, b) => a.bottom - b.bottom);
-  const rows = splitBefore(candidates, (each, row) => each.top > lastOf(row).bottom);
+  const rows = splitBefore(
+    candidates,
+    (each, row) => each.top > lastOf(row).bottom,
+  );
   return new Map(
     rows.flatMap((row) => {
       const [foot, { size }] = [highest(row, ({ bottom }) => bottom), row[0]];
       const cells = runsBetween(foot, foot + FARTHEST_CELL * size)
         .map(extentOf)
         .filter((cell) => lengthOf(cell) < WIDEST_CELL * size);
-      const headed = shareOf(row, (heading) => cells.filter((cell) => overlapOf(cell, heading) > -size).length > 1);
+      const headed = shareOf(
+        row,
+        (heading) =>
+          cells.filter((cell) => overlapOf(cell, heading) > -size).length > 1,
+      );
       if (row.length < 2 || headed <= 0.5) return [];
       const y = foot - size / 2;
       return row.map(({ run, left, right }): [Span[], Span[]] => [
         run,
-        run.map(({ word }) => ({ word, left, right, leftY: y, rightY: y, size })),
+        run.map(({ word }) => ({
+          word,
+          left,
+          right,
+          leftY: y,
+          rightY: y,
+          size,
+        })),
       ]);
     }),
   );
