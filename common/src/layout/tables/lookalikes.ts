@@ -4,6 +4,7 @@ import { groupBy, highest, pairsOf, shareOf, sum } from "../lists";
 import { overlapOf, type Extent, type Piece } from "../piece";
 import type { Row } from "../rows";
 import { wordCount } from "../wording";
+import { LONGEST_HEADING } from "./frames";
 import { piecesIn, type Grid, type GridCell } from "./grid";
 import { toEntry } from "./tableLines";
 import { isValue } from "./values";
@@ -93,6 +94,17 @@ const isList = (rows: GridCell[][]) =>
       wordCount(rest[0].lines[0]) > 4,
   ) >= 0.5;
 
+/** Sentences that run over the columns, which a few stray signs or subscripts made. */
+const isMostlyProse = ({ cells }: Grid) => {
+  const wordsIn = ({ lines }: GridCell) => sum(lines, wordCount);
+  const sentences = cells.filter(
+    (cell) =>
+      cell.lastColumn > cell.column &&
+      wordCount(cell.lines[0]) > LONGEST_HEADING,
+  );
+  return sum(sentences, wordsIn) > 0.4 * sum(cells, wordsIn);
+};
+
 export const isOpenTable = (grid: Grid, pictures: Box[]): boolean => {
   const [all, columns] = [rowsOf(grid), columnsOf(grid)];
   const rows = all.filter((row) => row.length > 1);
@@ -124,6 +136,7 @@ export const isOpenTable = (grid: Grid, pictures: Box[]): boolean => {
     // Cells that line up with nothing are a form's scattered fields.
     rows.flat().length >= 1.6 * columns.length &&
     !isList(rows) &&
+    !isMostlyProse(grid) &&
     !isChart(grid)
   );
 };

@@ -1,12 +1,6 @@
 import type { Box } from "../level/levelInk";
 import { lastOf, lowest, takeWhile } from "../lists";
-import {
-  extentOf,
-  overlapOf,
-  sizeRatio,
-  type Extent,
-  type Piece,
-} from "../piece";
+import { extentOf, sizeRatio, type Extent, type Piece } from "../piece";
 import { LONGEST_CELL } from "../prose";
 import type { Row } from "../rows";
 import { wordCount } from "../wording";
