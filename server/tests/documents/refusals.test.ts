@@ -42,6 +42,32 @@ for (const [kind, make] of Object.entries(wholeFiles))
     assert.match(message, new RegExp(`${kind.split(" ").at(-1)}.* cut short`));
   });
 
+test("refuses a TIFF whose directories are whole but whose pixels are cut", async () => {
+  const file = await sharp(picture).tiff({ compression: "deflate" }).toBuffer();
+  const directory = file.readUInt32LE(4);
+  const entries = Array.from(
+    { length: file.readUInt16LE(directory) },
+    (_, index) => directory + 2 + 12 * index,
+  );
+  const offsets = entries.find((entry) => file.readUInt16LE(entry) === 273);
+  const first =
+    file.readUInt32LE(offsets + 4) > 1
+      ? file.readUInt32LE(offsets + 8)
+      : offsets + 8;
+  file.writeUInt32LE(file.length - 10, first);
+  assert.match(
+    await assertRefused(post(file), 422, "damaged_file"),
+    /TIFF.* cut short/,
+  );
+});
+
+test("refuses a HEIC that ends before its picture data does", async () => {
+  const file = wholeFiles.HEIC();
+  const size = file.indexOf("mdat") - 4;
+  file.writeUInt32BE(file.readUInt32BE(size) + 500, size);
+  await assertRefused(post(file), 422, "damaged_file");
+});
+
 test("names the type of a file that it cannot read", async () => {
   const zip = Buffer.concat([Buffer.from("PK\x03\x04"), Buffer.alloc(200)]);
   assert.match(

@@ -1,6 +1,7 @@
 import sharp, { type Sharp, type SharpOptions } from "sharp";
 import { ApiError } from "@/apiError";
 import { asBuffer, type ImageFormat } from "@/documents/format";
+import { isHeifCutShort } from "@/documents/image/heifBoxes";
 import { tiffPagesOf } from "@/documents/image/tiffPages";
 import { checkPixelCount, damagedFile } from "@/documents/refusals";
 import type { Size } from "@/documents/source";
@@ -66,6 +67,7 @@ const readBmp = async (file: Buffer): Promise<Stored> => {
 };
 
 const readHeic = async (file: Buffer): Promise<Stored> => {
+  if (isHeifCutShort(file)) throw damagedFile("HEIC image");
   checkPixelCount(await sharp(file, { limitInputPixels: false }).metadata());
   const { default: decode } = await import("heic-decode");
   return fromRgba(await decode({ buffer: file }));

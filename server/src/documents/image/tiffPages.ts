@@ -1,4 +1,6 @@
 import { limits } from "@right-click/common/api/limits";
+import clamp from "lodash/clamp.js";
+import sum from "lodash/sum.js";
 import { damagedFile } from "@/documents/refusals";
 
 export type TiffPage = {
@@ -8,7 +10,23 @@ export type TiffPage = {
   pixelAspect: number;
 };
 
-const TAG = { subfileType: 254, xResolution: 282, yResolution: 283 };
+type Fields = Map<number, number>;
+
+const TAG = {
+  subfileType: 254,
+  width: 256,
+  height: 257,
+  bitsPerSample: 258,
+  compression: 259,
+  stripOffsets: 273,
+  stripSizes: 279,
+  xResolution: 282,
+  yResolution: 283,
+  tileOffsets: 324,
+  tileSizes: 325,
+};
+const TYPE = { short: 3, long: 4 };
+const UNCOMPRESSED = 1;
 const THUMBNAIL_FLAG = 1;
 const BIG_TIFF_VERSION = 43;
 
@@ -29,16 +47,55 @@ const walkDirectories = (view: DataView): TiffPage[] => {
     return long(at) / long(at + 4);
   };
 
+  const numbersAt = (field: number | undefined) => {
+    if (field === undefined) return [];
+    const type = short(field - offsetSize - 2);
+    const [read, size] =
+      type === TYPE.short
+        ? [short, 2]
+        : type === TYPE.long
+          ? [long, 4]
+          : [huge, 8];
+    const count = offsetAt(field - offsetSize);
+    const first = count * size > offsetSize ? offsetAt(field) : field;
+    const numbers: number[] = [];
+    while (numbers.length < count)
+      numbers.push(read(first + numbers.length * size));
+    return numbers;
+  };
+
+  /** The decoder leaves missing strips blank. Writers may overstate an uncompressed one. */
+  const lacksPixels = (fields: Fields) => {
+    const numbers = (tag: number) => numbersAt(fields.get(tag));
+    const sizes = [...numbers(TAG.stripSizes), ...numbers(TAG.tileSizes)];
+    const held = [
+      ...numbers(TAG.stripOffsets),
+      ...numbers(TAG.tileOffsets),
+    ].map((offset, index) =>
+      clamp(view.byteLength - offset, 0, sizes[index] ?? 0),
+    );
+    if (sum(held) >= sum(sizes)) return false;
+    const [compression = UNCOMPRESSED] = numbers(TAG.compression);
+    const rowBits =
+      numbers(TAG.width)[0] * (sum(numbers(TAG.bitsPerSample)) || 1);
+    const needed = numbers(TAG.height)[0] * Math.ceil(rowBits / 8);
+    return compression !== UNCOMPRESSED || sum(held) < needed;
+  };
+
   const pages: TiffPage[] = [];
   const visited = new Set<number>();
   let start = offsetAt(offsetSize);
   while (start !== 0 && !visited.has(start) && pages.length <= limits.pages) {
     const end = start + countSize + countAt(start) * entrySize;
-    const fields = new Map<number, number>();
+    const fields: Fields = new Map();
     for (let entry = start + countSize; entry < end; entry += entrySize)
       fields.set(short(entry), entry + 4 + offsetSize);
     const kind = fields.get(TAG.subfileType);
-    if (pages.length === 0 || !kind || !(long(kind) & THUMBNAIL_FLAG))
+    const isPage =
+      pages.length === 0 || !kind || !(long(kind) & THUMBNAIL_FLAG);
+    if (isPage && lacksPixels(fields))
+      throw new RangeError("Strips are missing");
+    if (isPage)
       pages.push({
         directory: visited.size,
         pixelAspect:
