@@ -1,9 +1,20 @@
-import { degrees, PDFDocument, type PDFPage } from "@cantoo/pdf-lib";
+import {
+  degrees,
+  PDFArray,
+  PDFDict,
+  PDFDocument,
+  PDFName,
+  type PDFPage,
+} from "@cantoo/pdf-lib";
 
 import { linesOf, wordsOf } from "../page/contents";
+import { centreOf } from "../page/geometry";
 import type { PageLayout } from "../page/layout";
+import type { Word } from "../page/words";
 import { createTextWriter } from "./pdf/invisibleText";
+import { createTextMuter } from "./pdf/mutedText";
 import { removeInvisibleText } from "./pdf/oldInvisibleText";
+import { toPageSpace } from "./pdf/pageSpace";
 import { addPicturePage, type Picture } from "./pdf/picturePage";
 import { updatePdf } from "./pdf/update";
 
@@ -42,15 +53,46 @@ const fromPictures = async (
 const hasNewWords = (layout: PageLayout) =>
   wordsOf(layout).some((word) => !word.isFromTextLayer);
 
-/** The words that the page's drawn text does not hold. */
-const undrawnLines = (layout: PageLayout) =>
-  linesOf(layout).map(({ words }) => ({
-    words: words.filter((word) => !word.isFromTextLayer || word.isInvisible),
+/** Where form fields and typed notes are, which hold their own text. */
+const fieldsOf = ({ node }: PDFPage) =>
+  (node.Annots()?.asArray() ?? []).flatMap((ref) => {
+    const annotation = node.context.lookup(ref);
+    if (!(annotation instanceof PDFDict)) return [];
+    const [type, rect] = ["Subtype", "Rect"].map((key) =>
+      annotation.lookup(PDFName.of(key)),
+    );
+    const holdsText = ["/Widget", "/FreeText"].includes(String(type));
+    return holdsText && rect instanceof PDFArray && rect.size() === 4
+      ? rect.asRectangle()
+      : [];
+  });
+
+const isInField = (page: PDFPage, layout: PageLayout) => {
+  const [fields, place] = [fieldsOf(page), toPageSpace(page, layout)];
+  return ({ box }: Word) => {
+    const [left, up] = place(centreOf(box));
+    return fields.some(
+      ({ x, y, width, height }) =>
+        (left - x) * (left - x - width) < 0 && (up - y) * (up - y - height) < 0,
+    );
+  };
+};
+
+/** The words that the page does not spell: with its drawn text muted, nearly all. */
+const linesToWrite = (page: PDFPage, layout: PageLayout, isMuted: boolean) => {
+  const isStillSpelt = isMuted ? isInField(page, layout) : () => true;
+  return linesOf(layout).map(({ words }) => ({
+    words: words.filter(
+      (word) =>
+        !word.isFromTextLayer || word.isInvisible || !isStillSpelt(word),
+    ),
   }));
+};
 
 /**
  * A page with anything new gets all its invisible text afresh: an older layer
  * was either not believed or has been corrected, and would double the words.
+ * So would drawn text that is spelt wrongly, which is therefore muted.
  */
 const fromPdf = (
   pages: PageLayout[],
@@ -63,11 +105,14 @@ const fromPdf = (
   if (!changed.length) return pdf;
   return updatePdf(pdf, password, (document) => {
     const write = createTextWriter(document);
+    const mute = createTextMuter(document.context);
     return changed.map((layout) => {
       const page = document.getPage(layout.number - 1);
       if (hasNewWords(layout)) {
         removeInvisibleText(page);
-        write(page, layout, undrawnLines(layout));
+        const isMuted =
+          wordsOf(layout).some((word) => word.replacesDrawnText) && mute(page);
+        write(page, layout, linesToWrite(page, layout, isMuted));
       }
       if (isUpright) turnUpright(page, layout);
       return page.ref;

@@ -171,6 +171,28 @@ test("a correction replaces the word in a believed invisible layer", async () =>
 });
 
 test.each([
+  ["the page", shown("grand t0tal", 0), ""],
+  ["a form", "/Form Do", shown("grand t0tal", 0)],
+  [
+    "marked text",
+    `/Span <</ActualText (grand t0tal)>> BDC ${shown("grand t0tal", 0)} EMC`,
+    "",
+  ],
+])(
+  "a correction replaces a word drawn in %s, which looks the same",
+  async (_, content, form) => {
+    const pdf = await makePdf(content, { form });
+    const drawn = run("grand t0tal", 50, 742, 10, { isFromTextLayer: true });
+    const layout = correctWord(pageOf([drawn]), 1, "total");
+    const result = await toSearchablePdf([layout], { pdf });
+    qpdf(result, "--check");
+    expect(popplerText(result)).toBe("grand total");
+    expect(pdfjsText(result)).toBe("grand total");
+    expect(render(result)).toEqual(render(pdf));
+  },
+);
+
+test.each([
   ["secret", "secret", "256"],
   ["secret", "owner", "128", "--use-aes=y"],
   ["secret", "secret", "128", "--use-aes=n"],

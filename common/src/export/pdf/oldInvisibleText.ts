@@ -1,6 +1,4 @@
 import {
-  arrayAsString,
-  decodePDFRawStream,
   PDFDict,
   PDFName,
   PDFRawStream,
@@ -10,7 +8,7 @@ import {
   type PDFPage,
 } from "@cantoo/pdf-lib";
 
-import { contentsOf } from "./contentStreams";
+import { contentsOf, readContent, withContent } from "./contentStreams";
 
 type Range = [start: number, end: number];
 type Token = { text: string; range: Range };
@@ -58,15 +56,6 @@ const forEachOperation = (
   }
 };
 
-/** A damaged stream, which viewers draw as far as they can, is left alone. */
-const readContent = (stream: PDFRawStream): string => {
-  try {
-    return arrayAsString(decodePDFRawStream(stream).decode());
-  } catch {
-    return "";
-  }
-};
-
 const emptyStrings = (
   stream: PDFRawStream,
   content: string,
@@ -76,12 +65,7 @@ const emptyStrings = (
     content.slice(ranges[index - 1]?.[1], start),
   );
   const rest = content.slice(ranges[ranges.length - 1][1]);
-  const copy = stream.dict.context.flateStream([...kept, rest].join("()"));
-  for (const [key, value] of stream.dict.entries()) {
-    if (!["/Filter", "/DecodeParms"].includes(key.asString()))
-      copy.dict.set(key, value);
-  }
-  return copy;
+  return withContent(stream, [...kept, rest].join("()"));
 };
 
 type Walk = { context: PDFContext; seen: Set<PDFObject> };

@@ -1,19 +1,15 @@
 export const toHex = (code: number, bytes = 2) =>
   code.toString(16).padStart(2 * bytes, "0");
 
-/** Tells a viewer which character each of a font's codes stands for. */
-export const writeUnicodeMap = (
-  codes: Iterable<[character: string, code: number]>,
-  codeBytes = 2,
+const writeMap = (
+  kind: "bfchar" | "bfrange",
+  entries: string[],
+  codeBytes: number,
 ) => {
-  const entries = [...codes].map(([character, code]) => {
-    const units = character.split("").map((unit) => toHex(unit.charCodeAt(0)));
-    return `<${toHex(code, codeBytes)}> <${units.join("")}>`;
-  });
   const sections: string[] = [];
   while (entries.length) {
     const section = entries.splice(0, 100);
-    sections.push(`${section.length} beginbfchar`, ...section, "endbfchar");
+    sections.push(`${section.length} begin${kind}`, ...section, `end${kind}`);
   }
   const [first, last] = ["00", "ff"].map((byte) => byte.repeat(codeBytes));
   return [
@@ -24,4 +20,28 @@ export const writeUnicodeMap = (
     ...sections,
     "endcmap CMapName currentdict /CMap defineresource pop end end",
   ].join("\n");
+};
+
+/** Tells a viewer which character each of a font's codes stands for. */
+export const writeUnicodeMap = (
+  codes: Iterable<[character: string, code: number]>,
+  codeBytes = 2,
+) => {
+  const entries = [...codes].map(([character, code]) => {
+    const units = character.split("").map((unit) => toHex(unit.charCodeAt(0)));
+    return `<${toHex(code, codeBytes)}> <${units.join("")}>`;
+  });
+  return writeMap("bfchar", entries, codeBytes);
+};
+
+/** Tells a viewer that every code stands for a space. */
+export const writeBlankUnicodeMap = (codeBytes: 1 | 2) => {
+  const spaces = "<0020>".repeat(256);
+  const ranges = Array.from({ length: 256 ** (codeBytes - 1) }, (_, high) => {
+    const [first, last] = [0, 255].map((low) =>
+      toHex(256 * high + low, codeBytes),
+    );
+    return `<${first}> <${last}> [${spaces}]`;
+  });
+  return writeMap("bfrange", ranges, codeBytes);
 };
