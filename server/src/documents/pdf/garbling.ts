@@ -1,4 +1,5 @@
 import { NO_CHARACTER } from "@right-click/common/page/mergeText";
+import sumBy from "lodash/sumBy.js";
 import type { Font } from "@/documents/pdf/fonts";
 import type { Glyph } from "@/documents/pdf/glyphs";
 import { groupBy } from "@/documents/pdf/glyphSteps";
@@ -8,6 +9,8 @@ const IDEOGRAPH = /[\u3400-\u9fff\uac00-\ud7a3]/;
 const CODE = /^\P{L}*(\p{Lu}{1,4}|\p{L}{1,2})\P{L}*$|\d.*\d/u;
 /** Fewer letters than this say nothing about how they are distributed. */
 const MIN_SAMPLE = 16;
+/** A font that sets this many glyphs and still looks like language is sound. */
+const PROVEN_SAMPLE = 100;
 
 export const isNoCharacter = ({ text }: Glyph) => NO_CHARACTER.test(text);
 
@@ -53,12 +56,22 @@ const isUnlikeLanguage = (glyphs: Glyph[]) => {
   );
 };
 
-/** The fonts whose characters may not be the ones that their glyphs show. */
-export const suspectFonts = (glyphs: Glyph[]): Set<Font> =>
-  new Set(
-    [...groupBy(glyphs, ({ style }) => style.font)]
-      .filter(
-        ([, ofFont]) => hasMisnamedWord(ofFont) || isUnlikeLanguage(ofFont),
-      )
-      .map(([font]) => font),
+/**
+ * The fonts whose characters may not be the ones that their glyphs show. Where
+ * those set most of the page, the fonts with too few letters to judge are no better.
+ */
+export const suspectFonts = (glyphs: Glyph[]): Set<Font> => {
+  const drawn = glyphs.filter(
+    ({ style }) => style.object && !style.isInvisible,
   );
+  const fonts = [...groupBy(drawn, ({ style }) => style.font)];
+  const garbled = fonts.filter(
+    ([, ofFont]) => hasMisnamedWord(ofFont) || isUnlikeLanguage(ofFont),
+  );
+  const isMostOfPage =
+    2 * sumBy(garbled, ([, ofFont]) => ofFont.length) > drawn.length;
+  const unproven = fonts.filter(
+    ([, ofFont]) => isMostOfPage && ofFont.length < PROVEN_SAMPLE,
+  );
+  return new Set([...garbled, ...unproven].map(([font]) => font));
+};

@@ -58,7 +58,12 @@ const spell = ({ word, glyph }: Use, text: string) =>
     .join("")
     .toLowerCase();
 
+const isInitial = ({ word: { glyphs }, glyph }: Use) =>
+  /[A-Z]/.test(glyph.text) &&
+  !/\p{L}/u.test(glyphs[glyphs.indexOf(glyph) - 1]?.text ?? "");
+
 const isSpoilt = ({ word, glyph }: Use) =>
+  !isInitial({ word, glyph }) &&
   HAS_SMALL_LETTERS.test(word.text) &&
   !ORDINAL.test(word.text) &&
   (UNUSUAL.test(word.text) || ORDINARY.test(glyph.text));
