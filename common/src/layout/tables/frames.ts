@@ -8,7 +8,7 @@ import { isDrawnAt, stripOf, toBorders, type Rules } from "./ruling";
 export type Frame = Box & Rules;
 
 /** In sizes: rules that end this near each other meet. */
-const REACH = 0.5;
+const REACH = 0.75;
 /** A longer text over all the columns is a title or a note. */
 export const LONGEST_HEADING = 7;
 

@@ -20,7 +20,7 @@ import { findProse } from "../prose";
 import { toRows } from "../rows";
 import { findFrames, splitFrame } from "./frames";
 import { piecesIn, type Grid } from "./grid";
-import { isRuledTable, LONGEST_TEXT } from "./lookalikes";
+import { findBarCharts, isRuledTable, LONGEST_TEXT } from "./lookalikes";
 import { cutAtRules, middleOf } from "./ruling";
 import { isValue } from "./values";
 import { splitOffTables } from "./tables";
@@ -104,8 +104,12 @@ const tablesOnLadder = (
 };
 
 /** Takes the tables that rules and shading reveal out of a page, and leaves the other runs and ink. */
-export const takeInkTables = (runs: Span[][], ink: LevelInk) => {
+export const takeInkTables = (runs: Span[][], pageInk: LevelInk) => {
   const size = median(runs.map(([span]) => span.size));
+  const ink = {
+    ...pageInk,
+    pictures: [...pageInk.pictures, ...findBarCharts(pageInk.fills, size)],
+  };
   const runsBetween = indexBy(
     cutAtRules(runs.map(toPiece), ink.down),
     ({ y }) => y,

@@ -1,7 +1,7 @@
 import { BULLET } from "../../page/listMarkers";
-import type { Box } from "../level/levelInk";
+import { boxAround, depthOf, type Box } from "../level/levelInk";
 import { groupBy, highest, pairsOf, shareOf, sum } from "../lists";
-import { overlapOf, type Extent, type Piece } from "../piece";
+import { lengthOf, overlapOf, type Extent, type Piece } from "../piece";
 import type { Row } from "../rows";
 import { wordCount } from "../wording";
 import { LONGEST_HEADING } from "./frames";
@@ -12,6 +12,7 @@ import { isValue } from "./values";
 /** A text with more lines than this is an article, and no cell. */
 export const LONGEST_TEXT = 14;
 const FEWEST_TICKS = 4;
+const FEWEST_BARS = 3;
 
 const INDEX_ENTRY = /\p{L}.*[\s,]\d{1,4}(?:\s?[,–-]\s?\d{1,4})*$/u;
 const ADDRESS_LINE =
@@ -69,6 +70,29 @@ const isChart = (grid: Grid) => {
     plotted.length < columns.length ||
     !(hasHeadings || (hasLabels && densityOf(grid.cells, rows.length) > 0.4))
   );
+};
+
+/** The places of shaded bars that stand on one line, equally wide but not equally high. */
+export const findBarCharts = (fills: Box[], size: number): Box[] => {
+  const inSteps = (length: number) => Math.round((2 * length) / size);
+  const bars = fills.filter((fill) => depthOf(fill) > size / 4);
+  return [
+    ...groupBy(
+      bars,
+      (bar) => `${inSteps(bar.bottom)} ${inSteps(lengthOf(bar))}`,
+    ).values(),
+  ]
+    .filter(
+      (row) =>
+        new Set(row.map(({ top }) => inSteps(top))).size >= FEWEST_BARS &&
+        new Set(row.map(({ left }) => inSteps(left))).size >= FEWEST_BARS,
+    )
+    .map(boxAround)
+    .map((box) => ({
+      ...box,
+      top: box.top - 2 * size,
+      bottom: box.bottom + 2 * size,
+    }));
 };
 
 export const isRuledTable = (grid: Grid): boolean => {

@@ -1,15 +1,18 @@
 import { groupBy, lastOf, splitBefore } from "../lists";
 import { byY, type Extent } from "../piece";
 import type { GridCell } from "./grid";
-import { isDrawnAt, middleOf, type Border } from "./ruling";
-import { isValue } from "./values";
+import { coverOf, middleOf, type Border } from "./ruling";
+import { isAmount, isValue } from "./values";
 import { carriesOn } from "./tableRows";
 
 /** A row or a column, with the border before it, if that is ruled anywhere. */
 export type Track = Extent & { border?: Border };
 
-const isOpen = (track: Track | undefined, crossing: Track) =>
-  track?.border !== undefined && !isDrawnAt(track.border, middleOf(crossing));
+/** A scan may lose much of a thin rule, so a part of one counts. */
+const LEAST_COVER = 0.25;
+
+const isOpen = ({ border }: Track, crossing: Track) =>
+  border !== undefined && coverOf(border, crossing) < LEAST_COVER;
 
 /** The stretches of tracks that a missing rule leaves open to each other: the first of each, by track. */
 const stretchesOf = (tracks: Track[], crossing: Track) => {
@@ -46,7 +49,11 @@ const readsOn = (above: GridCell, below: GridCell, rows: Track[]) => {
   const [last, first] = [lastOf(above.lines), below.lines[0]];
   const step = first.y - last.y;
   const rowStep = middleOf(rows[below.row]) - middleOf(rows[above.row]);
-  if (isValue(last) && isValue(first)) return false;
+  if (
+    isValue(first) &&
+    (isValue(last) || (isAmount(first) && !carriesOn(last, first)))
+  )
+    return false;
   return (
     step < 1.7 * first.size &&
     (carriesOn(last, first) ||

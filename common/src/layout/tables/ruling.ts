@@ -1,5 +1,5 @@
 import { transpose, type Box, type LevelInk } from "../level/levelInk";
-import { countBelow, indexBy, lastOf, splitBefore } from "../lists";
+import { countBelow, indexBy, lastOf, splitBefore, sum } from "../lists";
 import {
   extentOf,
   lengthOf,
@@ -30,6 +30,10 @@ export const toBorders = (rules: Box[], size: number): Border[] =>
 
 export const isDrawnAt = ({ rules }: Border, place: number): boolean =>
   rules.some(({ left, right }) => left <= place && place <= right);
+
+/** How much of an extent, from 0 to 1, a border's rules run along. */
+export const coverOf = ({ rules }: Border, extent: Extent): number =>
+  sum(rules, (rule) => Math.max(0, overlapOf(rule, extent))) / lengthOf(extent);
 
 /** The number of the strip between borders that a place lies in. */
 export const stripOf = (borders: Border[], place: number): number =>

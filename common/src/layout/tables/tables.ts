@@ -141,6 +141,10 @@ const findBodies = (rows: Row[]): Range[] => {
   return bodies;
 };
 
+const mayBeHeader = (rows: Row[]) =>
+  rows.length <=
+  (rows.some(({ pieces }) => pieces.some(isAmount)) ? 1 : 2) * DEEPEST_HEADER;
+
 /** Wide spaces in justified text line up by chance, but not for long. */
 const isRiver = (rows: Row[], prose: Prose) =>
   rows.filter(hasCells).length <= 3 &&
@@ -189,7 +193,7 @@ export const splitOffTables = (
     );
     if (findColumns(own).length < 2) continue;
     const floor = bodies.findLast(
-      ({ start, end }) => end - start > DEEPEST_HEADER,
+      (other) => !mayBeHeader(rows.slice(other.start, other.end)),
     )?.end;
     const start =
       body.start - countHead(own, rows.slice(floor, body.start), across);

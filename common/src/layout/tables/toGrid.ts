@@ -1,13 +1,5 @@
 import { transpose, type Box } from "../level/levelInk";
-import {
-  groupBy,
-  highest,
-  lastOf,
-  lowest,
-  median,
-  pairsOf,
-  shareOf,
-} from "../lists";
+import { groupBy, highest, lastOf, median, pairsOf, shareOf } from "../lists";
 import {
   extentOf,
   lengthOf,
@@ -20,6 +12,7 @@ import type { Grid, GridCell } from "./grid";
 import { countHeaderLines, toHeaderCells } from "./header";
 import { mergeCells, type Track } from "./mergedCells";
 import {
+  coverOf,
   middleOf,
   stripOf,
   toBorders,
@@ -30,6 +23,9 @@ import { columnsUnder, cutAtColumns, findColumns } from "./tableColumns";
 import { toTableLine, type TableLine } from "./tableLines";
 import { isAmount, isValue } from "./values";
 import { findRows } from "./tableRows";
+
+/** The share of a column, or of the table, that rules must cross to part its rows. */
+const LEAST_BORDER = { column: 0.9, table: 0.4 };
 
 const toCells = (rows: TableLine[][], firstRow: number): GridCell[] =>
   rows.flatMap((lines, index) => {
@@ -147,6 +143,20 @@ const findRuledColumns = (
   });
 };
 
+const toRowTracks = (rows: TableLine[][], borders: Border[]): Track[] =>
+  rows.map((lines, index) => {
+    const [{ y, size }] = lines;
+    const above = rows[index - 1]?.[0].y ?? y;
+    const rules = borders
+      .slice(stripOf(borders, above), stripOf(borders, y))
+      .flatMap((border) => border.rules);
+    return {
+      left: y - size / 2,
+      right: lastOf(lines).y + size / 2,
+      border: rules.length ? { at: rules[0].top, rules } : undefined,
+    };
+  });
+
 /** The grid of the pieces in a box that rules part both ways. */
 export const toRuledGrid = (
   pieces: Piece[],
@@ -160,7 +170,16 @@ export const toRuledGrid = (
     );
   const uprights = inside(down.map(transpose), transpose(box));
   const columns = findRuledColumns(pieces, box, uprights);
-  const borders = inside(across, box);
+  const edges = [box.left, ...uprights.map(({ at }) => at), box.right];
+  // An underline may touch the side of its cell, but does not cross it.
+  const borders = inside(across, box).filter(
+    (border) =>
+      coverOf(border, box) > LEAST_BORDER.table ||
+      pairsOf(edges).some(
+        ([left, right]) =>
+          coverOf(border, { left, right }) > LEAST_BORDER.column,
+      ),
+  );
   const bands = toBands(pieces, borders).map(([, band]) =>
     toRows(band).map((row) => toTableLine(row, columns)),
   );
@@ -168,24 +187,10 @@ export const toRuledGrid = (
   const isHeaderRuledOff =
     rest.length > 0 && first.length < 3 + rest.flat().length;
   const rows = isHeaderRuledOff ? [first, ...findRows(rest)] : findRows(bands);
-  const tracks = rows.map((lines, index): Track => {
-    const strip = stripOf(borders, lines[0].y);
-    const isFirst =
-      index === 0 || stripOf(borders, rows[index - 1][0].y) < strip;
-    return {
-      left: lowest(lines, ({ y }) => y),
-      right: lastOf(lines).y,
-      border:
-        isFirst && index > 0
-          ? {
-              at: 0,
-              rules: borders
-                .slice(stripOf(borders, rows[index - 1][0].y), strip)
-                .flatMap(({ rules }) => rules),
-            }
-          : undefined,
-    };
-  });
-  const cells = mergeCells(toCells(rows, 0), tracks, columns);
+  const cells = mergeCells(
+    toCells(rows, 0),
+    toRowTracks(rows, borders),
+    columns,
+  );
   return { cells, headerRows: countHeaderRows(cells) };
 };
