@@ -29,7 +29,10 @@ const useStyles = makeStyles(({ colors }) => ({
   selectedLabel: { color: colors.onPrimaryContainer, flexShrink: 1 },
 }));
 
-/** A checkbox, unless `role` makes it a radio button. */
+/**
+ * A checkbox, unless `role` makes it a radio button. Paper's Chip fails axe's
+ * aria-required-attr rule: on the web it never says whether it is checked.
+ */
 export const Chip = ({ label, icon, isSelected, ...press }: ChipProps) => {
   const styles = useStyles();
   const labelStyle = isSelected ? styles.selectedLabel : styles.label;

@@ -1,30 +1,40 @@
 import { StyleSheet } from "react-native";
-import { Icon, type IconName } from "@/common/components/Icon";
-import { Touchable, type TouchableProps } from "@/common/components/Touchable";
+import {
+  type IconButtonProps as PaperProps,
+  IconButton as PaperIconButton,
+} from "react-native-paper";
+import type { IconName } from "@/common/components/Icon";
+import { pressOnSpace } from "@/common/pressOnSpace";
 import { TOUCH_TARGET } from "@/context/breakpoints";
 
-interface IconButtonProps extends Omit<TouchableProps, "children"> {
+type IconButtonProps = Omit<PaperProps, "icon"> & {
   icon: IconName;
   label: string;
   color?: string;
-}
+};
 
 const styles = StyleSheet.create({
   round: {
-    alignItems: "center",
-    justifyContent: "center",
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    margin: 0,
     borderRadius: TOUCH_TARGET / 2,
   },
 });
 
+/** Paper's icon button, large enough for a thumb. */
 export const IconButton = ({
-  icon,
   label,
   color,
   style,
   ...props
 }: IconButtonProps) => (
-  <Touchable aria-label={label} style={[styles.round, style]} {...props}>
-    <Icon name={icon} color={color} />
-  </Touchable>
+  <PaperIconButton
+    accessibilityLabel={label}
+    iconColor={color}
+    hitSlop={0}
+    onKeyDown={pressOnSpace}
+    style={[styles.round, style]}
+    {...props}
+  />
 );

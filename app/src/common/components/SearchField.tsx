@@ -30,6 +30,7 @@ const useStyles = makeStyles(({ colors }) => ({
   },
 }));
 
+/** Paper's Searchbar fails axe's aria-allowed-role rule, and reads out two buttons that do nothing. */
 export const SearchField = ({
   label,
   style,

@@ -52,6 +52,7 @@ const useStyles = makeStyles(({ colors }) => ({
   chosenLabel: { color: colors.primary },
 }));
 
+/** On the web, Paper's SegmentedButtons do not tell a screen reader which one is chosen. */
 export const Tabs = <Value extends string>({
   label,
   options,

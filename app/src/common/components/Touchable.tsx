@@ -1,4 +1,4 @@
-import { type KeyboardEvent, type ReactNode, type Ref, useState } from "react";
+import { type ReactNode, type Ref, useState } from "react";
 import {
   Pressable,
   type PressableProps,
@@ -6,6 +6,7 @@ import {
   type View,
   type ViewStyle,
 } from "react-native";
+import { pressOnSpace } from "@/common/pressOnSpace";
 import { TOUCH_TARGET } from "@/context/breakpoints";
 import { makeStyles } from "@/hooks/makeStyles";
 
@@ -24,13 +25,6 @@ const useStyles = makeStyles(({ colors }) => ({
   pressed: { opacity: 0.7 },
   disabled: { opacity: 0.45 },
 }));
-
-/** On web, Space presses only buttons. It should also press switches, radio buttons and menu items. */
-const pressOnSpace = (event: KeyboardEvent<HTMLElement>) => {
-  if (event.key !== " " || event.currentTarget.tagName === "BUTTON") return;
-  event.preventDefault();
-  event.currentTarget.click();
-};
 
 /** Anything that can be pressed: a thumb-sized button that shows hover and press. */
 export const Touchable = ({ style, ...props }: TouchableProps) => {

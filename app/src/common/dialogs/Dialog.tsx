@@ -1,9 +1,10 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { ScrollView, View } from "react-native";
+import { Dialog as PaperDialog } from "react-native-paper";
 import { Hint } from "@/common/components/Hint";
-import { Title } from "@/common/components/Title";
 import { DialogFooter } from "@/common/dialogs/DialogFooter";
 import { Overlay } from "@/common/dialogs/Overlay";
+import { MAX_TITLE_SCALE } from "@/context/breakpoints";
 import { makeStyles } from "@/hooks/makeStyles";
 
 interface DialogProps extends PropsWithChildren {
@@ -22,7 +23,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: 24,
     backgroundColor: colors.elevation.level3,
   },
-  content: { gap: 16, padding: 24, paddingBottom: 8 },
+  content: { gap: 16, paddingBottom: 8 },
 }));
 
 export const Dialog = ({
@@ -36,13 +37,17 @@ export const Dialog = ({
   return (
     <Overlay label={title} onDismiss={onDismiss}>
       <View style={styles.card}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
-          <Title>{title}</Title>
-          <Hint>{message}</Hint>
-          {children}
+        <ScrollView keyboardShouldPersistTaps="handled">
+          <PaperDialog.Title
+            aria-level={2}
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
+          >
+            {title}
+          </PaperDialog.Title>
+          <PaperDialog.Content style={styles.content}>
+            <Hint>{message}</Hint>
+            {children}
+          </PaperDialog.Content>
         </ScrollView>
         <DialogFooter>{buttons}</DialogFooter>
       </View>

@@ -15,7 +15,10 @@ const useStyles = makeStyles(({ colors }) => ({
   dimmed: { backgroundColor: colors.backdrop },
 }));
 
-/** A layer over the screen that holds the focus. Escape, Back or a tap outside dismisses it. */
+/**
+ * A layer over the screen that holds the focus. Escape, Back or a tap outside
+ * dismisses it. Paper's Modal has no dialog role, and lets the focus out.
+ */
 export const Overlay = ({ label, onDismiss, children }: OverlayProps) => {
   const styles = useStyles();
   useBackHandler(true, onDismiss);

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
-import { IconButton } from "@/common/components/IconButton";
+import { FAB } from "react-native-paper";
 import { MenuRow } from "@/common/components/MenuRow";
 import { anchorOf } from "@/common/sheet/anchorOf";
 import { closeSheetAnd, openSheet } from "@/common/sheet/sheetStore";
@@ -41,9 +41,9 @@ export const AddButton = () => {
   const { colors } = useAppTheme();
   const label = t("common.add");
   return (
-    <IconButton
+    <FAB
       icon="plus"
-      label={label}
+      accessibilityLabel={label}
       color={colors.onPrimary}
       style={styles.addButton}
       onPress={(event) =>

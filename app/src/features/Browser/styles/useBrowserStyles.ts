@@ -56,11 +56,7 @@ export const useBrowserStyles = makeStyles(({ colors, layout }) => ({
     position: "absolute",
     end: layout.padding + 4,
     bottom: layout.padding + 4,
-    width: 56,
-    height: 56,
-    borderRadius: CARD_RADIUS,
     backgroundColor: colors.primary,
-    boxShadow: "0 6px 16px rgba(76, 29, 149, 0.35)",
   },
   selectionBar: {
     flexDirection: "row",
