@@ -1,4 +1,4 @@
-// The server runs in this very process, and the "start" script `exec`s it (but
+// The command runs in this very process, and the "start" script `exec`s it (but
 // for Windows, which has no `exec`), so the signals that npm passes on reach it.
 import "./install.js";
 import { run } from "./run.js";

@@ -34,6 +34,7 @@ const programsByPackage = {
   "poppler-utils": ["pdftotext"],
   "python3-docx": ["/usr/lib/python3/dist-packages/docx"],
   "python3-openpyxl": ["/usr/lib/python3/dist-packages/openpyxl"],
+  procps: ["pgrep"],
   "python3-pip": ["pip3"],
   qpdf: ["qpdf"],
 };

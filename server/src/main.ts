@@ -1,8 +1,8 @@
 #!/usr/bin/env node
 import { parseArgs } from "node:util";
+import { exitWithError } from "@/startup/exitWithError";
 import { help } from "@/startup/help";
-import { readConfig } from "@/startup/config";
-import { serve } from "@/startup/serve";
+import { keepServing } from "@/startup/keepServing";
 import { version } from "../../package.json";
 
 const main = async () => {
@@ -15,14 +15,7 @@ const main = async () => {
   });
   if (values.help) return console.log(help);
   if (values.version) return console.log(version);
-  await serve(readConfig(process.env, values.phone));
-  // A model's download may still be running.
-  process.exit();
+  process.exitCode = await keepServing(values.phone ? ["--phone"] : []);
 };
 
-try {
-  await main();
-} catch (error) {
-  console.error(error instanceof Error ? error.message : error);
-  process.exit(1);
-}
+await main().catch(exitWithError);

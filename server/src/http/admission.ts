@@ -13,22 +13,28 @@ const busy = () =>
 export const createAdmission = () => {
   const held = { requests: 0, uploadBytes: 0 };
 
-  /** Takes a place for one request, until `ended` aborts. */
-  return (ended: AbortSignal): HoldBytes => {
-    ended.throwIfAborted();
-    if (held.requests >= capacity.requests) throw busy();
-    let ownBytes = 0;
-    held.requests += 1;
-    ended.addEventListener("abort", () => {
-      held.requests -= 1;
-      held.uploadBytes -= ownBytes;
-    });
-
-    return (count) => {
+  /**
+   * Lets a request in, until `ended` aborts. It takes a place only once its
+   * upload is whole, so slow senders keep nobody out.
+   */
+  return (ended: AbortSignal) => {
+    const own = { requests: 0, uploadBytes: 0 };
+    const checkRoom = (kind: keyof typeof held, count: number) => {
       ended.throwIfAborted();
-      if (held.uploadBytes + count > capacity.uploadBytes) throw busy();
-      held.uploadBytes += count;
-      ownBytes += count;
+      if (held[kind] + count > capacity[kind]) throw busy();
     };
+    const take = (kind: keyof typeof held, count: number) => {
+      checkRoom(kind, count);
+      held[kind] += count;
+      own[kind] += count;
+    };
+
+    checkRoom("requests", 1);
+    ended.addEventListener("abort", () => {
+      held.requests -= own.requests;
+      held.uploadBytes -= own.uploadBytes;
+    });
+    const holdBytes: HoldBytes = (count) => take("uploadBytes", count);
+    return { holdBytes, takePlace: () => take("requests", 1) };
   };
 };

@@ -11,6 +11,9 @@ import { alsoSpeakTls } from "@/http/alsoSpeakTls";
 /** Longer than a proxy's usual 60 s, so it never reuses a closing connection. */
 const keepAliveTimeout = 65_000;
 
+/** Node's five minutes would cut off a large upload on a slow link. */
+const requestTimeout = 24 * 60 * 60_000;
+
 const makeLastOnConnection = (response: ServerResponse) => {
   response.shouldKeepAlive = false;
 };
@@ -21,7 +24,7 @@ export const listen = async (
   tls?: TlsOptions,
 ) => {
   const running = new Set<ServerResponse>();
-  const server = createServer({ keepAliveTimeout }, (request, response) => {
+  const server = createServer({ keepAliveTimeout, requestTimeout }, (request, response) => {
     if (!server.listening) makeLastOnConnection(response);
     running.add(response);
     response.on("close", () => running.delete(response));

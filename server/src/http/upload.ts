@@ -1,5 +1,6 @@
 import type { IncomingMessage } from "node:http";
 import type { Readable } from "node:stream";
+import { setTimeout } from "node:timers/promises";
 import { limits } from "@right-click/common/api/limits";
 import busboy from "busboy";
 import { ApiError } from "@/apiError";
@@ -10,7 +11,8 @@ export type Upload = { file: Uint8Array; fields: Record<string, string> };
 
 const formLimits = { files: 1, fields: 16, fieldSize: 16 * 1024 };
 const formOverheadBytes = 64 * 1024;
-const stallMs = 30_000;
+/** Slower than the worst mobile link. Anything faster may take as long as it needs. */
+const leastPace = { bytes: 10_000, ms: 30_000 };
 
 const tooLarge = () =>
   new ApiError(
@@ -74,13 +76,18 @@ const parseForm = (request: IncomingMessage, room: number, hold: HoldBytes) =>
           reject,
         );
       });
-    request
-      .setTimeout(stallMs, () =>
-        reject(new ApiError("upload_stalled", "The upload stopped arriving.")),
-      )
-      .on("error", (error) => form.destroy(error))
-      .pipe(form);
+    request.on("error", (error) => form.destroy(error)).pipe(form);
   });
+
+/** Rejects once the upload crawls, as it would hold its memory for ever. */
+const watchPace = async ({ socket }: IncomingMessage, signal: AbortSignal) => {
+  for (;;) {
+    const before = socket.bytesRead;
+    await setTimeout(leastPace.ms, undefined, { signal });
+    if (socket.bytesRead - before < leastPace.bytes)
+      throw new ApiError("upload_stalled", "The upload stopped arriving.");
+  }
+};
 
 export const receiveUpload = async (
   request: IncomingMessage,
@@ -90,10 +97,15 @@ export const receiveUpload = async (
     request.headers["content-length"] ?? limits.fileBytes,
   );
   if (declared > limits.fileBytes + formOverheadBytes) throw tooLarge();
+  const received = new AbortController();
   try {
-    return await parseForm(request, Math.min(declared, limits.fileBytes), hold);
+    return await Promise.race([
+      parseForm(request, Math.min(declared, limits.fileBytes), hold),
+      watchPace(request, received.signal),
+    ]);
   } finally {
+    received.abort();
     // A browser reads no reply, not even a refusal, until it has sent it all.
-    request.setTimeout(0).unpipe().resume();
+    request.unpipe().resume();
   }
 };

@@ -58,7 +58,9 @@ export const createUploadHandlers = (pool: Pool) => {
         log.info({ path: request.path, status, ms });
       });
 
-      const upload = await receiveUpload(request, admit(signal));
+      const { holdBytes, takePlace } = admit(signal);
+      const upload = await receiveUpload(request, holdBytes);
+      takePlace();
       const fields = parseFields(fieldsSchema, upload.fields);
       const workers = pool.share(signal);
       await reply({ file: upload.file, fields, workers, signal }, response);

@@ -12,7 +12,7 @@ import { keepFreeingSharedMemory } from "@/workers/sharedMemory";
 
 const workerFile = fileURLToPath(new URL("worker.js", import.meta.url));
 
-/** npm passes on a Ctrl-C that has arrived already, so that one is no second. */
+/** npm and the command pass on a Ctrl-C that has arrived already: it is no second. */
 const echoMs = 1000;
 
 /** Resolves at the first signal. A second Ctrl-C then ends the process at once. */
@@ -37,6 +37,7 @@ export const serve = async (config: Config) => {
   const app = createApp({ config, token, phones, pool, engine });
   const { port, drain } = await listen(app, config, phones?.tls);
   const stopped = stopSignal();
+  process.send?.({ port });
   console.log(engine.advice ?? "Reading with PP-OCRv6.");
   console.log(banner({ ...config, port, token, phones }));
 

@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { execFileSync } from "node:child_process";
 import { readdirSync } from "node:fs";
 import { after, test } from "node:test";
 import { capacity, createAdmission } from "@/http/admission";
@@ -37,24 +38,41 @@ test("each of 50 clients gets its own text, or is told when to retry", async () 
   assert.deepEqual(readdirSync(TMPDIR), []);
 });
 
-test("a full server says so, and a caller that hangs up frees its place", async () => {
+test("uploads that are still arriving keep nobody out", async () => {
   const held = await Promise.all(
-    Array.from({ length: capacity.requests }, hold),
+    Array.from({ length: capacity.requests + 1 }, hold),
   );
-  await assertBusy(await server.post("/ocr", page));
+  assert.equal((await server.post("/ocr", page)).status, 200);
   await Promise.all(held.map(({ hangUp }) => hangUp()));
   await server.printed(/"hung up"/);
-  assert.equal((await server.post("/ocr", page)).status, 200);
+});
+
+test("a full server says so, and a request that ends frees its place", () => {
+  const admit = createAdmission();
+  const latecomer = admit(new AbortController().signal);
+  const running = Array.from({ length: capacity.requests }, () => new AbortController());
+  for (const { signal } of running) admit(signal).takePlace();
+  assert.throws(() => admit(new AbortController().signal), { code: "busy" });
+  assert.throws(latecomer.takePlace, { code: "busy" });
+  running[0].abort();
+  assert.doesNotThrow(latecomer.takePlace);
 });
 
 test("uploads together stay within the memory set aside for them", () => {
   const admit = createAdmission();
   const first = new AbortController();
-  admit(first.signal)(capacity.uploadBytes);
-  const holdForSecond = admit(new AbortController().signal);
+  admit(first.signal).holdBytes(capacity.uploadBytes);
+  const holdForSecond = admit(new AbortController().signal).holdBytes;
   assert.throws(() => holdForSecond(1), { code: "busy" });
   first.abort();
   holdForSecond(capacity.uploadBytes);
+});
+
+test("after a crash in native code, it serves again on the same port", async () => {
+  const child = execFileSync("pgrep", ["-P", String(server.pid)]);
+  process.kill(Number(child), "SIGSEGV");
+  await server.printed(/crashed \(SIGSEGV\)[^]*Ready at/);
+  assert.equal((await (await server.post("/ocr", page)).json()).text, ticket(0));
 });
 
 test("SIGTERM lets a running request finish, and takes no new one", async () => {

@@ -1,3 +1,4 @@
+import { Readable } from "node:stream";
 import {
   type OcrFields,
   ocrFieldsSchema,
@@ -23,14 +24,21 @@ const unreadAmong = (pages: PageLayout[]) =>
     failure ? { number, ...failure } : [],
   );
 
-const toReply = (pages: PageLayout[], hasLayout = false): OcrReply => {
+const toReply = (pages: PageLayout[]): OcrReply => {
   const unreadPages = unreadAmong(pages);
   return {
     text: toText(pages),
     pages: pages.length,
     ...(unreadPages.length > 0 && { unreadPages }),
-    ...(hasLayout && { layout: pages }),
   };
+};
+
+/** A page at a time: a long document's layout would not fit in memory as one text. */
+const replyWithLayout = function* (pages: PageLayout[]) {
+  yield `${JSON.stringify(toReply(pages)).slice(0, -1)},"layout":[`;
+  for (const [index, page] of pages.entries())
+    yield (index > 0 ? "," : "") + JSON.stringify(page);
+  yield "]}";
 };
 
 export const ocrRoute = (engine: Engine): UploadRoute<OcrFields> => ({
@@ -38,9 +46,10 @@ export const ocrRoute = (engine: Engine): UploadRoute<OcrFields> => ({
   reply: async ({ file: bytes, fields, workers }, response) => {
     const document = await readDocument(bytes, fields, engine, workers);
     const { format, layout, password } = fields;
-    if (!format) return response.json(toReply(document.pages, layout));
-
     const { pages } = document;
+    if (!format && !layout) return response.json(toReply(pages));
+    if (!format) return Readable.from(replyWithLayout(pages)).pipe(response.type("json"));
+
     const source = { bytes, password };
     const file = await {
       text: () => toText(pages),

@@ -1,0 +1,4 @@
+export const exitWithError = (error: unknown) => {
+  console.error(error instanceof Error ? error.message : error);
+  process.exit(1);
+};
