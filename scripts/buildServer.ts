@@ -8,7 +8,12 @@ const defineRequire =
 
 /** Bundles all but the packages that are installed along with the product. */
 export const buildServer = ({
-  entryPoints = ["src/main.ts", "src/serverProcess.ts", "src/worker.ts", "src/cutout/maskProcess.ts"],
+  entryPoints = [
+    "src/main.ts",
+    "src/serverProcess.ts",
+    "src/worker.ts",
+    "src/cutout/maskProcess.ts",
+  ],
   outdir = "dist",
 } = {}) =>
   build({

@@ -40,20 +40,24 @@ export const readDocument = async (
   engine: Engine,
   workers: Workers,
 ): Promise<ReadDocument> => {
-  const { format, pageCount, hasMasks } = await workers.run("inspectDocument", {
-    bytes,
-    password,
-  });
+  const { format, pageCount, hasMasks, isHuge } = await workers.run(
+    "inspectDocument",
+    {
+      bytes,
+      password,
+    },
+  );
   const readPage = createPageReader(
     { bytes, password, format, hasMasks },
     { language, rotation },
     engine,
     workers,
   );
+  const withRoom = isHuge ? workers.withAllRoom : workers.withPageRoom;
   // One page more than there are threads keeps them busy and bounds the memory.
   const pages = await pLimit(workers.size + 1).map(
     choosePages(pageCount, ranges),
-    (number) => workers.withPageRoom(() => readPage(number)),
+    (number) => withRoom(() => readPage(number)),
   );
 
   const failure = pages.find((page) => page.failure)?.failure;

@@ -1,6 +1,7 @@
 import { layOutPage } from "@right-click/common/layout/layOutPage";
 import type { PageWords } from "@right-click/common/page/words";
 import { asBuffer, type Format, formatOf } from "@/documents/format";
+import { isHugeImage } from "@/documents/image/decodingRoom";
 import { loadImagePage } from "@/documents/image/imagePage";
 import { tiffPagesOf } from "@/documents/image/tiffPages";
 import { mayHaveMasks } from "@/documents/pdf/jpegScan";
@@ -19,7 +20,8 @@ const inspectDocument = async (source: Source) => {
   const pageCount = await countPages(source, format);
   checkPageCount(pageCount);
   const hasMasks = format === "PDF" && mayHaveMasks(asBuffer(source.bytes));
-  return { format, pageCount, hasMasks };
+  const isHuge = format !== "PDF" && (await isHugeImage(source.bytes));
+  return { format, pageCount, hasMasks, isHuge };
 };
 
 const loadPage = (

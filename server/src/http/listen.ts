@@ -24,12 +24,15 @@ export const listen = async (
   tls?: TlsOptions,
 ) => {
   const running = new Set<ServerResponse>();
-  const server = createServer({ keepAliveTimeout, requestTimeout }, (request, response) => {
-    if (!server.listening) makeLastOnConnection(response);
-    running.add(response);
-    response.on("close", () => running.delete(response));
-    app(request, response);
-  });
+  const server = createServer(
+    { keepAliveTimeout, requestTimeout },
+    (request, response) => {
+      if (!server.listening) makeLastOnConnection(response);
+      running.add(response);
+      response.on("close", () => running.delete(response));
+      app(request, response);
+    },
+  );
   if (tls) alsoSpeakTls(server, tls);
   await once(server.listen(port, host), "listening");
 

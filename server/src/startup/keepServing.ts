@@ -20,7 +20,7 @@ export const keepServing = async (args: string[]) => {
     });
   }
 
-  for (let env = process.env; ; ) {
+  for (let env = process.env; ;) {
     let port: number | undefined;
     server = fork(processFile, args, { env });
     server.once("message", (ready: { port: number }) => (port = ready.port));

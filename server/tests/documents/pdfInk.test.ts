@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { degrees, grayscale } from "pdf-lib";
+import { degrees, grayscale } from "@cantoo/pdf-lib";
 import { loadPdfPage } from "@/documents/pdf/pdfPage";
 import { buildPdf, placePicture, scannedPage } from "../support/pdfs";
 import { drawText } from "../support/pictures";

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { PDFName } from "pdf-lib";
+import { PDFName } from "@cantoo/pdf-lib";
 import { loadPdfPage } from "@/documents/pdf/pdfPage";
 import { buildPdf } from "../support/pdfs";
 import { textOfRuns } from "../support/texts";

@@ -7,7 +7,7 @@ import {
   PDFName,
   setTextRenderingMode,
   TextRenderingMode,
-} from "pdf-lib";
+} from "@cantoo/pdf-lib";
 import sharp from "sharp";
 import { loadPdfPage } from "@/documents/pdf/pdfPage";
 import {

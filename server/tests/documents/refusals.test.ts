@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { PDFName, PDFNumber } from "pdf-lib";
+import { PDFName, PDFNumber } from "@cantoo/pdf-lib";
 import sharp from "sharp";
 import { assertRefused } from "../harness/replies";
 import { buildPdf, scannedPage, typedPage } from "../support/pdfs";
@@ -148,6 +148,20 @@ test("refuses more than 250 megapixels from the header alone", async () => {
       await assertRefused(post(file), 413, "page_too_large"),
       /16000 × 16000/,
     );
+});
+
+test("refuses a progressive JPEG that could not be decoded within the memory limit", async () => {
+  const jpeg = await sharp(picture)
+    .toColourspace("srgb")
+    .jpeg({ progressive: true, chromaSubsampling: "4:4:4" })
+    .toBuffer();
+  const frame = jpeg.indexOf(Buffer.from([0xff, 0xc2]));
+  jpeg.writeUInt16BE(15_000, frame + 5);
+  jpeg.writeUInt16BE(15_000, frame + 7);
+  assert.match(
+    await assertRefused(post(jpeg), 413, "page_too_large"),
+    /133 megapixels.*baseline/,
+  );
 });
 
 test("keeps the other pages when one cannot be read", async () => {

@@ -50,7 +50,10 @@ test("uploads that are still arriving keep nobody out", async () => {
 test("a full server says so, and a request that ends frees its place", () => {
   const admit = createAdmission();
   const latecomer = admit(new AbortController().signal);
-  const running = Array.from({ length: capacity.requests }, () => new AbortController());
+  const running = Array.from(
+    { length: capacity.requests },
+    () => new AbortController(),
+  );
   for (const { signal } of running) admit(signal).takePlace();
   assert.throws(() => admit(new AbortController().signal), { code: "busy" });
   assert.throws(latecomer.takePlace, { code: "busy" });
@@ -72,7 +75,10 @@ test("after a crash in native code, it serves again on the same port", async () 
   const child = execFileSync("pgrep", ["-P", String(server.pid)]);
   process.kill(Number(child), "SIGSEGV");
   await server.printed(/crashed \(SIGSEGV\)[^]*Ready at/);
-  assert.equal((await (await server.post("/ocr", page)).json()).text, ticket(0));
+  assert.equal(
+    (await (await server.post("/ocr", page)).json()).text,
+    ticket(0),
+  );
 });
 
 test("SIGTERM lets a running request finish, and takes no new one", async () => {

@@ -1,4 +1,4 @@
-import { PDFDocument, type PDFPage } from "pdf-lib";
+import { PDFDocument, type PDFPage } from "@cantoo/pdf-lib";
 
 type Draw = (page: PDFPage) => unknown;
 

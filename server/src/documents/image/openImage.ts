@@ -2,6 +2,7 @@ import sharp, { type Sharp, type SharpOptions } from "sharp";
 import { ApiError } from "@/apiError";
 import { asBuffer, type ImageFormat } from "@/documents/format";
 import { isHeifCutShort } from "@/documents/image/heifBoxes";
+import { checkProgressiveSize } from "@/documents/image/decodingRoom";
 import { tiffPagesOf } from "@/documents/image/tiffPages";
 import { checkPixelCount, damagedFile } from "@/documents/refusals";
 import type { Size } from "@/documents/source";
@@ -139,13 +140,10 @@ export const withImage = async <Result>(
       failOn: "truncated",
       limitInputPixels: false,
     });
-    const {
-      channels,
-      hasAlpha,
-      orientation = 1,
-      ...stored
-    } = await image.metadata();
+    const stored = await image.metadata();
+    const { channels, hasAlpha, orientation = 1 } = stored;
     checkPixelCount(stored);
+    checkProgressiveSize(stored);
     const { width, height } = withSquarePixels(stored, pixelAspect);
     const isOnItsSide = orientation >= 5;
     const size = isOnItsSide

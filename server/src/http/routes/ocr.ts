@@ -48,7 +48,8 @@ export const ocrRoute = (engine: Engine): UploadRoute<OcrFields> => ({
     const { format, layout, password } = fields;
     const { pages } = document;
     if (!format && !layout) return response.json(toReply(pages));
-    if (!format) return Readable.from(replyWithLayout(pages)).pipe(response.type("json"));
+    if (!format)
+      return Readable.from(replyWithLayout(pages)).pipe(response.type("json"));
 
     const source = { bytes, password };
     const file = await {
