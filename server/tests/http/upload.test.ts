@@ -66,7 +66,7 @@ test("names the field that is wrong, and passes over blank ones", async () => {
   const wrong = {
     pages: "3-1",
     rotation: "45",
-    format: "docx",
+    format: "odt",
     language: "../eng",
     lang: "deu",
   };
