@@ -125,6 +125,24 @@ test("gives a form's boxes and buttons as ticked or empty", async () => {
   );
 });
 
+test("reads a form's value whose appearance is empty", async () => {
+  const text = await ownText((page) => {
+    const { context } = page.doc;
+    const field = page.doc.getForm().createTextField("name");
+    field.setText("Marín");
+    field.addToPage(page, { x: 100, y: 700, width: 200, height: 18 });
+    const empty = context.stream("/Tx BMC EMC", {
+      Subtype: "Form",
+      BBox: [0, 0, 200, 18],
+    });
+    field.acroField
+      .getWidgets()[0]
+      .setNormalAppearance(context.register(empty));
+    field.needsAppearancesUpdate = () => false;
+  });
+  assert.equal(text, "Marín");
+});
+
 test("a right-to-left ligature reads in order, however its font names it", async () => {
   for (const name of ["FEFB", "06440627"]) {
     const text = await ownText(async (page) => {

@@ -28,13 +28,15 @@ export type Glyph = {
   height: number;
   /** A space that the file holds, or one that PDFium infers, not always rightly. */
   spaceBefore?: "written" | "inferred";
-  /** Where a written space starts. Known only after a right-to-left letter. */
-  spaceAt?: Point;
+  /** Known only for a written space after a right-to-left letter: where it starts, and the ink on both sides. */
+  space?: { start: Point; before: Ink; after: Ink };
   /** The font does not say which character this is. */
   isUnmapped: boolean;
   /** What it carries on, however wide the gap: set within letter-spaced text. */
   continues?: "word" | "run";
 };
+
+type Ink = Pick<Glyph, "centre" | "length">;
 
 type Unsized = { glyph: Glyph; origin: Point; ink: number };
 
@@ -130,8 +132,8 @@ const showsInk = (
   ink: number,
 ) => !isInvisible && ink > MIN_INK * em && Math.abs(x * y) < 0.01;
 
-/** How far a glyph's ink reaches across its line. */
-const inkHeight = (
+/** The box of a glyph's ink alone. */
+const inkOf = (
   page: OpenPage,
   textPage: number,
   index: number,
@@ -147,7 +149,7 @@ const inkHeight = (
       at + 24,
     ),
   );
-  return measure(page, box, style).height;
+  return measure(page, box, style);
 };
 
 /** Bitmap fonts, as older TeX files have, state no true size: their tall letters tell it. */
@@ -175,6 +177,7 @@ export const glyphsOf = (page: OpenPage): Glyph[] => {
   let style: TextStyle | undefined;
   let spaceBefore: Glyph["spaceBefore"];
   let spaceAt: Point | undefined;
+  let previousIndex = 0;
   const originAt = (index: number) => {
     const [x, y] = pdfium.doubles(2, (at) =>
       pdfium.FPDFText_GetCharOrigin(textPage, index, at, at + 8),
@@ -191,7 +194,10 @@ export const glyphsOf = (page: OpenPage): Glyph[] => {
     }
     if (style?.object !== pdfium.FPDFText_GetTextObject(textPage, index))
       style = styleAt(page, textPage, index, fontOf);
-    if (isBlank && !showsInk(style, inkHeight(page, textPage, index, style))) {
+    if (
+      isBlank &&
+      !showsInk(style, inkOf(page, textPage, index, style).height)
+    ) {
       spaceBefore = "written";
       if (isRightToLeft(glyphs.at(-1)?.text ?? "")) spaceAt = originAt(index);
       continue;
@@ -209,15 +215,20 @@ export const glyphsOf = (page: OpenPage): Glyph[] => {
       length,
       height,
       spaceBefore,
-      spaceAt,
+      space: spaceAt && {
+        start: spaceAt,
+        before: inkOf(page, textPage, previousIndex, style),
+        after: inkOf(page, textPage, index, style),
+      },
       isUnmapped: pdfium.FPDFText_HasUnicodeMapError(textPage, index) === 1,
     };
     if (height > MAX_HEIGHT * style.em) {
-      const ink = inkHeight(page, textPage, index, style);
+      const ink = inkOf(page, textPage, index, style).height;
       unsized.push({ glyph, origin: originAt(index), ink });
     } else if (height < MIN_HEIGHT * style.em)
       seatOnBaseline(glyph, originAt(index));
     glyphs.push(glyph);
+    previousIndex = index;
     spaceBefore = spaceAt = undefined;
   }
   pdfium.FPDFText_ClosePage(textPage);

@@ -5,6 +5,7 @@ import {
   translate,
 } from "transformation-matrix";
 import type { OpenPdf } from "@/documents/pdf/openPdf";
+import type { Pdfium } from "@/documents/pdf/pdfium";
 import { takeTickBox, type TickBox } from "@/documents/pdf/tickBoxes";
 import { damagedFile } from "@/documents/refusals";
 import type { Size } from "@/documents/source";
@@ -21,6 +22,14 @@ const ANNOTATION = { link: 2, popup: 16, widget: 20 };
 const NORMAL_APPEARANCE = 0;
 const FLATTEN_FOR_DISPLAY = 0;
 
+/** Programs that fill in a form often leave a field's appearance out, or empty. */
+const showsAnything = (pdfium: Pdfium, widget: number) =>
+  /T[jJ]|\bDo\b/.test(
+    pdfium.text((at, size) =>
+      pdfium.FPDFAnnot_GetAP(widget, NORMAL_APPEARANCE, at, size),
+    ),
+  );
+
 /** Takes out the tick boxes, gives other fields an appearance, and says if there is any to show. */
 const prepareAnnotations = ({ pdfium }: OpenPdf, page: number) => {
   const tickBoxes: TickBox[] = [];
@@ -32,10 +41,7 @@ const prepareAnnotations = ({ pdfium }: OpenPdf, page: number) => {
     const isWidget = subtype === ANNOTATION.widget;
     const tickBox = isWidget && takeTickBox(pdfium, annotation);
     if (tickBox) tickBoxes.push(tickBox);
-    else if (
-      isWidget &&
-      !pdfium.EPDFAnnot_HasAppearanceStream(annotation, NORMAL_APPEARANCE)
-    )
+    else if (isWidget && !showsAnything(pdfium, annotation))
       pdfium.EPDFAnnot_GenerateFormFieldAP(annotation);
     pdfium.FPDFPage_CloseAnnot(annotation);
   }

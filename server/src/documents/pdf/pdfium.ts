@@ -8,6 +8,8 @@ export type Pdfium = WrappedPdfiumModule & {
   floats: (count: number, call: (pointer: number) => unknown) => number[];
   integers: (count: number, call: (pointer: number) => unknown) => number[];
   doubles: (count: number, call: (pointer: number) => unknown) => number[];
+  /** Calls once to learn the size of a UTF-16 text, and again to read it. */
+  text: (call: (pointer: number, size: number) => number) => string;
   /** Lends `size` bytes for the length of one call. */
   borrow: <Result>(size: number, use: (pointer: number) => Result) => Result;
 };
@@ -38,6 +40,16 @@ const start = async (): Promise<Pdfium> => {
       return values;
     };
 
+  const borrow: Pdfium["borrow"] = (size, use) => {
+    const pointer = malloc(size);
+    if (!pointer) throw new RangeError("PDFium is out of memory");
+    try {
+      return use(pointer);
+    } finally {
+      free(pointer);
+    }
+  };
+
   return {
     ...library,
     // The library's wrappers cost more than the calls, and only strings need them.
@@ -48,14 +60,14 @@ const start = async (): Promise<Pdfium> => {
     floats: reader("HEAPF32"),
     integers: reader("HEAP32"),
     doubles: reader("HEAPF64"),
-    borrow: (size, use) => {
-      const pointer = malloc(size);
-      if (!pointer) throw new RangeError("PDFium is out of memory");
-      try {
-        return use(pointer);
-      } finally {
-        free(pointer);
-      }
+    borrow,
+    text: (call) => {
+      const size = call(0, 0);
+      if (size === 0) return "";
+      return borrow(size, (pointer) => {
+        call(pointer, size);
+        return runtime.UTF16ToString(pointer);
+      });
     },
   };
 };

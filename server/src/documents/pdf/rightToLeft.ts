@@ -3,8 +3,8 @@ import type { Glyph } from "@/documents/pdf/glyphs";
 import { gapInEms, stepBetween, stretchesOf } from "@/documents/pdf/glyphSteps";
 
 const SAME_PLACE = 0.01;
-/** In ems. Letters this close have no space between them, whatever the file lists. */
-const TOUCHING = 0.02;
+/** In ems. Letters whose ink is this close have no space between them, whatever the file lists. */
+const TOUCHING = 0.16;
 /** Nothing joins on after an alef, a dal, a ra or a waw, and a mark follows its letter. */
 const ENDS_A_LIGATURE = /[آأإادذرزژو\p{M}]$/u;
 /** The one ligature that starts with such a letter. */
@@ -31,14 +31,14 @@ const inReadingOrder = (ligature: Glyph[]) => {
 };
 
 /** Word breaks a join with a space of no width, which PDFium lists a letter early. */
-const withoutFalseSpace = (glyph: Glyph, index: number, glyphs: Glyph[]) =>
-  glyph.spaceAt &&
-  isRightToLeft(glyph.text) &&
-  index > 0 &&
-  stepBetween(glyph, { centre: glyph.spaceAt })[0] < 0 &&
-  gapInEms(glyphs[index - 1], glyph) < TOUCHING
-    ? { ...glyph, spaceBefore: undefined }
-    : glyph;
+const withoutFalseSpace = (glyph: Glyph) => {
+  if (!glyph.space || !isRightToLeft(glyph.text)) return glyph;
+  const { start, before, after } = glyph.space;
+  const isFalse =
+    stepBetween(glyph, { centre: start })[0] < 0 &&
+    gapInEms({ ...glyph, ...before }, { ...glyph, ...after }) < TOUCHING;
+  return isFalse ? { ...glyph, spaceBefore: undefined } : glyph;
+};
 
 export const withRightToLeftMended = (glyphs: Glyph[]) =>
   glyphs.some(({ text }) => isRightToLeft(text))

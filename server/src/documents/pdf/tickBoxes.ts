@@ -11,14 +11,6 @@ export type TickBox = { corners: Point[]; isTicked: boolean };
 
 const FLAG = { hidden: 2, noView: 32 };
 const PUSH_BUTTON = 1 << 16;
-const VALUE_BYTES = 256;
-
-const readText = (pdfium: Pdfium, call: (at: number, size: number) => number) =>
-  pdfium.borrow(VALUE_BYTES, (at) => {
-    const size = call(at, VALUE_BYTES);
-    if (size > VALUE_BYTES) return "…";
-    return size > 0 ? pdfium.pdfium.UTF16ToString(at) : "";
-  });
 
 /** If a widget is a tick box, hides it, since its tick is some font's odd glyph, and describes it. */
 export const takeTickBox = (
@@ -28,7 +20,7 @@ export const takeTickBox = (
   const flags = pdfium.FPDFAnnot_GetFlags(widget);
   if (flags & (FLAG.hidden | FLAG.noView)) return;
   const entry = (key: string) =>
-    readText(pdfium, (at, size) =>
+    pdfium.text((at, size) =>
       pdfium.FPDFAnnot_GetStringValue(widget, key, at, size),
     );
   const [type, state] = [entry("FT"), entry("AS")];
