@@ -1,5 +1,5 @@
 import { rankHeadings, type Rank } from "../layout/document/headingRanks";
-import { joinPages } from "../layout/document/joinPages";
+import { joinPages, joinPastFootnotes } from "../layout/document/joinPages";
 import { joinTables } from "../layout/document/joinTables";
 import { findListDepths } from "../layout/document/listDepths";
 import { isText, type Placed } from "../layout/document/placed";
@@ -63,7 +63,7 @@ const withPictures = (
  * all its pages, paragraphs whole, lists nested, and no running heads.
  */
 export const toFlow = (pages: PageLayout[]): FlowItem[] => {
-  const blocks = joinTables(joinPages(pages));
+  const blocks = joinTables(joinPastFootnotes(joinPages(pages)));
   const depths = findListDepths(blocks);
   const ranks = rankHeadings(
     blocks

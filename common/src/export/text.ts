@@ -30,7 +30,9 @@ export const joinLines = (lines: Line[]): string => {
         return text.replace(LINE_END_HYPHEN, "");
       }
       const isClosedUp =
-        DASH_ON_A_WORD.test(text) || meetWithoutSpace(text, next);
+        lines[index].endsInBrokenAddress ||
+        DASH_ON_A_WORD.test(text) ||
+        meetWithoutSpace(text, next);
       return isClosedUp ? text : `${text} `;
     })
     .join("")

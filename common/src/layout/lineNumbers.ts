@@ -1,6 +1,6 @@
 import { pairsOf, shareOf } from "./lists";
 import { chainsOf, findNeighbours } from "./neighbours";
-import { overlapOf, type Piece } from "./piece";
+import type { Piece } from "./piece";
 import type { Prose } from "./prose";
 
 const FEWEST_NUMBERS = 5;
@@ -14,10 +14,8 @@ export const findLineNumbers = (pieces: Piece[], prose: Prose): Piece[][] => {
     pieces.filter(({ text }) => /^\d{1,4}$/.test(text)),
   );
   const nextOf = (number: Piece) =>
-    within(number, 0.5, FARTHEST_NEXT_NUMBER).find(
-      (other) =>
-        overlapOf(number, other) > 0 &&
-        [1, 2].includes(Number(other.text) - Number(number.text)),
+    within(number, 0.5, FARTHEST_NEXT_NUMBER, number).find((other) =>
+      [1, 2].includes(Number(other.text) - Number(number.text)),
     );
   // Numbered paragraphs and rows have lines that no number stands beside.
   const countsLine = ([number, next]: [Piece, Piece]) => {

@@ -30,6 +30,11 @@ export const lengthOf = ({ left, right }: Extent): number => right - left;
 export const overlapOf = (a: Extent, b: Extent): number =>
   Math.min(a.right, b.right) - Math.max(a.left, b.left);
 
+export const widen = ({ left, right }: Extent, margin: number): Extent => ({
+  left: left - margin,
+  right: right + margin,
+});
+
 export const extentOf = (parts: Extent[]): Extent => ({
   left: lowest(parts, (part) => part.left),
   right: highest(parts, (part) => part.right),

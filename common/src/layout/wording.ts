@@ -5,14 +5,21 @@ import type { Piece } from "./piece";
 export const startsInLowerCase = (text: string): boolean =>
   text[0] !== text[0].toUpperCase();
 
+/** As Chinese, Arabic and Hindi do, which cannot show that a sentence goes on. */
+export const startsWithoutCase = (text: string): boolean =>
+  /^\p{Lo}/u.test(text);
+
 export const hasLowerCase = (text: string): boolean =>
   text !== text.toUpperCase();
 
 export const isInCapitals = (text: string): boolean =>
   /[A-Z]{4}/.test(text) && !hasLowerCase(text);
 
+/** The mark of a footnote may follow the full stop. */
 export const endsSentence = (text: string): boolean =>
-  /[.!?:。！？：؟।]["'”’»)」』）\s]*$/.test(text);
+  /[.!?:…。！？：؟।]["'”’“»«)\]」』）\s⁰¹²³⁴-⁹*†■□●]*$|\p{L}{2}\.\d{1,2}$/u.test(
+    text,
+  );
 
 /** An amount, a date or a range: it has digits, and hardly any letters. */
 export const isFigure = (text: string): boolean =>

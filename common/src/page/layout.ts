@@ -11,6 +11,10 @@ export const lineSchema = z.object({
     .boolean()
     .optional()
     .describe("Its last hyphen is there only because the line was full."),
+  endsInBrokenAddress: z
+    .boolean()
+    .optional()
+    .describe("A web address goes on in the next line, with no space."),
   indent: z
     .int()
     .positive()
@@ -48,7 +52,16 @@ export const tableSchema = z.object({
 });
 
 export const blockSchema = z.discriminatedUnion("type", [
-  z.object({ type: z.literal("paragraph"), ...textShape }),
+  z.object({
+    type: z.literal("paragraph"),
+    ...textShape,
+    continuesParagraph: z
+      .boolean()
+      .optional()
+      .describe(
+        "It is the rest of the paragraph before the footnotes above it.",
+      ),
+  }),
   z.object({
     type: z.literal("heading"),
     level: z.literal([1, 2, 3]),

@@ -1,5 +1,6 @@
 import { layOutPage } from "@right-click/common/layout/layOutPage";
 import type { PageWords } from "@right-click/common/page/words";
+import { createCompoundTest } from "@/documents/compounds";
 import { asBuffer, type Format, formatOf } from "@/documents/format";
 import { isHugeImage } from "@/documents/image/decodingRoom";
 import { loadImagePage } from "@/documents/image/imagePage";
@@ -34,6 +35,6 @@ const loadPage = (
 };
 
 const layOut = ({ words, number }: { words: PageWords; number: number }) =>
-  layOutPage(words, number);
+  layOutPage(words, number, createCompoundTest(words.runs));
 
 export const documentTasks = { inspectDocument, loadPage, layOut };

@@ -1,56 +1,62 @@
-import { findNeighbours } from "../neighbours";
-import { lengthOf, overlapOf, type Extent, type Piece } from "../piece";
+import { boxAround, transpose } from "../level/levelInk";
+import { countBelow } from "../lists";
+import { byLeft, lengthOf, overlapOf, type Extent } from "../piece";
+import { toBands, type Unit } from "./units";
 
-/** A strip of white down the page, beside the pieces from `first` to `last`. */
+/** Units of one band that no white parts from top to bottom. */
+export type Cluster = Extent & { units: Unit[] };
+
+/** A strip of white down through the bands from `first` to `last`. */
 export type Channel = Extent & { first: number; last: number };
 
-/** Boxes are loose and margins waver, so a piece's very ends block nothing. */
-const coreOf = (piece: Piece): Extent => {
-  const slack = Math.min(0.4 * piece.size, lengthOf(piece) / 4);
-  return { left: piece.left + slack, right: piece.right - slack };
+export const toClusters = (band: Unit[]): Cluster[] =>
+  toBands(
+    [...band].sort(byLeft).map((unit) => ({ ...transpose(unit), unit })),
+  ).map((group) => {
+    const units = group.map(({ unit }) => unit);
+    return { ...boxAround(units), units };
+  });
+
+/** The clusters of a band next to a strip that runs through it: left, then right. */
+export const clustersBeside = (band: Cluster[], strip: Extent): Cluster[] => {
+  const next = countBelow(band, strip.right, ({ left }) => left);
+  return band.slice(Math.max(0, next - 1), next + 1);
 };
 
-/** What is left of a strip beside a piece: by choice, the side at its margin. */
-const narrow = (strip: Extent, piece: Piece): Extent | undefined => {
-  if (overlapOf(strip, piece) <= 0) return strip;
-  const core = coreOf(piece);
-  return [
-    { left: Math.max(strip.left, core.right), right: strip.right },
-    { left: strip.left, right: Math.min(strip.right, core.left) },
-  ].find((part) => lengthOf(part) > piece.size / 4);
+/** What a band leaves of a strip: by choice, the part at the margin on its right. */
+const narrow = (strip: Extent, band: Cluster[], narrowest: number) => {
+  let { right } = strip;
+  let at = countBelow(band, right, ({ left }) => left) - 1;
+  for (; right - strip.left > narrowest; right = band[at--].left) {
+    const left = Math.max(strip.left, band[at]?.right ?? -Infinity);
+    if (right - left > narrowest) return { left, right };
+  }
+  return undefined;
 };
 
-const trace = (sorted: Piece[], start: number, gap: Extent): Channel => {
-  let strip = gap;
-  const reach = (step: number) => {
-    for (let at = start + step; ; at += step) {
-      const rest = sorted[at] && narrow(strip, sorted[at]);
-      if (!rest) return at - step;
-      strip = rest;
-    }
-  };
-  const [last, first] = [reach(1), reach(-1)];
-  return { left: strip.left, right: strip.right, first, last };
-};
-
-/** Follows each gap between two pieces, given from the top, until text ends it. */
-export const findChannels = (sorted: Piece[]): Channel[] => {
-  const { within } = findNeighbours(sorted);
+/** Follows each gap between two clusters up and down, until a band closes it. */
+export const findChannels = (bands: Cluster[][], size: number): Channel[] => {
   const channels: Channel[] = [];
-  sorted.forEach((piece, index) => {
-    const gap = { left: -Infinity, right: coreOf(piece).left };
-    for (const other of within(piece, -1, 1)) {
-      if (other.left < piece.left && other.right < gap.right) {
-        gap.left = Math.max(gap.left, coreOf(other).right);
-      }
-    }
-    const isKnown = (channel: Channel) =>
-      channel.first <= index &&
-      index <= channel.last &&
-      overlapOf(channel, gap) > 0 &&
-      channel.right > piece.left - 3 * piece.size;
-    if (gap.left > -Infinity && !channels.some(isKnown))
-      channels.push(trace(sorted, index, gap));
+  let open: Channel[] = [];
+  bands.forEach((band, start) => {
+    open = open.filter(({ last }) => last >= start);
+    band.slice(1).forEach(({ left: margin }, index) => {
+      let strip = { left: band[index].right, right: margin };
+      const isKnown = (channel: Channel) =>
+        overlapOf(channel, strip) > 0 && channel.right > margin - 3 * size;
+      if (lengthOf(strip) <= 0 || open.some(isKnown)) return;
+      const reach = (step: number) => {
+        for (let at = start + step; ; at += step) {
+          const rest = bands[at] && narrow(strip, bands[at], size / 8);
+          if (!rest) return at - step;
+          strip = rest;
+        }
+      };
+      const [last, first] = [reach(1), reach(-1)];
+      const channel = { ...strip, first, last };
+      channels.push(channel);
+      open.push(channel);
+    });
   });
   return channels;
 };

@@ -1,122 +1,89 @@
-import { best, lastOf, median, splitBefore, sum } from "../lists";
-import { byY, type Piece } from "../piece";
-import type { Prose } from "../prose";
-import { toBands } from "../rows";
-import { wordCount } from "../wording";
-import { findChannels, type Channel } from "./channels";
-import {
-  banksOf,
-  formsRows,
-  gutterStrength,
-  cutsTable,
-  isLeftOf,
-} from "./gutters";
+import type { Box } from "../level/levelInk";
+import { lastOf, splitBefore } from "../lists";
+import { lengthOf, widen, type Piece } from "../piece";
+import type { Setting } from "../setting";
+import type { InkTable } from "../tables/inkTables";
+import { liftInsets, liftInterruptions } from "./asides";
+import { cutAtGutter } from "./cuts";
+import { findRoofs } from "./headlines";
+import { gatherPanels } from "./panels";
+import { byTop, isRule, toUnits, type Unit } from "./units";
 
-/** White across the whole width, in sizes, that can end a set of columns. */
-const SECTION_GAP = 0.75;
-
-/** The part of a band of the page that lies beside a channel. */
-type Section = { pieces: Piece[]; isWholeBand: boolean; strength: number };
-
-/**
- * A channel runs on past its columns into whatever happens to leave it free: a
- * running head, a paragraph's short last line, or a table as wide as the page.
- */
-const isOutside = (
-  { pieces, isWholeBand, strength }: Section,
-  channel: Channel,
-) => {
-  if (strength) return false;
-  const banks = banksOf(pieces, channel);
-  const lines = Math.max(banks[0].length, banks[1].length);
-  return lines <= (isWholeBand ? 1 : 3) || cutsTable(banks);
+/** A part of a page that reads from top to bottom, or a table that ink revealed. */
+export type Column = {
+  pieces: Piece[];
+  table?: InkTable;
+  /** The frame or shaded panel that it stands in. */
+  panel?: Box;
+  /** Text flows around it or past it. */
+  isAside?: boolean;
 };
 
-const weigh = (
-  sorted: Piece[],
-  bandOf: Map<Piece, Piece[]>,
-  channel: Channel,
-  prose: Prose,
-) => {
-  const beside = sorted.slice(channel.first, channel.last + 1);
-  const sections = splitBefore(
-    beside,
-    (piece, [first]) => bandOf.get(piece) !== bandOf.get(first),
-  ).map((pieces): Section => ({
-    pieces,
-    isWholeBand: pieces.length === bandOf.get(pieces[0])?.length,
-    strength: gutterStrength(pieces, channel, prose),
-  }));
-  while (sections.length > 1 && isOutside(sections[0], channel))
-    sections.shift();
-  while (sections.length > 1 && isOutside(lastOf(sections), channel))
-    sections.pop();
-  // Only running text carries on below a gap; labels are read band by band.
-  const wordyLines = beside.filter(
-    (piece) => prose.get(piece)?.isCallout === false && wordCount(piece) >= 5,
-  );
-  const hasColumns = wordyLines.length > 3;
-  const strongest = best(sections, ({ strength }) => strength);
-  const kept = sections.filter((each) => hasColumns || each === strongest);
-  const pieces = kept.flatMap((section) => section.pieces);
-  const strength =
-    sum(kept, (section) => section.strength) ||
-    (kept.length > 1 ? gutterStrength(pieces, channel, prose) : 0);
-  return {
-    channel,
-    pieces,
-    strength: strength && !formsRows(pieces, channel, prose) ? strength : 0,
-  };
-};
-
-/** Above, left, right and below. A passage stays whole where the gutter ends. */
-const cut = (
-  sorted: Piece[],
-  beside: Piece[],
-  channel: Channel,
-  prose: Prose,
-) => {
-  const members = new Set(beside);
-  const isLeft = isLeftOf(channel);
-  const passages = new Set(beside.map((piece) => prose.get(piece)));
-  const isBeside = (piece: Piece) =>
-    members.has(piece) ||
-    (prose.has(piece) &&
-      passages.has(prose.get(piece)) &&
-      (prose.get(piece)?.isCallout ||
-        piece.left > channel.left ||
-        piece.right < channel.right));
-  const first = sorted.indexOf(beside[0]);
-  const parts: Piece[][] = [[], [], [], []];
-  sorted.forEach((piece, index) => {
-    if (isBeside(piece)) parts[isLeft(piece) ? 1 : 2].push(piece);
-    else parts[index < first ? 0 : 3].push(piece);
+const read = (units: Unit[], setting: Setting): Column[] => {
+  if (!units.length) return [];
+  const parts = cutAtGutter(units, setting)?.filter((part) => part.length);
+  if (parts && parts.length > 1)
+    return parts.flatMap((part) => read(part, setting));
+  const standsAlone = (unit: Unit) => Boolean(unit.table ?? unit.contents);
+  return splitBefore(
+    units.filter((unit) => !isRule(unit)).sort(byTop),
+    (unit, group) =>
+      standsAlone(unit) ||
+      standsAlone(group[0]) ||
+      (Boolean(lastOf(group).asides) && unit.top > lastOf(group).bottom),
+  ).flatMap((group): Column[] => {
+    const [first] = group;
+    const asides = read(
+      group.flatMap((unit) => unit.asides ?? []),
+      setting,
+    );
+    return [
+      ...(first.contents
+        ? read(first.contents, setting).map((column) => ({
+            ...column,
+            panel: first,
+          }))
+        : [
+            {
+              pieces: group.flatMap((unit) => unit.pieces),
+              table: first.table,
+            },
+          ]),
+      ...asides.map((column) => ({ ...column, isAside: true })),
+    ];
   });
-  return parts;
 };
 
+/** In sizes: a shorter rule is an underline or a dash between items. */
+const SHORTEST_DIVIDER = 8;
+
 /**
- * Cuts the page at its strongest gutter into what is above, left, right and
- * below, and so on. Each part that is left reads from top to bottom.
+ * Puts a page's parts in the order of its columns. `roofs` holds, for each line
+ * of a headline, how far its article reaches.
  */
-export const splitIntoColumns = (pieces: Piece[], prose: Prose): Piece[][] => {
-  if (!pieces.length) return [];
-  const sorted = [...pieces].sort(byY);
-  const bands = toBands(
-    sorted,
-    SECTION_GAP * median(sorted.map((piece) => piece.size)),
+export const splitIntoColumns = (
+  pieces: Piece[],
+  tables: InkTable[],
+  setting: Setting,
+) => {
+  const { prose, ink, size } = setting;
+  const rules = ink.across
+    .filter((rule) => lengthOf(rule) > SHORTEST_DIVIDER * size)
+    .map((rule) => ({ ...rule, ...widen(rule, -1.5 * size), pieces: [] }));
+  const texts = liftInsets(
+    gatherPanels(toUnits(pieces, tables, prose), setting),
   );
-  const bandOf = new Map(
-    bands.flatMap((band) => band.map((piece) => [piece, band] as const)),
-  );
-  const gutter = best(
-    findChannels(sorted).map((channel) =>
-      weigh(sorted, bandOf, channel, prose),
+  const units = liftInterruptions([...texts, ...rules], setting);
+  const roofs = [...findRoofs(units, setting)];
+  return {
+    columns: read(
+      [...units, ...roofs.map(([, roof]) => ({ ...roof, pieces: [] }))],
+      setting,
     ),
-    ({ strength }) => strength,
-  );
-  if (!gutter?.strength) return [sorted];
-  return cut(sorted, gutter.pieces, gutter.channel, prose).flatMap((part) =>
-    splitIntoColumns(part, prose),
-  );
+    roofs: new Map(
+      roofs.flatMap(([{ pieces }, roof]) =>
+        pieces.map((piece) => [piece, roof]),
+      ),
+    ),
+  };
 };

@@ -1,16 +1,23 @@
 import { BULLET } from "../../page/listMarkers";
 import { highest, median, pairsOf, quantile, shareOf } from "../lists";
 import { findNeighbours } from "../neighbours";
-import { areLevel, lengthOf, overlapOf, type Piece } from "../piece";
+import {
+  areLevel,
+  lengthOf,
+  overlapOf,
+  type Extent,
+  type Piece,
+} from "../piece";
 import { LONGEST_CELL, type Prose } from "../prose";
 import { toBands } from "../rows";
+import type { Setting } from "../setting";
 import { isFigure, startsInLowerCase } from "../wording";
 import type { Channel } from "./channels";
 
 /** The pieces that border on a channel, from the top down. */
 type Banks = [left: Piece[], right: Piece[]];
 
-export const isLeftOf = (channel: Channel) => (piece: Piece) =>
+export const isLeftOf = (channel: Extent) => (piece: Extent) =>
   piece.left + piece.right < channel.left + channel.right;
 
 /** Takes the pieces from the top down. */
@@ -128,7 +135,7 @@ export const formsRows = (
 export const gutterStrength = (
   pieces: Piece[],
   channel: Channel,
-  prose: Prose,
+  { prose }: Setting,
 ): number => {
   const whole = banksOf(pieces, channel);
   const banks: Banks = [facing(whole[0], whole[1]), facing(whole[1], whole[0])];

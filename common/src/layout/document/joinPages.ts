@@ -71,3 +71,19 @@ export const joinPages = (pages: PageLayout[]): Placed[] => {
     return placed.filter((each) => each !== first);
   });
 };
+
+/** Puts the rest of each paragraph back before the footnotes that part it. */
+export const joinPastFootnotes = (blocks: Placed[]): Placed[] => {
+  let start: Placed<TextBlock> | undefined;
+  return blocks.flatMap((placed) => {
+    if (!isProse(placed)) return placed;
+    const { block } = placed;
+    if (!start || block.type !== "paragraph" || !block.continuesParagraph)
+      return (start = { ...placed });
+    start.block = {
+      ...start.block,
+      lines: [...start.block.lines, ...block.lines],
+    };
+    return [];
+  });
+};

@@ -1,5 +1,5 @@
 import { findNeighbours } from "../neighbours";
-import { toPiece, type Piece } from "../piece";
+import { toPiece, widen, type Piece } from "../piece";
 
 const CAPITAL = /^["“«]?[A-ZÀ-ÞΑ-ΩА-Я]['’]?$/;
 /** "A" and "I" are words too, and mostly so before these. */
@@ -11,7 +11,12 @@ export const attachDropCapitals = (pieces: Piece[]): Piece[] => {
   const { within } = findNeighbours(pieces);
   const kept = new Set(pieces);
   for (const capital of pieces.filter((piece) => CAPITAL.test(piece.text))) {
-    const beside = within(capital, -0.6, 0.5).filter(
+    const beside = within(
+      capital,
+      -0.6,
+      0.5,
+      widen(capital, capital.size),
+    ).filter(
       (line) =>
         line.spans.length > 1 &&
         line.size < capital.size / 1.6 &&

@@ -1,5 +1,7 @@
+import { depthOf, type Box } from "../level/levelInk";
+import { indexBy } from "../lists";
 import { FARTHEST_NEXT_LINE, type Neighbours } from "../neighbours";
-import { lengthOf, overlapOf, type Extent, type Piece } from "../piece";
+import { lengthOf, overlapOf, widen, type Extent, type Piece } from "../piece";
 
 /** What the lines above and below say about a gap in a line. */
 export type Survey = {
@@ -23,12 +25,11 @@ export const surveyGap = (
   const slack = piece.size / 2;
   const survey = { starts: 0, ends: 0, crossings: 0 };
   for (const lines of [
-    within(piece, -LOOK, -0.5).reverse(),
-    within(piece, 0.5, LOOK),
+    within(piece, -LOOK, -0.5, widen(gap, slack)).reverse(),
+    within(piece, 0.5, LOOK, widen(gap, slack)),
   ]) {
     let [hasEdges, isCrossed] = [false, false];
     for (const line of lines) {
-      if (overlapOf(line, gap) < -slack) continue;
       if (
         line.left < gap.left + slack / 2 &&
         line.right > gap.right - slack / 2
@@ -49,4 +50,66 @@ export const surveyGap = (
     if (isCrossed && !hasEdges) survey.crossings++;
   }
   return survey;
+};
+
+/** No river in justified text runs past this many lines. */
+const LONGEST_RIVER = 8;
+/** How far a gutter is followed, and in what steps, in sizes. */
+const GUTTER_LOOK = { farthest: 30, step: 3 };
+
+/**
+ * Whether a gap is part of a gutter as narrow as a space: white that runs past
+ * many lines, some of which start at it while others end at it.
+ */
+export const isInGutter = (
+  gap: Extent,
+  piece: Piece,
+  { within }: Neighbours,
+): boolean => {
+  const slack = piece.size / 2;
+  const middle = (gap.left + gap.right) / 2;
+  const closes = ({ left, right }: Extent) =>
+    left < middle - slack / 2 && right > middle + slack / 2;
+  let [lines, starts, ends] = [0, 0, 0];
+  const follow = (way: number) => {
+    for (
+      let from = 0.5;
+      from < GUTTER_LOOK.farthest;
+      from += GUTTER_LOOK.step
+    ) {
+      const [near, far] = [way * from, way * (from + GUTTER_LOOK.step)];
+      const found = within(
+        piece,
+        Math.min(near, far),
+        Math.max(near, far),
+        widen(gap, slack),
+      );
+      if (!found.length) return;
+      for (const line of way < 0 ? found.reverse() : found) {
+        if (line.spans.some(closes)) return;
+        if (line.size < piece.size / 1.4) continue;
+        lines += Number(line.right > gap.right + slack);
+        starts += Number(Math.abs(line.left - gap.right) < slack);
+        ends += Number(Math.abs(line.right - gap.left) < slack);
+      }
+    }
+  };
+  follow(-1);
+  follow(1);
+  return lines >= LONGEST_RIVER && Math.min(starts, ends) >= 2;
+};
+
+/** In sizes: a shorter rule may be the stem of a letter, or a box to tick. */
+const SHORTEST_COLUMN_RULE = 3;
+
+/** Makes a test of whether one of the rules runs down through a gap in a piece's line. */
+export const createRuleTest = (rules: Box[]) => {
+  const rulesIn = indexBy(rules, (rule) => rule.left);
+  return ({ y, size }: Piece, { left, right }: Extent): boolean =>
+    rulesIn(left - size / 3, right + size / 3).some(
+      (rule) =>
+        rule.top < y &&
+        rule.bottom > y &&
+        depthOf(rule) > SHORTEST_COLUMN_RULE * size,
+    );
 };

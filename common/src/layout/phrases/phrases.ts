@@ -1,4 +1,5 @@
 import { isUnspaced } from "../../page/scripts";
+import type { Box } from "../level/levelInk";
 import { highest, lastOf, lowest, median, splitBefore, sum } from "../lists";
 import { chainsOf, findNeighbours, type Neighbours } from "../neighbours";
 import {
@@ -10,7 +11,7 @@ import {
   type Span,
 } from "../piece";
 import { isFigure, startsListItem } from "../wording";
-import { surveyGap, type Survey } from "./gaps";
+import { createRuleTest, isInGutter, surveyGap, type Survey } from "./gaps";
 
 /** Gaps, in sizes: nothing but a space is narrower than the first. */
 const NARROWEST_GUTTER = 0.4;
@@ -36,8 +37,9 @@ const isAtMargin = ({ starts, ends }: Survey, before: Span, width: number) =>
   (ends >= 2 && (width > PLAIN_SPACE || isFigure(before.word.text)));
 
 /** Cuts runs that bridge a gutter or two cells, as the lines around them show. */
-const cutBridges = (pieces: Piece[]): Piece[] => {
+const cutBridges = (pieces: Piece[], rules: Box[]): Piece[] => {
   const neighbours = findNeighbours(pieces);
+  const isRuled = createRuleTest(rules);
   const usualSpace = median(
     pieces.filter(({ spans }) => spans.length > 1).map(spaceOf),
   );
@@ -54,7 +56,11 @@ const cutBridges = (pieces: Piece[]): Piece[] => {
       const before = spans[index - 1];
       const isInitial = index === 1 && before.size > 2 * span.size;
       if (isInitial || areAmounts(before, span)) return true;
-      if (span.left - before.right < leastWidth * size) return false;
+      const space = { left: before.right, right: span.left };
+      if (isRuled(piece, space)) return true;
+      const isSpaced = !span.word.isJoinedToPrevious && lengthOf(space) > 0;
+      if (isSpaced && isInGutter(space, piece, neighbours)) return true;
+      if (lengthOf(space) < leastWidth * size) return false;
       // Text of the other direction is out of order, so compare whole parts.
       const left = highest(part, (each) => each.right);
       const right = lowest(spans.slice(index), (each) => each.left);
@@ -104,14 +110,17 @@ const belongTogether = (piece: Piece, next: Piece, neighbours: Neighbours) => {
 };
 
 /** Joins runs that were split within a line, and bullets to their text. */
-const joinSplits = (pieces: Piece[]): Piece[] => {
+const joinSplits = (pieces: Piece[], rules: Box[]): Piece[] => {
   const neighbours = findNeighbours(pieces);
+  const isRuled = createRuleTest(rules);
   return chainsOf(neighbours.sorted, (piece) => {
     const next = neighbours.after(piece);
-    return next && belongTogether(piece, next, neighbours) ? next : undefined;
+    if (!next || isRuled(piece, { left: piece.right, right: next.left }))
+      return undefined;
+    return belongTogether(piece, next, neighbours) ? next : undefined;
   }).map(joinPieces);
 };
 
-/** Recuts runs, so that each piece is one line of one column or cell. */
-export const toPhrases = (runs: Span[][]): Piece[] =>
-  joinSplits(cutBridges(runs.map(toPiece)));
+/** Recuts runs, so that each piece is one line of one column or cell. `rules` run down. */
+export const toPhrases = (runs: Span[][], rules: Box[] = []): Piece[] =>
+  joinSplits(cutBridges(runs.map(toPiece), rules), rules);

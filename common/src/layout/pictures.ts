@@ -1,0 +1,42 @@
+import type { PageLayout } from "../page/layout";
+import type { Quad } from "../page/words";
+import { uprightBounds } from "./document/placed";
+import { best } from "./lists";
+import { overlapOf } from "./piece";
+
+/**
+ * Gives each picture its place among a page's blocks: before its caption, or
+ * else after the text that is nearest above it.
+ */
+export const placePictures = (pictures: Quad[], page: PageLayout) => {
+  const blocks = page.blocks.map((block, index) => ({
+    index,
+    isCaption: block.type !== "table" && block.role === "caption",
+    // A paragraph may go on in another column, so only its start says where it is.
+    ...uprightBounds(
+      block.type === "table" ? block.box : block.lines[0].box,
+      page,
+    ),
+  }));
+  return pictures
+    .map((box) => {
+      const picture = uprightBounds(box, page);
+      const column = blocks.filter((block) => overlapOf(block, picture) > 0);
+      const below = best(
+        column.filter(({ top }) => top > picture.top),
+        ({ top }) => -top,
+      );
+      const above = best(
+        column.filter(({ top }) => top <= picture.top),
+        ({ top }) => top,
+      );
+      const beside = blocks.findLast(({ top }) => top <= picture.top);
+      const beforeBlock =
+        below && (below.isCaption || !above)
+          ? below.index
+          : ((above ?? beside)?.index ?? -1) + 1;
+      return { box, beforeBlock, top: picture.top };
+    })
+    .sort((a, b) => a.beforeBlock - b.beforeBlock || a.top - b.top)
+    .map(({ box, beforeBlock }) => ({ box, beforeBlock }));
+};

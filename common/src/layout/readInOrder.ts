@@ -1,0 +1,100 @@
+import type { PageWords, Point } from "../page/words";
+import { followArticles } from "./blocks/articles";
+import { toDrafts, type Draft } from "./blocks/drafts";
+import { markHeadings } from "./blocks/headings";
+import { markNotes } from "./blocks/roles";
+import { splitIntoColumns } from "./columns/columns";
+import type { Direction } from "./level/directions";
+import { boxAround, levelInk, type Box } from "./level/levelInk";
+import { straighten } from "./level/straighten";
+import { findLineNumbers } from "./lineNumbers";
+import { median } from "./lists";
+import { findFold, findRunningHeads } from "./margins";
+import { attachDropCapitals } from "./phrases/dropCapitals";
+import { toPhrases } from "./phrases/phrases";
+import { joinTitles } from "./phrases/titles";
+import { joinPieces, type Extent, type Piece } from "./piece";
+import { findProse } from "./prose";
+import { measureType, type Setting } from "./setting";
+import { piecesIn } from "./tables/grid";
+import { takeInkTables, type InkTable } from "./tables/inkTables";
+
+/** The drafts of one printed page, from its running head to its foot. */
+const draftPage = (
+  pieces: Piece[],
+  tables: InkTable[],
+  sheet: Box,
+  setting: Setting,
+) => {
+  const heads = findRunningHeads(pieces, tables, sheet, setting);
+  const lineNumbers = findLineNumbers(pieces, setting.prose);
+  const apart = new Set([...heads, ...lineNumbers].flat());
+  const { columns, roofs } = splitIntoColumns(
+    pieces.filter((piece) => !apart.has(piece)),
+    tables,
+    setting,
+  );
+  const [head, foot] = heads.map((row): Draft[] => {
+    const rest = row.filter((piece) => !lineNumbers.flat().includes(piece));
+    return rest.length
+      ? [{ lines: [joinPieces(rest)], role: "runningHead" }]
+      : [];
+  });
+  const body = columns.flatMap((column) => toDrafts(column, setting));
+  return {
+    drafts: [
+      ...head,
+      ...markHeadings(markNotes(body, setting), setting),
+      ...foot,
+    ],
+    lineNumbers,
+    roofs,
+  };
+};
+
+/** Arranges the text of a page that reads in one direction. */
+export const readInOrder = (direction: Direction, page: PageWords): Draft[] => {
+  const flatten = straighten(direction.runs);
+  const { tables, runs, ink } = takeInkTables(
+    direction.runs,
+    levelInk(
+      page.ink,
+      (point) => flatten(direction.place(point)),
+      median(direction.runs.map(([span]) => span.size)),
+    ),
+  );
+  const phrases = attachDropCapitals(toPhrases(runs, ink.down));
+  const cells = tables.flatMap(({ grid }) => piecesIn(grid));
+  const type = { ...measureType([...phrases, ...cells]), ink };
+  const pieces = joinTitles(phrases, type);
+  const setting = { ...type, prose: findProse(pieces) };
+  const corners: Point[] = [
+    [0, 0],
+    [page.width, 0],
+    [0, page.height],
+    [page.width, page.height],
+  ];
+  const sheet = boxAround(
+    corners
+      .map(direction.place)
+      .map(([x, y]) => ({ left: x, right: x, top: y, bottom: y })),
+  );
+  const fold = findFold(pieces, tables, sheet, setting) ?? Infinity;
+  const sides = [true, false].map((isLeft) => {
+    const isOnSide = ({ left }: Extent) => left < fold === isLeft;
+    return draftPage(
+      pieces.filter(isOnSide),
+      tables.filter(isOnSide),
+      sheet,
+      setting,
+    );
+  });
+  return [
+    ...followArticles(
+      sides.flatMap((side) => side.drafts),
+      new Map(sides.flatMap((side) => [...side.roofs])),
+      setting,
+    ),
+    ...sides.flatMap((side) => side.lineNumbers).map((lines) => ({ lines })),
+  ];
+};
