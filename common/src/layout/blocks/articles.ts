@@ -1,5 +1,5 @@
 import type { Box } from "../level/levelInk";
-import { best, lastOf } from "../lists";
+import { best, highest, lastOf } from "../lists";
 import {
   extentOf,
   lengthOf,
@@ -25,6 +25,8 @@ type OpenEnd = { lines: Piece[]; article: Article; place: number };
 
 /** How many unfinished paragraphs back a sentence's start is looked for. */
 const MOST_OPEN_ENDS = 4;
+/** How many times wider or narrower the column may be in which a sentence goes on. */
+const WIDEST_CHANGE = 1.6;
 
 const isProse = (
   draft: Draft,
@@ -45,18 +47,27 @@ const isFull = (lines: Piece[], share: number) =>
   lines.length < 2 ||
   lengthOf(lastOf(lines)) > share * lengthOf(lines[lines.length - 2]);
 
-const carriesOn = (before: Piece[], after: Piece[], isNext: boolean) => {
+const carriesOn = (
+  before: Piece[],
+  after: Piece[],
+  isNext: boolean,
+  { prose }: Setting,
+) => {
   const [last, first] = [lastOf(before), after[0]];
   const isNewColumn = first.left > last.right - last.size;
-  const isBeneath = overlapOf(last, first) > 0 && first.y > last.y;
+
   if (sizeRatio(last, first) > 1.3) return false;
   if (startsInLowerCase(first.text) && !startsListItem(first.text)) {
     if (isNewColumn && isNext) return true;
-    const isPastAside = !isNext || first.y - last.y > 4 * last.size;
+    const isPastAside = first.y - last.y > (isNext ? 4 : 2) * last.size;
+    const widths = [before.slice(-3), after.slice(0, 3)].map((lines) => ({
+      size: highest(lines, lengthOf),
+    }));
     return (
+      prose.has(last) &&
       isFull(before, 0.7) &&
-      wordCount(last) > 2 &&
-      (isNewColumn || (isPastAside && (isBeneath || first.y > last.y)))
+      (after.length === 1 || sizeRatio(widths[0], widths[1]) < WIDEST_CHANGE) &&
+      (isNewColumn || isPastAside)
     );
   }
   return (
@@ -153,7 +164,7 @@ export const followArticles = (
     const start = openEnds.findLast(
       (end) =>
         end.article.panel === panel &&
-        carriesOn(end.lines, lines, end.lines === previous),
+        carriesOn(end.lines, lines, end.lines === previous, setting),
     );
     openEnds = openEnds.filter((end) => end !== start).slice(-MOST_OPEN_ENDS);
     current = start?.article ?? ownerOf(lines);

@@ -1,6 +1,13 @@
 import { isCaption } from "../captions";
-import { best, highest, lastOf, lowest, median, sum } from "../lists";
-import { byLeft, overlapOf, sizeRatio, type Piece } from "../piece";
+import { best, highest, lastOf, lowest, shareOf, sum } from "../lists";
+import {
+  areLevel,
+  byLeft,
+  byY,
+  overlapOf,
+  sizeRatio,
+  type Piece,
+} from "../piece";
 import { HEADLINE_SCALE, type Setting } from "../setting";
 import { endsSentence, startsInLowerCase, startsWithoutCase } from "../wording";
 import { areaOf, byTop, coverOf, isRule, type Unit } from "./units";
@@ -8,6 +15,17 @@ import { areaOf, byTop, coverOf, isRule, type Unit } from "./units";
 const follow = (host: Unit, aside: Unit) => {
   if (!isRule(aside)) (host.asides ??= []).push(aside);
 };
+
+/** An inset has white around it, and type of its own if it is a single line. */
+const isPartOf = (host: Unit, { pieces, isProse }: Unit) =>
+  shareOf(pieces, (piece) =>
+    host.pieces.some(
+      (line) =>
+        areLevel(line, piece, 0.7) &&
+        (overlapOf(line, piece) > -line.size / 2 ||
+          (!isProse && sizeRatio(line, piece) < HEADLINE_SCALE)),
+    ),
+  ) > 0.5;
 
 /** Lifts out what a passage flows around. A loose end of one of its lines rejoins it. */
 export const liftInsets = (units: Unit[]): Unit[] => {
@@ -18,10 +36,8 @@ export const liftInsets = (units: Unit[]): Unit[] => {
     );
     const host = best(hosts, (other) => -other.left);
     if (!host || sum(hosts, (other) => coverOf(unit, other)) < 0.6) return true;
-    const [piece] = unit.pieces;
-    const size = median(host.pieces.map((line) => line.size));
-    if (piece && !unit.isProse && sizeRatio(piece, { size }) < HEADLINE_SCALE)
-      host.pieces.push(piece);
+    if (isPartOf(host, unit))
+      host.pieces = [...host.pieces, ...unit.pieces].sort(byY);
     else follow(host, unit);
     return false;
   });
