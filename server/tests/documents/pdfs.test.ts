@@ -21,7 +21,7 @@ import { produce } from "../support/programs";
 import { startReading } from "../support/reading";
 import { LETTER, squeeze, textOfRuns } from "../support/texts";
 
-const { read, textOf } = await startReading();
+const { post, read, textOf } = await startReading();
 
 const picture = await drawText(LETTER);
 const jpeg = await sharp(picture).jpeg({ quality: 90 }).toBuffer();
@@ -168,6 +168,34 @@ for (const [kind, claim] of Object.entries(wrongMaps))
   test(`does not believe a font that maps its glyphs to ${kind}`, async () => {
     assert.equal(await textOf(await withWrongMap(claim)), letter);
   });
+
+test("reads a misnamed ligature from the page, also in its searchable copy", async () => {
+  const file = await buildPdf(async (page) => {
+    await placePicture(page, await drawSheet(100, 100), { top: 700 });
+    const font = await page.doc.embedFont("Helvetica");
+    page.setFont(font);
+    typedPage(["Please con}rm the booking", ...LETTER])(page);
+    await font.embed();
+    const { context } = page.doc;
+    const map = "begincmap 1 beginbfchar <7D> <0040> endbfchar endcmap";
+    const dict = context.lookup(font.ref);
+    dict.set(
+      PDFName.of("Encoding"),
+      context.obj({
+        BaseEncoding: "WinAnsiEncoding",
+        Differences: [0x7d, "fi"],
+      }),
+    );
+    dict.set(PDFName.of("ToUnicode"), context.register(context.stream(map)));
+  });
+  const wanted = `Please confirm the booking ${letter}`;
+  assert.equal(await textOf(file), wanted);
+  const copy = Buffer.from(
+    await (await post(file, { format: "pdf" })).arrayBuffer(),
+  );
+  assert.equal(squeeze(produce("pdftotext IN OUT", copy).toString()), wanted);
+  assert.equal(await textOf(copy), wanted);
+});
 
 test("reads text drawn as outlines beside real text", async () => {
   // Poppler's SVG output holds each glyph as a path.

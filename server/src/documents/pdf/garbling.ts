@@ -1,8 +1,7 @@
+import { groupBy, sum } from "@right-click/common/layout/lists";
 import { NO_CHARACTER } from "@right-click/common/page/mergeText";
-import sumBy from "lodash/sumBy.js";
 import type { Font } from "@/documents/pdf/fonts";
 import type { Glyph } from "@/documents/pdf/glyphs";
-import { groupBy } from "@/documents/pdf/glyphSteps";
 
 const IDEOGRAPH = /[\u3400-\u9fff\uac00-\ud7a3]/;
 /** Acronyms, units and part numbers follow no language. */
@@ -69,7 +68,7 @@ export const suspectFonts = (glyphs: Glyph[]): Set<Font> => {
     ([, ofFont]) => hasMisnamedWord(ofFont) || isUnlikeLanguage(ofFont),
   );
   const isMostOfPage =
-    2 * sumBy(garbled, ([, ofFont]) => ofFont.length) > drawn.length;
+    2 * sum(garbled, ([, ofFont]) => ofFont.length) > drawn.length;
   const unproven = fonts.filter(
     ([, ofFont]) => isMostOfPage && ofFont.length < PROVEN_SAMPLE,
   );

@@ -13,31 +13,3 @@ export const stepBetween = (from: Glyph, to: Pick<Glyph, "centre">): Point => {
 export const gapInEms = (from: Glyph, to: Glyph) =>
   (Math.abs(stepBetween(from, to)[0]) - (from.length + to.length) / 2) /
   from.style.em;
-
-/** Cuts a list wherever an item does not carry on from the one before it. */
-export const stretchesOf = <Item>(
-  items: Item[],
-  carriesOn: (previous: Item, item: Item) => boolean,
-) => {
-  const stretches: Item[][] = [];
-  items.forEach((item, index) => {
-    if (index > 0 && carriesOn(items[index - 1], item))
-      stretches[stretches.length - 1].push(item);
-    else stretches.push([item]);
-  });
-  return stretches;
-};
-
-export const groupBy = <Item, Key>(
-  items: Item[],
-  keyOf: (item: Item) => Key,
-) => {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
-};

@@ -1,10 +1,11 @@
+import { groupBy, quantile } from "@right-click/common/layout/lists";
 import type { Point } from "@right-click/common/page/words";
 import { isRightToLeft } from "@right-click/common/page/scripts";
 import { applyToPoint, compose } from "transformation-matrix";
 import { createFontFinder, type Font } from "@/documents/pdf/fonts";
-import { groupBy } from "@/documents/pdf/glyphSteps";
 import type { OpenPage } from "@/documents/pdf/openPage";
 import { readMatrix } from "@/documents/pdf/pageObjects";
+import type { Pdfium } from "@/documents/pdf/pdfium";
 import { symbolIn } from "@/documents/pdf/symbolFonts";
 
 /** What the glyphs of one text object share. */
@@ -58,6 +59,9 @@ const characterOf = (code: number) => {
   const text = code > 0x10ffff ? "\ufffd" : String.fromCodePoint(code);
   return PRESENTATION_FORM.test(text) ? text.normalize("NFKC") : text;
 };
+
+export const isInvisibleText = (pdfium: Pdfium, object: number) =>
+  pdfium.FPDFTextObj_GetTextRenderMode(object) === RENDER_MODE.invisible;
 
 const styleAt = (
   { pdfium, toShown }: OpenPage,
@@ -158,8 +162,8 @@ const sizeByInk = (unsized: Unsized[]) => {
     unsized,
     ({ glyph }) => glyph.style.font,
   ).values()) {
-    const heights = ofFont.map(({ ink }) => ink).sort((a, b) => a - b);
-    const em = heights[Math.floor(0.85 * heights.length)] / TALL_LETTER;
+    const heights = ofFont.map(({ ink }) => ink);
+    const em = quantile(heights, 0.85) / TALL_LETTER;
     for (const { glyph, origin } of ofFont) {
       glyph.style.em = em;
       seatOnBaseline(glyph, origin);

@@ -1,5 +1,6 @@
+import { lastOf, median, splitBefore } from "@right-click/common/layout/lists";
 import type { Glyph } from "@/documents/pdf/glyphs";
-import { gapInEms, stepBetween, stretchesOf } from "@/documents/pdf/glyphSteps";
+import { gapInEms, stepBetween } from "@/documents/pdf/glyphSteps";
 
 /** Gaps, in ems: between ordinary letters, the widest letter spacing, and its widest space. */
 const GAP = { tight: 0.03, spaced: 0.8, betweenWords: 2 };
@@ -36,7 +37,7 @@ const spellsWords = (glyphs: Glyph[]) => {
 
 const closeUp = (glyphs: Glyph[]) => {
   const gaps = glyphs.slice(1).map((glyph, at) => gapInEms(glyphs[at], glyph));
-  const spacing = [...gaps].sort((a, b) => a - b)[gaps.length >> 1];
+  const spacing = median(gaps);
   if (spacing > GAP.spaced) return;
   gaps.forEach((gap, at) => {
     const glyph = glyphs[at + 1];
@@ -56,7 +57,11 @@ export const markLetterSpacing = (glyphs: Glyph[]) => {
   const lone = [...glyphs.keys()].filter(
     (at) => !touches(at) && !touches(at + 1),
   );
-  stretchesOf(lone, (a, b) => b === a + 1 && standsApart(glyphs[a], glyphs[b]))
+  splitBefore(
+    lone,
+    (at, group) =>
+      lastOf(group) !== at - 1 || !standsApart(glyphs[at - 1], glyphs[at]),
+  )
     .map((stretch) => stretch.map((at) => glyphs[at]))
     .filter(spellsWords)
     .forEach(closeUp);

@@ -1,8 +1,8 @@
+import { groupBy } from "@right-click/common/layout/lists";
 import once from "lodash/once.js";
 import { isNoCharacter } from "@/documents/pdf/garbling";
 import type { Piece } from "@/documents/pdf/glyphRuns";
 import type { Glyph } from "@/documents/pdf/glyphs";
-import { groupBy } from "@/documents/pdf/glyphSteps";
 import { wordListsFor } from "@/ocr/paddle/spell/wordLists";
 
 type Use = { word: Piece; glyph: Glyph };

@@ -1,6 +1,7 @@
+import { lastOf, splitBefore } from "@right-click/common/layout/lists";
 import { isRightToLeft } from "@right-click/common/page/scripts";
 import type { Glyph } from "@/documents/pdf/glyphs";
-import { gapInEms, stepBetween, stretchesOf } from "@/documents/pdf/glyphSteps";
+import { gapInEms, stepBetween } from "@/documents/pdf/glyphSteps";
 
 const SAME_PLACE = 0.01;
 /** In ems. Letters whose ink is this close have no space between them, whatever the file lists. */
@@ -42,7 +43,10 @@ const withoutFalseSpace = (glyph: Glyph) => {
 
 export const withRightToLeftMended = (glyphs: Glyph[]) =>
   glyphs.some(({ text }) => isRightToLeft(text))
-    ? stretchesOf(glyphs, isSameLigature)
+    ? splitBefore(
+        glyphs,
+        (glyph, group) => !isSameLigature(lastOf(group), glyph),
+      )
         .flatMap(inReadingOrder)
         .map(withoutFalseSpace)
     : glyphs;

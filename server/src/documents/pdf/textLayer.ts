@@ -1,3 +1,4 @@
+import { splitBefore } from "@right-click/common/layout/lists";
 import {
   NO_CHARACTER,
   type TextLayer,
@@ -6,8 +7,7 @@ import { withAccentsOnLetters } from "@/documents/pdf/accents";
 import type { PlacedImage } from "@/documents/pdf/artwork";
 import { isNoCharacter, suspectFonts } from "@/documents/pdf/garbling";
 import { groupGlyphs, type Piece, toRun } from "@/documents/pdf/glyphRuns";
-import { type Glyph, glyphsOf } from "@/documents/pdf/glyphs";
-import { stretchesOf } from "@/documents/pdf/glyphSteps";
+import { type Glyph, glyphsOf, isInvisibleText } from "@/documents/pdf/glyphs";
 import { markLetterSpacing } from "@/documents/pdf/letterSpacing";
 import { suspectLigatures } from "@/documents/pdf/ligatures";
 import type { OpenPage } from "@/documents/pdf/openPage";
@@ -85,7 +85,10 @@ export const readTextLayer = (
     runs.flat().filter((word) => word.glyphs.some(isSuspect)),
   );
   const stretches = runs.flatMap((run) =>
-    stretchesOf(run, (a, b) => doubted.has(a) === doubted.has(b)),
+    splitBefore(
+      run,
+      (word, [first]) => doubted.has(word) !== doubted.has(first),
+    ),
   );
   const layer: TextLayer = {
     trusted: stretches
@@ -98,15 +101,23 @@ export const readTextLayer = (
   // A doubted word is read best within its whole line.
   const toRead = runs.filter((run) => run.some((word) => doubted.has(word)));
   const needed = objectsIn(toRead);
-  const unneeded = [...objectsIn(runs)].filter(
+  const spelling = objectsIn(runs.map(withoutNameless));
+  const unneeded = [...spelling].filter(
     (object) => object && !needed.has(object),
   );
   const drawn = objectsIn(toRead.filter(([word]) => !word.style.isInvisible));
+  // Under a hidden layer, drawn text may have been made to spell nothing.
+  const hasHiddenLayer = toRead.some(([word]) => word.style.isInvisible);
+  const isMute = ({ kind, handle }: PageObject) =>
+    hasHiddenLayer &&
+    kind === "text" &&
+    !spelling.has(handle) &&
+    !isInvisibleText(page.pdfium, handle);
   return {
     layer,
     unneeded,
     drawnDoubts: objects
-      .filter(({ handle }) => drawn.has(handle))
+      .filter((object) => drawn.has(object.handle) || isMute(object))
       .map((object) => boundsOf(page.pdfium, object)),
   };
 };

@@ -1,5 +1,5 @@
+import { best } from "@right-click/common/layout/lists";
 import { distance } from "@right-click/common/page/geometry";
-import minBy from "lodash/minBy.js";
 import { applyToPoints } from "transformation-matrix";
 import type { Point } from "@right-click/common/page/words";
 import { type Glyph, isOnPage, type TextStyle } from "@/documents/pdf/glyphs";
@@ -52,7 +52,7 @@ const toGlyph = (
   const [[left, top], [right, bottom]] = applyToPoints(page.toShown, corners);
   const centre: Point = [(left + right) / 2, (top + bottom) / 2];
   const side = Math.min(Math.abs(right - left), Math.abs(bottom - top));
-  const label = minBy(glyphs, (glyph) => distance(glyph.centre, centre));
+  const label = best(glyphs, (glyph) => -distance(glyph.centre, centre));
   const style: TextStyle = {
     object: 0,
     font: { name: "", isBold: false, isFixedWidth: false },
