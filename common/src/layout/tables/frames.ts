@@ -2,7 +2,7 @@ import { boxAround, depthOf, transpose, type Box } from "../level/levelInk";
 import { groupBy, indexBy, lastOf, pairsOf, splitBefore, sum } from "../lists";
 import { lengthOf, type Piece } from "../piece";
 import { wordCount } from "../wording";
-import { isDrawnAt, stripOf, toBorders, type Rules } from "./ruling";
+import { coverOf, isDrawnAt, stripOf, toBorders, type Rules } from "./ruling";
 
 /** Rules that meet, and the box around them. */
 export type Frame = Box & Rules;
@@ -14,6 +14,19 @@ export const LONGEST_HEADING = 7;
 
 export const CAPTION =
   /^(?:(?:tab(?:le|elle|la|leau|\.)|exhibit|fig(?:ure|ura|\.)|cuadro) ?[A-Z]{0,3}[-–.]?\d|(?:sources?|notes?|fuente|quelle) ?:)/i;
+
+/** A table has a rule between its columns. Boxes joined by lines, as in a diagram, have no top or foot. */
+const mayHoldTable = (frame: Frame, size: number) => {
+  const borders = toBorders(frame.across, size);
+  return (
+    frame.down.some(
+      ({ left }) => left > frame.left + size && left < frame.right - size,
+    ) &&
+    [borders[0], lastOf(borders)].some(
+      (border) => coverOf(border, frame) > 0.35,
+    )
+  );
+};
 
 /** Groups the rules that meet. The smallest frames come first, as they may lie in others. */
 export const findFrames = ({ across, down }: Rules, size: number): Frame[] => {
@@ -42,6 +55,7 @@ export const findFrames = ({ across, down }: Rules, size: number): Frame[] => {
       ...rules,
       ...boxAround([...rules.across, ...rules.down]),
     }))
+    .filter((frame) => mayHoldTable(frame, size))
     .sort((a, b) => lengthOf(a) * depthOf(a) - lengthOf(b) * depthOf(b));
 };
 

@@ -1,4 +1,6 @@
-import type { Line, Table } from "../../page/layout";
+import type { Cell, Line, Table } from "../../page/layout";
+import { boxAround, type Box } from "../level/levelInk";
+import { groupBy, takeWhile } from "../lists";
 import type { Piece } from "../piece";
 
 /** A cell's lines, and the places that it covers: `last` ones included. */
@@ -12,6 +14,23 @@ export type GridCell = {
 
 /** A table on the levelled page. Only cells with text are listed. */
 export type Grid = { cells: GridCell[]; headerRows: number };
+
+/** A table that ink revealed, and the box that it fills. */
+export type InkTable = Box & { grid: Grid };
+
+export const boxOf = (pieces: Piece[]): Box =>
+  boxAround(
+    pieces.map(({ left, right, y, size }) => ({
+      left,
+      right,
+      top: y - size / 2,
+      bottom: y + size / 2,
+    })),
+  );
+
+export const rowsOf = ({ cells }: Pick<Grid, "cells">): GridCell[][] => [
+  ...groupBy(cells, (cell) => cell.row).values(),
+];
 
 export const piecesIn = (grid: Grid): Piece[] =>
   grid.cells.flatMap((cell) => cell.lines);
@@ -36,15 +55,32 @@ export const toTable = (
   const rows: Table["rows"] = Array.from({ length: rowsBefore(Infinity) }, () =>
     Array.from({ length: columnsBefore(Infinity) }, () => ({ lines: [] })),
   );
-  for (const cell of cells) {
-    const [row, column] = [rowsBefore(cell.row), columnsBefore(cell.column)];
-    const rowSpan = rowsBefore(cell.lastRow + 1) - row;
-    const colSpan = columnsBefore(cell.lastColumn + 1) - column;
-    rows[row][column] = {
-      lines: [...rows[row][column].lines, ...toLines(cell.lines)],
-      ...(rowSpan > 1 && { rowSpan }),
-      ...(colSpan > 1 && { colSpan }),
-    };
+  const placed = cells.map((cell) => ({
+    cell,
+    row: rowsBefore(cell.row),
+    column: columnsBefore(cell.column),
+  }));
+  for (const { cell, row, column } of placed)
+    rows[row][column].lines.push(...toLines(cell.lines));
+  // A merged cell stops short of any other, however odd the rules were.
+  const covered = new Set<Cell>();
+  const isFree = (place: Cell) => !place.lines.length && !covered.has(place);
+  for (const { cell, row, column } of placed) {
+    const [own, ...after] = rows[row].slice(
+      column,
+      columnsBefore(cell.lastColumn + 1),
+    );
+    if (own.colSpan || own.rowSpan) continue;
+    const right = takeWhile(after, isFree);
+    const below = takeWhile(
+      rows
+        .slice(row + 1, rowsBefore(cell.lastRow + 1))
+        .map((places) => places.slice(column, column + 1 + right.length)),
+      (places) => places.every(isFree),
+    );
+    for (const place of [...right, ...below.flat()]) covered.add(place);
+    if (below.length) own.rowSpan = below.length + 1;
+    if (right.length) own.colSpan = right.length + 1;
   }
   return { rows, headerRows: rowsBefore(headerRows) };
 };

@@ -5,9 +5,9 @@ import { lengthOf, overlapOf, type Extent, type Piece } from "../piece";
 import type { Row } from "../rows";
 import { wordCount } from "../wording";
 import { LONGEST_HEADING } from "./frames";
-import { piecesIn, type Grid, type GridCell } from "./grid";
+import { piecesIn, rowsOf, type Grid, type GridCell } from "./grid";
 import { toEntry } from "./tableLines";
-import { isValue } from "./values";
+import { isField, isValue } from "./values";
 
 /** A text with more lines than this is an article, and no cell. */
 export const LONGEST_TEXT = 14;
@@ -21,9 +21,6 @@ const MARKER = /^(?:[^\p{L}\p{N}]{1,3}|\d+(?:\.\d+)*\.?)$/u;
 
 const columnsOf = ({ cells }: Grid) => [
   ...groupBy(cells, (cell) => cell.column).values(),
-];
-const rowsOf = ({ cells }: Grid) => [
-  ...groupBy(cells, (cell) => cell.row).values(),
 ];
 
 const holdsArticles = ({ cells }: Grid) =>
@@ -150,7 +147,7 @@ export const isOpenTable = (grid: Grid, pictures: Box[]): boolean => {
     columns.length === 2 &&
     !rows.every(
       ([label, value]) =>
-        /[:：]$/.test(label.lines[0].text) ||
+        isField(label.lines[0], value.lines[0]) ||
         (!isValue(label.lines[0]) && isValue(value.lines[0])),
     )
   )

@@ -1,6 +1,7 @@
+import { transpose } from "../level/levelInk";
 import { groupBy, lastOf, splitBefore } from "../lists";
 import { byY, type Extent } from "../piece";
-import type { GridCell } from "./grid";
+import { boxOf, rowsOf, type GridCell } from "./grid";
 import { coverOf, middleOf, type Border } from "./ruling";
 import { isAmount, isValue } from "./values";
 import { carriesOn } from "./tableRows";
@@ -28,22 +29,22 @@ const joinCells = (cells: GridCell[]): GridCell => ({
   lastRow: lastOf(cells).lastRow,
 });
 
-const mergeAcross = (cells: GridCell[], row: Track, columns: Track[]) => {
-  const stretches = stretchesOf(columns, row);
-  return [...groupBy(cells, (cell) => stretches[cell.column])].flatMap(
-    ([column, group]) =>
-      group.length > 1
-        ? group
-        : {
-            ...group[0],
-            column,
-            lastColumn: Math.max(
-              group[0].lastColumn,
-              stretches.lastIndexOf(column),
-            ),
-          },
-  );
-};
+const mergeAcross = (cells: GridCell[], columns: Track[]) =>
+  cells.map((cell) => {
+    const stretches = stretchesOf(columns, transpose(boxOf(cell.lines)));
+    const column = stretches[cell.column];
+    if (
+      cells.some(
+        (other) => other !== cell && stretches[other.column] === column,
+      )
+    )
+      return cell;
+    return {
+      ...cell,
+      column,
+      lastColumn: Math.max(cell.lastColumn, stretches.lastIndexOf(column)),
+    };
+  });
 
 const readsOn = (above: GridCell, below: GridCell, rows: Track[]) => {
   const [last, first] = [lastOf(above.lines), below.lines[0]];
@@ -63,9 +64,8 @@ const readsOn = (above: GridCell, below: GridCell, rows: Track[]) => {
 };
 
 const mergeDown = (cells: GridCell[], rows: Track[], columns: Track[]) => {
-  const { column, lastColumn } = cells[0];
-  const crossed = columns.slice(column, lastColumn + 1);
-  const stretches = stretchesOf(rows, crossed[0]);
+  const { column } = cells[0];
+  const stretches = stretchesOf(rows, columns[column]);
   return [...groupBy(cells, (cell) => stretches[cell.row])].flatMap(
     ([row, group]) => {
       const texts = splitBefore(
@@ -89,9 +89,7 @@ export const mergeCells = (
   rows: Track[],
   columns: Track[],
 ): GridCell[] => {
-  const wide = [...groupBy(cells, (cell) => cell.row)].flatMap(([row, group]) =>
-    mergeAcross(group, rows[row], columns),
-  );
+  const wide = rowsOf({ cells }).flatMap((row) => mergeAcross(row, columns));
   return [
     ...groupBy(wide, (cell) => `${cell.column} ${cell.lastColumn}`).values(),
   ].flatMap((group) => mergeDown(group, rows, columns));

@@ -1,4 +1,13 @@
-import { lastOf, median, pairsOf, quantile, splitBefore } from "../lists";
+import {
+  groupBy,
+  lastOf,
+  lowest,
+  median,
+  pairsOf,
+  quantile,
+  shareOf,
+  splitBefore,
+} from "../lists";
 import type { Piece } from "../piece";
 import { startsInLowerCase, wordCount } from "../wording";
 import { labelOf, valuesOf, type TableLine } from "./tableLines";
@@ -7,14 +16,33 @@ import { isValue } from "./values";
 /** In sizes: baselines nearer than this belong to cells centred beside each other. */
 export const HALF_LINE = 0.72;
 const BLANK_LINE = 1.8;
+/** In steps from one line of a cell to the next. */
+const LEAST_PADDING = 1.25;
 
 export const carriesOn = (above: Piece, below: Piece): boolean =>
   startsInLowerCase(below.text) ||
   /^[(&]/.test(below.text) ||
   /[a-z]-$|[,&/]$| (?:and|or|of|for|to|in|the|with|by)$/i.test(above.text);
 
+/** Whether a label is too far under another, or set too differently, to be its next line. */
+const startsAfresh = (above: Piece, below: Piece) =>
+  !startsInLowerCase(below.text) &&
+  (below.y - above.y > BLANK_LINE * below.size ||
+    (above.left - below.left > below.size / 2 &&
+      below.right - above.right > above.left - below.left + below.size));
+
+const isPhrase = ([top, below]: Piece[]) =>
+  wordCount(top) > 1 && carriesOn(top, below);
+
 const isSpanning = ({ entries }: TableLine) =>
   entries.some(({ column, lastColumn }) => column > 0 && lastColumn > column);
+
+/** Each of a line's pieces that has one above it in its column, after that one. */
+const stacksOf = ({ entries }: TableLine, tops: Map<number, Piece>) =>
+  entries.flatMap(({ column, piece }) => {
+    const top = tops.get(column);
+    return top ? [[top, piece]] : [];
+  });
 
 /**
  * Whether a line holds the rest of the cells above it. `tightness` is its
@@ -30,10 +58,7 @@ const isWrapped = (
       entries.map(({ column, piece }) => [column, piece]),
     ),
   );
-  const stacks = line.entries.flatMap(({ column, piece }) => {
-    const top = tops.get(column);
-    return top ? [[top, piece]] : [];
-  });
+  const stacks = stacksOf(line, tops);
   if (stacks.some((stack) => stack.every(isValue))) return false;
   if (line.y - lastOf(above).y < HALF_LINE * line.size) return true;
   if (isSpanning(line) || isSpanning(lastOf(above))) return false;
@@ -44,15 +69,8 @@ const isWrapped = (
   const isNewLabel =
     labelOf(line) && tops.has(0) && (stacks.length > 1 || tightness > 0.78);
   const [label, labelAbove] = [labelOf(line), tops.get(0)];
-  if (
-    label &&
-    labelAbove &&
-    label.y - labelAbove.y > BLANK_LINE * line.size &&
-    !startsInLowerCase(label.text)
-  )
-    return false;
-  const isPhrase = ([top, below]: Piece[]) =>
-    wordCount(top) > 1 && carriesOn(top, below);
+  if (label && labelAbove && startsAfresh(labelAbove, label)) return false;
+
   if (isNewLabel && stacks.length > 1 && !stacks.some(isPhrase)) return false;
   if (tightness < 0.85)
     return (
@@ -73,7 +91,11 @@ const isWrapped = (
 };
 
 /** Whether a line starts a cell of the next line's row, which is centred or set at its foot. */
-const leadsInto = (line: TableLine, next: TableLine, pitchAbove: number) =>
+export const leadsInto = (
+  line: TableLine,
+  next: TableLine,
+  pitchAbove: number,
+) =>
   line.entries.length < next.entries.length &&
   pitchAbove > HALF_LINE * line.size &&
   pitchAbove > 1.15 * (next.y - line.y) &&
@@ -91,8 +113,44 @@ const measureRowPitch = (lines: TableLine[]) => {
     : quantile(steps.map(pitchOf), 0.8);
 };
 
+/** Whether lines can be one row: no figure under another, and no second line of cells that all start afresh. */
+const mayBeOneRow = (lines: TableLine[]) => {
+  const tops = new Map<number, Piece>();
+  return lines.every((line) => {
+    const stacks = stacksOf(line, tops);
+    for (const { column, piece } of line.entries) tops.set(column, piece);
+    return (
+      !stacks.some((stack) => stack.every(isValue)) &&
+      (stacks.length < 2 || stacks.some(isPhrase))
+    );
+  });
+};
+
+/** The rows of a table whose cells are padded, so that more white lies between rows than within them. */
+const splitAtPadding = (lines: TableLine[]) => {
+  const columns = groupBy(
+    lines.flatMap(({ entries }) => entries),
+    ({ column }) => column,
+  );
+  const leading = lowest(
+    [...columns.values()].flatMap(pairsOf),
+    ([a, b]) => b.piece.y - a.piece.y,
+  );
+  const rows = splitBefore(
+    lines,
+    (line, above) => line.y - lastOf(above).y > LEAST_PADDING * leading,
+  );
+  return rows.length > 2 &&
+    rows.every(mayBeOneRow) &&
+    shareOf(rows, (row) => row.some(labelOf)) > 0.7
+    ? rows
+    : undefined;
+};
+
 /** Gathers lines that no rule parts into rows, by their spacing and wording. */
 export const gatherRows = (lines: TableLine[]): TableLine[][] => {
+  const padded = splitAtPadding(lines);
+  if (padded) return padded;
   const rowPitch = measureRowPitch(lines) || Infinity;
   return splitBefore(lines, (line, above, index) => {
     const pitch = line.y - lastOf(above).y;

@@ -9,7 +9,7 @@ import {
 } from "../piece";
 import { toRows, type Row } from "../rows";
 import type { Grid, GridCell } from "./grid";
-import { countHeaderLines, toHeaderCells } from "./header";
+import { countHeaderLines, isRecord, toHeaderCells } from "./header";
 import { mergeCells, type Track } from "./mergedCells";
 import {
   coverOf,
@@ -21,7 +21,7 @@ import {
 } from "./ruling";
 import { columnsUnder, cutAtColumns, findColumns } from "./tableColumns";
 import { toTableLine, type TableLine } from "./tableLines";
-import { isAmount, isValue } from "./values";
+import { isAmount, isField, isValue } from "./values";
 import { findRows } from "./tableRows";
 
 /** The share of a column, or of the table, that rules must cross to part its rows. */
@@ -52,7 +52,10 @@ const startsWithHeader = (cells: GridCell[]) => {
   );
   const boldness = (pieces: Piece[]) =>
     shareOf(pieces, ({ spans }) => spans[0].word.isBold);
-  return boldness(top) - boldness(rest) > 0.5 || !top.some(isAmount);
+  return (
+    boldness(top) - boldness(rest) > 0.5 ||
+    !(top.some(isAmount) || isField(cells[0].lines[0], top[0]))
+  );
 };
 
 /** The first row, and those that its merged cells reach into or stand over. */
@@ -116,12 +119,17 @@ const columnsWithin = (rows: Row[]): Extent[] => {
   const parted = rows.filter((row) => row.pieces.length > 1);
   if (parted.length < Math.max(2, rows.length / 2)) return [];
   const columns = findColumns(parted);
-  const pieces = parted.flatMap((row) => row.pieces);
+  const pieces = parted.flatMap(
+    (_, index) => cutAtColumns(parted, index, columns).pieces,
+  );
   const isClear =
     shareOf(pieces, (piece) => columnsUnder(piece, columns).length === 1) >
       0.9 &&
     shareOf(parted, (row) => row.pieces.some(isValue)) > 0.5 &&
-    pairsOf(columns).every(([a, b]) => b.left - a.right > 0.6 * rows[0].size);
+    (shareOf(pieces, isValue) > 0.8 ||
+      pairsOf(columns).every(
+        ([a, b]) => b.left - a.right > 0.6 * rows[0].size,
+      ));
   return isClear && columns.length > 1 ? columns : [];
 };
 
@@ -170,6 +178,7 @@ export const toRuledGrid = (
     );
   const uprights = inside(down.map(transpose), transpose(box));
   const columns = findRuledColumns(pieces, box, uprights);
+  const isAllRuled = columns.length === uprights.length + 1;
   const edges = [box.left, ...uprights.map(({ at }) => at), box.right];
   // An underline may touch the side of its cell, but does not cross it.
   const borders = inside(across, box).filter(
@@ -181,11 +190,18 @@ export const toRuledGrid = (
       ),
   );
   const bands = toBands(pieces, borders).map(([, band]) =>
-    toRows(band).map((row) => toTableLine(row, columns)),
+    toRows(band).map((_, index, rows) =>
+      toTableLine(
+        isAllRuled ? rows[index] : cutAtColumns(rows, index, columns),
+        columns,
+      ),
+    ),
   );
   const [first, ...rest] = bands;
   const isHeaderRuledOff =
-    rest.length > 0 && first.length < 3 + rest.flat().length;
+    rest.length > 0 &&
+    first.filter(isRecord).length < 2 &&
+    first.length < 3 + rest.flat().length;
   const rows = isHeaderRuledOff ? [first, ...findRows(rest)] : findRows(bands);
   const cells = mergeCells(
     toCells(rows, 0),

@@ -11,3 +11,11 @@ export const isValue = ({ text }: Piece): boolean =>
 /** A value that is unlikely to be a column's heading. */
 export const isAmount = (piece: Piece): boolean =>
   isValue(piece) && !YEAR.test(piece.text);
+
+const LABEL_END = /[:：]$/;
+
+/** A form's label, such as "Date:", with what is filled in after it. */
+export const isField = (label: Piece, next?: Piece): boolean =>
+  LABEL_END.test(label.text) &&
+  next !== undefined &&
+  !LABEL_END.test(next.text);
