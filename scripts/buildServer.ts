@@ -1,4 +1,12 @@
-import { build } from "esbuild";
+import {
+  existsSync,
+  mkdirSync,
+  readFileSync,
+  renameSync,
+  writeFileSync,
+} from "node:fs";
+import { dirname } from "node:path";
+import { build, type BuildOptions } from "esbuild";
 import { dependencies } from "../package.json";
 import { inProject } from "./paths";
 
@@ -7,7 +15,7 @@ const defineRequire =
   'const require = (await import("node:module")).createRequire(import.meta.url);';
 
 /** Bundles all but the packages that are installed along with the product. */
-export const buildServer = ({
+export const serverBuild = ({
   entryPoints = [
     "src/main.ts",
     "src/serverProcess.ts",
@@ -15,17 +23,31 @@ export const buildServer = ({
     "src/cutout/maskProcess.ts",
   ],
   outdir = "dist",
-} = {}) =>
-  build({
-    absWorkingDir: inProject("server"),
-    entryPoints,
-    outdir,
-    entryNames: "[name]",
-    bundle: true,
-    platform: "node",
-    target: "node20",
-    format: "esm",
-    external: Object.keys(dependencies),
-    banner: { js: defineRequire },
-    loader: { ".png": "binary", ".html": "text" },
+} = {}): BuildOptions => ({
+  absWorkingDir: inProject("server"),
+  entryPoints,
+  outdir,
+  entryNames: "[name]",
+  bundle: true,
+  platform: "node",
+  target: "node20",
+  format: "esm",
+  external: Object.keys(dependencies),
+  banner: { js: defineRequire },
+  loader: { ".png": "binary", ".html": "text" },
+});
+
+/** Leaves unchanged files alone, since another server may be starting from them. */
+export const buildServer = async (...parts: Parameters<typeof serverBuild>) => {
+  const { outputFiles } = await build({
+    ...serverBuild(...parts),
+    write: false,
   });
+  for (const { path, text } of outputFiles) {
+    if (existsSync(path) && readFileSync(path, "utf8") === text) continue;
+    const draft = `${path}.${process.pid}`;
+    mkdirSync(dirname(path), { recursive: true });
+    writeFileSync(draft, text, { mode: 0o755 });
+    renameSync(draft, path);
+  }
+};

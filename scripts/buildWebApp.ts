@@ -25,7 +25,10 @@ const sourcesIn = (folder: string): string[] =>
 
 const hashSources = () => {
   const hash = createHash("sha256");
-  const paths = ["package-lock.json", ...["app", "common", "workbench"].flatMap(sourcesIn)];
+  const paths = [
+    "package-lock.json",
+    ...["app", "common", "workbench"].flatMap(sourcesIn),
+  ];
   for (const path of paths)
     hash.update(path).update(readFileSync(inProject(path)));
   return hash.digest("hex");

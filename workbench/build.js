@@ -6,6 +6,7 @@ import { fileURLToPath } from "node:url";
 import { gzipSync } from "node:zlib";
 
 import { context } from "esbuild";
+import memoize from "lodash/memoize.js";
 
 const root = fileURLToPath(new URL("src", import.meta.url));
 const { resolve } = createRequire(import.meta.url);
@@ -36,6 +37,10 @@ const folderPlugin = {
   },
 };
 
+const packed = memoize(async (file) =>
+  gzipSync(await readFile(findInPackages(file))),
+);
+
 /** Makes `gzip:package/path` a module of that file's bytes, packed. */
 const gzipPlugin = {
   name: "gzip",
@@ -45,7 +50,7 @@ const gzipPlugin = {
       namespace: "gzip",
     }));
     onLoad({ filter: /./, namespace: "gzip" }, async (request) => ({
-      contents: gzipSync(await readFile(findInPackages(request.path))),
+      contents: await packed(request.path),
       loader: "binary",
     }));
   },
@@ -88,6 +93,9 @@ const writeChanged = async (outdir, outputs) => {
     const before = await readFile(output.path, "utf8").catch(() => "");
     if (before !== output.text) await writeFile(output.path, output.contents);
   }
+};
+
+const removeStale = async (outdir, outputs) => {
   for (const name of await readdir(outdir)) {
     const file = path.join(outdir, name);
     const isStale = outputs.every((output) => output.path !== file);
@@ -97,20 +105,20 @@ const writeChanged = async (outdir, outputs) => {
 
 /** Bundles the workers' code, and the `page` that runs them on a phone. */
 export const buildWorkbench = async ({ outdir, page, shouldWatch }) => {
-  const outputs = [];
-  const start = async (options, index, builds) => {
-    const onBuilt = async ({ errors, outputFiles }) => {
-      if (errors.length > 0) return;
-      outputs[index] = outputFiles;
-      if (builds.every((_, other) => outputs[other]))
-        await writeChanged(outdir, outputs.flat());
-    };
-    const writer = { name: "write", setup: ({ onEnd }) => onEnd(onBuilt) };
-    const plugins = [folderPlugin, gzipPlugin, writer];
+  const writer = {
+    name: "write",
+    setup: ({ onEnd }) =>
+      onEnd(({ outputFiles }) => writeChanged(outdir, outputFiles)),
+  };
+  const plugins = [folderPlugin, gzipPlugin, writer];
+  const start = async (options) => {
     const build = await context({ ...shared, ...options, outdir, plugins });
-    await build.rebuild();
+    const { outputFiles } = await build.rebuild();
     await (shouldWatch ? build.watch() : build.dispose());
+    return outputFiles;
   };
   const entryPoints = { page, worker: "worker/main.ts" };
-  await Promise.all([{ entryPoints }, taskOptions].map(start));
+  const outputs = await Promise.all([{ entryPoints }, taskOptions].map(start));
+  // Only now: a running Metro fails on a file that goes while it bundles.
+  await removeStale(outdir, outputs.flat());
 };

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { t } from "i18next";
 import { Dimensions } from "react-native";
 import { App } from "@/app/App";
 import { screensByName } from "@/app/screens";
@@ -112,17 +113,57 @@ test("the Browser lists the workspace, and opens the menu", async () => {
   expectSound();
 });
 
+/** What shows only once a screen has loaded. */
+const CONTENT = {
+  AppCleanup: "No linked apps",
+  Background: "Gradient",
+  BatchRename: "No name changes yet",
+  Browser: "c.txt",
+  ColourPicker: "#010203",
+  ConvertToolkit: "Total due 12.50",
+  Crop: "16:9",
+  EncryptedZip: "Use at least 8 characters",
+  FavouriteApp: /The link that opens the app/,
+  Favourites: "No favourites yet",
+  FolderIcon: "Heart",
+  IconSet: /This one is 1000 × 1400 px/,
+  ImageConvert: "JPEG",
+  LinkedApp: "Add Folder",
+  MenuEditor: "Copy Path",
+  NewFile: "Empty file",
+  Preview: /^1 B/,
+  Privacy: "Encrypted ZIP",
+  Resize: "Favicons",
+  Scan: "Take Photo",
+  ScriptEditor: "Confirm before running",
+  ScriptLog: "Exit code 0",
+  Scripts: "Sort by Extension",
+  Server: "Test Connection",
+  Settings: "Fallback trigger",
+  SizeTemplate: "Add Size",
+  TemplateEditor: "Such as .md or .html",
+  Templates: "No templates yet",
+  Trash: "The trash is empty",
+};
+
 test.each([
-  ...Object.keys(screensByName).map((name) => [name, "a.png", {}]),
-  ["Preview", "b.pdf", {}],
-  ["Preview", "c.txt", {}],
-  ["ConvertToolkit", "b.pdf", { tab: "merge" }],
-  ["ConvertToolkit", "b.pdf", { tab: "office" }],
-])("%s opens on %s %j", async (name, file, more) => {
+  ...Object.keys(screensByName).map((name) => [
+    name,
+    "a.png",
+    CONTENT[name],
+    {},
+  ]),
+  ["Preview", "b.pdf", /^5 B/, {}],
+  ["Preview", "c.txt", "Some text", {}],
+  ["ConvertToolkit", "b.pdf", "Add Files", { tab: "merge" }],
+  ["ConvertToolkit", "b.pdf", "No Office file yet", { tab: "office" }],
+])("%s, on %s, shows %s", async (name, file, content, more) => {
   const params = { ...(await paramsOn(file)), ...more };
   act(() => navigate(name, params));
   await settle();
   expect(navigationRef.getCurrentRoute().name).toBe(name);
+  expect(screen.getByText(content)).toBeOnTheScreen();
+  expect(screen.queryByLabelText(t("common.loading"))).toBeNull();
   expectSound();
 });
 
