@@ -36,6 +36,19 @@ const splitMarker = (text: string) => {
     : { text: text.replace(BULLET, "") };
 };
 
+/** Empty lines part a listing into blocks, which are one listing again here. */
+const joinCode = (items: FlowItem[]) => {
+  const joined: FlowItem[] = [];
+  for (const item of items) {
+    const last = joined.at(-1);
+    if (item.type === "code" && last?.type === "code") {
+      last.text += `\n\n${item.text}`;
+      last.lines = [...last.lines, ...item.lines];
+    } else joined.push(item);
+  }
+  return joined;
+};
+
 /** Each picture goes before the first block that its page has after it. */
 const withPictures = (
   pages: PageLayout[],
@@ -70,7 +83,7 @@ export const toFlow = (pages: PageLayout[]): FlowItem[] => {
       .filter(isText)
       .filter(({ block }) => block.type === "heading" && !block.role),
   );
-  return withPictures(pages, blocks, (placed, index): FlowItem[] => {
+  const items = withPictures(pages, blocks, (placed, index): FlowItem[] => {
     const { block } = placed;
     if (block.type === "table") return [{ type: "table", table: block }];
     const { lines, role } = block;
@@ -84,4 +97,5 @@ export const toFlow = (pages: PageLayout[]): FlowItem[] => {
     const isStacked = areStacked(blocks[index - 1]?.block, block);
     return [{ type: "paragraph", role, isStacked, text, lines }];
   });
+  return joinCode(items);
 };

@@ -1,8 +1,12 @@
 import type { PageLayout } from "../page/layout";
 import type { Quad } from "../page/words";
+import { coverOf } from "./columns/units";
 import { uprightBounds } from "./document/placed";
 import { best } from "./lists";
 import { overlapOf } from "./piece";
+
+/** What lies behind this many lines of text is their ground, and no picture. */
+const LONG_PARAGRAPH = 5;
 
 /**
  * Gives each picture its place among a page's blocks: before its caption, or
@@ -18,7 +22,18 @@ export const placePictures = (pictures: Quad[], page: PageLayout) => {
       page,
     ),
   }));
+  const paragraphs = page.blocks
+    .filter(
+      (block) =>
+        block.type === "paragraph" && block.lines.length >= LONG_PARAGRAPH,
+    )
+    .map((block) => uprightBounds(block.box, page));
+  const isBackground = (box: Quad) =>
+    paragraphs.some(
+      (paragraph) => coverOf(paragraph, uprightBounds(box, page)) > 0.9,
+    );
   return pictures
+    .filter((box) => !isBackground(box))
     .map((box) => {
       const picture = uprightBounds(box, page);
       const column = blocks.filter((block) => overlapOf(block, picture) > 0);

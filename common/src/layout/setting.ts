@@ -11,7 +11,7 @@ export const SUBHEAD_SCALE = 1.15;
 const letterWidth = ({ spans }: Piece) =>
   sum(spans, lengthOf) / sum(spans, (span) => span.word.text.length);
 
-const isBold = ({ spans }: Piece) =>
+export const isBold = ({ spans }: Piece): boolean =>
   shareOf(spans, (span) => span.word.isBold) > 0.8;
 
 export const isFixedWidth = ({ spans }: Piece): boolean =>

@@ -1,3 +1,4 @@
+import { toMarkdown } from "../../src/export/markdown";
 import { blockText, toText } from "../../src/export/text";
 import { pageOf, run, typed } from "../support/pages";
 
@@ -106,4 +107,59 @@ lower field during the night.`,
       "When the rain stopped we went down to the river and found it had risen over the path and the lower field during the night.",
     ],
   ]);
+});
+
+test.each([
+  ["https://example.org/river-", "notes/2020", ""],
+  ["https://example.org/", "notes/2020", ""],
+  ["www.example.", "org", ""],
+  ["https://example.org/", "and", " "],
+  ["www.example.org.", "Then", " "],
+])("the address %s meets %s", (head, tail, space) => {
+  const page = typed(
+    `The notes are kept on the web at ${head}\n${tail} for all.`,
+  );
+  expect(toText([pageOf(page)]).replace(/\s+/g, " ")).toContain(
+    head + space + tail,
+  );
+});
+
+test("a bold line in the usual size is a heading", () => {
+  const body =
+    "Plain text that is long enough to be the usual\nsize on this page, over two lines of it.";
+  const runs = [
+    ...typed(body),
+    run("Springs and wells", 20, 46, 10, { isBold: true }),
+    ...typed(body, 20, 59),
+  ];
+  expect(blocksOf(runs).map(([type]) => type)).toEqual([
+    "paragraph",
+    "heading",
+    "paragraph",
+  ]);
+});
+
+test.each([
+  [
+    "its signs",
+    "def count(rows):\n    for row in rows:\n        total += size(row)\n\n    return total",
+    {},
+  ],
+  [
+    "its font",
+    "north wing\n    upper floor-\n    cellar",
+    { isFixedWidth: true },
+  ],
+])("code, known by %s, keeps its lines and indents", (_sign, code, font) => {
+  const lines = typed(code, 20, 80).map(({ words }) => ({
+    words: words.map((word) => ({ ...word, ...font })),
+  }));
+  const page = pageOf([
+    ...typed(
+      "Plain text that is long enough to be the usual\nsize on this page, over two lines of it.",
+    ),
+    ...lines,
+  ]);
+  expect(toText([page])).toContain(code);
+  expect(toMarkdown([page])).toContain(`\`\`\`\n${code}\n\`\`\``);
 });

@@ -12,6 +12,7 @@ import {
 } from "../piece";
 import type { Prose } from "../prose";
 import type { Row } from "../rows";
+import { isBold } from "../setting";
 import {
   endsSentence,
   hasLowerCase,
@@ -42,6 +43,9 @@ const toPassages = (rows: Row[]): Piece[][] => {
     return (
       step > Math.min((isTitle ? 1.15 : leeway) * usual, 3 * size) ||
       sizeRatio(line, previous) > leeway ||
+      (isBold(line) !== isBold(previous) &&
+        !isMidSentence &&
+        (isBold(line) ? endsSentence(previous.text) : passage.every(isBold))) ||
       overlapOf(line, previous) < -size ||
       (!isMidSentence &&
         [index - 1, index].some((at) => rows[at].pieces.length > 1))

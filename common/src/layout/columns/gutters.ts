@@ -1,6 +1,13 @@
 import { BULLET } from "../../page/listMarkers";
-import { highest, median, pairsOf, quantile, shareOf } from "../lists";
-import { findNeighbours } from "../neighbours";
+import {
+  countBelow,
+  highest,
+  median,
+  pairsOf,
+  quantile,
+  shareOf,
+} from "../lists";
+
 import {
   areLevel,
   lengthOf,
@@ -40,19 +47,27 @@ const isBulleted = (bank: Piece[]) =>
 const holdsFigures = (bank: Piece[]): boolean =>
   shareOf(bank, (piece) => isFigure(piece.text)) > 0.4;
 
+const yOf = (piece: Piece) => piece.y;
+
+/** The lines of a bank within `reach` sizes of a piece's height. */
+const near = (bank: Piece[], { y, size }: Piece, reach: number) =>
+  bank.slice(
+    countBelow(bank, y - reach * size, yOf),
+    countBelow(bank, y + reach * size, yOf),
+  );
+
 /** The part of a bank that has the other bank across from it. */
 const facing = (bank: Piece[], other: Piece[]) => {
-  const { within } = findNeighbours(other);
-  return bank.filter((piece) => within(piece, -1.5, 1.5).length);
+  return bank.filter((piece) => near(other, piece, 1.5).length);
 };
 
 /** The share of the shorter bank's lines that have a partner on their baseline. */
 const alignment = ([left, right]: Banks) => {
   const [few, many] =
     left.length < right.length ? [left, right] : [right, left];
-  const { within } = findNeighbours(many);
+
   return shareOf(few, (piece) =>
-    within(piece, -1, 1).some((other) => areLevel(piece, other, 0.28)),
+    near(many, piece, 1).some((other) => areLevel(piece, other, 0.28)),
   );
 };
 
@@ -79,7 +94,7 @@ const openTogether = (banks: Banks, prose: Prose) => {
   const [left, right] = banks.map(openingsOf);
   const isShared = (line: Piece) =>
     [left, right].every((openings) =>
-      openings.some((other) => areLevel(line, other, 0.28)),
+      near(openings, line, 1).some((other) => areLevel(line, other, 0.28)),
     );
   const ofProse = [...left, ...right].filter((line) => prose.has(line));
   return (
@@ -137,6 +152,7 @@ export const gutterStrength = (
   channel: Channel,
   { prose }: Setting,
 ): number => {
+  if (pieces.length < 4) return 0;
   const whole = banksOf(pieces, channel);
   const banks: Banks = [facing(whole[0], whole[1]), facing(whole[1], whole[0])];
   const [left, right] = banks;

@@ -68,10 +68,13 @@ export const shrink = (box: Box): Box => {
 };
 
 /** The pieces of units, those within frames included. */
-export const piecesOf = (units: Unit[]): Piece[] =>
-  units.flatMap((unit) =>
-    unit.contents ? piecesOf(unit.contents) : unit.pieces,
-  );
+export const piecesOf = (units: Unit[]): Piece[] => {
+  const pieces: Piece[] = [];
+  for (const unit of units)
+    for (const piece of unit.contents ? piecesOf(unit.contents) : unit.pieces)
+      pieces.push(piece);
+  return pieces;
+};
 
 export const isRule = (unit: Unit): boolean =>
   !unit.pieces.length && !unit.table && !unit.contents;
