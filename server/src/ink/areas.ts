@@ -1,6 +1,14 @@
 import { best, sum } from "@right-click/common/layout/lists";
-import { areaOf, grow, intersect, shareWithin } from "@/documents/rect";
-import { around, centreOf, cluster } from "@/ink/boxes";
+import { between } from "@right-click/common/page/geometry";
+import type { Point } from "@right-click/common/page/words";
+import {
+  areaOf,
+  cornersOf,
+  grow,
+  intersect,
+  shareWithin,
+} from "@/documents/rect";
+import { around, centreOf, cluster, holds } from "@/ink/boxes";
 import type { Plane } from "@/ink/inkMask";
 import {
   type Box,
@@ -11,8 +19,7 @@ import {
   shapesOf,
   widthOf,
 } from "@/ink/marks";
-import type { PlacedWords } from "@/ink/placedWords";
-import type { Sheet } from "@/ink/sheet";
+import type { Ledger } from "@/ink/ledger";
 
 /** In grey levels: between neighbouring cells of one even tone, and between a fill and the paper. */
 const GREATEST_STEP = 3;
@@ -53,7 +60,7 @@ const inPixels = (
 });
 
 /** The sheet's patches, and which of them each cell of its paper is in. */
-const patchesOf = ({ mask: { paper, cell } }: Sheet, words: PlacedWords) => {
+const patchesOf = ({ mask: { paper, cell }, lines }: Ledger) => {
   const shapes = shapesOf(evenCellsOf(paper));
   const labels = labelsOf(shapes, paper);
   const patches = marksOf(shapes).map((mark): Patch => ({
@@ -65,7 +72,7 @@ const patchesOf = ({ mask: { paper, cell } }: Sheet, words: PlacedWords) => {
     const patch = labels[at] >= 0 && patches[labels[at]];
     if (patch) patch.tone += (paper.data[at] * cell * cell) / patch.area;
   }
-  for (const word of words.all) {
+  for (const word of lines().flat()) {
     const [x, y] = centreOf(word).map((place) => Math.floor(place / cell));
     const patch: Patch | undefined = patches[labels[y * paper.width + x]];
     if (
@@ -79,19 +86,18 @@ const patchesOf = ({ mask: { paper, cell } }: Sheet, words: PlacedWords) => {
 };
 
 /**
- * Finds shaded areas behind words, and pictures. `clutter` holds these pictures
- * and whatever else is neither paper nor print, such as the desk under a page.
+ * Finds shaded areas behind words, and pictures. `isOnPaper` is false in
+ * pictures, and on whatever lies around the page, such as a desk.
  */
-export const findAreas = (
-  sheet: Sheet,
-  words: PlacedWords,
-  looseMarks: Mark[],
-) => {
+export const findAreas = (ledger: Ledger) => {
   const {
     unit,
     mask: { paper, cell, width, height },
-  } = sheet;
-  const { patches, labels } = patchesOf(sheet, words);
+    lines,
+    within,
+    loose,
+  } = ledger;
+  const { patches, labels } = patchesOf(ledger);
   const written = patches.filter(({ wordCount }) => wordCount > 0);
   const ground = best(
     written.length > 0 ? written : patches,
@@ -112,7 +118,7 @@ export const findAreas = (
   const busy = new Uint8Array(labels.length);
   for (let at = 0; at < busy.length; at++)
     busy[at] = labels[at] >= 0 && isPlain[labels[at]] ? 0 : 1;
-  for (const word of words.all) {
+  for (const word of lines().flat()) {
     const { left, right, top, bottom } = intersect(grow(word, cell), {
       left: 0,
       top: 0,
@@ -129,22 +135,45 @@ export const findAreas = (
   const isLarge = (mark: Mark) =>
     Math.min(widthOf(mark), heightOf(mark)) > LARGEST_LETTER * unit;
   const isAmongWords = (box: Box) =>
-    sum(words.within(box), (word) => areaOf(intersect(word, box))) >
+    sum(within(box), (word) => areaOf(intersect(word, box))) >
     GREATEST_WORD_COVER * areaOf(box);
   const blots = marksOf(shapesOf({ ...paper, data: busy }))
     .map((mark) => inPixels(mark, cell))
     .filter((blot) => blot.area > LEAST_PICTURE_COVER * areaOf(blot));
-  const parts = [...blots, ...looseMarks].filter(
+  const parts = [...blots, ...loose].filter(
     (part) => isLarge(part) && !isAmongWords(part),
   );
+  const isPlainAt = ([x, y]: Point) =>
+    isPlain[labels[Math.floor(y / cell) * paper.width + Math.floor(x / cell)]];
+  // What lies on the desk beside a photographed page is no part of it.
+  const bordersPaper = (box: Box) => {
+    const corners = cornersOf(grow(box, unit / 2));
+    const middles = corners.map((corner, i) =>
+      between(corner, corners[(i + 1) % 4], 0.5),
+    );
+    return [...corners, ...middles].filter(isPlainAt).length >= 3;
+  };
   const pictures = cluster(parts, unit)
     .map(around)
     .filter(
       (box) =>
         Math.min(widthOf(box), heightOf(box)) >= LEAST_PICTURE_SIDE * unit &&
-        !isAmongWords(box),
+        !isAmongWords(box) &&
+        (written.length === 0 || bordersPaper(box)),
     );
+  const isOnPaper = (mark: Box) => {
+    return (
+      mark.left > 0 &&
+      mark.top > 0 &&
+      mark.right < width &&
+      mark.bottom < height &&
+      !pictures.some((picture) => holds(picture, centreOf(mark))) &&
+      (isPlainAt(centreOf(mark)) ||
+        cornersOf(grow(mark, unit / 2)).filter(isPlainAt).length > 2)
+    );
+  };
   return {
+    isOnPaper,
     fills: fills.filter((fill) =>
       pictures.every((picture) => shareWithin(fill, picture) < 0.9),
     ),

@@ -1,4 +1,3 @@
-import sharp from "sharp";
 import type { Raster } from "@/pixels/raster";
 
 /** One byte a pixel. */
@@ -13,6 +12,34 @@ const PAPER_CELLS = 15;
 const INK_REACH = 2;
 const MIN_CONTRAST = 24;
 const INK_SHARE = 0.42;
+
+/** The median within `reach` of each pixel, by a histogram that slides along each row. */
+const medianOf = ({ data, width, height }: Plane, reach: number) => {
+  const medians = new Uint8Array(data.length);
+  const counts = new Int32Array(256);
+  for (let y = 0; y < height; y++) {
+    const first = Math.max(0, y - reach) * width;
+    const end = Math.min(height, y + reach + 1) * width;
+    let [median, below, total] = [0, 0, 0];
+    counts.fill(0);
+    for (let x = -reach; x < width; x++) {
+      if (x + reach < width)
+        for (let at = first + x + reach; at < end; at += width, total++) {
+          counts[data[at]]++;
+          below += (data[at] - median) >>> 31;
+        }
+      if (x > reach)
+        for (let at = first + x - reach - 1; at < end; at += width, total--) {
+          counts[data[at]]--;
+          below -= (data[at] - median) >>> 31;
+        }
+      while (below > total >> 1) below -= counts[--median];
+      while (below + counts[median] <= total >> 1) below += counts[median++];
+      if (x >= 0) medians[y * width + x] = median;
+    }
+  }
+  return medians;
+};
 
 /** The brightness behind the text in each cell, whatever light falls on it. */
 const paperOf = (
@@ -30,14 +57,18 @@ const paperOf = (
       const y = Math.min(height - 1, row * cell + (column % cell));
       samples[row * columns + column] = data[y * width + x];
     }
-  return sharp(samples, { raw: { width: columns, height: rows, channels: 1 } })
-    .median(Math.min(paperCells, columns, rows))
-    .toColourspace("b-w")
-    .raw()
-    .toBuffer();
+  return medianOf(
+    { data: samples, width: columns, height: rows },
+    paperCells >> 1,
+  );
 };
 
-const extremesOf = ({ data, width, height }: Plane, cell: number, columns: number, rows: number) => {
+const extremesOf = (
+  { data, width, height }: Plane,
+  cell: number,
+  columns: number,
+  rows: number,
+) => {
   const darkest = new Uint8Array(columns * rows).fill(255);
   const lightest = new Uint8Array(columns * rows);
   for (let y = 0, pixel = 0; y < height; y++) {
@@ -61,11 +92,15 @@ const extremesOf = ({ data, width, height }: Plane, cell: number, columns: numbe
  * Marks ink with 1: dark on light paper and light on dark, side by side if the
  * page has both. `reach`, in pixels, must be well over the thickest stroke.
  */
-export const inkMask = async (grey: Plane, reach: number, paperCells = PAPER_CELLS): Promise<InkMask> => {
+export const inkMask = (
+  grey: Plane,
+  reach: number,
+  paperCells = PAPER_CELLS,
+): InkMask => {
   const { data, width, height } = grey;
   const cell = Math.max(2, Math.round(reach / paperCells));
   const [columns, rows] = [Math.ceil(width / cell), Math.ceil(height / cell)];
-  const paper = await paperOf(grey, cell, columns, rows, paperCells);
+  const paper = paperOf(grey, cell, columns, rows, paperCells);
   const { darkest, lightest } = extremesOf(grey, cell, columns, rows);
 
   const mask = new Uint8Array(data.length);
@@ -94,5 +129,11 @@ export const inkMask = async (grey: Plane, reach: number, paperCells = PAPER_CEL
           mask[pixel] = ((data[pixel] - below) | (above - data[pixel])) >>> 31;
       }
     }
-  return { data: mask, width, height, cell, paper: { data: paper, width: columns, height: rows } };
+  return {
+    data: mask,
+    width,
+    height,
+    cell,
+    paper: { data: paper, width: columns, height: rows },
+  };
 };

@@ -1,4 +1,5 @@
 import type { PageInk } from "@right-click/common/page/ink";
+import { takeSecondLook } from "@/ink/secondLook";
 import type { Engine, Reading } from "@/ocr/engine";
 
 export type InkedReading = Reading & { ink: PageInk };
@@ -9,6 +10,13 @@ export const readPicture = async (
   ...[page, hints, workers]: Parameters<Engine>
 ): Promise<InkedReading> => {
   const reading = await engine(page, hints, workers);
-  const ink = await workers.run("surveyInk", { page, runs: reading.runs });
-  return { ...reading, ink };
+  const survey = await workers.run("surveyInk", { page, runs: reading.runs });
+  // A page in a script that cannot be read is reported as a whole.
+  const doubts = reading.unreadScript ? [] : survey.doubts;
+  const { runs, unread } = await takeSecondLook(
+    page,
+    { ...survey, doubts },
+    reading.readMore,
+  );
+  return { ...reading, runs, ink: { ...survey.ink, unread } };
 };

@@ -4,12 +4,11 @@ import type { Point } from "@right-click/common/page/words";
 import { grow } from "@/documents/rect";
 import { holds } from "@/ink/boxes";
 import type { Plane } from "@/ink/inkMask";
-import { heightOf } from "@/ink/marks";
-import type { PlacedWords } from "@/ink/placedWords";
-import type { Sheet } from "@/ink/sheet";
+import { heightOf, type Mark } from "@/ink/marks";
+import type { Ledger } from "@/ink/ledger";
 
 /** In units. */
-const LEAST_LENGTH = { level: 2, upright: 1.25 };
+const LEAST_LENGTH = { level: 2, upright: 1 };
 const GREATEST_THICKNESS = 0.3;
 const GREATEST_BREAK = 0.12;
 const GREATEST_SAG = 0.15;
@@ -137,6 +136,16 @@ const erase = (
   }
 };
 
+/** A short line is a rule only where it ends on one, as the side of a cell does. */
+const meetsRule = (
+  { data, alongStep, acrossStep }: View,
+  sections: Section[],
+) =>
+  [...sections.slice(0, 3), ...sections.slice(-3)].some(
+    ({ along, middle }) =>
+      data[along * alongStep + Math.floor(middle) * acrossStep] === RULE,
+  );
+
 /** Each place where thin ink, not yet known as a rule, crosses the view at `along`. */
 const seedsAt = (
   { data, breadth, alongStep, acrossStep }: View,
@@ -170,10 +179,9 @@ const isLettering = (
   points: Point[],
   isLevel: boolean,
   isWhole: boolean,
-  words: PlacedWords,
-  unit: number,
+  words: Ledger,
 ) => {
-  const holders = points.map((point) => words.at(point, unit / 4));
+  const holders = points.map((point) => words.at(point, words.unit / 4));
   if (shareOf(holders, Boolean) < 0.6) return false;
   if (!isLevel) {
     const word = holders[holders.length >> 1];
@@ -195,10 +203,8 @@ const isLettering = (
 };
 
 /** Finds the sheet's rules, and takes them out of its mask, so that letters come free of them. */
-export const liftRules = (
-  { mask, unit }: Sheet,
-  words: PlacedWords,
-): Rule[] => {
+export const liftRules = (words: Ledger): Rule[] => {
+  const { mask, unit } = words;
   const rules: Rule[] = [];
   const views = viewsOf(mask);
   for (const axis of ["level", "upright"] as const) {
@@ -234,8 +240,12 @@ export const liftRules = (
             axis === "level",
             shareOf(sections, ({ thickness }) => thickness) > WHOLE_SHARE,
             words,
-            unit,
           )
+        )
+          continue;
+        if (
+          sections.length < LEAST_LENGTH.level * unit &&
+          !meetsRule(view, sections)
         )
           continue;
         const thickness = median(clear.map((section) => section.thickness));
@@ -245,4 +255,13 @@ export const liftRules = (
       }
   }
   return rules;
+};
+
+/** Whether a mark is only a rough edge or a corner that a lifted rule left behind. */
+export const isScrapOfRule = (mark: Mark, { data, width }: Plane) => {
+  let contact = 0;
+  for (let y = mark.top - 1; y <= mark.bottom; y++)
+    for (let x = mark.left - 1; x <= mark.right; x++)
+      if (data[y * width + x] === RULE) contact += 1;
+  return contact > mark.area / 5;
 };

@@ -1,9 +1,11 @@
 import { best, quantile, sum } from "@right-click/common/layout/lists";
 import { angleOf, heightOf, widthOf } from "@right-click/common/page/geometry";
 import type { Point, Quad, TextRun } from "@right-click/common/page/words";
-import sharp from "sharp";
+import clamp from "lodash/clamp.js";
 import {
   applyToPoint,
+  applyToPoints,
+  type Matrix,
   compose,
   inverse,
   rotate,
@@ -22,13 +24,15 @@ export type Sheet = {
   mask: InkMask;
   /** The height of a word's box, by which everything else is measured. */
   unit: number;
+  /** The size of one of its pixels, in those of the page. */
+  pixel: number;
   toPage: (point: Point) => Point;
   quadOnPage: (box: Box) => Quad;
   boxOnSheet: (quad: Quad) => Box;
 };
 
 /** In pixels: a full stop is still a few across. */
-const HANDY_UNIT = 26;
+const HANDY_UNIT = { least: 21, most: 26 };
 const GREATEST_SCALE = 2.2;
 const MOST_PIXELS = 6_000_000;
 /** A page without words is measured as if it could hold this many lines. */
@@ -65,29 +69,70 @@ const angleOfText = (runs: TextRun[]) => {
   );
 };
 
-/** Green is most of a colour's brightness, and one channel is scaled in a third of the time. */
-const greenOf = ({ data, channels }: Raster) => {
-  if (channels === 1) return data;
-  const green = new Uint8Array(data.length / 3);
-  for (let pixel = 0; pixel < green.length; pixel++)
-    green[pixel] = data[3 * pixel + 1];
-  return green;
-};
-
 /** What fills the corners that turning a page leaves. */
-const usualToneOf = (pixels: Uint8Array, count = 499) =>
+const usualToneOf = ({ data }: Raster, count = 499) =>
   quantile(
     Array.from(
       { length: count },
-      (_, i) => pixels[Math.floor((i * pixels.length) / count)],
+      (_, i) => data[Math.floor((i * data.length) / count)],
     ),
     0.5,
   );
 
-export const sheetOf = async (
+/** Places are in fractions of a pixel, since integers are faster here. */
+const BITS = 14;
+
+/**
+ * Draws the page's green, which is most of its brightness, as the sheet shows
+ * it. Scaling and turning in one pass takes a fifth of the time that sharp does.
+ */
+const redraw = (
   page: Raster,
-  runs: TextRun[],
-): Promise<Sheet> => {
+  onPage: Matrix,
+  width: number,
+  height: number,
+): Plane => {
+  const { data, channels } = page;
+  const grey = new Uint8Array(width * height).fill(usualToneOf(page));
+  const [stepX, stepY] = [onPage.a, onPage.b].map((step) =>
+    Math.round(step * 2 ** BITS),
+  );
+  // When shrinking, the four samples are spread out, or thin strokes would fall between them.
+  const spread = Math.max(1, Math.round(Math.hypot(onPage.a, onPage.b) / 2));
+  const isShrunk = Math.hypot(onPage.a, onPage.b) > 1.6;
+  const [right, below] = [spread * channels, spread * channels * page.width];
+  const [lastX, lastY] = [page.width - spread, page.height - spread];
+  const green = channels >> 1;
+  const rowLength = page.width * channels;
+  for (let row = 0, at = 0; row < height; row++) {
+    const start = applyToPoint(onPage, [0.5, row + 0.5]).map((place) =>
+      Math.round((place - spread / 2) * 2 ** BITS),
+    );
+    let x = start[0] | 0;
+    let y = start[1] | 0;
+    for (
+      const end = at + width;
+      at < end;
+      at++, x = (x + stepX) | 0, y = (y + stepY) | 0
+    ) {
+      const left = x >> BITS;
+      const top = y >> BITS;
+      if ((left | top) < 0 || left >= lastX || top >= lastY) continue;
+      const from = top * rowLength + left * channels + green;
+      const across = isShrunk ? 128 : (x >> (BITS - 8)) & 255;
+      const down = isShrunk ? 128 : (y >> (BITS - 8)) & 255;
+      const upper =
+        (data[from] << 8) + Math.imul(data[from + right] - data[from], across);
+      const lower =
+        (data[from + below] << 8) +
+        Math.imul(data[from + below + right] - data[from + below], across);
+      grey[at] = ((upper << 8) + Math.imul(lower - upper, down)) >> 16;
+    }
+  }
+  return { data: grey, width, height };
+};
+
+export const sheetOf = (page: Raster, runs: TextRun[]): Sheet => {
   const pageUnit =
     quantile(
       wordsIn(runs).map(({ box }) => heightOf(box)),
@@ -95,40 +140,31 @@ export const sheetOf = async (
     ) || Math.max(page.width, page.height) / USUAL_LINE_COUNT;
   const factor = Math.min(
     GREATEST_SCALE,
-    HANDY_UNIT / pageUnit,
+    clamp(pageUnit, HANDY_UNIT.least, HANDY_UNIT.most) / pageUnit,
     Math.sqrt(MOST_PIXELS / (page.width * page.height)),
   );
-  const [width, height] = [page.width, page.height].map((side) =>
-    Math.max(1, Math.round(side * factor)),
+  const turned = compose(rotate(-angleOfText(runs)), scale(factor));
+  const bounds = rectAround(
+    applyToPoints(
+      turned,
+      cornersOf({ left: 0, top: 0, right: page.width, bottom: page.height }),
+    ),
   );
-  const angle = angleOfText(runs);
-  const green = greenOf(page);
-  const tone = usualToneOf(green);
-  const { data, info } = await sharp(green, {
-    raw: { width: page.width, height: page.height, channels: 1 },
-    limitInputPixels: false,
-  })
-    .resize(width, height, { fit: "fill", kernel: "cubic" })
-    .rotate((-angle * 180) / Math.PI, {
-      background: { r: tone, g: tone, b: tone },
-    })
-    .toColourspace("b-w")
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  const grey = { data, width: info.width, height: info.height };
-  const onSheet = compose(
-    translate(grey.width / 2, grey.height / 2),
-    rotate(-angle),
-    translate(-width / 2, -height / 2),
-    scale(width / page.width, height / page.height),
-  );
+  const onSheet = compose(translate(-bounds.left, -bounds.top), turned);
   const onPage = inverse(onSheet);
   const toPage = (point: Point) => applyToPoint(onPage, point);
+  const grey = redraw(
+    page,
+    onPage,
+    Math.ceil(bounds.right - bounds.left),
+    Math.ceil(bounds.bottom - bounds.top),
+  );
   const unit = pageUnit * factor;
   return {
     grey,
-    mask: await inkMask(grey, PAPER.units * unit, PAPER.cells),
+    mask: inkMask(grey, PAPER.units * unit, PAPER.cells),
     unit,
+    pixel: 1 / factor,
     toPage,
     quadOnPage: (box) => cornersOf(box).map(toPage) as Quad,
     boxOnSheet: (quad) =>

@@ -1,27 +1,127 @@
-import { distance } from "@right-click/common/page/geometry";
+import { median, shareOf } from "@right-click/common/layout/lists";
 import type { PageInk } from "@right-click/common/page/ink";
+import { wordsIn } from "@right-click/common/page/runs";
+import { isUnspaced } from "@right-click/common/page/scripts";
 import type { TextRun } from "@right-click/common/page/words";
 import { findAreas } from "@/ink/areas";
-import { centreOf } from "@/ink/boxes";
-import { marksOf, shapesOf } from "@/ink/marks";
-import { placeWords } from "@/ink/placedWords";
+import { markBold } from "@/ink/bold";
+import { centreOf, holds } from "@/ink/boxes";
+import { findCombs } from "@/ink/combs";
+import { type Doubt, strayDoubts, turnedDoubts } from "@/ink/doubts";
+import { type Ledger, openLedger } from "@/ink/ledger";
+import { type Mark, marksOf, shapesOf, widthOf } from "@/ink/marks";
+import { proofread } from "@/ink/proofread";
 import { liftRules } from "@/ink/rules";
+import { contrastOf } from "@/ink/shapes";
 import { sheetOf } from "@/ink/sheet";
+import { readCheckBoxes } from "@/ink/signs/checkBoxes";
+import { liftLeaders } from "@/ink/signs/leaders";
+import { readLoneSigns, signOf } from "@/ink/signs/loneSigns";
 import type { Raster } from "@/pixels/raster";
 
-/** Describes what a page shows beside the words that were read on it, in its pixels. */
-export const surveyInk = async ({ page, runs }: { page: Raster; runs: TextRun[] }): Promise<PageInk> => {
-  const sheet = await sheetOf(page, runs);
-  const { toPage, quadOnPage, unit } = sheet;
-  const words = placeWords(runs, sheet);
-  const rules = liftRules(sheet, words);
-  const loose = marksOf(shapesOf(sheet.mask)).filter((mark) => !words.at(centreOf(mark), unit / 6));
-  const { fills, pictures } = findAreas(sheet, words, loose);
-  const pixel = distance(toPage([0, 0]), toPage([1, 0]));
+/** In the page's pixels. `runs` are those that were read, put right by their ink. */
+export type Survey = {
+  ink: Omit<PageInk, "unread">;
+  runs: TextRun[];
+  doubts: Doubt[];
+  isLatin: boolean;
+};
+
+/** Of the words on a page that is not in Chinese or Japanese, fewer are ideographs. */
+const STRAY_IDEOGRAPHS = 0.2;
+const SURE_IDEOGRAPH = 0.98;
+/** Of the contrast of the page's letters: a fainter mark is a crease, or shows through from the back. */
+const LEAST_CONTRAST = { mark: 0.45, blurredWord: 0.2 };
+/** In pixels of the sheet. */
+const LEAST_AREA = 3;
+
+/** Readers take a sign, a star or a stain for an ideograph. A true one has company, or is beyond doubt. */
+const strikeStrayIdeographs = (ledger: Ledger) => {
+  for (const line of ledger.lines()) {
+    const ideographs = line.filter(({ word }) => isUnspaced(word.text[0]));
+    const texts = new Set(
+      ideographs
+        .filter(({ word }) => word.confidence > 0.9 && /\p{L}/u.test(word.text))
+        .map(({ word }) => word.text),
+    );
+    if (texts.size >= 2) continue;
+    for (const entry of ideographs)
+      if (
+        entry.word.confidence < SURE_IDEOGRAPH ||
+        !/^[^\P{L}一二三十丨]/u.test(entry.word.text) ||
+        signOf(entry.marks, ledger)
+      )
+        ledger.strike(entry);
+  }
+};
+
+const forgetFaintMarks = (ledger: Ledger) => {
+  const letters = ledger.lines().flatMap((line) => line[0]?.marks[0] ?? []);
+  const usual = median(letters.map((mark) => contrastOf(ledger, mark)));
+  for (const mark of ledger.loose) {
+    const kind = widthOf(mark) > 1.5 * ledger.unit ? "blurredWord" : "mark";
+    if (contrastOf(ledger, mark) < LEAST_CONTRAST[kind] * usual)
+      ledger.loose.delete(mark);
+  }
+};
+
+/** Holds the words that were read against the page's ink, and describes what else it shows. */
+export const surveyInk = ({
+  page,
+  runs,
+}: {
+  page: Raster;
+  runs: TextRun[];
+}): Survey => {
+  const ledger = openLedger(runs, sheetOf(page, runs));
+  const { toPage, quadOnPage, pixel, loose } = ledger;
+  const isLatin =
+    shareOf(wordsIn(runs), ({ text }) => isUnspaced(text)) < STRAY_IDEOGRAPHS;
+  const rules = liftRules(ledger);
+  const allMarks = marksOf(shapesOf(ledger.mask)).filter(
+    ({ area }) => area >= LEAST_AREA,
+  );
+  ledger.enter(allMarks);
+  const combs = findCombs(ledger, rules, allMarks);
+  const { fills, pictures, isOnPaper } = findAreas(ledger);
+  const isFree = (mark: Mark) =>
+    isOnPaper(mark) && !combs.boxes.some((box) => holds(box, centreOf(mark)));
+  const marks = allMarks.filter(isFree);
+
+  readCheckBoxes(ledger, marks, isLatin);
+  const shaken = liftLeaders(ledger, marks);
+  if (isLatin) strikeStrayIdeographs(ledger);
+  for (const mark of loose) if (!isFree(mark)) loose.delete(mark);
+  forgetFaintMarks(ledger);
+  const turned = isLatin ? turnedDoubts(ledger) : [];
+  readLoneSigns(ledger);
+  const miscounted = proofread(ledger);
+  markBold(ledger);
+  const doubts = [
+    ...combs.doubts,
+    ...turned,
+    ...strayDoubts(ledger, shaken),
+    ...miscounted,
+  ];
   return {
-    rules: rules.map(({ from, to, thickness }) => ({ from: toPage(from), to: toPage(to), thickness: thickness * pixel })),
-    fills: fills.map(quadOnPage),
-    pictures: pictures.map(quadOnPage),
-    unread: [],
+    ink: {
+      rules: rules
+        .filter(
+          ({ from, to }) =>
+            !pictures.some(
+              (picture) => holds(picture, from) && holds(picture, to),
+            ),
+        )
+        .map(({ from, to, thickness }) => ({
+          from: toPage(from),
+          to: toPage(to),
+          thickness: thickness * pixel,
+        })),
+      fills: fills.map(quadOnPage),
+      pictures: pictures.map(quadOnPage),
+    },
+    runs: ledger.runs(),
+    doubts,
+    isLatin,
   };
 };

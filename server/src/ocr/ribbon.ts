@@ -3,7 +3,12 @@ import { distance } from "@right-click/common/page/geometry";
 import type { Point, Quad } from "@right-click/common/page/words";
 
 /** A line of text, straight or bent: a band around evenly spaced points. */
-export type Ribbon = { spine: Point[]; height: number };
+export type Ribbon = {
+  spine: Point[];
+  height: number;
+  /** How many glyphs its ink has, if they were counted. */
+  glyphCount?: number;
+};
 
 export const lengthOf = ({ spine }: Ribbon) =>
   spine.slice(1).reduce((sum, point, i) => sum + distance(spine[i], point), 0);

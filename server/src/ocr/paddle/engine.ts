@@ -1,5 +1,5 @@
 import { shareOf } from "@right-click/common/layout/lists";
-import type { Engine } from "@/ocr/engine";
+import type { Engine, Reading } from "@/ocr/engine";
 import { findLines } from "@/ocr/paddle/detect/findLines";
 import { faceLines } from "@/ocr/paddle/orient/faceLines";
 import {
@@ -8,7 +8,7 @@ import {
 } from "@/ocr/paddle/orient/findDirection";
 import { type Glyph, isIdeograph, meanChance } from "@/ocr/paddle/read/lattice";
 import { createReader } from "@/ocr/paddle/read/reader";
-import { spellLines } from "@/ocr/paddle/spell/spellLines";
+import { spellLine, spellLines } from "@/ocr/paddle/spell/spellLines";
 import { toRuns } from "@/ocr/paddle/toRuns";
 import { isAlong } from "@/ocr/ribbon";
 
@@ -49,7 +49,7 @@ export const createPaddleEngine =
     const found = await findLines(models.tiny_det, page, workers);
     const direction = await findDirection(found, tools, hints.rotation);
     const lines = await faceLines(found, direction, tools);
-    const spelled = await (direction.isJapanese
+    const { spelled, oddness } = await (direction.isJapanese
       ? spellLines(lines, tools.careful)
       : spellLines(lines, tools.quick, tools.careful));
     const glyphsByLine = spelled.map((words) =>
@@ -65,5 +65,23 @@ export const createPaddleEngine =
         isVertical ? { ...run, isVertical } : run,
       );
     });
-    return { lines, runs };
+    const readMore: Reading["readMore"] = async (picture, more) => {
+      const careful = createReader(
+        { folder: models.small_rec, ...CAREFUL_PIXELS },
+        picture,
+        workers,
+      );
+      const read = more.map(async (line) =>
+        toRuns(
+          line,
+          await spellLine(
+            { ...line, hasNoIdeographs: !hasIdeographs },
+            careful,
+            oddness,
+          ),
+        ),
+      );
+      return (await Promise.all(read)).flat();
+    };
+    return { lines, runs, readMore };
   };

@@ -47,7 +47,8 @@ const confidenceOf = (group: Group) => {
 };
 
 /** In line heights. */
-const halfWidthOf = (glyph: Glyph) => (isIdeograph(glyph) ? 0.38 : 0.2);
+const halfWidthOf = (glyph: Glyph) =>
+  isIdeograph(glyph) || /[mwMW@%—]/.test(glyph.text) ? 0.38 : 0.22;
 
 /** Places a line's words on the page, by where along it their glyphs were seen. */
 export const toRuns = (line: Ribbon, choices: Choice[]): TextRun[] => {

@@ -1,3 +1,4 @@
+import { sum } from "@right-click/common/layout/lists";
 import { OPTIONS_PER_STEP } from "@/ocr/paddle/network/adaptReader";
 import type { Lattice, Option } from "@/ocr/paddle/read/lattice";
 import { loadReader } from "@/ocr/paddle/read/loadReader";
@@ -20,6 +21,19 @@ const STEP_COLUMNS = 8;
 /** No word list could make an option less likely than this the winner. */
 const LEAST_CHANCE = 0.002;
 
+/** The readers met these so seldom in training that they rate them far too low. */
+const RARE_SIGNS = new Set("₹₺₽₩₪₫₱₴¼¾");
+const RARE_SIGN_FAVOUR = 40;
+
+const favourRareSigns = (options: Option[]) => {
+  const weightOf = ({ text, chance }: Option) =>
+    chance * (RARE_SIGNS.has(text) ? RARE_SIGN_FAVOUR : 1);
+  const scale = sum(options, ({ chance }) => chance) / sum(options, weightOf);
+  return options
+    .map((option) => ({ ...option, chance: weightOf(option) * scale }))
+    .sort((a, b) => b.chance - a.chance);
+};
+
 const optionsAt = (output: Float32Array, step: number, alphabet: string[]) => {
   const options: Option[] = [];
   for (let rank = 0; rank < OPTIONS_PER_STEP; rank++) {
@@ -30,7 +44,9 @@ const optionsAt = (output: Float32Array, step: number, alphabet: string[]) => {
       chance: output[at],
     });
   }
-  return options;
+  return options.some(({ text }) => RARE_SIGNS.has(text))
+    ? favourRareSigns(options)
+    : options;
 };
 
 const readLine = async (

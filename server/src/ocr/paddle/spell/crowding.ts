@@ -6,7 +6,7 @@ import type { Spelling } from "@/ocr/paddle/spell/spellings";
  * so in narrower type it gives "000" for "0000", and is sure of it.
  */
 const ROOMY_PITCH = 0.33;
-const ROOMY_DIGIT_PITCH = 0.52;
+export const ROOMY_DIGIT_PITCH = 0.52;
 
 const hasTwinDigits = (glyphs: Glyph[]) =>
   glyphs.some(({ text }, i) => /\d/.test(text) && text === glyphs[i - 1]?.text);

@@ -1,8 +1,13 @@
+import clamp from "lodash/clamp.js";
+import type { Excerpt } from "@/ocr/paddle/read/readLines";
 import type { Lattice } from "@/ocr/paddle/read/lattice";
 import { type Reader, readSets } from "@/ocr/paddle/read/reader";
 import { type Choice, choose } from "@/ocr/paddle/spell/choose";
-import { mayHaveLostDigit } from "@/ocr/paddle/spell/crowding";
-import { createOddness } from "@/ocr/paddle/spell/oddness";
+import {
+  mayHaveLostDigit,
+  ROOMY_DIGIT_PITCH,
+} from "@/ocr/paddle/spell/crowding";
+import { createOddness, type Oddness } from "@/ocr/paddle/spell/oddness";
 import { joinNear, excerptOf, reconsider } from "@/ocr/paddle/spell/secondLook";
 import {
   spacesOf,
@@ -10,13 +15,16 @@ import {
   splitAt,
   WHOLE_LINE,
 } from "@/ocr/paddle/spell/stretches";
-import type { Ribbon } from "@/ocr/ribbon";
+import { aspectOf, type Ribbon } from "@/ocr/ribbon";
 
 /** Trades time for accuracy: a riskier word goes to the careful reader. */
 const GREATEST_RISK = 0.1;
 
 /** A word read this surely shows what language the page is in. */
 const SURE_WORD = 0.8;
+
+/** In nats: the cost of a spelling that has not one letter for each glyph. */
+const MISCOUNT = 5;
 
 /** Roughly the chance of being wrong. */
 const riskOf = ({ chance, belief, fragility }: Choice) =>
@@ -42,7 +50,7 @@ export const spellLines = async (
   lines: Ribbon[],
   first: Reader,
   second?: Reader,
-): Promise<Choice[][]> => {
+) => {
   const drafts = await Promise.all(
     first(lines).map(async (lattice) => draftOf(await lattice)),
   );
@@ -60,7 +68,10 @@ export const spellLines = async (
     })),
   );
   if (!second)
-    return wordsByLine.map((words) => words.map(({ choice }) => choice));
+    return {
+      oddness,
+      spelled: wordsByLine.map((words) => words.map(({ choice }) => choice)),
+    };
 
   const doubtsByLine = wordsByLine.map((words) =>
     joinNear(words.filter(({ choice }) => isDoubtful(choice))),
@@ -80,9 +91,38 @@ export const spellLines = async (
       .sort((a, b) => a.from - b.from)
       .map(({ choice }) => choice);
   };
-  return Promise.all(
+  const spelled = await Promise.all(
     readSets(second, excerptsByLine).map(async (closeUps, line) =>
       respell(await closeUps, line),
+    ),
+  );
+  return { oddness, spelled };
+};
+
+/** Reads a line with one reader. A word whose glyphs were counted should have that many letters. */
+export const spellLine = async (
+  line: Excerpt,
+  reader: Reader,
+  oddness: Oddness,
+) => {
+  const { glyphCount } = line;
+  const widening = clamp(
+    (ROOMY_DIGIT_PITCH * (glyphCount ?? 0)) / (aspectOf(line) - 0.4),
+    1,
+    2,
+  );
+  const excerpt: Excerpt = { ...line, widening };
+  const { words } = draftOf(await reader([excerpt])[0]);
+  const miscount = (text: string) =>
+    words.length === 1 &&
+    glyphCount &&
+    text.replaceAll(" ", "").length !== glyphCount
+      ? MISCOUNT
+      : 0;
+  return words.map(({ spellings }) =>
+    choose(
+      [{ spellings, weight: 1 }],
+      (text) => oddness(text) + miscount(text),
     ),
   );
 };

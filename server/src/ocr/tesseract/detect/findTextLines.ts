@@ -103,7 +103,7 @@ export const findTextLines = async (page: Raster): Promise<Ribbon[][]> => {
     120,
     Math.max(60, Math.sqrt(grey.width * grey.height) / 20),
   );
-  const mask = await inkMask(grey, reach);
+  const mask = inkMask(grey, reach);
   const letters = marksOf(shapesOf(mask), 0).filter(isLetterLike);
   if (letters.length === 0) return [[]];
   const size = letterSizeOf(letters);

@@ -1,0 +1,71 @@
+import { median, pairsOf, shareOf } from "@right-click/common/layout/lists";
+import { around, cluster, searchByBox } from "@/ink/boxes";
+import type { Entry, Ledger } from "@/ink/ledger";
+import { type Mark, middleOf } from "@/ink/marks";
+import { isDot, sizeOf } from "@/ink/shapes";
+
+/** An ellipsis has fewer. */
+const FEWEST_DOTS = 7;
+/** In units. */
+const WIDEST_GAP = 0.9;
+
+const isEven = (dots: Mark[]) => {
+  const steps = pairsOf(dots.toSorted((a, b) => a.left - b.left));
+  const pitch = median(steps.map(([a, b]) => b.left - a.left));
+  return (
+    shareOf(
+      steps,
+      ([a, b]) =>
+        Math.abs(b.left - a.left - pitch) <= 1.5 &&
+        Math.abs(middleOf(a) - middleOf(b)) <= 1,
+    ) > 0.8
+  );
+};
+
+/**
+ * Sets aside the rows of dots that lead to a page number or an amount. They
+ * throw readers off, so the words of the lines that ran into them are returned.
+ */
+export const liftLeaders = (ledger: Ledger, marks: Mark[]): Entry[] => {
+  const { unit } = ledger;
+  const near = searchByBox(marks, 2 * unit);
+  // Shading is made of dots too, but it has more of them above and below.
+  const isAlone = (dot: Mark) =>
+    near({ ...dot, top: dot.top - unit / 4, bottom: dot.bottom + unit / 4 })
+      .length === 1;
+  const leaders = cluster(
+    marks.filter((mark) => isDot(mark, unit)),
+    WIDEST_GAP * unit,
+    0,
+  ).filter(
+    (dots) =>
+      dots.length >= FEWEST_DOTS &&
+      isEven(dots) &&
+      shareOf(dots, isAlone) > 0.8,
+  );
+  const dots = new Set(leaders.flat());
+  const touched = new Set(leaders.flatMap((row) => ledger.within(around(row))));
+  for (const entry of touched) {
+    const count = entry.marks.length;
+    entry.marks = entry.marks.filter((mark) => !dots.has(mark));
+    if (entry.marks.length === count && count > 0) touched.delete(entry);
+    else if (entry.marks.every((mark) => sizeOf(mark) < unit / 4))
+      ledger.strike(entry);
+    else entry.word.text = entry.word.text.replace(/^[.…·]+|[.…·]+$/g, "");
+    if (!entry.word.text) ledger.strike(entry);
+  }
+  for (const dot of dots) ledger.loose.delete(dot);
+  const ends = new Set(
+    leaders.flatMap((row) =>
+      ledger.within({
+        ...around(row),
+        left: around(row).left - unit,
+        right: around(row).right + unit,
+      }),
+    ),
+  );
+  return ledger
+    .lines()
+    .filter((line) => line.some((entry) => ends.has(entry)))
+    .flat();
+};

@@ -1,0 +1,101 @@
+import { around, cluster } from "@/ink/boxes";
+import type { Ledger } from "@/ink/ledger";
+import { type Box, heightOf, type Mark, middleOf, widthOf } from "@/ink/marks";
+import {
+  inkShare,
+  partOf,
+  isDash,
+  isPlus,
+  isRing,
+  isSquarish,
+  sizeOf,
+  solidityOf,
+} from "@/ink/shapes";
+
+/** In units. */
+const BULLET = { least: 0.2, most: 0.7, reach: 3 };
+const CLEARANCE = 0.45;
+const TOUCHING = 0.22;
+const EN_DASH = 0.4;
+const EM_DASH = 0.75;
+/** Of a line's height: where the middle of a sign lies. A speck seldom does. */
+const MID_LINE = { top: 0.3, bottom: 0.75 };
+/** The slope that a line may still have on the sheet. */
+const DRIFT = 0.015;
+/** A page with more stray blots than this could have one that looks like a sign. */
+const SPECKLED = 12;
+const CONFIDENCE = 0.9;
+
+const isMidLine = (sign: Box, word: Box) => {
+  const depth = (middleOf(sign) - word.top) / heightOf(word);
+  const drift =
+    (DRIFT * Math.max(0, word.left - sign.right, sign.left - word.right)) /
+    heightOf(word);
+  return depth > MID_LINE.top - drift && depth < MID_LINE.bottom + drift;
+};
+
+const dashFor = (width: number) =>
+  width > EM_DASH ? "—" : width > EN_DASH ? "–" : "-";
+
+const bulletOf = (mark: Mark, ledger: Ledger) => {
+  const { unit, mask } = ledger;
+  const size = sizeOf(mark) / unit;
+  const next = ledger.beside(mark, BULLET.reach * unit);
+  if (
+    size < BULLET.least ||
+    size > BULLET.most ||
+    !isSquarish(mark) ||
+    !next ||
+    next.right < mark.right
+  )
+    return;
+  if (size < 0.45 && isRing(mark, mask)) return "◦";
+  if (
+    solidityOf(mark) > 0.7 &&
+    inkShare(mask, partOf(mark, [0.25, 0.75])) === 1
+  )
+    return "•";
+};
+
+/** The dash, plus signs or bullet that the marks are, if they are nothing else. */
+export const signOf = (marks: Mark[], ledger: Ledger) => {
+  if (marks.every((mark) => isPlus(mark, ledger)))
+    return "+".repeat(marks.length);
+  if (marks.length > 1) return;
+  const [mark] = marks;
+  return isDash(mark, ledger.unit)
+    ? dashFor(widthOf(mark) / ledger.unit)
+    : bulletOf(mark, ledger);
+};
+
+/** Signs come in rows and columns of their like, and specks do not. */
+const areTwins = (a: Box, b: Box, unit: number) =>
+  a !== b &&
+  Math.abs(widthOf(a) - widthOf(b)) <= 1 &&
+  Math.min(Math.abs(a.left - b.left), Math.abs(a.top - b.top)) < unit / 3;
+
+/** Reads the signs that are too slight for a detector of text, by their shapes. */
+export const readLoneSigns = (ledger: Ledger) => {
+  const { unit, loose } = ledger;
+  const groups = cluster([...loose], CLEARANCE * unit, unit / 4);
+  const signs = groups.flatMap((marks) => {
+    const box = around(marks);
+    const text = signOf(marks, ledger);
+    const word = text && ledger.beside(box);
+    return word && isMidLine(box, word) ? [{ text, marks, box, word }] : [];
+  });
+  const isSpeckled = groups.length - signs.length > SPECKLED;
+  for (const { text, marks, box, word } of signs) {
+    const ink = around(word.marks);
+    const gap = Math.max(ink.left - box.right, box.left - ink.right) / unit;
+    const isBorneOut =
+      signs.some((other) => areTwins(box, other.box, unit)) ||
+      text[0] === "+" ||
+      (gap < 1 && widthOf(box) > 2.5 * heightOf(box));
+    if (isSpeckled && !isBorneOut) continue;
+    for (const mark of marks) loose.delete(mark);
+    // The sign of a number is a part of it, and is proofread with it.
+    if (gap < TOUCHING && /^[-–+]$/.test(text)) word.marks.push(...marks);
+    else ledger.add(text, box, CONFIDENCE);
+  }
+};
