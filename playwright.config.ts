@@ -15,6 +15,8 @@ export default defineConfig({
   use: {
     baseURL,
     locale: "en-US",
+    // It would store the whole app in each journey. Those that need it allow it.
+    serviceWorkers: "block",
     hasTouch: true,
     viewport: { width: 390, height: 844 },
     permissions: ["clipboard-read", "clipboard-write"],

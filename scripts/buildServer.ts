@@ -7,7 +7,7 @@ import {
 } from "node:fs";
 import { dirname } from "node:path";
 import { build, type BuildOptions } from "esbuild";
-import { dependencies } from "../package.json";
+import manifest from "../package.json" with { type: "json" };
 import { inProject } from "./paths";
 
 /** Bundled CommonJS packages call `require`, which a module does not have. */
@@ -32,7 +32,7 @@ export const serverBuild = ({
   platform: "node",
   target: "node20",
   format: "esm",
-  external: Object.keys(dependencies),
+  external: Object.keys(manifest.dependencies),
   banner: { js: defineRequire },
   loader: { ".png": "binary", ".html": "text" },
 });

@@ -9,6 +9,7 @@ import {
 } from "node:fs";
 import { dirname, join } from "node:path";
 import { gzipSync } from "node:zlib";
+import { makeInstallable } from "./makeInstallable";
 import { inProject } from "./paths";
 import { run } from "./run";
 
@@ -59,6 +60,7 @@ export const buildWebApp = () => {
   if (existsSync(stampFile) && readFileSync(stampFile, "utf8") === sources)
     return;
   run("npm", "run", "build", "--workspace=app");
+  makeInstallable();
   writeGzipCopies();
   writeFileSync(stampFile, sources);
 };

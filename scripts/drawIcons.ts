@@ -21,21 +21,29 @@ const mark = (scale: number) => `<mask id="mark">
   <rect width="1024" height="1024" fill="#fff" mask="url(#mark)"/>
 </g>`;
 
-const tile = (radius: number) =>
-  `${GROUND}<rect width="1024" height="1024" rx="${radius}" fill="url(#violet)"/>${mark(0.92)}`;
+const tile = (radius: number, scale = 0.92) =>
+  `${GROUND}<rect width="1024" height="1024" rx="${radius}" fill="url(#violet)"/>${mark(scale)}`;
+
+const inApp = (name: string) => `app/src/assets/icons/${name}.png`;
+const onWeb = (name: string) => `app/public/icons/${name}.png`;
 
 const icons = [
-  { name: "icon", side: 1024, drawing: tile(0) },
+  { path: inApp("icon"), side: 1024, drawing: tile(0) },
   // Android crops an adaptive icon to its middle 61 %.
-  { name: "adaptive", side: 1024, drawing: mark(0.62) },
-  { name: "splash", side: 512, drawing: tile(230) },
-  { name: "favicon", side: 96, drawing: tile(230) },
+  { path: inApp("adaptive"), side: 1024, drawing: mark(0.62) },
+  { path: inApp("splash"), side: 512, drawing: tile(230) },
+  { path: inApp("favicon"), side: 96, drawing: tile(230) },
+  { path: onWeb("apple"), side: 180, drawing: tile(0) },
+  { path: onWeb("192"), side: 192, drawing: tile(230) },
+  { path: onWeb("512"), side: 512, drawing: tile(230) },
+  // A launcher may crop this one to a circle of 80 %.
+  { path: onWeb("maskable"), side: 512, drawing: tile(0, 0.72) },
 ];
 
-for (const { name, side, drawing } of icons) {
+for (const { path, side, drawing } of icons) {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="1024" height="1024">${drawing}</svg>`;
   await sharp(Buffer.from(svg))
     .resize(side)
     .png({ compressionLevel: 9 })
-    .toFile(inProject("app/src/assets/icons", `${name}.png`));
+    .toFile(inProject(path));
 }

@@ -10,6 +10,12 @@ const browsers = [
   "/Applications/Google Chrome.app/Contents/MacOS/Google Chrome",
 ];
 
+const firefox = [
+  "firefox-esr",
+  "firefox",
+  "/Applications/Firefox.app/Contents/MacOS/firefox",
+];
+
 const nginx = ["nginx", "/usr/sbin/nginx"];
 
 /** Where Debian keeps a font, and where a Mac's user does. */
@@ -21,6 +27,7 @@ const font = (path: string) => [
 /** What the tests run, by its Debian package. Any one of the names will do. */
 const programsByPackage = {
   chromium: browsers,
+  "firefox-esr": firefox,
   "fonts-dejavu-core": font("truetype/dejavu/DejaVuSans.ttf"),
   "fonts-dejavu-extra": font("truetype/dejavu/DejaVuSansCondensed.ttf"),
   "fonts-liberation": font("truetype/liberation/LiberationSans-Regular.ttf"),
@@ -29,6 +36,7 @@ const programsByPackage = {
   icnsutils: ["icns2png"],
   imagemagick: ["mogrify"],
   "libheif-examples": ["heif-enc"],
+  "libnss3-tools": ["certutil"],
   nginx,
   "p7zip-full": ["7z"],
   "poppler-utils": ["pdftotext"],
@@ -47,6 +55,8 @@ const findProgram = (...names: string[]) => {
 };
 
 export const findBrowser = () => findProgram(...browsers);
+
+export const findFirefox = () => findProgram(...firefox);
 
 export const findNginx = () => findProgram(...nginx);
 

@@ -7,6 +7,9 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <meta name="theme-color" content="#f8fafc" />
+    <meta name="apple-mobile-web-app-title" content="Right Click" />
+    <link rel="apple-touch-icon" href="/icons/apple.png" />
+    <link rel="manifest" href="/manifest.webmanifest" />
     <title>%WEB_TITLE%</title>
     <style>
       html,
@@ -20,6 +23,8 @@
         -webkit-font-smoothing: antialiased;
       }
       body {
+        /* A long-press opens our menu, and not the one that iOS has for pictures. */
+        -webkit-touch-callout: none;
         overflow: hidden;
         overscroll-behavior: none;
       }

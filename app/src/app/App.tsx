@@ -9,6 +9,7 @@ import { prepare, startupTasks } from "@/app/startup";
 import { attempt } from "@/common/toast/toast";
 import { useAppTheme } from "@/context/useAppTheme";
 import { JobTray } from "@/jobs/components/JobTray";
+import { StayAwake } from "@/jobs/components/StayAwake";
 import { WorkbenchHost } from "@/workbench/host/platform";
 
 void preventAutoHideAsync();
@@ -27,6 +28,7 @@ const Shell = () => {
       <WorkbenchHost />
       <ScreenStack screens={screensByName} first="Browser" />
       <JobTray />
+      <StayAwake />
     </>
   );
 };

@@ -6,6 +6,7 @@ import { resumeInterrupted } from "@/files/moves/transaction";
 import { openSources } from "@/files/sources";
 import { platformFiles } from "@/files/volumes/platformFiles";
 import { applyLanguage } from "@/i18n/i18n";
+import { startWebApp } from "@/install/webApp";
 import { listenForPairing } from "@/remote/pairing";
 import { settings } from "@/storage/settings";
 import { loadStoredValues } from "@/storage/storedValue";
@@ -28,6 +29,7 @@ export const prepare = async () => {
 /** Started together once the first screen is up. A failure is shown as a toast. */
 export const startupTasks: readonly (() => unknown)[] = [
   listenForPairing,
+  startWebApp,
   () => onFileChanges(followFavourites),
   () => onFileChanges(followLinkedApps),
   resumeOcrJobs,

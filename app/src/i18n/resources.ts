@@ -8,6 +8,7 @@ import { fileActions } from "@/i18n/strings/fileActions";
 import { files } from "@/i18n/strings/files";
 import { folderIcon } from "@/i18n/strings/folderIcon";
 import { images } from "@/i18n/strings/images";
+import { install } from "@/i18n/strings/install";
 import { jobs } from "@/i18n/strings/jobs";
 import { keptText } from "@/i18n/strings/keptText";
 import { menu } from "@/i18n/strings/menu";
@@ -42,6 +43,7 @@ export const features = {
   files,
   folderIcon,
   images,
+  install,
   jobs,
   keptText,
   menu,

@@ -3,7 +3,8 @@ import { Button } from "@/common/components/Button";
 import { EmptyState } from "@/common/components/EmptyState";
 import { ErrorState } from "@/common/components/ErrorState";
 import { navigate } from "@/navigation/navigate";
-import { isConnectionError, isSettingError } from "@/remote/errors";
+import { adviceFor, isConnectionError, isSettingError } from "@/remote/errors";
+import { PairButtons } from "@/remote/PairButtons";
 
 /** Leads to the server's settings, if they are what an error is about. */
 export const ServerRemedy = ({ error }: { error: unknown }) => {
@@ -31,8 +32,9 @@ export const ServerProblem = ({ error, onRetry }: ServerProblemProps) => {
     <EmptyState
       icon={isOffline ? "wifi-off" : "server-network-off"}
       title={error.message}
-      message={t(isOffline ? "remote.advice.offline" : "remote.advice.setting")}
+      message={adviceFor(error)}
     >
+      {!isOffline && <PairButtons onPaired={onRetry} />}
       <ServerRemedy error={error} />
       <Button mode="contained" onPress={onRetry}>
         {t("common.retry")}

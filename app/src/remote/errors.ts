@@ -5,6 +5,7 @@ import {
 import type { AxiosResponse } from "axios";
 import { t } from "i18next";
 import attempt from "lodash/attempt";
+import { Platform } from "react-native";
 
 /** What the user can mend in the server's settings. */
 const SETTING_CODES = [
@@ -15,20 +16,13 @@ const SETTING_CODES = [
   "forbidden_origin",
 ] as const;
 
-/** The app words these itself. For the rest, the server's message says more. */
-const WORDED_CODES = [
-  "offline",
-  "timeout",
-  "noAddress",
-  "unreachable",
-  "notOurServer",
-  "unauthorized",
-  "busy",
-  "internal_error",
-] as const;
-
-type WordedCode = (typeof WORDED_CODES)[number];
-export type RemoteErrorCode = WordedCode | ErrorCode;
+export type RemoteErrorCode =
+  | ErrorCode
+  | "offline"
+  | "timeout"
+  | "noAddress"
+  | "unreachable"
+  | "notOurServer";
 
 export class RemoteError extends Error {
   override name = "RemoteError";
@@ -39,12 +33,7 @@ export class RemoteError extends Error {
     readonly code: RemoteErrorCode,
     serverMessage = "",
   ) {
-    const worded = WORDED_CODES.find((known) => known === code);
-    super(
-      worded
-        ? t(`remote.errors.${worded}`)
-        : t("remote.refused", { reason: serverMessage }),
-    );
+    super(t(`remote.errors.${code}`, { reason: serverMessage }));
   }
 }
 
@@ -62,8 +51,18 @@ export const isSettingError = (error: unknown) =>
 export const isConnectionError = (error: unknown): error is RemoteError =>
   isRemoteError(error, "offline", ...SETTING_CODES);
 
+/** What to do about a connection that failed, or before there is one. */
+export const adviceFor = (error?: unknown) => {
+  if (isRemoteError(error, "offline")) return t("remote.advice.offline");
+  const mayBeDenied =
+    Platform.OS === "ios" && isRemoteError(error, "unreachable");
+  return mayBeDenied
+    ? `${t("remote.advice.setting")}\n${t("remote.advice.localNetwork")}`
+    : t("remote.advice.setting");
+};
+
 /** For a reply that is not our server's own, such as a proxy's. */
-const codeOfStatus = (status: number): WordedCode => {
+const codeOfStatus = (status: number): RemoteErrorCode => {
   if (status === 429 || status === 503) return "busy";
   if (status === 502) return "unreachable";
   if (status === 504) return "timeout";

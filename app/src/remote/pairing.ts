@@ -1,12 +1,21 @@
 import { t } from "i18next";
 import { confirm } from "@/common/dialogs/confirm";
 import { attempt, showToast } from "@/common/toast/toast";
+import { offerInstall } from "@/install/InstallDialog";
+import { useWebApp } from "@/install/webApp";
 import { device } from "@/remote/device";
 import { probe } from "@/remote/remoteTools";
-import { saveServer, serverSchema } from "@/remote/server";
+import { loadServer, saveServer, serverSchema } from "@/remote/server";
 
 const APP_LINK = /^rightclick:\/\/pair\/?\?(.*)$/;
 const WEB_LINK = /^(https?:[^#?]*)#pair\?(.*)$/;
+const TRUST_PAGE = /^http:\/\/([^/]+)\/trust\/?$/;
+
+/** The code of `--phone` opens its trust page. The API is on HTTPS, where a web app came from. */
+const serverBehind = (page: string) => {
+  const host = TRUST_PAGE.exec(page)?.[1];
+  return host ? device.defaultAddress || `https://${host}` : page;
+};
 
 const fieldsOf = (link: string) => {
   const web = WEB_LINK.exec(link);
@@ -14,27 +23,45 @@ const fieldsOf = (link: string) => {
   if (query === undefined) return null;
   const params = new URLSearchParams(query);
   return {
-    address: web?.[1] ?? params.get("address"),
+    address: web ? serverBehind(web[1]) : params.get("address"),
     token: params.get("token"),
   };
 };
 
-/** Anyone can send a link, so nothing is saved or called until the user agrees. */
+export const isPairingLink = (text: string) => fieldsOf(text) !== null;
+
+/**
+ * Anyone can send a link, so nothing is called until the user agrees, and
+ * nothing is saved until the server takes the token. False if they decline.
+ */
 export const pairFromLink = async (link: string) => {
-  const fields = fieldsOf(link);
-  if (!fields) return;
-  device.forgetLink();
-  const server = serverSchema.safeParse(fields).data;
+  const server = serverSchema.safeParse(fieldsOf(link)).data;
   if (!server?.address) throw new Error(t("remote.pairing.badLink"));
   const isAgreed = await confirm({
     title: t("remote.pairing.title"),
     message: t("remote.pairing.message", { address: server.address }),
     confirmLabel: t("remote.pairing.confirm"),
   });
-  if (!isAgreed) return;
+  if (!isAgreed) return false;
+  const { engine } = await probe(server);
   await saveServer(server);
-  showToast(t(`remote.connected.${(await probe(server)).engine}`));
+  showToast(t(`remote.connected.${engine}`));
+  return true;
+};
+
+export const offerPairedInstall = async () => {
+  const { address, token } = await loadServer();
+  await offerInstall(`${address}/#pair?${new URLSearchParams({ token })}`);
+};
+
+const followLink = async (link: string) => {
+  if (!isPairingLink(link)) return;
+  device.forgetLink();
+  const isPaired = await pairFromLink(link);
+  // Over plain HTTP, this is the computer that runs the server.
+  if (isPaired && link.startsWith("https:") && useWebApp.getState().canInstall)
+    await offerPairedInstall();
 };
 
 export const listenForPairing = () =>
-  device.onLink((link) => attempt(() => pairFromLink(link)));
+  device.onLink((link) => attempt(() => followLink(link)));

@@ -1,8 +1,10 @@
 import axios, { type AxiosRequestConfig, isAxiosError } from "axios";
+import { Platform } from "react-native";
 import { v4 as uuid } from "uuid";
 import { queryClient } from "@/common/queryClient";
 import { device } from "@/remote/device";
 import { isRemoteError, RemoteError, refusalOf } from "@/remote/errors";
+import { againInFront } from "@/remote/inFront";
 import type { Server } from "@/remote/types";
 
 const TIMEOUT_MS = 60_000;
@@ -17,8 +19,7 @@ const explain = async (error: unknown, isOverdue: boolean) => {
   return new RemoteError(hasTimedOut ? "timeout" : "unreachable");
 };
 
-/** One call to a server, which gives the reply's body. */
-export const request = async (
+const callOnce = async (
   { address, token }: Server,
   { timeout = TIMEOUT_MS, ...config }: AxiosRequestConfig,
 ) => {
@@ -43,6 +44,16 @@ export const request = async (
   } catch (error) {
     throw await explain(error, Date.now() >= deadline);
   }
+};
+
+/** iOS asks at the first call to the local network, which may be any server's first. */
+const called = new Set<string>();
+
+/** A call to a server, which gives the reply's body. */
+export const request = (server: Server, config: AxiosRequestConfig) => {
+  const mayBeAsked = Platform.OS === "ios" && !called.has(server.address);
+  called.add(server.address);
+  return againInFront(() => callOnce(server, config), mayBeAsked);
 };
 
 const waitOf = (error: unknown) =>

@@ -32,6 +32,19 @@ test.each([APP_LINK, "http://new.test:3000/#pair?token=abc"])(
   },
 );
 
+test("the code that opens the trust page pairs with the same server over HTTPS", async () => {
+  jest.mocked(confirm).mockResolvedValue(true);
+  await pairFromLink("http://192.0.2.7:3000/trust#pair?token=abc");
+  expect((await loadServer()).address).toBe("https://192.0.2.7:3000");
+});
+
+test("a link with a wrong token leaves the working one", async () => {
+  jest.mocked(confirm).mockResolvedValue(true);
+  jest.mocked(probe).mockRejectedValueOnce(new Error("Wrong token"));
+  await expect(pairFromLink(APP_LINK)).rejects.toThrow("Wrong token");
+  expect(await loadServer()).toEqual(OLD);
+});
+
 test("a link that the user declines changes and calls nothing", async () => {
   jest.mocked(confirm).mockResolvedValue(false);
   await pairFromLink(APP_LINK);

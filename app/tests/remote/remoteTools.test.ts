@@ -1,6 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import NetInfo from "@react-native-community/netinfo";
 import axios, { AxiosError } from "axios";
+import { AppState } from "react-native";
+import { applyLanguage } from "@/i18n/i18n";
+import { adviceFor } from "@/remote/errors";
 import { queryClient } from "@/common/queryClient";
 import { remoteTools } from "@/remote/remoteTools";
 import { saveServer, serverSchema } from "@/remote/server";
@@ -116,6 +119,69 @@ test("on Android, a network error at the time limit is a timeout", async () => {
   });
   await expect(remoteTools.ocr(FILE)).rejects.toMatchObject({
     code: "timeout",
+  });
+});
+
+test("a refusal is in the server's words in English, and in Spanish in Spanish", async () => {
+  const damaged = refuse("damaged_file", 422);
+  serve(reply(HEALTH), damaged, damaged);
+  await expect(remoteTools.ocr(FILE)).rejects.toThrow(/^The cause$/);
+  await applyLanguage("es");
+  const refusal = await remoteTools.ocr(FILE).catch(({ message }) => message);
+  await applyLanguage("en");
+  expect(refusal).toBe("El archivo está dañado o incompleto.");
+});
+
+describe("an app that is not in front", () => {
+  const listeners = new Set();
+  const become = (state) => {
+    AppState.currentState = state;
+    listeners.forEach((listener) => listener(state));
+  };
+
+  beforeEach(() => {
+    jest.useFakeTimers();
+    jest.mocked(AppState.addEventListener).mockImplementation((_, listener) => {
+      listeners.add(listener);
+      return { remove: () => listeners.delete(listener) };
+    });
+  });
+
+  test("sends a call that the lock screen cut again, once it is back", async () => {
+    const cut = (config) => {
+      become("background");
+      return fail("ERR_NETWORK")(config);
+    };
+    serve(reply(HEALTH), cut, text);
+    const result = remoteTools.ocr(FILE);
+    await jest.advanceTimersByTimeAsync(600_000);
+    expect(calls).toHaveLength(2);
+    become("active");
+    await jest.advanceTimersByTimeAsync(2000);
+    expect(await result).toMatchObject({ text: "Hello" });
+  });
+
+  test("outwaits iOS's question about the local network", async () => {
+    await saveServer({ address: "http://asks.test", token: "" });
+    const refuseThenAsk = (config) => {
+      setTimeout(become, 300, "inactive");
+      return fail("ERR_NETWORK")(config);
+    };
+    serve(refuseThenAsk, reply(HEALTH));
+    const result = remoteTools.check();
+    await jest.advanceTimersByTimeAsync(20_000);
+    expect(calls).toHaveLength(1);
+    become("active");
+    await jest.advanceTimersByTimeAsync(2000);
+    expect(await result).toEqual(HEALTH);
+  });
+
+  test("names iOS's setting if the server still does not answer", async () => {
+    await saveServer({ address: "http://denied.test", token: "" });
+    serve(fail("ERR_NETWORK"), fail("ERR_NETWORK"));
+    const advice = remoteTools.check().catch(adviceFor);
+    await jest.advanceTimersByTimeAsync(5000);
+    expect(await advice).toContain("Local Network");
   });
 });
 

@@ -1,5 +1,6 @@
 import { FileError, type FileErrorCode, isFileError } from "@/files/errors";
 import type { Bytes } from "@/files/types";
+import { openForWriting } from "@/files/volumes/openForWriting";
 import type { Item, Location, Volume } from "@/files/volumes/types";
 
 const CODES: Record<string, FileErrorCode | undefined> = {
@@ -119,7 +120,7 @@ export const createHandleVolume = (root: FileSystemDirectoryHandle): Volume => {
   const createFile = async (at: Location) => {
     const parent = await parentOfNew(at);
     const file = await parent.getFileHandle(lastName(at), { create: true });
-    return file.createWritable();
+    return openForWriting(file);
   };
 
   const createFolder = async (at: Location) => {

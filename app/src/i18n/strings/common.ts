@@ -34,7 +34,7 @@ export const common = defineStrings({
     https: {
       title: "This page needs HTTPS",
       message:
-        "Over plain HTTP, a web browser lets the app keep files only on the computer that runs the server. Open it there at localhost, or put the server behind an HTTPS proxy as docs/hosting.md describes, or use the phone app, which needs no HTTPS.",
+        "Over plain HTTP, a web browser lets the app keep files only on the computer that runs the server. Open it there at localhost, or start the server with “npm run phone” and scan its code.",
     },
     unreadableData:
       "Some saved data is damaged or comes from a newer version. It has been left as it is.",
@@ -72,7 +72,7 @@ export const common = defineStrings({
     https: {
       title: "Esta página necesita HTTPS",
       message:
-        "Con HTTP sin cifrar, el navegador solo deja que la app guarde archivos en el ordenador que ejecuta el servidor. Ábrela allí en localhost, pon el servidor tras un proxy HTTPS como explica docs/hosting.md, o usa la app del teléfono, que no necesita HTTPS.",
+        "Con HTTP sin cifrar, el navegador solo deja que la app guarde archivos en el ordenador que ejecuta el servidor. Ábrela allí en localhost, o inicia el servidor con «npm run phone» y escanea su código.",
     },
     unreadableData:
       "Algunos datos guardados están dañados o son de una versión más reciente. Se han dejado como estaban.",

@@ -1,4 +1,13 @@
+import { statusByErrorCode } from "@right-click/common/api/errors";
+import { limits } from "@right-click/common/api/limits";
+import mapValues from "lodash/mapValues";
 import { defineStrings } from "@/i18n/defineStrings";
+
+/** The server words its refusals in English, and knows more of each case. */
+const inServersWords = mapValues(
+  statusByErrorCode,
+  () => "{{reason}}" as const,
+);
 
 export const remote = defineStrings({
   en: {
@@ -24,11 +33,16 @@ export const remote = defineStrings({
       message:
         "Files that you read or cut out will be sent to {{address}}. Continue only if that server is yours.",
       confirm: "Use Server",
+      scan: "Scan Code",
+      paste: "Paste Link",
+      link: "Pairing link",
+      noCode: "No pairing code was found. Take the picture from closer up.",
       badLink:
         "This pairing link is incomplete. Copy it again from the server.",
     },
-    refused: "{{reason}}",
+    weakerEngine: "{{reason}}",
     errors: {
+      ...inServersWords,
       offline: "Needs connection",
       timeout: "The server took longer than 60 seconds.",
       noAddress: "No server is set",
@@ -42,7 +56,9 @@ export const remote = defineStrings({
     advice: {
       offline: "Join a network that reaches your server, then try again.",
       setting:
-        "Check that your server is running, and that its address and token are set.",
+        "On a computer in this network, run “npm run phone” in the app’s folder.\nThen scan its code, or paste its link.",
+      localNetwork:
+        "On iOS, also turn on Right Click in Settings › Privacy & Security › Local Network.",
     },
   },
   es: {
@@ -69,11 +85,40 @@ export const remote = defineStrings({
       message:
         "Los archivos que leas o recortes se enviarán a {{address}}. Continúa solo si ese servidor es tuyo.",
       confirm: "Usar servidor",
+      scan: "Escanear código",
+      paste: "Pegar enlace",
+      link: "Enlace de vinculación",
+      noCode: "No se encontró ningún código. Haz la foto más de cerca.",
       badLink:
         "Este enlace de vinculación está incompleto. Cópialo de nuevo del servidor.",
     },
-    refused: "El servidor respondió: {{reason}}",
+    weakerEngine:
+      "PP-OCRv6, que lee mejor, no pudo arrancar. El servidor dice por qué al iniciarse.",
     errors: {
+      malformed_upload: "El archivo llegó incompleto al servidor.",
+      missing_file: "El archivo no llegó al servidor.",
+      empty_file: "El archivo está vacío.",
+      invalid_field: "El servidor no admite una de las opciones. Actualízalo.",
+      unknown_language:
+        "El servidor no tiene datos de ese idioma. Se añaden con un archivo .traineddata en MODELS_DIR.",
+      page_out_of_range: "El archivo no tiene esa página.",
+      forbidden_origin: "El servidor no acepta llamadas desde esta dirección.",
+      not_found: "El servidor no tiene esta función. Actualízalo.",
+      upload_stalled: "El envío del archivo se detuvo.",
+      file_too_large: `El archivo supera el límite de ${limits.fileBytes / 2 ** 20} MB.`,
+      too_many_pages: `El archivo es demasiado largo. El límite es de ${limits.pages} páginas.`,
+      page_too_large: `Una página supera el límite de ${limits.pixelsPerPage / 1e6} megapíxeles.`,
+      unsupported_type:
+        "El servidor no admite este tipo de archivo, o su forma de protección.",
+      damaged_file: "El archivo está dañado o incompleto.",
+      password_required: "Este PDF necesita una contraseña.",
+      wrong_password: "La contraseña no abre este PDF.",
+      unreadable_script:
+        "La página usa una escritura que el servidor no sabe leer. Se añade con un archivo .traineddata en MODELS_DIR.",
+      too_many_requests:
+        "Se probaron demasiados tokens incorrectos. Espera un minuto.",
+      model_unavailable:
+        "El servidor no tiene el modelo para quitar fondos, o no puede ejecutarlo.",
       offline: "Necesita conexión",
       timeout: "El servidor tardó más de 60 segundos.",
       noAddress: "No hay ningún servidor configurado",
@@ -87,7 +132,9 @@ export const remote = defineStrings({
     advice: {
       offline: "Conéctate a una red que llegue a tu servidor y reinténtalo.",
       setting:
-        "Comprueba que tu servidor está en marcha y que has puesto su dirección y su token.",
+        "En un ordenador de esta red, ejecuta «npm run phone» en la carpeta de la app.\nLuego escanea su código o pega su enlace.",
+      localNetwork:
+        "En iOS, activa también Right Click en Ajustes › Privacidad y seguridad › Red local.",
     },
   },
 });

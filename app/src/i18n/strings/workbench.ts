@@ -17,7 +17,7 @@ export const workbench = defineStrings({
         "An image of {{width}} × {{height}} px is too large for this device.",
       noSuchPage: "There is no page {{page}}: the last is {{pages}}.",
       notDownloaded:
-        "This tool had not finished loading. Connect to the app’s server and try again.",
+        "This tool is not on this device yet. Connect to the app’s server, take any update, and try again.",
       nothingToPrint: "“{{name}}” has nothing to put on a page.",
       notIconSource:
         "The image must be a square of at least 1024 px. This one is {{width}} × {{height}} px.",
@@ -51,7 +51,7 @@ export const workbench = defineStrings({
         "Una imagen de {{width}} × {{height}} px es demasiado grande para este dispositivo.",
       noSuchPage: "No existe la página {{page}}: la última es la {{pages}}.",
       notDownloaded:
-        "Esta herramienta no había terminado de cargarse. Conéctate al servidor de la app y vuelve a intentarlo.",
+        "Esta herramienta aún no está en el dispositivo. Conéctate al servidor de la app, actualízala si lo pide y reinténtalo.",
       nothingToPrint: "«{{name}}» no tiene nada que poner en una página.",
       notIconSource:
         "La imagen debe ser un cuadrado de al menos 1024 px. Esta mide {{width}} × {{height}} px.",

@@ -14,7 +14,7 @@ import { sourceOf } from "@/workbench/fileSource";
 import { runTask } from "@/workbench/runTask";
 
 /** Search results come from many folders, so two may share a name. */
-const listItems = async (paths: string[], signal: AbortSignal) => {
+export const listItems = async (paths: string[], signal: AbortSignal) => {
   const trees: ZipItem[][] = [];
   const taken = new Set<string>();
   for (const path of outermost(paths)) {

@@ -1,47 +1,22 @@
 import type { ReadChunk } from "@right-click/workbench/bridge/protocol";
-import { WorkbenchError } from "@right-click/workbench/errors";
-import pLimit from "p-limit";
-import { useEffect } from "react";
-import { chunkAsset, chunkNames } from "@/workbench/host/chunkAssets";
+import once from "lodash/once";
+import { keepAllTools, readTool } from "@/workbench/host/toolCache";
 
 export { startBrowserWorker as startWorker } from "@/workbench/host/startBrowserWorker";
 
-/** Half of a browser's connections stay free for what is needed right now. */
-const inBackground = pLimit(3);
+/** Long enough for the tool that was asked for to have the connection first. */
+const HEAD_START_MS = 5000;
 
-const downloads = new Map<string, Promise<Blob>>();
+/** Unasked, so a failure is not shown: a missing tool is fetched when it is used. */
+const keepTheRest = once(() =>
+  setTimeout(() => Promise.allSettled([keepAllTools()]), HEAD_START_MS),
+);
 
-const download = async (name: string) => {
-  const response = await fetch(chunkAsset(name).uri);
-  if (!response.ok) throw new Error(`HTTP ${response.status}`);
-  return response.blob();
+/** Whoever uses one tool gets them all, so that they work without the server. */
+export const readChunk: ReadChunk = (name) => {
+  keepTheRest();
+  return readTool(name);
 };
 
-const downloadOnce = (name: string) => {
-  const blob =
-    downloads.get(name) ??
-    download(name).catch(() => {
-      downloads.delete(name);
-      throw new WorkbenchError("notDownloaded");
-    });
-  downloads.set(name, blob);
-  return blob;
-};
-
-export const readChunk: ReadChunk = async (name) =>
-  (await downloadOnce(name)).text();
-
-/**
- * A browser runs workers itself, so this draws nothing. It fetches every tool
- * ahead of need, so that they all work once the connection is gone. One that
- * fails now is fetched again when it is used.
- */
-export const WorkbenchHost = () => {
-  useEffect(() => {
-    const fetching = chunkNames().map((name) =>
-      inBackground(downloadOnce, name),
-    );
-    void Promise.allSettled(fetching);
-  }, []);
-  return null;
-};
+/** A browser runs workers itself. */
+export const WorkbenchHost = () => null;

@@ -1,10 +1,14 @@
 import { useEffect, useState } from "react";
+import { attempt } from "@/common/toast/toast";
+import { importInbox } from "@/features/Browser/services/importInbox";
 import { importTransfer } from "@/features/Browser/services/importTransfer";
 import { useBrowser } from "@/navigation/browserStore";
 import type * as Native from "./useIncomingFiles";
 
 export const useIncomingFiles: typeof Native.useIncomingFiles = (canDrop) => {
   const [isDragging, setDragging] = useState(false);
+
+  useEffect(() => attempt(importInbox), []);
 
   useEffect(() => {
     const listeners = new AbortController();

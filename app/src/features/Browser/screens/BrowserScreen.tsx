@@ -11,6 +11,7 @@ import { PathBar } from "@/features/Browser/components/PathBar";
 import { SelectionBar } from "@/features/Browser/components/SelectionBar";
 import { Sidebar } from "@/features/Browser/components/Sidebar";
 import { UnreadableDataNotice } from "@/features/Browser/components/UnreadableDataNotice";
+import { UpdateNotice } from "@/features/Browser/components/UpdateNotice";
 import { useListing } from "@/features/Browser/hooks/useListing";
 import { useBrowserStyles } from "@/features/Browser/styles/useBrowserStyles";
 import { useSource } from "@/files/sources";
@@ -43,6 +44,7 @@ export const BrowserScreen = () => {
         <BrowserBar folder={folder} shown={shown} isGranted={isGranted} />
         {isGranted && <PathBar folder={folder} refresh={refresh} />}
         <UnreadableDataNotice />
+        <UpdateNotice />
         {source && !isGranted ? (
           <GrantCard source={source} />
         ) : (

@@ -5,7 +5,8 @@ import { Text } from "react-native-paper";
 import { Icon, type IconName } from "@/common/components/Icon";
 import { Touchable, type TouchableProps } from "@/common/components/Touchable";
 import type { ScanPages } from "@/features/Scan/hooks/useScanPages";
-import { type ScanPage, takePhoto } from "@/features/Scan/services/photos";
+import type { ScanPage } from "@/features/Scan/services/photos";
+import { takePhoto } from "@/files/camera";
 import { useScanStyles } from "@/features/Scan/styles/useScanStyles";
 
 const Tool = ({

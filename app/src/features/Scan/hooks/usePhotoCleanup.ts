@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from "react";
-import { discardPhotos } from "@/features/Scan/services/photos";
+import { discardPhotos } from "@/files/camera";
 import { dismissJob, isActive, isOpen, useJobs } from "@/jobs/jobs";
 
 /** Clears the photos from the cache once the screen has closed and no job can need them. */

@@ -2,11 +2,8 @@ import type { PageLayout } from "@right-click/common/page/layout";
 import type { ByteSource } from "@right-click/workbench/bytes";
 import dayjs from "dayjs";
 import { t } from "i18next";
-import {
-  loadPhoto,
-  photoSource,
-  type ScanPage,
-} from "@/features/Scan/services/photos";
+import type { ScanPage } from "@/features/Scan/services/photos";
+import { loadPhoto, photoSource } from "@/files/camera";
 import { saveFile } from "@/files/output";
 import type { Task } from "@/files/types";
 import { remoteTools } from "@/remote/remoteTools";

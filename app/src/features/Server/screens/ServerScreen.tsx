@@ -11,6 +11,8 @@ import { Screen } from "@/common/components/Screen";
 import { Section } from "@/common/components/Section";
 import { useDiscardGuard } from "@/common/dialogs/useDiscardGuard";
 import { attempt, showToast } from "@/common/toast/toast";
+import { adviceFor } from "@/remote/errors";
+import { PairButtons } from "@/remote/PairButtons";
 import { probe } from "@/remote/remoteTools";
 import { loadServer, saveServer, serverSchema } from "@/remote/server";
 
@@ -52,6 +54,10 @@ export const ServerScreen = () => {
     >
       <Section isPadded>
         <Text variant="bodyMedium">{t("remote.purpose")}</Text>
+        <Text variant="bodyMedium">{adviceFor(test.error)}</Text>
+        <PairButtons onPaired={leave} />
+      </Section>
+      <Section isPadded>
         <FormField
           control={control}
           name="address"
@@ -74,7 +80,10 @@ export const ServerScreen = () => {
         <Notice message={t(`remote.connected.${test.data.engine}`)} />
       )}
       {test.data?.advice && (
-        <Notice tone="warning" message={test.data.advice} />
+        <Notice
+          tone="warning"
+          message={t("remote.weakerEngine", { reason: test.data.advice })}
+        />
       )}
       {test.error && <Notice tone="error" message={test.error.message} />}
     </Screen>

@@ -7,12 +7,14 @@ import { ServerSection } from "@/features/Settings/components/ServerSection";
 import { SyncSection } from "@/features/Settings/components/SyncSection";
 import { TerminalSection } from "@/features/Settings/components/TerminalSection";
 import { ToolsSection } from "@/features/Settings/components/ToolsSection";
+import { WebAppSection } from "@/features/Settings/components/WebAppSection";
 
 /** The Settings screen, from top to bottom. */
 export const sections: Record<string, ComponentType> = {
   appearance: AppearanceSection,
   menu: MenuSection,
   server: ServerSection,
+  webApp: WebAppSection,
   tools: ToolsSection,
   terminal: TerminalSection,
   sync: SyncSection,
