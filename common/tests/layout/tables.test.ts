@@ -98,3 +98,65 @@ test("text between two tables parts them", () => {
     tablesIn(`${table}\n\nPrices rose again in the spring.\n\n${table}`),
   ).toHaveLength(2);
 });
+
+test("cells that are centred beside a wrapped one share its row", () => {
+  const runs = [
+    ...typed("Room     Work                 Cost"),
+    ...typed("Replace the step\nAnd The Rail", 65, 40),
+    ...typed("Porch                          410", 20, 46.5),
+    ...typed("Lay felt between\nJoists And Fit\nA New Hatch", 65, 73),
+    ...typed("Attic                        1,280", 20, 86),
+    ...typed("Cellar   Clear the drain        95", 20, 119),
+  ];
+  expect(tablesOf(pageOf(runs)).map(cellTexts)[0].slice(1, 3)).toEqual([
+    ["Porch", "Replace the step And The Rail", "410"],
+    ["Attic", "Lay felt between Joists And Fit A New Hatch", "1,280"],
+  ]);
+});
+
+test("new headings start a new table", () => {
+  const table =
+    "Item     Net     Tax\nCoal    9.40    1.88\nSalt    1.20    0.24";
+  expect(tablesIn(`${table}\n\n${table}`).map(({ length }) => length)).toEqual([
+    3, 3,
+  ]);
+});
+
+test("a form's first field is no header", () => {
+  const [table] = tablesOf(
+    pageOf(typed("To:      Ida Marsh\nFrom:    Jon Brook")),
+  );
+  expect([cellTexts(table)[0], table.headerRows]).toEqual([
+    ["To:", "Ida Marsh"],
+    0,
+  ]);
+});
+
+test.each([
+  [
+    "addresses",
+    ["Ida Marsh", "4 Mill Lane", "Leeds LS1 4AB"],
+    ["Jon Brook", "Hafenweg 2", "20457 Hamburg"],
+  ],
+  [
+    "an index",
+    ["anvil, 3", "barrel, 10, 14", "chisel, 17", "dowel, 4"],
+    ["easel, 11", "funnel, 18", "gimlet, 5-7", "hinge, 12"],
+  ],
+])("%s side by side: one column is read, then the other", (_, left, right) => {
+  const page = pageOf([
+    ...typed(left.join("\n")),
+    ...typed(right.join("\n"), 200),
+  ]);
+  expect(toText([page]).replace(/\s+/g, " ")).toBe(
+    [...left, ...right].join(" "),
+  );
+});
+
+test("the two axes of a chart are no table", () => {
+  expect(
+    tablesIn(
+      "40%          800\n30%          600\n20%          400\n10%          200",
+    ),
+  ).toEqual([]);
+});

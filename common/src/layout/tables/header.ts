@@ -9,12 +9,18 @@ import { isAmount, isField, isValue } from "./values";
 
 const DEEPEST_HEADER = 10;
 
-/** A label with its amounts. A label of two lines stands half a line above them. */
-export const isRecord = (line: TableLine, index: number, lines: TableLine[]) =>
-  valuesOf(line).some(({ piece }) => isAmount(piece)) &&
-  lines
+/** A label with an amount, or a row of amounts. A label of two lines stands half a line above them. */
+export const isRecord = (
+  line: TableLine,
+  index: number,
+  lines: TableLine[],
+): boolean => {
+  const amounts = valuesOf(line).filter(({ piece }) => isAmount(piece));
+  const isLabelled = lines
     .slice(Math.max(0, index - 1), index + 1)
     .some((each) => labelOf(each) && line.y - each.y < HALF_LINE * line.size);
+  return amounts.length >= (isLabelled ? 1 : 3);
+};
 
 const hasHeadings = ({ entries }: TableLine) => lastOf(entries).lastColumn > 0;
 
@@ -41,15 +47,15 @@ export const countHeaderLines = (
       wide.some((rule) => previous.y < rule.top && rule.top < line.y)
     );
   });
+  // Headings may be amounts too, such as "$10,000–" over "14,999".
+  const records = top.slice(0, ruled).map(isRecord);
+  const isOverTotal = ruled === lines.length - 1 && records.includes(true, 1);
   if (
     ruled > 0 &&
-    top.slice(0, ruled).filter(isRecord).length < 2 &&
-    ruled < lines.length
-  ) {
-    const isTotal =
-      ruled === lines.length - 1 && top.slice(1, ruled).some(isRecord);
-    if (!isTotal) return ruled;
-  }
+    !isOverTotal &&
+    records.filter(Boolean).length < (records[0] ? 2 : 3)
+  )
+    return ruled;
   const first = top.findIndex(isRecord);
   const above = top.slice(0, Math.max(0, first));
   // With many labels, these are rows of a table that has few figures.

@@ -5,17 +5,18 @@ import {
   type Box,
   type LevelInk,
 } from "../level/levelInk";
-import { findLineNumbers } from "../lineNumbers";
+
 import { indexBy, median } from "../lists";
 import { toPhrases } from "../phrases/phrases";
 import { byY, lengthOf, overlapOf, toPiece, type Span } from "../piece";
-import { findProse } from "../prose";
+
 import { findFrames, splitFrame, type Frame } from "./frames";
 import { boxOf, piecesIn, type InkTable } from "./grid";
 import { edgesOf, findLadders, tablesOnLadder } from "./ladders";
-import { findBarCharts, isRuledTable } from "./lookalikes";
+import { findBarCharts, holdsArticles, isRuledTable } from "./lookalikes";
 import { cutAtRules, middleOf } from "./ruling";
 import {
+  cutsThroughText,
   findOuterHeadings,
   findOuterLabels,
   goesOnBelow,
@@ -39,11 +40,17 @@ const tablesInFrame = (
     );
   };
   const all = piecesWithin(whole);
-  // The pages of a transcript are framed, with their line numbers ruled off.
-  if (findLineNumbers(all, findProse(all)).length) return [];
+
   return splitFrame(whole, all, size).flatMap(({ frame, pieces }) => {
     const grid = toRuledGrid(pieces, frame, frame);
-    if (!isRuledTable(grid) || goesOnBelow(grid, frame, runsBetween)) return [];
+    if (
+      !isRuledTable(grid) ||
+      holdsArticles(grid, frame, pieces) ||
+      [goesOnBelow, cutsThroughText].some((test) =>
+        test(grid, frame, runsBetween),
+      )
+    )
+      return [];
     const outer = [
       ...findOuterLabels(grid, frame, runsBetween),
       ...(pieces[0] === all[0]

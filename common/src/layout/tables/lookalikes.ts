@@ -1,10 +1,21 @@
 import { BULLET } from "../../page/listMarkers";
 import { boxAround, depthOf, type Box } from "../level/levelInk";
-import { groupBy, highest, pairsOf, shareOf, sum } from "../lists";
+import {
+  groupBy,
+  highest,
+  lastOf,
+  pairsOf,
+  shareOf,
+  splitBefore,
+  sum,
+} from "../lists";
 import { lengthOf, overlapOf, type Extent, type Piece } from "../piece";
+import { findLineNumbers } from "../lineNumbers";
+import { findProse } from "../prose";
 import type { Row } from "../rows";
 import { wordCount } from "../wording";
-import { LONGEST_HEADING } from "./frames";
+import { LONGEST_HEADING, type Frame } from "./frames";
+import { isDrawnAt, middleOf, stripOf, toBorders } from "./ruling";
 import { piecesIn, rowsOf, type Grid, type GridCell } from "./grid";
 import { toEntry } from "./tableLines";
 import { isField, isValue } from "./values";
@@ -13,19 +24,48 @@ import { isField, isValue } from "./values";
 export const LONGEST_TEXT = 14;
 const FEWEST_TICKS = 4;
 const FEWEST_BARS = 3;
+const MANY_CELLS = 40;
 
 const INDEX_ENTRY = /\p{L}.*[\s,]\d{1,4}(?:\s?[,–-]\s?\d{1,4})*$/u;
 const ADDRESS_LINE =
   /\b\d{4,5},? \p{Lu}\p{L}|\p{L},? \d{5}(?:-\d{4})?$|\b[A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2}\b|\b[A-Z]\d[A-Z] \d[A-Z]\d\b|^\d+\w?,? \p{Lu}.* (?:St|Street|Rd|Road|Ave|Avenue|Lane|Way|Drive)\b/u;
-const MARKER = /^(?:[^\p{L}\p{N}]{1,3}|\d+(?:\.\d+)*\.?)$/u;
+const MARKER = /^(?:[^\p{L}\p{N}]{1,3}|\[?\d+(?:\.\d+)*[^\p{L}\p{N}]?)$/u;
 
 const columnsOf = ({ cells }: Grid) => [
   ...groupBy(cells, (cell) => cell.column).values(),
 ];
 
-const holdsArticles = ({ cells }: Grid) =>
-  sum(cells, ({ lines }) => (lines.length > LONGEST_TEXT ? lines.length : 0)) >
-  sum(cells, ({ lines }) => lines.length) / 2;
+/** Whether a frame's rules part articles, as in a newspaper, or the numbered pages of a transcript. */
+export const holdsArticles = (
+  grid: Grid,
+  frame: Frame,
+  pieces: Piece[],
+): boolean => {
+  const [{ size }] = pieces;
+  const rows = rowsOf(grid);
+  const isLabelled = (row: GridCell[]) =>
+    row.length > 1 && sum(row[0].lines, wordCount) <= LONGEST_HEADING;
+  const prose = findProse(pieces);
+  const borders = toBorders(frame.across, size);
+  const passages = groupBy(
+    pieces.filter((piece) => prose.has(piece)),
+    (piece) => prose.get(piece),
+  );
+  const isRuledOff = (line: Piece, above: Piece) =>
+    borders
+      .slice(stripOf(borders, above.y), stripOf(borders, line.y))
+      .some((border) => isDrawnAt(border, middleOf(line)));
+  const articles = [...passages.values()]
+    .flatMap((lines) =>
+      splitBefore(lines, (line, text) => isRuledOff(line, lastOf(text))),
+    )
+    .filter((lines) => lines.length > LONGEST_TEXT);
+  return (
+    (sum(articles.flat(), wordCount) > 0.5 * sum(pieces, wordCount) &&
+      shareOf(rows, isLabelled) < 0.8) ||
+    findLineNumbers(pieces, prose).length > 0
+  );
+};
 
 /** Numbers that fall in equal steps, as up the side of a chart. Years do so in tables too. */
 const isAxis = (column: GridCell[]) => {
@@ -93,14 +133,20 @@ export const findBarCharts = (fills: Box[], size: number): Box[] => {
 };
 
 export const isRuledTable = (grid: Grid): boolean => {
+  const rows = rowsOf(grid);
   const columns = new Set(
     grid.cells.flatMap((cell) => [cell.column, cell.lastColumn]),
   );
+  const fullRows = rows.filter((row) => row.length > 1);
+  // The dividers of a page make many rows and columns, with few cells in any.
+  const isRegular =
+    highest(rows, ({ length }) => length) > 0.5 * columns.size &&
+    fullRows.length > 0.3 * rows.length;
   return (
-    rowsOf(grid).filter((row) => row.length > 1).length > 1 &&
+    fullRows.length > 1 &&
+    isRegular &&
     // The bars of a chart are ruled too, and leave empty columns between them.
     columns.size > 0.6 * (Math.max(...columns) + 1) &&
-    !holdsArticles(grid) &&
     !isChart(grid)
   );
 };
@@ -138,7 +184,9 @@ export const isOpenTable = (grid: Grid, pictures: Box[]): boolean => {
   // Labels on a picture line up by chance, so it takes more of them.
   if (
     shareOf(pieces, isOnPicture) > 0.5 &&
-    (rows.length < 4 || densityOf(grid.cells, all.length) < 0.75)
+    (rows.length < 4 ||
+      densityOf(grid.cells, all.length) <
+        (grid.cells.length > MANY_CELLS ? 0.5 : 0.75))
   )
     return false;
   // Two pairs of words are a page's head or foot, unless they are labels with their values.

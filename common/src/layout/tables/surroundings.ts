@@ -110,3 +110,19 @@ export const goesOnBelow = (
     below.some(isAmount)
   );
 };
+
+/** Whether a side of a box runs through lines of text, where rules merely happen to end. */
+export const cutsThroughText = (
+  grid: Grid,
+  box: Box,
+  runsBetween: RunsBetween,
+): boolean => {
+  const isCut = ({ left, right, size }: Piece) =>
+    [box.left, box.right].some(
+      (side) => left < side - size / 2 && right > side + size / 2,
+    );
+  return (
+    runsBetween(box.top, box.bottom).filter(isCut).length >
+    Math.max(2, rowsOf(grid).length / 2)
+  );
+};

@@ -118,6 +118,12 @@ const mayBeOneRow = (lines: TableLine[]) => {
   const tops = new Map<number, Piece>();
   return lines.every((line) => {
     const stacks = stacksOf(line, tops);
+    if (
+      labelOf(line) &&
+      tops.has(0) &&
+      startsAfresh(stacks[0][0], stacks[0][1])
+    )
+      return false;
     for (const { column, piece } of line.entries) tops.set(column, piece);
     return (
       !stacks.some((stack) => stack.every(isValue)) &&

@@ -20,6 +20,7 @@ type Range = { start: number; end: number };
 const SAMPLE = 8;
 /** So few rows may be the headings of the table below them. */
 const DEEPEST_HEADER = 3;
+const LONGEST_RIVER = 4;
 const TYPED_RULE = /^[-–—_=─━\s+|]{12,}$/;
 
 const shareColumns = (above: Row[], below: Row[]) => {
@@ -145,17 +146,30 @@ const mayBeHeader = (rows: Row[]) =>
   rows.length <=
   (rows.some(({ pieces }) => pieces.some(isAmount)) ? 1 : 2) * DEEPEST_HEADER;
 
-/** Wide spaces in justified text line up by chance, but not for long. */
-const isRiver = (rows: Row[], prose: Prose) =>
-  rows.filter(hasCells).length <= 3 &&
-  rows.every((row) =>
+/** Wide spaces in justified text line up by chance, but not for long, and its full lines adjoin them. */
+const isRiver = (all: Row[], { start, end }: Range, prose: Prose) => {
+  const rows = all.slice(start, end);
+  const parted = rows.filter(hasCells);
+  if (parted.length > LONGEST_RIVER) return false;
+  const table = extentOf(rows.flatMap((row) => row.pieces));
+  const adjoins = (row: Row, line?: Row) =>
+    line?.pieces.length === 1 &&
+    Math.abs(line.y - row.y) < 1.5 * row.size &&
+    overlapOf(line.pieces[0], table) >
+      lengthOf(extentOf([line.pieces[0], table])) - 2 * row.size;
+  const isInPassage = (row: Row) =>
     row.pieces.some(
       (piece) => (prose.get(piece)?.lineCount ?? 0) > LONGEST_CELL,
-    ),
+    );
+  return (
+    rows.every(isInPassage) ||
+    (shareOf(parted, ({ pieces }) => isValue(lastOf(pieces))) < 0.5 &&
+      (adjoins(rows[0], all[start - 1]) || adjoins(lastOf(rows), all[end])))
   );
+};
 
-const toStretches = (rows: Row[], prose: Prose, ink: LevelInk): Stretch[] => {
-  if (rows.filter(hasCells).length < 2 || isRiver(rows, prose)) return [];
+const toStretches = (rows: Row[], ink: LevelInk): Stretch[] => {
+  if (rows.filter(hasCells).length < 2) return [];
   const columns = findColumns(rows);
   if (columns.length < 2) return [];
   const lists = findSeparateLists(rows, columns);
@@ -201,7 +215,8 @@ export const splitOffTables = (
       body.start +
       own.length +
       countTail(own, rows.slice(body.start + own.length, limit), across);
-    const stretches = toStretches(rows.slice(start, end), prose, {
+    if (isRiver(rows, { start, end }, prose)) continue;
+    const stretches = toStretches(rows.slice(start, end), {
       ...pageInk,
       across,
     });
