@@ -1,54 +1,7 @@
-import { readFile } from "node:fs/promises";
-import { expect, type Page, test } from "@playwright/test";
-import { build } from "esbuild";
-import { inProject } from "../scripts/paths";
+import { expect, test } from "@playwright/test";
 import { makePdf } from "./support/documents";
 import { magick, quarterColours, quarters } from "./support/media";
-
-const folder = inProject("app/src/workbench");
-/** iOS cannot iterate a stream. */
-const AS_ON_IOS = "delete ReadableStream.prototype[Symbol.asyncIterator];";
-
-const readChunk = async (name: string) =>
-  (name === "worker.txt" ? AS_ON_IOS : "") +
-  (await readFile(`${folder}/dist/${name}`, "utf8"));
-
-const sourceOf = (name: string, bytes: Uint8Array) => ({
-  name,
-  size: bytes.length,
-  read: async (offset: number, length: number) =>
-    new Uint8Array(bytes.subarray(offset, offset + length)),
-});
-
-/** The phone's side of the bridge, in Node, with a page as its WebView. */
-const connectAsPhone = async (page: Page) => {
-  const contents = `export * from "./createWorkerPool"; export * from "./host/pageLink"`;
-  const { outputFiles } = await build({
-    stdin: { contents, resolveDir: folder },
-    bundle: true,
-    format: "esm",
-    write: false,
-  });
-  const { createPageLink, createWorkerPool } = await import(
-    `data:text/javascript,${encodeURIComponent(outputFiles[0].text)}`
-  );
-  const link = createPageLink();
-  const post = (data: string) =>
-    page.evaluate(
-      (data) => document.dispatchEvent(new MessageEvent("message", { data })),
-      data,
-    );
-  await page.exposeFunction("postToApp", (text: string) =>
-    link.receive(text, post),
-  );
-  await page.addInitScript("ReactNativeWebView = { postMessage: postToApp }");
-  const body = `<script type="module">${await readChunk("page.txt")}</script>`;
-  await page.route("**", (route) =>
-    route.fulfill({ contentType: "text/html", body }),
-  );
-  await page.goto("/");
-  return createWorkerPool({ startWorker: link.startWorker, readChunk });
-};
+import { connectAsPhone, sourceOf } from "./support/workbench";
 
 test("a task runs through the WebView's page, which passes only text", async ({
   page,
