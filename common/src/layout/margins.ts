@@ -1,6 +1,6 @@
 import type { Box } from "./level/levelInk";
-import { lastOf, lowest, pairsOf } from "./lists";
-import { byLeft, lengthOf, type Piece } from "./piece";
+import { lastOf, lowest, pairsOf, splitBefore } from "./lists";
+import { byLeft, lengthOf, toPiece, type Piece } from "./piece";
 import { SUBHEAD_SCALE, type Setting } from "./setting";
 
 const PAGE_NUMBER = /^(?:[-–—] ?)?(?:\d{1,4}|[ivx]{1,5})(?: ?[-–—])?$/;
@@ -14,13 +14,18 @@ const WIDE_GAP = 4;
 /** The share of the sheet's height that a foot with words in it lies within. */
 const FOOT = 0.12;
 
+const splitAtWideSpaces = ({ spans, size }: Piece) =>
+  splitBefore(spans, (span, part) => span.left - lastOf(part).right > size).map(
+    toPiece,
+  );
+
 const isRunningHead = (
   row: Piece[],
   step: number,
   isInMargin: boolean,
   setting: Setting,
 ) => {
-  const { size, scaleOf, prose } = setting;
+  const { size, scaleOf } = setting;
   if (step < LEAST_STEP * size || row.length > 4) return false;
   if (row.some(({ text }) => PAGE_COUNT.test(text))) return true;
   const number = [row[0], lastOf(row)].find(({ text }) =>
@@ -32,7 +37,7 @@ const isRunningHead = (
   if (
     !isInMargin ||
     scaleOf(titles) > SUBHEAD_SCALE ||
-    titles.some((piece) => prose.has(piece) || /[:#]$/.test(piece.text))
+    titles.some(({ text }) => /[:#]$/.test(text))
   )
     return false;
   // "2  Methods" is a section's number and name.
@@ -66,7 +71,14 @@ export const findRunningHeads = (
     );
     const isInMargin =
       way > 0 || sheet.bottom + edge < FOOT * (sheet.bottom - sheet.top);
-    return isRunningHead(row, next - edge, isInMargin, setting) ? row : [];
+    return isRunningHead(
+      row.flatMap(splitAtWideSpaces),
+      next - edge,
+      isInMargin,
+      setting,
+    )
+      ? row
+      : [];
   });
 };
 

@@ -142,15 +142,18 @@ export const followArticles = (
   for (const draft of drafts) {
     const lines = linesIn(draft);
     const { panel, isAside } = draft;
-    if (interrupted && !isAside && !panel)
+    // A caption stays near its picture, and any other aside waits for the article's end.
+    const waits = isAside && !("role" in draft && draft.role);
+    if (interrupted && !isAside)
       [current, interrupted] = [interrupted, undefined];
-    if (panel !== current.panel) {
+    if (panel !== current.panel || (waits && !interrupted)) {
       if (isAside) interrupted ??= current;
       begin({
         panel,
-        roof: panel
-          ? undefined
-          : articles.findLast((each) => !each.panel)?.roof,
+        roof:
+          panel || isAside
+            ? undefined
+            : articles.findLast((each) => !each.panel)?.roof,
       });
     }
     const roof = roofs.get(lines[0]);

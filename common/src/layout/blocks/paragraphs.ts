@@ -56,10 +56,10 @@ const toPassages = (rows: Row[]): Piece[][] => {
 const firstWordWidth = (line: Piece) =>
   isUnspaced(line.text) ? line.size : lengthOf(line.spans[0]);
 
-/** A dash that starts a line within a sentence is no bullet. */
+/** A dash or an "o" that starts a line within a sentence is no bullet. */
 const startsBullet = (line: Piece, paragraph: Piece[]) =>
   BULLET.test(line.text) &&
-  (!/^[-–]/.test(line.text) ||
+  (!/^[-–o]/.test(line.text) ||
     startsListItem(paragraph[0].text) ||
     endsSentence(lastOf(paragraph).text));
 
@@ -101,7 +101,8 @@ const startsParagraph = (
   // Short lines, as of an address, were broken on purpose.
   const isRunning =
     (prose.has(previous) && !isCentred) ||
-    (!hasEnded && wordCount(previous) >= 8);
+    (!hasEnded &&
+      wordCount(previous) >= (/ \p{Ll}{1,4}$/u.test(previous.text) ? 5 : 8));
   if (wouldFit || !isRunning || shift > 6) return true;
   if (!hasEnded || isCentred) return false;
   // A first line may be indented, or may hang out as a list item's does.

@@ -3,7 +3,8 @@ import { extentOf, lengthOf, overlapOf, type Piece } from "../piece";
 import type { Setting } from "../setting";
 import { linesIn, type Draft } from "./drafts";
 
-const FOOTNOTE_MARK = /^(?:\d{1,3}[.)]? ?[\p{L}“"]|[⁰¹²³⁴-⁹*∗†‡§])/u;
+const FOOTNOTE_MARK =
+  /^(?:\d{1,3}[.)]? ?(?:[\p{Lu}\p{Lo}“"]|http|www)|[⁰¹²³⁴-⁹*∗†‡§])/u;
 /** In sizes, from the rule over footnotes to the middle of their first line. */
 const FARTHEST_FOOTNOTE_RULE = 2;
 

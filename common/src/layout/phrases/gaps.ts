@@ -1,7 +1,17 @@
 import { depthOf, type Box } from "../level/levelInk";
 import { indexBy } from "../lists";
 import { FARTHEST_NEXT_LINE, type Neighbours } from "../neighbours";
-import { lengthOf, overlapOf, widen, type Extent, type Piece } from "../piece";
+import {
+  byLeft,
+  extentOf,
+  lengthOf,
+  overlapOf,
+  sizeRatio,
+  widen,
+  type Extent,
+  type Piece,
+} from "../piece";
+import { isFigure, startsInLowerCase } from "../wording";
 
 /** What the lines above and below say about a gap in a line. */
 export type Survey = {
@@ -113,3 +123,32 @@ export const createRuleTest = (rules: Box[]) => {
         depthOf(rule) > SHORTEST_COLUMN_RULE * size,
     );
 };
+
+/** In sizes: only a column narrower than this needs spaces as wide as a table's. */
+const NARROW_COLUMN = 22;
+
+/** Whether a gap is a stretched space: its row of words fills a narrow column, like the lines near it. */
+export const isStretchedSpace = (
+  gap: Extent,
+  piece: Piece,
+  { within }: Neighbours,
+): boolean =>
+  within(piece, -LOOK, LOOK, gap).some((line) => {
+    const isFullLine =
+      line.left < gap.left &&
+      line.right > gap.right &&
+      line.spans.length > 2 &&
+      lengthOf(line) < NARROW_COLUMN * piece.size &&
+      sizeRatio(line, piece) < 1.25;
+    if (!isFullLine) return false;
+    const row = within(piece, -0.4, 0.4, widen(line, -piece.size / 2)).sort(
+      byLeft,
+    );
+    const { left, right } = extentOf(row);
+    return (
+      Math.abs(left - line.left) < 1.5 * piece.size &&
+      Math.abs(right - line.right) < 0.4 * piece.size &&
+      row.slice(1).some(({ text }) => startsInLowerCase(text)) &&
+      !row.some(({ text }) => isFigure(text))
+    );
+  });

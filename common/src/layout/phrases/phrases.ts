@@ -11,12 +11,19 @@ import {
   type Span,
 } from "../piece";
 import { isFigure, startsListItem } from "../wording";
-import { createRuleTest, isInGutter, surveyGap, type Survey } from "./gaps";
+import {
+  createRuleTest,
+  isInGutter,
+  isStretchedSpace,
+  surveyGap,
+  type Survey,
+} from "./gaps";
 
 /** Gaps, in sizes: nothing but a space is narrower than the first. */
 const NARROWEST_GUTTER = 0.4;
 const PLAIN_SPACE = 0.8;
 const JUSTIFIED_SPACE = 2.5;
+const WIDEST_SPACE = 10;
 
 const DECIMAL_AMOUNT = /^[-($€£]*\d[\d,]*\.\d+[)%]?$/;
 const CURRENCY_SIGN = /^[$€£¥]$/;
@@ -90,18 +97,28 @@ const belongTogether = (piece: Piece, next: Piece, neighbours: Neighbours) => {
     // A dash may be an empty cell instead of a bullet.
     return width < (/^[-–]$/.test(piece.text) ? 0.5 : 2) * JUSTIFIED_SPACE;
   }
+  const gap = { left: piece.right, right: next.left };
+  if (width > WIDEST_SPACE) return false;
+  const survey = surveyGap(gap, piece, neighbours);
+  if (
+    Math.min(survey.starts, survey.ends) < 2 &&
+    isStretchedSpace(gap, piece, neighbours)
+  )
+    return true;
   if (width > JUSTIFIED_SPACE) return false;
   if (sizeRatio(piece, next) > 1.8) {
     // A raised sign is small, and so is a word without tall letters.
     const smaller = piece.size < next.size ? piece : next;
     return width < NARROWEST_GUTTER && smaller.spans.length === 1;
   }
-  const survey = surveyGap(
-    { left: piece.right, right: next.left },
-    piece,
-    neighbours,
-  );
   if (Math.max(survey.starts, survey.ends) >= 2) return false;
+  if (
+    survey.starts &&
+    survey.ends &&
+    survey.crossings < 2 &&
+    width > NARROWEST_GUTTER
+  )
+    return false;
   if (areAmounts(lastOf(piece.spans), next.spans[0])) return false;
   if (survey.crossings === 2) return true;
   if (isFigure(next.text))
