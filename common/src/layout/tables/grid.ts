@@ -32,6 +32,10 @@ export const rowsOf = ({ cells }: Pick<Grid, "cells">): GridCell[][] => [
   ...groupBy(cells, (cell) => cell.row).values(),
 ];
 
+export const columnsOf = ({ cells }: Grid): GridCell[][] => [
+  ...groupBy(cells, (cell) => cell.column).values(),
+];
+
 export const piecesIn = (grid: Grid): Piece[] =>
   grid.cells.flatMap((cell) => cell.lines);
 

@@ -10,10 +10,11 @@ import { indexBy, median } from "../lists";
 import { toPhrases } from "../phrases/phrases";
 import { byY, lengthOf, overlapOf, toPiece, type Span } from "../piece";
 
+import { findBarCharts } from "./charts";
 import { findFrames, splitFrame, type Frame } from "./frames";
 import { boxOf, piecesIn, type InkTable } from "./grid";
 import { edgesOf, findLadders, tablesOnLadder } from "./ladders";
-import { findBarCharts, holdsArticles, isRuledTable } from "./lookalikes";
+import { holdsArticles, isRuledTable } from "./lookalikes";
 import { cutAtRules, middleOf } from "./ruling";
 import {
   cutsThroughText,

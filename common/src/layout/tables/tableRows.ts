@@ -169,16 +169,20 @@ export const gatherRows = (lines: TableLine[]): TableLine[][] => {
 
 /** Whether lines between two rules are several rows, each a label with its figures. */
 const holdsRecords = (band: TableLine[]) => {
-  const records = band.filter((line, index) => {
-    const [label, values] = [labelOf(line), valuesOf(line)];
-    return (
-      label &&
-      values.length >= line.entries.length / 2 - 0.5 &&
-      values.length > 0 &&
-      (index === 0 || !values.every(({ piece }) => piece.text.startsWith("(")))
-    );
-  });
-  return records.length > 1;
+  const [first, ...others] = band.filter(
+    (line) =>
+      labelOf(line) &&
+      valuesOf(line).length >= Math.max(1, (line.entries.length - 1) / 2),
+  );
+  // A wrapped label may have a second figure beside it, such as a share in brackets.
+  const startsLikeFirst = ({ entries }: TableLine) =>
+    startsInLowerCase(entries[0].piece.text) ===
+    startsInLowerCase(first.entries[0].piece.text);
+  return others.some(
+    (line) =>
+      startsLikeFirst(line) &&
+      !valuesOf(line).every(({ piece }) => piece.text.startsWith("(")),
+  );
 };
 
 /** After white across a whole row, a new label with more beside it starts another. */

@@ -31,7 +31,7 @@ const toCells = (rows: TableLine[][], firstRow: number): GridCell[] =>
   rows.flatMap((lines, index) => {
     const row = firstRow + index;
     const entries = lines.flatMap((line) => line.entries);
-    const cells = [...groupBy(entries, (entry) => entry.column)]
+    return [...groupBy(entries, (entry) => entry.column)]
       .sort(([a], [b]) => a - b)
       .map(([column, stack]) => ({
         lines: stack.map((entry) => entry.piece),
@@ -40,7 +40,6 @@ const toCells = (rows: TableLine[][], firstRow: number): GridCell[] =>
         column,
         lastColumn: highest(stack, (entry) => entry.lastColumn),
       }));
-    return cells;
   });
 
 /** Whether the first row looks like headings: words over figures, or bold over plain. */

@@ -1,0 +1,73 @@
+import { boxAround, depthOf, type Box } from "../level/levelInk";
+import { groupBy, highest, pairsOf, shareOf, sum } from "../lists";
+import { lengthOf } from "../piece";
+import { columnsOf, rowsOf, type Grid, type GridCell } from "./grid";
+import { isValue } from "./values";
+
+const FEWEST_TICKS = 4;
+const FEWEST_BARS = 3;
+
+/** Numbers that fall in equal steps, as up the side of a chart. Years do so in tables too. */
+const isAxis = (column: GridCell[]) => {
+  const ticks = column
+    .flatMap((cell) => cell.lines)
+    .filter(isValue)
+    .map(({ text }) => Number(text.replace(/[^\d.-]/g, "")));
+  const steps = pairsOf(ticks).map(([a, b]) => a - b);
+  const isStep = (step: number, at: number) =>
+    step > 0 && Math.abs(step - steps[at + 1]) < step / 100;
+  return (
+    ticks.length >= FEWEST_TICKS &&
+    shareOf(steps.slice(0, -1), isStep) > 0.6 &&
+    !ticks.every((tick) => tick > 1800 && tick < 2200)
+  );
+};
+
+/** The share of a grid's places that hold text. */
+export const densityOf = (cells: GridCell[], rowCount: number) =>
+  sum(
+    cells,
+    (cell) =>
+      (cell.lastRow - cell.row + 1) * (cell.lastColumn - cell.column + 1),
+  ) /
+  (rowCount *
+    new Set(cells.flatMap((cell) => [cell.column, cell.lastColumn])).size || 1);
+
+/** A chart has little beside its axes; a sparse table still has a row of headings and a column of labels. */
+export const isChart = (grid: Grid) => {
+  const [rows, columns] = [rowsOf(grid), columnsOf(grid)];
+  const plotted = columns.filter((column) => !isAxis(column));
+  if (densityOf(plotted.flat(), rows.length) > 0.6) return false;
+  const hasHeadings = rows
+    .slice(0, grid.headerRows + 1)
+    .some((row) => row.length > 0.6 * columns.length);
+  const hasLabels =
+    highest(columns.slice(0, 2), ({ length }) => length) > 0.5 * rows.length;
+  return (
+    plotted.length < columns.length ||
+    !(hasHeadings || (hasLabels && densityOf(grid.cells, rows.length) > 0.4))
+  );
+};
+
+/** The places of shaded bars that stand on one line, equally wide but not equally high. */
+export const findBarCharts = (fills: Box[], size: number): Box[] => {
+  const inSteps = (length: number) => Math.round((2 * length) / size);
+  const bars = fills.filter((fill) => depthOf(fill) > size / 4);
+  return [
+    ...groupBy(
+      bars,
+      (bar) => `${inSteps(bar.bottom)} ${inSteps(lengthOf(bar))}`,
+    ).values(),
+  ]
+    .filter(
+      (row) =>
+        new Set(row.map(({ top }) => inSteps(top))).size >= FEWEST_BARS &&
+        new Set(row.map(({ left }) => inSteps(left))).size >= FEWEST_BARS,
+    )
+    .map(boxAround)
+    .map((box) => ({
+      ...box,
+      top: box.top - 2 * size,
+      bottom: box.bottom + 2 * size,
+    }));
+};
