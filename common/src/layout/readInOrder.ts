@@ -16,8 +16,8 @@ import { joinTitles } from "./phrases/titles";
 import { joinPieces, type Extent, type Piece } from "./piece";
 import { findProse } from "./prose";
 import { measureType, type Setting } from "./setting";
-import { piecesIn } from "./tables/grid";
-import { takeInkTables, type InkTable } from "./tables/inkTables";
+import { piecesIn, type InkTable } from "./tables/grid";
+import { takeInkTables } from "./tables/inkTables";
 
 /** The drafts of one printed page, from its running head to its foot. */
 const draftPage = (

@@ -2,7 +2,7 @@ import type { Box } from "../level/levelInk";
 import { lastOf, splitBefore } from "../lists";
 import { lengthOf, widen, type Piece } from "../piece";
 import type { Setting } from "../setting";
-import type { InkTable } from "../tables/inkTables";
+import type { InkTable } from "../tables/grid";
 import { liftInsets, liftInterruptions } from "./asides";
 import { cutAtGutter } from "./cuts";
 import { findRoofs } from "./headlines";

@@ -2,7 +2,7 @@ import { boxAround, depthOf, type Box } from "../level/levelInk";
 import { groupBy, lastOf, quantile, splitBefore } from "../lists";
 import { byY, lengthOf, overlapOf, widen, type Piece } from "../piece";
 import type { Prose } from "../prose";
-import type { InkTable } from "../tables/inkTables";
+import type { InkTable } from "../tables/grid";
 
 /** What no cut between columns goes through. A rule is a unit that holds nothing. */
 export type Unit = Box & {

@@ -25,8 +25,6 @@ import {
 } from "./surroundings";
 import { toRuledGrid } from "./toGrid";
 
-export type { InkTable };
-
 const tablesInFrame = (
   whole: Frame,
   runsBetween: RunsBetween,
