@@ -31,6 +31,23 @@ const ROMAN = /^X{0,3}(IX|IV|V?I{0,3})$/i;
 const isDigit = (letter?: string) =>
   letter !== undefined && letter >= "0" && letter <= "9";
 
+/** Whether the first digit is wider than the next by a thin bar, which sticks out at half its height. */
+const hasDashAttached = ([first, ...rest]: Mark[], { mask, unit }: Ledger) => {
+  const next = rest.find((glyph) => heightOf(glyph) > 0.8 * heightOf(first));
+  const excess = next
+    ? widthOf(first) - Math.max(widthOf(next), 0.62 * heightOf(first))
+    : 0;
+  if (excess < 0.14 * unit || excess > 0.5 * unit) return false;
+  const bar = { ...first, right: first.left + excess - 0.5 };
+  const inkAt = (depths: number[]) =>
+    inkShare(mask, partOf(bar, [0, 1], depths));
+  return (
+    inkAt([0, 0.4]) + inkAt([0.82, 1]) === 0 &&
+    inkAt([0.4, 0.82]) > 0.15 &&
+    inkAt([0.4, 0.82]) < 0.6
+  );
+};
+
 /** Puts back a number's sign, which readers pass over as a speck. */
 const restoreSigns = ({ letters, glyphs }: Proof, ledger: Ledger) => {
   const signOf = (glyph: Mark, next?: Mark) => {
@@ -40,7 +57,12 @@ const restoreSigns = ({ letters, glyphs }: Proof, ledger: Ledger) => {
     if (isPlus(glyph, ledger)) return "+";
   };
   const text = letters.join("");
-  const first = /^\p{Sc}?\d/u.test(text) && signOf(glyphs[0], glyphs[1]);
+  const first =
+    /^\p{Sc}?\d/u.test(text) &&
+    (signOf(glyphs[0], glyphs[1]) ??
+      (glyphs.length >= letters.length &&
+        hasDashAttached(glyphs, ledger) &&
+        "-"));
   const last =
     /[\d%]$/.test(text) && signOf(glyphs[glyphs.length - 1], glyphs.at(-2));
   if (first) letters.unshift(first);

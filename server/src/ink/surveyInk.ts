@@ -3,6 +3,7 @@ import type { PageInk } from "@right-click/common/page/ink";
 import { wordsIn } from "@right-click/common/page/runs";
 import { isUnspaced } from "@right-click/common/page/scripts";
 import type { TextRun } from "@right-click/common/page/words";
+import { checkAmounts } from "@/ink/amounts";
 import { findAreas } from "@/ink/areas";
 import { markBold } from "@/ink/bold";
 import { centreOf, holds } from "@/ink/boxes";
@@ -102,6 +103,7 @@ export const surveyInk = ({
     ...turned,
     ...strayDoubts(ledger, shaken),
     ...miscounted,
+    ...checkAmounts(ledger),
   ];
   return {
     ink: {

@@ -1,5 +1,6 @@
 import { sum } from "@right-click/common/layout/lists";
 import countBy from "lodash/countBy.js";
+import { learnNumberHabits } from "@/ocr/numberHabits";
 import { wordListsFor } from "@/ocr/paddle/spell/wordLists";
 
 /** How unlikely a text is to be printed: 0 for the commonest words. */
@@ -34,6 +35,7 @@ const costOfRank = (word: string, rank: number) =>
 /** `sureTexts` tell the page's language, and add its own names and terms. */
 export const createOddness = (sureTexts: string[]): Oddness => {
   const words = sureTexts.flatMap(tokensOf).map((word) => word.toLowerCase());
+  const ofNumbers = learnNumberHabits(sureTexts);
   const lists = wordListsFor(words);
   const timesOnPage = new Map(Object.entries(countBy(words)));
 
@@ -63,6 +65,8 @@ export const createOddness = (sureTexts: string[]): Oddness => {
   return (text) => {
     const tokens = tokensOf(text);
     if (tokens.length === 0) return COSTS.noWord;
-    return sum(tokens, ofToken) + COSTS.space * count(text, / /g);
+    return (
+      sum(tokens, ofToken) + COSTS.space * count(text, / /g) + ofNumbers(text)
+    );
   };
 };
