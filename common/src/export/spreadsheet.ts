@@ -1,6 +1,7 @@
 import Papa from "papaparse";
 
-import { linesOf, tablesOf } from "../page/contents";
+import { wholeTablesOf } from "../layout/document/joinTables";
+import { linesOf } from "../page/contents";
 import type { PageLayout, Table } from "../page/layout";
 import { cellTexts, lineText } from "./text";
 
@@ -30,7 +31,7 @@ export const toTabSeparated = (table: Table): string =>
  * give a row for each line.
  */
 export const toCsv = (pages: PageLayout[]): string => {
-  const tables = pages.flatMap(tablesOf).map(cellTexts);
+  const tables = wholeTablesOf(pages).map(({ block }) => cellTexts(block));
   const sheets = tables.length
     ? tables
     : [pages.flatMap(linesOf).map((line) => [lineText(line)])];
