@@ -9,7 +9,7 @@ import { outputOf, runOn } from "./support/media";
 import { drawText } from "./support/ocr";
 import { expect, test } from "./support/test";
 
-test("a page too heavy to send whole holds each word once in its searchable copy", async ({
+test("a page too heavy to send whole keeps its exact text, and holds each word once", async ({
   app,
   page,
 }) => {

@@ -20,7 +20,7 @@ test("ocr: a 100-page scan becomes a searchable PDF, cancelled and resumed once"
   const hungUp = page.waitForEvent("requestfailed");
   await app.button("Cancel").click();
   await hungUp;
-  await expect(page.getByText(/Stopped after \d+ of 100 pages/)).toBeVisible();
+  await expect(page.getByText(/Only \d+ of 100 pages/)).toBeVisible();
 
   letGo();
   await app.button("Resume").click();

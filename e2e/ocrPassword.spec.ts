@@ -15,7 +15,12 @@ test("an encrypted PDF asks for its password each time it is opened", async ({
   await app.button("OK").click();
   await expect(textPane(page)).toContainText(/Salary review.*Second sheet/s);
 
+  await textPane(page).getByText("Salary review").click();
+  await app.field("Line").fill("Salary preview");
+  await app.button("Save").click();
   await app.button("Back").click();
+  await expect(page.getByRole("dialog")).toContainText("is not kept");
+  await app.button("Discard").click();
   await app.run("pay.pdf", "Extract Text");
   await expect(page.getByLabel("Password", { exact: true })).toBeVisible();
 });

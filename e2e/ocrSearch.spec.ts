@@ -11,9 +11,9 @@ test("ocr: a document is found by a word inside it", async ({ app, page }) => {
     ]),
   });
   await app.run("Papers", "Extract Text");
-  await expect(page.getByRole("alert")).toContainText("1 file failed");
+  await expect(page.getByText("2 of 3 files done, 1 skipped")).toBeVisible();
   await expect(page.getByRole("button", { name: /scan\.pdf/ })).toContainText(
-    "Read 2 pages",
+    "Terms of the lease",
   );
   await app.expectAccessible();
 

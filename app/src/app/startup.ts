@@ -12,6 +12,7 @@ import { settings } from "@/storage/settings";
 import { loadStoredValues } from "@/storage/storedValue";
 import { startAutoSync } from "@/sync/autoSync";
 import { startKeptText } from "@/text/kept/searchKeptText";
+import { startIndexing } from "@/text/reading/indexer";
 import { resumeOcrJobs } from "@/text/reading/ocrJobs";
 import { followFavourites } from "@/tools/favouriteItems";
 
@@ -35,6 +36,7 @@ export const startupTasks: readonly (() => unknown)[] = [
   resumeOcrJobs,
   startAutoSync,
   startKeptText,
+  startIndexing,
   // After all that follow the change feed, so that they hear what it finishes.
   resumeInterrupted,
 ];

@@ -19,9 +19,14 @@ export type Job = {
   error: string | null;
   /** What was thrown, for a screen that can offer a remedy. */
   cause: unknown;
+  /** Opens the screen that tells more about it. */
+  show?: () => void;
 };
 
-export type JobRequest<Result> = Pick<Job, "kind" | "title" | "inputs"> & {
+export type JobRequest<Result> = Pick<
+  Job,
+  "kind" | "title" | "inputs" | "show"
+> & {
   run: (task: Required<Task>) => Promise<Result>;
   /** Called after whichever attempt succeeds. */
   onDone?: (result: Result) => void;

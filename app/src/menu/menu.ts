@@ -61,6 +61,18 @@ export const bySection = (menu: MenuEntry[]) =>
     }))
     .filter(({ entries }) => entries.length > 0);
 
+/** What people most often want of a document. */
+const LEADING_ACTIONS = ["copyText", "officeToPdf"];
+
+/** The group to open on: for documents the one that reads them, wherever the user has put that. */
+export const fittingSection = (
+  menu: MenuEntry[],
+  { entries }: Selection,
+): MenuSection => {
+  const lead = menu.find(({ action }) => LEADING_ACTIONS.includes(action.key));
+  return lead && !entries.some(({ isDir }) => isDir) ? lead.item.group : "file";
+};
+
 export const defaultLabel = ({ label }: Action) =>
   typeof label === "string" ? t(label) : label.text;
 

@@ -5,15 +5,15 @@ import type { SizeTemplate } from "@/storage/sizeTemplates";
 import type { Template } from "@/storage/templates";
 import type { Goal } from "@/storage/unfinishedJobs";
 
-/** Where a result opens: at a search's hit. */
-export interface Start {
-  pageNumber: number;
-  query: string;
-}
+/** Where a result opens: at a search's hit, or at the first word to check. */
+export type Start = { pageNumber: number; query: string } | "doubt";
 
 export interface OcrOptions {
   goal?: Goal;
+  /** With it, nothing is sent to the server until the user asks. */
   start?: Start;
+  /** Shows this batch's list, or steps through its files from the one selected. */
+  batchId?: string;
 }
 
 export type ToolkitTab = "ocr" | "merge" | "office";

@@ -1,7 +1,15 @@
 import { z } from "zod";
 import { defineValue } from "@/storage/storedValue";
 
-export const FORMAT_NAMES = ["txt", "md", "csv", "pdf", "uprightPdf"] as const;
+export const FORMAT_NAMES = [
+  "txt",
+  "md",
+  "docx",
+  "xlsx",
+  "csv",
+  "pdf",
+  "uprightPdf",
+] as const;
 export type FormatName = (typeof FORMAT_NAMES)[number];
 
 const requestSchema = z.object({

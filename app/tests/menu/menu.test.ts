@@ -1,3 +1,4 @@
+import { listActions } from "@/actions/listActions";
 import {
   applyPreset,
   editItem,
@@ -6,9 +7,17 @@ import {
   undoably,
 } from "@/features/MenuEditor/services/menuEdits";
 import { filterMenu } from "@/menu/filterMenu";
-import { buildMenu, bySection, fits, labelOf } from "@/menu/menu";
+import {
+  buildMenu,
+  bySection,
+  fits,
+  fittingSection,
+  labelOf,
+} from "@/menu/menu";
 import { menuItems } from "@/storage/menuItems";
 import { entryOf } from "../support/entries";
+
+jest.mock("expo-media-library", () => ({}));
 
 const action = (text, traits = {}) => ({
   key: text,
@@ -74,6 +83,30 @@ test("typing puts the closest label first, and finds a renamed item by either na
   expect(found("copy")).toEqual(["Copy", "Copy Path"]);
   expect(found("ordenes")).toEqual(["Terminal"]);
   expect(found("term")).toEqual(["Terminal"]);
+});
+
+test.each([
+  ["ocr", "extractText"],
+  ["zip", "compress"],
+  ["jpeg", "imageConvert"],
+  ["color", "colourPicker"],
+  ["gray", "greyscale"],
+  ["trash", "delete"],
+  ["papelera", "delete"],
+])("“%s” finds %s", (query, key) => {
+  const found = filterMenu(menu(listActions()), query);
+  expect(found.map(({ action }) => action.key)).toContain(key);
+});
+
+test("a document opens on the group that holds Copy Text, and a folder on File", async () => {
+  const opensOn = (name) =>
+    fittingSection(menu(listActions()), { entries: [entryOf(name)] });
+  expect([opensOn("a.jpg"), opensOn("Folder/")]).toEqual(["convert", "file"]);
+  await editItem(
+    menu(listActions()).find(({ action }) => action.key === "copyText"),
+    { group: "image" },
+  );
+  expect(opensOn("a.jpg")).toBe("image");
 });
 
 test.each([

@@ -7,6 +7,7 @@ import { pageOf } from "./pageLayouts";
 const defaults = () => ({
   /** A "#" in it becomes the page's number. */
   text: "Total due 12.50",
+  unreadRegions: undefined,
   engine: "pp-ocrv6",
   failure: undefined as "offline" | "http500" | undefined,
   /** Awaited before each answer; what it throws is the call's error. */
@@ -44,9 +45,10 @@ export const remoteTools: RemoteTools = {
   check,
   ocr: async (file, task, fields) => {
     const pages = await answer(file, task, fields);
-    const layout = pages.map((number) =>
-      pageOf(standIn.text.replace("#", String(number)), number),
-    );
+    const layout = pages.map((number) => ({
+      ...pageOf(standIn.text.replace("#", String(number)), number),
+      unreadRegions: standIn.unreadRegions,
+    }));
     return { text: toText(layout), pages: pages.length, layout };
   },
   removeBackground: async (file, task) => {

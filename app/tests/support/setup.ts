@@ -29,8 +29,8 @@ jest.mock(
   () => jest.requireActual("./keyValueFakes").expoSecureStore,
 );
 jest.mock(
-  "expo-sqlite/kv-store",
-  () => jest.requireActual("./keyValueFakes").expoKeyValueStore,
+  "expo-sqlite",
+  () => jest.requireActual("./keyValueFakes").expoSqlite,
 );
 jest.mock("react-native-keyboard-controller", () =>
   jest.requireActual("react-native-keyboard-controller/jest"),

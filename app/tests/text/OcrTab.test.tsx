@@ -1,7 +1,9 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import Toast from "react-native-toast-message";
 import { OcrTab } from "@/features/ConvertToolkit/components/OcrTab";
 import { statEntry } from "@/files/read";
 import { readFiles, seedFiles } from "../support/files";
+import { lineOf } from "../support/pageLayouts";
 import { standIn } from "../support/remoteStandIn";
 import { renderScreen } from "../support/render";
 import { textsOf } from "./support";
@@ -14,6 +16,10 @@ jest.mock("@/workbench/runTask", () => ({
   runTask: jest.fn(),
 }));
 jest.mock("@/viewing/PdfView", () => ({ PdfView: () => null }));
+
+jest.mock("@/text/result/components/text/PageCodes", () => ({
+  PageCodes: () => null,
+}));
 
 // FlashList measures itself on frames that come after a test has ended.
 jest.mock("@shopify/flash-list", () => ({
@@ -83,9 +89,37 @@ test("Next steps through doubtful words, keeping what was typed", async () => {
   fireEvent.changeText(await screen.findByDisplayValue("Tota1"), "Total");
   await press("Next");
   fireEvent.changeText(await screen.findByDisplayValue("12.5O"), "12.50");
-  await press("Close");
+  await press("Accept");
   await waitFor(async () =>
     expect(await textsOf("a.png")).toEqual(["Total due 12.50"]),
   );
   expect(screen.queryByRole("button", { name: /to check/ })).toBeNull();
+});
+
+test("Cancel throws away what was typed, and Undo takes back what was saved", async () => {
+  const toasts = jest.spyOn(Toast, "show");
+  await openTab();
+  for (const button of ["Cancel", "Save"]) {
+    expect(await textsOf("a.png")).not.toEqual([""]);
+    fireEvent.press(await screen.findByText("Total due 12.50"));
+    fireEvent.changeText(
+      await screen.findByDisplayValue("Total due 12.50"),
+      "",
+    );
+    await press(button);
+  }
+  await waitFor(async () => expect(await textsOf("a.png")).toEqual([""]));
+  await act(toasts.mock.lastCall[0].props.button.run);
+  expect(await textsOf("a.png")).toEqual(["Total due 12.50"]);
+});
+
+test("print that could not be read is counted, and can be typed in", async () => {
+  standIn.unreadRegions = [lineOf("-", 0, 3).words[0].box];
+  await openTab();
+  await press("1 word to check");
+  fireEvent.changeText(await screen.findByDisplayValue(""), "CR");
+  await press("Accept");
+  await waitFor(async () =>
+    expect(await textsOf("a.png")).toEqual(["Total due 12.50 CR"]),
+  );
 });

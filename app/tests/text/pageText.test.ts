@@ -5,7 +5,7 @@ import {
   lineAt,
   standUpright,
 } from "@/text/reading/pageGeometry";
-import { summarise } from "@/text/reading/pageText";
+import { summarise } from "@right-click/common/search/pageText";
 import { countHits, findHits } from "@/text/result/services/find";
 import { findLinks } from "@/text/result/services/links";
 import { retype, textIn } from "@/text/result/services/retype";

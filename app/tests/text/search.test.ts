@@ -10,6 +10,7 @@ import { matchingLine } from "@/text/kept/matchingLine";
 import { searchKeptText } from "@/text/kept/searchKeptText";
 import { refreshIndex } from "@/text/kept/textIndex";
 import { withReading } from "@/text/reading/holdReading";
+import { indexInBackground } from "@/text/reading/indexer";
 import { retype } from "@/text/result/services/retype";
 import { openTask } from "@/workbench/runTask";
 import { seedFiles } from "../support/files";
@@ -23,6 +24,11 @@ jest.mock("@/remote/remoteTools", () =>
 jest.mock("@/workbench/runTask", () => ({
   openTask: jest.fn(),
   runTask: jest.fn(),
+}));
+
+// Its library needs a browser's TextDecoder.
+jest.mock("@right-click/workbench/decodeText", () => ({
+  decodeText: (bytes) => Buffer.from(bytes).toString(),
 }));
 
 const FILE = "/workspace/X/bill.pdf";
@@ -46,6 +52,36 @@ test.each([
   "sheet2 書",
 ])("finds page 2 by “%s”", async (query) => {
   expect(await found(query)).toEqual([`${FILE}:2`]);
+});
+
+test.each([
+  ["39.00", "39.00"],
+  ["RM39.00", "RM39.00"],
+  ["recieved 39.00", "received 39.00"],
+  ["receved", "received"],
+  ["договар", "договор"],
+])("“%s” finds the page as “%s”", async (typed, spelt) => {
+  standIn.text = "Received RM39.00 договор";
+  await seedFiles({ "Y/slip.png": "a" });
+  await read("Y/slip.png");
+  const matches = await searchKeptText(typed, "/workspace");
+  expect(matches.map(({ query }) => query)).toEqual([spelt]);
+});
+
+test("finds the text that files hold, and sends nothing", async () => {
+  standIn.calls = [];
+  await seedFiles({
+    "Y/typed.pdf": pdfOf(2, undefined, ["", "walrus"]),
+    "Y/deep/notes.md": `${"filler line\n".repeat(400)}a walrus`,
+    "Y/.secret.txt": "walrus",
+    "Y/locked.pdf": pdfOf(1, "sesame", ["walrus"]),
+  });
+  await indexInBackground(["/workspace"]);
+  expect((await found("walrus")).sort()).toEqual([
+    "/workspace/Y/deep/notes.md:2",
+    "/workspace/Y/typed.pdf:2",
+  ]);
+  expect(standIn.calls).toEqual([]);
 });
 
 test("needs every word, and looks only under the folder", async () => {
@@ -90,8 +126,24 @@ describe("the stored index", () => {
       const add = (pages) => (added.push(...pages), index.add(pages));
       return { ...index, add };
     });
-    expect(await restart().searchIndex("sheet2")).toHaveLength(2);
+    expect((await restart().searchIndex("sheet2")).hits).toHaveLength(2);
     expect(added).toHaveLength(2);
+  });
+
+  test("loses a dropped file's words without being built anew", async () => {
+    standIn.text = "zyzzyva";
+    await seedFiles({ "Y/slip.png": "a" });
+    await read("Y/slip.png");
+    const storedBytes = async () => {
+      await refreshIndex();
+      return Buffer.from((await keptIndex()).saved, "base64").toString(
+        "latin1",
+      );
+    };
+    expect(await storedBytes()).toContain("yzzyva");
+    await deleteForever(["/workspace/Y/slip.png"]);
+    expect(await storedBytes()).not.toContain("yzzyva");
+    expect((await keptIndex()).revisions).toHaveLength(1);
   });
 
   test("is built anew once it proves damaged, in a new worker", async () => {
@@ -100,7 +152,7 @@ describe("the stored index", () => {
     const { searchIndex } = restart();
     await expect(searchIndex("cafe")).rejects.toThrow("not a database");
     expect(jest.mocked(openTask).mock.lastCall[2].aborted).toBe(true);
-    expect(await searchIndex("cafe")).toHaveLength(1);
+    expect((await searchIndex("cafe")).hits).toHaveLength(1);
   });
 });
 

@@ -1,5 +1,7 @@
+import { summarise } from "@right-click/common/search/pageText";
 import { readAll } from "@right-click/workbench/bytes";
 import { WorkbenchError } from "@right-click/workbench/errors";
+import { readOwnText } from "@right-click/workbench/tasks/readOwnText";
 import { unlock } from "@right-click/workbench/pdf/unlock";
 import { openTextIndex } from "@right-click/workbench/tasks/openTextIndex";
 import { waitFor } from "@testing-library/react-native";
@@ -7,14 +9,14 @@ import { queryClient } from "@/common/queryClient";
 import { onFileChanges } from "@/files/changes";
 import { isActive, useJobs } from "@/jobs/jobs";
 import { clearKeptText, followFiles } from "@/text/kept/keptText";
-import { createBatch } from "@/text/reading/batch";
 import { withReading } from "@/text/reading/holdReading";
-import { startBatch } from "@/text/reading/ocrJobs";
-import { openTask } from "@/workbench/runTask";
+import { batchFor, startBatch } from "@/text/reading/ocrJobs";
+import { openTask, runTask } from "@/workbench/runTask";
+import { pageOf } from "../support/pageLayouts";
 
-/** What the stand-in for the workbench takes for a PDF. */
-export const pdfOf = (pageCount: number, password?: string) =>
-  `%PDF-${JSON.stringify({ pageCount, password })}`;
+/** What the stand-in for the workbench takes for a PDF. `own` is the text that its pages hold. */
+export const pdfOf = (pageCount: number, password?: string, own = []) =>
+  `%PDF-${JSON.stringify({ pageCount, password, own })}`;
 
 const openPagedFile = async ({ source }) => {
   const text = new TextDecoder().decode(await readAll(source));
@@ -27,19 +29,35 @@ const openPagedFile = async ({ source }) => {
   });
   return {
     pageCount: file.pageCount,
+    own: file.own,
+    ownText: async (number) => pageOf(file.own[number - 1], number),
     cut: async () => null,
     show: async () => ({ uri: "data:,", width: 1000, height: 1400 }),
   };
 };
 
+const tasks = {
+  openPagedFile,
+  openTextIndex,
+  readOwnText: async ({ source, keep }) => {
+    if (!source.name.endsWith(".pdf")) return readOwnText({ source, keep });
+    const { pageCount, own } = await openPagedFile({ source });
+    const pages = Array.from({ length: pageCount }, (_, at) =>
+      own[at] ? { ...summarise(pageOf(own[at])), isOwnText: true } : null,
+    );
+    await keep(pageCount, 0, pages);
+  },
+  makeSearchablePdf: ({ pages, write }) => {
+    const own = pages.map((page) => summarise(page).text.trim());
+    return write(new TextEncoder().encode(pdfOf(pages.length, undefined, own)));
+  },
+};
+
 onFileChanges(followFiles);
 
 beforeEach(async () => {
-  jest
-    .mocked(openTask)
-    .mockImplementation((name, input) =>
-      ({ openPagedFile, openTextIndex })[name](input),
-    );
+  for (const start of [openTask, runTask])
+    jest.mocked(start).mockImplementation((name, input) => tasks[name](input));
   useJobs.setState({ jobs: [] });
   await clearKeptText();
 });
@@ -57,13 +75,16 @@ export const ended = async (id: string) => {
   return jobOf(id);
 };
 
-export const start = (names: string | string[], goal = "read", again?) =>
-  startBatch(
-    createBatch(
-      { paths: [names].flat().map((name) => `/workspace/${name}`), goal },
-      again,
-    ),
-  );
+export const start = async (
+  names: string | string[],
+  goal = "read",
+  again?,
+) => {
+  const paths = [names].flat().map((name) => `/workspace/${name}`);
+  const batch = batchFor({ paths, goal, again, isListed: paths.length > 1 });
+  await startBatch(batch);
+  return batch.state.getState().jobId;
+};
 
 export const read = async (...request: Parameters<typeof start>) =>
   ended(await start(...request));

@@ -2,7 +2,7 @@ import Papa from "papaparse";
 
 import { wholeTablesOf } from "../layout/document/joinTables";
 import { linesOf } from "../page/contents";
-import type { PageLayout, Table } from "../page/layout";
+import type { PageLayout } from "../page/layout";
 import { cellTexts, lineText } from "./text";
 
 /** Without it Excel opens UTF-8 as the system's old code page. */
@@ -17,14 +17,6 @@ const FORMULA =
 
 const writeRows = (rows: string[][]) =>
   Papa.unparse(rows, { newline: "\r\n", escapeFormulae: FORMULA });
-
-/** For the clipboard: a spreadsheet pastes this as cells. */
-export const toTabSeparated = (table: Table): string =>
-  Papa.unparse(cellTexts(table), {
-    delimiter: "\t",
-    newline: "\n",
-    escapeFormulae: FORMULA,
-  });
 
 /**
  * The pages' tables, with an empty row between them. Pages without any table

@@ -1,5 +1,5 @@
 import { angleOf, centreOf, heightOf, turnBy, widthOf } from "./geometry";
-import type { TextRun, Word } from "./words";
+import type { Rotation, TextRun, Word } from "./words";
 
 export const wordsIn = (runs: TextRun[]) => runs.flatMap(({ words }) => words);
 
@@ -46,3 +46,21 @@ export const keepWords = (
       .filter((words) => words.length > 0)
       .map((words) => ({ ...run, words }));
   });
+
+const rotations: Rotation[] = [0, 90, 180, 270];
+
+/** The turn that sets most of the text upright. */
+export const prevailingRotation = (runs: TextRun[]): Rotation => {
+  const letters = [0, 0, 0, 0];
+  for (const { words, isVertical } of runs)
+    for (const {
+      box: [start, end],
+      text,
+    } of words) {
+      const angle = Math.atan2(end[1] - start[1], end[0] - start[0]);
+      const quarterTurns =
+        Math.round(angle / (Math.PI / 2)) - (isVertical ? 1 : 0);
+      letters[(4 - quarterTurns) % 4] += text.length;
+    }
+  return rotations[letters.indexOf(Math.max(...letters))];
+};

@@ -1,3 +1,4 @@
+import { prevailingRotation } from "@right-click/common/page/runs";
 import type { PageInk } from "@right-click/common/page/ink";
 import type {
   PageWords,
@@ -13,8 +14,6 @@ import {
 } from "transformation-matrix";
 import { rectAround, shareWithin } from "@/documents/rect";
 import type { SourcePage } from "@/documents/source";
-
-const rotations: Rotation[] = [0, 90, 180, 270];
 
 export const transformRuns = (runs: TextRun[], matrix: Matrix): TextRun[] =>
   runs.map((run) => ({
@@ -49,22 +48,6 @@ export const withInk = (
     unread: seen.unread.map(place),
   };
   return { ...page, ink };
-};
-
-/** The turn that sets most of the text upright. */
-const prevailingRotation = (runs: TextRun[]): Rotation => {
-  const letters = [0, 0, 0, 0];
-  for (const { words, isVertical } of runs)
-    for (const {
-      box: [start, end],
-      text,
-    } of words) {
-      const angle = Math.atan2(end[1] - start[1], end[0] - start[0]);
-      const quarterTurns =
-        Math.round(angle / (Math.PI / 2)) - (isVertical ? 1 : 0);
-      letters[(4 - quarterTurns) % 4] += text.length;
-    }
-  return rotations[letters.indexOf(Math.max(...letters))];
 };
 
 /** Puts a page's own text together with the runs that OCR found on it. */

@@ -14,6 +14,13 @@ export const imagePages = async (source: ByteSource): Promise<Pages> => {
       return redraw(page, scaleSize(page, scale), "white");
     },
     cut: async () => null,
-    markOwnText: async (layout) => layout,
+    ownText: async (number) => ({
+      number,
+      width: 0,
+      height: 0,
+      rotation: 0,
+      blocks: [],
+    }),
+    withOwnText: async (read) => read,
   };
 };

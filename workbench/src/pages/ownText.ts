@@ -1,31 +1,34 @@
-import { mapWords, wordsOf } from "@right-click/common/page/contents";
-import { centreOf, heightOf, turnBy } from "@right-click/common/page/geometry";
+import { layOutPage } from "@right-click/common/layout/layOutPage";
+import { linesOf } from "@right-click/common/page/contents";
 import type { PageLayout } from "@right-click/common/page/layout";
-import type { Point } from "@right-click/common/page/words";
+import { mergeText, NO_CHARACTER } from "@right-click/common/page/mergeText";
+import { prevailingRotation } from "@right-click/common/page/runs";
 import { OPS, type PDFPageProxy } from "pdfjs-dist/legacy/build/pdf.mjs";
 import type { TextItem } from "pdfjs-dist/types/src/display/api";
 
 import { pageSize } from "../pdf/renderPdfPage";
+import { toRuns } from "./ownRuns";
 
 type Glyphs = ({ unicode: string } | number)[];
-type Place = { centre: Point; height: number };
 
 const INVISIBLE = 3;
-/** Text this many times taller than a word, such as a watermark, only lies over it. */
-const FAR_TALLER = 2.5;
-/** The share of a font's size that hangs below the baseline. */
-const DESCENT = 0.25;
+const PICTURE_OPERATORS = [
+  OPS.paintImageXObject,
+  OPS.paintImageMaskXObject,
+  OPS.paintInlineImageXObject,
+];
+/** Fewer characters than this may be only a stamp or a heading on a scan. */
+const AMPLE_TEXT = 200;
+/** More paths than this, on a page with little text, may be lettering. */
+const MANY_PATHS = 50;
+const MOST_GARBLED = 0.02;
 
-const lettersOf = (text: string) =>
-  text
-    .normalize("NFKD")
-    .toLowerCase()
-    .replace(/[^\p{L}\p{N}]/gu, "");
+const lettersOf = (text: string) => text.normalize("NFKD").replace(/\s/g, "");
 
-/** By font, the letters that an earlier OCR run left. pdf.js lists them like any text. */
-const invisibleLetters = async (page: PDFPageProxy) => {
+/** What pdf.js's text does not tell. It decodes the page's pictures, so it is slow. */
+const inspectDrawing = async (page: PDFPageProxy) => {
   const { fnArray, argsArray } = await page.getOperatorList();
-  const letters: Record<string, string | undefined> = {};
+  const invisibleByFont: Record<string, string | undefined> = {};
   const states = [{ font: "", mode: 0 }];
   for (const [at, operator] of fnArray.entries()) {
     const [state] = states;
@@ -41,65 +44,64 @@ const invisibleLetters = async (page: PDFPageProxy) => {
       const shown = (operand as Glyphs).map((glyph) =>
         typeof glyph === "number" ? "" : lettersOf(glyph.unicode),
       );
-      letters[state.font] = (letters[state.font] ?? "") + shown.join("");
+      invisibleByFont[state.font] =
+        (invisibleByFont[state.font] ?? "") + shown.join("");
     }
   }
   page.cleanup();
-  return letters;
-};
-
-const drawnText = async (page: PDFPageProxy) => {
-  const { items } = await page.getTextContent();
-  const texts = (items as TextItem[]).filter(({ str }) => lettersOf(str));
-  if (texts.length === 0) return [];
-  const invisible = await invisibleLetters(page);
-  return texts.filter(
-    ({ fontName, str }) => !invisible[fontName]?.includes(lettersOf(str)),
-  );
-};
-
-const isUnder = ({ transform, width, height }: TextItem) => {
-  const [cos, sin, , , left, baseline] = transform as number[];
-  const level = turnBy(-Math.atan2(sin, cos));
-  return ({ centre: [x, y], height: wordHeight }: Place) => {
-    const [along, up] = level([x - left, y - baseline]);
-    return (
-      height < FAR_TALLER * wordHeight &&
-      along >= 0 &&
-      along <= width &&
-      up >= -DESCENT * height &&
-      up <= height
-    );
+  const paths = fnArray.filter((operator) => operator === OPS.constructPath);
+  return {
+    invisibleByFont,
+    hasArtwork:
+      paths.length > MANY_PATHS ||
+      PICTURE_OPERATORS.some((operator) => fnArray.includes(operator)),
   };
 };
 
-/**
- * Marks the words, read from a picture of a page, that the page itself draws
- * as text, so that its searchable copy does not hold them twice.
- */
-export const markOwnText = async (page: PDFPageProxy, layout: PageLayout) => {
-  const scale = layout.width / pageSize(page).width;
-  const viewport = page.getViewport({ scale });
-  const places = wordsOf(layout).map((word) => ({
-    word,
-    letters: lettersOf(word.text),
-    centre: viewport.convertToPdfPoint(...centreOf(word.box)) as Point,
-    height: heightOf(word.box) / scale,
+export const itemsOf = async (page: PDFPageProxy) =>
+  (await page.getTextContent()).items as TextItem[];
+
+/** With the text that an earlier OCR run left marked as invisible. */
+export const markedItemsOf = async (page: PDFPageProxy) => {
+  const items = await itemsOf(page);
+  if (items.length === 0) return [];
+  const { invisibleByFont } = await inspectDrawing(page);
+  return items.map((item) => ({
+    ...item,
+    isInvisible: invisibleByFont[item.fontName]?.includes(lettersOf(item.str)),
   }));
-  const own = new Set(
-    (await drawnText(page)).flatMap((text) => {
-      const claimed = lettersOf(text.str);
-      const covered = places.filter(isUnder(text));
-      const agreed = covered.filter(
-        ({ letters }) => claimed.includes(letters) || letters.includes(claimed),
-      );
-      // Text that says something else than it shows is garbled, and finds nothing.
-      return agreed.length * 2 >= covered.length
-        ? covered.map(({ word }) => word)
-        : [];
-    }),
+};
+
+/** Whether the page may show words that its own text lacks or misspells. */
+export const needsReading = async (page: PDFPageProxy, items: TextItem[]) => {
+  const letters = [...lettersOf(items.map(({ str }) => str).join(""))];
+  const garbled = letters.filter((letter) => NO_CHARACTER.test(letter));
+  if (garbled.length > MOST_GARBLED * letters.length) return true;
+  if (letters.length >= AMPLE_TEXT) return false;
+  const { hasArtwork, invisibleByFont } = await inspectDrawing(page);
+  return hasArtwork && Object.keys(invisibleByFont).length === 0;
+};
+
+export const layOutOwnText = (page: PDFPageProxy, items: TextItem[]) => {
+  const runs = toRuns(items, page.getViewport({ scale: 1 }));
+  const rotation = prevailingRotation(runs);
+  return layOutPage({ ...pageSize(page), rotation, runs }, page.pageNumber);
+};
+
+/** Puts the page's exact text in place of what was read from a picture of it. */
+export const withOwnText = async (page: PDFPageProxy, read: PageLayout) => {
+  const scale = read.width / pageSize(page).width;
+  const doubted = toRuns(
+    await markedItemsOf(page),
+    page.getViewport({ scale }),
   );
-  return mapWords(layout, (word) =>
-    own.has(word) ? { ...word, isFromTextLayer: true } : word,
-  );
+  if (doubted.length === 0) return read;
+  const runs = mergeText({ trusted: [], doubted }, linesOf(read));
+  const ink = {
+    rules: [],
+    fills: [],
+    pictures: read.pictures?.map(({ box }) => box) ?? [],
+    unread: read.unreadRegions ?? [],
+  };
+  return { ...read, ...layOutPage({ ...read, runs, ink }, read.number) };
 };

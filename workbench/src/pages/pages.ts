@@ -10,8 +10,10 @@ export type Pages = {
   draw: (number: number, pixels: number) => Promise<OffscreenCanvas>;
   /** Some pages as a file of their own, or null where that cannot be done. */
   cut: (numbers: number[]) => Promise<Bytes | null>;
-  /** Marks, in the reading of a drawn page, the words that the file holds as text. */
-  markOwnText: (layout: PageLayout) => Promise<PageLayout>;
+  /** The text that a page holds, laid out with no OCR. */
+  ownText: (number: number) => Promise<PageLayout>;
+  /** The reading of a drawn page, with the exact text that the page holds. */
+  withOwnText: (read: PageLayout) => Promise<PageLayout>;
 };
 
 export const scaleFor = ({ width, height }: Size, pixels: number) =>

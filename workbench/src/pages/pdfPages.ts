@@ -2,7 +2,7 @@ import type { Bytes, ByteSource } from "../bytes";
 import { openPdf } from "../pdf/openPdf";
 import { pageSize, renderPdfPage } from "../pdf/renderPdfPage";
 import { type PdfSource, unlock } from "../pdf/unlock";
-import { markOwnText } from "./ownText";
+import { layOutOwnText, markedItemsOf, withOwnText } from "./ownText";
 import { type Pages, scaleFor } from "./pages";
 
 type Layer = [id: string, { visible: boolean }];
@@ -30,14 +30,18 @@ export const pdfPages = async (source: PdfSource): Promise<Pages> => {
     keepOpen(source, password),
   );
   const pageCount = (await currentPdf()).numPages;
+  const pageAt = async (number: number) => (await currentPdf()).getPage(number);
   return {
     pageCount,
     draw: async (number, pixels) => {
-      const page = await (await currentPdf()).getPage(number);
+      const page = await pageAt(number);
       return renderPdfPage(page, scaleFor(pageSize(page), pixels));
     },
-    markOwnText: async (layout) =>
-      markOwnText(await (await currentPdf()).getPage(layout.number), layout),
+    ownText: async (number) => {
+      const page = await pageAt(number);
+      return layOutOwnText(page, await markedItemsOf(page));
+    },
+    withOwnText: async (read) => withOwnText(await pageAt(read.number), read),
     cut: async (numbers) => {
       const pdf = await currentPdf();
       const layers = [...(await pdf.getOptionalContentConfig())] as Layer[];

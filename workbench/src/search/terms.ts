@@ -2,8 +2,8 @@ import { isUnspaced } from "@right-click/common/page/scripts";
 
 import { foldForSearch } from "@right-click/common/search/searchText";
 
-/** Amounts such as "12.50" stay whole. */
-const WORD = /(?:[\p{L}\p{M}\p{N}]|(?<=\d)[.,](?=\d))+/gu;
+/** Letters part from digits, so "RM39.00" holds "39.00". Amounts stay whole. */
+const WORD = /[\p{L}\p{M}]+|\p{N}+(?:[.,]\d+)*/gu;
 const BEYOND_ALPHABETS = /[\u2e80-\uffff]/;
 
 /** With no spaces to show where words end, each pair of characters is a term. */

@@ -17,7 +17,12 @@ type Input = SearchableOptions & {
   write: WriteBytes;
 };
 
-const makePdf = async ({ sources, password, pages, isUpright }: Input) => {
+export const makePdf = async ({
+  sources,
+  password,
+  pages,
+  isUpright,
+}: Omit<Input, "write">) => {
   const pictures: Picture[] = [];
   const sized: PageLayout[] = [];
   for (const source of sources) {

@@ -3,6 +3,7 @@ import startSqlite from "@sqlite.org/sqlite-wasm";
 import wasmBinary from "@sqlite.org/sqlite-wasm/sqlite3.wasm";
 import { fromByteArray, toByteArray } from "base64-js";
 
+import { nearSpellings } from "../search/nearSpellings";
 import { termsOf } from "../search/terms";
 
 type Page = { id: string; number: number; text: string };
@@ -21,7 +22,8 @@ const CREATE = `
   CREATE TABLE IF NOT EXISTS documents (slot INTEGER PRIMARY KEY, id UNIQUE);
   CREATE VIRTUAL TABLE IF NOT EXISTS pages USING fts5(
     terms, content = '', contentless_delete = 1,
-    tokenize = "ascii tokenchars '.,'")`;
+    tokenize = "ascii tokenchars '.,'");
+  CREATE VIRTUAL TABLE temp.vocabulary USING fts5vocab(main, pages, row)`;
 const ADD_DOCUMENTS =
   "INSERT OR IGNORE INTO documents (id) SELECT value FROM json_each(?)";
 const ADD_PAGES = `
@@ -31,6 +33,11 @@ const ADD_PAGES = `
 const REMOVE = `
   DELETE FROM pages WHERE rowid >> ${NUMBER_BITS} IN (
     SELECT slot FROM documents WHERE id IN (SELECT value FROM json_each(?)))`;
+/** A removed page is only marked, and its words stay until the index is packed. */
+const PURGE = "INSERT INTO pages (pages) VALUES ('optimize'); VACUUM";
+const KNOWN_TERMS = `
+  SELECT term FROM (SELECT DISTINCT value FROM json_each(?))
+  CROSS JOIN vocabulary ON term = value`;
 const COUNT = "SELECT count(*) FROM pages(?)";
 const searchBy = (order: "rank" | "rowid") => `
   SELECT json_group_array(json_array(id, number) ORDER BY place) FROM (
@@ -42,14 +49,14 @@ const searchBy = (order: "rank" | "rowid") => `
 /** Words that are on more pages than this tell none apart, and are slow to rank. */
 const MOST_RANKED = 2000;
 
-const toMatch = (query: string) =>
-  termsOf(query)
-    .map((term, at, { length }) =>
-      isUnspaced(term) || (at === length - 1 && term.length >= SHORTEST_PREFIX)
-        ? `"${term}"*`
-        : `"${term}"`,
-    )
-    .join(" ") || '""';
+/** The terms of each word, such as "sheet2", must follow one another. */
+const toPhrases = (word: string, isLast: boolean) => {
+  const terms = termsOf(word);
+  if (terms.some(isUnspaced))
+    return terms.map((term) => `"${term}"*`).join(" ");
+  const isPrefix = isLast && terms.join("").length >= SHORTEST_PREFIX;
+  return terms.length > 0 ? `"${terms.join(" ")}"${isPrefix ? "*" : ""}` : "";
+};
 
 /**
  * A full-text index of documents' pages, empty or as it was saved. What may be
@@ -80,10 +87,35 @@ export const openTextIndex = async ({ saved }: { saved?: string }) => {
       );
     },
     remove: async (ids: string[]) => run(REMOVE, ids),
-    /** JSON: `[id, page]` for each document with every word on a page, the best first. */
-    search: async (query: string) => {
+    purge: async () => void database.exec(PURGE),
+    /** For each of the query's words: itself, then the index's words that are one letter off. */
+    spellings: async (query: string) =>
+      query.split(/\s+/).map((word) => {
+        const [term = "", ...more] = termsOf(word);
+        const near = more.length > 0 ? [] : nearSpellings(term);
+        const known = database.selectValues(KNOWN_TERMS, [
+          JSON.stringify(near),
+        ]);
+        return [word, ...(known as string[])];
+      }),
+    /**
+     * JSON: `[id, page]` for each document that has a spelling of every word on
+     * one page, the best first.
+     */
+    search: async (words: string[][]) => {
+      const match = words
+        .map((spellings, at) =>
+          spellings
+            .map((word, rank) =>
+              toPhrases(word, rank === 0 && at === words.length - 1),
+            )
+            .join(" OR "),
+        )
+        .filter(Boolean)
+        .map((choice) => `(${choice})`)
+        .join(" AND ");
       const select = (sql: string) =>
-        database.selectValue(sql, [toMatch(query)]);
+        database.selectValue(sql, [match || '""']);
       const isRanked = Number(select(COUNT)) <= MOST_RANKED;
       return select(searchBy(isRanked ? "rank" : "rowid")) as string;
     },

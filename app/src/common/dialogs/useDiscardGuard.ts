@@ -5,7 +5,7 @@ import { confirm } from "@/common/dialogs/confirm";
 import { attempt } from "@/common/toast/toast";
 
 /** Asks before a screen closes on unsaved changes. Returns the way to leave once they are saved. */
-export const useDiscardGuard = (hasChanges: boolean) => {
+export const useDiscardGuard = (hasChanges: boolean, message?: string) => {
   const navigation = useNavigation();
   const isSaved = useRef(false);
 
@@ -15,6 +15,7 @@ export const useDiscardGuard = (hasChanges: boolean) => {
         isSaved.current ||
         (await confirm({
           title: t("common.discard.title"),
+          message,
           confirmLabel: t("common.discard.confirm"),
           isDestructive: true,
         }));

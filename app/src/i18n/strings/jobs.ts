@@ -5,12 +5,14 @@ export const jobs = defineStrings({
     tray: "Jobs",
     queued: "Waiting",
     percent: "{{percent}}%",
+    show: "Show",
     dismiss: "Dismiss",
   },
   es: {
     tray: "Tareas",
     queued: "En espera",
     percent: "{{percent}} %",
+    show: "Ver",
     dismiss: "Descartar",
   },
 });

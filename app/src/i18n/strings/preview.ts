@@ -4,7 +4,8 @@ export const preview = defineStrings({
   en: {
     previous: "Previous file",
     next: "Next file",
-    position: "{{position, number}} of {{total, number}}",
+    position: "File {{position, number}} of {{total, number}}",
+    hideText: "Hide Text",
     none: "No preview",
     kinds: "Images, PDFs and text can be shown here.",
     openElsewhere: "Open in Another App",
@@ -14,7 +15,8 @@ export const preview = defineStrings({
   es: {
     previous: "Archivo anterior",
     next: "Archivo siguiente",
-    position: "{{position, number}} de {{total, number}}",
+    position: "Archivo {{position, number}} de {{total, number}}",
+    hideText: "Ocultar texto",
     none: "Sin vista previa",
     kinds: "Aquí se pueden ver imágenes, PDF y texto.",
     openElsewhere: "Abrir en otra app",

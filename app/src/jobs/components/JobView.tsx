@@ -64,6 +64,7 @@ const ActiveJob = ({ job }: { job: Job }) => {
           <ProgressFill percent={isQueued || isMeasured ? percent : null} />
         </View>
       </View>
+      {job.show && <Button onPress={job.show}>{t("jobs.show")}</Button>}
       <Button onPress={() => cancelJob(job.id)}>{t("common.cancel")}</Button>
     </View>
   );
@@ -88,6 +89,11 @@ const FailedJob = ({ job, children }: PropsWithChildren<{ job: Job }>) => {
       </View>
       {children}
       <View style={styles.line}>
+        {job.show && (
+          <Button textColor={ink} onPress={job.show}>
+            {t("jobs.show")}
+          </Button>
+        )}
         <Button textColor={ink} onPress={() => dismissJob(job.id)}>
           {t("jobs.dismiss")}
         </Button>

@@ -67,7 +67,13 @@ export const ActionMenu = ({ selection, onSelect, onRun }: ActionMenuProps) => {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.items}
       >
-        {!matches && <MenuSections entries={offered} onChoose={choose} />}
+        {!matches && (
+          <MenuSections
+            selection={selection}
+            entries={offered}
+            onChoose={choose}
+          />
+        )}
         {matches?.length === 0 && (
           <Text style={styles.message}>{t("menu.noMatch")}</Text>
         )}

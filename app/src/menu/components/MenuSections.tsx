@@ -1,56 +1,78 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { create } from "zustand";
-import { MenuGroup } from "@/menu/components/MenuGroup";
-import { MenuItems, type MenuItemsProps } from "@/menu/components/MenuItems";
+import { IconTile } from "@/common/components/IconTile";
+import { TOUCH_TARGET } from "@/context/breakpoints";
+import { kindOf } from "@/files/fileKinds";
+import type { Selection } from "@/files/selection";
+import {
+  MenuItems,
+  type MenuItemsProps,
+  rowsFor,
+} from "@/menu/components/MenuItems";
 import { useMenuStyles } from "@/menu/components/useMenuStyles";
-import { bySection, type MenuSection } from "@/menu/menu";
+import { bySection, fittingSection, type MenuSection } from "@/menu/menu";
 import { sectionIcons } from "@/menu/sectionIcons";
 
-/** The menu reopens on the group last used. */
-const useOpenGroup = create<MenuSection | null>(() => "file");
+/** For each kind of selection, the group that the user last opened. */
+const useChosenGroups = create<Record<string, MenuSection | undefined>>(
+  () => ({}),
+);
 
+/** The pinned items, a row of groups, and the items of the group that is open. */
 export const MenuSections = ({
   entries,
+  selection,
   onChoose,
-}: Omit<MenuItemsProps, "label">) => {
+}: Omit<MenuItemsProps, "label"> & { selection: Selection }) => {
   const { t } = useTranslation();
   const styles = useMenuStyles();
-  const lastOpen = useOpenGroup();
+  const { fontScale } = useWindowDimensions();
+  const kind = selection.isBackground
+    ? "background"
+    : kindOf(selection.entries[0]);
+  const chosen = useChosenGroups((groups) => groups[kind]);
   const sections = bySection(entries);
-  const openGroup =
-    lastOpen && sections.every(({ section }) => section !== lastOpen)
-      ? "file"
-      : lastOpen;
+  const pinned = sections.find(({ section }) => section === "pinned");
+  const groups = sections.filter((group) => group !== pinned);
+  const open =
+    groups.find(({ section }) => section === chosen) ??
+    groups.find(
+      ({ section }) => section === fittingSection(entries, selection),
+    ) ??
+    groups.at(0);
+  // As tall as the longest group, so that the buttons stay where they are.
+  const rows = Math.max(
+    0,
+    ...groups.map(({ entries }) => rowsFor(entries, fontScale)),
+  );
+  const itemsOf = ({ section, entries }: (typeof sections)[number]) => (
+    <MenuItems
+      label={t(`menu.sections.${section}`)}
+      entries={entries}
+      onChoose={onChoose}
+    />
+  );
 
   return (
-    <View style={styles.sections}>
-      {sections.map(({ section, entries }) => {
-        const label = t(`menu.sections.${section}`);
-        const items = (
-          <MenuItems label={label} entries={entries} onChoose={onChoose} />
-        );
-        if (section === "pinned")
-          return (
-            <View key={section} style={styles.pinned}>
-              {items}
-            </View>
-          );
-        const isOpen = section === openGroup;
-        return (
-          <MenuGroup
+    <>
+      {pinned && <View style={styles.pinned}>{itemsOf(pinned)}</View>}
+      <View style={styles.groups}>
+        {groups.map(({ section }) => (
+          <IconTile
             key={section}
-            label={label}
+            aria-expanded={section === open?.section}
+            isChosen={section === open?.section}
             icon={sectionIcons[section]}
-            isOpen={isOpen}
-            onToggle={() =>
-              useOpenGroup.setState(isOpen ? null : section, true)
-            }
-          >
-            {items}
-          </MenuGroup>
-        );
-      })}
-    </View>
+            label={t(`menu.sections.${section}`)}
+            style={styles.group}
+            onPress={() => useChosenGroups.setState({ [kind]: section })}
+          />
+        ))}
+      </View>
+      <View style={{ minHeight: rows * TOUCH_TARGET }}>
+        {open && itemsOf(open)}
+      </View>
+    </>
   );
 };

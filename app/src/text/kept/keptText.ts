@@ -1,14 +1,16 @@
 import type { PageLayout } from "@right-click/common/page/layout";
+import type { PageSummary } from "@right-click/common/search/pageText";
 import { t } from "i18next";
 import compact from "lodash/compact";
 import once from "lodash/once";
 import range from "lodash/range";
+import throttle from "lodash/throttle";
 import { v4 as uuid } from "uuid";
 import { create } from "zustand";
 import { type FileChange, followPath } from "@/files/changes";
 import { statEntry } from "@/files/read";
 import { openTable } from "@/text/kept/table";
-import type { KeptDocument, KeptIndex, PageSummary } from "@/text/kept/types";
+import type { KeptDocument, KeptIndex, KeptPage } from "@/text/kept/types";
 
 /** In each table's name, so that no release misreads another's data. */
 const FORMAT_VERSION = 1;
@@ -22,17 +24,33 @@ const summaries = tableOf<PageSummary>("summaries");
 const index = tableOf<KeptIndex>("index");
 
 /** Names what made the index. One made otherwise is not read, and is built anew. */
-const INDEX_KEY = "fts5-terms-1";
+const INDEX_KEY = "fts5-terms-2";
 
 const catalogue = new Map<string, KeptDocument>();
 
-export const useKeptText = create(() => ({ revision: 0, documentCount: 0 }));
+const byPath = new Map<string, KeptDocument>();
 
-const publish = () =>
-  useKeptText.setState(({ revision }) => ({
-    revision: revision + 1,
-    documentCount: catalogue.size,
-  }));
+/** Indexing changes many documents a second, and screens need not follow each. */
+const PUBLISH_MS = 300;
+
+export const useKeptText = create(() => ({ revision: 0 }));
+
+const publish = throttle(
+  () => useKeptText.setState(({ revision }) => ({ revision: revision + 1 })),
+  PUBLISH_MS,
+);
+
+const unlist = (id: string) => {
+  const path = catalogue.get(id)?.path ?? "";
+  if (byPath.get(path)?.id === id) byPath.delete(path);
+  catalogue.delete(id);
+};
+
+const list = (document: KeptDocument) => {
+  if (catalogue.get(document.id)?.path !== document.path) unlist(document.id);
+  catalogue.set(document.id, document);
+  byPath.set(document.path, document);
+};
 
 interface PageName {
   id: string;
@@ -48,11 +66,14 @@ export const loadCatalogue = once(async () => {
   for (const document of compact(
     await documents.getMany(await documents.keys()),
   ))
-    catalogue.set(document.id, document);
+    list(document);
   publish();
 });
 
 export const documentById = (id: string) => catalogue.get(id);
+
+/** As far as is known without looking at the file. */
+export const documentAt = (path: string) => byPath.get(path);
 
 export const keptDocuments = () => [...catalogue.values()];
 
@@ -61,20 +82,24 @@ export const keptIndex = async () => (await index.getMany([INDEX_KEY]))[0];
 /** The words of a text that is dropped must not outlive it in the stored index. */
 export const forgetIndex = () => index.clear();
 
+export const hasKeptIndex = async () =>
+  (await index.keys()).includes(INDEX_KEY);
+
 export const keepIndex = async (made: KeptIndex) => {
+  await forgetIndex();
   if (made.revisions.every(([id]) => catalogue.has(id)))
-    await index.set(INDEX_KEY, made);
+    await index.setMany([[INDEX_KEY, made]]);
 };
 
 export const keepDocument = async (document: KeptDocument) => {
-  catalogue.set(document.id, document);
-  await documents.set(document.id, document);
+  list(document);
+  await documents.setMany([[document.id, document]]);
   publish();
 };
 
 const drop = async (document: KeptDocument) => {
   const keys = pagesOf(document).map(keyOf);
-  catalogue.delete(document.id);
+  unlist(document.id);
   await forgetIndex();
   await summaries.remove(keys);
   await layouts.remove(keys);
@@ -84,6 +109,7 @@ const drop = async (document: KeptDocument) => {
 
 export const clearKeptText = async () => {
   catalogue.clear();
+  byPath.clear();
   for (const table of [index, summaries, layouts, documents])
     await table.clear();
   publish();
@@ -106,10 +132,8 @@ export const currentFileOf = async (document: KeptDocument) => {
 
 export const keptDocumentAt = async (path: string) => {
   await loadCatalogue();
-  for (const document of catalogue.values())
-    if (document.path === path && (await currentFileOf(document)))
-      return document;
-  return undefined;
+  const document = documentAt(path);
+  return document && (await currentFileOf(document)) ? document : undefined;
 };
 
 /** A page that has not been read has none. */
@@ -122,17 +146,23 @@ export const keptPage = async (id: string, number: number) => {
   return page;
 };
 
-/** The layout goes first, so a page with a summary is always whole. */
-export const keepPage = async (
-  id: string,
-  page: PageLayout,
-  summary: PageSummary,
-) => {
-  const key = keyOf({ id, number: page.number });
-  await layouts.set(key, page);
-  await summaries.set(key, summary);
-  const document = catalogue.get(id);
-  if (document) await keepDocument({ ...document, revision: uuid() });
+/** Layouts go first, so a page with a summary is always whole. */
+export const keepPages = async (document: KeptDocument, pages: KeptPage[]) => {
+  const { id } = document;
+  await layouts.setMany(
+    pages.flatMap(({ number, layout }) =>
+      layout ? [[keyOf({ id, number }), layout]] : [],
+    ),
+  );
+  await summaries.setMany(
+    pages.map(({ number, summary }) => [keyOf({ id, number }), summary]),
+  );
+  // The file may have moved or gone in the meantime.
+  const now = catalogue.get(id);
+  if (!now) return drop(document);
+  const { path, modifiedAt } = now;
+  const revision = pages.length > 0 ? uuid() : now.revision;
+  await keepDocument({ ...now, ...document, path, modifiedAt, revision });
 };
 
 /** A move that copies gives the file a new date, though it is the same file. */

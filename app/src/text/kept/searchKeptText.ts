@@ -1,3 +1,5 @@
+import { termsOf } from "@right-click/workbench/search/terms";
+import debounce from "lodash/debounce";
 import { onFileChanges } from "@/files/changes";
 import { isHiddenName } from "@/files/names";
 import { isInTrash, isWithin, segmentsOf } from "@/files/paths";
@@ -9,6 +11,7 @@ import {
   keptDocuments,
   loadCatalogue,
   summariesOf,
+  useKeptText,
 } from "@/text/kept/keptText";
 import { refreshIndex, searchIndex } from "@/text/kept/textIndex";
 
@@ -21,26 +24,39 @@ export interface TextMatch {
 }
 
 const MAX_MATCHES = 30;
+/** The index follows the text once that has been still for this long. */
+const SETTLE_MS = 2000;
 
 const hasKeptText = async () => {
   await loadCatalogue();
   return keptDocuments().length > 0;
 };
 
-const isOnShow = (path: string, folder: string) =>
-  isWithin(path, folder) &&
-  !isInTrash(path) &&
-  !segmentsOf(path).some(isHiddenName);
+/** Neither in the trash nor hidden. */
+export const isOnShow = (path: string) =>
+  !isInTrash(path) && !segmentsOf(path).some(isHiddenName);
 
-const bestPages = async (query: string, folder: string) => {
+const bestPages = async (query: string, folder: string, isLoose: boolean) => {
+  const { words, hits } = await searchIndex(query, isLoose);
   const best = [];
-  for (const [id, number] of await searchIndex(query)) {
+  for (const [id, number] of hits) {
     const document = documentById(id);
-    if (document && isOnShow(document.path, folder))
+    if (document && isWithin(document.path, folder) && isOnShow(document.path))
       best.push({ id, number, document });
     if (best.length === MAX_MATCHES) break;
   }
-  return best;
+  return { words, best };
+};
+
+/** The query as the page spells it. */
+const spellingOn = (pageText: string, words: string[][]) => {
+  const terms = words.some(({ length }) => length > 1) ? termsOf(pageText) : [];
+  return words
+    .map(
+      (spellings) =>
+        spellings.find((word) => terms.includes(word)) ?? spellings[0],
+    )
+    .join(" ");
 };
 
 /** The files under a folder whose text holds the words, each at its best page. */
@@ -49,7 +65,9 @@ export const searchKeptText = async (
   folder: string,
 ): Promise<TextMatch[]> => {
   if (!(await hasKeptText())) return [];
-  const best = await bestPages(query, folder);
+  const exact = await bestPages(query, folder, false);
+  const { words, best } =
+    exact.best.length > 0 ? exact : await bestPages(query, folder, true);
   const [pages, entries] = await Promise.all([
     summariesOf(best),
     Promise.all(best.map(({ document }) => currentFileOf(document))),
@@ -57,12 +75,23 @@ export const searchKeptText = async (
   return best.flatMap(({ document: { pageCount }, number }, at) => {
     const [entry, pageText] = [entries[at], pages[at]?.text];
     if (!entry || !pageText) return [];
-    return { entry, pageNumber: number, pageCount, pageText, query };
+    return {
+      entry,
+      pageNumber: number,
+      pageCount,
+      pageText,
+      query: spellingOn(pageText, words),
+    };
   });
 };
 
 /** The index is opened ahead, so that the first search need not wait for it. */
 export const startKeptText = async () => {
   onFileChanges(followFiles);
-  if (await hasKeptText()) await refreshIndex();
+  // An index that fails here is built anew by the next search, which shows any error.
+  const refresh = async () => {
+    if (await hasKeptText()) await refreshIndex().catch(() => undefined);
+  };
+  useKeptText.subscribe(debounce(() => void refresh(), SETTLE_MS));
+  await refresh();
 };

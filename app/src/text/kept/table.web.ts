@@ -1,4 +1,11 @@
-import { clear, createStore, delMany, getMany, keys, set } from "idb-keyval";
+import {
+  clear,
+  createStore,
+  delMany,
+  getMany,
+  keys,
+  setMany,
+} from "idb-keyval";
 import type { Table } from "@/text/kept/types";
 
 export const openTable = <Value>(name: string): Table<Value> => {
@@ -6,7 +13,7 @@ export const openTable = <Value>(name: string): Table<Value> => {
   return {
     keys: () => keys<string>(store),
     getMany: (wanted) => getMany<Value | undefined>(wanted, store),
-    set: (key, value) => set(key, value, store),
+    setMany: (entries) => setMany(entries, store),
     remove: (unwanted) => delMany(unwanted, store),
     clear: () => clear(store),
   };

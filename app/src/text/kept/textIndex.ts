@@ -2,6 +2,7 @@ import { Mutex } from "async-mutex";
 import chunk from "lodash/chunk";
 import {
   forgetIndex,
+  hasKeptIndex,
   keepIndex,
   keptDocuments,
   keptIndex,
@@ -11,18 +12,21 @@ import {
 import { openTask } from "@/workbench/runTask";
 
 const PAGES_AT_ONCE = 250;
+/** A start indexes this many pages sooner than a large index is stored. */
+const MOST_UNSTORED_PAGES = 200;
 
 /** Opens the stored index in a worker. It may lag behind the text until `catchUp`. */
 const openIndex = async (signal: AbortSignal) => {
   const stored = await keptIndex();
-  const { add, remove, search, save } = await openTask(
+  const { add, remove, purge, save, ...lookUp } = await openTask(
     "openTextIndex",
     { saved: stored?.saved },
     signal,
   );
   let indexed = new Map(stored?.revisions);
+  let unstoredPages = 0;
 
-  /** Indexes afresh each document whose text has changed. False if none has. */
+  /** Indexes afresh each document whose text has changed. */
   const catchUp = async () => {
     const documents = keptDocuments();
     const current = new Map(
@@ -39,13 +43,19 @@ const openIndex = async (signal: AbortSignal) => {
       );
     }
     indexed = current;
-    return outdated.length + missing.length > 0;
+    unstoredPages += missing.length;
   };
 
-  const store = async () =>
-    keepIndex({ saved: await save(), revisions: [...indexed] });
+  /** Dropping a text removes the stored copy, and this one takes its place. */
+  const store = async () => {
+    if (unstoredPages < MOST_UNSTORED_PAGES && (await hasKeptIndex())) return;
+    if (indexed.size === 0) return;
+    unstoredPages = 0;
+    await purge();
+    await keepIndex({ saved: await save(), revisions: [...indexed] });
+  };
 
-  return { catchUp, search, store };
+  return { ...lookUp, catchUp, store };
 };
 
 type Index = Awaited<ReturnType<typeof openIndex>>;
@@ -75,12 +85,23 @@ const withIndex = <Result>(work: (index: Index) => Promise<Result>) =>
 /** Brings the stored index up to date, so that the next start has less to do. */
 export const refreshIndex = () =>
   withIndex(async ({ catchUp, store }) => {
-    if (await catchUp()) await store();
+    await catchUp();
+    await store();
   });
 
-/** Each document with every word on one page, and that page. The best come first. */
-export const searchIndex = (query: string) =>
-  withIndex(async ({ catchUp, search }) => {
+/**
+ * Each document with every word on one page, and that page, the best first.
+ * `words` are the spellings that were looked for, which `isLoose` widens.
+ */
+export const searchIndex = (query: string, isLoose = false) =>
+  withIndex(async ({ catchUp, spellings, search }) => {
     await catchUp();
-    return JSON.parse(await search(query)) as [id: string, number: number][];
+    const words = isLoose
+      ? await spellings(query)
+      : query.split(/\s+/).map((word) => [word]);
+    const hits = JSON.parse(await search(words)) as [
+      id: string,
+      number: number,
+    ][];
+    return { words, hits };
   });

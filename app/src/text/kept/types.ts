@@ -1,4 +1,6 @@
 import type { HealthReply } from "@right-click/common/api/health";
+import type { PageLayout } from "@right-click/common/page/layout";
+import type { PageSummary } from "@right-click/common/search/pageText";
 
 /** A file whose text is kept, as it was when it was read. */
 export interface KeptDocument {
@@ -7,20 +9,25 @@ export interface KeptDocument {
   size: number;
   modifiedAt: string | null;
   pageCount: number;
-  engine: HealthReply["engine"];
+  /** None while all its text is the file's own. */
+  engine?: HealthReply["engine"];
+  /** Some page has not been read. */
+  isPartial?: boolean;
+  /** Its own text covers every page. Unknown until that has been looked at. */
+  isSearchable?: boolean;
+  /** The document of which this is a whole searchable copy. */
+  originalId?: string;
   /** New with each change to its text. */
   revision?: string;
   /** The last move that it followed, which may be announced again after a kill. */
   lastEventId?: string;
 }
 
-/** As much of a page as stays in memory. Its layout is loaded when needed. */
-export interface PageSummary {
-  text: string;
-  doubtCount: number;
-  hasFailed: boolean;
-  /** Its text lies sideways or upside down. */
-  isTurned?: boolean;
+/** A page of a file's own text is kept without its layout. */
+export interface KeptPage {
+  number: number;
+  summary: PageSummary;
+  layout?: PageLayout;
 }
 
 /** The search index, and the revision of each document that it holds. */
@@ -33,7 +40,7 @@ export interface KeptIndex {
 export interface Table<Value> {
   keys: () => Promise<string[]>;
   getMany: (keys: string[]) => Promise<(Value | undefined)[]>;
-  set: (key: string, value: Value) => Promise<void>;
-  remove: (keys: string[]) => Promise<void>;
+  setMany: (entries: [key: string, value: Value][]) => Promise<unknown>;
+  remove: (keys: string[]) => Promise<unknown>;
   clear: () => Promise<unknown>;
 }

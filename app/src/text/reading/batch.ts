@@ -1,137 +1,175 @@
-import { t } from "i18next";
+import isEqual from "lodash/isEqual";
 import sumBy from "lodash/sumBy";
 import { v4 as uuid } from "uuid";
-import { createStore } from "zustand/vanilla";
+import { createStore, type StoreApi } from "zustand/vanilla";
+import { followPath, onFileChanges } from "@/files/changes";
+import { FileError } from "@/files/errors";
+import { isInTrash, nameOf } from "@/files/paths";
+import { exists } from "@/files/read";
+import { inParallel } from "@/files/task";
 import type { Task } from "@/files/types";
-import { exclusively } from "@/files/volumes/mutex";
-import { messageOf } from "@/i18n/messageOf";
 import { isConnectionError } from "@/remote/errors";
-import {
-  noteUnfinished,
-  type OcrRequest,
-  takeUnfinished,
-} from "@/storage/unfinishedJobs";
+import type { OcrRequest } from "@/storage/unfinishedJobs";
+import { type Outcome, reachGoal, whySearchable } from "@/text/reading/goals";
 import { withReading } from "@/text/reading/holdReading";
-import { drainInLanes } from "@/text/reading/lanes";
-import { plainText, saveAs } from "@/text/reading/outputs";
-import { readPages, type Rereading } from "@/text/reading/readPages";
+import { type ReadOptions, readPages } from "@/text/reading/readPages";
+import { LANES } from "@/text/reading/scheduler";
 
-export interface FileOutcome {
-  pageCount: number;
-  unreadCount: number;
-  /** The text, when it is to be copied, or else the path of what was saved. */
-  output?: string;
+export interface BatchFile extends Omit<Outcome, "text"> {
+  /** Follows the file through renames and moves. */
+  path: string;
+  status: "waiting" | "reading" | "done" | "failed";
+  progress?: number;
+  error?: unknown;
 }
 
-export type FileState =
-  | { status: "waiting" }
-  | { status: "reading"; progress: number }
-  | { status: "done"; outcome: FileOutcome }
-  | { status: "failed"; error: unknown };
+export interface BatchRequest extends OcrRequest, ReadOptions {
+  /** It has a list of its own, where a file that fails is only skipped. */
+  isListed?: boolean;
+  /** Where a file made of them all is saved. */
+  folder?: string;
+}
 
-export type Batch = ReturnType<typeof createBatch>;
+interface BatchState {
+  files: BatchFile[];
+  jobId?: string;
+  isStarting?: boolean;
+  /** Why the last start made no job. */
+  problem?: unknown;
+  isOnScreen?: boolean;
+}
 
-const WAITING: FileState = { status: "waiting" };
+export interface Batch extends Omit<BatchRequest, "paths"> {
+  id: string;
+  state: StoreApi<BatchState>;
+  paths: () => string[];
+  pathsLeft: () => string[];
+  /** Gives the text of each file, if it is to be copied. */
+  run: (
+    task: Required<Task>,
+    options: { isOffline: boolean; onFileEnd: () => Promise<unknown> },
+  ) => Promise<(string | undefined)[]>;
+}
 
-const shareDone = (state: FileState) => {
-  if (state.status === "reading") return state.progress;
-  return state.status === "waiting" ? 0 : 1;
-};
+/** A move is announced a moment after the file has left. */
+const ANNOUNCEMENT_MS = 500;
 
-/** Held while a batch runs, so that another tab does not take it for abandoned. */
-export const whileHolding = <Result>(
-  key: string,
-  work: () => Promise<Result>,
-) => exclusively(`ocr-${key}`, work);
+const batches = new Map<string, Batch>();
+
+export const batchById = (id = "") => batches.get(id);
+
+export const batchesOn = (paths: string[]) =>
+  [...batches.values()].filter((batch) => isEqual(batch.paths(), paths));
+
+onFileChanges((changes) => {
+  for (const { state } of batches.values())
+    state.setState(({ files }) => ({
+      files: files.map((file) => {
+        const path = followPath(file.path, changes) ?? file.path;
+        return path === file.path ? file : { ...file, path };
+      }),
+    }));
+});
 
 /** The work on one file or many. Running it again does only what is left. */
-export const createBatch = (request: OcrRequest, again?: Rereading) => {
-  const { paths, goal } = request;
-  const key = uuid();
-  const files = createStore<Record<string, FileState>>(() =>
-    Object.fromEntries(paths.map((path) => [path, WAITING])),
-  );
-  const states = () => Object.values(files.getState());
+export const createBatch = ({
+  paths: given,
+  ...request
+}: BatchRequest): Batch => {
+  const { goal, isListed } = request;
+  const id = uuid();
+  const state = createStore<BatchState>(() => ({
+    files: given.map((path) => ({ path, status: "waiting" })),
+  }));
+  const files = () => state.getState().files;
+  const paths = () => files().map(({ path }) => path);
   const pathsLeft = () =>
-    paths.filter((path) => files.getState()[path].status !== "done");
-  const noteWhatIsLeft = () =>
-    noteUnfinished(key, { goal, paths: pathsLeft() });
+    files().flatMap(({ path, status }) => (status === "done" ? [] : path));
 
-  const reachGoal = (
-    path: string,
-    { signal: cancelled, onProgress }: Required<Task>,
-  ) =>
+  const workOn = (path: string, task: Required<Task>, isOffline: boolean) =>
     withReading(
       path,
-      cancelled,
-      async (reading, signal): Promise<FileOutcome> => {
-        await readPages(reading, { signal, onProgress }, again);
-        const { summaries } = reading.state.getState();
-        const counts = {
-          pageCount: summaries.length,
-          unreadCount: summaries.filter((page) => page?.hasFailed).length,
-        };
-        if (goal === "read") return counts;
-        const output =
-          goal === "copy"
-            ? plainText(await reading.loadPages())
-            : await saveAs(reading, goal, signal);
-        return { ...counts, output };
+      task.signal,
+      async (reading, signal): Promise<Outcome> => {
+        if (isInTrash(path)) throw new FileError("notFound", nameOf(path));
+        const skipped =
+          isListed && goal === "pdf" && (await whySearchable(reading));
+        if (skipped) return { skipped };
+        if (!isOffline) await readPages(reading, { ...task, signal }, request);
+        return reachGoal(reading, goal, signal);
       },
     );
 
-  const runFile = async (
-    path: string,
-    { signal, onProgress }: Required<Task>,
-  ) => {
-    const show = (state: FileState) => {
-      files.setState({ [path]: state });
-      onProgress(sumBy(states(), shareDone) / paths.length);
-    };
-    const showProgress = (progress: number) =>
-      show({ status: "reading", progress });
+  /** A file that moves while it is read is taken up again at its new place. */
+  const follow = async (
+    at: number,
+    task: Required<Task>,
+    isOffline: boolean,
+  ): Promise<Outcome> => {
+    const { path } = files()[at];
     try {
-      showProgress(0);
-      show({
-        status: "done",
-        outcome: await reachGoal(path, { signal, onProgress: showProgress }),
-      });
+      return await workOn(path, task, isOffline);
     } catch (error) {
-      const stopsAll = signal.aborted || isConnectionError(error);
-      show(stopsAll ? WAITING : { status: "failed", error });
-      if (stopsAll) throw error;
+      if (files()[at].path === path && !(await exists(path).catch(() => true)))
+        await new Promise((resolve) => setTimeout(resolve, ANNOUNCEMENT_MS));
+      if (files()[at].path === path) throw error;
+      return follow(at, task, isOffline);
     }
-    await noteWhatIsLeft();
   };
 
-  const outcomes = () => {
-    const errors = states().flatMap((state) =>
-      state.status === "failed" ? [state.error] : [],
-    );
-    if (errors.length === 0)
-      return states().flatMap((state) =>
-        state.status === "done" ? state.outcome : [],
+  const run: Batch["run"] = async (
+    { signal, onProgress },
+    { isOffline, onFileEnd },
+  ) => {
+    const show = (at: number, news: Omit<BatchFile, "path">) => {
+      state.setState({
+        files: files().map((file, place) =>
+          place === at ? { path: file.path, ...news } : file,
+        ),
+      });
+      const done = sumBy(files(), ({ status, progress = 0 }) =>
+        status === "done" ? 1 : progress,
       );
-    if (paths.length === 1) throw errors[0];
-    throw new Error(
-      t("ocr.batch.failed", {
-        count: errors.length,
-        reason: messageOf(errors[0]),
-      }),
+      onProgress(done / files().length);
+    };
+
+    const texts = await inParallel(
+      [...files().keys()],
+      LANES,
+      { signal },
+      async (at) => {
+        if (files()[at].status === "done" && goal !== "copy") return undefined;
+        const showProgress = (progress: number) =>
+          show(at, { status: "reading", progress });
+        try {
+          showProgress(0);
+          const { text, ...outcome } = await follow(
+            at,
+            { signal, onProgress: showProgress },
+            isOffline,
+          );
+          show(at, { status: "done", ...outcome });
+          return text;
+        } catch (error) {
+          const stopsAll = signal.aborted || isConnectionError(error);
+          show(
+            at,
+            stopsAll
+              ? { status: "waiting" }
+              : { status: "failed", error, progress: 1 },
+          );
+          if (stopsAll) throw error;
+        } finally {
+          await onFileEnd();
+        }
+      },
     );
+    if (files().every(({ status }) => status === "failed"))
+      throw files()[0].error;
+    return texts;
   };
 
-  const run = (task: Required<Task>) =>
-    whileHolding(key, async () => {
-      const queue = pathsLeft();
-      await noteWhatIsLeft();
-      try {
-        await drainInLanes(queue, () => runFile(queue.splice(0, 1)[0], task));
-      } finally {
-        await takeUnfinished(key);
-      }
-      return outcomes();
-    });
-
-  return { ...request, files, pathsLeft, run };
+  const batch = { ...request, id, state, paths, pathsLeft, run };
+  batches.set(id, batch);
+  return batch;
 };

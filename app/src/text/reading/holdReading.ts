@@ -5,9 +5,17 @@ interface Shared {
   opening: Promise<Reading>;
   reading?: Reading;
   holders: number;
+  life: AbortController;
 }
 
+const share = (path: string): Shared => {
+  const life = new AbortController();
+  return { opening: openReading(path, life.signal), holders: 0, life };
+};
+
 const held = new Map<string, Shared>();
+
+export const heldReading = (path: string) => held.get(path)?.reading;
 
 /**
  * Screens and jobs on one file share its reading, each until its signal
@@ -17,13 +25,13 @@ export const holdReading = async (path: string, signal: AbortSignal) => {
   stopIfCancelled(signal);
   const known = held.get(path);
   const shared: Shared =
-    known && known.reading?.isCurrent() !== false
-      ? known
-      : { opening: openReading(path), holders: 0 };
+    known && known.reading?.isCurrent() !== false ? known : share(path);
   held.set(path, shared);
   shared.holders++;
   signal.addEventListener("abort", () => {
-    if (--shared.holders === 0 && held.get(path) === shared) held.delete(path);
+    if (--shared.holders > 0) return;
+    shared.life.abort();
+    if (held.get(path) === shared) held.delete(path);
   });
   return (shared.reading = await shared.opening);
 };

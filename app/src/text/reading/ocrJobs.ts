@@ -1,47 +1,43 @@
 import { t } from "i18next";
 import isEqual from "lodash/isEqual";
-import sumBy from "lodash/sumBy";
-import { describeSaved } from "@/common/format";
 import { attempt, showToast } from "@/common/toast/toast";
 import { nameOf } from "@/files/paths";
-import { shareFiles } from "@/files/share";
-import { dismissJob, isOpen, type Job, startJob, useJobs } from "@/jobs/jobs";
+import type { Task } from "@/files/types";
+import { exclusively } from "@/files/volumes/mutex";
+import {
+  dismissJob,
+  isActive,
+  isOpen,
+  type Job,
+  startJob,
+  useJobs,
+} from "@/jobs/jobs";
 import { isConnectionError } from "@/remote/errors";
 import { remoteTools } from "@/remote/remoteTools";
+import { showServerError } from "@/remote/showServerError";
 import {
-  type Goal,
+  type FormatName,
+  noteUnfinished,
   takeUnfinished,
   unfinishedJobs,
 } from "@/storage/unfinishedJobs";
 import {
   type Batch,
+  batchesOn,
+  type BatchRequest,
   createBatch,
-  type FileOutcome,
-  whileHolding,
 } from "@/text/reading/batch";
-import { copyAndQuote } from "@/text/reading/clipboard";
+import { reachGoal } from "@/text/reading/goals";
 import { withReading } from "@/text/reading/holdReading";
-import { isFinished } from "@/text/reading/reading";
+import { needsServer } from "@/text/reading/readPages";
+import { isFinished, type Reading } from "@/text/reading/reading";
+import { openList, report } from "@/text/reading/report";
 
 const KIND = "ocr";
 
-const announce = async (goal: Goal, outcomes: FileOutcome[]) => {
-  const outputs = outcomes.flatMap(({ output }) => output || []);
-  const count = sumBy(outcomes, "unreadCount");
-  const warn = (message: string) =>
-    count ? t("ocr.butUnread", { message, count }) : message;
-  if (goal === "read") return;
-  if (goal === "copy")
-    return copyAndQuote(
-      outputs.join("\n\n"),
-      count ? warn(t("common.copied")) : undefined,
-    );
-  const share = { label: t("ocr.share"), run: () => shareFiles([outputs[0]]) };
-  showToast(
-    warn(describeSaved(outputs)),
-    outputs.length === 1 ? share : undefined,
-  );
-};
+/** Held while a batch runs, so that another tab does not take it for abandoned. */
+const whileHolding = <Result>(id: string, work: () => Promise<Result>) =>
+  exclusively(`ocr-${id}`, work);
 
 /** The job, running or failed, that is on exactly these files. */
 export const openJobOn = (jobs: Job[], paths: string[]) =>
@@ -54,20 +50,69 @@ export const dismissFailedJobOn = (paths: string[]) => {
   if (job?.status === "failed") dismissJob(job.id);
 };
 
-const needsServer = async (paths: string[]) => {
-  for (const path of paths) {
-    const isDone = withReading(path, undefined, async ({ state }) =>
-      isFinished(state.getState()),
-    );
-    // The job will meet the same error, and show it beside that file.
-    if (!(await isDone.catch(() => true))) return true;
-  }
-  return false;
+const isUnderWay = ({ state }: Batch) => {
+  const { isStarting, jobId } = state.getState();
+  return (
+    isStarting ||
+    useJobs.getState().jobs.some((job) => job.id === jobId && isActive(job))
+  );
 };
 
-/** Starts a job on the batch, or rejects with no job if it needs a server that is out of reach. */
-export const startBatch = async ({ paths, goal, pathsLeft, run }: Batch) => {
-  if (await needsServer(pathsLeft())) await remoteTools.check();
+/** The same work asked for twice is done once. */
+export const batchFor = (request: BatchRequest) =>
+  batchesOn(request.paths).find(
+    (batch) =>
+      batch.goal === request.goal && !request.again && isUnderWay(batch),
+  ) ?? createBatch(request);
+
+const holdsForAll = async (
+  paths: string[],
+  test: (reading: Reading) => Promise<boolean>,
+) => {
+  // The job will meet the same error, and show it beside that file.
+  for (const path of paths)
+    if (!(await withReading(path, undefined, test).catch(() => true)))
+      return false;
+  return true;
+};
+
+/** True if the server is away but the device has the text. Rejects if it has not. */
+const mustWorkOffline = async (batch: Batch) => {
+  const paths = batch.pathsLeft();
+  if (await holdsForAll(paths, async (reading) => !needsServer(reading, batch)))
+    return false;
+  try {
+    await remoteTools.check();
+    return false;
+  } catch (error) {
+    const hasText = async ({ state, keepOwnText }: Reading) => {
+      await keepOwnText();
+      return isFinished(state.getState());
+    };
+    if (!batch.again && (await holdsForAll(paths, hasText))) return true;
+    throw error;
+  }
+};
+
+const announce = (batch: Batch, texts: (string | undefined)[]) => {
+  const { files, isOnScreen } = batch.state.getState();
+  if (batch.goal === "copy") return report(files, { texts });
+  if (!batch.isListed) return batch.goal === "read" ? undefined : report(files);
+  const button = { label: t("jobs.show"), run: () => openList(batch) };
+  return isOnScreen ? undefined : report(files, { button });
+};
+
+const queue = (batch: Batch, isOffline: boolean) => {
+  const { id, goal, pathsLeft } = batch;
+  const paths = batch.paths();
+  const noteWhatIsLeft = () => noteUnfinished(id, { goal, paths: pathsLeft() });
+  const run = (task: Required<Task>) =>
+    whileHolding(id, async () => {
+      await noteWhatIsLeft();
+      return batch
+        .run(task, { isOffline, onFileEnd: noteWhatIsLeft })
+        .finally(() => takeUnfinished(id));
+    });
   dismissFailedJobOn(paths);
   const isExport = goal !== "read" && goal !== "copy";
   return startJob({
@@ -78,17 +123,54 @@ export const startBatch = async ({ paths, goal, pathsLeft, run }: Batch) => {
     }),
     inputs: paths,
     run,
-    onDone: (outcomes) => attempt(() => announce(goal, outcomes)),
+    show: batch.isListed ? () => openList(batch) : undefined,
+    onDone: (texts) => attempt(() => announce(batch, texts)),
   });
 };
 
-const resume = async (key: string) => {
-  const request = await whileHolding(key, () => takeUnfinished(key));
+/** Starts a job on the batch, or rejects with no job if it needs a server that is out of reach. */
+export const startBatch = async (batch: Batch) => {
+  if (isUnderWay(batch)) return;
+  batch.state.setState({ isStarting: true, problem: undefined });
+  try {
+    const jobId = queue(batch, await mustWorkOffline(batch));
+    batch.state.setState({ isStarting: false, jobId });
+  } catch (problem) {
+    batch.state.setState({ isStarting: false, problem });
+    throw problem;
+  }
+};
+
+export const runOnFile = (request: BatchRequest) =>
+  startBatch(batchFor(request)).catch(showServerError);
+
+/** Text that is all there is saved at once. Otherwise the rest is read first. */
+export const saveText = (
+  { file: { path, name }, state }: Reading,
+  format: FormatName,
+) =>
+  isFinished(state.getState())
+    ? startJob({
+        kind: "export",
+        title: t("ocr.exporting", { count: 1, name }),
+        inputs: [path],
+        run: (task) =>
+          withReading(path, task.signal, (reading, signal) =>
+            reachGoal(reading, format, signal),
+          ),
+        onDone: (outcome) =>
+          attempt(() => report([{ path, status: "done", ...outcome }])),
+      })
+    : runOnFile({ paths: [path], goal: format });
+
+const resume = async (id: string) => {
+  const request = await whileHolding(id, () => takeUnfinished(id));
   if (!request?.paths.length) return;
+  const { paths } = request;
   // By now the clipboard may hold something that the user wants more.
   const goal = request.goal === "copy" ? "read" : request.goal;
   try {
-    await startBatch(createBatch({ ...request, goal }));
+    await startBatch(createBatch({ paths, goal, isListed: paths.length > 1 }));
   } catch (error) {
     if (!isConnectionError(error)) throw error;
     showToast(t("ocr.notResumed", { reason: error.message }));

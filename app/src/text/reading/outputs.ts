@@ -2,53 +2,92 @@ import { toMarkdown } from "@right-click/common/export/markdown";
 import { toCsv } from "@right-click/common/export/spreadsheet";
 import { toText } from "@right-click/common/export/text";
 import type { PageLayout } from "@right-click/common/page/layout";
+import type { ReadFile } from "@right-click/workbench/tasks/writeOfficeFile";
 import { t } from "i18next";
-import { Share } from "react-native";
 import { splitName } from "@/files/names";
 import { saveFile } from "@/files/output";
 import { parentOf } from "@/files/paths";
-import type { Content } from "@/files/types";
+import { inTurn } from "@/files/task";
+import type { Content, Task } from "@/files/types";
 import { settings } from "@/storage/settings";
 import type { FormatName } from "@/storage/unfinishedJobs";
-import { copyAndQuote } from "@/text/reading/clipboard";
-import { hasText, type Reading } from "@/text/reading/reading";
-import { fileSource } from "@/workbench/fileSource";
+import { withReading } from "@/text/reading/holdReading";
+import { hasText, isRead, type Reading } from "@/text/reading/reading";
 import { runTask } from "@/workbench/runTask";
+
+type Input = ReadFile & { password?: string };
 
 interface Format {
   ending: string;
-  write: (
-    pages: PageLayout[],
-    reading: Reading,
-    signal: AbortSignal,
-  ) => Content;
+  write: (files: Input[], signal: AbortSignal) => Content;
 }
 
 /** As the result screen shows it: in paragraphs, or with the page's line breaks. */
 export const plainText = (pages: PageLayout[]) =>
   toText(pages, { keepLineBreaks: settings.get().keepLineBreaks });
 
+/** Of several files, each part stands under its file's name. */
+export const joinTexts = (
+  parts: { name: string; text: string }[],
+  isOneOfMany = parts.length > 1,
+) =>
+  parts
+    .map(({ name, text }) => (isOneOfMany ? `=== ${name} ===\n${text}` : text))
+    .join("\n\n");
+
+const officeFile = (format: "docx" | "xlsx"): Format => ({
+  ending: `.${format}`,
+  write: (files, signal) => (write) =>
+    runTask("writeOfficeFile", { format, files, write }, signal),
+});
+
 const searchablePdf = (isUpright: boolean): Format => ({
   ending: "-searchable.pdf",
-  write:
-    (pages, { file, state }, signal) =>
-    async (write) => {
-      const sources = [await fileSource(file.path)];
-      const { password } = state.getState();
-      await runTask(
-        "makeSearchablePdf",
-        { sources, password, pages, isUpright, write },
-        signal,
-      );
-    },
+  write: (files, signal) => (write) => {
+    if (files.length > 1)
+      return runTask("joinSearchablePdfs", { files, write }, signal);
+    const [{ source, password, pages }] = files;
+    return runTask(
+      "makeSearchablePdf",
+      { sources: [source], password, pages, isUpright, write },
+      signal,
+    );
+  },
 });
 
 const formats: Record<FormatName, Format> = {
-  txt: { ending: ".txt", write: (pages) => `${plainText(pages)}\n` },
-  md: { ending: ".md", write: toMarkdown },
-  csv: { ending: ".csv", write: toCsv },
+  txt: {
+    ending: ".txt",
+    write: (files) =>
+      `${joinTexts(files.map(({ name, pages }) => ({ name, text: plainText(pages) })))}\n`,
+  },
+  md: { ending: ".md", write: ([{ pages }]) => toMarkdown(pages) },
+  docx: officeFile("docx"),
+  xlsx: officeFile("xlsx"),
+  csv: { ending: ".csv", write: ([{ pages }]) => toCsv(pages) },
   pdf: searchablePdf(false),
   uprightPdf: searchablePdf(true),
+};
+
+const inputOf = async ({
+  file,
+  state,
+  source,
+  loadPages,
+}: Reading): Promise<Input> => ({
+  name: file.name,
+  source: await source(),
+  password: state.getState().password,
+  pages: await loadPages(),
+});
+
+/** Notes what a copy was made from, so that a later run does not make it again. */
+const noteCopy = async (path: string, { id, state }: Reading) => {
+  const { summaries, password } = state.getState();
+  if (password !== undefined || !summaries.every(isRead)) return;
+  await withReading(path, undefined, ({ save }) =>
+    save([], { originalId: id }),
+  );
 };
 
 /** Saves a file's text beside it, corrections included. Gives the new path. */
@@ -61,16 +100,33 @@ export const saveAs = async (
   if (!hasText(reading.state.getState()))
     throw new Error(t("ocr.noTextIn", { name }));
   const { ending, write } = formats[format];
-  const content = write(await reading.loadPages(), reading, signal);
-  return saveFile(parentOf(path), splitName(name).stem + ending, content, {
-    signal,
-  });
+  const content = write([await inputOf(reading)], signal);
+  const saved = await saveFile(
+    parentOf(path),
+    splitName(name).stem + ending,
+    content,
+    { signal },
+  );
+  reading.state.setState({ hasUnsavedEdits: false });
+  if (ending.endsWith(".pdf")) await noteCopy(saved, reading);
+  return saved;
 };
 
-/** Hands the text to the share sheet, or to the clipboard where a browser has none. */
-export const shareText = async (reading: Reading) => {
-  const message = plainText(await reading.loadPages());
-  await Share.share({ message }).catch((error: Error) =>
-    error.name === "AbortError" ? undefined : copyAndQuote(message),
-  );
+export const JOINT_FORMATS = ["txt", "docx", "xlsx", "pdf"] as const;
+export type JointFormat = (typeof JOINT_FORMATS)[number];
+
+/** Saves the kept text of several files as one. */
+export const saveTogether = async (
+  files: { path: string; name: string }[],
+  { folder, stem }: { folder: string; stem: string },
+  format: JointFormat,
+  task: Required<Task>,
+) => {
+  const { signal } = task;
+  const inputs = await inTurn(files, task, async ({ path, name }) => ({
+    ...(await withReading(path, signal, inputOf)),
+    name,
+  }));
+  const { ending, write } = formats[format];
+  return saveFile(folder, stem + ending, write(inputs, signal), { signal });
 };

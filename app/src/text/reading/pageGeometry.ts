@@ -11,7 +11,7 @@ import type { Point, Quad } from "@right-click/common/page/words";
 import clamp from "lodash/clamp";
 import cloneDeepWith from "lodash/cloneDeepWith";
 import minBy from "lodash/minBy";
-import { isInRange, type WordRange } from "@/text/reading/pageText";
+import { isInRange, type WordRange } from "@right-click/common/search/pageText";
 
 /** Two opposite corners. */
 export type Region = [Point, Point];
@@ -52,7 +52,7 @@ export const outlinesOf = (page: PageLayout, range: WordRange) => {
     .map((inLine) => enclose(inLine, angleOf(inLine[0])));
 };
 
-const distanceTo = (box: Quad, point: Point) => {
+export const distanceTo = (box: Quad, point: Point) => {
   const level = turnBy(-angleOf(box));
   const [[left, top], [right, bottom], [x, y]] = [box[0], box[2], point].map(
     level,

@@ -1,18 +1,24 @@
 import type { OcrForm } from "@right-click/common/api/ocr";
 import type { PageLayout } from "@right-click/common/page/layout";
-import { stopIfCancelled } from "@/files/task";
+import { inParallel, stopIfCancelled } from "@/files/task";
 import type { Task } from "@/files/types";
 import { isRemoteError, type RemoteError } from "@/remote/errors";
 import { remoteTools } from "@/remote/remoteTools";
-import { drainInLanes } from "@/text/reading/lanes";
-import { createPace } from "@/text/reading/pace";
 import { openParts } from "@/text/reading/parts";
 import { isFinished, isRead, type Reading } from "@/text/reading/reading";
+import { LANES, pagesInNextPart } from "@/text/reading/scheduler";
+import { withUnreadAsWords } from "@/text/reading/unreadRegions";
 
 /** Pages to read again. Each leaves the set once it is done, so Retry goes on. */
 export interface Rereading {
   numbers: Set<number>;
   hints: Pick<OcrForm, "language" | "rotation">;
+}
+
+export interface ReadOptions {
+  again?: Rereading;
+  /** Pages that hold their own text stay on the device, though the server lays them out better. */
+  trustsOwnText?: boolean;
 }
 
 /** A refusal that is about one page, and so leaves the others worth sending. */
@@ -37,10 +43,24 @@ const unreadPage = (
   failure: { code, message },
 });
 
-const unreadNumbers = ({ state }: Reading) =>
-  state
-    .getState()
-    .summaries.flatMap((summary, index) => (isRead(summary) ? [] : index + 1));
+/** A page that failed is tried by every job, since the fault may have passed. */
+const wantedPages = (
+  { state }: Reading,
+  { again, trustsOwnText }: ReadOptions,
+) =>
+  again?.numbers ??
+  new Set(
+    state.getState().summaries.flatMap((summary, at) => {
+      const isWanted = summary?.isOwnText
+        ? !trustsOwnText || summary.needsReading
+        : !isRead(summary) && !summary?.text;
+      return isWanted ? at + 1 : [];
+    }),
+  );
+
+export const needsServer = (reading: Reading, options: ReadOptions) =>
+  reading.state.getState().summaries.length === 0 ||
+  wantedPages(reading, options).size > 0;
 
 const trackProgress = ({ state }: Reading, total: number) => {
   const startedAt = Date.now();
@@ -55,51 +75,48 @@ const trackProgress = ({ state }: Reading, total: number) => {
 const readInParts = async (
   reading: Reading,
   signal: AbortSignal,
-  again?: Rereading,
+  options: ReadOptions,
 ) => {
+  const { again } = options;
   const { engine } = await remoteTools.check();
-  const parts = await openParts(reading, signal);
-  const { pageCount } = parts;
-  await reading.begin(pageCount, engine);
+  const { pageCount, read } = await openParts(reading, signal, again?.hints);
+  await reading.save([], { pageCount, engine });
 
-  const waiting = again?.numbers ?? new Set(unreadNumbers(reading));
-  const queue = [...waiting];
+  const waiting = wantedPages(reading, options);
   const report = trackProgress(reading, again ? waiting.size : pageCount);
-  const pace = createPace();
   let firstRefusal: RemoteError | undefined;
 
-  const save = async (page: PageLayout) => {
-    // A failure must not take the place of the text that a page already has.
+  const keep = async (page: PageLayout) => {
     if (again && page.failure) throw new Error(page.failure.message);
-    await reading.savePage(page);
+    // Neither a failure nor a late reply may take the place of good or corrected text.
+    const old = reading.state.getState().summaries[page.number - 1];
+    const isSettled = isRead(old) && (page.failure || !old?.isOwnText);
+    if (again || !isSettled) await reading.save([withUnreadAsWords(page)]);
     waiting.delete(page.number);
     report(waiting.size);
   };
 
-  const readTogether = async (numbers: number[]) => {
-    try {
-      return await parts.read(numbers, again?.hints);
-    } catch (error) {
+  const readOrSplit = async (numbers: number[]) => {
+    const pages = await read(numbers).catch((error: unknown) => {
       const mayPassAlone =
         isPageError(error) || isRemoteError(error, "timeout");
       if (numbers.length > 1 && mayPassAlone) return null;
       if (!isPageError(error)) throw error;
       firstRefusal ??= error;
       return [unreadPage(numbers[0], error)];
-    }
+    });
+    if (pages) for (const page of pages) await keep(page);
+    else for (const number of numbers) await readOrSplit([number]);
   };
 
-  const read = async (numbers: number[]) => {
-    const pages = await pace.send(numbers.length, () => readTogether(numbers));
-    if (pages) for (const page of pages) await save(page);
-    else for (const number of numbers) await read([number]);
-  };
-
-  const readNext = () => read(queue.splice(0, pace.pagesAPart()));
-  report(waiting.size);
+  const queue = [...waiting];
+  report(queue.length);
   // The first page has the server to itself, so that it shows soonest.
-  await readNext();
-  await drainInLanes(queue, readNext);
+  if (queue.length > 0) await readOrSplit(queue.splice(0, 1));
+  // A turn takes as many pages as the pace then allows, so the last turns find none.
+  await inParallel([...queue], LANES, { signal }, async () => {
+    if (queue.length > 0) await readOrSplit(queue.splice(0, pagesInNextPart()));
+  });
   if (firstRefusal && !isFinished(reading.state.getState())) throw firstRefusal;
 };
 
@@ -110,7 +127,7 @@ const whenCancelled = (signal: AbortSignal) =>
 export const readPages = async (
   reading: Reading,
   { signal, onProgress }: Required<Task>,
-  again?: Rereading,
+  options: ReadOptions,
 ) => {
   const { turn, state } = reading;
   // A job that waits for its turn shows how far the one before it has come.
@@ -119,8 +136,8 @@ export const readPages = async (
   );
   const work = turn.runExclusive(async () => {
     stopIfCancelled(signal);
-    if (!again && isFinished(state.getState())) return;
-    await readInParts(reading, signal, again).finally(() =>
+    if (!needsServer(reading, options)) return;
+    await readInParts(reading, signal, options).finally(() =>
       state.setState({ progress: undefined }),
     );
   });

@@ -1,4 +1,5 @@
 import { createHash } from "node:crypto";
+import { databaseFolders } from "../keyValueFakes";
 import { DriveNode, FakeDrive } from "./FakeDrive";
 
 /*
@@ -178,6 +179,7 @@ const nodeAtPath = (path: string) => atPath(path).drive.get(atPath(path).names);
 
 export const blobUtil = {
   fs: {
+    ...databaseFolders,
     ls: async (path: string) =>
       nodeAtPath(path).children.map(({ name }) => name),
     stat: async (path: string) => {

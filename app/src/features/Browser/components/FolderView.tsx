@@ -7,6 +7,7 @@ import { AddButton } from "@/features/Browser/components/AddButton";
 import { EmptyFolder } from "@/features/Browser/components/EmptyFolder";
 import { FileList } from "@/features/Browser/components/FileList";
 import { TextMatches } from "@/features/Browser/components/TextMatches";
+import { UnreadFiles } from "@/features/Browser/components/UnreadFiles";
 import type { Listing } from "@/features/Browser/hooks/useListing";
 import { useBrowserStyles } from "@/features/Browser/styles/useBrowserStyles";
 import { useBrowser } from "@/navigation/browserStore";
@@ -43,7 +44,10 @@ export const FolderView = ({ listing }: { listing: Listing }) => {
         empty={<Nothing {...listing} />}
         footer={
           listing.query ? (
-            <TextMatches query={listing.query} folder={listing.folder} />
+            <>
+              <TextMatches query={listing.query} folder={listing.folder} />
+              <UnreadFiles folder={listing.folder} />
+            </>
           ) : undefined
         }
       />

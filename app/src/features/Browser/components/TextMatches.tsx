@@ -7,10 +7,12 @@ import { fontFamilies } from "@/assets/fonts";
 import { Notice } from "@/common/components/Notice";
 import { Touchable } from "@/common/components/Touchable";
 import { makeStyles } from "@/hooks/makeStyles";
+import { navigate } from "@/navigation/navigate";
 import { useKeptText } from "@/text/kept/keptText";
 import { matchingLine } from "@/text/kept/matchingLine";
 import { searchKeptText, type TextMatch } from "@/text/kept/searchKeptText";
-import { openResult } from "@/text/reading/selection";
+import { openResult } from "@/text/reading/report";
+import { isReadable } from "@/text/reading/selection";
 import { EntryIcon } from "@/viewing/EntryIcon";
 
 /** A screenful is drawn at once, and the rest straight after. */
@@ -39,10 +41,15 @@ const MatchRow = memo(({ match }: { match: TextMatch }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const { entry, pageNumber, pageCount, pageText, query } = match;
+  const hasPages = isReadable(entry);
   return (
     <Touchable
       style={styles.row}
-      onPress={() => openResult(entry, { pageNumber, query })}
+      onPress={() =>
+        hasPages
+          ? openResult(entry, { start: { pageNumber, query } })
+          : navigate("Preview", { entry })
+      }
     >
       <EntryIcon entry={entry} size={44} />
       <View style={styles.texts}>
@@ -61,7 +68,7 @@ const MatchRow = memo(({ match }: { match: TextMatch }) => {
           )}
         </Text>
       </View>
-      {pageCount > 1 && (
+      {hasPages && pageCount > 1 && (
         <Text variant="bodySmall" style={styles.quiet}>
           {t("workbench.page", { number: pageNumber })}
         </Text>
@@ -70,7 +77,7 @@ const MatchRow = memo(({ match }: { match: TextMatch }) => {
   );
 });
 
-/** The files under a folder whose recognised text holds the query's words. */
+/** The files under a folder whose text holds the query's words. */
 export const TextMatches = ({
   query,
   folder,

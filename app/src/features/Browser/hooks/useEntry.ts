@@ -8,6 +8,7 @@ import { parentOf } from "@/files/paths";
 import { displayPath } from "@/files/sources";
 import type { FileEntry } from "@/files/types";
 import { setCursor, useBrowser } from "@/navigation/browserStore";
+import { useHasBeenRead } from "@/text/reading/selection";
 
 export interface EntryProps {
   entry: FileEntry;
@@ -29,6 +30,7 @@ export const useEntry = ({
   const styles = useEntryStyles();
   const ref = useRef<View>(null);
   const isSelected = useBrowser(({ selected }) => selected?.has(entry.path));
+  const isRead = useHasBeenRead(entry);
   const isAtCursor = useBrowser(({ cursor }) => cursor === entry.path);
 
   useEffect(() => {
@@ -43,6 +45,7 @@ export const useEntry = ({
     entry.itemCount !== undefined && t("browser.folder"),
     detail || t("common.loading"),
     entry.locked && t("browser.locked"),
+    isRead && t("keptText.isRead"),
     entry.hidden && t("browser.hidden"),
   ];
 

@@ -1,14 +1,16 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { create } from "zustand";
+import { Button } from "@/common/components/Button";
 import { IconButton } from "@/common/components/IconButton";
 import { Screen } from "@/common/components/Screen";
+import { Stepper } from "@/common/components/Stepper";
 import { describeEntry } from "@/common/format";
 import { anchorOf } from "@/common/sheet/anchorOf";
 import { openSheet } from "@/common/sheet/sheetStore";
 import { useIsInFront } from "@/common/useIsInFront";
 import { ImagePreview } from "@/features/Preview/components/ImagePreview";
-import { Stepper } from "@/features/Preview/components/Stepper";
 import { TextPreview } from "@/features/Preview/components/TextPreview";
 import { useShownFile } from "@/features/Preview/hooks/useShownFile";
 import { kindOf } from "@/files/fileKinds";
@@ -17,16 +19,30 @@ import { useShortcuts } from "@/hooks/useShortcuts";
 import { menuSheet } from "@/menu/menuSheet";
 import { goBack } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/screenParams";
+import { isReadable, useHasBeenRead } from "@/text/reading/selection";
+import { FileResult } from "@/text/result/components/FileResult";
+import { leaveResult } from "@/text/result/services/leaving";
+import { PagesView } from "@/viewing/PagesView";
 import { PdfView } from "@/viewing/PdfView";
+
+/** Once on, Text stays on for every file that has been read. Others wait to be asked. */
+const useWantsText = create(() => false);
 
 export const PreviewScreen = ({
   route: { params },
 }: ScreenProps<"Preview">) => {
   const { t } = useTranslation();
-  const { entry, ...run } = useShownFile(
+  const { entry, ...files } = useShownFile(
     params.entry,
     params.siblings ?? [params.entry],
   );
+  const [askedFor, setAskedFor] = useState<string>();
+  const isRead = useHasBeenRead(entry);
+  const isTextOn = useWantsText() && (isRead || askedFor === entry?.path);
+  const run = {
+    ...files,
+    step: (by: number) => leaveResult(entry?.path ?? "", () => files.step(by)),
+  };
   const shouldClose = useIsFocused() && !entry;
   useShortcuts(useIsInFront(), {
     Escape: goBack,
@@ -40,13 +56,26 @@ export const PreviewScreen = ({
 
   if (!entry) return null;
 
+  const { path } = entry;
+
+  const toggleText = () =>
+    leaveResult(path, () => {
+      setAskedFor(path);
+      useWantsText.setState(!isTextOn, true);
+    });
+
   const renderViewer = () => {
-    const { path } = entry;
     const kind = kindOf(entry);
-    if (kind === "image")
-      return <ImagePreview key={path} entry={entry} onSwipe={run.step} />;
-    const Viewer = kind === "pdf" ? PdfView : TextPreview;
-    return <Viewer key={path} path={path} />;
+    if (kind === "pdf") return <PdfView key={path} path={path} />;
+    if (kind !== "image") return <TextPreview key={path} path={path} />;
+    const picture = (
+      <ImagePreview key={path} entry={entry} onSwipe={run.step} />
+    );
+    return /\.tiff?$/i.test(path) ? (
+      <PagesView key={path} path={path} single={picture} />
+    ) : (
+      picture
+    );
   };
 
   return (
@@ -56,19 +85,44 @@ export const PreviewScreen = ({
       scrolls={false}
       isWide
       actions={
-        <IconButton
-          icon="dots-vertical"
-          label={t("menu.title")}
-          onPress={(event) =>
-            openSheet(
-              menuSheet({ selection: selectionOf([entry]) }, anchorOf(event)),
-            )
-          }
-        />
+        <>
+          {isReadable(entry) && (
+            <Button
+              compact
+              icon="text-recognition"
+              mode={isTextOn ? "contained-tonal" : "text"}
+              accessibilityLabel={t(isTextOn ? "preview.hideText" : "ocr.text")}
+              onPress={toggleText}
+            >
+              {t("ocr.text")}
+            </Button>
+          )}
+          <IconButton
+            icon="dots-vertical"
+            label={t("menu.title")}
+            onPress={(event) =>
+              openSheet(
+                menuSheet({ selection: selectionOf([entry]) }, anchorOf(event)),
+              )
+            }
+          />
+        </>
       }
     >
-      {renderViewer()}
-      {run.count > 1 && <Stepper {...run} />}
+      {isTextOn ? (
+        <FileResult
+          isInPreview
+          key={path}
+          path={path}
+          sending="unread"
+          run={run}
+        />
+      ) : (
+        <>
+          {renderViewer()}
+          {run.count > 1 && <Stepper {...run} />}
+        </>
+      )}
     </Screen>
   );
 };

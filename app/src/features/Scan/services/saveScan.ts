@@ -5,12 +5,12 @@ import { t } from "i18next";
 import type { ScanPage } from "@/features/Scan/services/photos";
 import { loadPhoto, photoSource } from "@/files/camera";
 import { saveFile } from "@/files/output";
+import { inParallel } from "@/files/task";
 import type { Task } from "@/files/types";
 import { remoteTools } from "@/remote/remoteTools";
-import { drainInLanes } from "@/text/reading/lanes";
+import { withReading } from "@/text/reading/holdReading";
 import { standUpright } from "@/text/reading/pageGeometry";
-import { readPart } from "@/text/reading/parts";
-import { openReading } from "@/text/reading/reading";
+import { LANES, readPart } from "@/text/reading/scheduler";
 import { runTask } from "@/workbench/runTask";
 
 interface Scan {
@@ -48,8 +48,7 @@ export const prepareSaving = ({ pages, folder, isSearchable }: Scan) => {
   return async ({ signal, onProgress }: Required<Task>) => {
     const health = isSearchable ? await remoteTools.check() : undefined;
     const queue = [...pages.keys()].filter((index) => !layouts[index]);
-    await drainInLanes(queue, async () => {
-      const [index] = queue.splice(0, 1);
+    await inParallel(queue, LANES, { signal }, async (index) => {
       const prepared = await preparePage(
         pages[index],
         index + 1,
@@ -74,9 +73,12 @@ export const prepareSaving = ({ pages, folder, isSearchable }: Scan) => {
     if (!health) return path;
 
     // Kept like any reading, so that the Browser's search finds the scan at once.
-    const reading = await openReading(path);
-    await reading.begin(layouts.length, health.engine);
-    for (const layout of layouts) await reading.savePage(standUpright(layout));
+    await withReading(path, undefined, ({ save }) =>
+      save(layouts.map(standUpright), {
+        pageCount: layouts.length,
+        engine: health.engine,
+      }),
+    );
     return path;
   };
 };

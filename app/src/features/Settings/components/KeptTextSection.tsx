@@ -4,11 +4,17 @@ import { Row } from "@/common/components/Row";
 import { Section } from "@/common/components/Section";
 import { confirm } from "@/common/dialogs/confirm";
 import { attempt } from "@/common/toast/toast";
-import { clearKeptText, useKeptText } from "@/text/kept/keptText";
+import {
+  clearKeptText,
+  keptDocuments,
+  useKeptText,
+} from "@/text/kept/keptText";
 
 export const KeptTextSection = () => {
   const { t } = useTranslation();
-  const count = useKeptText((state) => state.documentCount);
+  const count = useKeptText(
+    () => keptDocuments().filter(({ revision }) => revision).length,
+  );
 
   const clear = async () => {
     const isAgreed = await confirm({

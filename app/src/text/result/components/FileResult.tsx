@@ -5,6 +5,8 @@ import { useStore } from "zustand";
 import { Button } from "@/common/components/Button";
 import { EmptyState } from "@/common/components/EmptyState";
 import { Pending } from "@/common/components/Pending";
+import type { Run } from "@/common/components/Stepper";
+import { useDiscardGuard } from "@/common/dialogs/useDiscardGuard";
 import { attempt } from "@/common/toast/toast";
 import { useLayout } from "@/context/breakpoints";
 import { kindOf } from "@/files/fileKinds";
@@ -18,12 +20,23 @@ import { ResultActions } from "@/text/result/components/ResultActions";
 import { ResultToolbar } from "@/text/result/components/ResultToolbar";
 import { TextPane } from "@/text/result/components/text/TextPane";
 import { WordEditor } from "@/text/result/components/WordEditor";
-import { type FileJob, useFileJob } from "@/text/result/hooks/useFileJob";
-import { usePictures } from "@/text/result/hooks/usePagePicture";
+import {
+  type FileJob,
+  type Sending,
+  useFileJob,
+} from "@/text/result/hooks/useFileJob";
 import { createResultView } from "@/text/result/services/resultView";
 import { useResultStyles } from "@/text/result/styles/useResultStyles";
 import { PdfView } from "@/viewing/PdfView";
 import { useOpenTask } from "@/workbench/useOpenTask";
+
+interface ResultProps {
+  sending: Sending;
+  start?: Start;
+  run?: Run;
+  /** It opens on the page, where a tap copies a line. */
+  isInPreview?: boolean;
+}
 
 /** Takes the text's place when not one page has been read and none is on its way. */
 const NothingRead = ({ job, problem, resume }: FileJob) => {
@@ -40,33 +53,49 @@ const NothingRead = ({ job, problem, resume }: FileJob) => {
   );
 };
 
-const Result = ({ reading, start }: { reading: Reading; start?: Start }) => {
+const Result = ({
+  reading,
+  sending,
+  start,
+  run,
+  isInPreview = false,
+}: ResultProps & { reading: Reading }) => {
+  const { t } = useTranslation();
   const styles = useResultStyles();
   const { isWide } = useLayout();
-  const view = useMemo(() => createResultView(reading), [reading]);
-  const fileJob = useFileJob(reading);
-  const pictures = usePictures(reading);
+  const view = useMemo(
+    () => createResultView(reading, isInPreview ? "page" : undefined),
+    [reading, isInPreview],
+  );
+  const fileJob = useFileJob(reading, sending);
+  useDiscardGuard(
+    useStore(reading.state, (state) => Boolean(state.hasUnsavedEdits)),
+    t("ocr.editor.notKept"),
+  );
   const hasPages = useStore(reading.state, ({ summaries }) =>
-    summaries.some(isRead),
+    summaries.some((page) => isRead(page) || page?.text),
   );
   const chosenSide = useStore(view.state, (state) => state.side);
   const focus = useStore(view.state, (state) => state.focus);
   const { isBusy, problem } = fileJob;
-  const side = chosenSide ?? (hasPages || problem ? "text" : "page");
+  const side =
+    problem && !hasPages && isInPreview
+      ? "text"
+      : (chosenSide ?? (hasPages || problem ? "text" : "page"));
   const isTextCovered = !isWide && side === "page";
 
   useEffect(() => start && attempt(() => view.startAt(start)), [view, start]);
 
   // Until there are words to mark, phones show a PDF in the system's own viewer.
-  const isPreview =
+  const usesSystemViewer =
     Platform.OS !== "web" &&
     !hasPages &&
     !isBusy &&
     kindOf(reading.file) === "pdf";
-  const page = isPreview ? (
+  const page = usesSystemViewer ? (
     <PdfView path={reading.file.path} />
   ) : (
-    <PagePane view={view} pictures={pictures} isBusy={isBusy} />
+    <PagePane view={view} tapCopies={isInPreview} isBusy={isBusy} />
   );
 
   return (
@@ -90,9 +119,9 @@ const Result = ({ reading, start }: { reading: Reading; start?: Start }) => {
           {isTextCovered && <View style={styles.cover}>{page}</View>}
         </View>
         <ReadingStatus reading={reading} {...fileJob} />
-        <ResultActions reading={reading} />
-        {focus && focus.kind !== "hit" && (
-          <WordEditor view={view} focus={focus} pictures={pictures} />
+        <ResultActions reading={reading} run={run} />
+        {(focus?.kind === "line" || focus?.kind === "doubt") && (
+          <WordEditor view={view} focus={focus} />
         )}
       </View>
     </View>
@@ -102,14 +131,11 @@ const Result = ({ reading, start }: { reading: Reading; start?: Start }) => {
 /** One file's pages and their text: side by side, or on a phone one at a time. */
 export const FileResult = ({
   path,
-  start,
-}: {
-  path: string;
-  start?: Start;
-}) => {
+  ...props
+}: ResultProps & { path: string }) => {
   const { data: reading, error } = useOpenTask(path, holdReading);
   return reading ? (
-    <Result reading={reading} start={start} />
+    <Result reading={reading} {...props} />
   ) : (
     <Pending error={error} />
   );

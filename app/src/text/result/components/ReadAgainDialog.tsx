@@ -10,9 +10,7 @@ import { Dialog } from "@/common/dialogs/Dialog";
 import { DialogButtons } from "@/common/dialogs/DialogButtons";
 import { showDialog } from "@/common/dialogs/showDialog";
 import { attempt } from "@/common/toast/toast";
-import { showServerError } from "@/remote/showServerError";
-import { createBatch } from "@/text/reading/batch";
-import { startBatch } from "@/text/reading/ocrJobs";
+import { runOnFile } from "@/text/reading/ocrJobs";
 import type { Reading } from "@/text/reading/reading";
 import type { Rereading } from "@/text/reading/readPages";
 
@@ -132,8 +130,5 @@ export const readAgain = async (
       close={close}
     />
   ));
-  if (again)
-    await startBatch(
-      createBatch({ paths: [file.path], goal: "read" }, again),
-    ).catch(showServerError);
+  if (again) await runOnFile({ paths: [file.path], goal: "read", again });
 };

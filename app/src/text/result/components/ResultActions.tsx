@@ -1,27 +1,36 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useStore } from "zustand";
 import { Button } from "@/common/components/Button";
-import { anchorOf } from "@/common/sheet/anchorOf";
+import { type Run, Stepper } from "@/common/components/Stepper";
 import { attempt } from "@/common/toast/toast";
+import { useStore } from "zustand";
+import { anchorOf } from "@/common/sheet/anchorOf";
 import { copyAndQuote } from "@/text/reading/clipboard";
 import { plainText } from "@/text/reading/outputs";
 import { hasText, type Reading } from "@/text/reading/reading";
 import { openExports } from "@/text/result/components/resultMenus";
 import { useResultStyles } from "@/text/result/styles/useResultStyles";
 
-export const ResultActions = ({ reading }: { reading: Reading }) => {
+export const ResultActions = ({
+  reading,
+  run,
+}: {
+  reading: Reading;
+  run?: Run;
+}) => {
   const { t } = useTranslation();
   const styles = useResultStyles();
-  if (!useStore(reading.state, hasText)) return null;
+  const canAct = useStore(reading.state, hasText);
+  const isOneOfMany = run !== undefined && run.count > 1;
   const copyAll = async () =>
     copyAndQuote(plainText(await reading.loadPages()));
 
-  return (
-    <View style={styles.actions}>
+  const buttons = canAct && (
+    <View style={isOneOfMany ? styles.actionsInRun : styles.actions}>
       <Button
         mode="outlined"
-        icon="tray-arrow-down"
+        compact={isOneOfMany}
+        icon={isOneOfMany ? undefined : "tray-arrow-down"}
         style={styles.action}
         onPress={(event) => openExports(reading, anchorOf(event))}
       >
@@ -29,7 +38,8 @@ export const ResultActions = ({ reading }: { reading: Reading }) => {
       </Button>
       <Button
         mode="contained"
-        icon="content-copy"
+        compact={isOneOfMany}
+        icon={isOneOfMany ? undefined : "content-copy"}
         style={styles.action}
         onPress={() => attempt(copyAll)}
       >
@@ -37,4 +47,5 @@ export const ResultActions = ({ reading }: { reading: Reading }) => {
       </Button>
     </View>
   );
+  return isOneOfMany ? <Stepper {...run}>{buttons}</Stepper> : buttons;
 };

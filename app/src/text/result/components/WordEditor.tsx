@@ -7,19 +7,17 @@ import { useStore } from "zustand";
 import { Button } from "@/common/components/Button";
 import { IconButton } from "@/common/components/IconButton";
 import { TextField } from "@/common/components/TextField";
-import { attempt, showToast } from "@/common/toast/toast";
+import { attempt, showToast, showUndoToast } from "@/common/toast/toast";
+import { useToastClearance } from "@/common/toast/useToastClearance";
 import { CARD_RADIUS } from "@/context/breakpoints";
 import { makeStyles } from "@/hooks/makeStyles";
 import { copyAndQuote } from "@/text/reading/clipboard";
 import { outlinesOf, viewBoxAround } from "@/text/reading/pageGeometry";
 import { countDoubts } from "@/text/reading/reading";
 import { Veil } from "@/text/result/components/page/Boxes";
-import {
-  type Pictures,
-  usePagePicture,
-} from "@/text/result/hooks/usePagePicture";
+import { usePagePicture } from "@/text/result/hooks/usePagePicture";
 import type { Focus, ResultView } from "@/text/result/services/resultView";
-import { retype, textIn } from "@/text/result/services/retype";
+import { restoreWords, retype, textIn } from "@/text/result/services/retype";
 import { inks } from "@/text/result/styles/inks";
 
 interface EditorProps {
@@ -108,18 +106,33 @@ const Editor = ({ view, focus, page, uri }: EditorProps) => {
   const text = draft?.focus === focus ? draft.text : textIn(page, focus);
   const unsaved = useRef<string>(undefined);
 
+  const liftToasts = useToastClearance(true);
+
   const save = useCallback(
     async (typed = unsaved.current) => {
       unsaved.current = undefined;
       if (typed === undefined) return;
-      await view.reading.editPage(focus.pageNumber, (stored) =>
-        retype(stored, focus, typed),
-      );
+      const { editPage } = view.reading;
+      await editPage(focus.pageNumber, (before) => {
+        const undo = () =>
+          editPage(focus.pageNumber, (now) => restoreWords(now, before, focus));
+        if (typed !== textIn(before, focus))
+          showUndoToast(
+            t(typed.trim() ? "ocr.editor.corrected" : "ocr.editor.removed"),
+            undo,
+          );
+        return retype(before, focus, typed);
+      });
     },
-    [view, focus],
+    [view, focus, t],
   );
 
-  // What was typed is kept however the editor is left.
+  const discard = () => {
+    unsaved.current = undefined;
+    view.clearFocus();
+  };
+
+  // What was typed is kept when the user moves on. Only Cancel throws it away.
   useEffect(() => () => attempt(save), [save]);
 
   const goOn = async (accepted?: string) => {
@@ -130,24 +143,30 @@ const Editor = ({ view, focus, page, uri }: EditorProps) => {
   const accept = () => attempt(() => goOn(isDoubt ? text : undefined));
 
   return (
-    <View role="group" aria-label={t("ocr.editor.title")} style={styles.card}>
+    <View
+      role="group"
+      aria-label={t("ocr.editor.title")}
+      style={styles.card}
+      onLayout={liftToasts}
+    >
       <View style={styles.row}>
         <Crop page={page} focus={focus} uri={uri} />
-        <IconButton
-          icon="close"
-          label={t("common.close")}
-          onPress={view.clearFocus}
-        />
+        <IconButton icon="close" label={t("common.cancel")} onPress={discard} />
       </View>
       <TextField
         label={
-          isDoubt ? t("ocr.editor.doubt", { count }) : t("ocr.editor.line")
+          isDoubt
+            ? t(textIn(page, focus) ? "ocr.editor.doubt" : "ocr.editor.gap", {
+                count,
+              })
+            : t("ocr.editor.line")
         }
         value={text}
         enterKeyHint="done"
         blurOnSubmit={false}
         onChangeText={(typed) => {
           unsaved.current = typed;
+          view.reading.noteEdit();
           setDraft({ focus, text: typed });
         }}
         onSubmitEditing={accept}
@@ -177,10 +196,9 @@ const Editor = ({ view, focus, page, uri }: EditorProps) => {
 export const WordEditor = ({
   view,
   focus,
-  pictures,
-}: Pick<EditorProps, "view" | "focus"> & { pictures: Pictures }) => {
+}: Pick<EditorProps, "view" | "focus">) => {
   const { page, picture, sharpUri } = usePagePicture(
-    pictures,
+    view.reading,
     focus.pageNumber,
     true,
   );

@@ -9,9 +9,12 @@ import {
 } from "@/common/sheet/sheetStore";
 import { changeSettings, settings } from "@/storage/settings";
 import { FORMAT_NAMES, type FormatName } from "@/storage/unfinishedJobs";
-import { shareText } from "@/text/reading/outputs";
+import type { Batch } from "@/text/reading/batch";
+import { saveAll } from "@/text/reading/batchOutputs";
+import { shareText } from "@/text/reading/clipboard";
+import { saveText } from "@/text/reading/ocrJobs";
+import { JOINT_FORMATS, plainText } from "@/text/reading/outputs";
 import type { Reading } from "@/text/reading/reading";
-import { runOnFile } from "@/text/reading/selection";
 import { readAgain } from "@/text/result/components/ReadAgainDialog";
 import type { ResultView } from "@/text/result/services/resultView";
 
@@ -26,6 +29,8 @@ interface Item {
 const FORMAT_ICONS: Record<FormatName, IconName> = {
   txt: "text-box-outline",
   md: "language-markdown-outline",
+  docx: "file-word-outline",
+  xlsx: "file-excel-outline",
   csv: "table-arrow-right",
   pdf: "file-find-outline",
   uprightPdf: "file-rotate-right-outline",
@@ -67,14 +72,25 @@ export const openExports = (reading: Reading, anchor?: Point) =>
       ...formatsFor(reading).map((format) => ({
         icon: FORMAT_ICONS[format],
         label: t(`ocr.saveAs.${format}`),
-        run: () => runOnFile(reading.file.path, format),
+        run: () => saveText(reading, format),
       })),
       {
         icon: "share-variant-outline",
         label: t("ocr.shareText"),
-        run: () => shareText(reading),
+        run: async () => shareText(plainText(await reading.loadPages())),
       },
     ],
+    anchor,
+  );
+
+export const openJointExports = (batch: Batch, anchor?: Point) =>
+  openMenu(
+    t("ocr.batch.saveAll"),
+    JOINT_FORMATS.map((format) => ({
+      icon: FORMAT_ICONS[format],
+      label: t(`ocr.saveAs.${format}`),
+      run: () => saveAll(batch, format),
+    })),
     anchor,
   );
 

@@ -1,37 +1,71 @@
-import { useCallback, useEffect, useMemo } from "react";
+import { useMutation } from "@tanstack/react-query";
+import { useEffect, useMemo } from "react";
 import { useStore } from "zustand";
+import { kindOf } from "@/files/fileKinds";
 import { isActive, useJobs } from "@/jobs/jobs";
-import { createBatch } from "@/text/reading/batch";
-import { openJobOn } from "@/text/reading/ocrJobs";
+import {
+  batchFor,
+  dismissFailedJobOn,
+  openJobOn,
+  startBatch,
+} from "@/text/reading/ocrJobs";
 import { isFinished, type Reading } from "@/text/reading/reading";
-import { useBatchJob } from "@/text/result/hooks/useBatchJob";
+
+/** What a screen sends as it opens: all pages, those with no text of their own, or none. */
+export type Sending = "all" | "unread" | "none";
 
 export type FileJob = ReturnType<typeof useFileJob>;
 
-/** Reads what is left of a file as its screen opens, unless a job is on it already. */
-export const useFileJob = (reading: Reading) => {
+const readOnOpening = async (reading: Reading, sending: Sending) => {
+  if (sending === "unread" && kindOf(reading.file) === "pdf") {
+    await reading.open();
+    await reading.keepOwnText();
+  }
+  const state = reading.state.getState();
+  const mayImprove =
+    sending === "all" && state.summaries.some((page) => page?.isOwnText);
+  if (!state.progress && (mayImprove || !isFinished(state)))
+    await readRest(reading, sending);
+};
+
+const readRest = ({ file }: Reading, sending: Sending) =>
+  startBatch(
+    batchFor({
+      paths: [file.path],
+      goal: "read",
+      trustsOwnText: sending !== "all",
+    }),
+  );
+
+/**
+ * The job on a file, whoever started it, and why the last start made none.
+ * A running job goes on in the tray once the screen has closed.
+ */
+export const useFileJob = (reading: Reading, sending: Sending) => {
   const paths = useMemo(() => [reading.file.path], [reading]);
-  const { job, start, problem, isStarting } = useBatchJob(paths);
+  const job = useJobs(({ jobs }) => openJobOn(jobs, paths));
   const isBeingRead = useStore(
     reading.state,
     ({ progress }) => progress !== undefined,
   );
-  const resume = useCallback(
-    () => start(createBatch({ paths, goal: "read" })),
-    [paths, start],
-  );
+  const {
+    mutate,
+    error: problem,
+    isPending,
+  } = useMutation({
+    mutationFn: (read: typeof readRest) => read(reading, sending),
+    gcTime: 0,
+  });
 
   useEffect(() => {
-    const other = openJobOn(useJobs.getState().jobs, paths);
-    const state = reading.state.getState();
-    if (!isFinished(state) && !state.progress && !(other && isActive(other)))
-      resume();
-  }, [paths, reading, resume]);
+    if (sending !== "none") mutate(readOnOpening);
+    return () => dismissFailedJobOn(paths);
+  }, [paths, sending, mutate]);
 
   return {
     job,
     problem,
-    resume,
-    isBusy: isStarting || isBeingRead || (job !== undefined && isActive(job)),
+    resume: () => mutate(readRest),
+    isBusy: isPending || isBeingRead || (job !== undefined && isActive(job)),
   };
 };

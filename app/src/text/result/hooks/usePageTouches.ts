@@ -1,5 +1,6 @@
 import type { PageLayout } from "@right-click/common/page/layout";
 import type { Point } from "@right-click/common/page/words";
+import { t } from "i18next";
 import { useRef, useState } from "react";
 import { Gesture } from "react-native-gesture-handler";
 import { attempt } from "@/common/toast/toast";
@@ -7,15 +8,17 @@ import { copyAndQuote } from "@/text/reading/clipboard";
 import { plainText } from "@/text/reading/outputs";
 import { cropToRegion, lineAt, type Region } from "@/text/reading/pageGeometry";
 import type { ResultView } from "@/text/result/services/resultView";
+import { textIn } from "@/text/result/services/retype";
 
 /** How far from a word a tap may land, in points of the screen. */
 const TAP_REACH = 16;
 
-/** A tap on the page chooses a line, and a drag copies the region that it spans. */
+/** A tap on the page copies or edits a line, and a drag copies the region that it spans. */
 export const usePageTouches = (
   view: ResultView,
   page: PageLayout | undefined,
   toSheet: (point: Point) => Point,
+  tapCopies: boolean,
 ) => {
   const [drawn, setDrawn] = useState<{ page?: PageLayout; region?: Region }>();
   const setRegion = (region?: Region) => setDrawn({ page, region });
@@ -38,9 +41,13 @@ export const usePageTouches = (
         toPage({ x: x + TAP_REACH, y })[0] - point[0],
       );
       setRegion(undefined);
-      if (line)
-        view.focusOn({ kind: "line", pageNumber: page.number, ...line });
-      else view.clearFocus();
+      if (!line) return view.clearFocus();
+      const place = { pageNumber: page.number, ...line };
+      const correct = () => view.focusOn({ kind: "line", ...place });
+      if (!tapCopies) return correct();
+      view.focusOn({ kind: "copied", ...place });
+      const button = { label: t("ocr.editor.correct"), run: correct };
+      attempt(() => copyAndQuote(textIn(page, line), undefined, button));
     });
 
   const select = Gesture.Pan()

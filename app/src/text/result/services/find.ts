@@ -1,7 +1,7 @@
 import type { PageLayout } from "@right-click/common/page/layout";
 import { foldForSearch } from "@right-click/common/search/searchText";
 import escapeRegExp from "lodash/escapeRegExp";
-import { piecesOfPage, rangeOfText } from "@/text/reading/pageText";
+import { piecesOfPage, rangeOfText } from "@right-click/common/search/pageText";
 
 const matchesIn = (folded: string, query: string) => {
   const phrase = escapeRegExp(foldForSearch(query.trim())).replace(

@@ -1,8 +1,11 @@
 import type { Word } from "@right-click/common/page/words";
 import { find } from "linkifyjs";
-import { piecesOfWords, rangeOfText } from "@/text/reading/pageText";
+import {
+  piecesOfWords,
+  rangeOfText,
+} from "@right-click/common/search/pageText";
 
-const SAFE_LINK = /^(https?|mailto):/i;
+export const SAFE_LINK = /^(https?|mailto):/i;
 /** "late.It" is two sentences that lost their space, not a site in Italy. */
 const RUN_ON_SENTENCE = /^\w+\.[A-Z][a-z]+$/;
 

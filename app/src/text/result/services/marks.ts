@@ -1,7 +1,7 @@
 import { linesOf, wordsOf } from "@right-click/common/page/contents";
 import type { PageLayout } from "@right-click/common/page/layout";
 import type { Word } from "@right-click/common/page/words";
-import { isDoubtful, isInRange } from "@/text/reading/pageText";
+import { isDoubtful, isInRange } from "@right-click/common/search/pageText";
 import { findHits } from "@/text/result/services/find";
 import { findLinks } from "@/text/result/services/links";
 

@@ -5,16 +5,19 @@ import sum from "lodash/sum";
 import { createStore } from "zustand/vanilla";
 import { queryClient } from "@/common/queryClient";
 import type { Start } from "@/navigation/screenParams";
-import { isDoubtful, type WordRange } from "@/text/reading/pageText";
+import {
+  isDoubtful,
+  type WordRange,
+} from "@right-click/common/search/pageText";
 import type { Reading } from "@/text/reading/reading";
 import { countHits, findHits } from "@/text/result/services/find";
 
 export type Side = "page" | "text";
 
-/** The words that both sides show. All but a hit can be corrected. */
+/** The words that both sides show. A line and a doubt open the editor. */
 export interface Focus extends WordRange {
   pageNumber: number;
-  kind: "line" | "doubt" | "hit";
+  kind: "line" | "doubt" | "hit" | "copied";
 }
 
 interface ViewState {
@@ -33,13 +36,14 @@ interface ViewState {
 export type ResultView = ReturnType<typeof createResultView>;
 
 /** Where the user is in a reading, and the ways to move through it. */
-export const createResultView = (reading: Reading) => {
+export const createResultView = (reading: Reading, side?: Side) => {
   const state = createStore<ViewState>(() => ({
     pageNumber: 1,
     moves: 0,
     focus: null,
     query: null,
     hitIndex: 0,
+    side,
   }));
   const summaries = () => reading.state.getState().summaries;
   const loadPage = (number: number) =>
@@ -88,7 +92,7 @@ export const createResultView = (reading: Reading) => {
     while (onPage >= counts[pageNumber - 1]) onPage -= counts[pageNumber++ - 1];
     const hit = findHits(await loadPage(pageNumber), query)[onPage];
     const now = state.getState();
-    if (now.query === query && now.hitIndex === hitIndex)
+    if (hit && now.query === query && now.hitIndex === hitIndex)
       focusOn({ kind: "hit", pageNumber, ...hit });
   };
 
@@ -105,7 +109,9 @@ export const createResultView = (reading: Reading) => {
   };
 
   /** The Browser finds words in any order, so the page may not hold them as a phrase. */
-  const startAt = ({ pageNumber, query }: Start) => {
+  const startAt = (start: Start) => {
+    if (start === "doubt") return focusNextDoubt();
+    const { pageNumber, query } = start;
     goTo(pageNumber);
     const isPhrase = hitCounts(query)[pageNumber - 1] > 0;
     return find(

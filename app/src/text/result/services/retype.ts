@@ -1,10 +1,14 @@
-import { correctWord, wordsOf } from "@right-click/common/page/contents";
+import {
+  correctWord,
+  mapWords,
+  wordsOf,
+} from "@right-click/common/page/contents";
 import type { PageLayout } from "@right-click/common/page/layout";
 import {
   isInRange,
   piecesOfWords,
   type WordRange,
-} from "@/text/reading/pageText";
+} from "@right-click/common/search/pageText";
 
 const wordsIn = (page: PageLayout, { first, last }: WordRange) =>
   wordsOf(page).slice(first, last + 1);
@@ -50,4 +54,16 @@ export const retype = (page: PageLayout, range: WordRange, typed: string) => {
     if (text === word.text && words.length > 1) return edited;
     return correctWord(edited, range.first + at, text);
   }, page);
+};
+
+/** The page with some of its words as they were `before`. */
+export const restoreWords = (
+  page: PageLayout,
+  before: PageLayout,
+  range: WordRange,
+) => {
+  const words = wordsOf(before);
+  return mapWords(page, (word, at) =>
+    isInRange(at, range) ? words[at] : word,
+  );
 };

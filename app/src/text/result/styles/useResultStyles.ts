@@ -35,7 +35,7 @@ export const useResultStyles = makeStyles(({ colors, layout }) => {
       flexWrap: "wrap",
       alignItems: "center",
       gap: 4,
-      paddingVertical: 6,
+      paddingVertical: 4,
       paddingStart: 12,
       paddingEnd: 4,
       borderBottomWidth: 1,
@@ -63,10 +63,17 @@ export const useResultStyles = makeStyles(({ colors, layout }) => {
       flexDirection: "row",
       flexWrap: "wrap",
       gap: 8,
-      padding: 12,
+      padding: 8,
       borderTopWidth: 1,
       borderColor: colors.outlineVariant,
     },
-    action: { flexGrow: 1, minWidth: 140 },
+    actionsInRun: {
+      flex: 1,
+      flexDirection: "row",
+      flexWrap: "wrap",
+      gap: 8,
+      padding: 4,
+    },
+    action: { flexGrow: 1 },
   };
 });

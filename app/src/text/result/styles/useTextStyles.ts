@@ -35,6 +35,7 @@ export const useTextStyles = makeStyles(({ colors, layout }) => {
     },
 
     body,
+    code: { fontFamily: fontFamilies.mono, fontSize: 13, lineHeight: 20 },
     heading1: { ...heading, fontSize: 22, lineHeight: 30 },
     heading2: { ...heading, fontSize: 19, lineHeight: 28 },
     heading3: heading,
@@ -70,16 +71,20 @@ export const useTextStyles = makeStyles(({ colors, layout }) => {
       alignItems: "center",
       justifyContent: "space-between",
       paddingStart: 12,
-      backgroundColor: colors.surfaceVariant,
     },
     grid: { flexGrow: 1 },
-    row: {
-      flexDirection: "row",
+    row: { flexDirection: "row" },
+    cell: {
       paddingHorizontal: 6,
+      paddingVertical: 8,
       borderTopWidth: 1,
+      borderEndWidth: 1,
       borderColor: colors.outlineVariant,
     },
-    cell: { paddingHorizontal: 6, paddingVertical: 8 },
+    mergedCell: { borderTopWidth: 0 },
+    pinned: { zIndex: 1, backgroundColor: colors.elevation.level1 },
+    headerCell: { backgroundColor: colors.surfaceVariant },
+    headerText: { fontFamily: fontFamilies.semiBold },
     cellText: { ...body, fontSize: 14, lineHeight: 20 },
     amount: { textAlign: "right", fontVariant: ["tabular-nums"] },
   };

@@ -13,6 +13,7 @@ interface PageControlsProps {
   view: ResultView;
   zoom: number;
   canCopy: boolean;
+  tapCopies: boolean;
   /** Whether a drag copies even though the page is zoomed. */
   isToolOn: boolean;
   onToggleTool: () => void;
@@ -23,6 +24,7 @@ export const PageControls = ({
   view,
   zoom,
   canCopy,
+  tapCopies,
   isToolOn,
   onToggleTool,
   onZoom,
@@ -42,7 +44,7 @@ export const PageControls = ({
     <View style={styles.controls}>
       {hasPager && <Pager view={view} />}
       <Text variant="bodySmall" numberOfLines={2} style={styles.hint}>
-        {showsHint && t("ocr.page.dragHint")}
+        {showsHint && t(tapCopies ? "ocr.page.tapHint" : "ocr.page.dragHint")}
       </Text>
       {canCopy && isZoomed && (
         <IconButton

@@ -9,7 +9,7 @@ import {
   outlinesOf,
   type Region,
 } from "@/text/reading/pageGeometry";
-import { isDoubtful } from "@/text/reading/pageText";
+import { isDoubtful, isGap } from "@right-click/common/search/pageText";
 import { Boxes } from "@/text/result/components/page/Boxes";
 import { findHits } from "@/text/result/services/find";
 import type { Focus } from "@/text/result/services/resultView";
@@ -32,7 +32,10 @@ export const PageMarks = ({
   region,
   unit,
 }: PageMarksProps) => {
-  const words = useMemo(() => wordsOf(page).filter(({ text }) => text), [page]);
+  const words = useMemo(
+    () => wordsOf(page).filter((word) => word.text || isGap(word)),
+    [page],
+  );
   const lasting = useMemo(() => {
     // Doubts would pass for hits, so they make way while Find is on.
     const doubts = query ? [] : words.filter(isDoubtful);
@@ -67,7 +70,11 @@ export const PageMarks = ({
       {focus?.pageNumber === page.number && (
         <Boxes
           boxes={outlinesOf(page, focus)}
-          ink={focus.kind === "line" ? inks.word : inks.currentHit}
+          ink={
+            focus.kind === "hit" || focus.kind === "doubt"
+              ? inks.currentHit
+              : inks.word
+          }
           opacity={0.2}
           outline={unit * 2}
         />

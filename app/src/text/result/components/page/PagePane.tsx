@@ -16,17 +16,14 @@ import { outlinesOf } from "@/text/reading/pageGeometry";
 import { PageControls } from "@/text/result/components/page/PageControls";
 import { PageMarks } from "@/text/result/components/page/PageMarks";
 import { Sweep } from "@/text/result/components/page/Sweep";
-import {
-  type Pictures,
-  usePagePicture,
-} from "@/text/result/hooks/usePagePicture";
+import { usePagePicture } from "@/text/result/hooks/usePagePicture";
 import { usePageTouches } from "@/text/result/hooks/usePageTouches";
 import type { ResultView } from "@/text/result/services/resultView";
 import { usePageStyles } from "@/text/result/styles/usePageStyles";
 
 interface PagePaneProps {
   view: ResultView;
-  pictures: Pictures;
+  tapCopies: boolean;
   isBusy: boolean;
 }
 
@@ -50,7 +47,7 @@ const NoPicture = ({ error }: { error: unknown }) =>
   );
 
 /** The page on show, with its words marked. A drag pans it when zoomed, and otherwise copies. */
-export const PagePane = ({ view, pictures, isBusy }: PagePaneProps) => {
+export const PagePane = ({ view, tapCopies, isBusy }: PagePaneProps) => {
   const { t } = useTranslation();
   const styles = usePageStyles();
   const { pageNumber, focus, query } = useStore(view.state);
@@ -59,14 +56,19 @@ export const PagePane = ({ view, pictures, isBusy }: PagePaneProps) => {
   const [zoom, setZoom] = useState(1);
   const [isToolOn, setToolOn] = useState(false);
   const { page, picture, sharpUri, error } = usePagePicture(
-    pictures,
+    view.reading,
     pageNumber,
     zoom > 1,
   );
   const shape = page ?? picture;
   const sheet = fitSheet(shape ?? { width: 1, height: 1 }, room);
   const lens = useZoom(sheet, room, setZoom);
-  const { region, tap, select } = usePageTouches(view, page, lens.toSheet);
+  const { region, tap, select } = usePageTouches(
+    view,
+    page,
+    lens.toSheet,
+    tapCopies,
+  );
   const dragCopies = zoom === 1 || isToolOn;
 
   useWheel(desk, lens.onWheel);
@@ -132,6 +134,7 @@ export const PagePane = ({ view, pictures, isBusy }: PagePaneProps) => {
         view={view}
         zoom={zoom}
         canCopy={page !== undefined}
+        tapCopies={tapCopies}
         isToolOn={isToolOn}
         onToggleTool={() => setToolOn(!isToolOn)}
         onZoom={lens.zoomTo}

@@ -46,16 +46,16 @@ export const BlockText = ({
   return (
     <View ref={frame} collapsable={false} style={isStacked && styles.stacked}>
       {block.type === "table" ? (
-        <TableText table={block} {...marking} />
+        <TableText page={page} table={block} {...marking} />
       ) : (
         <LinesText
           {...marking}
           lines={block.lines}
-          keepsLineBreaks={keepsLineBreaks}
+          keepsLineBreaks={keepsLineBreaks || block.role === "code"}
           style={
             block.type === "heading"
               ? styles[`heading${block.level}`]
-              : styles.body
+              : [styles.body, block.role === "code" && styles.code]
           }
         />
       )}

@@ -5,14 +5,18 @@ import { Fragment } from "react";
 import { type StyleProp, Text, type TextStyle } from "react-native";
 import { attempt } from "@/common/toast/toast";
 import {
+  isGap,
   isInRange,
   printedPieces,
   runningPieces,
   type WordRange,
-} from "@/text/reading/pageText";
+} from "@right-click/common/search/pageText";
 import type { WordMarks } from "@/text/result/services/marks";
 import type { Focus } from "@/text/result/services/resultView";
 import { useTextStyles } from "@/text/result/styles/useTextStyles";
+
+/** Shown where print could not be read. */
+const GAP = "\u00a0?\u00a0";
 
 /** What each part of a page's text needs in order to show and answer its marks. */
 export interface Marking {
@@ -43,14 +47,18 @@ export const LinesText = ({
 
   const showWord = (word: Word, piece: string) => {
     const { index, isDoubt, isHit, href } = marksOf(word);
-    if (!piece || !(isDoubt || isHit || href)) return piece;
-    const letters = piece.trimEnd();
-    const isCurrent = focus && focus.kind !== "line" && isInRange(index, focus);
+    const isUnread = isGap(word);
+    if (!(piece || isUnread) || !(isDoubt || isHit || href)) return piece;
+    const letters = isUnread ? GAP : piece.trimEnd();
+    const isCurrent =
+      (focus?.kind === "hit" || focus?.kind === "doubt") &&
+      isInRange(index, focus);
     const check = isDoubt
       ? () => onChoose("doubt", { first: index, last: index })
       : undefined;
     return (
       <Fragment key={index}>
+        {isUnread && " "}
         <Text
           role={href ? "link" : undefined}
           onPress={href ? () => attempt(() => openURL(href)) : check}
@@ -63,12 +71,12 @@ export const LinesText = ({
         >
           {letters}
         </Text>
-        {piece.slice(letters.length)}
+        {isUnread ? " " : piece.slice(letters.length)}
       </Fragment>
     );
   };
 
-  const showLine = ({ words }: Line, at: number) => {
+  const showLine = ({ words, indent = 0 }: Line, at: number) => {
     const first = marksOf(words[0]).index;
     return (
       <Text
@@ -78,6 +86,7 @@ export const LinesText = ({
           onChoose("line", { first, last: first + words.length - 1 })
         }
       >
+        {keepsLineBreaks && " ".repeat(indent)}
         {words.map((word, place) => showWord(word, pieces[at][place]))}
       </Text>
     );

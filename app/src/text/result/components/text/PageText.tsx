@@ -10,6 +10,7 @@ import { Notice } from "@/common/components/Notice";
 import { attempt } from "@/common/toast/toast";
 import { readAgain } from "@/text/result/components/ReadAgainDialog";
 import { BlockText } from "@/text/result/components/text/BlockText";
+import { PageCodes } from "@/text/result/components/text/PageCodes";
 import { usePage } from "@/text/result/hooks/usePage";
 import type { Reveal } from "@/text/result/hooks/useTextScroll";
 import { markWords } from "@/text/result/services/marks";
@@ -82,6 +83,7 @@ const Contents = ({ view, number, reveal }: PageTextProps) => {
         </Notice>
       )}
       <Blocks view={view} page={page} reveal={reveal} />
+      <PageCodes reading={view.reading} number={number} />
     </>
   );
 };

@@ -1,10 +1,17 @@
-import { toTabSeparated } from "@right-click/common/export/spreadsheet";
-import { cellTexts } from "@right-click/common/export/text";
-import type { Cell, Table } from "@right-click/common/page/layout";
+import { decimalMarkOn, typedCells } from "@right-click/common/export/cells";
+import { toTabSeparated } from "@right-click/common/export/pastedTable";
+import type { Cell, PageLayout, Table } from "@right-click/common/page/layout";
+import { getLocales } from "expo-localization";
 import sumBy from "lodash/sumBy";
-import { useEffect, useMemo, useRef } from "react";
+import { useEffect, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import {
+  Animated,
+  Platform,
+  type ScrollView,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { Text } from "react-native-paper";
 import { Button } from "@/common/components/Button";
 import { attempt } from "@/common/toast/toast";
@@ -16,8 +23,8 @@ import {
 import { shapeTable } from "@/text/result/services/tableShape";
 import { useTextStyles } from "@/text/result/styles/useTextStyles";
 
-const LETTER_WIDTH = 9;
-const CELL_PADDING = 14;
+/** The first column stays in view unless it would take more of the room than this. */
+const MOST_PINNED = 0.5;
 
 const columnInFocus = ({ rows }: Table, { focus, marksOf }: Marking) => {
   const holdsFocus = ({ lines }: Cell) =>
@@ -30,31 +37,47 @@ const columnInFocus = ({ rows }: Table, { focus, marksOf }: Marking) => {
 };
 
 export const TableText = ({
+  page,
   table,
   ...marking
-}: Marking & { table: Table }) => {
+}: Marking & { page: PageLayout; table: Table }) => {
   const { t } = useTranslation();
   const styles = useTextStyles();
   const { fontScale } = useWindowDimensions();
   const { rows, columns } = useMemo(
-    () => shapeTable(cellTexts(table)),
-    [table],
+    () => shapeTable(typedCells(table), fontScale),
+    [table, fontScale],
   );
   const sizeOf = (first: number, count: number) => {
     const spanned = columns.slice(first, first + count);
-    const letters = sumBy(spanned, "letters") * LETTER_WIDTH * fontScale;
     return {
-      width: letters + count * CELL_PADDING,
+      width: sumBy(spanned, "width"),
       flexGrow: sumBy(spanned, "growth"),
     };
   };
   const scroller = useRef<ScrollView>(null);
+  const [scrolled] = useState(() => new Animated.Value(0));
+  const [room, setRoom] = useState(Infinity);
+  const isPinned =
+    sizeOf(0, columns.length).width > room &&
+    columns[0].width < room * MOST_PINNED;
+  const pinned = [styles.pinned, { transform: [{ translateX: scrolled }] }];
   const focused = columnInFocus(table, marking);
-  const focusedX = focused < 0 ? undefined : sizeOf(0, focused).width;
+  const first = Number(isPinned);
+  const focusedX =
+    focused < first ? undefined : sizeOf(first, focused - first).width;
 
   useEffect(() => {
     if (focusedX !== undefined) scroller.current?.scrollTo({ x: focusedX });
   }, [focusedX]);
+
+  const copy = () => {
+    const marks = {
+      page: decimalMarkOn([page]),
+      reader: getLocales()[0].decimalSeparator ?? ".",
+    };
+    return copyAndQuote(toTabSeparated(table, marks), t("ocr.table.copied"));
+  };
 
   return (
     <View style={styles.table}>
@@ -65,32 +88,44 @@ export const TableText = ({
             columns: columns.length,
           })}
         </Text>
-        <Button
-          icon="table-arrow-right"
-          onPress={() =>
-            attempt(() =>
-              copyAndQuote(toTabSeparated(table), t("ocr.table.copied")),
-            )
-          }
-        >
+        <Button icon="table-arrow-right" onPress={() => attempt(copy)}>
           {t("ocr.table.copy")}
         </Button>
       </View>
-      <ScrollView
+      <Animated.ScrollView
         ref={scroller}
         horizontal
+        bounces={false}
         tabIndex={0}
         contentContainerStyle={styles.grid}
+        scrollEventThrottle={1}
+        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}
+        onScroll={Animated.event(
+          [{ nativeEvent: { contentOffset: { x: scrolled } } }],
+          {
+            useNativeDriver: Platform.OS !== "web",
+          },
+        )}
       >
         <View role="table" style={styles.grid}>
-          {rows.map((cells, row) => (
+          {rows.map((boxes, row) => (
             <View key={row} role="row" style={styles.row}>
-              {cells.map(({ column, span }) => (
-                <View
+              {boxes.map(({ column, cell, goesOn }) => (
+                <Animated.View
                   key={column}
-                  role="cell"
-                  aria-colspan={span}
-                  style={[styles.cell, sizeOf(column, span)]}
+                  role={
+                    cell.isHeader && cell.text && !goesOn
+                      ? "columnheader"
+                      : "cell"
+                  }
+                  aria-colspan={cell.colSpan}
+                  style={[
+                    styles.cell,
+                    sizeOf(column, cell.colSpan),
+                    isPinned && column === 0 && cell.colSpan === 1 && pinned,
+                    cell.isHeader && styles.headerCell,
+                    goesOn && styles.mergedCell,
+                  ]}
                 >
                   <LinesText
                     {...marking}
@@ -98,17 +133,16 @@ export const TableText = ({
                     keepsLineBreaks={false}
                     style={[
                       styles.cellText,
-                      span === 1 &&
-                        columns[column].holdsAmounts &&
-                        styles.amount,
+                      cell.isHeader && styles.headerText,
+                      cell.amount && styles.amount,
                     ]}
                   />
-                </View>
+                </Animated.View>
               ))}
             </View>
           ))}
         </View>
-      </ScrollView>
+      </Animated.ScrollView>
     </View>
   );
 };

@@ -1,9 +1,20 @@
-import { joinLines, lineText } from "@right-click/common/export/text";
-import { wordsOf } from "@right-click/common/page/contents";
-import type { Block, Line, PageLayout } from "@right-click/common/page/layout";
-import type { Word } from "@right-click/common/page/words";
-import findLastIndex from "lodash/findLastIndex";
-import type { PageSummary } from "@/text/kept/types";
+import { joinLines, lineText } from "../export/text";
+import { wordsOf } from "../page/contents";
+import type { Block, Line, PageLayout } from "../page/layout";
+import type { Word } from "../page/words";
+
+/** As much of a page as stays in memory. Its layout is loaded when needed. */
+export interface PageSummary {
+  text: string;
+  doubtCount: number;
+  hasFailed: boolean;
+  /** Its text lies sideways or upside down. */
+  isTurned?: boolean;
+  /** Taken from the file on the device, with no OCR. */
+  isOwnText?: boolean;
+  /** The page may show more than that own text. */
+  needsReading?: boolean;
+}
 
 /** Words of one page by their places in `wordsOf`, both ends included. */
 export interface WordRange {
@@ -14,10 +25,16 @@ export interface WordRange {
 /** A wrong letter shows in its word, but a wrong digit does not. */
 const DOUBT_BELOW = { word: 0.6, figure: 0.8 };
 
-export const isDoubtful = ({ text, confidence }: Word) =>
-  /\p{N}/u.test(text)
-    ? confidence < DOUBT_BELOW.figure
-    : confidence < DOUBT_BELOW.word && /\p{L}/u.test(text);
+/** Stands for print that could not be read, until the user types or dismisses it. */
+export const isGap = ({ text, confidence }: Word) => !text && confidence === 0;
+
+export const isDoubtfulFigure = ({ text, confidence }: Word) =>
+  /\p{N}/u.test(text) && confidence < DOUBT_BELOW.figure;
+
+export const isDoubtful = (word: Word) =>
+  isGap(word) ||
+  isDoubtfulFigure(word) ||
+  (word.confidence < DOUBT_BELOW.word && /\p{L}/u.test(word.text));
 
 export const isInRange = (index: number, { first, last }: WordRange) =>
   index >= first && index <= last;
@@ -30,7 +47,7 @@ export const piecesOfWords = (words: Word[]) =>
   });
 
 const withEnding = (pieces: string[], end: (piece: string) => string) => {
-  const last = findLastIndex(pieces, Boolean);
+  const last = pieces.findLastIndex(Boolean);
   return pieces.map((piece, at) => (at === last ? end(piece) : piece));
 };
 

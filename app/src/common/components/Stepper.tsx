@@ -1,10 +1,12 @@
+import type { PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Hint } from "@/common/components/Hint";
 import { IconButton } from "@/common/components/IconButton";
 import { makeStyles } from "@/hooks/makeStyles";
 
-interface StepperProps {
+/** A file's place in a run of files. */
+export interface Run {
   index: number;
   count: number;
   step: (by: number) => void;
@@ -15,29 +17,37 @@ const useStyles = makeStyles(({ colors }) => ({
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
-    gap: 16,
     padding: 4,
     borderTopWidth: 1,
     borderColor: colors.outlineVariant,
   },
+  position: { paddingHorizontal: 16 },
 }));
 
-/** Leads to the files before and after the one on show. */
-export const Stepper = ({ index, count, step }: StepperProps) => {
+/** Leads to the files before and after the one on show. Children take the place of the count. */
+export const Stepper = ({
+  index,
+  count,
+  step,
+  children,
+}: PropsWithChildren<Run>) => {
   const { t } = useTranslation();
+  const styles = useStyles();
   return (
-    <View style={useStyles().bar}>
+    <View style={styles.bar}>
       <IconButton
-        icon="chevron-left"
+        icon="chevron-double-left"
         label={t("preview.previous")}
         disabled={index === 0}
         onPress={() => step(-1)}
       />
-      <Hint role="status">
-        {t("preview.position", { position: index + 1, total: count })}
-      </Hint>
+      {children || (
+        <Hint role="status" style={styles.position}>
+          {t("preview.position", { position: index + 1, total: count })}
+        </Hint>
+      )}
       <IconButton
-        icon="chevron-right"
+        icon="chevron-double-right"
         label={t("preview.next")}
         disabled={index === count - 1}
         onPress={() => step(1)}
