@@ -1,27 +1,41 @@
-import { centreOf, turnBy } from "../page/geometry";
 import type { Block, PageLayout } from "../page/layout";
-import type { PageWords } from "../page/words";
+import type { PageWords, Quad } from "../page/words";
 import { toBlock } from "./blocks/blocks";
 import { createBreakTest, type CompoundTest } from "./blocks/hyphens";
+import { sharedDepth } from "./columns/units";
+import { uprightBounds } from "./document/placed";
 import { splitByDirection } from "./level/directions";
-import { lowest } from "./lists";
+import { depthOf, type Box } from "./level/levelInk";
+import { groupBy, lowest } from "./lists";
 import { placePictures } from "./pictures";
+import { lengthOf, overlapOf, widen } from "./piece";
 import { readInOrder } from "./readInOrder";
 import { adoptTurnedHeadings } from "./tables/turnedHeadings";
 
-/** Text that reads another way comes first if it heads the page, else last. */
-const arrange = ([main = [], ...others]: Block[][], rotation: number) => {
-  const upright = turnBy((rotation * Math.PI) / 180);
-  const top = lowest(
-    main.flatMap((block) => block.box),
-    (corner) => upright(corner)[1],
-  );
-  const isAbove = (block: Block) => upright(centreOf(block.box))[1] < top;
-  const rest = others.flat();
+/**
+ * Text that reads another way comes first if it heads the page, after a picture
+ * that it runs along, as a credit does, and else last.
+ */
+const arrange = (page: PageLayout, others: Block[], pictures: Quad[]) => {
+  const boundsOf = ({ box }: { box: Quad }) => uprightBounds(box, page);
+  const pageTop = lowest(page.blocks, (block) => boundsOf(block).top);
+  const placed = placePictures(pictures, page);
+  const placeOf = (block: Block) => {
+    const bounds = boundsOf(block);
+    if (bounds.top + bounds.bottom < 2 * pageTop) return 0;
+    const runsAlong = (picture: Box) =>
+      overlapOf(picture, widen(bounds, lengthOf(bounds))) > 0 &&
+      sharedDepth(picture, bounds) > depthOf(bounds) / 2;
+    const isCredit = block.type === "paragraph" && block.lines.length === 1;
+    return (
+      placed.find((picture) => isCredit && runsAlong(boundsOf(picture)))
+        ?.beforeBlock ?? page.blocks.length
+    );
+  };
+  const before = groupBy(others, placeOf);
   return [
-    ...rest.filter(isAbove),
-    ...main,
-    ...rest.filter((block) => !isAbove(block)),
+    ...page.blocks.flatMap((block, at) => [...(before.get(at) ?? []), block]),
+    ...(before.get(page.blocks.length) ?? []),
   ];
 };
 
@@ -33,17 +47,17 @@ export const layOutPage = (
 ): PageLayout => {
   const { width, height, rotation, runs, ink } = page;
   const isBroken = createBreakTest(runs, isCompound);
-  const blocks = adoptTurnedHeadings(splitByDirection(runs)).map((direction) =>
+  const [main = [], ...others] = adoptTurnedHeadings(
+    splitByDirection(runs),
+  ).map((direction) =>
     readInOrder(direction, page).map((draft) =>
       toBlock(draft, { angle: direction.angle, isBroken }),
     ),
   );
+  const plain = { number, width, height, rotation, blocks: main };
   const layout = {
-    number,
-    width,
-    height,
-    rotation,
-    blocks: arrange(blocks, rotation),
+    ...plain,
+    blocks: arrange(plain, others.flat(), ink?.pictures ?? []),
     ...(ink?.unread.length && { unreadRegions: ink.unread }),
   };
   return ink?.pictures.length

@@ -75,7 +75,8 @@ const carriesOn = (
     isNewColumn &&
     wordCount(last) > 3 &&
     isFull(before, 0.95) &&
-    after.length > 1 &&
+    (after.length > 1 ||
+      (endsSentence(first.text) && / \p{Ll}+$/u.test(last.text))) &&
     !startsListItem(first.text)
   );
 };

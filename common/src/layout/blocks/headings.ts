@@ -24,7 +24,10 @@ const levelOf = (
   if (lines.length > 4 || sum(lines, wordCount) > 24) return undefined;
   if (isFigure(text) || /[.,;。]$|@/.test(text)) return undefined;
   const scale = scaleOf(lines);
+  const commas = sum(lines, (line) => line.text.split(",").length - 1);
   if (scale > TITLE_SCALE) return 1;
+  // Authors and their addresses are set large too.
+  if (commas > 2) return undefined;
   if (scale > HEADLINE_SCALE) return 2;
   const [first] = lines;
   const opening = following.at(0)?.text;
@@ -32,6 +35,7 @@ const levelOf = (
     return undefined;
   const headsText =
     following.length > 1 && hasLowerCase(opening) && !startsListItem(opening);
+  if (scale > SUBHEAD_SCALE && sectionDepth(first.text)) return 3;
   if (isBolder(lines) && lines.length <= 2) {
     const headsMore =
       sectionDepth(first.text) ||

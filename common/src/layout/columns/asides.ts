@@ -16,19 +16,35 @@ const follow = (host: Unit, aside: Unit) => {
   if (!isRule(aside)) (host.asides ??= []).push(aside);
 };
 
-/** An inset has white around it, and type of its own if it is a single line. */
-const isPartOf = (host: Unit, { pieces, isProse }: Unit) =>
-  shareOf(pieces, (piece) =>
-    host.pieces.some(
-      (line) =>
-        areLevel(line, piece, 0.7) &&
-        (overlapOf(line, piece) > -line.size / 2 ||
-          (!isProse && sizeRatio(line, piece) < HEADLINE_SCALE)),
-    ),
-  ) > 0.5;
+/** Wide spaces in a few justified lines may line up, and make a passage of their ends. */
+const isSplitOff = (line: Piece, piece: Piece) =>
+  areLevel(line, piece, 0.25) &&
+  sizeRatio(line, piece) < 1.15 &&
+  overlapOf(line, piece) > -2.5 * line.size;
+
+/** An inset stands beside the passage's lines, with white around it and type of its own. */
+const isPartOf = (host: Unit, { pieces, isProse }: Unit) => {
+  const isOnLine = (piece: Piece) => {
+    const level = host.pieces.filter((line) => areLevel(line, piece, 0.7));
+    return (
+      (!level.length && !isProse && pieces[0].spans.length < 4) ||
+      level.some(
+        (line) =>
+          overlapOf(line, piece) > -line.size / 2 ||
+          (isProse
+            ? isSplitOff(line, piece)
+            : sizeRatio(line, piece) < HEADLINE_SCALE),
+      )
+    );
+  };
+  return (
+    pieces.length > 0 &&
+    (startsInLowerCase(pieces[0].text) || shareOf(pieces, isOnLine) > 0.5)
+  );
+};
 
 /** Lifts out what a passage flows around. A loose end of one of its lines rejoins it. */
-export const liftInsets = (units: Unit[]): Unit[] => {
+export const liftInsets = (units: Unit[], setting: Setting): Unit[] => {
   const passages = units.filter((unit) => unit.isProse);
   return units.filter((unit) => {
     const hosts = passages.filter(
@@ -36,7 +52,7 @@ export const liftInsets = (units: Unit[]): Unit[] => {
     );
     const host = best(hosts, (other) => -other.left);
     if (!host || sum(hosts, (other) => coverOf(unit, other)) < 0.6) return true;
-    if (isPartOf(host, unit))
+    if (isPartOf(host, unit) && !isCaption(unit.pieces, setting))
       host.pieces = [...host.pieces, ...unit.pieces].sort(byY);
     else follow(host, unit);
     return false;

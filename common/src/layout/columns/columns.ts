@@ -72,6 +72,7 @@ export const splitIntoColumns = (
     .map((rule) => ({ ...rule, ...widen(rule, -1.5 * size), pieces: [] }));
   const texts = liftInsets(
     gatherPanels(toUnits(pieces, tables, prose), setting),
+    setting,
   );
   const units = liftInterruptions([...texts, ...rules], setting);
   const roofs = [...findRoofs(units, setting)];

@@ -1,6 +1,7 @@
 import { boxAround, depthOf, type Box } from "../level/levelInk";
 import { best, countBelow, groupBy, lastOf, splitBefore, sum } from "../lists";
-import { byLeft, byY, type Extent } from "../piece";
+import { byLeft, byY, overlapOf, widen, type Extent } from "../piece";
+import { LONGEST_CELL } from "../prose";
 import { SUBHEAD_SCALE, type Setting } from "../setting";
 import { wordCount } from "../wording";
 import {
@@ -36,6 +37,27 @@ type Section = { first: number; last: number; units: Unit[]; strength: number };
 
 const linesOf = (units: Unit[]) => piecesOf(units).sort(byY);
 
+/** In sizes. Tables have been taken out, so a rule this long beside prose parts columns. */
+const SHORTEST_COLUMN_RULE = 25;
+
+const hasColumnRule = (
+  units: Unit[],
+  channel: Channel,
+  { ink, size }: Setting,
+) => {
+  const articles = units.filter(
+    ({ isProse, pieces }) => isProse && pieces.length > LONGEST_CELL,
+  );
+  return articles.some((article) =>
+    ink.down.some(
+      (rule) =>
+        overlapOf(rule, widen(channel, size / 2)) >= 0 &&
+        depthOf(rule) > SHORTEST_COLUMN_RULE * size &&
+        sharedDepth(rule, article) > 0,
+    ),
+  );
+};
+
 const strengthOf = (units: Unit[], channel: Channel, setting: Setting) => {
   const isLeft = isLeftOf(channel);
   // A panel or a ruled table is whole, so nothing beside it shares its rows.
@@ -49,7 +71,7 @@ const strengthOf = (units: Unit[], channel: Channel, setting: Setting) => {
           sharedDepth(unit, whole) > 0,
       ),
   );
-  return isBesideWhole
+  return isBesideWhole || hasColumnRule(units, channel, setting)
     ? Infinity
     : gutterStrength(linesOf(units), channel, setting);
 };

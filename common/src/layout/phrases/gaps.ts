@@ -80,7 +80,7 @@ export const isInGutter = (
   const middle = (gap.left + gap.right) / 2;
   const closes = ({ left, right }: Extent) =>
     left < middle - slack / 2 && right > middle + slack / 2;
-  let [lines, starts, ends] = [0, 0, 0];
+  let [lines, starts, ends, nearest] = [0, 0, 0, Infinity];
   const follow = (way: number) => {
     for (
       let from = 0.5;
@@ -98,6 +98,7 @@ export const isInGutter = (
       for (const line of way < 0 ? found.reverse() : found) {
         if (line.spans.some(closes)) return;
         if (line.size < piece.size / 1.4) continue;
+        nearest = Math.min(nearest, Math.abs(line.y - piece.y));
         lines += Number(line.right > gap.right + slack);
         starts += Number(Math.abs(line.left - gap.right) < slack);
         ends += Number(Math.abs(line.right - gap.left) < slack);
@@ -106,7 +107,12 @@ export const isInGutter = (
   };
   follow(-1);
   follow(1);
-  return lines >= LONGEST_RIVER && Math.min(starts, ends) >= 2;
+  // A caption or a title stands off from the columns that it lies over.
+  return (
+    nearest < 1.8 * piece.size &&
+    lines >= LONGEST_RIVER &&
+    Math.min(starts, ends) >= 2
+  );
 };
 
 /** In sizes: a shorter rule may be the stem of a letter, or a box to tick. */

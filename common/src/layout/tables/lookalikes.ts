@@ -50,11 +50,13 @@ export const holdsArticles = (
     borders
       .slice(stripOf(borders, above.y), stripOf(borders, line.y))
       .some((border) => isDrawnAt(border, middleOf(line)));
+  // Where few rows are ruled off, any running text is an article.
+  const longest = borders.length < rows.length / 3 ? 2 : LONGEST_TEXT;
   const articles = [...passages.values()]
     .flatMap((lines) =>
       splitBefore(lines, (line, text) => isRuledOff(line, lastOf(text))),
     )
-    .filter((lines) => lines.length > LONGEST_TEXT);
+    .filter((lines) => lines.length > longest);
   return (
     (sum(articles.flat(), wordCount) > 0.5 * sum(pieces, wordCount) &&
       shareOf(rows, isLabelled) < 0.8) ||
