@@ -1,5 +1,5 @@
 import { prevailingRotation } from "@right-click/common/page/runs";
-import type { PageInk } from "@right-click/common/page/ink";
+import type { PageInk, Rule } from "@right-click/common/page/ink";
 import type {
   PageWords,
   Quad,
@@ -13,7 +13,7 @@ import {
   type Matrix,
 } from "transformation-matrix";
 import { rectAround, shareWithin } from "@/documents/rect";
-import type { SourcePage } from "@/documents/source";
+import type { Size, SourcePage } from "@/documents/source";
 
 export const transformRuns = (runs: TextRun[], matrix: Matrix): TextRun[] =>
   runs.map((run) => ({
@@ -23,6 +23,17 @@ export const transformRuns = (runs: TextRun[], matrix: Matrix): TextRun[] =>
       box: applyToPoints(matrix, word.box) as Quad,
     })),
   }));
+
+/** In pixels. */
+const EDGE_WIDTH = 4;
+
+/** Where a picture ends, its paper may darken into a line that the page does not have. */
+const isEdge = ({ from, to }: Rule, { width, height }: Size) =>
+  [width, height].some((length, axis) =>
+    [0, length].some((edge) =>
+      [from, to].every((end) => Math.abs(end[axis] - edge) < EDGE_WIDTH),
+    ),
+  );
 
 /** Adds the ink that was seen in a page's picture to what its own paths gave. */
 export const withInk = (
@@ -36,11 +47,13 @@ export const withInk = (
     pictures.every(
       (known) => shareWithin(rectAround(quad), rectAround(known)) < 0.5,
     );
-  const seenRules = seen.rules.map(({ from, to, thickness }) => ({
-    from: applyToPoint(toPage, from),
-    to: applyToPoint(toPage, to),
-    thickness: thickness * Math.hypot(toPage.a, toPage.b),
-  }));
+  const seenRules = seen.rules
+    .filter((rule) => !page.picture || !isEdge(rule, page.picture.raster))
+    .map(({ from, to, thickness }) => ({
+      from: applyToPoint(toPage, from),
+      to: applyToPoint(toPage, to),
+      thickness: thickness * Math.hypot(toPage.a, toPage.b),
+    }));
   const ink = {
     rules: [...rules, ...seenRules],
     fills: [...fills, ...seen.fills.map(place)],

@@ -1,6 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { degrees, grayscale } from "@cantoo/pdf-lib";
+import { identity } from "transformation-matrix";
+import { withInk } from "@/documents/pageWords";
 import { loadPdfPage } from "@/documents/pdf/pdfPage";
 import { buildPdf, placePicture, scannedPage } from "../support/pdfs";
 import { drawText } from "../support/pictures";
@@ -53,4 +55,18 @@ test("an image and a drawing are a picture each, but a scan is none", async () =
     [80, 680, 200, 680, 200, 720, 80, 720],
   ]);
   assert.deepEqual((await inkOf(scannedPage(photo))).pictures, []);
+});
+
+test("the edge of a page's picture is no rule", () => {
+  const rule = (x) => ({ from: [x, 0], to: [x, 200], thickness: 1 });
+  const seen = {
+    rules: [0.5, 150, 299].map(rule),
+    fills: [],
+    pictures: [],
+    unread: [],
+  };
+  const page = { picture: { raster: { width: 300, height: 200 } } };
+  assert.deepEqual(endsOf(withInk(page, seen, identity()).ink), [
+    [150, 0, 150, 200],
+  ]);
 });
