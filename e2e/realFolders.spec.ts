@@ -1,4 +1,11 @@
-import { mkdir, readdir, readFile, symlink, writeFile } from "node:fs/promises";
+import {
+  mkdir,
+  readdir,
+  readFile,
+  rm,
+  symlink,
+  writeFile,
+} from "node:fs/promises";
 import { dirname, join } from "node:path";
 import { dropOn } from "./support/touch";
 import { test as base, expect } from "./support/test";
@@ -122,4 +129,27 @@ test("what the browser hides stays in its folder, and the app says so", async ({
   await expect(page.getByText("Moved “X”, but “X” stays")).toBeVisible();
   expect(await contentsOf(drive)).toEqual(["X", "X/link", "notes.txt"]);
   expect(await app.readText("X/Y/.b")).toBe("b");
+});
+
+test("a copy of a real folder does not pass as complete", async ({
+  app,
+  page,
+  drive,
+}) => {
+  await symlink(join(drive, "notes.txt"), join(drive, "X/link"));
+  await app.run("X", "Duplicate");
+  await expect(page.getByText("The copy may be incomplete")).toBeVisible();
+});
+
+test("the Trash lists the other sources while a drive is away", async ({
+  app,
+  page,
+  drive,
+}) => {
+  await app.goTo("Workspace");
+  await app.run("mine.txt", "Delete");
+  await rm(drive, { recursive: true });
+  await app.goTo("Trash");
+  await expect(app.button("Restore mine.txt")).toBeVisible();
+  await expect(page.getByText("deleted in “Stick” shows once")).toBeVisible();
 });

@@ -5,6 +5,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { ColourScheme } from "@/app/ColourScheme";
 import { DialogHost } from "@/common/dialogs/showDialog";
+import { DoubleTapShield } from "@/common/doubleTap";
 import { queryClient } from "@/common/queryClient";
 import { SheetHost } from "@/common/sheet/SheetHost";
 import { ToastHost } from "@/common/toast/ToastHost";
@@ -27,5 +28,6 @@ export const Foundations = ({ children }: PropsWithChildren) => (
         </QueryClientProvider>
       </KeyboardProvider>
     </SafeAreaProvider>
+    <DoubleTapShield />
   </GestureHandlerRootView>
 );

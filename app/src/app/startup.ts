@@ -3,7 +3,7 @@ import { fontFiles } from "@/assets/fonts";
 import { followLinkedApps } from "@/features/AppCleanup/services/footprint";
 import { onFileChanges } from "@/files/changes";
 import { resumeInterrupted } from "@/files/moves/transaction";
-import { openSources } from "@/files/sources";
+import { followOtherTabsSources, openSources } from "@/files/sources";
 import { platformFiles } from "@/files/volumes/platformFiles";
 import { applyLanguage } from "@/i18n/i18n";
 import { startWebApp } from "@/install/webApp";
@@ -31,6 +31,7 @@ export const prepare = async () => {
 export const startupTasks: readonly (() => unknown)[] = [
   listenForPairing,
   startWebApp,
+  followOtherTabsSources,
   () => onFileChanges(followFavourites),
   () => onFileChanges(followLinkedApps),
   resumeOcrJobs,

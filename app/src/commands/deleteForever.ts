@@ -18,7 +18,7 @@ export const askToDeleteForever = async (paths: string[]) => {
   const overrideLocks = locked.length > 0;
   if (overrideLocks) {
     const isStillSure = await confirm({
-      title: t("files.errors.locked"),
+      title: t("files.isLocked"),
       message: t("fileActions.forever.locked", subjectOf(locked)),
       confirmLabel: t("fileActions.forever.override"),
       isDestructive: true,

@@ -2,7 +2,7 @@ import { t } from "i18next";
 import { showError, showToast, showUndoToast } from "@/common/toast/toast";
 import type { FileChange } from "@/files/changes";
 import { FileError, type FileErrorCode, isFileError } from "@/files/errors";
-import { findLeftBehind } from "@/files/leftBehind";
+import { findLeftBehind, mayHoldUnseen } from "@/files/leftBehind";
 import { nameOf } from "@/files/paths";
 import type { Task } from "@/files/types";
 import { undoChanges } from "@/files/undo";
@@ -41,11 +41,11 @@ const affectedBy = (kind: Operation, changes: FileChange[]) =>
     .filter((change) => change.kind !== "trashed" || kind === "delete")
     .map((change) => ("path" in change ? change.path : change.to));
 
-/** Runs a file operation as a job, then says what it did and offers Undo. */
+/** Runs a file operation as a job, then says what it did, with any remarks, and offers Undo. */
 export const runOperation = (
   kind: Operation,
   paths: string[],
-  run: (task: Task) => Promise<FileChange[]>,
+  run: (task: Task, remark: (text: string) => void) => Promise<FileChange[]>,
 ) =>
   startJob({
     kind,
@@ -54,16 +54,23 @@ export const runOperation = (
     }),
     inputs: paths,
     run: async (task) => {
-      const changes = await run(task).catch(sayRefusal);
-      return { changes, left: await findLeftBehind(changes) };
+      const remarks: string[] = [];
+      const changes = await run(task, (text) => remarks.push(text)).catch(
+        sayRefusal,
+      );
+      const isCopy = kind === "copy" || kind === "duplicate";
+      if (isCopy && (await mayHoldUnseen(paths)))
+        remarks.push(t("fileActions.mayLackItems"));
+      return { changes, remarks, left: await findLeftBehind(changes) };
     },
-    onDone: ({ changes, left }) => {
+    onDone: ({ changes, remarks, left }) => {
       const affected = affectedBy(kind, changes);
       if (affected.length === 0) return;
       const done = t(`fileActions.done.${kind}`, subjectOf(affected));
-      const message = left
+      const outcome = left
         ? t("fileActions.leftBehind", { done, name: left.name })
         : done;
+      const message = [outcome, ...remarks].join("\n");
       if (kind === "forceDelete") return showToast(message);
       showUndoToast(message, () => undo(changes, affected));
     },

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { ancestorsOf } from "@/files/paths";
+import { talkToOtherTabs } from "@/storage/otherTabs";
 
 export const fileChangeSchema = z.union([
   z.object({
@@ -30,12 +31,29 @@ export const onFileChanges = (listener: Listener) => {
   return () => void listeners.delete(listener);
 };
 
+const watchers = new Set<Listener>();
+
+const tellOtherTabs = talkToOtherTabs("fileChanges", (changes: FileChange[]) =>
+  watchers.forEach((hear) => hear(changes)),
+);
+
+/** For what only shows files and stores nothing: it hears other tabs' changes too. */
+export const watchFiles = (watcher: (changes: FileChange[]) => void) => {
+  const stopListening = onFileChanges(watcher);
+  watchers.add(watcher);
+  return () => {
+    stopListening();
+    watchers.delete(watcher);
+  };
+};
+
 /** Waits for listeners to store what they keep; their failure undoes nothing. */
 export const announce = async (changes: FileChange[], eventId?: string) => {
   if (changes.length === 0) return;
   await Promise.allSettled(
     [...listeners].map(async (hear) => hear(changes, eventId)),
   );
+  tellOtherTabs(changes);
 };
 
 export const pathsOf = (change: FileChange) =>

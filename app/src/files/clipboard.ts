@@ -1,5 +1,5 @@
 import { create } from "zustand";
-import { followPath, onFileChanges } from "@/files/changes";
+import { followPath, watchFiles } from "@/files/changes";
 import { isInTrash, parentOf } from "@/files/paths";
 
 const CLIPBOARD_LIFETIME_MS = 30 * 60 * 1000;
@@ -35,7 +35,7 @@ export const readClipboard = () => {
   return useClipboard.getState();
 };
 
-onFileChanges((changes) => {
+watchFiles((changes) => {
   const paths = useClipboard
     .getState()
     .paths.flatMap((path) => followPath(path, changes) ?? [])

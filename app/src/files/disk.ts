@@ -45,8 +45,13 @@ export const disk = {
     }),
   read: (file: string, start: number, length: number) =>
     on(file, (volume, at) => volume.read(at, start, length)),
-  write: (file: string, stream: ByteStream) =>
-    on(file, (volume, at) => volume.write(at, stream)),
+  write: (file: string, stream: ByteStream, modifiedMs?: number | null) =>
+    on(file, async (volume, at) => {
+      await volume.write(at, stream);
+      // A drive that refuses the date still holds the file whole.
+      if (modifiedMs)
+        await Promise.allSettled([volume.setModified?.(at, modifiedMs)]);
+    }),
   createFolder: (folder: string) =>
     on(folder, (volume, at) => volume.createFolder(at)),
   move: async (from: string, to: string) =>

@@ -1,5 +1,6 @@
 import groupBy from "lodash/groupBy";
 import type { FileChange } from "@/files/changes";
+import { disk, volumeOf } from "@/files/disk";
 import { nameOf, parentOf } from "@/files/paths";
 import { listRecent } from "@/files/recentListings";
 
@@ -23,4 +24,13 @@ export const findLeftBehind = async (changes: FileChange[]) => {
     if (left) return left;
   }
   return null;
+};
+
+/** Whether any of these is a folder that the platform may list only in part. */
+export const mayHoldUnseen = async (paths: string[]) => {
+  for (const path of paths) {
+    if (volumeOf(path)?.hidesSomeItems && (await disk.peek(path))?.isDir)
+      return true;
+  }
+  return false;
 };

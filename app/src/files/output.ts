@@ -14,16 +14,28 @@ import type { Content, Task } from "@/files/types";
 
 /** Paths are relative, with "/" between names; missing parents are made. */
 export type FolderWriter = {
-  addFile: (path: string, content: Content) => Promise<void>;
+  addFile: (
+    path: string,
+    content: Content,
+    modifiedMs?: number,
+  ) => Promise<void>;
   addFolder: (path: string) => Promise<void>;
 };
 
-const writeContent = (path: string, content: Content, signal?: AbortSignal) =>
-  disk.write(path, (write) =>
-    toStream(content)(async (chunk) => {
-      stopIfCancelled(signal);
-      await write(chunk);
-    }),
+const writeContent = (
+  path: string,
+  content: Content,
+  signal?: AbortSignal,
+  modifiedMs?: number,
+) =>
+  disk.write(
+    path,
+    (write) =>
+      toStream(content)(async (chunk) => {
+        stopIfCancelled(signal);
+        await write(chunk);
+      }),
+    modifiedMs,
   );
 
 const createWriter = (top: string, signal?: AbortSignal): FolderWriter => {
@@ -50,8 +62,8 @@ const createWriter = (top: string, signal?: AbortSignal): FolderWriter => {
 
   return {
     addFolder: async (path) => void (await folderAt(path)),
-    addFile: async (path, content) =>
-      writeContent(await placeFor(path), content, signal),
+    addFile: async (path, content, modifiedMs) =>
+      writeContent(await placeFor(path), content, signal, modifiedMs),
   };
 };
 

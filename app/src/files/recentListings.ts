@@ -1,4 +1,4 @@
-import { type FileChange, onFileChanges, pathsOf } from "@/files/changes";
+import { type FileChange, watchFiles, pathsOf } from "@/files/changes";
 import { isWithin, parentOf } from "@/files/paths";
 import { listFolder } from "@/files/read";
 import type { FileEntry } from "@/files/types";
@@ -26,7 +26,7 @@ export const affects = (changes: FileChange[], folder: string) =>
     ),
   );
 
-onFileChanges((changes) => {
+watchFiles((changes) => {
   for (const folder of recent.keys()) {
     if (affects(changes, folder)) recent.delete(folder);
   }

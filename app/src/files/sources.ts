@@ -7,6 +7,7 @@ import { announce } from "@/files/changes";
 import { mount, volumeOf } from "@/files/disk";
 import { FileError } from "@/files/errors";
 import { resumeInterrupted } from "@/files/moves/transaction";
+import { claimName, nameKey } from "@/files/names";
 import { joinPath, rootOf, segmentsOf } from "@/files/paths";
 import { grants } from "@/files/volumes/grants";
 import { WORKSPACE_TOKEN } from "@/files/volumes/types";
@@ -39,6 +40,16 @@ const stored = defineValue<Grant[]>({
   fallback: [],
 });
 
+/** The external drive whose locks, favourites and links are in force. */
+const lastDriveName = defineValue({
+  name: "lastDriveName",
+  schema: z.string(),
+  fallback: "",
+});
+
+/** Where the paths of another external drive wait for its return. */
+const shelfOf = (name: string) => `/${EXTERNAL_ID}.${encodeURIComponent(name)}`;
+
 /** Which sources are open now, by id. */
 const useOpen = create<Record<string, boolean>>(() => ({}));
 
@@ -55,13 +66,19 @@ const describeSources = (granted: Grant[], open: Record<string, boolean>) => {
     const access = open[id] ? "granted" : closed;
     return { id, kind, name: grant?.name ?? "", root: `/${id}`, access };
   };
-  return [
+  const sources = [
     describe(WORKSPACE_GRANT.id, "workspace"),
     ...granted
       .filter(({ id }) => id !== EXTERNAL_ID)
       .map(({ id }) => describe(id, "imported")),
     describe(EXTERNAL_ID, "external"),
   ];
+  // Two folders of one name would look alike wherever they are listed.
+  const taken = new Set([nameKey(t("files.sources.workspace"))]);
+  return sources.map((source) => ({
+    ...source,
+    name: source.name && claimName(source.name, taken, true),
+  }));
 };
 
 export const listSources = () =>
@@ -103,6 +120,16 @@ const open = async (id: string, mayAsk = false) => {
 export const openSources = () =>
   Promise.allSettled(allGrants().map(({ id }) => open(id)));
 
+/** Another tab may add or remove a source. */
+export const followOtherTabsSources = () =>
+  stored.subscribe(() => {
+    const ids = [
+      ...Object.keys(useOpen.getState()),
+      ...stored.get().map(({ id }) => id),
+    ];
+    void Promise.allSettled([...new Set(ids)].map((id) => open(id)));
+  });
+
 /** After a failure, finds out whether the source itself has gone. */
 export const recheckAccess = (path: string) => open(segmentsOf(path)[0]);
 
@@ -128,13 +155,27 @@ const findOverlap = async ({ id, token }: Grant) => {
   return null;
 };
 
-const keep = async (id: string, grant: Grant | null) => {
+/** Switching a drive off forgets nothing, and another drive inherits nothing. */
+const changeDrive = async (old?: Grant, next?: Grant) => {
+  const last = old?.name ?? lastDriveName.get();
+  if (next && last && next.name !== last) {
+    const root = `/${EXTERNAL_ID}`;
+    await announce([
+      { kind: "moved", from: root, to: shelfOf(last) },
+      { kind: "moved", from: shelfOf(next.name), to: root },
+    ]);
+  }
+  await lastDriveName.update(() => next?.name ?? last);
+  await changeSettings({ externalGranted: !!next });
+};
+
+const keep = async (id: string, grant?: Grant) => {
   const old = grantOf(id);
   await stored.update((all) => [
     ...all.filter((kept) => kept.id !== id),
     ...(grant ? [grant] : []),
   ]);
-  if (id === EXTERNAL_ID) await changeSettings({ externalGranted: !!grant });
+  if (id === EXTERNAL_ID) await changeDrive(old, grant);
   if (old) await release(old.token);
   await open(id);
 };
@@ -168,6 +209,6 @@ export const grantAccess = async (id: string) => {
 
 /** Forgets a source and leaves its files alone. */
 export const removeSource = async (id: string) => {
-  await keep(id, null);
-  await announce([{ kind: "removed", path: `/${id}` }]);
+  await keep(id);
+  if (id !== EXTERNAL_ID) await announce([{ kind: "removed", path: `/${id}` }]);
 };

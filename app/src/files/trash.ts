@@ -1,8 +1,10 @@
+import groupBy from "lodash/groupBy";
 import orderBy from "lodash/orderBy";
 import { announce, type FileChange } from "@/files/changes";
 import { disk } from "@/files/disk";
+import { isFileError } from "@/files/errors";
 import { assertMovable, assertNotRoot } from "@/files/marks";
-import { bringIn } from "@/files/moves/arrivals";
+import { assertCanHold, bringIn } from "@/files/moves/arrivals";
 import { transact, whileNothingMoves } from "@/files/moves/transaction";
 import {
   closeSlotIfEmpty,
@@ -15,6 +17,7 @@ import {
   joinPath,
   outermost,
   parentOf,
+  segmentsOf,
   trashOf,
 } from "@/files/paths";
 import {
@@ -24,7 +27,7 @@ import {
   statEntry,
   withDetails,
 } from "@/files/read";
-import { inParallel } from "@/files/task";
+import { inParallel, inTurn } from "@/files/task";
 import { arrivalOfMove } from "@/files/transfer";
 import type { FileEntry, Move, Task } from "@/files/types";
 
@@ -83,6 +86,7 @@ const rebuildFolder = async (folder: string) => {
 /** Moves items back, under a free name, into folders rebuilt if need be. */
 export const putBack = async (moves: Move[], task?: Task) => {
   const arrivals = await Promise.all(moves.map(arrivalOfMove));
+  for (const { folder, name } of arrivals) assertCanHold(folder, name);
   for (const folder of new Set(arrivals.map(({ folder }) => folder))) {
     await whileNothingMoves(() => rebuildFolder(folder));
   }
@@ -91,11 +95,45 @@ export const putBack = async (moves: Move[], task?: Task) => {
   return changes;
 };
 
-export const restoreItems = (entries: TrashedEntry[], task?: Task) =>
-  putBack(
-    entries.map(({ path, originalPath }) => ({ from: path, to: originalPath })),
-    task,
+const homeward = ({ path, originalPath }: TrashedEntry) => ({
+  from: path,
+  to: originalPath,
+});
+
+/**
+ * Folders return before what was deleted from them. An item that can't return
+ * stops no other: `onSkip` hears why, and with none restored that is thrown.
+ */
+export const restoreItems = async (
+  entries: TrashedEntry[],
+  {
+    onSkip,
+    ...task
+  }: Task & { onSkip?: (entry: TrashedEntry, error: unknown) => void } = {},
+) => {
+  const restored: FileChange[][] = [];
+  const failures: unknown[] = [];
+  const restore = async (group: TrashedEntry[], part: Task) => {
+    try {
+      restored.push(await putBack(group.map(homeward), part));
+    } catch (error) {
+      if (isFileError(error, "cancelled")) throw error;
+      if (group.length > 1) {
+        await inTurn(group, part, (entry, own) => restore([entry], own));
+        return;
+      }
+      failures.push(error);
+      onSkip?.(group[0], error);
+    }
+  };
+  const byDepth = groupBy(
+    entries,
+    ({ originalPath }) => segmentsOf(originalPath).length,
   );
+  await inTurn(Object.values(byDepth), task, restore);
+  if (restored.length === 0 && failures.length > 0) throw failures[0];
+  return restored.flat();
+};
 
 /** Skips the trash, or takes items out of it. This can't be undone. */
 export const deleteForever = (

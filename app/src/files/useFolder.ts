@@ -7,6 +7,7 @@ import {
   listRecent,
 } from "@/files/recentListings";
 import { recheckAccess, useSource } from "@/files/sources";
+import { dropStaleMarks } from "@/files/staleMarks";
 import type { FileEntry } from "@/files/types";
 import { useFolderRevision } from "@/files/useFolderRevision";
 
@@ -55,6 +56,8 @@ export const useFolder = (folder: string) => {
         entries: keepDetails(named, shown.entries ?? []),
         error: null,
       }));
+      // A mark that can't be checked stays.
+      void Promise.allSettled([dropStaleMarks(folder)]);
       const entries = await withDetails(named, signal);
       if (!signal.aborted) setListing({ folder, entries, error: null });
     };

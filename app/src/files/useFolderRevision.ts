@@ -1,6 +1,6 @@
 import debounce from "lodash/debounce";
 import { useEffect, useReducer } from "react";
-import { onFileChanges } from "@/files/changes";
+import { watchFiles } from "@/files/changes";
 import { affects } from "@/files/recentListings";
 
 /** A script changes file after file, and listing its folder after each would take most of its time. */
@@ -12,9 +12,7 @@ export const useFolderRevision = (folder: string) => {
   const [revision, advance] = useReducer((count: number) => count + 1, 0);
   useEffect(() => {
     const advanceSoon = debounce(advance, QUIET_MS, BURST);
-    return onFileChanges(
-      (changes) => affects(changes, folder) && advanceSoon(),
-    );
+    return watchFiles((changes) => affects(changes, folder) && advanceSoon());
   }, [folder]);
   return { revision, advance };
 };

@@ -1,9 +1,10 @@
 import { create } from "zustand";
-import { followPath, onFileChanges } from "@/files/changes";
+import { followPath, watchFiles } from "@/files/changes";
 import {
   ancestorsOf,
   isInTrash,
   isRoot,
+  isWithin,
   parentOf,
   WORKSPACE,
 } from "@/files/paths";
@@ -26,10 +27,28 @@ export const useBrowser = create<BrowserState>(() => ({
   ...AT_REST,
 }));
 
-export const openFolder = (folder: string) =>
-  useBrowser.setState({ folder, ...AT_REST });
+/** The search that a folder was opened from, which Back returns to. */
+let searchLeft:
+  (Pick<BrowserState, "folder" | "query"> & { match: string }) | null = null;
 
-export const goUp = () => openFolder(parentOf(useBrowser.getState().folder));
+export const openFolder = (next: string) => {
+  const { folder, query } = useBrowser.getState();
+  if (query && next !== folder && isWithin(next, folder))
+    searchLeft = { folder, query, match: next };
+  else if (searchLeft && !isWithin(next, searchLeft.match)) searchLeft = null;
+  useBrowser.setState({ folder: next, ...AT_REST });
+};
+
+export const goUp = () => {
+  const { folder } = useBrowser.getState();
+  if (searchLeft?.match !== folder) return openFolder(parentOf(folder));
+  useBrowser.setState({
+    ...AT_REST,
+    folder: searchLeft.folder,
+    query: searchLeft.query,
+  });
+  searchLeft = null;
+};
 
 /** Leaves any tool and shows a folder. */
 export const showFolder = (folder: string) => {
@@ -66,8 +85,10 @@ export const stepBack = () => {
 };
 
 // The open folder follows a move or an Undo, and gives way to its parent when it goes.
-onFileChanges((changes) => {
+watchFiles((changes) => {
   const { folder } = useBrowser.getState();
+  // A source "moves" only when another drive takes its place.
+  if (changes.some((change) => "from" in change && isRoot(change.from))) return;
   const nearest = ancestorsOf(folder)
     .map((path) => followPath(path, changes))
     .findLast((path) => path !== null && !isInTrash(path));

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { defineCollection, type Stored } from "@/storage/collection";
+import { defineValue } from "@/storage/storedValue";
 
 const favouriteSchema = z.object({
   kind: z.enum(["folder", "app"]),
@@ -13,4 +14,19 @@ export type Favourite = Stored<z.infer<typeof favouriteSchema>>;
 export const favourites = defineCollection({
   name: "favourites",
   schema: favouriteSchema,
+});
+
+/**
+ * Where a favourite's `target` has gone on this device, by its id: null if for
+ * good. It never syncs, since another device's folder has not moved.
+ */
+export const favouriteMoves = defineValue<
+  Partial<Record<string, { target: string; now: string | null }>>
+>({
+  name: "favouriteMoves",
+  schema: z.record(
+    z.string(),
+    z.object({ target: z.string(), now: z.string().nullable() }),
+  ),
+  fallback: {},
 });

@@ -3,6 +3,7 @@ import { t } from "i18next";
 import { z } from "zod";
 import { create, useStore } from "zustand";
 import { createStore } from "zustand/vanilla";
+import { onSavedElsewhere } from "@/storage/otherTabs";
 
 export interface StoredValueOptions<Value> {
   name: string;
@@ -110,7 +111,10 @@ export const defineValue = <Value>({
     return turn;
   };
 
-  loaders.push(() => inTurn(read));
+  const reload = () => inTurn(read);
+  loaders.push(reload);
+  // Data that can no longer be read gets its notice in the Browser.
+  onSavedElsewhere(key, () => void Promise.allSettled([reload()]));
 
   const useValue = <Part>(select: (value: Value) => Part) =>
     useStore(store, select);

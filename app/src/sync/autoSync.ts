@@ -17,7 +17,7 @@ export const useSyncStatus = create(() => ({
 
 const syncSoon = debounce(() => void syncNow(), QUIET_MS);
 
-/** A failure is kept for Settings to show, and the next run tries again. */
+/** A failure is kept for the Browser and Settings to show, and the next run tries again. */
 export const syncNow = async () => {
   const { syncEnabled, syncFolder } = settings.get();
   if (!syncEnabled || !syncFolder) return;

@@ -1,4 +1,5 @@
 import { t } from "i18next";
+import countBy from "lodash/countBy";
 import { Linking } from "react-native";
 import { showToast } from "@/common/toast/toast";
 import { type FileChange, followPath } from "@/files/changes";
@@ -9,7 +10,11 @@ import { displayPath, listSources } from "@/files/sources";
 import type { FileEntry } from "@/files/types";
 import { showFolder } from "@/navigation/browserStore";
 import { pickFiles } from "@/picking/pick";
-import { type Favourite, favourites } from "@/storage/favourites";
+import {
+  type Favourite,
+  favouriteMoves,
+  favourites,
+} from "@/storage/favourites";
 
 const LINK = /^[a-z][a-z\d+.-]*:\S*$/i;
 /** These would run in the web app itself, or open the device's own files. */
@@ -23,12 +28,45 @@ export const favouriteIcons = {
 export const isAppLink = (link: string) =>
   LINK.test(link) && !OWN_SCHEME.test(link);
 
-/** A folder in the trash keeps its favourite, for when it is restored. */
-export const isShown = ({ kind, target }: Favourite) =>
-  kind === "app" || !isInTrash(target);
+type Moves = ReturnType<typeof favouriteMoves.get>;
+
+const placeOf = ({ id, target }: Favourite, moves: Moves) => {
+  const move = moves[id];
+  return move?.target === target ? move.now : target;
+};
+
+/** A folder in the trash is left out, and keeps its favourite for when it is restored. */
+const asFoundHere = (all: Favourite[], moves: Moves) => {
+  const here = all.flatMap((favourite) => {
+    if (favourite.kind === "app") return favourite;
+    const target = placeOf(favourite, moves);
+    if (target === null || isInTrash(target)) return [];
+    const isRenamed = nameOf(target) !== nameOf(favourite.target);
+    return {
+      ...favourite,
+      target,
+      label: isRenamed ? nameOf(target) : favourite.label,
+    };
+  });
+  const uses = countBy(here, "label");
+  return here.map((favourite) =>
+    favourite.kind === "folder" && uses[favourite.label] > 1
+      ? { ...favourite, label: displayPath(favourite.target) }
+      : favourite,
+  );
+};
+
+export const listFavourites = () =>
+  asFoundHere(favourites.all(), favouriteMoves.get());
+
+export const useFavourites = () =>
+  asFoundHere(
+    favourites.useAll(),
+    favouriteMoves.use((moves) => moves),
+  );
 
 export const isFavouriteFolder = (path: string) =>
-  favourites.all().some(({ target }) => target === path);
+  listFavourites().some(({ target }) => target === path);
 
 export const addFavouriteFolders = async (paths: string[]) => {
   await favourites.save(
@@ -78,16 +116,17 @@ export const followFavourites = async (
   changes: FileChange[],
   eventId?: string,
 ) => {
-  const moved: Favourite[] = [];
-  const goneIds: string[] = [];
-  for (const favourite of favourites.all()) {
-    if (favourite.kind !== "folder") continue;
-    const target = followPath(favourite.target, changes);
-    if (target === null) goneIds.push(favourite.id);
-    else if (target !== favourite.target) {
-      moved.push({ ...favourite, target, label: nameOf(target) });
-    }
-  }
-  if (moved.length === 0 && goneIds.length === 0) return;
-  await favourites.write(moved, goneIds, eventId);
+  const moves = favouriteMoves.get();
+  const moved = favourites.all().flatMap((favourite) => {
+    const place = favourite.kind === "folder" && placeOf(favourite, moves);
+    const now = place ? followPath(place, changes) : null;
+    return place && now !== place
+      ? [[favourite.id, { target: favourite.target, now }] as const]
+      : [];
+  });
+  if (moved.length === 0) return;
+  await favouriteMoves.update(
+    (all) => ({ ...all, ...Object.fromEntries(moved) }),
+    eventId,
+  );
 };

@@ -1,4 +1,5 @@
-import { readText } from "@/files/read";
+import { marksOf, setLocked } from "@/files/marks";
+import { readText, statEntry } from "@/files/read";
 import {
   addFolder,
   displayPath,
@@ -8,6 +9,7 @@ import {
   removeSource,
   systemPathOf,
 } from "@/files/sources";
+import { moveItems } from "@/files/transfer";
 import { documentSystemPath } from "@/files/volumes/documentTree";
 import { settings } from "@/storage/settings";
 import { loadStoredValues } from "@/storage/storedValue";
@@ -68,6 +70,44 @@ describe.each([
     expect(phone.released).toEqual(uri.startsWith("content") ? [uri] : []);
     expect(usb.dump()).toEqual({ "My Scans/2026/a.txt": "a" });
   });
+});
+
+test("a drive keeps its locks while it is off, and another drive gets none of them", async () => {
+  usb.seed({ "Other/2026/a.txt": "another" });
+  const isLockedAfterPicking = async (folder) => {
+    await removeSource("external");
+    phone.nextPick = `file:///usb/${folder}/`;
+    await grantAccess("external");
+    return marksOf("/external/2026/a.txt").locked;
+  };
+  await isLockedAfterPicking("My%20Scans");
+  await setLocked(["/external/2026/a.txt"], true);
+  expect(await isLockedAfterPicking("My%20Scans")).toBe(true);
+  expect(await isLockedAfterPicking("Other")).toBe(false);
+  expect(await isLockedAfterPicking("My%20Scans")).toBe(true);
+});
+
+test("a file keeps its date when it moves to another source", async () => {
+  phone.nextPick = "file:///usb/";
+  await grantAccess("external");
+  usb.get(["My Scans", "2026", "a.txt"]).modifiedMs = Date.UTC(2020, 0, 2);
+  await moveItems(["/external/My Scans"], "/workspace");
+  const { modifiedAt } = await statEntry("/workspace/My Scans/2026/a.txt");
+  expect(modifiedAt).toBe("2020-01-02T00:00:00.000Z");
+});
+
+test("two sources of one name are told apart", async () => {
+  usb.seed({ "Other/2026/": "" });
+  for (const folder of ["My%20Scans", "Other"]) {
+    phone.nextPick = `file:///usb/${folder}/2026/`;
+    await addFolder();
+  }
+  expect(listSources().map(({ name }) => name)).toEqual([
+    "",
+    "2026",
+    "2026-2",
+    "",
+  ]);
 });
 
 test("sources never overlap", async () => {

@@ -9,6 +9,7 @@ import { favourites } from "@/storage/favourites";
 import {
   addFavouriteFolders,
   followFavourites,
+  listFavourites,
   openFavourite,
 } from "@/tools/favouriteItems";
 import { seedFiles } from "../support/files";
@@ -23,12 +24,13 @@ const app = (target) => ({ kind: "app", label: "Notes", target });
 test("a favourite follows its folder, sits out the trash, and ends with it", async () => {
   await seedFiles({ "A/B/": "" });
   await addFavouriteFolders(["/workspace/A/B"]);
+  const synced = favourites.snapshot();
 
   await renameAll([
     { path: "/workspace/A", name: "X" },
     { path: "/workspace/A/B", name: "Y" },
   ]);
-  expect(favourites.all()).toMatchObject([
+  expect(listFavourites()).toMatchObject([
     { label: "Y", target: "/workspace/X/Y" },
   ]);
 
@@ -38,7 +40,15 @@ test("a favourite follows its folder, sits out the trash, and ends with it", asy
   expect(menuLabels()).toEqual(["Y"]);
 
   await deleteForever(["/workspace/X"]);
-  expect(favourites.all()).toEqual([]);
+  expect(listFavourites()).toEqual([]);
+  // Another device's folder of that name has gone nowhere.
+  expect(favourites.snapshot()).toEqual(synced);
+});
+
+test("two favourites of one name show their paths", async () => {
+  await seedFiles({ "A/Docs/": "", "B/Docs/": "" });
+  await addFavouriteFolders(["/workspace/A/Docs", "/workspace/B/Docs"]);
+  expect(menuLabels()).toEqual(["Workspace/A/Docs", "Workspace/B/Docs"]);
 });
 
 test("another device's folder says that it is not here", async () => {

@@ -14,6 +14,7 @@ export type ZipEntry = {
   path: string;
   isDir: boolean;
   size: number;
+  modifiedMs: number;
   isReadable: boolean;
 };
 
@@ -24,6 +25,7 @@ const describe = (entry: Entry): ZipEntry => ({
   path: entry.filename,
   isDir: entry.directory,
   size: entry.uncompressedSize,
+  modifiedMs: entry.lastModDate.getTime(),
   isReadable: READABLE_METHODS.includes(entry.compressionMethod),
 });
 

@@ -1,18 +1,18 @@
 import type { Action } from "@/actions/types";
-import { favourites } from "@/storage/favourites";
-import { favouriteIcons, isShown, openFavourite } from "@/tools/favouriteItems";
+import {
+  favouriteIcons,
+  listFavourites,
+  openFavourite,
+} from "@/tools/favouriteItems";
 
 /** One menu item for each favourite folder and app. */
 export const favouriteActions = () =>
-  favourites
-    .all()
-    .filter(isShown)
-    .map((favourite): Action => ({
-      key: `favourite:${favourite.id}`,
-      group: "file",
-      icon: favouriteIcons[favourite.kind],
-      label: { text: favourite.label },
-      appliesTo: "any",
-      scope: "both",
-      run: ({ entries }) => openFavourite(favourite, entries),
-    }));
+  listFavourites().map((favourite): Action => ({
+    key: `favourite:${favourite.id}`,
+    group: "file",
+    icon: favouriteIcons[favourite.kind],
+    label: { text: favourite.label },
+    appliesTo: "any",
+    scope: "both",
+    run: ({ entries }) => openFavourite(favourite, entries),
+  }));

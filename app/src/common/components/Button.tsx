@@ -4,6 +4,7 @@ import {
   type ButtonProps as PaperButtonProps,
 } from "react-native-paper";
 import type { IconName } from "@/common/components/Icon";
+import { oncePerTap } from "@/common/doubleTap";
 import { TOUCH_TARGET } from "@/context/breakpoints";
 import { useAppTheme } from "@/context/useAppTheme";
 
@@ -19,7 +20,12 @@ const styles = StyleSheet.create({
 });
 
 /** Paper's button, tall enough for a thumb. */
-export const Button = ({ style, isDestructive, ...props }: ButtonProps) => {
+export const Button = ({
+  style,
+  isDestructive,
+  onPress,
+  ...props
+}: ButtonProps) => {
   const { colors } = useAppTheme();
   return (
     <PaperButton
@@ -27,6 +33,7 @@ export const Button = ({ style, isDestructive, ...props }: ButtonProps) => {
       textColor={isDestructive ? colors.onError : undefined}
       style={[styles.shape, style]}
       contentStyle={styles.content}
+      onPress={oncePerTap(onPress)}
       {...props}
     />
   );

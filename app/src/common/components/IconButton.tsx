@@ -4,6 +4,7 @@ import {
   IconButton as PaperIconButton,
 } from "react-native-paper";
 import type { IconName } from "@/common/components/Icon";
+import { oncePerTap } from "@/common/doubleTap";
 import { pressOnSpace } from "@/common/pressOnSpace";
 import { TOUCH_TARGET } from "@/context/breakpoints";
 
@@ -12,6 +13,9 @@ type IconButtonProps = Omit<PaperProps, "icon"> & {
   label: string;
   color?: string;
 };
+
+/** These take one step, and people press them in quick runs. */
+const STEPPING_ICON = /^(chevron-|arrow-(up|down)$|magnify-|rotate-)/;
 
 const styles = StyleSheet.create({
   round: {
@@ -27,12 +31,14 @@ export const IconButton = ({
   label,
   color,
   style,
+  onPress,
   ...props
 }: IconButtonProps) => (
   <PaperIconButton
     accessibilityLabel={label}
     iconColor={color}
     hitSlop={0}
+    onPress={STEPPING_ICON.test(props.icon) ? onPress : oncePerTap(onPress)}
     onKeyDown={pressOnSpace}
     style={[styles.round, style]}
     {...props}

@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { Button } from "@/common/components/Button";
 import { backToBrowser } from "@/navigation/navigate";
 
@@ -8,20 +7,16 @@ interface StartButtonProps {
   start: () => void;
 }
 
-/** Starts a tool's job once, and goes back to where its output will appear. */
-export const StartButton = ({ label, disabled, start }: StartButtonProps) => {
-  const [isStarted, setStarted] = useState(false);
-  return (
-    <Button
-      mode="contained"
-      disabled={disabled || isStarted}
-      onPress={() => {
-        setStarted(true);
-        start();
-        backToBrowser();
-      }}
-    >
-      {label}
-    </Button>
-  );
-};
+/** Starts a tool's job, and goes back to where its output will appear. */
+export const StartButton = ({ label, disabled, start }: StartButtonProps) => (
+  <Button
+    mode="contained"
+    disabled={disabled}
+    onPress={() => {
+      start();
+      backToBrowser();
+    }}
+  >
+    {label}
+  </Button>
+);

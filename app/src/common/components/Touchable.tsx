@@ -6,6 +6,7 @@ import {
   type View,
   type ViewStyle,
 } from "react-native";
+import { oncePerTap } from "@/common/doubleTap";
 import { pressOnSpace } from "@/common/pressOnSpace";
 import { TOUCH_TARGET } from "@/context/breakpoints";
 import { makeStyles } from "@/hooks/makeStyles";
@@ -27,12 +28,13 @@ const useStyles = makeStyles(({ colors }) => ({
 }));
 
 /** Anything that can be pressed: a thumb-sized button that shows hover and press. */
-export const Touchable = ({ style, ...props }: TouchableProps) => {
+export const Touchable = ({ style, onPress, ...props }: TouchableProps) => {
   const styles = useStyles();
   const [isHovered, setHovered] = useState(false);
   return (
     <Pressable
       role="button"
+      onPress={oncePerTap(onPress)}
       onKeyDown={pressOnSpace}
       onHoverIn={() => setHovered(true)}
       onHoverOut={() => setHovered(false)}

@@ -2,6 +2,7 @@ import type { PropsWithChildren } from "react";
 import { Modal, Pressable, StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { DoubleTapShield, oncePerTap } from "@/common/doubleTap";
 import { makeStyles } from "@/hooks/makeStyles";
 import { useBackHandler } from "@/hooks/useBackHandler";
 
@@ -38,7 +39,7 @@ export const Overlay = ({ label, onDismiss, children }: OverlayProps) => {
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={onDismiss}
+          onPress={oncePerTap(onDismiss)}
           style={[StyleSheet.absoluteFill, styles.dimmed]}
         />
         <KeyboardAvoidingView
@@ -48,6 +49,7 @@ export const Overlay = ({ label, onDismiss, children }: OverlayProps) => {
         >
           {children}
         </KeyboardAvoidingView>
+        <DoubleTapShield />
       </GestureHandlerRootView>
     </Modal>
   );

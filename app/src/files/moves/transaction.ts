@@ -1,4 +1,5 @@
 import { v4 as uuid } from "uuid";
+import { create } from "zustand";
 import { announce, type FileChange, pathsOf } from "@/files/changes";
 import { disk } from "@/files/disk";
 import { FileError, isFileError } from "@/files/errors";
@@ -148,14 +149,29 @@ export const transact = ({ stage, plan }: Transaction, task: Task = {}) => {
   });
 };
 
+/** What became of the work last interrupted, until the user has seen it. */
+export const useInterruption = create<"finished" | "undone" | null>(() => null);
+
 const resume = (id: string) =>
   exclusively(id, () =>
     whileNothingMoves(async () => {
       const found = await journal.read(id);
       if (!found) return;
-      if (found.lastBegun < 0) return close(id, found.entry);
-      await makeSteps(id, found.entry, found.lastBegun, {});
-      await finish(id, found.entry, -Infinity);
+      const { entry, lastBegun } = found;
+      if (lastBegun < 0) {
+        await close(id, entry);
+        return useInterruption.setState("undone", true);
+      }
+      try {
+        await makeSteps(id, entry, lastBegun, {});
+      } catch (error) {
+        if (!(await journal.read(id))) useInterruption.setState("undone", true);
+        throw error;
+      }
+      await finish(id, entry, -Infinity);
+      const wasOnlyTidying =
+        entry.changes.length + entry.originals.length === 0;
+      if (!wasOnlyTidying) useInterruption.setState("finished", true);
     }),
   );
 

@@ -1,6 +1,6 @@
 import chunk from "lodash/chunk";
 import partition from "lodash/partition";
-import { disk } from "@/files/disk";
+import { disk, volumeOf } from "@/files/disk";
 import { isFileError } from "@/files/errors";
 import { hasLookalikes } from "@/files/names";
 import { joinPath, pathsOfEntries } from "@/files/paths";
@@ -24,8 +24,14 @@ const CLOCK_STEP_MS = 2000;
 
 const weightOf = ({ size }: FileEntry) => (size ?? 0) + FILE_OVERHEAD_BYTES;
 
-const copyFile = ({ from, to }: Move, task: Task) =>
-  disk.write(to, (write) => readChunks(from, write, task));
+const copyFile = async ({ from, to }: Move, task: Task) => {
+  const original = volumeOf(to)?.setModified && (await disk.peek(from));
+  await disk.write(
+    to,
+    (write) => readChunks(from, write, task),
+    original?.details.modifiedMs,
+  );
+};
 
 /** True when `whole` starts with every byte of `part`, so `part` can go. */
 const covers = async (whole: string, part: string) => {

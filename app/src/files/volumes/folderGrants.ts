@@ -26,6 +26,8 @@ type Android = {
   release(uri: string): Promise<void>;
 };
 
+type Both = { setModified(path: string, timeMs: number): Promise<void> };
+
 /** The app's own native module, in `modules/folder-grants`. */
 export const folderGrants = () =>
-  requireNativeModule<Ios & Android>("FolderGrants");
+  requireNativeModule<Ios & Android & Both>("FolderGrants");

@@ -40,7 +40,10 @@ export const grants: Grants = {
     // Otherwise the browser may clear the workspace when its disk runs low.
     if (token === WORKSPACE_TOKEN) void navigator.storage.persist();
     else if (!(await isUsable(handle, mayAsk))) return null;
-    return createHandleVolume(handle);
+    return {
+      ...createHandleVolume(handle),
+      hidesSomeItems: token !== WORKSPACE_TOKEN,
+    };
   },
 
   locate: async (inner, outer) => {

@@ -1,6 +1,7 @@
 import { Directory, File, FileMode } from "expo-file-system";
 import { Platform } from "react-native";
 import BlobUtil from "react-native-blob-util";
+import { folderGrants } from "@/files/volumes/folderGrants";
 import type { Location } from "@/files/volumes/types";
 import type { UriTree } from "@/files/volumes/uriVolume";
 import { messageOf } from "@/i18n/messageOf";
@@ -58,6 +59,7 @@ export const createLocalTree = (rootUri: string): UriTree => {
     systemPath,
     isPresent: async () => isFolder([]),
     list: (at) => list(pathOf(at)),
+    setModified: (at, timeMs) => folderGrants().setModified(pathOf(at), timeMs),
 
     find: async (at) => {
       if (!entryAt(at, isFolder(at)).exists) return null;

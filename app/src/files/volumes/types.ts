@@ -22,6 +22,8 @@ export type Volume = {
   read(file: Location, start: number, length: number): Promise<Bytes>;
   /** Makes a new file. A failure may leave part of it behind. */
   write(file: Location, stream: ByteStream): Promise<void>;
+  /** Absent where the platform dates every file itself. */
+  setModified?(file: Location, timeMs: number): Promise<void>;
   createFolder(folder: Location): Promise<void>;
   /** Moves in one step, or answers false and changes nothing. */
   move(from: Location, to: Location): Promise<boolean>;
@@ -31,6 +33,8 @@ export type Volume = {
   expose(file: Location): Promise<PlatformFile["data"]>;
   /** The path that other apps know the root by, where there is one. */
   systemPath: string | null;
+  /** Chromium leaves links, and names that Windows forbids, out of a real folder. */
+  hidesSomeItems?: boolean;
 };
 
 /** A token is text that finds a granted folder again after a restart. */

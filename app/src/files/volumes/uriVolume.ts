@@ -6,7 +6,10 @@ import { messageOf } from "@/i18n/messageOf";
 export type Found = Required<Item> & { uri: string };
 
 /** What differs between `file://` and `content://` folders. */
-export type UriTree = Pick<Volume, "list" | "move" | "systemPath"> & {
+export type UriTree = Pick<
+  Volume,
+  "list" | "move" | "setModified" | "systemPath"
+> & {
   /** Always waits on a native thread, which lets the screen draw meanwhile. */
   find(at: Location): Promise<Found | null>;
   isPresent(): Promise<boolean>;
@@ -74,6 +77,7 @@ export const createUriVolume = (tree: UriTree): Volume => {
 
   return {
     systemPath: tree.systemPath,
+    setModified: tree.setModified,
     assertPresent,
     createFolder: (at) => create(at, true),
     expose: (at) => explained(at, async () => (await get(at)).uri),

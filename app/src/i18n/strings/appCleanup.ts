@@ -23,14 +23,14 @@ export const appCleanup = defineStrings({
     confirmTitle: "Delete the files of “{{name}}”?",
     confirmMessage:
       "These go to the Trash, with all that they hold. Empty it to free the space.",
+    trashed: "Its files are in the Trash.",
     nothingLeft: "None of its files are left.",
     deleting: "Deleting the files of “{{name}}”",
     systemTitle: "Uninstall “{{name}}” itself?",
-    systemMessage: "Its files are in the Trash. Android removes the app.",
+    systemMessage: "{{files}} Android removes the app.",
     filesOnly:
       "On this device one app can’t remove another. Uninstall deletes the linked files; remove the app itself as you usually do.",
-    removeYourself:
-      "Its files are in the Trash. “{{name}}” itself is still installed.",
+    removeYourself: "{{files}} “{{name}}” itself is still installed.",
   },
   es: {
     title: "Limpieza de apps",
@@ -54,13 +54,13 @@ export const appCleanup = defineStrings({
     confirmTitle: "¿Eliminar los archivos de «{{name}}»?",
     confirmMessage:
       "Esto irá a la papelera con todo su contenido. Vacíala para liberar el espacio.",
+    trashed: "Sus archivos están en la papelera.",
     nothingLeft: "No queda ninguno de sus archivos.",
     deleting: "Eliminando los archivos de «{{name}}»",
     systemTitle: "¿Desinstalar también «{{name}}»?",
-    systemMessage: "Sus archivos están en la papelera. Android quita la app.",
+    systemMessage: "{{files}} Android quita la app.",
     filesOnly:
       "En este dispositivo una app no puede quitar otra. Desinstalar elimina los archivos vinculados; quita la app como de costumbre.",
-    removeYourself:
-      "Sus archivos están en la papelera. «{{name}}» sigue instalada.",
+    removeYourself: "{{files}} «{{name}}» sigue instalada.",
   },
 });

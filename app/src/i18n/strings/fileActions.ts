@@ -27,6 +27,8 @@ export const fileActions = defineStrings({
     moveTitle_one: "Move “{{name}}”",
     moveTitle_other: "Move {{count}} items",
     moveHere: "Move Here",
+    mayLackItems:
+      "The copy may be incomplete: this browser hides links, shortcuts and names such as “12:30.txt”. Check it before you delete the original.",
     leftBehind:
       "{{done}}, but “{{name}}” stays with items that the app can’t see, such as links.",
     undoing: "Undoing",
@@ -49,7 +51,8 @@ export const fileActions = defineStrings({
       copy_other: "Pasted {{count}} items",
       duplicate_one: "Created “{{name}}”",
       duplicate_other: "Duplicated {{count}} items",
-      rename: "Renamed to “{{name}}”",
+      rename_one: "Renamed to “{{name}}”",
+      rename_other: "Renamed {{count}} items",
       delete_one: "Moved “{{name}}” to the trash",
       delete_other: "Moved {{count}} items to the trash",
       forceDelete_one: "Deleted “{{name}}” permanently",
@@ -147,6 +150,8 @@ export const fileActions = defineStrings({
     moveTitle_one: "Mover «{{name}}»",
     moveTitle_other: "Mover {{count}} elementos",
     moveHere: "Mover aquí",
+    mayLackItems:
+      "Puede que la copia esté incompleta: este navegador oculta enlaces, accesos directos y nombres como «12:30.txt». Revísala antes de eliminar el original.",
     leftBehind:
       "{{done}}, pero «{{name}}» se queda con elementos que la app no ve, como enlaces.",
     undoing: "Deshaciendo",
@@ -169,7 +174,8 @@ export const fileActions = defineStrings({
       copy_other: "Se pegaron {{count}} elementos",
       duplicate_one: "Se creó «{{name}}»",
       duplicate_other: "Se duplicaron {{count}} elementos",
-      rename: "Ahora se llama «{{name}}»",
+      rename_one: "Ahora se llama «{{name}}»",
+      rename_other: "Se renombraron {{count}} elementos",
       delete_one: "Se movió «{{name}}» a la papelera",
       delete_other: "Se movieron {{count}} elementos a la papelera",
       forceDelete_one: "Se eliminó «{{name}}» para siempre",

@@ -7,6 +7,13 @@ export const files = defineStrings({
       imported: "Imported folder",
       external: "External storage",
     },
+    isLocked: "File is locked",
+    interrupted: {
+      finished:
+        "A change to your files was interrupted, and has now been finished.",
+      undone:
+        "A change to your files was interrupted, and has been undone. They are as they were.",
+    },
     errors: {
       cancelled: "Cancelled",
       emptyName: "Enter a name",
@@ -21,7 +28,7 @@ export const files = defineStrings({
       intoItself: "“{{name}}” can’t go inside itself",
       invalidName:
         "“{{name}}” can’t be a name. Leave out slashes and control characters, and use more than dots.",
-      locked: "File is locked",
+      locked: "File is locked: “{{name}}”",
       longName: "This name is too long",
       noAccess:
         "This location is not available. Connect its drive, or grant access again.",
@@ -38,6 +45,13 @@ export const files = defineStrings({
       imported: "Carpeta importada",
       external: "Almacenamiento externo",
     },
+    isLocked: "El archivo está bloqueado",
+    interrupted: {
+      finished:
+        "Un cambio en tus archivos se interrumpió y ya se ha terminado.",
+      undone:
+        "Un cambio en tus archivos se interrumpió y se ha deshecho. Están como estaban.",
+    },
     errors: {
       cancelled: "Cancelado",
       emptyName: "Escribe un nombre",
@@ -52,7 +66,7 @@ export const files = defineStrings({
       intoItself: "«{{name}}» no puede ir dentro de sí misma",
       invalidName:
         "«{{name}}» no puede ser un nombre. No uses barras ni caracteres de control, ni solo puntos.",
-      locked: "El archivo está bloqueado",
+      locked: "El archivo está bloqueado: «{{name}}»",
       longName: "El nombre es demasiado largo",
       noAccess:
         "Esta ubicación no está disponible. Conecta su unidad o vuelve a conceder acceso.",

@@ -10,6 +10,9 @@ export const trash = defineStrings({
     restoreNamed: "Restore {{name}}",
     deleteNamed: "Delete {{name}} permanently",
     closed: "What was deleted in “{{name}}” shows once it has access again.",
+    skipped_one: "“{{name}}” stays in the trash. {{reason}}",
+    skipped_other:
+      "“{{name}}” and other items, {{count}} in all, stay in the trash. {{reason}}",
     from: "From {{folder}}",
   },
   es: {
@@ -21,6 +24,9 @@ export const trash = defineStrings({
     restoreNamed: "Restaurar {{name}}",
     deleteNamed: "Eliminar {{name}} para siempre",
     closed: "Lo eliminado en «{{name}}» se verá cuando vuelva a tener acceso.",
+    skipped_one: "«{{name}}» sigue en la papelera. {{reason}}",
+    skipped_other:
+      "«{{name}}» y otros elementos, {{count}} en total, siguen en la papelera. {{reason}}",
     from: "De {{folder}}",
   },
 });

@@ -61,7 +61,11 @@ const extractBeside = async (
     async ({ addFolder, addFile }) => {
       for (const folder of plan.folders) await addFolder(folder);
       await inParallel(plan.files, COPIES_AT_ONCE, { signal }, (file) =>
-        addFile(file.path, contentOf(file.index)),
+        addFile(
+          file.path,
+          contentOf(file.index),
+          zip.entries[file.index].modifiedMs,
+        ),
       );
     },
     { signal },

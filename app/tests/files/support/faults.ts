@@ -12,7 +12,8 @@ export type Fault = (typeof FAULTS)[number];
 // Jest maps the stack of every error, and these tests throw thousands.
 Error.stackTraceLimit = 0;
 
-const STORAGE_WRITES = ["setItem", "multiRemove"] as const;
+/** The mock's `setItem` goes through `multiSet`. */
+const STORAGE_WRITES = ["multiSet", "multiRemove"] as const;
 
 /**
  * Runs work with a fault at its nth write, to a drive or to the journal. After a

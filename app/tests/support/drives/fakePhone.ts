@@ -215,6 +215,11 @@ export const folderGrants = {
     nodeAt(atob(bookmark));
     return atob(bookmark);
   },
+  setModified: async (path: string, timeMs: number) => {
+    nodeAt(
+      `file://${path.split("/").map(encodeURIComponent).join("/")}`,
+    ).modifiedMs = timeMs;
+  },
   release: async (uri: string) => void phone.released.push(uri),
   describe: async (uri: string) => toDocument(uri, nodeAt(uri)),
   listChildren: async (uri: string) =>

@@ -22,13 +22,14 @@ const openSystemUninstall = ({ packageName }: LinkedApp) =>
       })
     : startActivityAsync("android.settings.MANAGE_APPLICATIONS_SETTINGS");
 
-const finish = async (app: LinkedApp) => {
+const finish = async (app: LinkedApp, hadFiles: boolean) => {
   const { name } = app;
+  const files = t(hadFiles ? "appCleanup.trashed" : "appCleanup.nothingLeft");
   if (!canUninstallApps)
-    return showToast(t("appCleanup.removeYourself", { name }));
+    return showToast(t("appCleanup.removeYourself", { name, files }));
   const isWanted = await confirm({
     title: t("appCleanup.systemTitle", { name }),
-    message: t("appCleanup.systemMessage"),
+    message: t("appCleanup.systemMessage", { files }),
     confirmLabel: t("appCleanup.uninstall"),
   });
   if (isWanted) await openSystemUninstall(app);
@@ -61,6 +62,6 @@ export const uninstall = async (app: LinkedApp) => {
       await trashItems(inputs, task);
       await linkedApps.remove(id);
     },
-    onDone: () => attempt(() => finish(app)),
+    onDone: () => attempt(() => finish(app, items.length > 0)),
   });
 };

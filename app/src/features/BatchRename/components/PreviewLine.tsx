@@ -1,3 +1,4 @@
+import { t } from "i18next";
 import { View } from "react-native";
 import { Text } from "react-native-paper";
 import { Icon } from "@/common/components/Icon";
@@ -6,10 +7,12 @@ import {
   type PreviewRow,
 } from "@/features/BatchRename/services/previewRenames";
 import { useBatchRenameStyles } from "@/features/BatchRename/styles/useBatchRenameStyles";
+import { isHiddenName } from "@/files/names";
 
 export const PreviewLine = ({ row }: { row: PreviewRow }) => {
   const styles = useBatchRenameStyles();
   const { oldName, name, problem } = row;
+  const isHiding = isHiddenName(name) && !isHiddenName(oldName);
   const alarm = problem !== null && styles.problemText;
   return (
     <View
@@ -28,9 +31,9 @@ export const PreviewLine = ({ row }: { row: PreviewRow }) => {
         >
           {name}
         </Text>
-        {problem ? (
-          <Text variant="labelSmall" style={alarm}>
-            {problem}
+        {problem || isHiding ? (
+          <Text variant="labelSmall" style={styles.problemText}>
+            {problem ?? t("batchRename.hides")}
           </Text>
         ) : null}
       </View>

@@ -36,7 +36,7 @@ export const renameEntry = (
   const { stem, extension } = { ...parts, ...changes };
   const newName = (entry.hidden ? "." : "") + stem + extension;
   if (newName === name) return { name, problem: null };
-  if (entry.locked) return { name: newName, problem: t("files.errors.locked") };
+  if (entry.locked) return { name: newName, problem: t("files.isLocked") };
   const error = nameProblem(stem.trim() && newName);
   return { name: newName, problem: error?.message ?? null };
 };

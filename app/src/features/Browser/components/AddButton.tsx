@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 import { FAB } from "react-native-paper";
 import { MenuRow } from "@/common/components/MenuRow";
+import { oncePerTap } from "@/common/doubleTap";
 import { anchorOf } from "@/common/sheet/anchorOf";
 import { closeSheetAnd, openSheet } from "@/common/sheet/sheetStore";
 import { useAppTheme } from "@/context/useAppTheme";
@@ -46,9 +47,9 @@ export const AddButton = () => {
       accessibilityLabel={label}
       color={colors.onPrimary}
       style={styles.addButton}
-      onPress={(event) =>
-        openSheet({ label, content: <AddMenu />, anchor: anchorOf(event) })
-      }
+      onPress={oncePerTap((event) =>
+        openSheet({ label, content: <AddMenu />, anchor: anchorOf(event) }),
+      )}
     />
   );
 };

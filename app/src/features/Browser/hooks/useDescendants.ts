@@ -2,8 +2,8 @@ import noop from "lodash/noop";
 import throttle from "lodash/throttle";
 import { useEffect, useState } from "react";
 import { showError } from "@/common/toast/toast";
-import { onFileChanges } from "@/files/changes";
-import { walk } from "@/files/read";
+import { watchFiles } from "@/files/changes";
+import { walk, withDetails } from "@/files/read";
 import { lastListing, listRecent } from "@/files/recentListings";
 import type { FileEntry } from "@/files/types";
 
@@ -11,26 +11,37 @@ const SHOW_EVERY_MS = 100;
 const NOTHING = { entries: [] as FileEntry[], isComplete: false };
 
 /** All that lies in a folder's subfolders, as it is found. One walk serves a whole search. */
-export const useDescendants = (folder: string, isWanted: boolean) => {
+export const useDescendants = (
+  folder: string,
+  isWanted: boolean,
+  needsDetails: boolean,
+) => {
   const [found, setFound] = useState(NOTHING);
   const [revision, setRevision] = useState(0);
 
   useEffect(
     () =>
       isWanted
-        ? onFileChanges(() => setRevision((count) => count + 1))
+        ? watchFiles(() => setRevision((count) => count + 1))
         : undefined,
     [isWanted],
   );
+
+  useEffect(() => () => setFound(NOTHING), [folder, isWanted]);
 
   useEffect(() => {
     if (!isWanted) return;
     const controller = new AbortController();
     const { signal } = controller;
     const listings = new Map<string, FileEntry[]>();
+    // After a change the old results stay until the new are whole, so the list keeps its place.
     const show = (isComplete: boolean) =>
       signal.aborted ||
-      setFound({ entries: [...listings.values()].flat(), isComplete });
+      setFound((shown) =>
+        shown.isComplete && !isComplete
+          ? shown
+          : { entries: [...listings.values()].flat(), isComplete },
+      );
     const showSoFar = throttle(() => show(false), SHOW_EVERY_MS);
     const collect = (subfolder: string, entries?: FileEntry[]) => {
       if (!entries) return;
@@ -42,7 +53,7 @@ export const useDescendants = (folder: string, isWanted: boolean) => {
       if (at === folder) return listRecent(at);
       collect(at, lastListing(at));
       const entries = await listRecent(at, 0);
-      collect(at, entries);
+      collect(at, needsDetails ? await withDetails(entries, signal) : entries);
       return entries;
     };
     walk(folder, noop, signal, list)
@@ -51,11 +62,8 @@ export const useDescendants = (folder: string, isWanted: boolean) => {
         showSoFar.cancel();
         show(true);
       });
-    return () => {
-      controller.abort();
-      setFound(NOTHING);
-    };
-  }, [folder, isWanted, revision]);
+    return () => controller.abort();
+  }, [folder, isWanted, needsDetails, revision]);
 
   return found;
 };

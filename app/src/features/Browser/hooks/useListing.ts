@@ -10,7 +10,7 @@ import { useFolder } from "@/files/useFolder";
 import { useBrowser } from "@/navigation/browserStore";
 import { settings } from "@/storage/settings";
 
-/** What the Browser shows: the open folder in order, or a search's matches, nearest first. */
+/** What the Browser shows: the open folder or a search's matches, in the chosen order. */
 export const useListing = () => {
   const folder = useBrowser((state) => state.folder);
   const isSearching = useBrowser(({ query }) => query !== null);
@@ -21,7 +21,11 @@ export const useListing = () => {
   const { sortBy, sortDescending, showHidden } = settings.use((all) => all);
   const { entries, error, refresh } = useFolder(folder);
   const marks = useMarks();
-  const descendants = useDescendants(folder, isSearching);
+  const descendants = useDescendants(
+    folder,
+    isSearching,
+    sortBy === "size" || sortBy === "modified",
+  );
 
   const children = useMemo(
     () =>
@@ -36,14 +40,24 @@ export const useListing = () => {
   const matches = useMemo(() => {
     if (!query) return null;
     const isMatch = matcherFor(query);
-    return [...children, ...descendants.entries]
+    const found = [...children, ...descendants.entries]
       .filter(
         ({ name, path }) =>
           isMatch(foldForSearch(name)) &&
           (showHidden || !path.includes("/.", folder.length)),
       )
       .map((entry) => withMarks(entry, marks));
-  }, [query, children, descendants, showHidden, folder, marks]);
+    return sortEntries(found, sortBy, sortDescending);
+  }, [
+    query,
+    children,
+    descendants,
+    showHidden,
+    folder,
+    marks,
+    sortBy,
+    sortDescending,
+  ]);
 
   return {
     folder,

@@ -7,10 +7,10 @@ import { BrowserBar } from "@/features/Browser/components/BrowserBar";
 import { DropZone } from "@/features/Browser/components/DropZone";
 import { FolderView } from "@/features/Browser/components/FolderView";
 import { GrantCard } from "@/features/Browser/components/GrantCard";
+import { Notices } from "@/features/Browser/components/Notices";
 import { PathBar } from "@/features/Browser/components/PathBar";
 import { SelectionBar } from "@/features/Browser/components/SelectionBar";
 import { Sidebar } from "@/features/Browser/components/Sidebar";
-import { UnreadableDataNotice } from "@/features/Browser/components/UnreadableDataNotice";
 import { UpdateNotice } from "@/features/Browser/components/UpdateNotice";
 import { useListing } from "@/features/Browser/hooks/useListing";
 import { useBrowserStyles } from "@/features/Browser/styles/useBrowserStyles";
@@ -43,8 +43,8 @@ export const BrowserScreen = () => {
       >
         <BrowserBar folder={folder} shown={shown} isGranted={isGranted} />
         {isGranted && <PathBar folder={folder} refresh={refresh} />}
-        <UnreadableDataNotice />
         <UpdateNotice />
+        <Notices />
         {source && !isGranted ? (
           <GrantCard source={source} />
         ) : (

@@ -51,7 +51,7 @@ export const useBrowserStyles = makeStyles(({ colors, layout }) => ({
     paddingEnd: layout.padding,
   },
   searchStatus: { padding: layout.padding, color: colors.onSurfaceVariant },
-  notices: { marginHorizontal: layout.padding, marginTop: 8 },
+  notices: { gap: 8, marginHorizontal: layout.padding, marginTop: 8 },
   addButton: {
     position: "absolute",
     end: layout.padding + 4,

@@ -17,9 +17,13 @@ export const FavouriteList = ({ kind, among }: FavouriteListProps) => {
   const listed = among.filter((favourite) => favourite.kind === kind);
   if (listed.length === 0) return null;
 
-  const remove = async (favourite: Favourite) => {
-    await favourites.remove(favourite.id);
-    showUndoToast(t("favourites.removed"), () => favourites.save(favourite));
+  const remove = async ({ id }: Favourite) => {
+    const stored = favourites.find(id);
+    await favourites.remove(id);
+    showUndoToast(
+      t("favourites.removed"),
+      () => stored && favourites.save(stored),
+    );
   };
 
   const describe = ({ target }: Favourite) =>

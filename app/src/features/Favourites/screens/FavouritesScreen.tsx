@@ -6,8 +6,7 @@ import { attempt } from "@/common/toast/toast";
 import { FavouriteList } from "@/features/Favourites/components/FavouriteList";
 import { navigate } from "@/navigation/navigate";
 import { pickFolder } from "@/picking/pick";
-import { favourites } from "@/storage/favourites";
-import { addFavouriteFolders, isShown } from "@/tools/favouriteItems";
+import { addFavouriteFolders, useFavourites } from "@/tools/favouriteItems";
 
 const addFolder = async () => {
   const folder = await pickFolder();
@@ -16,7 +15,7 @@ const addFolder = async () => {
 
 export const FavouritesScreen = () => {
   const { t } = useTranslation();
-  const shown = favourites.useAll().filter(isShown);
+  const shown = useFavourites();
   return (
     <Screen
       title={t("favourites.title")}

@@ -1,6 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
-import { followPath, onFileChanges } from "@/files/changes";
+import { followPath, watchFiles } from "@/files/changes";
 import { useMarks, withMarks } from "@/files/marks";
 import { isInTrash, nameOf } from "@/files/paths";
 import { statEntry } from "@/files/read";
@@ -26,7 +26,7 @@ export const useShownFile = (first: FileEntry, siblings: FileEntry[]) => {
 
   useEffect(
     () =>
-      onFileChanges((changes) =>
+      watchFiles((changes) =>
         setFiles((all) =>
           all.flatMap((file) => movedTo(file, followPath(file.path, changes))),
         ),

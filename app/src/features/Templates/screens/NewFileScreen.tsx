@@ -10,6 +10,7 @@ import { Section } from "@/common/components/Section";
 import { TextField } from "@/common/components/TextField";
 import { showToast } from "@/common/toast/toast";
 import {
+  completeName,
   defaultName,
   nameAfterSwitch,
 } from "@/features/Templates/services/fileName";
@@ -32,7 +33,8 @@ export const NewFileScreen = ({ route }: ScreenProps<"NewFile">) => {
   const name = typedName ?? defaultName(template);
 
   const creation = useMutation({
-    mutationFn: () => saveFile(folder, name.trim(), template?.body ?? ""),
+    mutationFn: () =>
+      saveFile(folder, completeName(name, template), template?.body ?? ""),
     onSuccess: (path) => {
       backToBrowser();
       showToast(t("newFile.created", { name: nameOf(path) }));

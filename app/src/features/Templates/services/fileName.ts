@@ -1,5 +1,6 @@
 import { t } from "i18next";
 import { suffixOf } from "@/features/Templates/services/templateForm";
+import { isHiddenName, splitName } from "@/files/names";
 import type { Template } from "@/storage/templates";
 
 /** With no template, the file is an empty text file. */
@@ -20,4 +21,12 @@ export const nameAfterSwitch = (
     ? name.slice(0, name.length - suffix.length)
     : name;
   return stem + suffixFor(to);
+};
+
+/** A name typed without an extension gets its template's. One like ".env" is meant as it is. */
+export const completeName = (typed: string, template?: Template) => {
+  const name = typed.trim();
+  const isBare =
+    name !== "" && !isHiddenName(name) && !splitName(name).extension;
+  return isBare && template ? name + suffixOf(template) : name;
 };

@@ -1,4 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
+import { t } from "i18next";
 import { useTranslation } from "react-i18next";
 import { askToDeleteForever } from "@/commands/deleteForever";
 import { runOperation } from "@/commands/operations";
@@ -13,11 +14,20 @@ import { TrashRow } from "@/features/Trash/components/TrashRow";
 import { useTrash } from "@/features/Trash/hooks/useTrash";
 import { pathsOfEntries } from "@/files/paths";
 import { restoreItems, type TrashedEntry } from "@/files/trash";
+import { messageOf } from "@/i18n/messageOf";
 
 const restore = (entries: TrashedEntry[]) =>
-  runOperation("restore", pathsOfEntries(entries), (task) =>
-    restoreItems(entries, task),
-  );
+  runOperation("restore", pathsOfEntries(entries), async (task, remark) => {
+    const skipped: { name: string; reason: string }[] = [];
+    const changes = await restoreItems(entries, {
+      ...task,
+      onSkip: ({ name }, error) =>
+        skipped.push({ name, reason: messageOf(error) }),
+    });
+    if (skipped.length > 0)
+      remark(t("trash.skipped", { ...skipped[0], count: skipped.length }));
+    return changes;
+  });
 
 const destroy = (entries: TrashedEntry[]) =>
   attempt(() => askToDeleteForever(pathsOfEntries(entries)));
