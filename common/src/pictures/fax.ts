@@ -8,6 +8,7 @@ export type FaxPicture = {
   height: number;
   /** The runs that are coded as white are shown black. */
   isInverted: boolean;
+  dpi?: number;
 };
 
 const TAG = {
@@ -22,9 +23,11 @@ const TAG = {
   stripLengths: 279,
   xResolution: 282,
   yResolution: 283,
+  resolutionUnit: 296,
 };
 const [SHORT, RATIONAL] = [3, 5];
 const [CLASSIC_TIFF, GROUP_4, THUMBNAIL_FLAG] = [42, 4, 1];
+const CENTIMETRES = 3;
 const ENTRY_LENGTH = 12;
 
 /** Each directory's fields, of those that hold a single number. */
@@ -73,6 +76,9 @@ export const faxPagesOf = (tiff: Uint8Array): FaxPicture[] => {
       width: field("width"),
       height: field("height"),
       isInverted: field("photometric") === 1,
+      dpi:
+        field("xResolution") *
+        (field("resolutionUnit") === CENTIMETRES ? 2.54 : 1),
     };
   });
   return pages.every((page) => page !== undefined) ? pages : [];

@@ -1,6 +1,7 @@
 import type { OcrFields } from "@right-click/common/api/ocr";
 import type { PageRange } from "@right-click/common/api/pageRanges";
 import type { PageLayout } from "@right-click/common/page/layout";
+import type { PageWords } from "@right-click/common/page/words";
 import pLimit from "p-limit";
 import { ApiError } from "@/apiError";
 import type { Format } from "@/documents/format";
@@ -11,7 +12,14 @@ import type { Workers } from "@/workers/pool";
 export type ReadOptions = Pick<
   OcrFields,
   "password" | "pages" | "language" | "rotation"
->;
+> & {
+  /** Further work on each page that was read, done while it holds its room in memory. */
+  afterPage?: (page: {
+    format: Format;
+    number: number;
+    words: PageWords;
+  }) => Promise<void>;
+};
 
 export type ReadDocument = { format: Format; pages: PageLayout[] };
 
@@ -36,7 +44,7 @@ const choosePages = (pageCount: number, ranges?: PageRange[]) => {
  */
 export const readDocument = async (
   bytes: Uint8Array,
-  { password, pages: ranges, language, rotation }: ReadOptions,
+  { password, pages: ranges, language, rotation, afterPage }: ReadOptions,
   engine: Engine,
   workers: Workers,
 ): Promise<ReadDocument> => {
@@ -57,7 +65,12 @@ export const readDocument = async (
   // One page more than there are threads keeps them busy and bounds the memory.
   const pages = await pLimit(workers.size + 1).map(
     choosePages(pageCount, ranges),
-    (number) => withRoom(() => readPage(number)),
+    (number) =>
+      withRoom(async () => {
+        const { words, ...page } = await readPage(number);
+        await afterPage?.({ format, number, words });
+        return page;
+      }),
   );
 
   const failure = pages.find((page) => page.failure)?.failure;

@@ -1,6 +1,6 @@
 import { createHash } from "node:crypto";
 import type { PageLayout } from "@right-click/common/page/layout";
-import type { TextRun } from "@right-click/common/page/words";
+import type { PageWords, TextRun } from "@right-click/common/page/words";
 import { ApiError } from "@/apiError";
 import { toPageWords, transformRuns, withInk } from "@/documents/pageWords";
 import { unreadableScript } from "@/documents/refusals";
@@ -10,7 +10,7 @@ import type { Engine, ReadingHints } from "@/ocr/engine";
 import type { Raster } from "@/pixels/raster";
 import type { Workers } from "@/workers/pool";
 
-type PageResult = { layout: PageLayout; failure?: ApiError };
+type PageResult = { layout: PageLayout; words: PageWords; failure?: ApiError };
 
 type Outcome = { page: SourcePage; read: TextRun[]; failure?: ApiError };
 
@@ -75,6 +75,7 @@ export const createPageReader = (
       .run("loadPage", { ...source, index: number - 1 })
       .then(readPage, asUnloadedPage);
     const words = toPageWords(page, read, hints.rotation);
-    return { layout: await workers.run("layOut", { words, number }), failure };
+    const layout = await workers.run("layOut", { words, number });
+    return { layout, words, failure };
   };
 };

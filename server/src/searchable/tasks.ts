@@ -4,6 +4,7 @@ import {
   toSearchablePdf,
 } from "@right-click/common/export/searchablePdf";
 import type { PageLayout } from "@right-click/common/page/layout";
+import { storedPictures } from "@right-click/common/pictures/stored";
 import type { ImageFormat } from "@/documents/format";
 import { type ImagePage, withImage } from "@/documents/image/openImage";
 import { encodeBilevel } from "@/searchable/encodeBilevel";
@@ -11,12 +12,12 @@ import { encodeBilevel } from "@/searchable/encodeBilevel";
 /** As PNG these would grow tenfold, to keep detail that they never held. */
 const photoFormats: ImageFormat[] = ["HEIC", "AVIF"];
 
-/** A JPEG keeps its pixels. Other pictures are encoded as a viewer shows them. */
+/** What a PDF can hold keeps its data. Other pictures are encoded as a viewer shows them. */
 const encodePicture = (page: ImagePage) =>
   withImage(page, async ({ image, isGrey }): Promise<Picture> => {
     const { density: dpi, bitsPerSample } = await image.metadata();
-    if (page.format === "JPEG")
-      return { format: "jpeg", bytes: page.bytes, dpi };
+    const stored = storedPictures(page.bytes).at(page.index);
+    if (stored) return { ...stored.picture, dpi };
     image.toColourspace(isGrey ? "b-w" : "srgb");
     if (photoFormats.includes(page.format)) {
       image.flatten({ background: "white" }).jpeg({ quality: 92 });

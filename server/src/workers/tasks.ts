@@ -1,3 +1,4 @@
+import { cleanTasks } from "@/clean/tasks";
 import { cutoutTasks } from "@/cutout/tasks";
 import { documentTasks } from "@/documents/tasks";
 import { officeTasks } from "@/office/tasks";
@@ -8,6 +9,7 @@ import { searchableTasks } from "@/searchable/tasks";
 
 /** All that a worker thread can be asked to do. */
 export const tasks = {
+  ...cleanTasks,
   ...cutoutTasks,
   ...documentTasks,
   ...officeTasks,

@@ -1,4 +1,8 @@
-import { bigEndian, concatBytes, tagBytes } from "../binary";
+import {
+  bigEndian,
+  concatBytes,
+  tagBytes,
+} from "@right-click/common/pictures/binary";
 import { pixelsOf } from "../image/canvas";
 import type { IconPainter } from "./iconPainter";
 

@@ -1,4 +1,4 @@
-import { concatBytes, littleEndian } from "../binary";
+import { concatBytes, littleEndian } from "@right-click/common/pictures/binary";
 import type { IconPainter } from "./iconPainter";
 
 const [HEADER_LENGTH, ENTRY_LENGTH] = [6, 16];

@@ -1,6 +1,6 @@
 import { imageMeta } from "image-meta";
 
-import { areEqual } from "../binary";
+import { areEqual } from "@right-click/common/pictures/binary";
 import { type Bytes, type ByteSource, readAll } from "../bytes";
 import { WorkbenchError } from "../errors";
 import { checkSize } from "./decode/checkSize";

@@ -1,4 +1,4 @@
-import { tagAt } from "../binary";
+import { tagAt } from "@right-click/common/pictures/binary";
 
 const SIGNATURES = {
   jpeg: /^\xff\xd8\xff/,

@@ -3,7 +3,10 @@ import {
   addPicturePage,
   type Picture,
 } from "@right-click/common/export/pdf/picturePage";
-import { imageMeta } from "image-meta";
+import {
+  type SizedPicture,
+  storedPictures,
+} from "@right-click/common/pictures/stored";
 
 import type { Bytes } from "../bytes";
 import { WorkbenchError } from "../errors";
@@ -11,38 +14,14 @@ import { redraw } from "../image/canvas";
 import { decodePages } from "../image/decodeImage";
 import { opaquePng } from "../image/encode/opaquePng";
 import { encodeImage, formatLike } from "../image/encodeImage";
-import type { Size } from "../image/geometry";
-import { withoutMetadata } from "../image/metadata/withoutMetadata";
-import { sniffFormat } from "../image/sniffFormat";
-
-type Page = { picture: Picture; size: Size };
-
-const [PNG_COLOUR_TYPE_AT, HAS_ALPHA] = [25, 4];
-
-/** A JPEG or PNG goes in as it is, less where and when it was taken. */
-const asStored = (file: Bytes): Page | undefined => {
-  const format = sniffFormat(file);
-  if (format !== "jpeg" && format !== "png") return undefined;
-  // pdf-lib would take seconds to part a large PNG from its alpha channel.
-  if (format === "png" && file[PNG_COLOUR_TYPE_AT] & HAS_ALPHA)
-    return undefined;
-  const bare = withoutMetadata(file);
-  if (bare?.orientation !== 1) return undefined;
-  const { width, height, orientation = 1 } = imageMeta(bare.bytes);
-  const isOnItsSide = orientation >= 5;
-  return {
-    picture: { format, bytes: bare.bytes },
-    size: isOnItsSide ? { width: height, height: width } : { width, height },
-  };
-};
 
 /** Each page of an image, in a form that a PDF can hold. */
 export const picturesOf = async function* (
   name: string,
   file: Bytes,
-): AsyncGenerator<Page, void, void> {
-  const stored = asStored(file);
-  if (stored) return yield stored;
+): AsyncGenerator<SizedPicture, void, void> {
+  const stored = storedPictures(file);
+  if (stored.length > 0) return yield* stored;
   for await (const page of decodePages(name, file)) {
     const canvas = redraw(page);
     const picture: Picture =

@@ -6,7 +6,7 @@ import {
 } from "just-bash/browser";
 import mapValues from "lodash/mapValues";
 
-import { concatBytes } from "../binary";
+import { concatBytes } from "@right-click/common/pictures/binary";
 import { decodeText } from "../decodeText";
 import type { ScriptFolder, ScriptItem } from "./types";
 

@@ -1,12 +1,15 @@
 import { heightOf, widthOf } from "@right-click/common/page/geometry";
 import type { Quad } from "@right-click/common/page/words";
+import {
+  perspectiveOnto,
+  scaleCorners,
+} from "@right-click/common/scan/corners";
 
 import type { ByteSource } from "../bytes";
 import { createPen, pixelsOf, redraw } from "../image/canvas";
 import { decodeImage } from "../image/decodeImage";
 import { encodeImage } from "../image/encodeImage";
 import { fitWithin, scaleSize } from "../image/geometry";
-import { perspectiveOnto, scaleCorners } from "../scan/corners";
 
 /** An A4 page's height at 300 dpi. */
 const MAX_SIDE = 3508;

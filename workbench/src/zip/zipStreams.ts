@@ -11,7 +11,7 @@ import {
   readChunks,
   type WriteBytes,
 } from "../bytes";
-import { concatBytes } from "../binary";
+import { concatBytes } from "@right-click/common/pictures/binary";
 
 const READ_AHEAD = 128 * 1024;
 

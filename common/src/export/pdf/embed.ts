@@ -39,9 +39,11 @@ export const embedJpeg = async (document: PDFDocument, file: Uint8Array) => {
   return ref;
 };
 
+/** A stencil paints only its black pixels. */
 export const embedFax = (
   { context }: PDFDocument,
   { bytes, width, height, isInverted }: FaxPicture,
+  isStencil = false,
 ) =>
   context.register(
     context.stream(bytes, {
@@ -50,7 +52,7 @@ export const embedFax = (
       Width: width,
       Height: height,
       BitsPerComponent: 1,
-      ColorSpace: "DeviceGray",
+      ...(isStencil ? { ImageMask: true } : { ColorSpace: "DeviceGray" }),
       Filter: "CCITTFaxDecode",
       DecodeParms: {
         K: -1,

@@ -20,6 +20,8 @@ export type Picture = (
 ) & {
   /** Dots per inch across the layout's width, where the source states it. */
   dpi?: number;
+  /** Black print to lay over it, at a sharpness of its own. */
+  print?: FaxPicture;
 };
 
 type Matrix = Parameters<typeof concatTransformationMatrix>;
@@ -58,11 +60,11 @@ export const fillWithPicture = async (
   page: PDFPage,
   picture: Picture,
   size: Size,
+  scale = pointsPerPixel(size, picture.dpi),
 ) => {
   const image = await embed(page.doc, picture);
   const orientation =
     (picture.format === "jpeg" && imageMeta(picture.bytes).orientation) || 1;
-  const scale = pointsPerPixel(size, picture.dpi);
   const [width, height] = [size.width * scale, size.height * scale];
   page.setMediaBox(0, 0, width, height);
   page.pushOperators(
@@ -72,6 +74,16 @@ export const fillWithPicture = async (
       ...(ORIENTATIONS[orientation - 1] ?? ORIENTATIONS[0]),
     ),
     drawObject(page.node.newXObject("Picture", image)),
+    ...(picture.print
+      ? [
+          drawObject(
+            page.node.newXObject(
+              "Print",
+              embedFax(page.doc, picture.print, true),
+            ),
+          ),
+        ]
+      : []),
     popGraphicsState(),
   );
   return page;

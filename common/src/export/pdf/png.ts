@@ -6,6 +6,7 @@ import {
   type PDFRef,
 } from "@cantoo/pdf-lib";
 
+import { readOrientation } from "../../pictures/exif";
 import { colourSpace } from "./embed";
 
 const SIGNATURE_LENGTH = 8;
@@ -32,6 +33,21 @@ const readChunks = (png: Uint8Array) => {
   };
 };
 
+const isPlain = ({
+  chunks,
+  colourType,
+  isInterlaced,
+}: ReturnType<typeof readChunks>) =>
+  [GREY, RGB, PALETTE].includes(colourType) &&
+  !chunks.has("tRNS") &&
+  !isInterlaced;
+
+/** Whether a PNG's own data can stand in a PDF, and stands upright there. */
+export const isStorable = (png: Uint8Array) => {
+  const parts = readChunks(png);
+  return isPlain(parts) && readOrientation(parts.chunks.get("eXIf")?.[0]) === 1;
+};
+
 /**
  * PDF reads PNG's own compression, so an opaque picture goes in as it is.
  * Decoding it would take seconds and make a black and white scan 24-bit.
@@ -40,11 +56,9 @@ export const embedPng = async (
   document: PDFDocument,
   png: Uint8Array,
 ): Promise<PDFRef> => {
-  const { chunks, width, height, depth, colourType, isInterlaced } =
-    readChunks(png);
-  const isOpaque =
-    [GREY, RGB, PALETTE].includes(colourType) && !chunks.has("tRNS");
-  if (!isOpaque || isInterlaced) return (await document.embedPng(png)).ref;
+  const parts = readChunks(png);
+  if (!isPlain(parts)) return (await document.embedPng(png)).ref;
+  const { chunks, width, height, depth, colourType } = parts;
   const join = (type: string) =>
     mergeIntoTypedArray(...(chunks.get(type) ?? []));
   const palette = join("PLTE");

@@ -9,6 +9,8 @@ import { toMarkdown } from "@right-click/common/export/markdown";
 import { toCsv } from "@right-click/common/export/spreadsheet";
 import { toText } from "@right-click/common/export/text";
 import type { PageLayout } from "@right-click/common/page/layout";
+import { cleanIfAsked } from "@/clean/cleanDocument";
+import { asBuffer } from "@/documents/format";
 import { readDocument } from "@/documents/readDocument";
 import type { UploadRoute } from "@/http/uploadRoute";
 import type { Engine } from "@/ocr/engine";
@@ -34,8 +36,8 @@ const toReply = (pages: PageLayout[]): OcrReply => {
 };
 
 /** A page at a time: a long document's layout would not fit in memory as one text. */
-const replyWithLayout = function* (pages: PageLayout[]) {
-  yield `${JSON.stringify(toReply(pages)).slice(0, -1)},"layout":[`;
+const replyWithLayout = function* (reply: OcrReply, pages: PageLayout[]) {
+  yield `${JSON.stringify(reply).slice(0, -1)},"layout":[`;
   for (const [index, page] of pages.entries())
     yield (index > 0 ? "," : "") + JSON.stringify(page);
   yield "]}";
@@ -44,12 +46,24 @@ const replyWithLayout = function* (pages: PageLayout[]) {
 export const ocrRoute = (engine: Engine): UploadRoute<OcrFields> => ({
   fieldsSchema: ocrFieldsSchema,
   reply: async ({ file: bytes, fields, workers }, response) => {
-    const document = await readDocument(bytes, fields, engine, workers);
     const { format, layout, password } = fields;
+    const cleaned = await cleanIfAsked(bytes, fields, engine, workers);
+    const document =
+      cleaned ?? (await readDocument(bytes, fields, engine, workers));
     const { pages } = document;
-    if (!format && !layout) return response.json(toReply(pages));
-    if (!format)
-      return Readable.from(replyWithLayout(pages)).pipe(response.type("json"));
+    if (!format) {
+      const reply = {
+        ...toReply(pages),
+        cleaned: cleaned && {
+          pdf: asBuffer(cleaned.pdf).toString("base64"),
+          corners: cleaned.corners,
+        },
+      };
+      if (!layout) return response.json(reply);
+      return Readable.from(replyWithLayout(reply, pages)).pipe(
+        response.type("json"),
+      );
+    }
 
     const source = { bytes, password };
     const file = await {
@@ -61,7 +75,7 @@ export const ocrRoute = (engine: Engine): UploadRoute<OcrFields> => ({
           workers.run("writeDocx", { ...source, ...document }),
         ),
       xlsx: () => workers.run("writeXlsx", pages),
-      pdf: () => makeSearchable(source, document, workers),
+      pdf: () => cleaned?.pdf ?? makeSearchable(source, document, workers),
     }[format]();
     const unread = unreadAmong(pages).map(({ number }) => number);
     if (unread.length > 0) response.set("Unread-Pages", unread.join(","));

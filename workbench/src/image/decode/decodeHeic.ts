@@ -1,6 +1,6 @@
 import { all } from "heic-decode";
 
-import { tagAt, viewOf } from "../../binary";
+import { tagAt, viewOf } from "@right-click/common/pictures/binary";
 import type { Bytes } from "../../bytes";
 import { checkSize } from "./checkSize";
 import { fromPixels } from "./fromPixels";

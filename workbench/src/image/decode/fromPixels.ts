@@ -1,4 +1,4 @@
-import { littleEndian, tagBytes } from "../../binary";
+import { littleEndian, tagBytes } from "@right-click/common/pictures/binary";
 
 const [FILE_HEADER, V5_HEADER] = [14, 124];
 const RGBA_MASKS = [0xff, 0xff00, 0xff0000, 0xff000000];

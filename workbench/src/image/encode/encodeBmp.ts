@@ -1,4 +1,4 @@
-import { littleEndian, tagBytes } from "../../binary";
+import { littleEndian, tagBytes } from "@right-click/common/pictures/binary";
 
 const [FILE_HEADER, INFO_HEADER] = [14, 40];
 /** 96 dots an inch. */

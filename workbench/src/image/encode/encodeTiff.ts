@@ -1,4 +1,4 @@
-import { littleEndian, tagBytes } from "../../binary";
+import { littleEndian, tagBytes } from "@right-click/common/pictures/binary";
 import { hasTransparency } from "../canvas";
 import { firstChannels } from "./channels";
 

@@ -1,5 +1,9 @@
-import { concatBytes, tagAt, viewOf } from "../../binary";
-import { readOrientation } from "./exif";
+import {
+  concatBytes,
+  tagAt,
+  viewOf,
+} from "@right-click/common/pictures/binary";
+import { readOrientation } from "@right-click/common/pictures/exif";
 
 const SIGNATURE_LENGTH = 8;
 

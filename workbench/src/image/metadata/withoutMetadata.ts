@@ -1,6 +1,6 @@
 import type { Bytes } from "../../bytes";
 import { sniffFormat } from "../sniffFormat";
-import { stripJpeg } from "./jpeg";
+import { stripJpeg } from "@right-click/common/pictures/jpeg";
 import { stripPng } from "./png";
 import { stripWebp } from "./webp";
 

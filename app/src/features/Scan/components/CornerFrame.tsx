@@ -1,8 +1,8 @@
 import type { Point, Quad } from "@right-click/common/page/words";
 import type { Size } from "@right-click/workbench/image/geometry";
-import { isConvex, scaleCorners } from "@right-click/workbench/scan/corners";
+import { isConvex, scaleCorners } from "@right-click/common/scan/corners";
 import clamp from "lodash/clamp";
-import { useRef } from "react";
+import { useRef, useState } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Svg from "react-native-svg";
@@ -12,6 +12,7 @@ import { inks } from "@/text/result/styles/inks";
 
 interface CornerFrameProps extends Size {
   corners: Quad;
+  /** Called when a corner is let go. */
   onChange: (corners: Quad) => void;
 }
 
@@ -21,7 +22,8 @@ const Handle = ({
   width,
   height,
   onChange,
-}: CornerFrameProps & { index: number }) => {
+  onRelease,
+}: CornerFrameProps & { index: number; onRelease: () => void }) => {
   const styles = useScanStyles();
   const [x, y] = corners[index];
   const grip = useRef<Point>([0, 0]);
@@ -41,7 +43,8 @@ const Handle = ({
         clamp((absoluteY - gripY) / height, 0, 1),
       ];
       if (isConvex(moved)) onChange(moved);
-    });
+    })
+    .onFinalize(onRelease);
 
   return (
     <GestureDetector gesture={drag}>
@@ -58,7 +61,9 @@ const Handle = ({
 /** Four corners to drag over a photo of this size. What lies outside them is dimmed. */
 export const CornerFrame = (props: CornerFrameProps) => {
   const styles = useScanStyles();
-  const { corners, width, height } = props;
+  const { width, height } = props;
+  const [dragged, setDragged] = useState<Quad>();
+  const corners = dragged ?? props.corners;
   const page = scaleCorners(corners, width, height);
   return (
     <View style={styles.overlay}>
@@ -73,7 +78,14 @@ export const CornerFrame = (props: CornerFrameProps) => {
         <Boxes boxes={[page]} ink={inks.word} opacity={0} outline={2} />
       </Svg>
       {corners.map((_corner, index) => (
-        <Handle key={index} index={index} {...props} />
+        <Handle
+          key={index}
+          index={index}
+          {...props}
+          corners={corners}
+          onChange={setDragged}
+          onRelease={() => dragged && props.onChange(dragged)}
+        />
       ))}
     </View>
   );

@@ -18,6 +18,7 @@ const shaded = (colour, light) => colour.map((level) => level * light);
 const photoOf = (colourAt) => ({
   width,
   height,
+  channels: 4,
   data: Uint8ClampedArray.from(
     Array.from({ length: width * height }, (_, at) => [
       ...colourAt((at % width) / width, Math.floor(at / width) / height),

@@ -1,4 +1,4 @@
-import type { Point, Quad } from "@right-click/common/page/words";
+import type { Point, Quad } from "../page/words";
 
 /** Corners are shares of a photo's width and height, clockwise from the top left. */
 export const WHOLE_PHOTO: Quad = [
