@@ -1,6 +1,7 @@
 import { loadAsync } from "expo-font";
 import { fontFiles } from "@/assets/fonts";
 import { followLinkedApps } from "@/features/AppCleanup/services/footprint";
+import { offerUnsavedScan } from "@/features/Scan/services/draft";
 import { onFileChanges } from "@/files/changes";
 import { resumeInterrupted } from "@/files/moves/transaction";
 import { followOtherTabsSources, openSources } from "@/files/sources";
@@ -35,6 +36,7 @@ export const startupTasks: readonly (() => unknown)[] = [
   () => onFileChanges(followFavourites),
   () => onFileChanges(followLinkedApps),
   resumeOcrJobs,
+  offerUnsavedScan,
   startAutoSync,
   startKeptText,
   startIndexing,

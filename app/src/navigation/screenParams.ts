@@ -40,7 +40,7 @@ export interface ScreenParams {
   Preview: { entry: FileEntry; siblings?: FileEntry[] };
   Privacy: Selection;
   Resize: Selection;
-  Scan: Selection;
+  Scan: Pick<Selection, "folder">;
   ScriptEditor: { id?: string };
   ScriptLog: { script: Script; selection: Selection };
   Scripts: Selection | undefined;

@@ -7,6 +7,7 @@ import type { Task } from "@/files/types";
 import { platformFiles } from "@/files/volumes/platformFiles";
 import { device } from "@/remote/device";
 import { isRemoteError, parseBody, RemoteError } from "@/remote/errors";
+import { usualPaper } from "@/remote/paper";
 import { request, withPatience } from "@/remote/request";
 import { loadServer } from "@/remote/server";
 import type { RemoteTools, Server, Upload } from "@/remote/types";
@@ -14,6 +15,8 @@ import type { RemoteTools, Server, Upload } from "@/remote/types";
 const PROBE_TIMEOUT_MS = 10_000;
 /** A long document's parts share one probe. */
 const PROBE_LIFE_MS = 30_000;
+/** A document is cleaned in one call, so that it keeps its bookmarks and its password. */
+const WHOLE_DOCUMENT_TIMEOUT_MS = 3_600_000;
 /** The server goes by a file's contents, so it is not told the name. */
 const UPLOAD_NAME = "upload";
 
@@ -51,6 +54,7 @@ const post = async (
   file: Upload,
   { signal, onProgress }: Task = {},
   fields: OcrForm = {},
+  timeout?: number,
 ) => {
   await check();
   const server = await loadServer();
@@ -70,6 +74,7 @@ const post = async (
       url,
       data: form,
       signal,
+      timeout,
       // Without it, axios on Android labels the form as URL-encoded.
       headers: { "Content-Type": "multipart/form-data" },
       onUploadProgress:
@@ -82,6 +87,16 @@ export const remoteTools: RemoteTools = {
   check,
   ocr: async (file, task, fields) =>
     parseReply(ocrReplySchema, await post("/ocr", file, task, fields)),
+  cleanScan: async (file, task, fields) =>
+    new Uint8Array(
+      await post(
+        "/ocr",
+        file,
+        task,
+        { clean: "auto", paper: usualPaper(), ...fields, format: "pdf" },
+        WHOLE_DOCUMENT_TIMEOUT_MS,
+      ),
+    ),
   removeBackground: async (file, task) =>
     new Uint8Array(await post("/background-removal", file, task)),
 };

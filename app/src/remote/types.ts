@@ -16,6 +16,8 @@ export interface RemoteTools {
   /** Rejects unless the server can be reached. The other calls start with it. */
   check: () => Promise<HealthReply>;
   ocr: (file: Upload, task?: Task, fields?: OcrForm) => Promise<OcrReply>;
+  /** Gives the file as a PDF whose scanned pages are flat, white and searchable. */
+  cleanScan: (file: Upload, task?: Task, fields?: OcrForm) => Promise<Bytes>;
   /** Gives a PNG with transparency. */
   removeBackground: (file: Upload, task?: Task) => Promise<Bytes>;
 }

@@ -14,6 +14,7 @@ import { pdfSource } from "@/workbench/pdfSource";
 
 /** What a task needs to make something of one file. */
 type ToolInput = {
+  path: string;
   source: PdfSource;
   save: SaveOutput;
   onProgress: Task["onProgress"];
@@ -27,6 +28,8 @@ type Tool = {
   isFolder?: boolean;
   /** It makes one output of all the files, so it runs only for the first. */
   isCombined?: boolean;
+  /** Says more of the outputs than that they were saved. */
+  describe?: (saved: string) => string;
   run: (input: ToolInput, signal?: AbortSignal) => Promise<unknown>;
 };
 
@@ -39,7 +42,7 @@ const runOn = async ({ path, name }: FileEntry, tool: Tool, task: Task) => {
   const folder = parentOf(path);
   const stem = splitName(name).stem + (tool.suffix ?? "");
   const run = (save: SaveOutput) =>
-    tool.run({ source, save, onProgress: task.onProgress }, task.signal);
+    tool.run({ path, source, save, onProgress: task.onProgress }, task.signal);
 
   if (tool.isFolder) {
     return [
@@ -66,6 +69,9 @@ export const startTool = (entries: FileEntry[], tool: Tool) => {
       inTurn(targets, task, async (entry, part) => {
         if (!saved.has(entry)) saved.set(entry, await runOn(entry, tool, part));
       }),
-    onDone: () => showToast(describeSaved([...saved.values()].flat())),
+    onDone: () => {
+      const message = describeSaved([...saved.values()].flat());
+      showToast(tool.describe?.(message) ?? message);
+    },
   });
 };

@@ -1,3 +1,4 @@
+import { cleanUpScan } from "@/actions/convert/cleanUpScan";
 import { copyText } from "@/actions/convert/copyText";
 import { extractPages } from "@/actions/convert/extractPages";
 import { extractText } from "@/actions/convert/extractText";
@@ -17,6 +18,7 @@ export const convertActions: ActionList = [
   searchablePdf,
   tableToCsv,
   scan,
+  cleanUpScan,
   merge,
   officeToPdf,
   imageToPdf,

@@ -5,7 +5,11 @@ import { confirm } from "@/common/dialogs/confirm";
 import { attempt } from "@/common/toast/toast";
 
 /** Asks before a screen closes on unsaved changes. Returns the way to leave once they are saved. */
-export const useDiscardGuard = (hasChanges: boolean, message?: string) => {
+export const useDiscardGuard = (
+  hasChanges: boolean,
+  message?: string,
+  onDiscard?: () => Promise<void>,
+) => {
   const navigation = useNavigation();
   const isSaved = useRef(false);
 
@@ -19,7 +23,9 @@ export const useDiscardGuard = (hasChanges: boolean, message?: string) => {
           confirmLabel: t("common.discard.confirm"),
           isDestructive: true,
         }));
-      if (mayLeave) navigation.dispatch(data.action);
+      if (!mayLeave) return;
+      if (!isSaved.current) await onDiscard?.();
+      navigation.dispatch(data.action);
     }),
   );
 

@@ -43,7 +43,8 @@ export const browser = defineStrings({
     },
     empty: {
       title: "No files yet",
-      message: "Add a file, then long-press it for its actions.",
+      message:
+        "This app reads documents. Scan a page, or import a PDF or a photo, then long-press it for its text and more.",
       hidden_one:
         "{{count}} hidden item is here. Turn on Show Hidden in the view options to see it.",
       hidden_other:
@@ -125,7 +126,8 @@ export const browser = defineStrings({
     },
     empty: {
       title: "Aún no hay archivos",
-      message: "Añade un archivo y mantenlo pulsado para ver sus acciones.",
+      message:
+        "Esta app lee documentos. Escanea una página, o importa un PDF o una foto, y mantenlo pulsado para ver su texto y más.",
       hidden_one:
         "Aquí hay {{count}} elemento oculto. Activa Mostrar ocultos en las opciones de vista para verlo.",
       hidden_other:

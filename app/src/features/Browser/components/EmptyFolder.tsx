@@ -23,11 +23,18 @@ export const EmptyFolder = ({ hiddenCount }: { hiddenCount: number }) => {
         {t("newFile.title")}
       </Button>
       <Button
-        mode="contained"
+        mode="contained-tonal"
         icon="tray-arrow-down"
         onPress={() => runByKey("importFiles", background())}
       >
         {t("browser.import")}
+      </Button>
+      <Button
+        mode="contained"
+        icon="camera-document"
+        onPress={() => runByKey("scan", background())}
+      >
+        {t("scan.title")}
       </Button>
     </EmptyState>
   );

@@ -20,7 +20,8 @@ import { changeSettings, settings } from "@/storage/settings";
 export const PathBar = ({
   folder,
   refresh,
-}: Pick<Listing, "folder" | "refresh">) => {
+  hasViewOptions,
+}: Pick<Listing, "folder" | "refresh"> & { hasViewOptions: boolean }) => {
   const { t } = useTranslation();
   const styles = useBrowserStyles();
   const scroller = useRef<ScrollView>(null);
@@ -65,22 +66,29 @@ export const PathBar = ({
           </Fragment>
         ))}
       </ScrollView>
-      <IconButton
-        icon="sort-variant"
-        label={t("browser.viewOptions")}
-        onPress={(event) =>
-          openSheet({
-            label: t("browser.viewOptions"),
-            content: <ViewOptions onRefresh={refresh} />,
-            anchor: anchorOf(event),
-          })
-        }
-      />
-      <IconButton
-        icon={otherView === "grid" ? "view-grid-outline" : "view-list-outline"}
-        label={t(`browser.showAs.${otherView}`)}
-        onPress={() => attempt(() => changeSettings({ view: otherView }))}
-      />
+      {hasViewOptions && (
+        <>
+          {" "}
+          <IconButton
+            icon="sort-variant"
+            label={t("browser.viewOptions")}
+            onPress={(event) =>
+              openSheet({
+                label: t("browser.viewOptions"),
+                content: <ViewOptions onRefresh={refresh} />,
+                anchor: anchorOf(event),
+              })
+            }
+          />
+          <IconButton
+            icon={
+              otherView === "grid" ? "view-grid-outline" : "view-list-outline"
+            }
+            label={t(`browser.showAs.${otherView}`)}
+            onPress={() => attempt(() => changeSettings({ view: otherView }))}
+          />
+        </>
+      )}
     </View>
   );
 };

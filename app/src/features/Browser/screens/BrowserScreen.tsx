@@ -14,6 +14,7 @@ import { Sidebar } from "@/features/Browser/components/Sidebar";
 import { UpdateNotice } from "@/features/Browser/components/UpdateNotice";
 import { useListing } from "@/features/Browser/hooks/useListing";
 import { useBrowserStyles } from "@/features/Browser/styles/useBrowserStyles";
+import { WORKSPACE } from "@/files/paths";
 import { useSource } from "@/files/sources";
 import { useBackHandler } from "@/hooks/useBackHandler";
 import { useOnForeground } from "@/hooks/useOnForeground";
@@ -33,6 +34,11 @@ export const BrowserScreen = () => {
   // Other apps may have changed the folder meanwhile.
   useOnForeground(refresh);
 
+  const isFirstScreen =
+    folder === WORKSPACE &&
+    !listing.query &&
+    shown.length + listing.hiddenCount === 0;
+
   return (
     <View style={styles.screen}>
       {isWide && <Sidebar />}
@@ -42,7 +48,13 @@ export const BrowserScreen = () => {
         style={styles.main}
       >
         <BrowserBar folder={folder} shown={shown} isGranted={isGranted} />
-        {isGranted && <PathBar folder={folder} refresh={refresh} />}
+        {isGranted && (
+          <PathBar
+            folder={folder}
+            refresh={refresh}
+            hasViewOptions={!isFirstScreen}
+          />
+        )}
         <UpdateNotice />
         <Notices />
         {source && !isGranted ? (

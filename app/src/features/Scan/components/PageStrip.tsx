@@ -16,18 +16,21 @@ export const PageStrip = ({ scan }: { scan: ScanPages }) => {
       style={styles.strip}
       contentContainerStyle={styles.thumbnails}
     >
-      {scan.pages.map(({ uri, preview }, index) => (
+      {scan.pages.map(({ page, index, photo, result }) => (
         <Touchable
-          key={uri}
+          key={page.id}
           role="radio"
-          aria-checked={index === scan.index}
+          aria-checked={index === scan.current?.index}
           aria-label={t("workbench.page", { number: index + 1 })}
-          style={[styles.thumbnail, index === scan.index && styles.chosen]}
-          onPress={() => scan.choose(uri)}
+          style={[
+            styles.thumbnail,
+            index === scan.current?.index && styles.chosen,
+          ]}
+          onPress={() => scan.choose(page.id)}
         >
           <Image
             aria-hidden
-            source={{ uri: preview.uri }}
+            source={{ uri: (result.data?.previews[0] ?? photo?.preview)?.uri }}
             resizeMethod="resize"
             style={StyleSheet.absoluteFill}
           />

@@ -1,11 +1,12 @@
-import type { Quad } from "@right-click/common/page/words";
-import { useMutation } from "@tanstack/react-query";
-import { t } from "i18next";
+import { useMutation, useQueries } from "@tanstack/react-query";
 import { useState } from "react";
-import { showError, showUndoToast } from "@/common/toast/toast";
-import { type ScanPage, toScanPage } from "@/features/Scan/services/photos";
+import { showError } from "@/common/toast/toast";
+import { addPhotos } from "@/features/Scan/services/draft";
+import { pageQuery, photoQuery } from "@/features/Scan/services/preparePage";
+import { scanDraft, type ScanPage } from "@/storage/scanDraft";
 
 export type ScanPages = ReturnType<typeof useScanPages>;
+export type ShownPage = ScanPages["pages"][number];
 
 interface Capture {
   pick: () => Promise<string[]>;
@@ -13,63 +14,36 @@ interface Capture {
   replaced?: ScanPage;
 }
 
-const insertAt = (pages: ScanPage[], index: number, page: ScanPage) => [
-  ...pages.slice(0, index),
-  page,
-  ...pages.slice(index),
-];
-
-const without = (pages: ScanPage[], page: ScanPage) =>
-  pages.filter(({ uri }) => uri !== page.uri);
-
-/** The pages of a scan in their order, and the one that is being adjusted. */
-export const useScanPages = () => {
-  const [pages, setPages] = useState<ScanPage[]>([]);
-  const [chosenUri, choose] = useState<string>();
-  /** Every photo that was picked, those removed or retaken included. */
-  const [picked] = useState<string[]>([]);
-  const current = pages.find(({ uri }) => uri === chosenUri) ?? pages.at(-1);
-  const index = current ? pages.indexOf(current) : -1;
-
-  const replace = (old: ScanPage, page: ScanPage) =>
-    setPages((all) =>
-      all.map((other) => (other.uri === old.uri ? page : other)),
-    );
+/** The pages of the scan in hand, each with its photo and what that becomes, and the one that is shown. */
+export const useScanPages = (folder: string) => {
+  const draft = scanDraft.use((value) => value);
+  const [chosenId, choose] = useState<string>();
+  const photos = useQueries({
+    queries: draft.pages.map(({ id }) => photoQuery(id)),
+  });
+  const results = useQueries({
+    queries: draft.pages.map((page) => pageQuery(page, draft.look)),
+  });
+  const pages = draft.pages.map((page, index) => ({
+    page,
+    index,
+    photo: photos[index].data,
+    result: results[index],
+  }));
 
   const { mutate: capture, isPending: isCapturing } = useMutation({
+    mutationFn: async ({ pick, replaced }: Capture) =>
+      addPhotos(await pick(), folder, replaced),
+    onSuccess: (id) => id && choose(id),
     onError: showError,
-    mutationFn: async ({ pick, replaced }: Capture) => {
-      const uris = await pick();
-      picked.push(...uris);
-      for (const uri of uris) {
-        const page = await toScanPage(uri).catch(showError);
-        if (!page) continue;
-        if (replaced) replace(replaced, page);
-        else setPages((all) => [...all, page]);
-        choose(uri);
-      }
-    },
   });
 
   return {
     pages,
-    picked,
-    current,
-    index,
-    isCapturing,
-    capture,
+    look: draft.look,
+    current: pages.find(({ page }) => page.id === chosenId) ?? pages.at(-1),
     choose,
-    setCorners: (page: ScanPage, corners: Quad) =>
-      replace(page, { ...page, corners }),
-    move: (page: ScanPage, step: number) => {
-      choose(page.uri);
-      setPages(insertAt(without(pages, page), index + step, page));
-    },
-    remove: (page: ScanPage) => {
-      setPages(without(pages, page));
-      showUndoToast(t("scan.removed", { number: index + 1 }), () =>
-        setPages((all) => insertAt(all, index, page)),
-      );
-    },
+    capture,
+    isCapturing,
   };
 };

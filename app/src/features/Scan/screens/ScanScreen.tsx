@@ -1,58 +1,61 @@
-import { useEffect, useEffectEvent } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { Button } from "@/common/components/Button";
 import { EmptyState } from "@/common/components/EmptyState";
 import { IconButton } from "@/common/components/IconButton";
+import { Notice } from "@/common/components/Notice";
 import { Screen } from "@/common/components/Screen";
+import { TextField } from "@/common/components/TextField";
 import { useDiscardGuard } from "@/common/dialogs/useDiscardGuard";
-import { describeSaved } from "@/common/format";
-import { showToast } from "@/common/toast/toast";
-import { CornerFrame } from "@/features/Scan/components/CornerFrame";
+import { Looks } from "@/features/Scan/components/Looks";
+import { PageStage } from "@/features/Scan/components/PageStage";
 import { PageStrip } from "@/features/Scan/components/PageStrip";
 import { PageTools } from "@/features/Scan/components/PageTools";
-import { usePhotoCleanup } from "@/features/Scan/hooks/usePhotoCleanup";
 import { useScanPages } from "@/features/Scan/hooks/useScanPages";
+import { dropPages } from "@/features/Scan/services/draft";
 import { choosePhotos } from "@/features/Scan/services/photos";
-import { takePhoto } from "@/files/camera";
-import { prepareSaving } from "@/features/Scan/services/saveScan";
+import {
+  forgetFailedSave,
+  startSaving,
+  useSavingJob,
+} from "@/features/Scan/services/saveScan";
+import { suggestName } from "@/features/Scan/services/suggestName";
 import { useScanStyles } from "@/features/Scan/styles/useScanStyles";
+import { takePhoto } from "@/files/camera";
+import { nameProblem } from "@/files/names";
+import { messageOf } from "@/i18n/messageOf";
 import { JobCard } from "@/jobs/components/JobCard";
-import { dismissJob } from "@/jobs/jobs";
-import { useJobRunner } from "@/jobs/useJobRunner";
+import { isActive } from "@/jobs/jobs";
 import type { ScreenProps } from "@/navigation/screenParams";
-import { isRemoteError } from "@/remote/errors";
 import { ServerRemedy } from "@/remote/ServerProblem";
-import { ImageStage } from "@/viewing/ImageStage";
 
 export const ScanScreen = ({ route }: ScreenProps<"Scan">) => {
   const { t } = useTranslation();
   const styles = useScanStyles();
-  const scan = useScanPages();
+  const navigation = useNavigation();
+  const { folder } = route.params;
+  const scan = useScanPages(folder);
   const { pages, current, capture, isCapturing } = scan;
-  const { job, result, isBusy, start } = useJobRunner<string>();
-  const leave = useEffectEvent(useDiscardGuard(pages.length > 0 && !isBusy));
-
-  usePhotoCleanup(scan.picked, job?.id);
-
-  useEffect(() => {
-    if (result) leave();
-  }, [result]);
-
-  const save = (isSearchable: boolean) =>
-    start({
-      kind: "scan",
-      title: t("scan.saving"),
-      inputs: [],
-      run: prepareSaving({ pages, folder: route.params.folder, isSearchable }),
-      onDone: (path) => showToast(describeSaved([path])),
-    });
-
-  // Retry would save the pages as they were, so a change to them ends a failed job.
-  const forgetFailure = useEffectEvent(
-    () => job?.status === "failed" && dismissJob(job.id),
+  const [isCropping, setCropping] = useState(false);
+  const [typedName, setTypedName] = useState<string>();
+  const job = useSavingJob();
+  const isBusy = job !== undefined && isActive(job);
+  const leave = useDiscardGuard(
+    pages.length > 0 && !isBusy,
+    t("scan.discarding"),
+    () => {
+      forgetFailedSave();
+      return dropPages(pages.map(({ page }) => page));
+    },
   );
-  useEffect(() => void forgetFailure(), [pages]);
+
+  const badName = typedName ? nameProblem(typedName) : null;
+  const save = () =>
+    startSaving(folder, typedName, () => navigation.isFocused() && leave());
+  const uncleaned = pages.filter(({ result }) => result.data?.problem);
+  const problem = uncleaned[0]?.result.data?.problem;
 
   const addFromPhotos = () => capture({ pick: choosePhotos });
   const cameraButton = {
@@ -84,7 +87,7 @@ export const ScanScreen = ({ route }: ScreenProps<"Scan">) => {
       isWide
       scrolls={false}
       title={t("scan.title")}
-      subtitle={t("scan.hint")}
+      subtitle={isCropping ? t("scan.hint") : undefined}
       actions={
         <IconButton
           icon="image-plus"
@@ -106,41 +109,60 @@ export const ScanScreen = ({ route }: ScreenProps<"Scan">) => {
           <Button
             mode="contained"
             style={styles.mainButton}
-            disabled={isBusy}
-            onPress={() => save(true)}
+            disabled={isBusy || isCapturing || badName !== null}
+            onPress={save}
           >
             {t("scan.save")}
           </Button>
         </>
       }
     >
-      <View style={styles.desk}>
-        <ImageStage
-          image={current.preview}
-          label={t("workbench.page", { number: scan.index + 1 })}
-          overlay={(scale) => (
-            <CornerFrame
-              corners={current.corners}
-              width={current.preview.width * scale}
-              height={current.preview.height * scale}
-              onChange={(corners) =>
-                !isBusy && scan.setCorners(current, corners)
-              }
+      <View style={styles.panes}>
+        <PageStage {...current} isCropping={isCropping && !isBusy} />
+        <ScrollView style={styles.controls} keyboardShouldPersistTaps="handled">
+          <View style={job && styles.note}>
+            <JobCard job={job} />
+          </View>
+          {problem && !isCropping && (
+            <View style={styles.note}>
+              <Notice
+                tone="warning"
+                message={t("scan.onlyCropped", { reason: problem.message })}
+              >
+                <ServerRemedy error={problem} />
+                <Button
+                  mode="outlined"
+                  loading={uncleaned.some(({ result }) => result.isFetching)}
+                  onPress={() =>
+                    uncleaned.forEach(({ result }) => void result.refetch())
+                  }
+                >
+                  {t("common.retry")}
+                </Button>
+              </Notice>
+            </View>
+          )}
+          {!isBusy && !isCropping && !problem && <Looks chosen={scan.look} />}
+          {!isBusy && (
+            <PageTools
+              scan={scan}
+              shown={current}
+              isCropping={isCropping}
+              setCropping={setCropping}
             />
           )}
-        />
-      </View>
-      {!isBusy && <PageTools scan={scan} page={current} />}
-      <PageStrip scan={scan} />
-      <View style={job && styles.job}>
-        <JobCard job={job}>
-          <ServerRemedy error={job?.cause} />
-          {isRemoteError(job?.cause) && (
-            <Button mode="outlined" onPress={() => save(false)}>
-              {t("scan.saveWithoutText")}
-            </Button>
+          {pages.length > 1 && <PageStrip scan={scan} />}
+          {!isCropping && (
+            <TextField
+              label={t("scan.name")}
+              value={typedName ?? suggestName(pages[0].result.data?.layouts[0])}
+              error={badName ? messageOf(badName) : undefined}
+              editable={!isBusy}
+              style={styles.name}
+              onChangeText={setTypedName}
+            />
           )}
-        </JobCard>
+        </ScrollView>
       </View>
     </Screen>
   );

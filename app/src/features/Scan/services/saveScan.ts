@@ -1,84 +1,97 @@
-import type { PageLayout } from "@right-click/common/page/layout";
-import type { ByteSource } from "@right-click/workbench/bytes";
-import dayjs from "dayjs";
 import { t } from "i18next";
-import type { ScanPage } from "@/features/Scan/services/photos";
-import { loadPhoto, photoSource } from "@/files/camera";
+import { describeSaved } from "@/common/format";
+import { queryClient } from "@/common/queryClient";
+import { showToast } from "@/common/toast/toast";
+import { dropPages } from "@/features/Scan/services/draft";
+import {
+  pageQuery,
+  pdfSourceOf,
+  type Prepared,
+} from "@/features/Scan/services/preparePage";
+import { suggestName } from "@/features/Scan/services/suggestName";
 import { saveFile } from "@/files/output";
-import { inParallel } from "@/files/task";
+import { inTurn } from "@/files/task";
 import type { Task } from "@/files/types";
+import { dismissJob, isOpen, startJob, useJobs } from "@/jobs/jobs";
 import { remoteTools } from "@/remote/remoteTools";
+import { scanDraft } from "@/storage/scanDraft";
 import { withReading } from "@/text/reading/holdReading";
-import { standUpright } from "@/text/reading/pageGeometry";
-import { LANES, readPart } from "@/text/reading/scheduler";
 import { runTask } from "@/workbench/runTask";
 
-interface Scan {
-  pages: ScanPage[];
-  folder: string;
-  /** Off when there is no server to ask, so that the pages are not lost. */
-  isSearchable: boolean;
-}
+const JOB_KIND = "scan";
 
-const preparePage = async (
-  { uri, corners }: ScanPage,
-  number: number,
-  isSearchable: boolean,
-  signal: AbortSignal,
-) => {
-  const { jpeg, ...size } = await runTask(
-    "flattenPage",
-    { source: await loadPhoto(uri), corners },
-    signal,
+/** The job that is saving the scan, or has failed to. It outlives the screen. */
+export const useSavingJob = () =>
+  useJobs(({ jobs }) =>
+    jobs.find((job) => job.kind === JOB_KIND && isOpen(job)),
   );
-  const [layout]: PageLayout[] = isSearchable
-    ? await readPart(
-        { numbers: [number], upload: jpeg, size: jpeg.length },
-        signal,
-      )
-    : [{ number, ...size, rotation: 0, blocks: [] }];
-  return { layout, source: photoSource(jpeg) };
+
+/** Kept like any reading, so that the Browser's search finds the scan at once. */
+const keepText = async (path: string, prepared: Prepared[]) => {
+  if (prepared.some(({ problem }) => problem)) return;
+  const layouts = prepared
+    .flatMap(({ layouts }) => layouts)
+    .map((page, index) => ({ ...page, number: index + 1 }));
+  const { engine } = await remoteTools.check();
+  await withReading(path, undefined, ({ save }) =>
+    save(layouts, { pageCount: layouts.length, engine }),
+  );
 };
 
-/** Gives the work of flattening, reading and saving a scan. Run again, it does only what is left. */
-export const prepareSaving = ({ pages, folder, isSearchable }: Scan) => {
-  const layouts: PageLayout[] = [];
-  const sources: ByteSource[] = [];
+const save = async (
+  folder: string,
+  name: string | undefined,
+  task: Required<Task>,
+) => {
+  const { pages, look } = scanDraft.get();
+  const prepared = await inTurn(pages, task, (page) =>
+    queryClient.fetchQuery(pageQuery(page, look)),
+  );
+  const stem =
+    name?.trim().replace(/\.pdf$/i, "") || suggestName(prepared[0].layouts[0]);
+  const path = await saveFile(
+    folder,
+    `${stem}.pdf`,
+    (write) =>
+      runTask(
+        "mergePdf",
+        {
+          sources: prepared.map(pdfSourceOf),
+          save: (_ending, fill) => fill(write),
+        },
+        task.signal,
+      ),
+    task,
+  );
+  // The file is whole, so nothing from here on may have it saved again.
+  await Promise.allSettled([dropPages(pages), keepText(path, prepared)]);
+  return path;
+};
 
-  return async ({ signal, onProgress }: Required<Task>) => {
-    const health = isSearchable ? await remoteTools.check() : undefined;
-    const queue = [...pages.keys()].filter((index) => !layouts[index]);
-    await inParallel(queue, LANES, { signal }, async (index) => {
-      const prepared = await preparePage(
-        pages[index],
-        index + 1,
-        isSearchable,
-        signal,
-      );
-      [layouts[index], sources[index]] = [prepared.layout, prepared.source];
-      onProgress(layouts.filter(Boolean).length / (pages.length + 1));
-    });
+export const forgetFailedSave = () => {
+  for (const { id, kind, status } of useJobs.getState().jobs)
+    if (kind === JOB_KIND && status === "failed") dismissJob(id);
+};
 
-    const path = await saveFile(
-      folder,
-      `${t("scan.fileName", { date: dayjs().format("YYYY-MM-DD") })}.pdf`,
-      (write) =>
-        runTask(
-          "makeSearchablePdf",
-          { sources, pages: layouts, isUpright: true, write },
-          signal,
-        ),
-      { signal },
-    );
-    if (!health) return path;
-
-    // Kept like any reading, so that the Browser's search finds the scan at once.
-    await withReading(path, undefined, ({ save }) =>
-      save(layouts.map(standUpright), {
-        pageCount: layouts.length,
-        engine: health.engine,
-      }),
-    );
-    return path;
-  };
+/** Saves the pages as they are shown. Without a `name`, the first page gives one. */
+export const startSaving = (
+  folder: string,
+  name: string | undefined,
+  onSaved: () => void,
+) => {
+  forgetFailedSave();
+  if (
+    useJobs.getState().jobs.some((job) => job.kind === JOB_KIND && isOpen(job))
+  )
+    return;
+  startJob({
+    kind: JOB_KIND,
+    title: t("scan.saving"),
+    inputs: [],
+    run: (task) => save(folder, name, task),
+    onDone: (path) => {
+      showToast(describeSaved([path]));
+      onSaved();
+    },
+  });
 };

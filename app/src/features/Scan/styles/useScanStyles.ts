@@ -6,6 +6,8 @@ export const useScanStyles = makeStyles(({ colors, layout }) => ({
   // Padded so that a handle at the photo's edge is still whole.
   desk: {
     flex: 1,
+    flexDirection: "row",
+    gap: 8,
     padding: TOUCH_TARGET / 2,
     backgroundColor: `${colors.onSurface}0f`,
   },
@@ -69,6 +71,23 @@ export const useScanStyles = makeStyles(({ colors, layout }) => ({
     color: colors.inverseOnSurface,
     backgroundColor: colors.inverseSurface,
   },
-  job: { padding: layout.padding, paddingTop: 0 },
+  note: { paddingHorizontal: layout.padding, paddingTop: 8 },
+  working: {
+    position: "absolute",
+    inset: 0,
+    backgroundColor: `${colors.background}99`,
+  },
+  panes: { flex: 1, flexDirection: layout.isWide ? "row" : "column" },
+  controls: layout.isWide
+    ? { flexGrow: 0, width: 400 }
+    : { flexGrow: 0, maxHeight: "58%" },
+  looks: {
+    flexGrow: 1,
+    justifyContent: "center",
+    gap: 6,
+    padding: layout.padding,
+    paddingBottom: 0,
+  },
+  name: { padding: layout.padding, paddingTop: 0 },
   mainButton: { flexGrow: layout.isWide ? 0 : 1 },
 }));
