@@ -118,3 +118,21 @@ test("a title with a space over the gutter is whole, and comes first", () => {
   ]);
   expect(blockText(page.blocks[0])).toBe("Floods Close Two Roads");
 });
+
+test("a speck in a gutter does not hide the columns from each other", () => {
+  const page = layOut([
+    ...typed(filler(9, "left")),
+    run("i", 170, 70),
+    ...typed(filler(9, "next"), 195, 20),
+  ]);
+  expect(toText([page])).toMatch(/^(left line \d+ goes on and on\s+){9}/);
+});
+
+test("a narrow justified column is no table", () => {
+  const page = layOut(
+    typed(
+      "The council made its\napplication for that\npurpose,      backed\nby       many   more\nletters from members\nof the parish board.",
+    ),
+  );
+  expect(page.blocks.map(({ type }) => type)).toEqual(["paragraph"]);
+});

@@ -1,10 +1,13 @@
 import { boxAround, transpose } from "../level/levelInk";
 import { countBelow } from "../lists";
 import { byLeft, lengthOf, overlapOf, type Extent } from "../piece";
-import { toBands, type Unit } from "./units";
+import { piecesOf, toBands, type Unit } from "./units";
 
 /** Units of one band that no white parts from top to bottom. */
-export type Cluster = Extent & { units: Unit[] };
+export type Cluster = Extent & { units: Unit[]; lineCount: number };
+
+/** A cluster with this share of its neighbour's lines is a speck or a note in the gutter. */
+const STRAY = 0.25;
 
 /** A strip of white down through the bands from `first` to `last`. */
 export type Channel = Extent & { first: number; last: number };
@@ -14,13 +17,19 @@ export const toClusters = (band: Unit[]): Cluster[] =>
     [...band].sort(byLeft).map((unit) => ({ ...transpose(unit), unit })),
   ).map((group) => {
     const units = group.map(({ unit }) => unit);
-    return { ...boxAround(units), units };
+    return { ...boxAround(units), units, lineCount: piecesOf(units).length };
   });
 
-/** The clusters of a band next to a strip that runs through it: left, then right. */
+/** The clusters of a band next to a strip that runs through it, and those that strays hide. */
 export const clustersBeside = (band: Cluster[], strip: Extent): Cluster[] => {
   const next = countBelow(band, strip.right, ({ left }) => left);
-  return band.slice(Math.max(0, next - 1), next + 1);
+  const reach = (at: number, step: number): number =>
+    band[at] &&
+    band[at + step] &&
+    band[at].lineCount <= STRAY * band[at + step].lineCount
+      ? at + step
+      : at;
+  return band.slice(Math.max(0, reach(next - 1, -1)), reach(next, 1) + 1);
 };
 
 /** What a band leaves of a strip: by choice, the part at the margin on its right. */
