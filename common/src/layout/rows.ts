@@ -1,4 +1,4 @@
-import { highest, lastOf, lowest, median, splitBefore, sum } from "./lists";
+import { highest, lastOf, median, splitBefore, sum } from "./lists";
 import { byLeft, byY, lengthOf, overlapOf, type Piece } from "./piece";
 
 /** Pieces on one baseline, in reading order. */
@@ -39,15 +39,3 @@ export const toRows = (pieces: Piece[]): Row[] =>
       y: meanY(row),
       size: median(row.map((piece) => piece.size)),
     }));
-
-const topOf = (piece: Piece) => piece.y - piece.size / 2;
-const bottomOf = (piece: Piece) => piece.y + piece.size / 2;
-
-/** Parts pieces, given from the top down, where white runs right across them. */
-export const toBands = (pieces: Piece[], leastGap: number): Piece[][] => {
-  let bottom = lowest(pieces, topOf);
-  return splitBefore(pieces, (piece, group) => {
-    bottom = Math.max(bottom, bottomOf(lastOf(group)));
-    return topOf(piece) - bottom > leastGap;
-  });
-};

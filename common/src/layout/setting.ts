@@ -7,6 +7,8 @@ import { wordCount } from "./wording";
 /** Against the page's usual type. */
 export const HEADLINE_SCALE = 1.3;
 export const SUBHEAD_SCALE = 1.15;
+/** More lines than this in large type are an article, and no title or quotation. */
+export const LONGEST_DISPLAY = 8;
 
 const letterWidth = ({ spans }: Piece) =>
   sum(spans, lengthOf) / sum(spans, (span) => span.word.text.length);

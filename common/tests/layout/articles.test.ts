@@ -136,3 +136,12 @@ test("a narrow justified column is no table", () => {
   );
   expect(page.blocks.map(({ type }) => type)).toEqual(["paragraph"]);
 });
+
+test("a title over an article's later columns comes before its first", () => {
+  const page = layOut([
+    ...typed(`A ${filler(12, "left")}`, 20, 20),
+    run("Floods Close", 190, 20, 22),
+    ...typed(`${filler(7, "next")}.`, 190, 85),
+  ]);
+  expect(toText([page])).toMatch(/^Floods Close\n\nA left .* on next line 10/);
+});

@@ -47,6 +47,7 @@ const isFull = (lines: Piece[], share: number) =>
   lines.length < 2 ||
   lengthOf(lastOf(lines)) > share * lengthOf(lines[lines.length - 2]);
 
+/** `isNext` says that no other running text came between the two. */
 const carriesOn = (
   before: Piece[],
   after: Piece[],
@@ -54,31 +55,54 @@ const carriesOn = (
   { prose }: Setting,
 ) => {
   const [last, first] = [lastOf(before), after[0]];
+  if (sizeRatio(last, first) > 1.3 || startsListItem(first.text)) return false;
   const isNewColumn = first.left > last.right - last.size;
-
-  if (sizeRatio(last, first) > 1.3) return false;
-  if (startsInLowerCase(first.text) && !startsListItem(first.text)) {
+  const isPastAside = first.y - last.y > (isNext ? 4 : 2) * last.size;
+  const [above, below] = [before.slice(-3), after.slice(0, 3)].map((lines) => ({
+    size: highest(lines, lengthOf),
+  }));
+  const isAlike = after.length === 1 || sizeRatio(above, below) < WIDEST_CHANGE;
+  if (startsInLowerCase(first.text)) {
     if (isNewColumn && isNext) return true;
-    const isPastAside = first.y - last.y > (isNext ? 4 : 2) * last.size;
-    const widths = [before.slice(-3), after.slice(0, 3)].map((lines) => ({
-      size: highest(lines, lengthOf),
-    }));
     return (
       prose.has(last) &&
       isFull(before, 0.7) &&
-      (after.length === 1 || sizeRatio(widths[0], widths[1]) < WIDEST_CHANGE) &&
+      isAlike &&
       (isNewColumn || isPastAside)
     );
   }
+  // A capital may be a name's, so the line before must plainly stop short of its sentence's end.
+  if (!isNext || !isAlike) return false;
+  const stopsShort =
+    / \p{Ll}{1,4}$/u.test(last.text) && isFull(before, 0.7) && prose.has(last);
+  if (stopsShort && (after.length > 1 || endsSentence(first.text)))
+    return (
+      isNewColumn ||
+      (isPastAside && Math.abs(first.left - last.left) < last.size / 2)
+    );
   return (
-    isNext &&
     isNewColumn &&
     wordCount(last) > 3 &&
     isFull(before, 0.95) &&
-    (after.length > 1 ||
-      (endsSentence(first.text) && / \p{Ll}+$/u.test(last.text))) &&
-    !startsListItem(first.text)
+    after.length > 1
   );
+};
+
+const isText = (draft: Draft) =>
+  !("level" in draft && draft.level) && linesIn(draft).length > 2;
+
+/** A title may stand over the later columns of its article only. It then moves to the start. */
+const adoptTitle = (article: Article, title: Article, { size }: Setting) => {
+  const start = article.drafts.findIndex(isText);
+  if (
+    title === article ||
+    !title.roof ||
+    start < 0 ||
+    title.drafts.some(isText)
+  )
+    return;
+  if (title.roof.top < linesIn(article.drafts[start])[0].y + size)
+    article.drafts.splice(start, 0, ...title.drafts.splice(0));
 };
 
 /** A footnote waits for the end of the sentence only, so that it stays near its mark. */
@@ -171,6 +195,7 @@ export const followArticles = (
         carriesOn(end.lines, lines, end.lines === previous, setting),
     );
     openEnds = openEnds.filter((end) => end !== start).slice(-MOST_OPEN_ENDS);
+    if (start) adoptTitle(start.article, current, setting);
     current = start?.article ?? ownerOf(lines);
     const isPastFootnote =
       start &&

@@ -80,7 +80,9 @@ const startsParagraph = (
   const shift = (line.left - previous.left) / line.size;
   const isCentred =
     areCentred(line, previous) &&
-    (Math.abs(shift) > 1 || isAmongCentred(line, around));
+    ((Math.abs(shift) > 1 &&
+      Math.abs(line.right - previous.right) > line.size / 2) ||
+      isAmongCentred(line, around));
   const margins = extentOf(around);
   const room = isCentred
     ? lengthOf(margins) - lengthOf(previous)

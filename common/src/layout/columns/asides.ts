@@ -8,7 +8,7 @@ import {
   sizeRatio,
   type Piece,
 } from "../piece";
-import { HEADLINE_SCALE, type Setting } from "../setting";
+import { HEADLINE_SCALE, LONGEST_DISPLAY, type Setting } from "../setting";
 import { endsSentence, startsInLowerCase, startsWithoutCase } from "../wording";
 import { areaOf, byTop, coverOf, isRule, type Unit } from "./units";
 
@@ -62,11 +62,12 @@ export const liftInsets = (units: Unit[], setting: Setting): Unit[] => {
 /** Running text in the page's usual type. */
 export const isBodyText = (unit: Unit, setting: Setting): boolean =>
   Boolean(unit.isProse) &&
-  setting.scaleOf(unit.pieces) < HEADLINE_SCALE &&
+  !isHeadline(unit, setting) &&
   !isCaption(unit.pieces, setting);
 
 export const isHeadline = (unit: Unit, { scaleOf }: Setting): boolean =>
   unit.pieces.length > 0 &&
+  unit.pieces.length <= LONGEST_DISPLAY &&
   scaleOf(unit.pieces) >= HEADLINE_SCALE &&
   unit.pieces.some(({ text }) => /\p{L}{2}/u.test(text));
 

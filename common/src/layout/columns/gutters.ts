@@ -16,10 +16,11 @@ import {
   type Piece,
 } from "../piece";
 import { LONGEST_CELL, type Prose } from "../prose";
-import { toBands } from "../rows";
+
 import type { Setting } from "../setting";
 import { isFigure, startsInLowerCase } from "../wording";
 import type { Channel } from "./channels";
+import { toBands } from "./units";
 
 /** The pieces that border on a channel, from the top down. */
 type Banks = [left: Piece[], right: Piece[]];
@@ -121,7 +122,11 @@ export const formsRows = (
   const spaces = banks.flatMap(pairsOf).map(([a, b]) => b.y - a.y - b.size);
   const leading = quantile(spaces, 0.25);
   const bands = toBands(
-    pieces,
+    pieces.map((piece) => ({
+      ...piece,
+      top: piece.y - piece.size / 2,
+      bottom: piece.y + piece.size / 2,
+    })),
     leading + median(pieces.map((piece) => piece.size)) / 4,
   );
   const isRow = (band: Piece[]) => {

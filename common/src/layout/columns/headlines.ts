@@ -62,7 +62,9 @@ const roofOf = (
         box.top < headline.top - slack &&
         box.bottom > headline.top,
     );
-    const gap = leg.top - (previous?.bottom ?? -Infinity);
+    const gap =
+      lowest([leg, ...between], ({ top }) => top) -
+      (previous?.bottom ?? -Infinity);
     const isWide = lengthOf(headline) > 1.2 * lengthOf(start);
     return (
       gap > WIDEST_PARAGRAPH_GAP * size &&

@@ -23,12 +23,19 @@ export const joinTitles = (
     const opening = within(title, 0.5, FARTHEST_TEXT, title).at(0);
     return opening && (isLarge(opening) || !startsInLowerCase(opening.text));
   };
+  const startsColumn = (piece: Piece) =>
+    within(piece, -FARTHEST_TEXT, FARTHEST_TEXT, piece).filter(
+      (line) =>
+        sizeRatio(line, piece) < 1.2 &&
+        Math.abs(line.left - piece.left) < piece.size / 2,
+    ).length > 2;
   return chainsOf(sorted, (piece) => {
     const next = isLarge(piece) && after(piece);
     const isRest =
       next &&
       sizeRatio(piece, next) < 1.2 &&
       next.left - piece.right < WIDEST_SPACE * piece.size &&
+      !startsColumn(next) &&
       !isRuled(piece, { left: piece.right, right: next.left }) &&
       (startsInLowerCase(next.text) ||
         (!headsText(next) && /\p{L}{2}/u.test(next.text)));
