@@ -1,4 +1,4 @@
-/** Handlers by key, named as in "ArrowDown", "Shift+Delete" or "Mod+a". Mod is Ctrl or ⌘. */
+/** Handlers by key, named as tinykeys does: "ArrowDown", "Shift+Delete", "$mod+a". */
 export type Shortcuts = Partial<Record<string, () => unknown>>;
 
 /** Phones deliver no key events to React Native. */

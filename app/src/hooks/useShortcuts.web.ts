@@ -1,26 +1,19 @@
 import { useEffect, useEffectEvent } from "react";
+import { matchKeyBindingPress, parseKeybinding } from "tinykeys";
 import type * as Native from "./useShortcuts";
 
 /** In a text field every other key edits the text. */
 const KEYS_IN_FIELDS = ["ArrowDown", "ArrowUp", "Escape"];
-
-const nameOf = ({ key, ctrlKey, metaKey, altKey, shiftKey }: KeyboardEvent) =>
-  [
-    (ctrlKey || metaKey) && "Mod",
-    altKey && "Alt",
-    shiftKey && "Shift",
-    key.length === 1 ? key.toLowerCase() : key,
-  ]
-    .filter(Boolean)
-    .join("+");
 
 export const useShortcuts: typeof Native.useShortcuts = (
   isActive,
   shortcuts,
 ) => {
   const answer = useEffectEvent((event: KeyboardEvent) => {
-    const name = nameOf(event);
-    const shortcut = shortcuts[name];
+    const [name = "", shortcut] =
+      Object.entries(shortcuts).find(([keys]) =>
+        matchKeyBindingPress(event, parseKeybinding(keys)[0]),
+      ) ?? [];
     const isTyping = event.target instanceof HTMLInputElement;
     if (
       !shortcut ||

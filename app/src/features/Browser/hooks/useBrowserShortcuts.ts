@@ -69,21 +69,21 @@ export const useBrowserShortcuts = (
     End: () => moveTo(Infinity),
     Backspace: goUp,
     "Alt+ArrowUp": goUp,
-    "Mod+ArrowUp": goUp,
+    "$mod+ArrowUp": goUp,
     Escape: () =>
       useBrowser.setState(({ selected }) =>
         selected ? { selected: null } : { query: null, cursor: null },
       ),
-    " ": cursor ? () => toggleSelected(cursor) : undefined,
-    "Mod+a": () => select(pathsOfEntries(shown)),
-    "Mod+f": () => setQuery(""),
-    "Mod+x": run("cut"),
-    "Mod+c": run("copy"),
+    Space: cursor ? () => toggleSelected(cursor) : undefined,
+    "$mod+a": () => select(pathsOfEntries(shown)),
+    "$mod+f": () => setQuery(""),
+    "$mod+x": run("cut"),
+    "$mod+c": run("copy"),
     // With nothing cut or copied here, the key is left to paste files from outside.
-    "Mod+v": canPaste ? () => runByKey("paste", background()) : undefined,
+    "$mod+v": canPaste ? () => runByKey("paste", background()) : undefined,
     F2: run("rename"),
     Delete: run("delete"),
-    "Mod+Backspace": run("delete"),
+    "$mod+Backspace": run("delete"),
     "Shift+Delete": run("forceDelete"),
   });
 };
