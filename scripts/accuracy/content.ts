@@ -1,5 +1,8 @@
 import fc from "fast-check";
+import omit from "lodash/omit.js";
 import { notices } from "../../server/tests/support/scripts";
+import { drawFrames, type Frame } from "./frames";
+import { magazine } from "./magazine";
 import ownSentences from "./sentences.json";
 
 const segmenter = new Intl.Segmenter("en", { granularity: "sentence" });
@@ -8,24 +11,21 @@ const sentencesOf = (lines: string[]) =>
     segment.trim(),
   );
 
-/** By Tesseract's code. "names" is English with foreign names, and "mixed" is Russian with Latin words. */
+/** By Tesseract's code, less Tamil, which has no data. "names" is English with foreign names, and "mixed" is Russian with Latin words. */
 export const sentences: Record<string, string[]> = {
   ...Object.fromEntries(
-    Object.entries(notices).map(([code, lines]) => [code, sentencesOf(lines)]),
+    Object.entries(omit(notices, "tam")).map(([code, lines]) => [
+      code,
+      sentencesOf(lines),
+    ]),
   ),
   ...ownSentences,
 };
 
-/** Text to set at `left` and `top`, all in heights of the type. Each item of `lines` starts a line. */
-export type Frame = {
-  lines: string[];
-  left: number;
-  top: number;
-  width: number;
-  align?: "right";
+export type Content = {
+  truth: string;
+  draw: (font: string) => Promise<Buffer>;
 };
-
-export type Content = { frames: Frame[]; truth: string };
 
 const ITEMS =
   `Rent Postage Freight Insurance Timber Diesel Wages Printing Repairs
@@ -37,14 +37,16 @@ const amount = fc
     (cents / 100).toLocaleString("en", { minimumFractionDigits: 2 }),
   );
 
-const paragraph = (language: string) =>
-  fc.shuffledSubarray(sentences[language], {
-    minLength: Math.min(7, sentences[language].length),
-    maxLength: Math.min(7, sentences[language].length),
+const paragraph = (language: string) => {
+  const length = Math.min(7, sentences[language].length);
+  return fc.shuffledSubarray(sentences[language], {
+    minLength: length,
+    maxLength: length,
   });
+};
 
 const inOrder = (frames: Frame[]): Content => ({
-  frames,
+  draw: (font) => drawFrames(frames, font),
   truth: frames.flatMap(({ lines }) => lines).join("\n"),
 });
 
@@ -59,15 +61,19 @@ const table = (amountCount: number, pitch: number) =>
     )
     .map((rows): Content => ({
       truth: rows.map((row) => row.join(" ")).join("\n"),
-      frames: rows.flatMap((row, down) =>
-        row.map((cell, across) => ({
-          lines: [cell],
-          left: across * pitch,
-          top: down * 1.7,
-          width: pitch,
-          align: across > 0 ? "right" : undefined,
-        })),
-      ),
+      draw: (font) =>
+        drawFrames(
+          rows.flatMap((row, down) =>
+            row.map((cell, across) => ({
+              lines: [cell],
+              left: across * pitch,
+              top: down * 1.7,
+              width: pitch,
+              align: across > 0 ? "right" : undefined,
+            })),
+          ),
+          font,
+        ),
     }));
 
 export const layouts = {
@@ -91,5 +97,6 @@ export const layouts = {
       ),
     ),
   table: () => table(4, 8),
+  magazine: () => fc.nat().map(magazine),
   receipt: () => table(1, 10),
 } satisfies Record<string, (language: string) => fc.Arbitrary<Content>>;

@@ -1,10 +1,6 @@
 import { execFileSync } from "node:child_process";
 import fc from "fast-check";
-import escape from "lodash/escape.js";
-import sharp from "sharp";
-import { highest } from "../../common/src/layout/lists";
-import { drawSheet } from "../../server/tests/support/pictures";
-import { type Frame, layouts, sentences } from "./content";
+import { layouts, sentences } from "./content";
 import type { Sample } from "./score";
 
 const FONTS = [
@@ -21,7 +17,7 @@ const FONTS = [
   "Noto Serif",
 ];
 
-/** ImageMagick's options, for type that is `SIZE` pixels high. */
+/** ImageMagick's options, for type that is about 32 pixels high. */
 const WEAR = {
   clean: "",
   scan: "-rotate 0.8 -blur 0x0.9 -attenuate 0.5 +noise Gaussian -colorspace Gray -quality 60",
@@ -32,42 +28,6 @@ const WEAR = {
   photo:
     "-wave 9x1500 -rotate -4 ( +clone -sparse-color Barycentric 0,0,white,1400,500,gray45 ) -compose Multiply -composite -blur 0x1.2 -resize 70% -attenuate 0.3 +noise Gaussian -quality 70",
   sideways: "-rotate 91 -blur 0x0.7",
-};
-const SIZE = 32;
-const MARGIN = 2 * SIZE;
-
-const setFrame = async (frame: Frame, font: string) => {
-  const { data, info } = await sharp({
-    text: {
-      text: escape(frame.lines.join("\n")),
-      font: `${font} ${SIZE}`,
-      width: frame.width * SIZE,
-      dpi: 72,
-      rgba: true,
-      spacing: SIZE / 4,
-    },
-  })
-    .png()
-    .toBuffer({ resolveWithObject: true });
-  const indent = frame.align ? frame.width * SIZE - info.width : 0;
-  const left = MARGIN + frame.left * SIZE + indent;
-  const top = MARGIN + Math.round(frame.top * SIZE);
-  return {
-    input: data,
-    left,
-    top,
-    right: left + info.width,
-    bottom: top + info.height,
-  };
-};
-
-const draw = async (frames: Frame[], font: string) => {
-  const set = await Promise.all(frames.map((frame) => setFrame(frame, font)));
-  return drawSheet(
-    highest(set, ({ right }) => right) + MARGIN,
-    highest(set, ({ bottom }) => bottom) + MARGIN,
-    set,
-  );
 };
 
 const wearOut = (picture: Buffer, wear: keyof typeof WEAR, seed: number) =>
@@ -120,7 +80,6 @@ export const seededPages = (
       name: [index, language, layout, wear, ...font.split(" ")].join("-"),
       kinds: [`language: ${language}`, `layout: ${layout}`, `wear: ${wear}`],
       truth: content.truth,
-      load: async () =>
-        wearOut(await draw(content.frames, font), wear, pageSeed),
+      load: async () => wearOut(await content.draw(font), wear, pageSeed),
     };
   });

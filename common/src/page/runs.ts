@@ -1,21 +1,40 @@
+import { highest } from "../layout/lists";
 import { angleOf, centreOf, heightOf, turnBy, widthOf } from "./geometry";
 import type { Rotation, TextRun, Word } from "./words";
 
 export const wordsIn = (runs: TextRun[]) => runs.flatMap(({ words }) => words);
 
+/** The index of the first of some rising numbers that reaches `least`. */
+const firstFrom = (numbers: number[], least: number) => {
+  let [low, high] = [0, numbers.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (numbers[middle] < least) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+};
+
 /** Makes a search for the words of `runs` that lie where a given word does, or within `reach` along its line. */
 export const searchByPlace = (runs: TextRun[]) => {
-  const placed = wordsIn(runs).map((word) => ({
-    word,
-    centre: centreOf(word.box),
-    width: widthOf(word.box),
-    height: heightOf(word.box),
-  }));
+  const placed = wordsIn(runs)
+    .map((word, order) => ({
+      word,
+      order,
+      centre: centreOf(word.box),
+      width: widthOf(word.box),
+      height: heightOf(word.box),
+    }))
+    .sort((a, b) => a.centre[1] - b.centre[1]);
+  const depths = placed.map(({ centre }) => centre[1]);
+  const largest = highest(placed, ({ width, height }) => width + height);
   return ({ box }: Pick<Word, "box">, reach = 0): Word[] => {
     const [x, y] = centreOf(box);
     const [width, height] = [widthOf(box) + 2 * reach, heightOf(box)];
     const level = turnBy(-angleOf(box));
+    const radius = (width + height + largest) / 2;
     return placed
+      .slice(firstFrom(depths, y - radius), firstFrom(depths, y + radius))
       .filter((other) => {
         const [along, across] = level([
           other.centre[0] - x,
@@ -27,9 +46,15 @@ export const searchByPlace = (runs: TextRun[]) => {
           sharedWidth > 0.4 * Math.min(width, other.width)
         );
       })
+      .sort((a, b) => a.order - b.order)
       .map(({ word }) => word);
   };
 };
+
+export const changeWords = (
+  runs: TextRun[],
+  change: (word: Word) => Word,
+): TextRun[] => runs.map((run) => ({ ...run, words: run.words.map(change) }));
 
 /** Splits runs around the words that fail the test. */
 export const keepWords = (

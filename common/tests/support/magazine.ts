@@ -73,7 +73,7 @@ export const magazinePage = (seed: number) => {
         const text = isNewSentence ? capitalise(next) : next;
         isNewSentence = random() < 0.06;
         texts.push(isNewSentence ? `${text}.` : text);
-        room -= widthOf(texts.at(-1), size) + 0.3 * size;
+        room -= widthOf(texts.at(-1) ?? "", size) + 0.3 * size;
         next = anyWord();
       }
       if (isNewParagraph && !isNewSentence) texts.push(`${texts.pop()}.`);

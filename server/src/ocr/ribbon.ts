@@ -76,6 +76,10 @@ export const partOf = (ribbon: Ribbon, from: number, to: number): Ribbon => {
   };
 };
 
+/** With `margin` more at each end, in line heights. */
+export const lengthened = (ribbon: Ribbon, margin: number) =>
+  partOf(ribbon, -margin / aspectOf(ribbon), 1 + margin / aspectOf(ribbon));
+
 /** Whether it lies nearer to `angle`, either way round, than across it. */
 export const isAlong = (ribbon: Ribbon, angle: number) =>
   Math.abs(Math.cos(angleOf(ribbon) - angle)) >= Math.SQRT1_2;

@@ -1,7 +1,7 @@
 import { shareOf } from "@right-click/common/layout/lists";
 import type { TextRun, Word } from "@right-click/common/page/words";
 import { keepWords, searchByPlace } from "@right-click/common/page/runs";
-import { isMostlyWellRead, isWellRead, sizeOf } from "@/ocr/routing/suspects";
+import { isMostlyWellRead, isWellRead, sizeOf } from "@/ocr/wellRead";
 
 /** Cyrillic, Greek and Vietnamese pass for plain Latin, so a reading must be this much surer to displace them. */
 const LEAD = 0.25;
@@ -31,7 +31,8 @@ export const mergeScripts = (other: TextRun[], first: TextRun[]): TextRun[] => {
   };
   const merged = other
     .filter(({ words }) => shareOf(words, isOutdone) < 0.5)
-    .map(({ words }) => ({
+    .map(({ words, ...run }) => ({
+      ...run,
       words: [
         ...new Set(
           words.flatMap((word) => (isOutdone(word) ? rivalsOf(word) : word)),

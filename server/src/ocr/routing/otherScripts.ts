@@ -1,22 +1,23 @@
 import type { TextRun } from "@right-click/common/page/words";
 import type { Engine, Reading } from "@/ocr/engine";
 import { angleOf, aspectOf, pointedAt, type Ribbon } from "@/ocr/ribbon";
-import { wordsIn } from "@right-click/common/page/runs";
+import { changeWords, wordsIn } from "@right-click/common/page/runs";
 import { facing, guessReading } from "@/ocr/tesseract/guess";
 import { identify, type Verdict } from "@/ocr/routing/identify";
 import {
-  findLanguages,
-  isLatinOrCjk,
   type Language,
   languageNamed,
+  scriptOf,
 } from "@/ocr/tesseract/languages";
-import { lineReader, readRuns } from "@/ocr/tesseract/lineReader";
+import { lineReader, moreIn, readRuns } from "@/ocr/tesseract/lineReader";
+import { withLatinWords } from "@/ocr/routing/latinWords";
 import { mergeScripts } from "@/ocr/routing/mergeScripts";
 import {
   findSuspects,
   splitByLines,
   withoutJunk,
 } from "@/ocr/routing/suspects";
+import { DOUBTFUL } from "@/ocr/wellRead";
 
 /** Makes all lines run the way the longest does; a misreading may have turned some. */
 const aligned = (lines: Ribbon[], all: Ribbon[]) => {
@@ -34,17 +35,36 @@ const amended = (first: Reading, lines: Ribbon[], other: TextRun[]) => {
   return { ...first, runs: [...off, ...mergeScripts(other, on)] };
 };
 
+/** Where nearly every word is misread, a reader's sureness of the rest means little. */
+const allDoubted = (reading: Reading): Reading => ({
+  ...reading,
+  runs: changeWords(reading.runs, (word) => ({
+    ...word,
+    confidence: Math.min(DOUBTFUL, word.confidence),
+  })),
+});
+
 /**
- * Lets Tesseract read the scripts that `engine` lacks. A page that `engine`
- * reads well costs nothing more. `folder` may hold more .traineddata files.
+ * Lets Tesseract read the scripts that are not among `engine`'s own. A page
+ * that `engine` reads well costs nothing more.
  */
-export const withOtherScripts = (engine: Engine, folder?: string): Engine => {
-  const languages = findLanguages(folder);
-  const others = languages.filter(({ code }) => !isLatinOrCjk(code));
+export const withOtherScripts = (
+  engine: Engine,
+  ownScripts: string[],
+  languages: Language[],
+): Engine => {
+  const isOwn = (code: string) => ownScripts.includes(scriptOf(code) ?? "");
+  const others = languages.filter(({ code }) => !isOwn(code));
+  const english = languageNamed("eng", languages);
+  /** A language is read in columns too, if there is data for that. */
+  const formsOf = (code: string) => [
+    languageNamed(code, languages),
+    ...languages.filter((language) => language.code === `${code}_vert`),
+  ];
   return async (page, hints, workers): Promise<Reading> => {
-    if (hints.language && isLatinOrCjk(hints.language))
+    if (hints.language && isOwn(hints.language))
       return engine(page, hints, workers);
-    const told = hints.language && languageNamed(hints.language, languages);
+    const told = hints.language && formsOf(hints.language);
     const first = await engine(page, hints, workers);
     const { lines: doubted, areFew } = told
       ? { lines: first.lines, areFew: false }
@@ -56,28 +76,25 @@ export const withOtherScripts = (engine: Engine, folder?: string): Engine => {
     const directions = isUpKnown ? [false] : undefined;
     const guessAmong = (languages: Language[]) =>
       guessReading(suspects, languages, read, directions);
-    const { guess, unreadScript }: Verdict = told
-      ? { guess: await guessAmong([told]) }
+    const { guess, unreadScript, isBarelyLegible }: Verdict = told
+      ? { guess: await guessAmong(told) }
       : await identify(
           { page, first, suspects, languages: others, guessAmong },
           workers,
         );
     if (unreadScript && !areFew)
       return { ...first, runs: withoutJunk(first, suspects), unreadScript };
-    if (!guess) return first;
-    if (areFew)
-      return amended(
-        first,
-        suspects,
-        await readRuns(suspects, guess.language, read),
+    if (!guess) return isBarelyLegible ? allDoubted(first) : first;
+    const readOther = async (lines: Ribbon[]) =>
+      withLatinWords(await readRuns(lines, guess.language, read), (ribbons) =>
+        read(ribbons, english),
       );
+    if (areFew) return amended(first, suspects, await readOther(suspects));
     const lines = facing(aligned(first.lines, suspects), guess);
     return {
       lines,
-      runs: mergeScripts(
-        await readRuns(lines, guess.language, read),
-        first.runs,
-      ),
+      readMore: moreIn(guess.language, workers),
+      runs: mergeScripts(await readOther(lines), first.runs),
     };
   };
 };

@@ -9,13 +9,12 @@ import {
   searchByPlace,
   wordsIn,
 } from "@right-click/common/page/runs";
+import { isMostlyWellRead, isWellRead } from "@/ocr/wellRead";
 
 /** In heights: a shorter line may be an icon, a stamp or a smudge. */
 const MIN_LENGTH = 3.5;
 /** The same for a picture that holds only a word or two. */
 const MIN_LONE_LENGTH = 2;
-const SURE = 0.75;
-const CERTAIN = 0.97;
 const MIN_SHARE_READ = 0.3;
 /** Any page has a few lines of handwriting or damage. */
 const FEW_SHARE = 0.15;
@@ -24,30 +23,16 @@ const TELLING_LENGTH = 8;
 /** On a page that is read less well than this, a few poor lines are only worn. */
 const CLEAN_SHARE_READ = 0.85;
 
-/** Cyrillic read as Latin gives words such as "npnBeT" and "pa6oTa". */
-const LOOK_ALIKE = /\p{Ll}\p{Lu}|\p{L}[036]\p{Ll}/u;
-/** An engine that knows Greek letters as symbols spells words with them badly. */
-const GREEK_WORD = /\p{Script=Greek}\p{L}\p{L}|\p{L}\p{Script=Greek}/u;
-
-export const isWellRead = ({ text, confidence }: Word) =>
-  confidence >= (LOOK_ALIKE.test(text) ? CERTAIN : SURE) &&
-  !GREEK_WORD.test(text);
-
-export const sizeOf = (words: Word[]) => sum(words, ({ text }) => text.length);
-
-export const isMostlyWellRead = ({ words }: TextRun) =>
-  sizeOf(
-    words.filter((word) => isWellRead(word) && /[\p{L}\p{N}]/u.test(word.text)),
-  ) >=
-  sizeOf(words) / 2;
-
-/** How much of the length of some lines is taken up by well-read words. */
-export const shareRead = (lines: Ribbon[], words: Word[]) =>
-  sum(words.filter(isWellRead), ({ box }) => widthOf(box)) /
+/** How much of the length of some lines is taken up by words. */
+export const shareCovered = (lines: Ribbon[], words: Word[]) =>
+  sum(words, ({ box }) => widthOf(box)) /
   sum(lines, (line) => lengthOf(line) - line.height);
 
+export const shareRead = (lines: Ribbon[], words: Word[]) =>
+  shareCovered(lines, words.filter(isWellRead));
+
 /** Makes a search for the words on a line. A bent one is searched in straight pieces. */
-const searchByLine = (runs: TextRun[]) => {
+export const searchByLine = (runs: TextRun[]) => {
   const wordsAt = searchByPlace(runs);
   return (line: Ribbon) => {
     const pieces = Math.ceil(aspectOf(line) / 8);

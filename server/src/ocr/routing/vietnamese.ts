@@ -1,7 +1,7 @@
 import { shareOf } from "@right-click/common/layout/lists";
 import type { Engine, Reading } from "@/ocr/engine";
 import { wordsIn } from "@right-click/common/page/runs";
-import { findLanguages, languageNamed } from "@/ocr/tesseract/languages";
+import { type Language, languageNamed } from "@/ocr/tesseract/languages";
 import { lineReader, readRuns } from "@/ocr/tesseract/lineReader";
 import { mergeScripts } from "@/ocr/routing/mergeScripts";
 
@@ -19,8 +19,11 @@ const looksVietnamese = ({ runs }: Reading) =>
  * PP-OCRv6 lacks most of Vietnamese's accented vowels, and leaves them out
  * without any sign of doubt. So Tesseract reads such a page again.
  */
-export const withVietnamese = (engine: Engine, folder?: string): Engine => {
-  const vietnamese = languageNamed("vie", findLanguages(folder));
+export const withVietnamese = (
+  engine: Engine,
+  languages: Language[],
+): Engine => {
+  const vietnamese = languageNamed("vie", languages);
   return async (page, hints, workers) => {
     const first = await engine(page, hints, workers);
     const isVietnamese = hints.language

@@ -1,21 +1,24 @@
 import { sum } from "@right-click/common/layout/lists";
 import type { Rotation, TextRun } from "@right-click/common/page/words";
+import partition from "lodash/partition.js";
 import type { Engine } from "@/ocr/engine";
-import { angleOf, reversed, type Ribbon } from "@/ocr/ribbon";
+import { angleOf, aspectOf, partOf, reversed, type Ribbon } from "@/ocr/ribbon";
 import { facing, guessReading } from "@/ocr/tesseract/guess";
 import {
-  findLanguages,
-  isLatinOrCjk,
   type Language,
   languageNamed,
+  scriptOf,
 } from "@/ocr/tesseract/languages";
 import {
   lineReader,
+  moreIn,
   type ReadLines,
   readRuns,
 } from "@/ocr/tesseract/lineReader";
-import { withOtherScripts } from "@/ocr/routing/otherScripts";
-import { isMostlyWellRead, sizeOf } from "@/ocr/routing/suspects";
+import { readInBestLanguage } from "@/ocr/tesseract/latinLanguage";
+import { mendWords } from "@/ocr/tesseract/mendWords";
+import { toRuns } from "@/ocr/tesseract/toRuns";
+import { isMostlyWellRead, sizeOf } from "@/ocr/wellRead";
 
 /** Lines that read worse than this may have been chained the wrong way. */
 const POOR_FIT = 0.6;
@@ -30,6 +33,32 @@ const TEXTLESS_FIT = 0.4;
 
 const isConvincing = (run: TextRun) =>
   isMostlyWellRead(run) && sizeOf(run.words) >= 3;
+
+/** In heights: enough of a line to show whether it is worth reading. */
+const GLIMPSE = 5;
+
+/** Reads what is sure among lines that are mostly texture, or in another script. */
+const readConvincing = async (
+  lines: Ribbon[],
+  language: Language,
+  read: ReadLines,
+) => {
+  const [long, short] = partition(
+    lines,
+    (line) => aspectOf(line) > 2 * GLIMPSE,
+  );
+  const glimpses = await read(
+    long.map((line) => partOf(line, 0, GLIMPSE / aspectOf(line))),
+    language,
+  );
+  const promising = long.filter((line, index) =>
+    toRuns(line, glimpses[index]).some(isConvincing),
+  );
+  const runs = await readRuns([...short, ...promising], language, read);
+  return runs.filter(isConvincing);
+};
+
+const WITH_WORD_LISTS = ["eng", "deu", "fra", "spa", "por", "pol"];
 
 /** The lines that run as they would on a page that needs this turn. */
 const linesAt = (rotation: Rotation, sets: Ribbon[][]) => {
@@ -67,35 +96,33 @@ const guessLines = async (
   return isBetter ? second : first;
 };
 
-const readingIn =
+/** The engine that needs no download. It reads the Latin script; routing adds the others. */
+export const createTesseractEngine =
   (languages: Language[]): Engine =>
-  async (page, { rotation }, workers) => {
+  async (page, hints, workers) => {
+    const candidates =
+      hints.language && scriptOf(hints.language) === "Latin"
+        ? [languageNamed(hints.language, languages)]
+        : languages.filter(({ script }) => script === "Latin");
     const read = lineReader(page, workers);
     const sets = await workers.run("findTextLines", page);
-    const { lines, language, fit } = await guessLines(
-      sets,
-      languages,
-      read,
-      rotation,
-    );
-    const runs = await readRuns(lines, language, read);
+    const {
+      lines,
+      language: guessed,
+      fit,
+    } = await guessLines(sets, candidates, read, hints.rotation);
+    const { language, runs } =
+      fit < TEXTLESS_FIT
+        ? {
+            language: guessed,
+            runs: await readConvincing(lines, guessed, read),
+          }
+        : await readInBestLanguage(guessed, candidates, (language) =>
+            readRuns(lines, language, read),
+          );
     return {
       lines,
-      runs: fit < TEXTLESS_FIT ? runs.filter(isConvincing) : runs,
+      runs: WITH_WORD_LISTS.includes(language.code) ? mendWords(runs) : runs,
+      readMore: moreIn(language, workers),
     };
   };
-
-/** The engine that needs no download. `folder` may hold more .traineddata files. */
-export const createTesseractEngine = (folder?: string): Engine => {
-  const languages = findLanguages(folder);
-  const untold = withOtherScripts(
-    readingIn(languages.filter(({ code }) => isLatinOrCjk(code))),
-    folder,
-  );
-  return async (page, hints, workers) => {
-    const engine = hints.language
-      ? readingIn([languageNamed(hints.language, languages)])
-      : untold;
-    return engine(page, hints, workers);
-  };
-};

@@ -1,6 +1,7 @@
 import { sum } from "@right-click/common/layout/lists";
 import { aspectOf, partOf, reversed, type Ribbon } from "@/ocr/ribbon";
 import type { Language } from "@/ocr/tesseract/languages";
+import { byLikeness, mayBeEnglish } from "@/ocr/tesseract/latinLanguage";
 import type { LineWord } from "@/ocr/tesseract/read/readWithTesseract";
 import type { ReadLines } from "@/ocr/tesseract/lineReader";
 import { letterCount } from "@/ocr/tesseract/toRuns";
@@ -9,20 +10,36 @@ import { letterCount } from "@/ocr/tesseract/toRuns";
 export type Guess = { language: Language; isReversed: boolean };
 
 /** `fit` runs from 0 for junk to 1 for sure words of the language. */
-export type TriedGuess = Guess & { fit: number };
+export type TriedGuess = Guess & { fit: number; text: string };
 
 /** In heights of a line. */
 const PROBE_LENGTH = 12;
 const FEW_PROBES = 3;
 const MANY_PROBES = 8;
 /** No other guess can do much better than this. */
-const CONVINCING = 0.85;
+const CONVINCING = 0.82;
+/** A poorer fit does not even show which way up the lines are. */
+const TELLING_FIT = 0.5;
+const FINALISTS = 4;
 /** A guess this far behind the best on a few lines is given up. */
 const CLEAR_LEAD = 0.15;
-/** The first language is the commonest, so another must beat it by this much. */
-const HEAD_START = 0.01;
+/**
+ * The share of a misfit that is forgiven to the commonest language of a script,
+ * and to lines that run as they were found. So noise cannot pick an odd guess.
+ */
+const BENEFIT_OF_DOUBT: Partial<Record<string, number>> = {
+  eng: 0.1,
+  chi_sim: 0.2,
+};
+const UPRIGHT_BENEFIT = 0.1;
 
+const SHORTLIST_LENGTH = 3;
+
+/** What a word counts for if the dictionary lacks it. */
 const UNLISTED_WORTH = 0.8;
+/** The same for a letter or two, which is how an alphabet reads anything that is not its own. */
+const SCRAP_WORTH = 0.5;
+const ALPHABETIC = /[\p{Script=Latin}\p{Script=Greek}\p{Script=Cyrillic}]/u;
 
 export const facing = (ribbons: Ribbon[], { isReversed }: Guess) =>
   isReversed ? ribbons.map(reversed) : ribbons;
@@ -56,7 +73,9 @@ export const probesOf = (
 
 /** Languages in the Latin script share their letters, so only dictionaries tell them apart. */
 const worthOf = (word: LineWord) => {
-  if (letterCount(word) === 0) return 0;
+  const count = letterCount(word);
+  if (count === 0) return 0;
+  if (count <= 2 && ALPHABETIC.test(word.text)) return SCRAP_WORTH;
   return word.isInDictionary || !/\p{Script=Latin}/u.test(word.text)
     ? 1
     : UNLISTED_WORTH;
@@ -79,6 +98,27 @@ const fitOf = (ribbons: Ribbon[], lines: LineWord[][]) => {
   return explained / inked;
 };
 
+const standingOf = ({ fit, language, isReversed }: TriedGuess) =>
+  fit +
+  (1 - fit) *
+    ((BENEFIT_OF_DOUBT[language.code] ?? 0) +
+      (isReversed ? 0 : UPRIGHT_BENEFIT));
+
+const leadersOf = (tried: TriedGuess[]) =>
+  tried
+    .toSorted((a, b) => standingOf(b) - standingOf(a))
+    .filter(
+      (guess, _, [best]) => standingOf(guess) > standingOf(best) - CLEAR_LEAD,
+    );
+
+/** Read as English, text in the Latin script still shows which languages are worth a try. */
+const shortlist = (languages: Language[], text: string) =>
+  languages[0]?.script === "Latin"
+    ? byLikeness(languages, text).filter(
+        ({ isAdded }, rank) => isAdded || rank < SHORTLIST_LENGTH,
+      )
+    : languages;
+
 /**
  * Finds the language of some lines, and which way round they run, by reading
  * samples in each way: a few for every guess, more for those that lead.
@@ -96,21 +136,19 @@ export const guessReading = async (
     guess: Guess,
     probes: Ribbon[],
   ): Promise<TriedGuess> => {
-    const fit = fitOf(
-      probes,
-      await read(facing(probes, guess), guess.language),
-    );
+    const lines = await read(facing(probes, guess), guess.language);
+    const fit = fitOf(probes, lines);
     return {
       ...guess,
-      fit: fit + (guess.language === languages[0] ? HEAD_START : 0),
+      text: lines
+        .flat()
+        .map(({ text }) => text)
+        .join(" "),
+      fit,
     };
   };
   const race = async (guesses: Guess[], probes: Ribbon[]) =>
     Promise.all(guesses.map((guess) => attempt(guess, probes)));
-  const leadersOf = (tried: TriedGuess[]) =>
-    tried
-      .toSorted((a, b) => b.fit - a.fit)
-      .filter(({ fit }, _, [best]) => fit > best.fit - CLEAR_LEAD);
 
   const [language, ...others] = languages;
   const firsts = await race(
@@ -118,16 +156,26 @@ export const guessReading = async (
     few,
   );
   const ways = leadersOf(firsts);
-  if (ways.length === 1 && ways[0].fit > CONVINCING) return ways[0];
+  // English's data is sure of many a language's words, less their accents.
+  const isForeign =
+    ways[0].fit > TELLING_FIT && !mayBeEnglish(languages, ways[0].text);
+  if (ways.length === 1 && ways[0].fit > CONVINCING && !isForeign)
+    return ways[0];
 
-  const likelyWays = ways[0].fit > 0.5 ? ways : firsts;
+  const likelyWays = ways[0].fit > TELLING_FIT ? ways : firsts;
   const rest = await race(
     likelyWays.flatMap(({ isReversed }) =>
-      others.map((other) => ({ language: other, isReversed })),
+      shortlist(others, ways[0].text).map((other) => ({
+        language: other,
+        isReversed,
+      })),
     ),
     few,
   );
-  const leaders = leadersOf([...firsts, ...rest]).slice(0, 4);
+  const leaders = leadersOf(isForeign ? rest : [...firsts, ...rest]).slice(
+    0,
+    FINALISTS,
+  );
   return leaders.length > 1 && many.length > few.length
     ? leadersOf(await race(leaders, many))[0]
     : leaders[0];

@@ -1,7 +1,8 @@
 import type { TextRun } from "@right-click/common/page/words";
 import { readInBatches } from "@/ocr/batches";
+import type { Reading } from "@/ocr/engine";
 import type { Ribbon } from "@/ocr/ribbon";
-import type { Language } from "@/ocr/tesseract/languages";
+import { isVertical, type Language } from "@/ocr/tesseract/languages";
 import type { LineWord } from "@/ocr/tesseract/read/readWithTesseract";
 import { toRuns } from "@/ocr/tesseract/toRuns";
 import type { Raster } from "@/pixels/raster";
@@ -28,5 +29,12 @@ export const readRuns = async (
   read: ReadLines,
 ): Promise<TextRun[]> =>
   (await read(ribbons, language)).flatMap((words, index) =>
-    toRuns(ribbons[index], words),
+    toRuns(ribbons[index], words).map((run) =>
+      isVertical(language) ? { ...run, isVertical: true } : run,
+    ),
   );
+
+export const moreIn =
+  (language: Language, workers: Workers): Reading["readMore"] =>
+  (picture, lines) =>
+    readRuns(lines, language, lineReader(picture, workers));

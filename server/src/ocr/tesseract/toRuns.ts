@@ -1,11 +1,14 @@
 import { sum } from "@right-click/common/layout/lists";
+import { isUnspaced } from "@right-click/common/page/scripts";
 import type { TextRun, Word } from "@right-click/common/page/words";
 import { aspectOf, boxBetween, type Ribbon } from "@/ocr/ribbon";
 import type { LineWord } from "@/ocr/tesseract/read/readWithTesseract";
 
 /** In heights of the ribbon. */
 const RUN_GAP = 1;
-const LETTERS_SHARE_OF_HEIGHT = 0.8;
+export const LETTERS_SHARE_OF_HEIGHT = 0.8;
+const LEAST_CONFIDENCE = 0.3;
+const LONE_LETTER_DOUBT = 0.55;
 
 export const letterCount = ({ text }: LineWord) =>
   text.match(/[\p{L}\p{M}\p{N}]/gu)?.length ?? 0;
@@ -17,11 +20,15 @@ const confidenceOf = (words: LineWord[]) =>
 
 /** Tesseract reads something into any smudge; the less it reads, the surer it must be. */
 const isText = (words: LineWord[]) =>
-  confidenceOf(words) > 0.3 + 0.55 / sum(words, letterCount);
+  confidenceOf(words) >
+  LEAST_CONFIDENCE + LONE_LETTER_DOUBT / sum(words, letterCount);
 
 /** What table rules and specks are read as. */
 const isStray = (word: LineWord) =>
-  /^[|_]+$/.test(word.text) || (word.confidence < 0.3 && letterCount(word) < 3);
+  /^[|_]+$/.test(word.text) ||
+  (word.confidence < LEAST_CONFIDENCE &&
+    letterCount(word) < 3 &&
+    !isUnspaced(word.text));
 
 export const toRuns = (ribbon: Ribbon, words: LineWord[]): TextRun[] => {
   const tight = { ...ribbon, height: ribbon.height * LETTERS_SHARE_OF_HEIGHT };
@@ -36,13 +43,14 @@ export const toRuns = (ribbon: Ribbon, words: LineWord[]): TextRun[] => {
       if (gap * aspectOf(ribbon) > RUN_GAP) groups.push([]);
       groups[groups.length - 1].push(word);
     });
-  const toWord = ({ text, from, to, confidence }: LineWord): Word => ({
-    // The Greek data writes the micro sign for its own letter mu.
-    text: /\p{Script=Greek}/u.test(text)
-      ? text.replaceAll("\u00b5", "\u03bc")
-      : text,
+  const toWord = (
+    { text, from, to, confidence, isJoined }: LineWord,
+    index: number,
+  ): Word => ({
+    text,
     confidence,
     box: boxBetween(tight, from, to),
+    ...(isJoined && index > 0 && { isJoinedToPrevious: true }),
   });
   return isText(words)
     ? groups.map((group) => ({ words: group.map(toWord) }))

@@ -1,10 +1,13 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { withAccents } from "@/ocr/routing/accents";
 import { withOtherScripts } from "@/ocr/routing/otherScripts";
+import { findLanguages } from "@/ocr/tesseract/languages";
+import { compare, errorsOf } from "../../../../scripts/accuracy/score";
 import { temporaryFolder } from "../../harness/folders";
 import { assertRefused } from "../../harness/replies";
 import { buildPdf, scannedPage } from "../../support/pdfs";
-import { turn } from "../../support/pictures";
+import { drawText, turn } from "../../support/pictures";
 import { startReading } from "../../support/reading";
 import { drawNotice, notices } from "../../support/scripts";
 import { LETTER, shareFound, squeeze } from "../../support/texts";
@@ -14,11 +17,36 @@ const servers = {
   Tesseract: await startReading({ MODELS_DIR: temporaryFolder() }),
 };
 
+const accented = {
+  tur: [
+    "Sayın sakinler, ısıtma kazanı salı sabahı onarılacak.",
+    "Bodrum kapısını açık bırakmanızı rica ediyoruz.",
+    "İLGİNİZ İÇİN TEŞEKKÜRLER",
+  ],
+  ces: [
+    "Vážení nájemníci, v pondělí opravíme vodovodní síť.",
+    "Buďte doma a zajistěte přístup ke všem měřičům.",
+  ],
+  ron: [
+    "Stimați locatari, marți dimineață reparăm țevile.",
+    "Vă rugăm să lăsați ușa pivniței deschisă până la prânz.",
+  ],
+  hun: [
+    "Tisztelt lakók, hétfő délelőtt szünetel a fűtés.",
+    "A műszaki ellenőrzés idejére hagyják nyitva a pincét.",
+  ],
+};
+
+const PASSPORT = [
+  "P<UTOEXAMPLE<<JANE<<<<<<<<<<<<<<<<<<<<<<<<<<",
+  "L334455667UTO7408122F3204159<<<<<<<<<<<<<<08",
+];
+
 const assertRead = (lines: string[], text: string) =>
   assert.ok(shareFound(lines, text) >= 0.8, text);
 
 for (const [engine, { post, textOf }] of Object.entries(servers)) {
-  for (const code of ["rus", "ukr", "ell", "kor", "ara", "hin", "vie"])
+  for (const code of ["rus", "ukr", "ell", "kor", "ara", "hin", "vie", "heb"])
     test(`${engine}: notices and reads ${code}`, async () => {
       assertRead(notices[code], await textOf(await drawNotice(notices[code])));
     });
@@ -34,15 +62,57 @@ for (const [engine, { post, textOf }] of Object.entries(servers)) {
     assertRead(notices.rus, text);
   });
 
-  for (const code of ["heb", "tha"])
-    test(`${engine}: reports ${code} as unreadable`, async () => {
-      await assertRefused(
-        post(await drawNotice(notices[code])),
-        422,
-        "unreadable_script",
-      );
+  for (const code of ["tha", "chi_sim", "jpn"])
+    test(`${engine}: notices and reads ${code}, and adds no spaces`, async () => {
+      const [truth, text] = [
+        notices[code].join("\n"),
+        await textOf(await drawNotice(notices[code])),
+      ];
+      assert.ok(errorsOf([compare(truth, text)]).words < 8, text);
+      assert.ok(text.split(" ").length <= 6, text);
     });
+
+  for (const [code, lines] of Object.entries(accented))
+    test(`${engine}: keeps the accents of ${code}`, async () => {
+      assert.equal(await textOf(await drawNotice(lines)), squeeze(lines));
+    });
+
+  test(`${engine}: reads Latin words and addresses in Russian lines`, async () => {
+    const lines = [
+      "Для печати нужен кабель USB и программа Word.",
+      "Заявки принимаются по адресу office@example.net весь день.",
+      "Пароль от сети Wi-Fi написан на двери кабинета.",
+    ];
+    assert.equal(await textOf(await drawNotice(lines)), squeeze(lines));
+  });
+
+  test(`${engine}: returns a passport's lines`, async () => {
+    const text = await textOf(
+      await drawText(PASSPORT, { font: "DejaVu Sans Mono" }),
+    );
+    assert.match(text, /EXAMPLE<+JANE.* .*7408122F/);
+  });
+
+  test(`${engine}: reports Tamil as unreadable`, async () => {
+    await assertRefused(
+      post(await drawNotice(notices.tam)),
+      422,
+      "unreadable_script",
+    );
+  });
 }
+
+test("keeps the accents of names in English text", async () => {
+  const lines = [
+    "The boiler will be serviced by Emőke Tűri on Monday.",
+    "Please give the cellar key to Barış Yıldırım before noon.",
+    "In any other matter, ask for Luděk Šťastný at the door.",
+  ];
+  assert.equal(
+    await servers["PP-OCRv6"].textOf(await drawNotice(lines)),
+    squeeze(lines),
+  );
+});
 
 for (const code of ["rus", "kor", "hin"])
   test(`reads a single line of ${code} on an English page`, async () => {
@@ -63,26 +133,13 @@ test("`language` overrides the guess", async () => {
   assert.doesNotMatch(text, /[ієї]/);
 });
 
-test("Chinese needs the models", async () => {
-  const picture = await drawNotice(notices.chi_sim);
-  assert.match(await servers["PP-OCRv6"].textOf(picture), /各位住户请注意/);
-  assert.match(
-    await assertRefused(
-      servers.Tesseract.post(picture),
-      422,
-      "unreadable_script",
-    ),
-    /Chinese/,
-  );
-});
-
 test("a page in an unreadable script spares the others", async () => {
-  const pages = await Promise.all([LETTER, notices.heb].map(drawNotice));
+  const pages = await Promise.all([LETTER, notices.tam].map(drawNotice));
   const { text, layout } = await servers["PP-OCRv6"].read(
     await buildPdf(...pages.map((page) => scannedPage(page))),
   );
   assert.equal(squeeze(text), squeeze(LETTER));
-  assert.match(layout[1].failure.message, /Hebrew/);
+  assert.match(layout[1].failure.message, /Tamil/);
 });
 
 test("a page that is read well costs no further work", async () => {
@@ -104,9 +161,14 @@ test("a page that is read well costs no further work", async () => {
       },
     ],
   };
+  const languages = findLanguages();
   const workers = { run: () => assert.fail("A task was run") };
   assert.equal(
-    await withOtherScripts(async () => reading)({}, {}, workers),
+    await withOtherScripts(
+      withAccents(async () => reading, languages),
+      ["Latin"],
+      languages,
+    )({}, {}, workers),
     reading,
   );
 });

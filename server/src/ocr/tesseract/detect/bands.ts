@@ -1,29 +1,39 @@
-import { quantile, sum } from "@right-click/common/layout/lists";
 import {
-  heightOf,
-  type Mark,
-  middleOf,
-  widthOf,
-} from "@/ink/marks";
+  highest,
+  lowest,
+  quantile,
+  sum,
+} from "@right-click/common/layout/lists";
+import sortedIndexBy from "lodash/sortedIndexBy.js";
+import { heightOf, type Mark, middleOf, widthOf } from "@/ink/marks";
 
 /** A line's letters from their ascenders to their descenders, straight or bent. */
 export type Band = {
   marks: Mark[];
   left: number;
   right: number;
+  /** Of all its marks, however it bends. */
+  top: number;
+  bottom: number;
   height: number;
   middleAt: (x: number) => number;
 };
 
 /** The course of a line is smoothed over this many of its heights each way. */
 const SMOOTHING = 5;
+/** Marks further off than this many, each way, have no say in it. */
+const NEIGHBOURS = 24;
 /** Keeps a few letters of unequal height from passing for a slope. */
 const STIFFNESS = 3;
 
 /** Fits a line through the marks around `x`, and gives its height there. */
 const courseOf = (marks: Mark[], size: number) => (x: number) => {
   let [total, meanX, meanY, xx, xy] = [0, 0, 0, 0, 0];
-  for (const mark of marks) {
+  const nearest = sortedIndexBy<Pick<Mark, "left">>(marks, { left: x }, "left");
+  for (const mark of marks.slice(
+    Math.max(0, nearest - NEIGHBOURS),
+    nearest + NEIGHBOURS,
+  )) {
     const dx = ((mark.left + mark.right) / 2 - x) / size;
     const isOdd = heightOf(mark) < 0.5 * size || heightOf(mark) > 1.7 * size;
     const weight =
@@ -56,8 +66,10 @@ const toBand = (marks: Mark[]): Band => {
   );
   return {
     marks,
-    left: Math.min(...marks.map(({ left }) => left)),
-    right: Math.max(...marks.map(({ right }) => right)),
+    left: lowest(marks, ({ left }) => left),
+    right: highest(marks, ({ right }) => right),
+    top: lowest(marks, ({ top }) => top),
+    bottom: highest(marks, ({ bottom }) => bottom),
     height: bottom - top,
     middleAt: (x) => course(x) + (top + bottom) / 2,
   };
@@ -72,11 +84,6 @@ const belongsTo = (part: Band, band: Band) => {
     part.left,
     Math.min(part.right, (band.left + band.right) / 2),
   );
-  if (
-    Math.abs(part.marks[0].top - band.marks[0].top) >
-    band.right - band.left + 3 * band.height
-  )
-    return false;
   const offset = Math.abs(
     part.middleAt(x) -
       band.middleAt(Math.max(band.left, Math.min(band.right, x))),
@@ -97,6 +104,8 @@ export const toBands = (chains: Mark[][]): Band[] => {
   for (const { band: part } of parts) {
     const home = bands.findIndex(
       (band) =>
+        part.top < band.bottom + band.height &&
+        part.bottom > band.top - band.height &&
         band.right - band.left > 1.5 * band.height &&
         band.marks.length > 1 &&
         belongsTo(part, band),
@@ -107,7 +116,9 @@ export const toBands = (chains: Mark[][]): Band[] => {
       part.right > bands[home].right ||
       part.marks.length > 2
     )
-      bands[home] = toBand([...bands[home].marks, ...part.marks]);
+      bands[home] = toBand(
+        [...bands[home].marks, ...part.marks].sort((a, b) => a.left - b.left),
+      );
   }
   return bands;
 };

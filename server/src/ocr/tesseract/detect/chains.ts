@@ -1,23 +1,36 @@
-import { quantile } from "@right-click/common/layout/lists";
-import {
-  type Box,
-  heightOf,
-  type Mark,
-  widthOf,
-} from "@/ink/marks";
+import { quantile, sum } from "@right-click/common/layout/lists";
+import { type Box, heightOf, type Mark, middleOf, widthOf } from "@/ink/marks";
 
-/** Marks that follow one another. `top` and `bottom` are those of its right end. */
-type Chain = Box & { marks: Mark[] };
+/** Marks that follow one another. `top`, `bottom` and `slope` are those of its right end. */
+type Chain = Box & { marks: Mark[]; slope: number };
 
 /** In heights of the text: wider than a space, narrower than most gutters. */
 const MAX_GAP = 1.8;
 const MAX_HEIGHT_RATIO = 2.6;
 /** The last few marks say where a line is heading, so a bent one is followed. */
 const MEMORY = 6;
+/** Letters of unequal height suggest a slope of about this much on a level line. */
+const SLOPE_NOISE = 0.08;
+
+const centreOf = ({ left, right }: Box) => (left + right) / 2;
+
+/** From the earlier half of some marks to the later half. */
+const slopeOf = (marks: Mark[]) => {
+  const half = Math.floor(marks.length / 2);
+  if (half < 2) return 0;
+  const advance = (valueOf: (mark: Mark) => number) =>
+    sum(marks.slice(-half), valueOf) - sum(marks.slice(0, half), valueOf);
+  const slope = advance(middleOf) / advance(centreOf);
+  const isSteep =
+    Math.abs(slope) > (SLOPE_NOISE * MEMORY) / half && Math.abs(slope) < 1;
+  return isSteep ? slope : 0;
+};
 
 const fitOf = (chain: Chain, mark: Mark) => {
+  const drop = chain.slope * (centreOf(mark) - chain.right);
   const shared =
-    Math.min(chain.bottom, mark.bottom) - Math.max(chain.top, mark.top);
+    Math.min(chain.bottom + drop, mark.bottom) -
+    Math.max(chain.top + drop, mark.top);
   if (shared <= 0) return 0;
   const low = Math.min(heightOf(chain), heightOf(mark));
   const high = Math.max(heightOf(chain), heightOf(mark));
@@ -35,12 +48,14 @@ const append = (chain: Chain, mark: Mark) => {
   chain.marks.push(mark);
   const recent = chain.marks.slice(-MEMORY);
   chain.right = Math.max(chain.right, mark.right);
+  chain.slope = slopeOf(chain.marks.slice(-2 * MEMORY));
+  const dropOf = (mark: Mark) => chain.slope * (chain.right - centreOf(mark));
   chain.top = quantile(
-    recent.map(({ top }) => top),
+    recent.map((mark) => mark.top + dropOf(mark)),
     0.3,
   );
   chain.bottom = quantile(
-    recent.map(({ bottom }) => bottom),
+    recent.map((mark) => mark.bottom + dropOf(mark)),
     0.6,
   );
 };
@@ -65,7 +80,7 @@ export const chainMarks = (marks: Mark[]): Mark[][] => {
         if (fit > bestFit) [best, bestFit] = [chain, fit];
       }
       if (best) return append(best, mark);
-      const chain = { ...mark, marks: [mark] };
+      const chain = { ...mark, marks: [mark], slope: 0 };
       chains.push(chain);
       open.push(chain);
     });

@@ -1,5 +1,6 @@
 import { quantile, sum } from "@right-click/common/layout/lists";
 import type { Point } from "@right-click/common/page/words";
+import clamp from "lodash/clamp.js";
 import sharp from "sharp";
 import type { Ribbon } from "@/ocr/ribbon";
 import { type Band, toBands } from "@/ocr/tesseract/detect/bands";
@@ -18,7 +19,13 @@ import type { Raster } from "@/pixels/raster";
 
 /** Small print still has separate letters when a page is this many pixels across. */
 const AMPLE_SIDE = 2200;
+/** Smaller letters run together, so such a page is searched at twice the size. */
+const LEAST_LETTER_PIXELS = 11;
+const MOST_PIXELS = 8_000_000;
+/** Lines this many times tighter one way than the other need no trial of the other. */
+const CLEAR_DIRECTION = 2;
 /** In heights of a letter. */
+const TIGHT_GAP = 0.4;
 const RULE_LENGTH = 6;
 const MAX_LETTER = 12;
 const END_MARGIN = 0.5;
@@ -82,31 +89,47 @@ const toRibbon = (
   return { spine, height: (height * ROOM) / factor };
 };
 
-/** Along a line, marks are many and close; across lines they are not. */
-const densityOf = (bands: Band[]) =>
-  sum(bands, ({ marks, left, right, height }) => {
-    const inked = sum(marks, widthOf);
-    return right - left < 3 * height
-      ? 0
-      : inked * Math.min(1, inked / (right - left)) ** 3;
+/** Letters stand closer along a line than across lines, so they make longer unbroken stretches. */
+const tightnessOf = (chains: Mark[][], size: number) =>
+  sum(chains, (marks) => {
+    let [total, end] = [0, -Infinity];
+    for (const mark of marks) {
+      if (Math.max(widthOf(mark), heightOf(mark)) > 3 * size) continue;
+      if (mark.left - end < TIGHT_GAP * size)
+        total += Math.max(0, mark.right - end);
+      end = Math.max(end, mark.right);
+    }
+    return total;
   });
+
+const inkAt = async (page: Raster, factor: number) => {
+  const grey = await greyOf(page, factor);
+  const reach = clamp(Math.sqrt(grey.width * grey.height) / 20, 60, 120);
+  const mask = inkMask(grey, reach);
+  const letters = marksOf(shapesOf(mask), 0).filter(isLetterLike);
+  return { mask, letters, size: letterSizeOf(letters), factor };
+};
+
+/** The ink of a page, at a resolution that keeps its letters apart. */
+const inkOf = async (page: Raster) => {
+  const ink = await inkAt(
+    page,
+    Math.min(1, AMPLE_SIDE / Math.min(page.width, page.height)),
+  );
+  if (ink.letters.length === 0 || ink.size >= LEAST_LETTER_PIXELS) return ink;
+  const ample = Math.sqrt(MOST_PIXELS / (page.width * page.height));
+  const factor = Math.min(2 * ink.factor, Math.max(1, ample));
+  return factor > ink.factor ? inkAt(page, factor) : ink;
+};
 
 /**
  * Finds lines of text by chaining marks of ink, both along the page's tilt and
- * across it. The likelier set comes first.
+ * across it. The likelier set comes first, or alone if there is no doubt.
  * Lines run rightwards or downwards.
  */
 export const findTextLines = async (page: Raster): Promise<Ribbon[][]> => {
-  const factor = Math.min(1, AMPLE_SIDE / Math.min(page.width, page.height));
-  const grey = await greyOf(page, factor);
-  const reach = Math.min(
-    120,
-    Math.max(60, Math.sqrt(grey.width * grey.height) / 20),
-  );
-  const mask = inkMask(grey, reach);
-  const letters = marksOf(shapesOf(mask), 0).filter(isLetterLike);
+  const { mask, letters, size, factor } = await inkOf(page);
   if (letters.length === 0) return [[]];
-  const size = letterSizeOf(letters);
   const tilt = tiltOf(
     letters.filter(
       (mark) => Math.max(widthOf(mark), heightOf(mark)) > size / 2,
@@ -115,20 +138,23 @@ export const findTextLines = async (page: Raster): Promise<Ribbon[][]> => {
   );
   eraseRules(mask, RULE_LENGTH * size);
   const shapes = shapesOf(mask);
-  return [tilt, tilt + Math.PI / 2]
+  const [likely, crosswise] = [tilt, tilt + Math.PI / 2]
     .map((angle) => {
-      const marks = marksOf(shapes, angle).filter(
-        (mark) => isLetterLike(mark) && heightOf(mark) < MAX_LETTER * size,
+      const chains = chainMarks(
+        marksOf(shapes, angle).filter(
+          (mark) => isLetterLike(mark) && heightOf(mark) < MAX_LETTER * size,
+        ),
       );
-      const bands = toBands(chainMarks(marks)).filter(
+      return { angle, chains, tightness: tightnessOf(chains, size) };
+    })
+    .sort((a, b) => b.tightness - a.tightness);
+  const isClear = likely.tightness > CLEAR_DIRECTION * crosswise.tightness;
+  return (isClear ? [likely] : [likely, crosswise]).map(({ angle, chains }) =>
+    toBands(chains)
+      .filter(
         ({ height, marks }) =>
           height >= (marks.length > 2 ? Math.max(5, 0.4 * size) : 0.7 * size),
-      );
-      return {
-        density: densityOf(bands),
-        ribbons: bands.map((band) => toRibbon(band, angle, factor)),
-      };
-    })
-    .sort((a, b) => b.density - a.density)
-    .map(({ ribbons }) => ribbons);
+      )
+      .map((band) => toRibbon(band, angle, factor)),
+  );
 };

@@ -1,3 +1,4 @@
+import range from "lodash/range.js";
 import { aspectOf, type Ribbon } from "@/ocr/ribbon";
 import { sampleRibbon } from "@/ocr/sampleRibbon";
 import type { Plane } from "@/ink/inkMask";
@@ -6,6 +7,10 @@ import type { Raster } from "@/pixels/raster";
 export const LINE_HEIGHT = 48;
 /** Light is evened out in stretches of this many pixels. */
 const STRETCH = 2 * LINE_HEIGHT;
+
+const FAINT_INK = 215;
+/** In pixels, on each side. */
+const RULE_BLUR = 2;
 
 const greyOf = (planes: Uint8Array, size: number) => {
   if (planes.length === size) return planes;
@@ -27,6 +32,22 @@ const levelsOf = ({ data, width, height }: Plane, from: number, to: number) => {
     let left = share * (to - from) * height;
     return counts.findIndex((count) => (left -= count) < 0);
   };
+};
+
+/** No letter is as tall as its ribbon, so what is must be a table's rule, which would be read as a mark. */
+const eraseUprights = ({ data, width, height }: Plane) => {
+  const isRule = (x: number) => {
+    let y = 0;
+    while (y < height && data[y * width + x] < FAINT_INK) y++;
+    return y === height;
+  };
+  for (const x of range(width).filter(isRule))
+    for (let row = 0; row < data.length; row += width)
+      data.fill(
+        255,
+        row + Math.max(0, x - RULE_BLUR),
+        row + Math.min(width, x + RULE_BLUR + 1),
+      );
 };
 
 /** A ribbon as Tesseract was taught to expect it: straight, black on white. */
@@ -69,5 +90,6 @@ export const lineImage = (page: Raster, ribbon: Ribbon): Plane => {
       data[at] =
         255 * Math.max(0, Math.min(1, (data[at] - ink) / (paper - ink)));
   }
+  eraseUprights(line);
   return line;
 };

@@ -1,4 +1,4 @@
-import { isRightToLeft } from "@right-click/common/page/scripts";
+import { isRightToLeft, isUnspaced } from "@right-click/common/page/scripts";
 import type { Ribbon } from "@/ocr/ribbon";
 import type { Language } from "@/ocr/tesseract/languages";
 import {
@@ -7,6 +7,7 @@ import {
   withSession,
 } from "@/ocr/tesseract/read/core";
 import { lineImage } from "@/ocr/tesseract/read/lineImage";
+import { DOUBTFUL, isPadded } from "@/ocr/wellRead";
 import type { Raster } from "@/pixels/raster";
 
 /** `from` and `to` are shares of the way along the ribbon. */
@@ -16,6 +17,8 @@ export type LineWord = {
   to: number;
   confidence: number;
   isInDictionary: boolean;
+  /** No space comes before it. */
+  isJoined: boolean;
 };
 
 type Job = { page: Raster; ribbons: Ribbon[]; language: Language };
@@ -40,24 +43,24 @@ const wordsShown = (session: Session, imageWidth: number) => {
     const text = row[0] === WORD_LEVEL && row[11].trim();
     if (!text) continue;
     const [left, , width, , percent] = row.slice(6, 11).map(Number);
+    const last = words.at(-1);
+    const touches = canJoin && !!last && line.startsWith(text, position);
+    position = line.indexOf(text, position) + text.length;
+    const isBetweenIdeographs =
+      !!last && isUnspaced(last.text.slice(-1)) && isUnspaced(text[0]);
     const word = {
       text,
       from: left / imageWidth,
       to: (left + width) / imageWidth,
       confidence: percent / 100,
+      isJoined: touches || isBetweenIdeographs,
     };
-    const previous = canJoin && line.startsWith(text, position) && words.pop();
-    position = line.indexOf(text, position) + text.length;
-    words.push(
-      previous
-        ? {
-            text: previous.text + text,
-            from: Math.min(previous.from, word.from),
-            to: Math.max(previous.to, word.to),
-            confidence: Math.min(previous.confidence, word.confidence),
-          }
-        : word,
-    );
+    if (touches && !isUnspaced(text) && !isUnspaced(last.text)) {
+      last.text += text;
+      last.from = Math.min(last.from, word.from);
+      last.to = Math.max(last.to, word.to);
+      last.confidence = Math.min(last.confidence, word.confidence);
+    } else words.push(word);
   }
   return words;
 };
@@ -77,7 +80,10 @@ export const readWithTesseract = ({ page, ribbons, language }: Job) =>
       language.unusedLetters ?? "",
     );
     return ribbons.map((ribbon): LineWord[] => {
-      const image = lineImage(page, ribbon);
+      const image = lineImage(page, {
+        ...ribbon,
+        height: ribbon.height * (language.headroom ?? 1),
+      });
       const readAs = (mode: string) => {
         session.SetVariable("tessedit_pageseg_mode", mode);
         show(image);
@@ -86,6 +92,11 @@ export const readWithTesseract = ({ page, ribbons, language }: Job) =>
       const words = readAs(SINGLE_LINE_MODE);
       return (words.length > 0 ? words : readAs(RAW_LINE_MODE)).map((word) => ({
         ...word,
+        text: Object.entries(language.respellings ?? {}).reduce(
+          (text, [written, meant]) => text.replaceAll(written, meant),
+          word.text,
+        ),
+        confidence: isPadded(word.text) ? DOUBTFUL : word.confidence,
         isInDictionary: isInDictionary(session, word.text),
       }));
     });
