@@ -10,7 +10,10 @@ import { drawText } from "../support/pictures";
 const inkOf = async (draw) =>
   (await loadPdfPage({ bytes: await buildPdf(draw) }, 0)).ink;
 const rounded = (points) => points.flat().map(Math.round);
-const endsOf = ({ rules }) => rules.map(({ from, to }) => rounded([from, to]));
+const endsOf = ({ rules }) =>
+  rules
+    .map(({ from, to }) => rounded([from, to]))
+    .sort((a, b) => a[0] - b[0] || a[1] - b[1] || a[2] - b[2]);
 
 test("lines, thin bars and the sides of frames are rules", async () => {
   const ink = await inkOf((page) => {
@@ -26,8 +29,8 @@ test("lines, thin bars and the sides of frames are rules", async () => {
     [100, 200, 100, 300],
     [300, 750, 300, 800],
     [300, 750, 400, 750],
-    [400, 750, 400, 800],
     [300, 800, 400, 800],
+    [400, 750, 400, 800],
   ]);
   assert.deepEqual([ink.fills, ink.pictures], [[], []]);
 });

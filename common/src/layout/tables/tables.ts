@@ -144,7 +144,8 @@ const findBodies = (rows: Row[]): Range[] => {
 
 const mayBeHeader = (rows: Row[]) =>
   rows.length <=
-  (rows.some(({ pieces }) => pieces.some(isAmount)) ? 1 : 2) * DEEPEST_HEADER;
+  (rows.filter(({ pieces }) => pieces.some(isAmount)).length > 1 ? 1 : 2) *
+    DEEPEST_HEADER;
 
 /** Wide spaces in justified text line up by chance, but not for long, and its full lines adjoin them. */
 const isRiver = (all: Row[], { start, end }: Range, prose: Prose) => {
