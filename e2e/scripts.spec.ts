@@ -92,6 +92,21 @@ while true; do [ "$seen" ] || { echo waiting; cat none; seen=1; }; done`;
   await expect(log).toContainText("waiting");
 });
 
+test("a script that fails after its log is closed is reported, with its log", async ({
+  app,
+  page,
+}) => {
+  const body = `echo waiting; until [ -f go ]; do :; done; echo broken; exit 5`;
+  await runNew({ app, page }, "Shell", body);
+  await app.button("Close").click();
+  await app.write({ "Work/go": "" });
+
+  await expect(page.getByRole("alert")).toContainText("Exit code 5");
+  await app.expectAccessible();
+  await app.button("Show").click();
+  await expect(page.getByTestId("code")).toHaveText(/waiting\s+broken/);
+});
+
 test("a shell script keeps the accents of names and of Windows-1252 text", async ({
   app,
   page,

@@ -1,5 +1,9 @@
+import { t } from "i18next";
+import isEqual from "lodash/isEqual";
 import { v4 as uuid } from "uuid";
 import { create } from "zustand";
+import { showToast } from "@/common/toast/toast";
+import { followPath, onFileChanges } from "@/files/changes";
 import { isFileError } from "@/files/errors";
 import type { Task } from "@/files/types";
 import { messageOf } from "@/i18n/messageOf";
@@ -13,6 +17,7 @@ export type Job = {
   id: string;
   kind: string;
   title: string;
+  /** They follow a rename or a move while the job is open. */
   inputs: string[];
   status: "queued" | "running" | "done" | "failed" | "cancelled";
   progress: number;
@@ -21,19 +26,29 @@ export type Job = {
   cause: unknown;
   /** Opens the screen that tells more about it. */
   show?: () => void;
+  /** What a job that is done still has to tell. It shows until it is dismissed. */
+  report?: string;
 };
+
+export type JobTask = Required<Task> & { inputs: () => string[] };
 
 export type JobRequest<Result> = Pick<
   Job,
   "kind" | "title" | "inputs" | "show"
 > & {
-  run: (task: Required<Task>) => Promise<Result>;
+  /** Given these, a job does not start beside an open one with the same settings and inputs. */
+  settings?: unknown[];
+  run: (task: JobTask) => Promise<Result>;
+  report?: (result: Result) => Job["report"];
   /** Called after whichever attempt succeeds. */
   onDone?: (result: Result) => void;
 };
 
 type Work = {
-  attempt: (task: Required<Task>) => Promise<() => void>;
+  attempt: (
+    task: Required<Task>,
+  ) => Promise<Pick<Job, "report"> & { announce: () => void }>;
+  settings?: unknown[];
   controller: AbortController;
 };
 
@@ -60,8 +75,19 @@ const update = (id: string, patch: Partial<Job>) =>
 export const isActive = ({ status }: Job) =>
   status === "queued" || status === "running";
 
-/** Under way, or failed and waiting for the user. */
-export const isOpen = (job: Job) => isActive(job) || job.status === "failed";
+/** Under way, or waiting for the user with a failure or a report. */
+export const isOpen = (job: Job) =>
+  isActive(job) || job.status === "failed" || job.report !== undefined;
+
+onFileChanges((changes) => {
+  const moves = changes.filter(({ kind }) => kind === "moved");
+  if (moves.length === 0) return;
+  for (const { id, inputs } of allJobs().filter(isOpen)) {
+    update(id, {
+      inputs: inputs.map((path) => followPath(path, moves) ?? path),
+    });
+  }
+});
 
 /** Only a failed job can run again, so the others let go of their work. */
 const end = (id: string, patch: Partial<Job>) => {
@@ -80,16 +106,16 @@ const execute = async (id: string, { attempt, controller }: Work) => {
   };
 
   update(id, { status: "running" });
-  let reportDone;
+  let outcome;
   try {
-    reportDone = await attempt({ signal, onProgress });
+    outcome = await attempt({ signal, onProgress });
   } catch (cause) {
     if (signal.aborted || isFileError(cause, "cancelled"))
       return end(id, { status: "cancelled" });
     return end(id, { status: "failed", error: messageOf(cause), cause });
   }
-  end(id, { status: "done", progress: 1 });
-  reportDone();
+  end(id, { status: "done", progress: 1, report: outcome.report });
+  outcome.announce();
 };
 
 const hasRoom = ({ kind }: Job) =>
@@ -102,17 +128,44 @@ const startNext = () => {
   if (work) void execute(next.id, work);
 };
 
+export const retryJob = (id: string) => {
+  if (findJob(id)?.status !== "failed") return;
+  update(id, QUEUED);
+  startNext();
+};
+
+const findTwin = (wanted: Pick<Job, "kind" | "inputs">, settings: unknown[]) =>
+  allJobs().find(({ id, kind, inputs }) => {
+    const work = works.get(id);
+    return (
+      !work?.controller.signal.aborted &&
+      isEqual(
+        [kind, inputs, work?.settings],
+        [wanted.kind, wanted.inputs, settings],
+      )
+    );
+  });
+
 export const startJob = <Result>({
   run,
+  report,
   onDone,
+  settings,
   ...details
 }: JobRequest<Result>) => {
+  const twin = settings && findTwin(details, settings);
+  if (twin) {
+    if (isActive(twin)) showToast(t("jobs.alreadyRunning"));
+    retryJob(twin.id);
+    return twin.id;
+  }
   const id = uuid();
+  const inputs = () => (findJob(id) ?? details).inputs;
   const attempt = async (task: Required<Task>) => {
-    const result = await run(task);
-    return () => onDone?.(result);
+    const result = await run({ ...task, inputs });
+    return { report: report?.(result), announce: () => onDone?.(result) };
   };
-  works.set(id, { attempt, controller: new AbortController() });
+  works.set(id, { attempt, settings, controller: new AbortController() });
   useJobs.setState({ jobs: [...allJobs(), { id, ...details, ...QUEUED }] });
   startNext();
   return id;
@@ -122,12 +175,6 @@ export const startJob = <Result>({
 export const cancelJob = (id: string) => {
   works.get(id)?.controller.abort();
   if (findJob(id)?.status === "queued") end(id, { status: "cancelled" });
-};
-
-export const retryJob = (id: string) => {
-  if (findJob(id)?.status !== "failed") return;
-  update(id, QUEUED);
-  startNext();
 };
 
 /** Forgets a job, cancelling it if it is under way. */

@@ -1,6 +1,5 @@
 import type { Selection } from "@/files/selection";
 import type { FileEntry } from "@/files/types";
-import type { Script } from "@/storage/scripts";
 import type { SizeTemplate } from "@/storage/sizeTemplates";
 import type { Template } from "@/storage/templates";
 import type { Goal } from "@/storage/unfinishedJobs";
@@ -42,7 +41,7 @@ export interface ScreenParams {
   Resize: Selection;
   Scan: Pick<Selection, "folder">;
   ScriptEditor: { id?: string };
-  ScriptLog: { script: Script; selection: Selection };
+  ScriptLog: { jobId: string; name: string; folder: string };
   Scripts: Selection | undefined;
   Server: undefined;
   Settings: undefined;

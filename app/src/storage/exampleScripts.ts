@@ -1,27 +1,29 @@
-export const exampleScripts = [
+import { scripts } from "@/i18n/strings/scripts";
+
+export const examplesIn = (words: typeof scripts.en.examples) => [
   {
     id: "example-count",
-    name: "Count Lines and Words",
+    name: words.countName,
     language: "shell" as const,
     confirmBeforeRun: false,
-    body: `# The selected files, or else all the files here.
+    body: `# ${words.countAbout}
 [ $# -gt 0 ] || set -- *
 
 for file in "$@"; do
   if [ -f "$file" ]; then
     wc -lw -- "$file"
   else
-    echo "Skipped, as it is not a file: $file"
+    echo "${words.notAFile} $file"
   fi
 done
 `,
   },
   {
     id: "example-sort",
-    name: "Sort by Extension",
+    name: words.sortName,
     language: "automation" as const,
     confirmBeforeRun: true,
-    body: `// Moves each file into a folder named for its extension.
+    body: `// ${words.sortAbout}
 const paths = selection.length > 0 ? selection : await files.list();
 
 for (const path of paths) {
@@ -32,7 +34,7 @@ for (const path of paths) {
   const folder = extension.toUpperCase();
   const target = folder + "/" + name;
   if (await files.stat(target)) {
-    console.log("Skipped", path);
+    console.log("${words.skipped}", path);
     continue;
   }
   await files.makeFolder(folder);
@@ -42,3 +44,6 @@ for (const path of paths) {
 `,
   },
 ];
+
+/** As they are stored and synced, whatever the device's language. */
+export const exampleScripts = examplesIn(scripts.en.examples);

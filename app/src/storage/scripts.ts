@@ -37,9 +37,7 @@ type ScriptState = z.infer<typeof scriptStateSchema>;
 export const scriptStates = defineValue<Partial<Record<string, ScriptState>>>({
   name: "scriptStates",
   schema: z.record(z.string(), scriptStateSchema),
-  fallback: Object.fromEntries(
-    exampleScripts.map(({ id, ...approved }) => [id, { approved }]),
-  ),
+  fallback: {},
 });
 
 export const changeScriptState = (id: string, changes: ScriptState) =>

@@ -17,20 +17,10 @@ type Task<Name extends TaskName> =
 export type TaskInput<Name extends TaskName> = Task<Name>["input"];
 export type TaskResult<Name extends TaskName> = Task<Name>["result"];
 
-const pool = createWorkerPool({ startWorker, readChunk });
+WorkbenchError.describe = (code, replace) =>
+  t(`workbench.errors.${code}`, { replace });
 
-const translate = (error: unknown): never => {
-  if (error instanceof WorkbenchError) {
-    error.message = t(`workbench.errors.${error.code}`, {
-      defaultValue: error.message,
-      replace: error.details,
-    });
-  }
-  throw error;
-};
-
-const start: typeof pool.start = (...call) =>
-  pool.start(...call).catch(translate);
+const { start } = createWorkerPool({ startWorker, readChunk });
 
 /** Runs a task off the UI thread. Aborting ends it, even in an endless loop. */
 export const runTask = async <Name extends TaskName>(

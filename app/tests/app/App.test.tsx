@@ -7,7 +7,7 @@ import { queryClient } from "@/common/queryClient";
 import { closeSheet } from "@/common/sheet/sheetStore";
 import { statEntry } from "@/files/read";
 import { navigate, navigationRef } from "@/navigation/navigate";
-import { exampleScripts } from "@/storage/exampleScripts";
+import { useScriptRuns } from "@/tools/scripts/startScript";
 import { seedFiles } from "../support/files";
 
 /* The whole app on a phone's own modules. jest.config.js runs it as iOS and as Android. */
@@ -29,7 +29,6 @@ jest.mock("@/workbench/runTask", () => {
     openPagedFile: { pageCount: 1, show: async () => picture },
     previewImage: picture,
     readPlainText: "Some text",
-    runShell: 0,
   };
   const run = async (name) => results[name] ?? new Promise(() => {});
   return { runTask: run, openTask: run };
@@ -78,8 +77,8 @@ const paramsOn = async (name) => {
     folder: "/workspace",
     isBackground: false,
   };
-  const [script] = exampleScripts;
-  return { ...selection, selection, entry, script, tab: "ocr" };
+  useScriptRuns.setState({ run: { log: "", exitCode: 0 } });
+  return { ...selection, entry, name, jobId: "run", tab: "ocr" };
 };
 
 beforeAll(() => {

@@ -1,3 +1,4 @@
+import { waitFor } from "@testing-library/react-native";
 import { Asset, requestPermissionsAsync } from "expo-media-library";
 import { addToPhotos } from "@/tools/images/photoLibrary";
 import { seedFiles } from "../support/files";
@@ -13,12 +14,14 @@ beforeEach(async () => {
   await seedFiles({ "a.jpg": "photo" });
 });
 
-test("it asks only to add, then hands over the file", async () => {
+test("it asks only to add, then hands over each file that it can", async () => {
   jest.mocked(requestPermissionsAsync).mockResolvedValue({ granted: true });
-  await addToPhotos(["/workspace/a.jpg"]);
+  await addToPhotos(["/workspace/gone.jpg", "/workspace/a.jpg"]);
   expect(requestPermissionsAsync).toHaveBeenCalledWith(true, ["photo"]);
-  expect(Asset.create).toHaveBeenCalledWith(
-    expect.stringMatching(/^file:.*a\.jpg$/),
+  await waitFor(() =>
+    expect(Asset.create).toHaveBeenCalledWith(
+      expect.stringMatching(/^file:.*a\.jpg$/),
+    ),
   );
 });
 

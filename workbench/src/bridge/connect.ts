@@ -11,7 +11,8 @@ type Callback = (...args: unknown[]) => unknown;
 
 type Lender = { callLent: (id: number, args: unknown[]) => unknown };
 
-type ErrorFields = Pick<Error, "name" | "message" | "stack">;
+type ErrorFields = Pick<Error, "name" | "message" | "stack"> &
+  Partial<Pick<WorkbenchError, "code" | "details">>;
 
 /** Travels in place of a value that a message cannot hold. */
 type Token =
@@ -33,12 +34,9 @@ const mapChildren = (value: unknown, map: (child: unknown) => unknown) => {
 };
 
 const reviveError = (fields: ErrorFields) =>
-  Object.assign(
-    fields.name === "WorkbenchError"
-      ? new WorkbenchError("crashed")
-      : new Error(),
-    fields,
-  );
+  fields.name === "WorkbenchError" && fields.code
+    ? new WorkbenchError(fields.code, fields.details)
+    : Object.assign(new Error(), fields);
 
 /**
  * Calls between the app and a worker. A function anywhere in an argument or a

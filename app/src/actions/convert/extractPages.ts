@@ -24,6 +24,7 @@ export const extractPages: Action = {
         startTool(entries, {
           title: "pdf.extract.title",
           suffix: "-extract",
+          settings: ranges,
           run: (input, signal) =>
             runTask("extractPages", { ...input, ranges }, signal),
         });

@@ -13,6 +13,7 @@ export const pdfToImages: Action = {
       title: "pdf.toImages",
       suffix: "-pages",
       isFolder: true,
+      passwordNote: "workbench.password.copyIsOpen",
       run: (input, signal) => runTask("pdfToImages", input, signal),
     }),
 };

@@ -15,6 +15,7 @@ export const rotatePdf: Action = {
     startTool(entries, {
       title: "pdf.rotate",
       suffix: "-rotated",
+      settings: clockwise,
       run: (input, signal) =>
         runTask("rotatePdf", { ...input, clockwise }, signal),
     });

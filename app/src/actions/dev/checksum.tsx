@@ -1,6 +1,7 @@
 import { t } from "i18next";
 import type { Action } from "@/actions/types";
 import { showDialog } from "@/common/dialogs/showDialog";
+import { evenIfMoved } from "@/jobs/evenIfMoved";
 import { startJob } from "@/jobs/jobs";
 import { ChecksumDialog } from "@/tools/checksum/ChecksumDialog";
 import { sha256Of } from "@/tools/checksum/sha256";
@@ -17,7 +18,7 @@ export const checksum: Action = {
       kind: "checksum",
       title: t("quickActions.reading", { name }),
       inputs: [path],
-      run: (task) => sha256Of(path, task),
+      run: (task) => evenIfMoved(task.inputs, ([file]) => sha256Of(file, task)),
       onDone: (hash) =>
         void showDialog((close) => (
           <ChecksumDialog name={name} hash={hash} onClose={close} />

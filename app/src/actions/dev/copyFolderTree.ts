@@ -1,6 +1,7 @@
 import { t } from "i18next";
 import type { Action } from "@/actions/types";
 import { copyText } from "@/common/copyText";
+import { evenIfMoved } from "@/jobs/evenIfMoved";
 import { startJob } from "@/jobs/jobs";
 import { settings } from "@/storage/settings";
 import { drawFolderTree } from "@/tools/folderTree";
@@ -18,7 +19,9 @@ export const copyFolderTree: Action = {
       kind: "folderTree",
       title: t("quickActions.copyFolderTree"),
       inputs: [path],
-      run: async ({ signal }) =>
-        copyText(await drawFolderTree(path, settings.get().showHidden, signal)),
+      run: ({ inputs, signal }) =>
+        evenIfMoved(inputs, ([folder]) =>
+          drawFolderTree(folder, settings.get().showHidden, signal),
+        ).then(copyText),
     }),
 };

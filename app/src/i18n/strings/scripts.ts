@@ -25,13 +25,21 @@ export const scripts = defineStrings({
     confirm: "It can change anything in “{{folder}}”.",
     confirmSynced:
       "This script arrived or changed by sync, so read it first. It can change anything in “{{folder}}”.",
-    running: "Running “{{name}}”",
+    jobTitle: "Script “{{name}}”",
     ended: "Exit code {{exitCode}}",
     noOutput: "(no output)",
     lastRun: "{{language}} · {{time}} · exit code {{exitCode}}",
     timedOut: "Stopped after {{seconds}} s.",
     logFull: "The rest of the output is left out.",
     outside: "“{{path}}” is not inside the script’s folder",
+    examples: {
+      countName: "Count Lines and Words",
+      countAbout: "The selected files, or else all the files here.",
+      notAFile: "Skipped, as it is not a file:",
+      sortName: "Sort by Extension",
+      sortAbout: "Moves each file into a folder named for its extension.",
+      skipped: "Skipped",
+    },
   },
   es: {
     title: "Scripts",
@@ -57,12 +65,21 @@ export const scripts = defineStrings({
     confirm: "Puede cambiar todo lo que hay en «{{folder}}».",
     confirmSynced:
       "Este script llegó o cambió al sincronizar, así que léelo antes. Puede cambiar todo lo que hay en «{{folder}}».",
-    running: "Ejecutando «{{name}}»",
+    jobTitle: "Script «{{name}}»",
     ended: "Código de salida {{exitCode}}",
     noOutput: "(sin salida)",
     lastRun: "{{language}} · {{time}} · código {{exitCode}}",
     timedOut: "Detenido tras {{seconds}} s.",
     logFull: "Se omite el resto de la salida.",
     outside: "«{{path}}» no está dentro de la carpeta del script",
+    examples: {
+      countName: "Contar líneas y palabras",
+      countAbout: "Los archivos seleccionados o, si no hay, todos los de aquí.",
+      notAFile: "Omitido, porque no es un archivo:",
+      sortName: "Ordenar por extensión",
+      sortAbout:
+        "Mueve cada archivo a una carpeta con el nombre de su extensión.",
+      skipped: "Omitido",
+    },
   },
 });

@@ -1,4 +1,7 @@
-import type { WorkbenchErrorCode } from "@right-click/workbench/errors";
+import type {
+  NoteCode,
+  WorkbenchErrorCode,
+} from "@right-click/workbench/errors";
 import { defineStrings } from "@/i18n/defineStrings";
 
 export const workbench = defineStrings({
@@ -7,12 +10,25 @@ export const workbench = defineStrings({
     password: {
       title: "“{{name}}” has a password",
       label: "Password",
-      copyIsOpen: "The new file will open without one.",
+      copyKeepsIt: "The new PDF will be protected too.",
+      copyIsOpen: "The images will open without one.",
     },
+    notes: {
+      attachmentsLeft:
+        "The files attached to “{{name}}” stay with the original.",
+      firstFrame:
+        "“{{name}}” is an animation. Its copy holds only the first frame.",
+      passwordOf: "The new PDF opens with the password of “{{name}}”.",
+      unsigned:
+        "The digital signature of “{{name}}” holds only for the original, so the new PDF is not signed.",
+    } satisfies Record<NoteCode, string>,
     errors: {
       alreadySmall: "“{{name}}” is already as small as compressing makes it.",
+      animated:
+        "“{{name}}” is an animation, and this tool would keep only its first frame.",
       cancelled: "Cancelled",
       crashed: "The tool stopped. The file may be too large for this device.",
+      cutShort: "“{{name}}” is cut short: the end of the picture is missing.",
       imageTooLarge:
         "An image of {{width}} × {{height}} px is too large for this device.",
       noSuchPage: "There is no page {{page}}: the last is {{pages}}.",
@@ -40,13 +56,26 @@ export const workbench = defineStrings({
     password: {
       title: "«{{name}}» tiene contraseña",
       label: "Contraseña",
-      copyIsOpen: "El archivo nuevo se abrirá sin ella.",
+      copyKeepsIt: "El PDF nuevo también estará protegido.",
+      copyIsOpen: "Las imágenes se abrirán sin ella.",
+    },
+    notes: {
+      attachmentsLeft:
+        "Los archivos adjuntos de «{{name}}» se quedan en el original.",
+      firstFrame:
+        "«{{name}}» es una animación. Su copia solo tiene el primer fotograma.",
+      passwordOf: "El PDF nuevo se abre con la contraseña de «{{name}}».",
+      unsigned:
+        "La firma digital de «{{name}}» solo vale para el original, así que el PDF nuevo no está firmado.",
     },
     errors: {
       alreadySmall: "«{{name}}» ya no se puede comprimir más.",
+      animated:
+        "«{{name}}» es una animación, y esta herramienta solo conservaría su primer fotograma.",
       cancelled: "Cancelado",
       crashed:
         "La herramienta se detuvo. Puede que el archivo sea demasiado grande para este dispositivo.",
+      cutShort: "«{{name}}» está incompleto: falta el final de la imagen.",
       imageTooLarge:
         "Una imagen de {{width}} × {{height}} px es demasiado grande para este dispositivo.",
       noSuchPage: "No existe la página {{page}}: la última es la {{pages}}.",

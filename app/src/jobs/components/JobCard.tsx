@@ -16,5 +16,6 @@ export const JobCard = ({
     return () => useJobsOnScreen.setState({ [id]: false });
   }, [id]);
 
-  return job && isOpen(job) ? <JobView job={job}>{children}</JobView> : null;
+  if (!job || !isOpen(job)) return null;
+  return <JobView job={{ ...job, show: undefined }}>{children}</JobView>;
 };

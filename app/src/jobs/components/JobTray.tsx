@@ -31,7 +31,7 @@ const useStyles = makeStyles(({ colors, layout }) => ({
   },
 }));
 
-/** Every running or failed job that no screen is showing. */
+/** Every open job that no screen is showing. */
 export const JobTray = () => {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -8,7 +8,13 @@ import { CARD_RADIUS } from "@/context/breakpoints";
 import { useAppTheme } from "@/context/useAppTheme";
 import { makeStyles } from "@/hooks/makeStyles";
 import { ProgressFill } from "@/jobs/components/ProgressFill";
-import { cancelJob, dismissJob, type Job, retryJob } from "@/jobs/jobs";
+import {
+  cancelJob,
+  dismissJob,
+  isActive,
+  type Job,
+  retryJob,
+} from "@/jobs/jobs";
 
 const useStyles = makeStyles(({ colors }) => ({
   card: {
@@ -23,7 +29,6 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.elevation.level2,
   },
   failedCard: { backgroundColor: colors.errorContainer },
-  failedText: { color: colors.onErrorContainer },
   body: { flexGrow: 1, flexShrink: 1, flexBasis: 180, gap: 6 },
   line: { flexDirection: "row", alignItems: "center", gap: 8 },
   title: { flex: 1 },
@@ -70,45 +75,54 @@ const ActiveJob = ({ job }: { job: Job }) => {
   );
 };
 
-const FailedJob = ({ job, children }: PropsWithChildren<{ job: Job }>) => {
+/** A job that failed, or that is done and has something to tell. */
+const EndedJob = ({ job, children }: PropsWithChildren<{ job: Job }>) => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const ink = useAppTheme().colors.onErrorContainer;
+  const { colors } = useAppTheme();
+  const { report } = job;
+  const color = report ? colors.onSurface : colors.onErrorContainer;
   return (
-    <View role="alert" style={[styles.card, styles.failedCard]}>
+    <View role="alert" style={[styles.card, !report && styles.failedCard]}>
       <View style={styles.body}>
         <View style={styles.line}>
-          <Icon name="alert-circle-outline" size={20} color={ink} />
-          <Text variant="labelLarge" style={[styles.title, styles.failedText]}>
+          <Icon
+            name={report ? "information-outline" : "alert-circle-outline"}
+            size={20}
+            color={color}
+          />
+          <Text variant="labelLarge" style={[styles.title, { color }]}>
             {job.title}
           </Text>
         </View>
-        <Text variant="bodyMedium" style={styles.failedText}>
-          {job.error}
+        <Text variant="bodyMedium" style={{ color }}>
+          {report ?? job.error}
         </Text>
       </View>
       {children}
       <View style={styles.line}>
         {job.show && (
-          <Button textColor={ink} onPress={job.show}>
+          <Button textColor={color} onPress={job.show}>
             {t("jobs.show")}
           </Button>
         )}
-        <Button textColor={ink} onPress={() => dismissJob(job.id)}>
+        <Button textColor={color} onPress={() => dismissJob(job.id)}>
           {t("jobs.dismiss")}
         </Button>
-        <Button mode="contained" onPress={() => retryJob(job.id)}>
-          {t("common.retry")}
-        </Button>
+        {!report && (
+          <Button mode="contained" onPress={() => retryJob(job.id)}>
+            {t("common.retry")}
+          </Button>
+        )}
       </View>
     </View>
   );
 };
 
-/** Progress with Cancel, or the error with Retry and any remedies given as children. */
+/** Progress with Cancel, a report, or the error with Retry and any remedies given as children. */
 export const JobView = ({ job, children }: PropsWithChildren<{ job: Job }>) =>
-  job.status === "failed" ? (
-    <FailedJob job={job}>{children}</FailedJob>
-  ) : (
+  isActive(job) ? (
     <ActiveJob job={job} />
+  ) : (
+    <EndedJob job={job}>{children}</EndedJob>
   );

@@ -9,6 +9,7 @@ import { CALLS_AT_ONCE, listTree, statEntry } from "@/files/read";
 import type { Selection } from "@/files/selection";
 import { inParallel } from "@/files/task";
 import type { FileEntry, Task } from "@/files/types";
+import { evenIfMoved } from "@/jobs/evenIfMoved";
 import { startJob } from "@/jobs/jobs";
 import { sourceOf } from "@/workbench/fileSource";
 import { runTask } from "@/workbench/runTask";
@@ -41,13 +42,15 @@ const archiveName = ({ entries }: Selection) => {
 
 /** Saves a ZIP of the selection beside it, as a job. */
 export const compressItems = (selection: Selection, password?: string) => {
-  const inputs = pathsOfEntries(selection.entries);
   const name = archiveName(selection);
 
-  const run = async ({ signal, onProgress }: Required<Task>) => {
-    const items = await listItems(inputs, signal);
+  const run = async (
+    [folder, ...paths]: string[],
+    { signal, onProgress }: Required<Task>,
+  ) => {
+    const items = await listItems(paths, signal);
     return saveFile(
-      selection.folder,
+      folder,
       name,
       (write) =>
         runTask("writeZip", { items, password, write, onProgress }, signal),
@@ -58,8 +61,9 @@ export const compressItems = (selection: Selection, password?: string) => {
   startJob({
     kind: "compress",
     title: t("archive.compressing", { name }),
-    inputs,
-    run,
+    inputs: [selection.folder, ...pathsOfEntries(selection.entries)],
+    settings: [password],
+    run: (task) => evenIfMoved(task.inputs, (paths) => run(paths, task)),
     onDone: (path) => showToast(describeSaved([path])),
   });
 };

@@ -6,9 +6,10 @@ import { showToast } from "@/common/toast/toast";
 import { isFileError } from "@/files/errors";
 import { COPIES_AT_ONCE } from "@/files/moves/trees";
 import { saveFolder } from "@/files/output";
-import { parentOf } from "@/files/paths";
+import { nameOf, parentOf } from "@/files/paths";
 import { inParallel, withLifetime } from "@/files/task";
 import type { ByteStream, FileEntry, Task } from "@/files/types";
+import { evenIfMoved } from "@/jobs/evenIfMoved";
 import { startJob } from "@/jobs/jobs";
 import { planExtraction } from "@/tools/archive/planExtraction";
 import { fileSource } from "@/workbench/fileSource";
@@ -29,9 +30,10 @@ const askPassword = (name: string, zip: OpenZip) =>
 
 /** Gives the new folder's path, or null if the user gives no password. */
 const extractBeside = async (
-  { path, name }: FileEntry,
+  path: string,
   { signal, onProgress }: Required<Task>,
 ) => {
+  const name = nameOf(path);
   const asDamage = (cause: unknown): never => {
     if (isFileError(cause)) throw cause;
     throw new Error(t("archive.damaged", { name }), { cause });
@@ -78,9 +80,12 @@ export const extractArchive = (archive: FileEntry) =>
     kind: "extract",
     title: t("archive.extracting", { name: archive.name }),
     inputs: [archive.path],
+    settings: [],
     run: (task) =>
-      withLifetime(task.signal, (signal) =>
-        extractBeside(archive, { ...task, signal }),
+      evenIfMoved(task.inputs, ([path]) =>
+        withLifetime(task.signal, (signal) =>
+          extractBeside(path, { ...task, signal }),
+        ),
       ),
     onDone: (path) => {
       if (path) showToast(describeSaved([path]));

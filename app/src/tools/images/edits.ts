@@ -13,6 +13,7 @@ export const startEdit = (
 ) =>
   startTool(entries, {
     ...tool,
+    settings: edit,
     run: (input, signal) => runTask("editImage", { ...input, edit }, signal),
   });
 

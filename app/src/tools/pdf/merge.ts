@@ -1,7 +1,7 @@
 import { kindOf } from "@/files/fileKinds";
 import type { FileEntry } from "@/files/types";
 import type { TextKey } from "@/i18n/i18n";
-import { startTool, toolSource } from "@/tools/startTool";
+import { startTool } from "@/tools/startTool";
 import { runTask } from "@/workbench/runTask";
 
 export const canMerge = (entry: FileEntry) =>
@@ -15,10 +15,5 @@ export const startMerge = (
   startTool(entries, {
     ...tool,
     isCombined: true,
-    run: async ({ save, onProgress }, signal) => {
-      const sources = await Promise.all(
-        entries.map(({ path }) => toolSource(path)),
-      );
-      await runTask("mergePdf", { sources, save, onProgress }, signal);
-    },
+    run: (input, signal) => runTask("mergePdf", input, signal),
   });

@@ -8,9 +8,11 @@ import {
   scripts,
   scriptStates,
 } from "@/storage/scripts";
+import { isTranslatedExample } from "@/tools/scripts/examples";
 
 /** False for a script that arrived or changed by sync, until it is confirmed. */
 export const isApproved = (script: Script) => {
+  if (isTranslatedExample(script)) return true;
   const approved = scriptStates.get()[script.id]?.approved;
   return approved !== undefined && isMatch(script, approved);
 };

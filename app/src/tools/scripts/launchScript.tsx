@@ -5,9 +5,9 @@ import { DialogButtons } from "@/common/dialogs/DialogButtons";
 import { showDialog } from "@/common/dialogs/showDialog";
 import type { Selection } from "@/files/selection";
 import { displayPath } from "@/files/sources";
-import { navigate } from "@/navigation/navigate";
 import type { Script } from "@/storage/scripts";
 import { approve, isApproved } from "@/tools/scripts/approval";
+import { startScript } from "@/tools/scripts/startScript";
 
 const confirmRun = (script: Script, folder: string) =>
   showDialog<boolean>((close) => (
@@ -36,5 +36,5 @@ export const launchScript = async (script: Script, selection: Selection) => {
     if (!(await confirmRun(script, selection.folder))) return;
     await approve(script);
   }
-  navigate("ScriptLog", { script, selection });
+  startScript(script, selection);
 };

@@ -3,6 +3,7 @@ import { t } from "i18next";
 import { useEffect, useState } from "react";
 import { nameOf } from "@/files/paths";
 import type { Task } from "@/files/types";
+import { evenIfMoved } from "@/jobs/evenIfMoved";
 import { dismissJob } from "@/jobs/jobs";
 import { useJobRunner } from "@/jobs/useJobRunner";
 import { remoteTools } from "@/remote/remoteTools";
@@ -30,7 +31,7 @@ export const useCutout = (path: string) => {
       kind: "removeBackground",
       title: t("images.background.removing"),
       inputs: [path],
-      run: (task) => cutOut(path, task),
+      run: (task) => evenIfMoved(task.inputs, ([file]) => cutOut(file, task)),
     });
   }, [path, start]);
 

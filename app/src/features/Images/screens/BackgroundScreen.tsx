@@ -28,6 +28,7 @@ const saveFilled = (
   startTool(entries, {
     title: TITLE,
     suffix: "-background",
+    settings: chosen,
     run: async ({ save }, signal) => {
       const fill =
         chosen.type === "image"

@@ -29,6 +29,7 @@ export const IconSetScreen = ({ route }: ScreenProps<"IconSet">) => {
       title: "images.icons.title",
       suffix: "-icons",
       isFolder: true,
+      settings: platforms,
       run: (input, signal) =>
         runTask("makeIconSet", { ...input, platforms }, signal),
     });

@@ -24,9 +24,10 @@ export const ImageConvertScreen = ({ route }: ScreenProps<"ImageConvert">) => {
   const convert = () =>
     startTool(entries, {
       title: "images.convert.title",
+      settings: { format, quality },
       run: (input, signal) =>
         format === "pdf"
-          ? runTask("mergePdf", { ...input, sources: [input.source] }, signal)
+          ? runTask("mergePdf", input, signal)
           : runTask("editImage", { ...input, format, quality }, signal),
     });
 

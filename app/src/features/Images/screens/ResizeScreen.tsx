@@ -59,6 +59,7 @@ export const ResizeScreen = ({ route }: ScreenProps<"Resize">) => {
   const resize = () =>
     startTool(entries, {
       title: "images.resize.title",
+      settings: sizes,
       run: (input, signal) =>
         runTask("resizeImage", { ...input, sizes }, signal),
     });

@@ -14,6 +14,7 @@ import { attempt } from "@/common/toast/toast";
 import type { ScreenProps } from "@/navigation/screenParams";
 import { type ScriptFields, scripts, scriptSchema } from "@/storage/scripts";
 import { saveScript } from "@/tools/scripts/approval";
+import { localised } from "@/tools/scripts/examples";
 
 const required = { error: () => t("common.required") };
 
@@ -32,9 +33,10 @@ const BLANK: ScriptFields = {
 export const ScriptEditorScreen = ({ route }: ScreenProps<"ScriptEditor">) => {
   const { id } = route.params;
   const { t } = useTranslation();
+  const stored = scripts.find(id);
   const { control, handleSubmit, formState, setValue } = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: scripts.find(id) ?? BLANK,
+    defaultValues: stored ? localised(stored) : BLANK,
   });
   const language = useWatch({ control, name: "language" });
   const leave = useDiscardGuard(formState.isDirty);

@@ -8,12 +8,13 @@ import { displayPath } from "@/files/sources";
 import { navigate } from "@/navigation/navigate";
 import type { ScreenProps } from "@/navigation/screenParams";
 import { scripts } from "@/storage/scripts";
+import { localised } from "@/tools/scripts/examples";
 
 /** Opened from Settings it has no selection, so it only edits. */
 export const ScriptsScreen = ({ route }: ScreenProps<"Scripts">) => {
   const { t } = useTranslation();
   const selection = route.params;
-  const all = scripts.useAll();
+  const all = scripts.useAll().map(localised);
   return (
     <Screen
       title={t("scripts.title")}
