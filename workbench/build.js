@@ -56,6 +56,31 @@ const gzipPlugin = {
   },
 };
 
+/** Changes a library's file as it is bundled. */
+const adapting = (filter, adapt) => ({
+  name: "adapt",
+  setup: ({ onLoad }) =>
+    onLoad({ filter }, async (file) => ({
+      contents: adapt(await readFile(file.path, "utf8")),
+    })),
+});
+
+const adapters = [
+  // It imports its WebAssembly as a module, which esbuild cannot link.
+  adapting(/chardetng_wasm_bg\.js$/, (code) =>
+    code.replace(
+      /import \* as wasm from (.*);/,
+      `import bytes from $1;
+      const imports = { "./chardetng_wasm_bg.js": { __wbindgen_throw: (...at) => __wbindgen_throw(...at) } };
+      const wasm = new WebAssembly.Instance(new WebAssembly.Module(bytes), imports).exports;`,
+    ),
+  ),
+  adapting(/just-bash.dist.bundle.browser\.js$/, (code) => {
+    const codec = JSON.stringify(path.join(root, "scripts/losslessText.ts"));
+    return `import { LosslessDecoder as TextDecoder, LosslessEncoder as TextEncoder } from ${codec};${code}`;
+  }),
+];
+
 const shared = {
   absWorkingDir: root,
   bundle: true,
@@ -110,7 +135,7 @@ export const buildWorkbench = async ({ outdir, page, shouldWatch }) => {
     setup: ({ onEnd }) =>
       onEnd(({ outputFiles }) => writeChanged(outdir, outputFiles)),
   };
-  const plugins = [folderPlugin, gzipPlugin, writer];
+  const plugins = [folderPlugin, gzipPlugin, ...adapters, writer];
   const start = async (options) => {
     const build = await context({ ...shared, ...options, outdir, plugins });
     const { outputFiles } = await build.rebuild();

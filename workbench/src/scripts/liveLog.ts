@@ -8,7 +8,7 @@ type Statement = Script["statements"][number];
 type Command = Statement["pipelines"][number]["commands"][number];
 type Redirection = Command["redirections"][number];
 
-const LOG = "/dev/log";
+export const LOG = "/dev/log";
 
 /** With it a script moves its own output, which a redirection of ours would undo. */
 const EXEC = /(?<![\w-])exec\b/;

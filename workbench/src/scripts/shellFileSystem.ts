@@ -53,7 +53,10 @@ const sharingStats = (folder: ScriptFolder): ScriptFolder => {
 };
 
 /** Shows a script's folder to the shell. Drives have no links, modes or settable times. */
-export const shellFileSystem = (drive: ScriptFolder): IFileSystem => {
+export const shellFileSystem = (
+  drive: ScriptFolder,
+  wantsText: () => boolean,
+): IFileSystem => {
   const folder = sharingStats(drive);
   const exists = async (path: string) => (await folder.stat(path)) !== null;
 
@@ -83,10 +86,9 @@ export const shellFileSystem = (drive: ScriptFolder): IFileSystem => {
     cp: (from, to) => folder.copy(from, to),
     mv: folder.move,
 
-    // `sed`, `grep` and `awk` ask for text, and would lose the accents of any but UTF-8.
     readFile: async (path, encoding) => {
       const bytes = await folder.read(path);
-      const text = encoding ? null : decodeText(bytes);
+      const text = wantsText() && !encoding ? decodeText(bytes) : null;
       return text ?? (await holding(bytes)).readFile("/file", encoding);
     },
 

@@ -1,10 +1,10 @@
-import variant from "@jitl/quickjs-wasmfile-release-sync";
-import engineFiles from "folder:@jitl/quickjs-wasmfile-release-sync/dist?wasm$";
 import {
-  newQuickJSWASMModuleFromVariant,
-  newVariant,
-  type QuickJSContext,
-} from "quickjs-emscripten-core";
+  EvalFlags,
+  JSException,
+  type JSValueHandle,
+  QuickJS,
+} from "quickjs-wasi";
+import wasm from "quickjs-wasi/quickjs.wasm";
 
 import { automationFiles } from "../scripts/automationFiles";
 import { limitLog } from "../scripts/limitLog";
@@ -29,18 +29,8 @@ const PRELUDE = `(setup, print, stop, call) => {
   Object.assign(globalThis, { selection, files, exit, console: { log, info: log, warn: log, error: log } });
 }`;
 
-const createSandbox = async () => {
-  const [{ buffer: wasmBinary }] = Object.values(engineFiles);
-  const engine = await newQuickJSWASMModuleFromVariant(
-    newVariant(variant, { wasmBinary }),
-  );
-  const vm = engine.newContext();
-  vm.runtime.setMemoryLimit(MEMORY_BYTES);
-  return vm;
-};
-
 /** A promise in the sandbox, and the work that settles it. */
-const defer = (vm: QuickJSContext, work: () => Promise<unknown>) => {
+const defer = (vm: QuickJS, work: () => Promise<unknown>) => {
   const { handle, resolve, reject } = vm.newPromise();
   const settle = () =>
     work().then(
@@ -62,20 +52,37 @@ const describeThrown = (thrown: unknown) => {
  * but `files`. Gives the exit code.
  */
 export const runAutomation = async (input: ScriptInput) => {
-  const vm = await createSandbox();
   const log = limitLog(input.print);
   const files = automationFiles(input.folder);
   const calls: (() => Promise<void>)[] = [];
+  /** What each promise that nothing catches has thrown, the script's own included. */
+  const uncaught = new Map<number, unknown>();
   let exitCode: number | undefined;
-  vm.runtime.setInterruptHandler(() => exitCode !== undefined);
+
+  const vm: QuickJS = await QuickJS.create({
+    wasm,
+    memoryLimit: MEMORY_BYTES,
+    interruptHandler: () => exitCode !== undefined,
+    onUnhandledRejection: (promise, reason, isCaughtNow) => {
+      if (isCaughtNow) uncaught.delete(promise.identity);
+      // The copy is never freed, so no later promise gets the same identity.
+      else uncaught.set(promise.dup().identity, vm.dump(reason));
+    },
+  });
+  const lend = (
+    name: string,
+    work: (text: string) => JSValueHandle | undefined,
+  ) => vm.newFunction(name, (value) => work(value.toString()) ?? vm.undefined);
 
   const setup = { selection: input.selection, methods: Object.keys(files) };
-  vm.callFunction(vm.evalCode(PRELUDE).unwrap(), vm.undefined, [
+  vm.callFunction(
+    vm.evalCode(PRELUDE),
+    vm.undefined,
     vm.newString(JSON.stringify(setup)),
-    vm.newFunction("print", (text) => log(vm.getString(text))),
-    vm.newFunction("stop", (code) => void (exitCode = vm.getNumber(code))),
-    vm.newFunction("call", (request) => {
-      const [method, first, second] = JSON.parse(vm.getString(request)) as [
+    lend("print", (text) => void log(text)),
+    lend("stop", (code) => void (exitCode = Number(code))),
+    lend("call", (request) => {
+      const [method, first, second] = JSON.parse(request) as [
         keyof typeof files,
         ...string[],
       ];
@@ -83,21 +90,21 @@ export const runAutomation = async (input: ScriptInput) => {
       calls.push(settle);
       return handle;
     }),
-  ]).unwrap();
+  );
 
-  const started = vm.evalCode(input.body, "script.js", { type: "module" });
-  vm.runtime.executePendingJobs();
-  // One at a time, so files change in the order that the script asked.
-  while (exitCode === undefined && calls.length > 0) {
-    await calls.shift()?.();
-    vm.runtime.executePendingJobs();
+  try {
+    vm.evalCode(input.body, "script.js", EvalFlags.TYPE_MODULE);
+    vm.executePendingJobs();
+    // One at a time, so files change in the order that the script asked.
+    while (exitCode === undefined && calls.length > 0) {
+      await calls.shift()?.();
+      vm.executePendingJobs();
+    }
+  } catch (error) {
+    if (!(error instanceof JSException)) throw error;
+    uncaught.set(0, error);
   }
   if (exitCode !== undefined) return exitCode;
-
-  const ended = started.error
-    ? ({ type: "rejected", error: started.error } as const)
-    : vm.getPromiseState(started.value);
-  if (ended.type !== "rejected") return 0;
-  log(describeThrown(vm.dump(ended.error)));
-  return 1;
+  new Set(Array.from(uncaught.values(), describeThrown)).forEach(log);
+  return uncaught.size > 0 ? 1 : 0;
 };

@@ -1,8 +1,12 @@
 import { Bash, MountableFs } from "just-bash/browser";
 
 import { limitLog } from "../scripts/limitLog";
-import { liveLog, LoggingFs } from "../scripts/liveLog";
-import { decodeRead, READ_AS_TEXT } from "../scripts/readAsText";
+import { liveLog, LOG, LoggingFs } from "../scripts/liveLog";
+import {
+  decodeRead,
+  READ_AS_TEXT,
+  watchTextCommands,
+} from "../scripts/readAsText";
 import { shellFileSystem } from "../scripts/shellFileSystem";
 import type { ScriptInput } from "../scripts/types";
 
@@ -26,22 +30,25 @@ export const runShell = async ({
   print,
 }: ScriptInput) => {
   const log = limitLog(print);
+  const { commands, wantsText } = watchTextCommands();
   const fs = new MountableFs({
     base: new LoggingFs(log),
-    mounts: [{ mountPoint: FOLDER, filesystem: shellFileSystem(folder) }],
+    mounts: [
+      { mountPoint: FOLDER, filesystem: shellFileSystem(folder, wantsText) },
+    ],
   });
   await fs.mkdir("/tmp");
   const shell = new Bash({
     fs,
     cwd: FOLDER,
     executionLimits,
-    customCommands: [decodeRead],
+    customCommands: [decodeRead, ...commands],
   });
   const script = READ_AS_TEXT + body.replaceAll("\r\n", "\n");
   shell.registerTransformPlugin(liveLog(script));
   const { stdout, stderr, exitCode } = await shell.exec("bash", {
     args: ["-c", script, "script", ...selection.map(asOperand)],
   });
-  log(stdout + stderr);
+  await fs.appendFile(LOG, stdout + stderr);
   return exitCode;
 };
