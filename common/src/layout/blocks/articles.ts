@@ -47,6 +47,15 @@ const isFull = (lines: Piece[], share: number) =>
   lines.length < 2 ||
   lengthOf(lastOf(lines)) > share * lengthOf(lines[lines.length - 2]);
 
+const widthRatio = (before: Piece[], after: Piece[]) =>
+  sizeRatio(
+    { size: highest(before.slice(-3), lengthOf) },
+    { size: highest(after.slice(0, 3), lengthOf) },
+  );
+
+const areLikeColumns = (before: Piece[], after: Piece[]) =>
+  after.length > 1 && widthRatio(before, after) < 1.15;
+
 /** `isNext` says that no other running text came between the two. */
 const carriesOn = (
   before: Piece[],
@@ -58,10 +67,9 @@ const carriesOn = (
   if (sizeRatio(last, first) > 1.3 || startsListItem(first.text)) return false;
   const isNewColumn = first.left > last.right - last.size;
   const isPastAside = first.y - last.y > (isNext ? 4 : 2) * last.size;
-  const [above, below] = [before.slice(-3), after.slice(0, 3)].map((lines) => ({
-    size: highest(lines, lengthOf),
-  }));
-  const isAlike = after.length === 1 || sizeRatio(above, below) < WIDEST_CHANGE;
+
+  const isAlike =
+    after.length === 1 || widthRatio(before, after) < WIDEST_CHANGE;
   if (startsInLowerCase(first.text)) {
     if (isNewColumn && isNext) return true;
     return (
@@ -195,7 +203,8 @@ export const followArticles = (
         carriesOn(end.lines, lines, end.lines === previous, setting),
     );
     openEnds = openEnds.filter((end) => end !== start).slice(-MOST_OPEN_ENDS);
-    if (start) adoptTitle(start.article, current, setting);
+    if (start && areLikeColumns(start.lines, lines))
+      adoptTitle(start.article, current, setting);
     current = start?.article ?? ownerOf(lines);
     const isPastFootnote =
       start &&
