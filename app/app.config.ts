@@ -78,8 +78,10 @@ const config: ExpoConfig = {
     favicon: icon("favicon"),
   },
   plugins: [
-    // A server on the local network speaks plain HTTP.
-    ["expo-build-properties", { android: { usesCleartextTraffic: true } }],
+    "./plugins/withSharedTextFiles",
+    "./plugins/withUserAuthorities",
+    // Built with the iOS 27 SDK, an app without scenes ends at launch.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     // Files and terminal apps on iOS see the workspace only with both.
     [
       "expo-file-system",

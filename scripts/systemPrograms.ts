@@ -16,6 +16,18 @@ const firefox = [
   "/Applications/Firefox.app/Contents/MacOS/firefox",
 ];
 
+const webKit = ["x86_64", "aarch64"].map(
+  (arch) => `/usr/lib/${arch}-linux-gnu/webkit2gtk-4.1/MiniBrowser`,
+);
+
+/** For the tests that run on Linux alone. */
+const onLinux = {
+  "libnss3-tools": ["certutil"],
+  "libwebkit2gtk-4.1-0": webKit,
+  xauth: ["xauth"],
+  xvfb: ["xvfb-run"],
+};
+
 const nginx = ["nginx", "/usr/sbin/nginx"];
 
 /** Where Debian keeps a font, and where a Mac's user does. */
@@ -26,6 +38,7 @@ const font = (path: string) => [
 
 /** What the tests run, by its Debian package. Any one of the names will do. */
 const programsByPackage = {
+  ...(process.platform === "linux" && onLinux),
   chromium: browsers,
   "firefox-esr": firefox,
   "fonts-dejavu-core": font("truetype/dejavu/DejaVuSans.ttf"),
@@ -36,7 +49,6 @@ const programsByPackage = {
   icnsutils: ["icns2png"],
   imagemagick: ["mogrify"],
   "libheif-examples": ["heif-enc"],
-  "libnss3-tools": ["certutil"],
   nginx,
   "p7zip-full": ["7z"],
   "poppler-utils": ["pdftotext"],
@@ -57,6 +69,8 @@ const findProgram = (...names: string[]) => {
 export const findBrowser = () => findProgram(...browsers);
 
 export const findFirefox = () => findProgram(...firefox);
+
+export const findWebKit = () => findProgram(...webKit);
 
 export const findNginx = () => findProgram(...nginx);
 

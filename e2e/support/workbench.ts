@@ -1,7 +1,9 @@
 import { readFile } from "node:fs/promises";
 import { test as base, type Page } from "@playwright/test";
+import base64 from "base64-js";
 import { build } from "esbuild";
 import { inProject } from "../../scripts/paths";
+import { type Receive, showInWebKit } from "./webKit";
 
 const folder = inProject("app/src/workbench");
 /** iOS cannot iterate a stream. */
@@ -18,8 +20,25 @@ export const sourceOf = (name: string, bytes: Uint8Array) => ({
     new Uint8Array(bytes.subarray(offset, offset + length)),
 });
 
-/** The phone's side of the bridge, in Node, with a page as its WebView. */
-export const connectAsPhone = async (page: Page) => {
+/** As Android's WebView shows a page. */
+const showInChromium = async (page: Page, body: string, receive: Receive) => {
+  const post = (data: string) =>
+    page.evaluate(
+      (data) => document.dispatchEvent(new MessageEvent("message", { data })),
+      data,
+    );
+  await page.exposeFunction("postToApp", (text: string) => receive(text, post));
+  await page.addInitScript("ReactNativeWebView = { postMessage: postToApp }");
+  await page.route("/", (route) =>
+    route.fulfill({ contentType: "text/html", body }),
+  );
+  await page.goto("/");
+};
+
+type WebView = "Chromium" | "WebKit";
+
+/** The phone's side of the bridge, in Node, with a browser as its WebView. */
+const connectAsPhone = async (page: Page, webView: WebView) => {
   const contents = `export * from "./createWorkerPool"; export * from "./host/pageLink"`;
   const { outputFiles } = await build({
     stdin: { contents, resolveDir: folder },
@@ -30,22 +49,12 @@ export const connectAsPhone = async (page: Page) => {
   const { createPageLink, createWorkerPool } = await import(
     `data:text/javascript,${encodeURIComponent(outputFiles[0].text)}`
   );
-  const link = createPageLink();
-  const post = (data: string) =>
-    page.evaluate(
-      (data) => document.dispatchEvent(new MessageEvent("message", { data })),
-      data,
-    );
-  await page.exposeFunction("postToApp", (text: string) =>
-    link.receive(text, post),
-  );
-  await page.addInitScript("ReactNativeWebView = { postMessage: postToApp }");
-  const body = `<script type="module">${await readChunk("page.txt")}</script>`;
-  await page.route("/", (route) =>
-    route.fulfill({ contentType: "text/html", body }),
-  );
-  await page.goto("/");
-  return createWorkerPool({ startWorker: link.startWorker, readChunk });
+  const { startWorker, receive } = createPageLink(base64);
+  const html = `<script type="module">${await readChunk("page.txt")}</script>`;
+  const close = await (webView === "WebKit"
+    ? showInWebKit(html, receive)
+    : showInChromium(page, html, receive));
+  return { pool: createWorkerPool({ startWorker, readChunk }), close };
 };
 
 type Run = (
@@ -55,9 +64,11 @@ type Run = (
 ) => Promise<{ saved: Buffer[]; notes: string[]; result: unknown }>;
 
 /** `run` gives files to a task, with no app around it. "secret" is their password. */
-export const test = base.extend<{ run: Run }>({
-  run: async ({ page }, use) => {
-    const pool = await connectAsPhone(page);
+export const test = base.extend<{ run: Run; webView: WebView }>({
+  webView: ["Chromium", { option: true }],
+  run: async ({ page, webView }, use) => {
+    base.skip(webView === "WebKit" && process.platform !== "linux");
+    const { pool, close } = await connectAsPhone(page, webView);
     await use(async (task, files, input) => {
       const sources = Object.entries(files).map(([name, bytes]) => ({
         ...sourceOf(name, bytes),
@@ -76,5 +87,6 @@ export const test = base.extend<{ run: Run }>({
       finish();
       return { saved, notes, result };
     });
+    close?.();
   },
 });

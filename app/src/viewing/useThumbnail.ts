@@ -3,6 +3,7 @@ import { useQuery } from "@tanstack/react-query";
 import pLimit from "p-limit";
 import { stopIfCancelled } from "@/files/task";
 import type { FileEntry } from "@/files/types";
+import { thumbnailBySystem } from "@/viewing/thumbnailBySystem";
 import { fileSource } from "@/workbench/fileSource";
 import { runTask } from "@/workbench/runTask";
 
@@ -14,6 +15,9 @@ const TIME_LIMIT_MS = 15_000;
 const inTurn = pLimit(2);
 
 const makeThumbnail = async (path: string) => {
+  const made =
+    isImageName(path) && (await thumbnailBySystem(path, THUMBNAIL_SIDE));
+  if (made) return made;
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), TIME_LIMIT_MS);
   try {

@@ -4,15 +4,20 @@ import type {
   WorkerFunctions,
 } from "@right-click/workbench/bridge/protocol";
 import { WorkbenchError } from "@right-click/workbench/errors";
+import { Mutex } from "async-mutex";
+import mapValues from "lodash/mapValues";
 import type { Host } from "@/workbench/host/types";
 
 type PooledWorker = {
   run: WorkerFunctions["run"];
   /** Keeps the worker, and the libraries it has loaded, for the next task. */
   release: () => void;
+  hasEnded: () => boolean;
   /** Ends it at once, whatever it is doing, and fails its calls. */
   kill: (reason?: Error) => void;
 };
+
+type Calls = Record<string, (...args: unknown[]) => unknown>;
 
 /** WebAssembly never gives memory back, so an unused worker is ended. */
 export const IDLE_LIFE_MS = 30_000;
@@ -46,6 +51,7 @@ export const createWorkerPool = ({ startWorker, readChunk }: Host) => {
         const timer = setTimeout(() => worker.kill(), IDLE_LIFE_MS);
         idleTimers.set(worker, timer);
       },
+      hasEnded: () => remote.$closed,
       kill: (reason) => {
         leaveIdle(worker);
         stop();
@@ -76,7 +82,8 @@ export const createWorkerPool = ({ startWorker, readChunk }: Host) => {
     };
     signal?.addEventListener("abort", cancel);
     try {
-      return { result: await worker.run(task, input), finish };
+      const result = await worker.run(task, input);
+      return { result, finish, hasEnded: worker.hasEnded };
     } catch (error) {
       // A task that failed may have left work running or a library broken.
       worker.kill();
@@ -84,5 +91,21 @@ export const createWorkerPool = ({ startWorker, readChunk }: Host) => {
     }
   };
 
-  return { start };
+  /** A task that only reads is opened again if the system has ended its worker. */
+  const open = async (task: string, input: unknown, signal: AbortSignal) => {
+    let current = await start(task, input, signal);
+    const reopening = new Mutex();
+    const reopenIfEnded = async () => {
+      if (current.hasEnded()) current = await start(task, input, signal);
+    };
+    return mapValues(current.result as object, (value: unknown, key) => {
+      if (typeof value !== "function") return value;
+      return async (...args: unknown[]) => {
+        await reopening.runExclusive(reopenIfEnded);
+        return (current.result as Calls)[key](...args);
+      };
+    });
+  };
+
+  return { start, open };
 };

@@ -34,11 +34,22 @@ export const runTask = async <Name extends TaskName>(
 };
 
 /**
- * Runs a task that keeps state, such as an open document. The functions in its
- * result can be called until the signal aborts.
+ * Opens something to read from, such as a document. The functions in its result
+ * can be called until the signal aborts, and outlive a worker that is ended.
  */
 export const openTask = async <Name extends TaskName>(
   name: Name,
   input: TaskInput<Name>,
   signal: AbortSignal,
-) => (await start(name, input, signal)).result as TaskResult<Name>;
+) =>
+  (await pool.open(name, input, signal).catch(translate)) as TaskResult<Name>;
+
+/** The same for what its calls change, which only the caller can make again. */
+export const openChangingTask = async <Name extends TaskName>(
+  name: Name,
+  input: TaskInput<Name>,
+  signal: AbortSignal,
+) => {
+  const { result, hasEnded } = await start(name, input, signal);
+  return { result: result as TaskResult<Name>, hasEnded };
+};

@@ -31,7 +31,7 @@ jest.mock("@/workbench/runTask", () => {
     readPlainText: "Some text",
   };
   const run = async (name) => results[name] ?? new Promise(() => {});
-  return { runTask: run, openTask: run };
+  return { runTask: run, openTask: run, openChangingTask: run };
 });
 jest.mock("expo-intent-launcher", () => ({}));
 jest.mock("expo-media-library", () => ({}));

@@ -1,5 +1,9 @@
 import { toStream } from "@/files/content";
-import { blobUtil, expoFileSystem } from "../support/drives/fakePhone";
+import {
+  blobUtil,
+  expoFileSystem,
+  folderGrants,
+} from "../support/drives/fakePhone";
 import { failsWith } from "./support/failsWith";
 import { addDrive, VOLUME_KINDS } from "./support/volumes";
 
@@ -110,8 +114,7 @@ describe("a provider that misbehaves is caught", () => {
 
   test("when a document reads as empty", async () => {
     const { volume } = addDrive("content:// folder", "a", { a: "text" });
-    const handle = { readBytes: () => new Uint8Array(), close: () => {} };
-    jest.spyOn(prototype, "open").mockReturnValueOnce(handle);
+    jest.spyOn(folderGrants, "read").mockResolvedValueOnce(new Uint8Array());
     await failsWith(volume.read(["a"], 0, 99), "failed");
   });
 

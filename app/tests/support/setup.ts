@@ -11,6 +11,11 @@ jest.mock(
   "react-native-blob-util",
   () => jest.requireActual("./drives/fakePhone").blobUtil,
 );
+jest.mock(
+  "expo-image-manipulator",
+  () => jest.requireActual("./drives/fakePhone").imageManipulator,
+);
+jest.mock("react-native-quick-base64", () => jest.requireActual("base64-js"));
 jest.mock("react-native-share", () => ({ open: jest.fn() }));
 jest.mock("react-native-webview", () => ({ WebView: () => null }));
 jest.mock("@/files/volumes/folderGrants", () => ({

@@ -11,10 +11,9 @@ import { textsOf } from "./support";
 jest.mock("@/remote/remoteTools", () =>
   jest.requireActual("../support/remoteStandIn"),
 );
-jest.mock("@/workbench/runTask", () => ({
-  openTask: jest.fn(),
-  runTask: jest.fn(),
-}));
+jest.mock("@/workbench/runTask", () =>
+  jest.requireActual("../support/workbenchStandIn"),
+);
 jest.mock("@/viewing/PdfView", () => ({ PdfView: () => null }));
 
 jest.mock("@/text/result/components/text/PageCodes", () => ({

@@ -19,10 +19,9 @@ import { ended, pdfOf, read, start, textsOf } from "./support";
 jest.mock("@/remote/remoteTools", () =>
   jest.requireActual("../support/remoteStandIn"),
 );
-jest.mock("@/workbench/runTask", () => ({
-  openTask: jest.fn(),
-  runTask: jest.fn(),
-}));
+jest.mock("@/workbench/runTask", () =>
+  jest.requireActual("../support/workbenchStandIn"),
+);
 jest.mock("@/workbench/pdfSource", () => ({ askPdfPassword: jest.fn() }));
 
 jest.mock("expo-clipboard", () => ({

@@ -7,7 +7,9 @@ import { openTextIndex } from "@right-click/workbench/tasks/openTextIndex";
 import { seedFiles } from "../support/files";
 import { databasePaths, expoSqlite } from "../support/keyValueFakes";
 
-jest.mock("@/workbench/runTask", () => ({ openTask: jest.fn() }));
+jest.mock("@/workbench/runTask", () =>
+  jest.requireActual("../support/workbenchStandIn"),
+);
 
 const box = [
   [0, 0],

@@ -16,15 +16,15 @@ import { openTask } from "@/workbench/runTask";
 import { seedFiles } from "../support/files";
 import { storedRows } from "../support/keyValueFakes";
 import { standIn } from "../support/remoteStandIn";
+import { lastWorker } from "../support/workbenchStandIn";
 import { pdfOf, read, textsOf } from "./support";
 
 jest.mock("@/remote/remoteTools", () =>
   jest.requireActual("../support/remoteStandIn"),
 );
-jest.mock("@/workbench/runTask", () => ({
-  openTask: jest.fn(),
-  runTask: jest.fn(),
-}));
+jest.mock("@/workbench/runTask", () =>
+  jest.requireActual("../support/workbenchStandIn"),
+);
 
 // Its library needs a browser's TextDecoder.
 jest.mock("@right-click/workbench/decodeText", () => ({
@@ -110,7 +110,6 @@ describe("the stored index", () => {
     const kept = jest.requireActual("@/text/kept/keptText");
     jest.isolateModules(() => {
       jest.doMock("@/text/kept/keptText", () => kept);
-      jest.doMock("@/workbench/runTask", () => ({ openTask }));
       started = jest.requireActual("@/text/kept/textIndex");
     });
     return started;
@@ -144,6 +143,17 @@ describe("the stored index", () => {
     await deleteForever(["/workspace/Y/slip.png"]);
     expect(await storedBytes()).not.toContain("yzzyva");
     expect((await keptIndex()).revisions).toHaveLength(1);
+  });
+
+  test("is opened again from its stored copy once the system ends its worker", async () => {
+    const { refreshIndex, searchIndex } = restart();
+    await refreshIndex();
+    lastWorker.hasEnded = true;
+    jest.mocked(openTask).mockClear();
+    expect((await searchIndex("cafe")).hits).toHaveLength(1);
+    expect(jest.mocked(openTask).mock.calls).toMatchObject([
+      ["openTextIndex", { saved: expect.any(String) }, {}],
+    ]);
   });
 
   test("is built anew once it proves damaged, in a new worker", async () => {

@@ -1,16 +1,19 @@
+import * as base64 from "base64-js";
 import { connect } from "@right-click/workbench/bridge/connect";
 import { WorkbenchError } from "@right-click/workbench/errors";
 import { createWorkerPool, IDLE_LIFE_MS } from "@/workbench/createWorkerPool";
 import { createPageLink } from "@/workbench/host/pageLink";
-import { decodeMessage, encodeMessage } from "@/workbench/textCodec";
+import { createTextCodec } from "@/workbench/textCodec";
+
+const { encode, decode } = createTextCodec(base64);
 
 /** The real pool and link, to a page whose workers are these functions. */
 const startPhone = (tasks) => {
-  const link = createPageLink();
+  const link = createPageLink(base64);
   const workers = new Map();
-  const toApp = (event) => link.receive(encodeMessage(event), toPage);
+  const toApp = (event) => link.receive(encode(event), toPage);
   const toPage = (text) => {
-    const { type, id, message } = decodeMessage(text);
+    const { type, id, message } = decode(text);
     if (type === "stop") return workers.delete(id);
     if (type === "message") return workers.get(id)?.(message);
     const { forgetLent } = connect(
@@ -29,7 +32,7 @@ const startPhone = (tasks) => {
     return result;
   };
   const loadPage = () => toApp({ type: "ready" });
-  return { run, loadPage, workers, losePage: link.losePage };
+  return { run, open: pool.open, loadPage, workers, losePage: link.losePage };
 };
 
 const startReadyPhone = (tasks) => {
@@ -60,6 +63,26 @@ test("bytes and nested callbacks cross both ways", async () => {
   });
   expect(result).toBe("saved");
   expect(written).toHaveBeenCalledWith(Uint8Array.of(255, 128, 0));
+});
+
+test("long texts and several runs of bytes cross whole", () => {
+  const long = 'a "quoted"\nline, año 😀 '.repeat(500);
+  const message = [Uint8Array.of(1), long, { empty: new Uint8Array(), long }];
+  expect(decode(encode(message))).toEqual(message);
+});
+
+test("an open document is opened again, once, after the system ends the page", async () => {
+  const openPdf = jest.fn(() => ({ pageCount: 2, show: (page) => page }));
+  const { open, losePage, loadPage } = startReadyPhone({ openPdf });
+  const controller = new AbortController();
+  const pdf = await open("openPdf", null, controller.signal);
+  losePage();
+  loadPage();
+  expect(await Promise.all([pdf.show(1), pdf.show(2)])).toEqual([1, 2]);
+  expect(openPdf).toHaveBeenCalledTimes(2);
+
+  controller.abort();
+  await expect(pdf.show(1)).rejects.toMatchObject({ code: "cancelled" });
 });
 
 test("a task's error keeps its type, and the app's own comes back as it was", async () => {

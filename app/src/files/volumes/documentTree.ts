@@ -7,6 +7,8 @@ import type { UriTree } from "@/files/volumes/uriVolume";
 
 /** A name can be found only by listing its folder, so a listing serves a while. */
 const LISTING_LIFETIME_MS = 2000;
+/** A slow folder's serves this many times as long as it took. */
+const LIFETIME_PER_WAIT = 10;
 /** With any other type, providers add an extension of their own. */
 const PLAIN_TYPE = "application/octet-stream";
 const STORAGE_TREE =
@@ -15,6 +17,8 @@ const STORAGE_TREE =
 type Node = {
   uri: string;
   listing?: { children: Map<string, Node>; expiresAtMs: number };
+  /** The listing that is on its way, which every lookup meanwhile shares. */
+  arriving?: Promise<Document[]>;
 };
 
 /** Only the phone's own storage and its drives have paths. */
@@ -37,19 +41,31 @@ export const createDocumentTree = (treeUri: string): UriTree => {
   const native = folderGrants();
   const root: Node = { uri: treeUri };
 
-  const relist = async (folder: Node) => {
+  const fetchListing = async (folder: Node) => {
+    const startedAtMs = Date.now();
     const documents = await native.listChildren(folder.uri);
+    const waitMs = Date.now() - startedAtMs;
+    const lifetimeMs = Math.max(
+      LISTING_LIFETIME_MS,
+      waitMs * LIFETIME_PER_WAIT,
+    );
     folder.listing = {
       children: new Map(documents.map(({ name, uri }) => [name, { uri }])),
-      expiresAtMs: Date.now() + LISTING_LIFETIME_MS,
+      expiresAtMs: Date.now() + lifetimeMs,
     };
     return documents;
   };
 
+  const relist = (folder: Node) =>
+    (folder.arriving = fetchListing(folder).finally(
+      () => delete folder.arriving,
+    ));
+
   const findNode = async (at: Location) => {
     let node: Node | undefined = root;
     for (const name of at) {
-      if (Date.now() >= (node.listing?.expiresAtMs ?? 0)) await relist(node);
+      if (Date.now() >= (node.listing?.expiresAtMs ?? 0))
+        await (node.arriving ?? relist(node));
       node = node.listing?.children.get(name);
       if (!node) return undefined;
     }
@@ -66,14 +82,21 @@ export const createDocumentTree = (treeUri: string): UriTree => {
 
   const note = async (at: Location, uri: string | null) => {
     const [parent, name] = split(at);
-    const children = (await getNode(parent)).listing?.children;
+    const folder = await getNode(parent);
+    // A listing from before the change would undo the note.
+    await Promise.allSettled([folder.arriving]);
+    const children = folder.listing?.children;
     if (uri) children?.set(name, { uri });
     else children?.delete(name);
   };
 
   const describe = async (at: Location) => {
     const node = await findNode(at);
-    return node ? toFound(await native.describe(node.uri)) : null;
+    if (!node) return null;
+    const document = await native.describe(node.uri);
+    if (at.length > 0 && document.name !== at.at(-1))
+      throw new FileError("notFound", at.at(-1));
+    return toFound(document);
   };
 
   const hasName = async (uri: string, name: string) =>
@@ -102,7 +125,7 @@ export const createDocumentTree = (treeUri: string): UriTree => {
       (await Promise.allSettled([native.describe(treeUri)]))[0].status ===
       "fulfilled",
 
-    // Another app may have removed what a recent listing still shows.
+    // Another app may have removed or renamed what a recent listing still shows.
     find: (at) =>
       describe(at).catch(() => {
         forgetListings();

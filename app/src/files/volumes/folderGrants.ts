@@ -1,4 +1,5 @@
 import { requireNativeModule } from "expo";
+import type { Bytes } from "@/files/types";
 
 export type Document = {
   uri: string;
@@ -11,10 +12,16 @@ export type Document = {
   canMove: boolean;
 };
 
+type Both = {
+  /** Comes back short only at the end of the file. */
+  read(uri: string, start: number, length: number): Promise<Bytes>;
+  setModified(path: string, timeMs: number): Promise<void>;
+};
+
 type Ios = {
   makeBookmark(uri: string): Promise<string>;
-  /** Opens the folder for the rest of this run, and gives its URI. */
-  resolveBookmark(bookmark: string): Promise<string>;
+  /** Opens the folder for the rest of this run. A stale bookmark comes back renewed. */
+  resolveBookmark(bookmark: string): Promise<{ uri: string; bookmark: string }>;
 };
 
 /** `rename` and `move` give the new URI, or null if the provider refused. */
@@ -25,8 +32,6 @@ type Android = {
   move(uri: string, from: string, to: string): Promise<string | null>;
   release(uri: string): Promise<void>;
 };
-
-type Both = { setModified(path: string, timeMs: number): Promise<void> };
 
 /** The app's own native module, in `modules/folder-grants`. */
 export const folderGrants = () =>

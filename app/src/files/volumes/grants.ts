@@ -1,4 +1,6 @@
 import { Directory, Paths } from "expo-file-system";
+import omit from "lodash/omit";
+import { z } from "zod";
 import { isWithin, segmentsOf } from "@/files/paths";
 import { createDocumentTree } from "@/files/volumes/documentTree";
 import { folderGrants } from "@/files/volumes/folderGrants";
@@ -6,15 +8,37 @@ import { createLocalTree } from "@/files/volumes/localTree";
 import { type Grants, WORKSPACE_TOKEN } from "@/files/volumes/types";
 import { createUriVolume } from "@/files/volumes/uriVolume";
 import { messageOf } from "@/i18n/messageOf";
+import { defineValue } from "@/storage/storedValue";
 
 const isDocument = (uri: string) => uri.startsWith("content://");
+
+/** A token stays as it was made, so the bookmark that has replaced it is kept here. */
+const renewedBookmarks = defineValue<Record<string, string>>({
+  name: "renewedBookmarks",
+  schema: z.record(z.string(), z.string()),
+  fallback: {},
+});
+
+/** A stale bookmark still leads to its folder, but may not after the next change. */
+const resolveBookmark = async (token: string) => {
+  const known = renewedBookmarks.get()[token] ?? token;
+  const found = await folderGrants()
+    .resolveBookmark(known)
+    .catch(() => null);
+  if (found && found.bookmark !== known)
+    await renewedBookmarks.update((all) => ({
+      ...all,
+      [token]: found.bookmark,
+    }));
+  return found?.uri;
+};
 
 /** Null for a bookmark that no longer leads anywhere. */
 const treeOf = async (token: string) => {
   if (isDocument(token)) return createDocumentTree(token);
   if (token !== WORKSPACE_TOKEN) {
-    const resolving = folderGrants().resolveBookmark(token);
-    return resolving.then(createLocalTree, () => null);
+    const uri = await resolveBookmark(token);
+    return uri ? createLocalTree(uri) : null;
   }
   const workspace = new Directory(Paths.document, "Workspace");
   workspace.create({ idempotent: true });
@@ -56,5 +80,6 @@ export const grants: Grants = {
 
   release: async (token) => {
     if (isDocument(token)) await folderGrants().release(token);
+    else await renewedBookmarks.update((all) => omit(all, [token]));
   },
 };

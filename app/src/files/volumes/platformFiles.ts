@@ -14,9 +14,9 @@ import {
   discardCopy,
   toLocalUri,
 } from "@/files/volumes/cachedCopies";
+import { folderGrants } from "@/files/volumes/folderGrants";
 import { toSystemPath } from "@/files/volumes/localTree";
 import type { PlatformFiles } from "@/files/volumes/types";
-import { readRange } from "@/files/volumes/uriVolume";
 
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
 
@@ -51,7 +51,7 @@ export const platformFiles: PlatformFiles = {
         const { size } = await BlobUtil.fs.stat(toSystemPath(uri));
         for (let start = 0; start < size; start += CHUNK_BYTES) {
           onProgress?.(start / size);
-          await write(readRange(uri, start, CHUNK_BYTES));
+          await write(await folderGrants().read(uri, start, CHUNK_BYTES));
         }
       } finally {
         if (uri !== new File(source.data as string).uri) await discardCopy(uri);

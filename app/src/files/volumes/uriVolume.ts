@@ -1,5 +1,7 @@
-import { Directory, File, FileMode } from "expo-file-system";
+import { Directory, File } from "expo-file-system";
+import { Platform } from "react-native";
 import { FileError, type FileErrorCode, isFileError } from "@/files/errors";
+import { folderGrants } from "@/files/volumes/folderGrants";
 import type { Item, Location, Volume } from "@/files/volumes/types";
 import { messageOf } from "@/i18n/messageOf";
 
@@ -24,16 +26,6 @@ const CAUSES: [RegExp, FileErrorCode][] = [
   [/EROFS|read.only/i, "readOnly"],
   [/EINVAL|ENAMETOOLONG|name.* is invalid/i, "forbiddenName"],
 ];
-
-export const readRange = (uri: string, start: number, length: number) => {
-  const handle = new File(uri).open(FileMode.ReadOnly);
-  try {
-    handle.offset = start;
-    return handle.readBytes(length);
-  } finally {
-    handle.close();
-  }
-};
 
 export const createUriVolume = (tree: UriTree): Volume => {
   const assertPresent = async () => {
@@ -80,7 +72,15 @@ export const createUriVolume = (tree: UriTree): Volume => {
     setModified: tree.setModified,
     assertPresent,
     createFolder: (at) => create(at, true),
-    expose: (at) => explained(at, async () => (await get(at)).uri),
+
+    expose: (at) =>
+      explained(at, async () => {
+        const { uri, isDir } = await get(at);
+        // Whoever gets the URI would not wait for a cloud file's download.
+        if (Platform.OS === "ios" && !isDir)
+          await folderGrants().read(uri, 0, 0);
+        return uri;
+      }),
 
     list: (at) =>
       explained(at, async () => {
@@ -93,7 +93,7 @@ export const createUriVolume = (tree: UriTree): Volume => {
     read: (at, start, length) =>
       explained(at, async () => {
         const { uri, details } = await get(at);
-        const bytes = readRange(uri, start, length);
+        const bytes = await folderGrants().read(uri, start, length);
         // A document that its provider only streams reads as empty.
         if (bytes.length < Math.min(length, details.size - start)) {
           throw new FileError("failed", at.at(-1));

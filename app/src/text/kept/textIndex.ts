@@ -1,3 +1,4 @@
+import { WorkbenchError } from "@right-click/workbench/errors";
 import { Mutex } from "async-mutex";
 import chunk from "lodash/chunk";
 import {
@@ -9,7 +10,7 @@ import {
   pagesOf,
   summariesOf,
 } from "@/text/kept/keptText";
-import { openTask } from "@/workbench/runTask";
+import { openChangingTask } from "@/workbench/runTask";
 
 const PAGES_AT_ONCE = 250;
 /** A start indexes this many pages sooner than a large index is stored. */
@@ -18,11 +19,12 @@ const MOST_UNSTORED_PAGES = 200;
 /** Opens the stored index in a worker. It may lag behind the text until `catchUp`. */
 const openIndex = async (signal: AbortSignal) => {
   const stored = await keptIndex();
-  const { add, remove, purge, save, ...lookUp } = await openTask(
+  const { result, hasEnded } = await openChangingTask(
     "openTextIndex",
     { saved: stored?.saved },
     signal,
   );
+  const { add, remove, purge, save, ...lookUp } = result;
   let indexed = new Map(stored?.revisions);
   let unstoredPages = 0;
 
@@ -55,7 +57,7 @@ const openIndex = async (signal: AbortSignal) => {
     await keepIndex({ saved: await save(), revisions: [...indexed] });
   };
 
-  return { ...lookUp, catchUp, store };
+  return { ...lookUp, catchUp, store, hasEnded };
 };
 
 type Index = Awaited<ReturnType<typeof openIndex>>;
@@ -68,16 +70,26 @@ const start = (life: AbortController) => ({
   life,
 });
 
-/** An index that failed is given up, stored copy and all, and the next use builds another. */
+const close = () => {
+  open?.life.abort();
+  open = undefined;
+};
+
+/**
+ * An index that failed is given up, stored copy and all, and the next use builds
+ * another. One whose worker the system ended is opened again from that copy.
+ */
 const withIndex = <Result>(work: (index: Index) => Promise<Result>) =>
   turn.runExclusive(async () => {
-    const { index, life } = (open ??= start(new AbortController()));
+    if ((await open?.index)?.hasEnded()) close();
+    const { index } = (open ??= start(new AbortController()));
     try {
       return await work(await index);
     } catch (error) {
-      life.abort();
-      open = undefined;
-      await forgetIndex();
+      close();
+      const isCrash =
+        error instanceof WorkbenchError && error.code === "crashed";
+      if (!isCrash) await forgetIndex();
       throw error;
     }
   });

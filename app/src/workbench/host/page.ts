@@ -1,22 +1,24 @@
+import * as base64 from "base64-js";
 import { startBrowserWorker } from "@/workbench/host/startBrowserWorker";
 import type {
   WorkerHandle,
   PageCommand,
   PageEvent,
 } from "@/workbench/host/types";
-import { decodeMessage, encodeMessage } from "@/workbench/textCodec";
+import { createTextCodec } from "@/workbench/textCodec";
 
 declare const ReactNativeWebView: { postMessage: (text: string) => void };
 
+const { encode, decode } = createTextCodec(base64);
 const workers = new Map<number, WorkerHandle>();
 
 const send = (event: PageEvent) =>
-  ReactNativeWebView.postMessage(encodeMessage(event));
+  ReactNativeWebView.postMessage(encode(event));
 
 /** All that the hidden page does: it runs workers and relays their messages. */
 const obey = (event: Event) => {
   const { data } = event as MessageEvent<string>;
-  const command = decodeMessage(data) as PageCommand;
+  const command = decode(data) as PageCommand;
   const { id } = command;
   if (command.type === "start") {
     const worker = startBrowserWorker(command.code, {

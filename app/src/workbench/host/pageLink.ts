@@ -4,19 +4,20 @@ import type {
   PageCommand,
   PageEvent,
 } from "@/workbench/host/types";
-import { decodeMessage, encodeMessage } from "@/workbench/textCodec";
+import { type Base64Coder, createTextCodec } from "@/workbench/textCodec";
 
 type PostText = (text: string) => void;
 
 /** The app's end of the line to the WebView that runs a phone's workers. */
-export const createPageLink = () => {
+export const createPageLink = (base64: Base64Coder) => {
+  const { encode, decode } = createTextCodec(base64);
   const workers = new Map<number, WorkerEvents>();
   const waiting: string[] = [];
   let postToPage: PostText | undefined;
   let lastId = 0;
 
   const send = (command: PageCommand) => {
-    const text = encodeMessage(command);
+    const text = encode(command);
     if (postToPage) postToPage(text);
     else waiting.push(text);
   };
@@ -35,7 +36,7 @@ export const createPageLink = () => {
   };
 
   const receive = (text: string, reply: PostText) => {
-    const event = decodeMessage(text) as PageEvent;
+    const event = decode(text) as PageEvent;
     if (event.type === "ready") {
       postToPage = reply;
       for (const command of waiting.splice(0)) reply(command);

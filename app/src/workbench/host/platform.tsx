@@ -2,6 +2,7 @@ import type { ReadChunk } from "@right-click/workbench/bridge/protocol";
 import { File } from "expo-file-system";
 import { useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import * as nativeBase64 from "react-native-quick-base64";
 import { WebView } from "react-native-webview";
 import { chunkAsset } from "@/workbench/host/chunkAssets";
 import { createPageLink } from "@/workbench/host/pageLink";
@@ -9,7 +10,7 @@ import { createPageLink } from "@/workbench/host/pageLink";
 /** Workers and Web Crypto need a secure origin. Nothing is fetched from it. */
 const PAGE_ORIGIN = "https://workbench.invalid/";
 
-const link = createPageLink();
+const link = createPageLink(nativeBase64);
 
 export const { startWorker } = link;
 

@@ -15,6 +15,10 @@ export const phone = {
   /** False for a provider that can neither rename nor move. */
   providerMoves: true,
   released: [] as string[],
+  /** Files that a cloud provider has not downloaded yet, by URI. */
+  inCloud: new Set<string>(),
+  /** Where bookmarked folders went. A bookmark follows one move, and is then stale. */
+  moves: new Map<string, string>(),
 };
 
 export const resetPhone = () => {
@@ -22,6 +26,8 @@ export const resetPhone = () => {
   const internal = new FakeDrive();
   internal.seed({ "documents/Workspace/": "", "cache/": "" });
   Object.assign(phone, { nextPick: null, providerMoves: true, released: [] });
+  phone.inCloud.clear();
+  phone.moves.clear();
   phone.drives = new Map([["app", internal]]);
 };
 
@@ -125,15 +131,15 @@ class File extends Entry {
   }
 
   open(mode: string) {
-    const node = nodeAt(this.uri);
-    const handle = {
-      offset: 0,
-      readBytes: (length: number) =>
-        node.bytes.slice(handle.offset, (handle.offset += length)),
+    nodeAt(this.uri);
+    return {
+      readBytes: () => {
+        // At worst: the collector closes a document, or a download holds the thread.
+        throw new Error("Bad file descriptor");
+      },
       writeBytes: (chunk) => this.write(chunk, { append: mode === "wa" }),
       close: () => {},
     };
-    return handle;
   }
 }
 
@@ -199,6 +205,25 @@ export const blobUtil = {
   },
 };
 
+/** Its decoders know PNG alone. Saving always writes a file to the cache. */
+export const imageManipulator = {
+  SaveFormat: { WEBP: "webp" },
+  ImageManipulator: {
+    manipulate: (source: string) => {
+      const saveAsync = async () => {
+        const file = new File("file:///app/cache/ImageManipulator/1.webp");
+        file.create({ intermediates: true });
+        return { uri: file.uri, base64: btoa(source) };
+      };
+      const renderAsync = async () => {
+        if (!source.endsWith(".png")) throw new Error("Loading bitmap failed");
+        return { saveAsync, release: () => {} };
+      };
+      return { resize: () => ({ renderAsync }), release: () => {} };
+    },
+  },
+};
+
 const toDocument = (uri: string, node: DriveNode) => ({
   uri: documentUri(uri, node),
   name: node.name || uri.split("/")[2],
@@ -212,8 +237,13 @@ const toDocument = (uri: string, node: DriveNode) => ({
 export const folderGrants = {
   makeBookmark: async (uri: string) => btoa(uri),
   resolveBookmark: async (bookmark: string) => {
-    nodeAt(atob(bookmark));
-    return atob(bookmark);
+    const uri = phone.moves.get(atob(bookmark)) ?? atob(bookmark);
+    nodeAt(uri);
+    return { uri, bookmark: btoa(uri) };
+  },
+  read: async (uri: string, start: number, length: number) => {
+    phone.inCloud.delete(uri);
+    return nodeAt(uri).bytes.slice(start, start + length);
   },
   setModified: async (path: string, timeMs: number) => {
     nodeAt(
