@@ -20,7 +20,7 @@ export type TaskResult<Name extends TaskName> = Task<Name>["result"];
 WorkbenchError.describe = (code, replace) =>
   t(`workbench.errors.${code}`, { replace });
 
-const { start } = createWorkerPool({ startWorker, readChunk });
+const { start, open } = createWorkerPool({ startWorker, readChunk });
 
 /** Runs a task off the UI thread. Aborting ends it, even in an endless loop. */
 export const runTask = async <Name extends TaskName>(
@@ -41,8 +41,7 @@ export const openTask = async <Name extends TaskName>(
   name: Name,
   input: TaskInput<Name>,
   signal: AbortSignal,
-) =>
-  (await pool.open(name, input, signal).catch(translate)) as TaskResult<Name>;
+) => (await open(name, input, signal)) as TaskResult<Name>;
 
 /** The same for what its calls change, which only the caller can make again. */
 export const openChangingTask = async <Name extends TaskName>(

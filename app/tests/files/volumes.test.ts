@@ -1,9 +1,5 @@
 import { toStream } from "@/files/content";
-import {
-  blobUtil,
-  expoFileSystem,
-  folderGrants,
-} from "../support/drives/fakePhone";
+import { blobUtil, folderGrants } from "../support/drives/fakePhone";
 import { failsWith } from "./support/failsWith";
 import { addDrive, VOLUME_KINDS } from "./support/volumes";
 
@@ -110,8 +106,6 @@ describe("a phone's own folder", () => {
 });
 
 describe("a provider that misbehaves is caught", () => {
-  const { prototype } = expoFileSystem.File;
-
   test("when a document reads as empty", async () => {
     const { volume } = addDrive("content:// folder", "a", { a: "text" });
     jest.spyOn(folderGrants, "read").mockResolvedValueOnce(new Uint8Array());
