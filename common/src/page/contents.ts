@@ -61,3 +61,12 @@ export const correctWord = (
         }
       : word,
   );
+
+/** Stands for a page that was not read, and so has no size. */
+export const emptyPage = (number: number): PageLayout => ({
+  number,
+  width: 0,
+  height: 0,
+  rotation: 0,
+  blocks: [],
+});

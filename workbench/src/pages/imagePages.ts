@@ -1,3 +1,5 @@
+import { emptyPage } from "@right-click/common/page/contents";
+
 import { type ByteSource, readAll } from "../bytes";
 import { redraw } from "../image/canvas";
 import { listPages } from "../image/decodeImage";
@@ -14,13 +16,7 @@ export const imagePages = async (source: ByteSource): Promise<Pages> => {
       return redraw(page, scaleSize(page, scale), "white");
     },
     cut: async () => null,
-    ownText: async (number) => ({
-      number,
-      width: 0,
-      height: 0,
-      rotation: 0,
-      blocks: [],
-    }),
+    ownText: async (number) => emptyPage(number),
     withOwnText: async (read) => read,
   };
 };

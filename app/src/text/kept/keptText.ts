@@ -4,6 +4,7 @@ import { t } from "i18next";
 import compact from "lodash/compact";
 import once from "lodash/once";
 import range from "lodash/range";
+import sortBy from "lodash/sortBy";
 import throttle from "lodash/throttle";
 import { v4 as uuid } from "uuid";
 import { create } from "zustand";
@@ -63,10 +64,9 @@ export const pagesOf = ({ id, pageCount }: KeptDocument): PageName[] =>
   range(1, pageCount + 1).map((number) => ({ id, number }));
 
 export const loadCatalogue = once(async () => {
-  for (const document of compact(
-    await documents.getMany(await documents.keys()),
-  ))
-    list(document);
+  const stored = compact(await documents.getMany(await documents.keys()));
+  // Two tabs may each keep a file. The server's reading is listed last, and so wins its path.
+  sortBy(stored, ({ engine }) => engine !== undefined).forEach(list);
   publish();
 });
 

@@ -6,6 +6,7 @@ import { isInTrash, isWithin, segmentsOf } from "@/files/paths";
 import type { FileEntry } from "@/files/types";
 import {
   currentFileOf,
+  documentAt,
   documentById,
   followFiles,
   keptDocuments,
@@ -41,7 +42,8 @@ const bestPages = async (query: string, folder: string, isLoose: boolean) => {
   const best = [];
   for (const [id, number] of hits) {
     const document = documentById(id);
-    if (document && isWithin(document.path, folder) && isOnShow(document.path))
+    if (!document || documentAt(document.path) !== document) continue;
+    if (isWithin(document.path, folder) && isOnShow(document.path))
       best.push({ id, number, document });
     if (best.length === MAX_MATCHES) break;
   }

@@ -18,16 +18,20 @@ import { copyOf } from "@/text/reading/goals";
 import { type JointFormat, saveTogether } from "@/text/reading/outputs";
 import { shareButton } from "@/text/reading/report";
 
-const presentIn = ({ paths }: Batch) =>
-  paths().filter((path) => !isInTrash(path));
+const doneIn = ({ state }: Batch) =>
+  state
+    .getState()
+    .files.flatMap(({ path, status }) =>
+      status === "done" && !isInTrash(path) ? path : [],
+    );
 
 /** A protected file has no kept text, and so never goes into an open file. */
 export const joinableIn = (batch: Batch) =>
-  presentIn(batch).filter((path) => documentAt(path)?.revision);
+  doneIn(batch).filter((path) => documentAt(path)?.revision);
 
 /** The files that have a whole searchable copy. */
 export const originalsIn = (batch: Batch) =>
-  presentIn(batch).filter((path) => copyOf(documentAt(path)?.id));
+  doneIn(batch).filter((path) => copyOf(documentAt(path)?.id));
 
 export const trashOriginals = (batch: Batch) => {
   const paths = originalsIn(batch);

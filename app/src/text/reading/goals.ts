@@ -15,6 +15,8 @@ export interface Outcome {
   /** To be copied. */
   text?: string;
   unreadCount?: number;
+  /** Places whose print could not be read. */
+  gapCount?: number;
   /** Doubtful figures in the tables that were saved. */
   figureCount?: number;
   /** It has a password, so none of its text is kept. */
@@ -48,22 +50,21 @@ export const reachGoal = async (
     isSecret: password !== undefined,
   };
   if (goal === "read") return facts;
-  if (goal === "copy")
-    return { ...facts, text: plainText(await reading.loadPages()) };
-  if (goal !== "csv" && goal !== "xlsx")
-    return { ...facts, saved: await saveAs(reading, goal, signal) };
 
   const pages = await reading.loadPages();
-  const inTables = pages.flatMap((page) =>
-    wordsOf({ ...page, blocks: tablesOf(page) }),
-  );
+  const gapCount = pages.flatMap(wordsOf).filter(isGap).length;
+  if (goal === "copy") return { ...facts, gapCount, text: plainText(pages) };
+
+  const isSheet = goal === "csv" || goal === "xlsx";
+  const inTables = isSheet
+    ? pages.flatMap((page) => wordsOf({ ...page, blocks: tablesOf(page) }))
+    : [];
   if (goal === "csv" && inTables.length === 0)
     return { ...facts, skipped: t("ocr.skipped.noTable") };
   return {
     ...facts,
-    saved: await saveAs(reading, goal, signal),
-    figureCount: inTables.filter(
-      (word) => isDoubtfulFigure(word) || isGap(word),
-    ).length,
+    gapCount,
+    figureCount: inTables.filter(isDoubtfulFigure).length,
+    saved: await saveAs(reading, pages, goal, signal),
   };
 };

@@ -69,16 +69,14 @@ const formats: Record<FormatName, Format> = {
   uprightPdf: searchablePdf(true),
 };
 
-const inputOf = async ({
-  file,
-  state,
-  source,
-  loadPages,
-}: Reading): Promise<Input> => ({
+const inputOf = async (
+  { file, state, source }: Reading,
+  pages: PageLayout[],
+): Promise<Input> => ({
   name: file.name,
   source: await source(),
   password: state.getState().password,
-  pages: await loadPages(),
+  pages,
 });
 
 /** Notes what a copy was made from, so that a later run does not make it again. */
@@ -93,6 +91,7 @@ const noteCopy = async (path: string, { id, state }: Reading) => {
 /** Saves a file's text beside it, corrections included. Gives the new path. */
 export const saveAs = async (
   reading: Reading,
+  pages: PageLayout[],
   format: FormatName,
   signal: AbortSignal,
 ) => {
@@ -100,7 +99,7 @@ export const saveAs = async (
   if (!hasText(reading.state.getState()))
     throw new Error(t("ocr.noTextIn", { name }));
   const { ending, write } = formats[format];
-  const content = write([await inputOf(reading)], signal);
+  const content = write([await inputOf(reading, pages)], signal);
   const saved = await saveFile(
     parentOf(path),
     splitName(name).stem + ending,
@@ -124,7 +123,9 @@ export const saveTogether = async (
 ) => {
   const { signal } = task;
   const inputs = await inTurn(files, task, async ({ path, name }) => ({
-    ...(await withReading(path, signal, inputOf)),
+    ...(await withReading(path, signal, async (reading) =>
+      inputOf(reading, await reading.loadPages()),
+    )),
     name,
   }));
   const { ending, write } = formats[format];

@@ -28,6 +28,7 @@ export const standUpright = (page: PageLayout): PageLayout => {
     ...(cloneDeepWith(page, (value: Quad, key) =>
       key === "box" ? value.map(turn) : undefined,
     ) as PageLayout),
+    unreadRegions: page.unreadRegions?.map((box) => box.map(turn) as Quad),
     rotation: 0,
     ...(rotation !== 180 && { width: height, height: width }),
   };

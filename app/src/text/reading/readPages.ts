@@ -1,4 +1,5 @@
 import type { OcrForm } from "@right-click/common/api/ocr";
+import { emptyPage } from "@right-click/common/page/contents";
 import type { PageLayout } from "@right-click/common/page/layout";
 import { inParallel, stopIfCancelled } from "@/files/task";
 import type { Task } from "@/files/types";
@@ -7,7 +8,6 @@ import { remoteTools } from "@/remote/remoteTools";
 import { openParts } from "@/text/reading/parts";
 import { isFinished, isRead, type Reading } from "@/text/reading/reading";
 import { LANES, pagesInNextPart } from "@/text/reading/scheduler";
-import { withUnreadAsWords } from "@/text/reading/unreadRegions";
 
 /** Pages to read again. Each leaves the set once it is done, so Retry goes on. */
 export interface Rereading {
@@ -30,18 +30,6 @@ const isPageError = (error: unknown): error is RemoteError =>
     "unreadable_script",
     "internal_error",
   );
-
-const unreadPage = (
-  number: number,
-  { code, message }: RemoteError,
-): PageLayout => ({
-  number,
-  width: 0,
-  height: 0,
-  rotation: 0,
-  blocks: [],
-  failure: { code, message },
-});
 
 /** A page that failed is tried by every job, since the fault may have passed. */
 const wantedPages = (
@@ -91,7 +79,7 @@ const readInParts = async (
     // Neither a failure nor a late reply may take the place of good or corrected text.
     const old = reading.state.getState().summaries[page.number - 1];
     const isSettled = isRead(old) && (page.failure || !old?.isOwnText);
-    if (again || !isSettled) await reading.save([withUnreadAsWords(page)]);
+    if (again || !isSettled) await reading.save([page]);
     waiting.delete(page.number);
     report(waiting.size);
   };
@@ -103,7 +91,8 @@ const readInParts = async (
       if (numbers.length > 1 && mayPassAlone) return null;
       if (!isPageError(error)) throw error;
       firstRefusal ??= error;
-      return [unreadPage(numbers[0], error)];
+      const { code, message } = error;
+      return [{ ...emptyPage(numbers[0]), failure: { code, message } }];
     });
     if (pages) for (const page of pages) await keep(page);
     else for (const number of numbers) await readOrSplit([number]);

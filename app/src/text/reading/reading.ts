@@ -1,3 +1,4 @@
+import { emptyPage } from "@right-click/common/page/contents";
 import type { PageLayout } from "@right-click/common/page/layout";
 import {
   type PageSummary,
@@ -14,6 +15,7 @@ import { queryClient } from "@/common/queryClient";
 import { followPath, onFileChanges } from "@/files/changes";
 import { kindOf } from "@/files/fileKinds";
 import { statEntry } from "@/files/read";
+import { inParallel } from "@/files/task";
 import {
   documentById,
   keepDocument,
@@ -25,6 +27,7 @@ import {
 } from "@/text/kept/keptText";
 import type { KeptDocument, KeptPage } from "@/text/kept/types";
 import { openSource } from "@/text/reading/source";
+import { withUnreadAsWords } from "@/text/reading/unreadRegions";
 import { runTask } from "@/workbench/runTask";
 
 export interface ReadingState {
@@ -42,6 +45,8 @@ export interface ReadingState {
 }
 
 export type Reading = Awaited<ReturnType<typeof openReading>>;
+
+const LOADS_AT_ONCE = 4;
 
 // Only the pages on screen keep their layouts in memory.
 queryClient.setQueryDefaults(["ocrPage"], {
@@ -140,7 +145,7 @@ export const openReading = async (path: string, lifetime: AbortSignal) => {
 
   const storeLayouts = (layouts: PageLayout[], facts?: Partial<KeptDocument>) =>
     store(
-      layouts.map((layout) => ({
+      layouts.map(withUnreadAsWords).map((layout) => ({
         number: layout.number,
         layout,
         summary: summarise(layout),
@@ -161,11 +166,15 @@ export const openReading = async (path: string, lifetime: AbortSignal) => {
       noteEdit();
     });
 
-  /** The pages that have been read, with every correction made so far. */
+  /** Every page, with the corrections made so far. One that is not read is empty. */
   const loadPages = () =>
     writes.runExclusive(() =>
-      Promise.all(
-        summaries().flatMap((summary, at) => (summary ? loadPage(at + 1) : [])),
+      inParallel(
+        [...summaries().entries()],
+        LOADS_AT_ONCE,
+        {},
+        async ([at, summary]) =>
+          summary ? loadPage(at + 1) : emptyPage(at + 1),
       ),
     );
 

@@ -13,6 +13,7 @@ import { navigate } from "@/navigation/navigate";
 import type { OcrOptions } from "@/navigation/screenParams";
 import type { Batch, BatchFile } from "@/text/reading/batch";
 import { copyAndQuote } from "@/text/reading/clipboard";
+import type { Outcome } from "@/text/reading/goals";
 import { joinTexts } from "@/text/reading/outputs";
 
 export const openResult = (entry: FileEntry, options?: OcrOptions) =>
@@ -37,16 +38,11 @@ export const shareButton = (path: string): ToastButton => ({
 });
 
 /** What is not as the user would assume, a sentence each. */
-export const caveatsOf = (files: BatchFile[]): string[] => {
-  const [pages, figures] = [
-    sumBy(files, "unreadCount"),
-    sumBy(files, "figureCount"),
-  ];
-  return compact([
-    pages && t("ocr.unreadPages", { count: pages }),
-    figures && t("ocr.doubtfulFigures", { count: figures }),
-  ]);
-};
+export const caveatsOf = (files: Outcome[]): string[] =>
+  (["unreadCount", "gapCount", "figureCount"] as const).flatMap((kind) => {
+    const count = sumBy(files, kind);
+    return count ? t(`ocr.caveats.${kind}`, { count }) : [];
+  });
 
 export const reasonOf = ({ status, error, skipped }: BatchFile) =>
   status === "failed" ? messageOf(error) : skipped;
@@ -63,8 +59,15 @@ const describeSkipped = (files: BatchFile[]) => {
 };
 
 /** Leads to whatever needs a look, or else shares what was saved. */
-const buttonFor = ({ path, saved, figureCount, skipped }: BatchFile) => {
-  if (!figureCount && !skipped) return saved ? shareButton(saved) : undefined;
+const buttonFor = ({
+  path,
+  saved,
+  figureCount,
+  gapCount,
+  skipped,
+}: BatchFile) => {
+  if (!figureCount && !gapCount && !skipped)
+    return saved ? shareButton(saved) : undefined;
   return {
     label: t(skipped ? "ocr.showText" : "ocr.check"),
     run: async () =>
@@ -77,7 +80,7 @@ export const report = async (
   files: BatchFile[],
   {
     texts,
-    button = buttonFor(files[0]),
+    button = files.length === 1 ? buttonFor(files[0]) : undefined,
   }: { texts?: (string | undefined)[]; button?: ToastButton } = {},
 ) => {
   const notes = caveatsOf(files).concat(describeSkipped(files));
@@ -87,7 +90,7 @@ export const report = async (
     );
     const note =
       notes.length > 0 ? [t("common.copied"), ...notes].join(". ") : undefined;
-    return copyAndQuote(joinTexts(parts, files.length > 1), note);
+    return copyAndQuote(joinTexts(parts, files.length > 1), note, button);
   }
   const saved = compact(files.map((file) => file.saved));
   showToast(

@@ -31,7 +31,7 @@ export const BadgedIcon = ({
       </View>
       {(isCut || entry.hidden || entry.locked || isRead) && (
         <View style={styles.badges}>
-          {isRead && badge("text-recognition")}
+          {isRead && badge("format-text")}
           {isCut && badge("content-cut")}
           {entry.hidden && badge("eye-off")}
           {entry.locked && badge("lock")}

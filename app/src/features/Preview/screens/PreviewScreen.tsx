@@ -25,8 +25,11 @@ import { leaveResult } from "@/text/result/services/leaving";
 import { PagesView } from "@/viewing/PagesView";
 import { PdfView } from "@/viewing/PdfView";
 
-/** Once on, Text stays on for every file that has been read. Others wait to be asked. */
-const useWantsText = create(() => false);
+/**
+ * The last choice of Text holds for every file that has been read, and others
+ * wait to be asked. Before any choice, it is on for pictures.
+ */
+const useWantsText = create<boolean | null>(() => null);
 
 export const PreviewScreen = ({
   route: { params },
@@ -38,7 +41,8 @@ export const PreviewScreen = ({
   );
   const [askedFor, setAskedFor] = useState<string>();
   const isRead = useHasBeenRead(entry);
-  const isTextOn = useWantsText() && (isRead || askedFor === entry?.path);
+  const wantsText = useWantsText() ?? (entry && kindOf(entry) === "image");
+  const isTextOn = wantsText && (isRead || askedFor === entry?.path);
   const run = {
     ...files,
     step: (by: number) => leaveResult(entry?.path ?? "", () => files.step(by)),

@@ -1,6 +1,6 @@
 import { useEffect, useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform, View } from "react-native";
+import { Platform, ScrollView, View } from "react-native";
 import { useStore } from "zustand";
 import { Button } from "@/common/components/Button";
 import { EmptyState } from "@/common/components/EmptyState";
@@ -18,6 +18,7 @@ import { PagePane } from "@/text/result/components/page/PagePane";
 import { ReadingStatus } from "@/text/result/components/ReadingStatus";
 import { ResultActions } from "@/text/result/components/ResultActions";
 import { ResultToolbar } from "@/text/result/components/ResultToolbar";
+import { PageCodes } from "@/text/result/components/text/PageCodes";
 import { TextPane } from "@/text/result/components/text/TextPane";
 import { WordEditor } from "@/text/result/components/WordEditor";
 import {
@@ -77,6 +78,7 @@ const Result = ({
   );
   const chosenSide = useStore(view.state, (state) => state.side);
   const focus = useStore(view.state, (state) => state.focus);
+  const pageNumber = useStore(view.state, (state) => state.pageNumber);
   const { isBusy, problem } = fileJob;
   const side =
     problem && !hasPages && isInPreview
@@ -116,7 +118,16 @@ const Result = ({
               <NothingRead {...fileJob} />
             )}
           </View>
-          {isTextCovered && <View style={styles.cover}>{page}</View>}
+          {isTextCovered && (
+            <View style={styles.cover}>
+              {page}
+              {isInPreview && (
+                <ScrollView style={styles.codes}>
+                  <PageCodes reading={reading} number={pageNumber} />
+                </ScrollView>
+              )}
+            </View>
+          )}
         </View>
         <ReadingStatus reading={reading} {...fileJob} />
         <ResultActions reading={reading} run={run} />

@@ -30,6 +30,7 @@ export const useResultStyles = makeStyles(({ colors, layout }) => {
       ...StyleSheet.absoluteFill,
       backgroundColor: colors.elevation.level1,
     },
+    codes: { flexGrow: 0, maxHeight: "25%" },
     toolbar: {
       flexDirection: "row",
       flexWrap: "wrap",

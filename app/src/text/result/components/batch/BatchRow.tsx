@@ -102,7 +102,7 @@ export const BatchRow = ({
   const { firstLine, doubtCount: count = 0 } = useGist(path) ?? {};
   const warnings = [
     ...(count > 0 ? [t("ocr.doubts", { count })] : []),
-    ...caveatsOf([{ ...file, figureCount: 0 }]),
+    ...caveatsOf([{ unreadCount: file.unreadCount }]),
   ];
 
   return (

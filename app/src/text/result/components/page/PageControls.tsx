@@ -1,9 +1,11 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Text } from "react-native-paper";
 import { useStore } from "zustand";
 import { IconButton } from "@/common/components/IconButton";
 import { ZoomButtons } from "@/common/components/ZoomButtons";
+import { useToastClearance } from "@/common/toast/useToastClearance";
 import { useLayout } from "@/context/breakpoints";
 import { Pager } from "@/text/result/components/page/Pager";
 import type { ResultView } from "@/text/result/services/resultView";
@@ -36,12 +38,13 @@ export const PageControls = ({
     view.reading.state,
     ({ summaries }) => summaries.length > 1,
   );
+  const liftToasts = useToastClearance(useIsFocused());
   const isZoomed = zoom > 1;
   const showsHint =
     canCopy && (isDesktop || !hasPager) && (isToolOn || !isZoomed);
 
   return (
-    <View style={styles.controls}>
+    <View style={styles.controls} onLayout={liftToasts}>
       {hasPager && <Pager view={view} />}
       <Text variant="bodySmall" numberOfLines={2} style={styles.hint}>
         {showsHint && t(tapCopies ? "ocr.page.tapHint" : "ocr.page.dragHint")}
