@@ -15,6 +15,7 @@ test("acceptance 9: the menu follows its editor", async ({ app, page }) => {
   await expect(app.menu.getByRole("menuitem").first()).toHaveAccessibleName(
     "Cut",
   );
+  await app.button("File").click();
   await expect(app.menuItem("Properties")).toBeVisible();
   await expect(app.menuItem("Copy Path")).toBeHidden();
 });

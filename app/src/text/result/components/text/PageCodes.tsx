@@ -14,6 +14,8 @@ import { SAFE_LINK } from "@/text/result/services/links";
 import { useTextStyles } from "@/text/result/styles/useTextStyles";
 
 const LONGEST_SHOWN = 120;
+/** The page's picture is drawn first, and a page that only scrolls by is not searched. */
+const HEAD_START_MS = 500;
 
 const askToOpen = async (address: string) => {
   const isAgreed = await confirm({
@@ -35,12 +37,11 @@ export const PageCodes = ({
   const styles = useTextStyles();
   const { data: codes = [] } = useQuery({
     queryKey: ["ocrCodes", reading.id, number],
-    queryFn: ({ signal }) =>
-      drawInTurn(
-        signal,
-        async () => (await reading.open()).findCodes(number),
-        -1,
-      ),
+    queryFn: async ({ signal }) => {
+      const { findCodes } = await reading.open();
+      await new Promise((resolve) => setTimeout(resolve, HEAD_START_MS));
+      return drawInTurn(signal, () => findCodes(number), -1);
+    },
     staleTime: Infinity,
     gcTime: reading.state.getState().password === undefined ? undefined : 0,
   });
