@@ -1,5 +1,5 @@
 import type { PageLayout } from "../../common/src/page/layout";
-import type { PageWords } from "../../common/src/page/words";
+import type { PageWords } from "../../common/src/page/pageWords";
 import { ApiError } from "@/apiError";
 import { readDocument } from "@/documents/readDocument";
 import type { Picture, SourcePage } from "@/documents/source";

@@ -1,5 +1,6 @@
 import type { Block, PageLayout } from "../page/layout";
-import type { PageWords, Quad } from "../page/words";
+import type { PageWords } from "../page/pageWords";
+import type { Quad } from "../page/words";
 import { toBlock } from "./blocks/blocks";
 import { createBreakTest, type CompoundTest } from "./blocks/hyphens";
 import { sharedDepth } from "./columns/units";

@@ -1,4 +1,5 @@
-import type { PageWords, Point } from "../page/words";
+import type { PageWords } from "../page/pageWords";
+import type { Point } from "../page/words";
 import { followArticles } from "./blocks/articles";
 import { toDrafts, type Draft } from "./blocks/drafts";
 import { markHeadings } from "./blocks/headings";

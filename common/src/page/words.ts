@@ -1,5 +1,4 @@
 import { z } from "zod";
-import type { PageInk } from "./ink";
 
 export const pointSchema = z.tuple([z.number(), z.number()]);
 
@@ -53,12 +52,3 @@ export type Rotation = z.infer<typeof rotationSchema>;
  * the right.
  */
 export type TextRun = { words: Word[]; isVertical?: boolean };
-
-/** What was found on a page, in no order, before it is laid out. */
-export type PageWords = {
-  width: number;
-  height: number;
-  rotation: Rotation;
-  runs: TextRun[];
-  ink?: PageInk;
-};

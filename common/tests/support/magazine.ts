@@ -1,5 +1,6 @@
 import type { PageInk } from "../../src/page/ink";
-import type { PageWords, TextRun, Word } from "../../src/page/words";
+import type { PageWords } from "../../src/page/pageWords";
+import type { TextRun, Word } from "../../src/page/words";
 import { rectangle } from "./pages";
 
 const VOCABULARY =
@@ -50,10 +51,20 @@ export const magazinePage = (seed: number) => {
       (area.bottom - area.top) * LEADING + 2 * margin,
     );
 
-  const setLine = (texts: string[], { x, y }: Slot, size: number, space = 0.3 * size) => {
+  const setLine = (
+    texts: string[],
+    { x, y }: Slot,
+    size: number,
+    space = 0.3 * size,
+  ) => {
     let left = x;
     const words = texts.map((text) => {
-      const box = rectangle(left + random() - 0.5, y + random() - 0.5, widthOf(text, size), size);
+      const box = rectangle(
+        left + random() - 0.5,
+        y + random() - 0.5,
+        widthOf(text, size),
+        size,
+      );
       left += widthOf(text, size) + space;
       return { text, box, confidence: 1 };
     });
@@ -66,9 +77,12 @@ export const magazinePage = (seed: number) => {
     let [isNewParagraph, isNewSentence, next] = [true, true, anyWord()];
     return slots.flatMap((slot, index) => {
       const indent = isNewParagraph && index ? size : 0;
-      isNewParagraph = index === slots.length - 1 || (!isNewParagraph && random() < paragraphEnds);
+      isNewParagraph =
+        index === slots.length - 1 ||
+        (!isNewParagraph && random() < paragraphEnds);
       const texts: string[] = [];
-      let room = (slot.width - indent) * (isNewParagraph ? 0.4 + random() / 2 : 1);
+      let room =
+        (slot.width - indent) * (isNewParagraph ? 0.4 + random() / 2 : 1);
       while (!texts.length || widthOf(`${next}.`, size) < room) {
         const text = isNewSentence ? capitalise(next) : next;
         isNewSentence = random() < 0.06;
@@ -78,58 +92,139 @@ export const magazinePage = (seed: number) => {
       }
       if (isNewParagraph && !isNewSentence) texts.push(`${texts.pop()}.`);
       isNewSentence ||= isNewParagraph;
-      const stretch = isJustified && !isNewParagraph && texts.length > 2 ? (room + 0.3 * size) / (texts.length - 1) : 0;
-      return setLine(texts, { ...slot, x: slot.x + indent }, size, 0.3 * size + stretch);
+      const stretch =
+        isJustified && !isNewParagraph && texts.length > 2
+          ? (room + 0.3 * size) / (texts.length - 1)
+          : 0;
+      return setLine(
+        texts,
+        { ...slot, x: slot.x + indent },
+        size,
+        0.3 * size + stretch,
+      );
     });
   };
 
-  const slotsOf = (x: number, y: number, width: number, count: number, leading: number) =>
-    Array.from({ length: count }, (_, at) => ({ x, y: y + at * leading, width }));
+  const slotsOf = (
+    x: number,
+    y: number,
+    width: number,
+    count: number,
+    leading: number,
+  ) =>
+    Array.from({ length: count }, (_, at) => ({
+      x,
+      y: y + at * leading,
+      width,
+    }));
 
   const setHeadline = (area: Area, size: number) => {
     const texts = [capitalise(anyWord())];
     const room = spanOf(area) * (0.5 + random() / 2);
-    for (let next = anyWord(); widthOf([...texts, next].join(" "), size) < room; next = anyWord()) texts.push(next);
-    return setLine(texts, { x: xOf(area.from), y: yOf(area.top), width: room }, size);
+    for (
+      let next = anyWord();
+      widthOf([...texts, next].join(" "), size) < room;
+      next = anyWord()
+    )
+      texts.push(next);
+    return setLine(
+      texts,
+      { x: xOf(area.from), y: yOf(area.top), width: room },
+      size,
+    );
   };
 
   const setPicture = (area: Area) => {
-    ink.pictures.push(boxOf({ ...area, top: area.top + 0.5, bottom: area.bottom - 3 }));
-    if (random() < 0.8) pour(slotsOf(xOf(area.from), yOf(area.bottom - 2.7), spanOf(area), between(1, 2), 9), 8, 0);
+    ink.pictures.push(
+      boxOf({ ...area, top: area.top + 0.5, bottom: area.bottom - 3 }),
+    );
+    if (random() < 0.8)
+      pour(
+        slotsOf(
+          xOf(area.from),
+          yOf(area.bottom - 2.7),
+          spanOf(area),
+          between(1, 2),
+          9,
+        ),
+        8,
+        0,
+      );
   };
   const setQuote = (area: Area) =>
-    pour(slotsOf(xOf(area.from), yOf(area.top + 1.5), spanOf(area), 4, 20), 16, 0);
+    pour(
+      slotsOf(xOf(area.from), yOf(area.top + 1.5), spanOf(area), 4, 20),
+      16,
+      0,
+    );
   const setBox = (area: Area) => {
-    ink.fills.push(boxOf({ ...area, top: area.top + 1, bottom: area.bottom - 1 }, 1));
-    pour(slotsOf(xOf(area.from) + 6, yOf(area.top + 1.5), spanOf(area) - 12, 7, 11), 9);
+    ink.fills.push(
+      boxOf({ ...area, top: area.top + 1, bottom: area.bottom - 1 }, 1),
+    );
+    pour(
+      slotsOf(
+        xOf(area.from) + 6,
+        yOf(area.top + 1.5),
+        spanOf(area) - 12,
+        7,
+        11,
+      ),
+      9,
+    );
   };
 
   const setArticle = (area: Area) => {
     const { from, to, top, bottom } = area;
     // A headline runs over all the columns, or stands in the first one.
-    const title = { ...area, to: random() < 0.2 ? from + 1 : to, bottom: top + 3 };
-    const words = setHeadline(title, title.to - from > 1 ? between(18, 28) : between(15, 18));
+    const title = {
+      ...area,
+      to: random() < 0.2 ? from + 1 : to,
+      bottom: top + 3,
+    };
+    const words = setHeadline(
+      title,
+      title.to - from > 1 ? between(18, 28) : between(15, 18),
+    );
     const taken = [title];
     let inner: Area | undefined;
     if (to - from > 1 && bottom - top > 40 && random() < 0.3) {
       const start = from + between(0, 1);
-      inner = { from: start, to: start + to - from - 1, top: bottom - 16, bottom };
+      inner = {
+        from: start,
+        to: start + to - from - 1,
+        top: bottom - 16,
+        bottom,
+      };
       taken.push({ ...inner, top: inner.top - 2 });
     }
     const floor = inner ? inner.top - 2 : bottom;
     if (floor - top > 22 && random() < 0.7) {
       const start = between(from, to - 1);
       const row = random() < 0.4 ? top + 3 : between(top + 7, floor - 14);
-      const aside = { from: start, to: between(start + 1, to), top: row, bottom: row + 10 };
+      const aside = {
+        from: start,
+        to: between(start + 1, to),
+        top: row,
+        bottom: row + 10,
+      };
       taken.push(aside);
-      (row > top + 3 ? [setPicture, setQuote, setBox][between(0, 2)] : setPicture)(aside);
+      (row > top + 3
+        ? [setPicture, setQuote, setBox][between(0, 2)]
+        : setPicture)(aside);
     }
     const isFree = (column: number, row: number) =>
-      !taken.some((each) => column >= each.from && column < each.to && row >= each.top && row < each.bottom);
+      !taken.some(
+        (each) =>
+          column >= each.from &&
+          column < each.to &&
+          row >= each.top &&
+          row < each.bottom,
+      );
     const slots: Slot[] = [];
     for (let column = from; column < to; column++)
       for (let row = top; row < bottom; row++)
-        if (isFree(column, row)) slots.push({ x: xOf(column), y: yOf(row), width: WIDTH });
+        if (isFree(column, row))
+          slots.push({ x: xOf(column), y: yOf(row), width: WIDTH });
     articles.push([...words, ...pour(slots, SIZE)]);
     if (inner) setArticle(inner);
   };
@@ -140,13 +235,23 @@ export const magazinePage = (seed: number) => {
     if (choice < 0.45 && bottom - top > 36) {
       const row = between(top + 16, bottom - 18);
       const [x, y] = [xOf(from), yOf(row + 1)];
-      if (hasRules) ink.rules.push({ from: [x, y], to: [x + spanOf(area), y], thickness: 1 });
+      if (hasRules)
+        ink.rules.push({
+          from: [x, y],
+          to: [x + spanOf(area), y],
+          thickness: 1,
+        });
       divide({ ...area, bottom: row });
       divide({ ...area, top: row + 2 });
     } else if (choice < 0.75 && to - from > 2) {
       const column = between(from + 1, to - 1);
       const x = xOf(column) - gutter / 2;
-      if (hasRules) ink.rules.push({ from: [x, yOf(top)], to: [x, yOf(bottom)], thickness: 1 });
+      if (hasRules)
+        ink.rules.push({
+          from: [x, yOf(top)],
+          to: [x, yOf(bottom)],
+          thickness: 1,
+        });
       divide({ ...area, to: column });
       divide({ ...area, from: column });
     } else setArticle(area);
@@ -156,10 +261,20 @@ export const magazinePage = (seed: number) => {
   // A detector now and then runs across a narrow gutter.
   for (const { words } of gutter < 10 ? runs : []) {
     const [x, y] = words.at(-1)?.box[1] ?? [NaN, NaN];
-    const beyond = runs.find(({ words: [first] }) => first && Math.hypot(first.box[0][0] - x - gutter, first.box[0][1] - y) < 2);
+    const beyond = runs.find(
+      ({ words: [first] }) =>
+        first &&
+        Math.hypot(first.box[0][0] - x - gutter, first.box[0][1] - y) < 2,
+    );
     if (beyond && random() < 0.3) words.push(...beyond.words.splice(0));
   }
-  const page: PageWords = { width: xOf(columnCount) + 40, height: yOf(95), rotation: 0, runs, ink };
+  const page: PageWords = {
+    width: xOf(columnCount) + 40,
+    height: yOf(95),
+    rotation: 0,
+    runs,
+    ink,
+  };
   return { page, articles };
 };
 

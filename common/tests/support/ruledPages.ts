@@ -2,7 +2,8 @@ import { layOutPage } from "../../src/layout/layOutPage";
 import { cellTexts } from "../../src/export/text";
 import { tablesOf } from "../../src/page/contents";
 import type { Rule } from "../../src/page/ink";
-import type { PageWords, Point } from "../../src/page/words";
+import type { PageWords } from "../../src/page/pageWords";
+import type { Point } from "../../src/page/words";
 import { typed } from "./pages";
 
 const centreOf = (column: number, row: number): Point => [

@@ -1,7 +1,8 @@
 import type { Cleaning, Paper } from "@right-click/common/api/ocr";
 import type { Picture } from "@right-click/common/export/pdf/picturePage";
 import { wordsIn } from "@right-click/common/page/runs";
-import type { PageWords, Point, Quad } from "@right-click/common/page/words";
+import type { PageWords } from "@right-click/common/page/pageWords";
+import type { Point, Quad } from "@right-click/common/page/words";
 import { scaleCorners } from "@right-click/common/scan/corners";
 import clamp from "lodash/clamp.js";
 import { develop } from "@/clean/develop";

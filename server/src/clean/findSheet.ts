@@ -14,7 +14,8 @@ import {
   heightOf,
 } from "@right-click/common/page/geometry";
 import { wordsIn } from "@right-click/common/page/runs";
-import type { PageWords, Point, Quad } from "@right-click/common/page/words";
+import type { PageWords } from "@right-click/common/page/pageWords";
+import type { Point, Quad } from "@right-click/common/page/words";
 import {
   type BorderPoint,
   findOutline,

@@ -1,6 +1,6 @@
 import { shareOf, sum } from "@right-click/common/layout/lists";
 import { wordsIn } from "@right-click/common/page/runs";
-import type { PageWords } from "@right-click/common/page/words";
+import type { PageWords } from "@right-click/common/page/pageWords";
 import type { Photo } from "@/clean/cleanPhoto";
 import type { Format } from "@/documents/format";
 import { toRaster } from "@/documents/image/imagePage";

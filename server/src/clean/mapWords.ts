@@ -1,6 +1,7 @@
 import { centreOf } from "@right-click/common/page/geometry";
 import { keepWords } from "@right-click/common/page/runs";
-import type { PageWords, Point, Quad } from "@right-click/common/page/words";
+import type { PageWords } from "@right-click/common/page/pageWords";
+import type { Point, Quad } from "@right-click/common/page/words";
 import type { Mapping } from "@/clean/guides";
 import type { Size } from "@/documents/source";
 

@@ -1,11 +1,7 @@
 import { prevailingRotation } from "@right-click/common/page/runs";
 import type { PageInk, Rule } from "@right-click/common/page/ink";
-import type {
-  PageWords,
-  Quad,
-  Rotation,
-  TextRun,
-} from "@right-click/common/page/words";
+import type { PageWords } from "@right-click/common/page/pageWords";
+import type { Quad, Rotation, TextRun } from "@right-click/common/page/words";
 import { mergeText } from "@right-click/common/page/mergeText";
 import {
   applyToPoint,

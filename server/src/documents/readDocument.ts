@@ -1,7 +1,7 @@
 import type { OcrFields } from "@right-click/common/api/ocr";
 import type { PageRange } from "@right-click/common/api/pageRanges";
 import type { PageLayout } from "@right-click/common/page/layout";
-import type { PageWords } from "@right-click/common/page/words";
+import type { PageWords } from "@right-click/common/page/pageWords";
 import pLimit from "p-limit";
 import { ApiError } from "@/apiError";
 import type { Format } from "@/documents/format";

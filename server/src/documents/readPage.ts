@@ -1,6 +1,7 @@
 import { createHash } from "node:crypto";
 import type { PageLayout } from "@right-click/common/page/layout";
-import type { PageWords, TextRun } from "@right-click/common/page/words";
+import type { PageWords } from "@right-click/common/page/pageWords";
+import type { TextRun } from "@right-click/common/page/words";
 import { ApiError } from "@/apiError";
 import { toPageWords, transformRuns, withInk } from "@/documents/pageWords";
 import { unreadableScript } from "@/documents/refusals";

@@ -1,5 +1,5 @@
 import { layOutPage } from "@right-click/common/layout/layOutPage";
-import type { PageWords } from "@right-click/common/page/words";
+import type { PageWords } from "@right-click/common/page/pageWords";
 import { createCompoundTest } from "@/documents/compounds";
 import { asBuffer, type Format, formatOf } from "@/documents/format";
 import { isHugeImage } from "@/documents/image/decodingRoom";
