@@ -34,6 +34,9 @@ const GOOD_FIT = 0.68;
 const FAIR_FIT = 0.45;
 /** On a page read this well, poor lines are likelier worn than foreign: Latin capitals pass for Cyrillic. */
 const LARGELY_READ = 0.3;
+const HALF_READ = 0.5;
+/** Worn Latin letters stay well below this when they are read as Cyrillic. */
+const ITALICS_FIT = 0.6;
 /** A reading that explains less of a page than this is junk. */
 const MIN_SHARE_READ = 0.12;
 /** In heights of a line: less than this may be a logo or a signature. */
@@ -42,6 +45,9 @@ const MIN_UNKNOWN_LENGTH = 12;
 const LATIN_COVER = 0.7;
 /** So many well-read words of a script do not come by chance. */
 const TELLING_WORD_COUNT = 4;
+
+/** What the detector is shown. The length is in heights of a line. */
+const SAMPLES = { count: 8, length: 16 };
 
 /** Their letters are joined, or in pieces, so on a line or two the detector misses them. */
 const ELUSIVE_SCRIPTS = ["Devanagari", "Korean"];
@@ -54,7 +60,7 @@ const hasRead = ({ runs }: Reading, pattern: RegExp) =>
     .length >= TELLING_WORD_COUNT;
 
 const detect = async ({ page, first, suspects }: Inquiry, workers: Workers) => {
-  const ribbons = probesOf(suspects, 8, 16);
+  const ribbons = probesOf(suspects, SAMPLES.count, SAMPLES.length);
   const script = await workers.run("detectScript", { page, ribbons });
   // Of Latin, however worn, the first reading would have made something.
   const isMistaken =
@@ -86,6 +92,13 @@ export const identify = async (
     (isCjk || (name === "Latin" && !isJunk)
       ? SURE_OF_COMMON_SCRIPT
       : SURE_OF_SCRIPT);
+  // Cyrillic italics have the shapes of Latin ones, and fool the detector.
+  if (name === "Latin" && pageShareRead < HALF_READ) {
+    const guess = await guessAmong(
+      languages.filter(({ script }) => script === "Cyrillic"),
+    );
+    if (guess.fit >= ITALICS_FIT) return { guess };
+  }
   if (isSure && (name === "Latin" || (isCjk && hasReadCjk)))
     return { isBarelyLegible: isJunk };
 

@@ -8,11 +8,13 @@ import { mergeScripts } from "@/ocr/routing/mergeScripts";
 /** No other language has these, and about one Vietnamese word in eight does. */
 const HORNED_VOWEL = /[a-zđ][ơư]/i;
 const LEAST_HORNED_SHARE = 0.02;
+/** A word read less surely than this may be in any script. */
+const JUNK = 0.2;
 
 const looksVietnamese = ({ runs }: Reading) =>
   shareOf(
     wordsIn(runs),
-    ({ text, confidence }) => confidence > 0.2 && HORNED_VOWEL.test(text),
+    ({ text, confidence }) => confidence > JUNK && HORNED_VOWEL.test(text),
   ) >= LEAST_HORNED_SHARE;
 
 /**

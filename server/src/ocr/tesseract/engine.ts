@@ -23,10 +23,8 @@ import { isMostlyWellRead, sizeOf } from "@/ocr/wellRead";
 /** Lines that read worse than this may have been chained the wrong way. */
 const POOR_FIT = 0.6;
 
-/** On a poor photo neither way fits well, but the right one fits this much better. */
-const DECISIVE_LEAD = 0.3;
-/** Another script, read crosswise as Latin, stays below this. */
-const PASSABLE_FIT = 0.55;
+/** The lines that cross them must then fit this much better. */
+const CROSSWISE_LEAD = 0.15;
 
 /** A page that reads worse than this is mostly something other than text. */
 const TEXTLESS_FIT = 0.4;
@@ -88,11 +86,7 @@ const guessLines = async (
   const first = await attempt(likely);
   if (first.fit >= POOR_FIT || !crosswise) return first;
   const second = await attempt(crosswise);
-  const lead = second.fit - first.fit;
-  const isBetter =
-    second.fit > POOR_FIT
-      ? lead > 0.15
-      : second.fit > PASSABLE_FIT && lead > DECISIVE_LEAD;
+  const isBetter = second.fit > Math.max(POOR_FIT, first.fit + CROSSWISE_LEAD);
   return isBetter ? second : first;
 };
 
@@ -105,7 +99,10 @@ export const createTesseractEngine =
         ? [languageNamed(hints.language, languages)]
         : languages.filter(({ script }) => script === "Latin");
     const read = lineReader(page, workers);
-    const sets = await workers.run("findTextLines", page);
+    const sets = await workers.run("findTextLines", {
+      page,
+      needsBoth: hints.rotation !== undefined,
+    });
     const {
       lines,
       language: guessed,

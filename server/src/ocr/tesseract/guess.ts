@@ -20,6 +20,8 @@ const MANY_PROBES = 8;
 const CONVINCING = 0.82;
 /** A poorer fit does not even show which way up the lines are. */
 const TELLING_FIT = 0.5;
+/** One language in the Latin script reads any other better than this. */
+const NOT_LATIN_FIT = 0.25;
 const FINALISTS = 4;
 /** A guess this far behind the best on a few lines is given up. */
 const CLEAR_LEAD = 0.15;
@@ -39,6 +41,8 @@ const SHORTLIST_LENGTH = 3;
 const UNLISTED_WORTH = 0.8;
 /** The same for a letter or two, which is how an alphabet reads anything that is not its own. */
 const SCRAP_WORTH = 0.5;
+/** Words take up at least this share of a line, whether or not they were read. */
+const LEAST_INKED = 0.6;
 const ALPHABETIC = /[\p{Script=Latin}\p{Script=Greek}\p{Script=Cyrillic}]/u;
 
 export const facing = (ribbons: Ribbon[], { isReversed }: Guess) =>
@@ -93,7 +97,7 @@ const fitOf = (ribbons: Ribbon[], lines: LineWord[][]) => {
       words,
       (word) => lengthOf(word) * word.confidence * worthOf(word),
     );
-    inked += Math.max(sum(words, lengthOf), 0.6 * (aspect - 1));
+    inked += Math.max(sum(words, lengthOf), LEAST_INKED * (aspect - 1));
   });
   return explained / inked;
 };
@@ -160,6 +164,9 @@ export const guessReading = async (
   const isForeign =
     ways[0].fit > TELLING_FIT && !mayBeEnglish(languages, ways[0].text);
   if (ways.length === 1 && ways[0].fit > CONVINCING && !isForeign)
+    return ways[0];
+
+  if (language.script === "Latin" && ways[0].fit < NOT_LATIN_FIT)
     return ways[0];
 
   const likelyWays = ways[0].fit > TELLING_FIT ? ways : firsts;

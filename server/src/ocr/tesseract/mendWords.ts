@@ -6,9 +6,11 @@ import { DOUBTFUL } from "@/ocr/wellRead";
 
 /** In each group, worn type turns any one into any other. */
 const LOOK_ALIKES =
-  `c e o|a o u|a s|g o|g e|g r|n u|n h|h b|h k|v y|i l t|i l 1 I|f t|t r|o 0|O 0 D Q|I 1 T|S 5|B 8|E F|E B|G C 6|H N M|U V|U O|Z 2|m rn in ni|d cl|w vv|u ii|h li`
-    .split("|")
-    .map((group) => group.split(" "));
+  `c,e,o a,o,u a,s g,o g,e g,r n,u n,h h,b h,k v,y i,l,t i,l,1,I
+  f,t t,r o,0 O,0,D,Q I,1,T S,5 B,8 E,F E,B G,C,6 H,N,M U,V U,O Z,2
+  m,rn,in,ni d,cl w,vv u,ii h,li`
+    .split(/\s+/)
+    .map((group) => group.split(","));
 
 /** A surer word is printed as it was read, be it a name or a misspelling. */
 const SURE = 0.85;

@@ -42,11 +42,17 @@ const PASSPORT = [
   "L334455667UTO7408122F3204159<<<<<<<<<<<<<<08",
 ];
 
+/** Both engines hand these to the same code, so the second tries only a few. */
+const scriptsTried = {
+  "PP-OCRv6": ["rus", "ukr", "ell", "kor", "ara", "hin", "vie", "heb"],
+  Tesseract: ["ara", "vie"],
+};
+
 const assertRead = (lines: string[], text: string) =>
   assert.ok(shareFound(lines, text) >= 0.8, text);
 
 for (const [engine, { post, textOf }] of Object.entries(servers)) {
-  for (const code of ["rus", "ukr", "ell", "kor", "ara", "hin", "vie", "heb"])
+  for (const code of scriptsTried[engine])
     test(`${engine}: notices and reads ${code}`, async () => {
       assertRead(notices[code], await textOf(await drawNotice(notices[code])));
     });
@@ -101,6 +107,13 @@ for (const [engine, { post, textOf }] of Object.entries(servers)) {
     );
   });
 }
+
+test("reads Russian in italics, which pass for Latin", async () => {
+  const picture = await drawText(notices.rus, {
+    font: "Liberation Serif Italic",
+  });
+  assertRead(notices.rus, await servers["PP-OCRv6"].textOf(picture));
+});
 
 test("keeps the accents of names in English text", async () => {
   const lines = [

@@ -26,6 +26,15 @@ const NEIGHBOURS = 24;
 /** Keeps a few letters of unequal height from passing for a slope. */
 const STIFFNESS = 3;
 
+/** The share of a line's marks that may stick out of it. */
+const STRAYS = { above: 0.07, below: 0.05 };
+/** In heights of a line: how far past its end, and how tall, a part of it can be. */
+const PART = { gap: 0.8, height: 1.5 };
+/** In the same: a lower part is an accent, or a line of smaller type if it has several marks. */
+const LOW_PART = 0.4;
+/** In the same: how far off its middle a part can be. */
+const OFFSET = { letter: 0.5, accent: 0.75 };
+
 /** Fits a line through the marks around `x`, and gives its height there. */
 const courseOf = (marks: Mark[], size: number) => (x: number) => {
   let [total, meanX, meanY, xx, xy] = [0, 0, 0, 0, 0];
@@ -35,11 +44,8 @@ const courseOf = (marks: Mark[], size: number) => (x: number) => {
     nearest + NEIGHBOURS,
   )) {
     const dx = ((mark.left + mark.right) / 2 - x) / size;
-    const isOdd = heightOf(mark) < 0.5 * size || heightOf(mark) > 1.7 * size;
     const weight =
-      (Math.exp(-((dx / SMOOTHING) ** 2) / 2) + 1e-9) *
-      (widthOf(mark) / size) *
-      (isOdd ? 0.05 : 1);
+      ((Math.exp(-((dx / SMOOTHING) ** 2) / 2) + 1e-9) * widthOf(mark)) / size;
     total += weight;
     meanX += weight * dx;
     meanY += weight * middleOf(mark);
@@ -58,11 +64,11 @@ const toBand = (marks: Mark[]): Band => {
   const middles = marks.map((mark) => course((mark.left + mark.right) / 2));
   const top = quantile(
     marks.map((mark, index) => mark.top - middles[index]),
-    0.07,
+    STRAYS.above,
   );
   const bottom = quantile(
     marks.map((mark, index) => mark.bottom - middles[index]),
-    0.95,
+    1 - STRAYS.below,
   );
   return {
     marks,
@@ -78,8 +84,10 @@ const toBand = (marks: Mark[]): Band => {
 /** Whether `part` lies within the line of `band`, or just past one of its ends. */
 const belongsTo = (part: Band, band: Band) => {
   const gap = Math.max(part.left - band.right, band.left - part.right);
-  if (gap > 0.8 * band.height || part.height > 1.5 * band.height) return false;
-  if (part.marks.length > 2 && part.height < 0.4 * band.height) return false;
+  if (gap > PART.gap * band.height || part.height > PART.height * band.height)
+    return false;
+  if (part.marks.length > 2 && part.height < LOW_PART * band.height)
+    return false;
   const x = Math.max(
     part.left,
     Math.min(part.right, (band.left + band.right) / 2),
@@ -88,8 +96,8 @@ const belongsTo = (part: Band, band: Band) => {
     part.middleAt(x) -
       band.middleAt(Math.max(band.left, Math.min(band.right, x))),
   );
-  const isAccent = part.height < 0.45 * band.height && gap < 0;
-  return offset < (isAccent ? 0.75 : 0.5) * band.height;
+  const isAccent = part.height < LOW_PART * band.height && gap < 0;
+  return offset < (isAccent ? OFFSET.accent : OFFSET.letter) * band.height;
 };
 
 const inkOf = ({ marks }: Band) => sum(marks, ({ area }) => area);

@@ -7,6 +7,10 @@ type Chain = Box & { marks: Mark[]; slope: number };
 /** In heights of the text: wider than a space, narrower than most gutters. */
 const MAX_GAP = 1.8;
 const MAX_HEIGHT_RATIO = 2.6;
+/** The share of the lower one's height that a mark and its line must have in common. */
+const LEAST_OVERLAP = 0.5;
+/** A letter's least height and area in pixels, how thin it can be, and the least of its box that it fills. */
+const LETTER = { height: 4, area: 6, aspect: 20, fill: 0.08 };
 /** The last few marks say where a line is heading, so a bent one is followed. */
 const MEMORY = 6;
 /** Letters of unequal height suggest a slope of about this much on a level line. */
@@ -35,7 +39,11 @@ const fitOf = (chain: Chain, mark: Mark) => {
   const low = Math.min(heightOf(chain), heightOf(mark));
   const high = Math.max(heightOf(chain), heightOf(mark));
   const gap = (mark.left - chain.right) / high;
-  if (shared < 0.5 * low || high > MAX_HEIGHT_RATIO * low || gap > MAX_GAP)
+  if (
+    shared < LEAST_OVERLAP * low ||
+    high > MAX_HEIGHT_RATIO * low ||
+    gap > MAX_GAP
+  )
     return 0;
   return (
     shared / high +
@@ -91,10 +99,10 @@ export const chainMarks = (marks: Mark[]): Mark[][] => {
 export const isLetterLike = (mark: Mark) => {
   const [width, height] = [widthOf(mark), heightOf(mark)];
   return (
-    height >= 4 &&
-    mark.area >= 6 &&
-    width < 20 * height &&
-    height < 20 * width &&
-    mark.area > 0.08 * width * height
+    height >= LETTER.height &&
+    mark.area >= LETTER.area &&
+    width < LETTER.aspect * height &&
+    height < LETTER.aspect * width &&
+    mark.area > LETTER.fill * width * height
   );
 };

@@ -28,6 +28,10 @@ const CLEAR_DIRECTION = 2;
 const TIGHT_GAP = 0.4;
 const RULE_LENGTH = 6;
 const MAX_LETTER = 12;
+const MAX_VOTING_LETTER = 3;
+/** A mark or two must be taller than a line of them, or they are specks. */
+const LEAST_HEIGHT = { line: 0.4, lone: 0.7 };
+/** In heights of a line. */
 const END_MARGIN = 0.5;
 const SPINE_STEP = 2;
 /** A ribbon's height over that of its letters. */
@@ -94,7 +98,8 @@ const tightnessOf = (chains: Mark[][], size: number) =>
   sum(chains, (marks) => {
     let [total, end] = [0, -Infinity];
     for (const mark of marks) {
-      if (Math.max(widthOf(mark), heightOf(mark)) > 3 * size) continue;
+      if (Math.max(widthOf(mark), heightOf(mark)) > MAX_VOTING_LETTER * size)
+        continue;
       if (mark.left - end < TIGHT_GAP * size)
         total += Math.max(0, mark.right - end);
       end = Math.max(end, mark.right);
@@ -124,10 +129,16 @@ const inkOf = async (page: Raster) => {
 
 /**
  * Finds lines of text by chaining marks of ink, both along the page's tilt and
- * across it. The likelier set comes first, or alone if there is no doubt.
+ * across it. The likelier set comes first, or alone if there is no doubt and not `needsBoth`.
  * Lines run rightwards or downwards.
  */
-export const findTextLines = async (page: Raster): Promise<Ribbon[][]> => {
+export const findTextLines = async ({
+  page,
+  needsBoth,
+}: {
+  page: Raster;
+  needsBoth: boolean;
+}): Promise<Ribbon[][]> => {
   const { mask, letters, size, factor } = await inkOf(page);
   if (letters.length === 0) return [[]];
   const tilt = tiltOf(
@@ -149,12 +160,13 @@ export const findTextLines = async (page: Raster): Promise<Ribbon[][]> => {
     })
     .sort((a, b) => b.tightness - a.tightness);
   const isClear = likely.tightness > CLEAR_DIRECTION * crosswise.tightness;
-  return (isClear ? [likely] : [likely, crosswise]).map(({ angle, chains }) =>
-    toBands(chains)
-      .filter(
-        ({ height, marks }) =>
-          height >= (marks.length > 2 ? Math.max(5, 0.4 * size) : 0.7 * size),
-      )
-      .map((band) => toRibbon(band, angle, factor)),
+  return (isClear && !needsBoth ? [likely] : [likely, crosswise]).map(
+    ({ angle, chains }) =>
+      toBands(chains)
+        .filter(
+          ({ height, marks }) =>
+            height >= LEAST_HEIGHT[marks.length > 2 ? "line" : "lone"] * size,
+        )
+        .map((band) => toRibbon(band, angle, factor)),
   );
 };

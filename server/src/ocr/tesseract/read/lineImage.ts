@@ -8,6 +8,8 @@ export const LINE_HEIGHT = 48;
 /** Light is evened out in stretches of this many pixels. */
 const STRETCH = 2 * LINE_HEIGHT;
 
+/** The share of a stretch's pixels that are darker than its ink, and than its paper. */
+const SHARE_DARKER = { ink: 0.01, paper: 0.65 };
 const FAINT_INK = 215;
 /** In pixels, on each side. */
 const RULE_BLUR = 2;
@@ -74,10 +76,13 @@ export const lineImage = (page: Raster, ribbon: Ribbon): Plane => {
         Math.max(0, (stop - 1) * STRETCH),
         Math.min(width, (stop + 1) * STRETCH),
       );
-      const paper = level(0.65);
+      const paper = level(SHARE_DARKER.paper);
       return {
         paper,
-        ink: Math.min(level(0.01), paper - Math.max(8, contrast / 2)),
+        ink: Math.min(
+          level(SHARE_DARKER.ink),
+          paper - Math.max(8, contrast / 2),
+        ),
       };
     },
   );
