@@ -7,7 +7,7 @@ const SURE = 0.75;
 const CERTAIN = 0.97;
 
 /** Cyrillic read as Latin gives words such as "npnBeT" and "pa6oTa". */
-const LOOK_ALIKE = /\p{Ll}\p{Lu}|\p{L}[036]\p{Ll}/u;
+export const LOOK_ALIKE = /\p{Ll}\p{Lu}|\p{L}[036]\p{Ll}/u;
 /** An engine that knows Greek letters as symbols spells words with them badly. */
 const GREEK_WORD = /\p{Script=Greek}\p{L}\p{L}|\p{L}\p{Script=Greek}/u;
 

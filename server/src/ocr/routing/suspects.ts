@@ -1,4 +1,4 @@
-import { sum } from "@right-click/common/layout/lists";
+import { shareOf, sum } from "@right-click/common/layout/lists";
 import { widthOf } from "@right-click/common/page/geometry";
 import type { TextRun, Word } from "@right-click/common/page/words";
 import partition from "lodash/partition.js";
@@ -9,7 +9,7 @@ import {
   searchByPlace,
   wordsIn,
 } from "@right-click/common/page/runs";
-import { isMostlyWellRead, isWellRead } from "@/ocr/wellRead";
+import { isMostlyWellRead, isWellRead, LOOK_ALIKE } from "@/ocr/wellRead";
 
 /** In heights: a shorter line may be an icon, a stamp or a smudge. */
 const MIN_LENGTH = 3.5;
@@ -22,6 +22,9 @@ const FEW_SHARE = 0.15;
 const TELLING_LENGTH = 8;
 /** On a page that is read less well than this, a few poor lines are only worn. */
 const CLEAN_SHARE_READ = 0.85;
+
+/** With this share of words that look like misread Cyrillic, every line is suspect. */
+const DISGUISED_SHARE = 0.12;
 
 /** How much of the length of some lines is taken up by words. */
 export const shareCovered = (lines: Ribbon[], words: Word[]) =>
@@ -50,6 +53,8 @@ export type Suspects = { lines: Ribbon[]; areFew: boolean };
 export const findSuspects = ({ lines, runs }: Reading): Suspects => {
   const minLength = lines.length <= 3 ? MIN_LONE_LENGTH : MIN_LENGTH;
   const long = lines.filter((line) => aspectOf(line) >= minLength);
+  const isDisguised = (word: Word) =>
+    LOOK_ALIKE.test(word.text) && !isWellRead(word);
   const wordsOn = searchByLine(runs);
   const [poor, fair] = partition(
     long,
@@ -57,6 +62,8 @@ export const findSuspects = ({ lines, runs }: Reading): Suspects => {
   );
   const areFew = sum(poor, aspectOf) < FEW_SHARE * sum(long, aspectOf);
   if (!areFew) return { lines: poor, areFew };
+  if (shareOf(wordsIn(runs), isDisguised) >= DISGUISED_SHARE)
+    return { lines: long, areFew: false };
   const standOut =
     poor.some((line) => aspectOf(line) >= TELLING_LENGTH) &&
     shareRead(fair, fair.flatMap(wordsOn)) >= CLEAN_SHARE_READ;

@@ -31,6 +31,7 @@ const CLEAR_LEAD = 0.15;
  */
 const BENEFIT_OF_DOUBT: Partial<Record<string, number>> = {
   eng: 0.1,
+  rus: 0.1,
   chi_sim: 0.2,
 };
 const UPRIGHT_BENEFIT = 0.1;
