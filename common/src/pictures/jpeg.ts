@@ -66,3 +66,10 @@ export const profileOfJpeg = (jpeg: Uint8Array) =>
         bytes.subarray(HEADER_LENGTH + PROFILE_LABEL.length + 2),
       ),
   );
+
+/** Whether the file runs out before the marker that ends a picture. */
+export const isJpegUnended = (jpeg: Uint8Array) => {
+  const last = segmentsOf(jpeg).at(-1)?.bytes ?? jpeg;
+  const end = last.byteOffset - jpeg.byteOffset + last.length;
+  return jpeg[nextMarker(jpeg, end) + 1] !== END;
+};

@@ -4,6 +4,7 @@ import sharp from "sharp";
 import { assertRefused } from "../harness/replies";
 import { startServer } from "../harness/startServer";
 import { buildPdf, typedPage } from "../support/pdfs";
+import { produce } from "../support/programs";
 
 const server = await startServer();
 after(() => server.stop());
@@ -33,6 +34,16 @@ test("cuts out the subject, upright and at the source's size", async () => {
   assert.ok(opacity > 245);
   assert.ok(Math.hypot(red - 0xdd, green - 0x22, blue - 0x22) < 2);
   assert.deepEqual(pixelAt(750, 450), [0, 0, 0, 0]);
+});
+
+test("keeps the colours of a Display P3 HEIC", async () => {
+  const jpeg = await sharp(ballOnGrass).withIccProfile("p3").jpeg({ quality: 98 }).toBuffer();
+  const reply = await server.post("/background-removal", produce("heif-enc -q 95 IN -o OUT.heic", jpeg));
+  const [red, green, blue] = await sharp(await reply.arrayBuffer())
+    .extract({ left: 300, top: 250, width: 1, height: 1 })
+    .raw()
+    .toBuffer();
+  assert.ok(Math.hypot(red - 0xdd, green - 0x22, blue - 0x22) < 6);
 });
 
 test("refuses a PDF and a cut-short image", async () => {

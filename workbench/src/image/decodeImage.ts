@@ -4,6 +4,7 @@ import { areEqual } from "@right-click/common/pictures/binary";
 import { type Bytes, type ByteSource, readAll } from "../bytes";
 import { WorkbenchError } from "../errors";
 import { checkSize } from "./decode/checkSize";
+import { fromPixels } from "./decode/fromPixels";
 import { withoutMetadata } from "./metadata/withoutMetadata";
 import { orient } from "./orient";
 import { sniffFormat } from "./sniffFormat";
@@ -24,9 +25,11 @@ const decodeWithBrowser = async (file: Bytes) => {
 
 /** WebKit reads HEIC itself, and far faster than the library. */
 const decodeHeic = (bytes: Bytes) =>
-  decodeWithBrowser(bytes).catch(async () =>
-    (await import("./decode/decodeHeic")).decodeHeic(bytes),
-  );
+  decodeWithBrowser(bytes).catch(async () => {
+    const { decodeHeic } = await import("@right-click/common/pictures/heic");
+    const { data, width, height, profile } = await decodeHeic(bytes, checkSize);
+    return fromPixels(new ImageData(data, width, height), profile);
+  });
 
 const listByFormat = async (bytes: Bytes): Promise<DecodePage[]> => {
   const format = sniffFormat(bytes);

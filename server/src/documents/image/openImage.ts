@@ -1,9 +1,10 @@
+import { isHeifCutShort } from "@right-click/common/pictures/heifBoxes";
 import sharp, { type Sharp, type SharpOptions } from "sharp";
 import { ApiError } from "@/apiError";
 import { asBuffer, type ImageFormat } from "@/documents/format";
-import { isHeifCutShort } from "@/documents/image/heifBoxes";
 import { checkProgressiveSize } from "@/documents/image/decodingRoom";
 import { tiffPagesOf } from "@/documents/image/tiffPages";
+import { withProfile } from "@/documents/image/withProfile";
 import { checkPixelCount, damagedFile } from "@/documents/refusals";
 import type { Size } from "@/documents/source";
 
@@ -69,9 +70,16 @@ const readBmp = async (file: Buffer): Promise<Stored> => {
 
 const readHeic = async (file: Buffer): Promise<Stored> => {
   if (isHeifCutShort(file)) throw damagedFile("HEIC image");
-  checkPixelCount(await sharp(file, { limitInputPixels: false }).metadata());
-  const { default: decode } = await import("heic-decode");
-  return fromRgba(await decode({ buffer: file }));
+  const { decodeHeic } = await import("@right-click/common/pictures/heic");
+  const { profile, ...pixels } = await decodeHeic(file, checkPixelCount);
+  const { input, options } = fromRgba(pixels);
+  if (!profile) return { input, options };
+  return {
+    input: await withProfile(
+      sharp(input, { ...options, limitInputPixels: false }),
+      profile,
+    ),
+  };
 };
 
 const readJpeg = (file: Buffer): Stored => {
