@@ -54,19 +54,20 @@ test("every kind of image is read upright and in its true colours", async ({
   const images = await storedInEveryWay();
   const names = Object.keys(images);
   await page.setViewportSize({ width: 390, height: 1600 });
-  await app.start({ ...images, "z.png": "not an image" });
-  await app.run([...names, "z.png"], "Convert Image");
+  await app.start({ "a.png": "not an image", ...images });
+  await app.run(["a.png", ...names], "Convert Image");
   await app.button("Convert 17 Images").click();
-  await expect(page.getByText(/“z.png” is damaged/)).toBeVisible();
-  await app.button("Retry").click();
-  await expect(page.getByText(/“z.png” is damaged/)).toBeVisible();
+  await expect(page.getByRole("alert")).toContainText(
+    /Saved 16 .*Skipped 1 file:\s+“a.png” is damaged/s,
+  );
+  await expect(app.button("Retry")).toBeHidden();
 
   for (const name of names) {
     const converted = await app.readBytes(name.replace(/\.\w+$/, ".png"));
     expect.soft(describeImage(converted), name).toBe("PNG 300x200");
     expect.soft(quarterColours(converted), name).toBe("red green blue white");
   }
-  expect(await app.list(), "a retry repeats nothing").toHaveLength(33);
+  expect(await app.list()).toHaveLength(33);
 });
 
 test("TIFFs from print and photo editors keep their colours", async ({

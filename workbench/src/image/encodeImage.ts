@@ -19,7 +19,8 @@ const ENCODERS: Record<ImageFormat, Encode> = {
     }),
   bmp: async (canvas) => encodeBmp(pixelsOf(fillBehind(canvas))),
   tiff: async (canvas) => encodeTiff(pixelsOf(canvas)),
-  gif: async (canvas) => (await import("./encode/encodeGif")).encodeGif(canvas),
+  gif: async (canvas) =>
+    (await import("./encode/withMagick")).encodeGif(canvas),
 };
 
 /** Where the format has no transparency, this paints the canvas's white. */

@@ -1,9 +1,11 @@
-import { type ByteSource, readAll, saveBytes, type SaveOutput } from "../bytes";
+import { type ByteSource, saveBytes, type SaveOutput } from "../bytes";
 import { WorkbenchError } from "../errors";
+import { readWhole } from "../image/assertWhole";
 import { hasTransparency, pixelsOf, redraw } from "../image/canvas";
 import { decodePages } from "../image/decodeImage";
 import { encodeImage } from "../image/encodeImage";
 import { EXTENSIONS } from "../image/formats";
+import { isAnimated } from "../image/isAnimated";
 import { sniffFormat } from "../image/sniffFormat";
 
 type Input = { source: ByteSource; save: SaveOutput };
@@ -18,12 +20,14 @@ const shrink = async (canvas: OffscreenCanvas, source: Uint8Array) => {
       bytes.length >= source.length && sniffFormat(source) === "png";
     if (!isFlatArt) return { bytes, extension: EXTENSIONS.jpeg };
   }
-  const { palettePng } = await import("../image/encode/palettePng");
+  const { palettePng } = await import("../image/encode/withMagick");
   return { bytes: await palettePng(canvas), extension: EXTENSIONS.png };
 };
 
 export const compressImage = async ({ source, save }: Input) => {
-  const original = await readAll(source);
+  const original = await readWhole(source);
+  if (isAnimated(original))
+    throw new WorkbenchError("animated", { name: source.name });
   const pages = [];
   for await (const page of decodePages(source.name, original)) {
     pages.push(await shrink(redraw(page), original));

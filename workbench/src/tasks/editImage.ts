@@ -1,4 +1,6 @@
-import { type ByteSource, readAll, type SaveOutput } from "../bytes";
+import { type ByteSource, saveBytes, type SaveOutput } from "../bytes";
+import type { AddNote } from "../errors";
+import { readWhole } from "../image/assertWhole";
 import {
   drawRegion,
   penOf,
@@ -10,8 +12,10 @@ import { decodePages } from "../image/decodeImage";
 import { formatLike, saveImage } from "../image/encodeImage";
 import type { ImageFormat } from "../image/formats";
 import type { Rect } from "../image/geometry";
+import { isAnimated } from "../image/isAnimated";
 import { luminance } from "../image/luminance";
 import { orient } from "../image/orient";
+import { sniffFormat } from "../image/sniffFormat";
 
 export type ImageEdit =
   | { type: "crop"; rect: Rect }
@@ -21,6 +25,7 @@ export type ImageEdit =
 type Input = {
   source: ByteSource;
   save: SaveOutput;
+  note: AddNote;
   edit?: ImageEdit;
   format?: ImageFormat;
   quality?: number;
@@ -45,9 +50,37 @@ const applyEdit = (picture: Picture, edit?: ImageEdit) => {
   return toGreyscale(picture);
 };
 
+/** The format in which the copy of an animation can still move, if any. */
+const movingFormat = (bytes: Uint8Array, wanted?: ImageFormat) => {
+  const own = sniffFormat(bytes);
+  if (own !== "gif" && own !== "webp") return undefined;
+  if (!wanted) return own;
+  return wanted === "gif" ? wanted : undefined;
+};
+
 /** Saves a changed copy of each page, by default in the source's format. */
-export const editImage = async ({ source, save, edit, ...options }: Input) => {
-  const bytes = await readAll(source);
+export const editImage = async ({
+  source,
+  save,
+  note,
+  edit,
+  ...options
+}: Input) => {
+  const bytes = await readWhole(source);
+  if (isAnimated(bytes)) {
+    const format = movingFormat(bytes, options.format);
+    if (format) {
+      const { redrawAnimation } = await import("../image/encode/withMagick");
+      const draw = (frame: Picture) => applyEdit(frame, edit);
+      await saveBytes(
+        save,
+        `.${format}`,
+        await redrawAnimation(bytes, draw, format),
+      );
+      return;
+    }
+    note("firstFrame", source.name);
+  }
   for await (const page of decodePages(source.name, bytes)) {
     const canvas = applyEdit(page, edit);
     const format = options.format ?? formatLike(bytes, canvas);

@@ -19,8 +19,9 @@ import {
   type IconPlatform,
   isIconSource,
 } from "../icons/platforms";
+import { readWhole } from "../image/assertWhole";
 import { redraw } from "../image/canvas";
-import { decodeImage } from "../image/decodeImage";
+import { decodeFirstPage } from "../image/decodeImage";
 import { fitWithin } from "../image/geometry";
 
 type Input = {
@@ -57,7 +58,7 @@ const toBytes = (file: IconFiles[string]) =>
 
 export const makeIconSet = async (input: Input) => {
   const { source, platforms, save, onProgress } = input;
-  const picture = await decodeImage(source);
+  const picture = await decodeFirstPage(source.name, await readWhole(source));
   const { width, height } = picture;
   if (!isIconSource(picture)) {
     throw new WorkbenchError("notIconSource", { width, height });

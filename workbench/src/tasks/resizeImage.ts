@@ -1,27 +1,32 @@
 import {
   type ByteSource,
-  readAll,
   type ReportProgress,
   type SaveOutput,
 } from "../bytes";
+import type { AddNote } from "../errors";
+import { readWhole } from "../image/assertWhole";
 import { drawCovering } from "../image/canvas";
-import { decodeFirstPage } from "../image/decodeImage";
+import { decodePages } from "../image/decodeImage";
 import { formatLike, saveImage } from "../image/encodeImage";
+import { isAnimated } from "../image/isAnimated";
 
 type Input = {
   source: ByteSource;
   sizes: { w: number; h: number; suffix: string }[];
   save: SaveOutput;
+  note: AddNote;
   onProgress?: ReportProgress;
 };
 
 export const resizeImage = async (input: Input) => {
-  const { source, sizes, save, onProgress } = input;
-  const bytes = await readAll(source);
-  const picture = await decodeFirstPage(source.name, bytes);
-  for (const [index, { w, h, suffix }] of sizes.entries()) {
-    const canvas = drawCovering(picture, { width: w, height: h });
-    await saveImage(save, suffix, canvas, formatLike(bytes, canvas));
-    onProgress?.((index + 1) / sizes.length);
+  const { source, sizes, save, note, onProgress } = input;
+  const bytes = await readWhole(source);
+  if (isAnimated(bytes)) note("firstFrame", source.name);
+  for await (const picture of decodePages(source.name, bytes)) {
+    for (const [index, { w, h, suffix }] of sizes.entries()) {
+      const canvas = drawCovering(picture, { width: w, height: h });
+      await saveImage(save, suffix, canvas, formatLike(bytes, canvas));
+      onProgress?.((index + 1) / sizes.length);
+    }
   }
 };

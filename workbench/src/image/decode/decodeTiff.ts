@@ -10,7 +10,7 @@ import {
 
 import type { Bytes } from "../../bytes";
 import type { Size } from "../geometry";
-import { magickLoaded } from "../magick";
+import { magickLoaded, pixelsOfImage } from "../magick";
 import { checkSize } from "./checkSize";
 import { fromPixels } from "./fromPixels";
 
@@ -50,12 +50,7 @@ const decodePage = async (bytes: Bytes, frameIndex: number, size: Size) => {
   return ImageMagick.read(bytes, settings, async (image) => {
     turnUpright(image);
     const profile = await convertToRgb(image);
-    const { width, height } = image;
-    const { buffer } = image.getPixels((pixels) =>
-      pixels.toByteArray(0, 0, width, height, "RGBA"),
-    ) as Bytes;
-    const rgba = new Uint8ClampedArray(buffer);
-    return fromPixels(new ImageData(rgba, width, height), profile);
+    return fromPixels(pixelsOfImage(image), profile);
   });
 };
 
