@@ -111,7 +111,13 @@ test("filled-in forms keep their own values, and a password is asked for", async
   await password.fill("secret");
   await password.press("Enter");
 
-  const merged = await outputOf(app, "a-merged.pdf");
+  await expect(
+    page.getByText(/opens with the password of “b.pdf”/),
+  ).toBeVisible();
+  const merged = runOn(
+    await outputOf(app, "a-merged.pdf"),
+    "qpdf --password=secret --decrypt in -",
+  );
   expect(pdfPages(merged)).toHaveLength(3);
   expect(pdfText(merged)).toBe("Form Alpha Form Beta (1) Restricted");
   const { acroform } = JSON.parse(

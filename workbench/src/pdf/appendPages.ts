@@ -5,6 +5,7 @@ import {
   PDFPage,
 } from "@cantoo/pdf-lib";
 
+import { attach, attachmentsOf } from "./attachments";
 import { addBookmarks, readBookmarks } from "./bookmarks";
 import { copyForm, keepFieldsOn } from "./copyForm";
 import { destinationsIn, resolveLinks } from "./destinations";
@@ -28,8 +29,9 @@ const copyLayers = (
 
 /**
  * Moves pages to the end of `target` with their forms, links, bookmarks and
- * layers, and leaves `source` unusable. pdf-lib's `copyPages` drops them all, and
- * brings along, unseen, every page that a link points to.
+ * layers, and with its attached files if every page goes. Leaves `source` unusable.
+ * pdf-lib's `copyPages` drops them all, and brings along, unseen, every page that
+ * a link points to.
  */
 export const appendPages = (
   target: PDFDocument,
@@ -53,4 +55,6 @@ export const appendPages = (
   addBookmarks(target, bookmarks, copier.copy);
   copyForm(source, target, copier);
   copyLayers(source, target, copier.copy);
+  for (const [key, file] of isWhole ? attachmentsOf(source) : [])
+    attach(target, key, copier.copy(file));
 };

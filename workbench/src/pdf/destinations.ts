@@ -2,42 +2,29 @@ import {
   PDFArray,
   PDFDict,
   type PDFDocument,
-  PDFHexString,
   PDFName,
   type PDFObject,
   PDFNumber,
   type PDFPage,
-  PDFString,
 } from "@cantoo/pdf-lib";
 
-import { arrayAt, dictAt, dictsIn } from "./objects";
+import { arrayAt, dictAt, isName, namesIn } from "./objects";
 
 const [DESTINATION, LINK] = ["Dest", "Link"].map(PDFName.of);
 
-const isName = (value?: PDFObject) =>
-  value instanceof PDFName ||
-  value instanceof PDFString ||
-  value instanceof PDFHexString;
-
 const readNamedPlaces = ({ catalog, context }: PDFDocument) => {
   const places = new Map<string, PDFObject | undefined>();
-  const add = (name?: PDFObject, value?: PDFObject) => {
+  const add = (name: string, value: PDFObject) => {
     const place = context.lookup(value);
-    if (!isName(name)) return;
     places.set(
-      name.decodeText(),
+      name,
       place instanceof PDFDict ? place.lookup(PDFName.of("D")) : place,
     );
   };
-  for (const entry of dictAt(catalog, "Dests")?.entries() ?? []) add(...entry);
-  const nodes = new Set([dictAt(dictAt(catalog, "Names"), "Dests")]);
-  for (const node of nodes) {
-    const pairs = arrayAt(node, "Names");
-    for (let at = 0; at < pairs.length; at += 2) {
-      add(context.lookup(pairs[at]), pairs[at + 1]);
-    }
-    for (const kid of dictsIn(node, "Kids")) nodes.add(kid);
-  }
+  for (const [name, value] of dictAt(catalog, "Dests")?.entries() ?? [])
+    add(name.decodeText(), value);
+  for (const entry of namesIn(dictAt(dictAt(catalog, "Names"), "Dests")))
+    add(...entry);
   return places;
 };
 

@@ -1,36 +1,50 @@
-import { PDFDocument } from "@cantoo/pdf-lib";
+import type { PDFDocument } from "@cantoo/pdf-lib";
+import {
+  type Cipher,
+  loadWithCipher,
+} from "@right-click/common/export/pdf/encryption";
+import { rewritePdf } from "@right-click/common/export/pdf/rewrite";
 
-import type { Bytes } from "../bytes";
-import { WorkbenchError } from "../errors";
+import { type Bytes, saveBytes, type SaveOutput } from "../bytes";
+import { type AddNote, WorkbenchError } from "../errors";
+import { removeSignatures } from "./removeSignatures";
 import { type PdfSource, unlock } from "./unlock";
 
 /** A worker has no other work to yield to. */
 const OPTIONS = { parseSpeed: Infinity, updateMetadata: false };
 
-/** Opens a PDF for editing. What is saved from it is not encrypted. */
-export const loadPdf = async (source: PdfSource, bytes: Bytes) => {
+/**
+ * Opens a PDF to make another from it. `cipher` is its protection, if it has any,
+ * and `password` is blank where that only limits what a reader may do.
+ */
+export const loadPdf = async (
+  source: PdfSource,
+  bytes: Bytes,
+  note?: AddNote,
+): Promise<{ document: PDFDocument; cipher?: Cipher; password: string }> => {
   const { name } = source;
-  try {
-    let document = await PDFDocument.load(bytes, {
-      ...OPTIONS,
-      ignoreEncryption: true,
-    });
-    if (document.isEncrypted) {
-      const { decrypt } = await import("./decrypt");
-      const plain = await unlock(source, (password) =>
-        decrypt(name, bytes, password),
-      );
-      document = await PDFDocument.load(plain, OPTIONS);
+  const loaded = await unlock(source, async (password = "") => {
+    try {
+      const { document, cipher } = await loadWithCipher(bytes, {
+        ...OPTIONS,
+        password,
+      });
+      // A damaged file can load, and fail only once its pages are asked for.
+      document.getPage(0);
+      return { document, cipher, password };
+    } catch (error) {
+      const refusal = password ? "wrongPassword" : "passwordNeeded";
+      const code = /password/i.test(String(error)) ? refusal : "unreadablePdf";
+      throw new WorkbenchError(code, { name });
     }
-    // A damaged file can load, and fail only once its pages are asked for.
-    document.getPage(0);
-    return document;
-  } catch (error) {
-    if (error instanceof WorkbenchError) throw error;
-    throw new WorkbenchError("unreadablePdf", { name });
-  }
+  });
+  if (removeSignatures(loaded.document)) note?.("unsigned", name);
+  return loaded;
 };
 
-/** Form values keep the look that they have, which pdf-lib would redraw. */
-export const savePdf = (document: PDFDocument) =>
-  document.save({ objectsPerTick: Infinity, updateFieldAppearances: false });
+/** Under a source's cipher, the copy has both of its passwords and its permissions. */
+export const savePdf = async (
+  save: SaveOutput,
+  document: PDFDocument,
+  cipher: Cipher | undefined,
+) => saveBytes(save, ".pdf", await rewritePdf(document, cipher));

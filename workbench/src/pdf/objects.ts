@@ -1,4 +1,11 @@
-import { PDFArray, PDFDict, PDFName, type PDFObject } from "@cantoo/pdf-lib";
+import {
+  PDFArray,
+  PDFDict,
+  PDFHexString,
+  PDFName,
+  type PDFObject,
+  PDFString,
+} from "@cantoo/pdf-lib";
 
 type Holder = PDFDict | undefined;
 
@@ -30,3 +37,23 @@ export const appendTo = (holder: PDFDict, key: string, items: PDFObject[]) =>
     PDFName.of(key),
     holder.context.obj([...arrayAt(holder, key), ...items]),
   );
+
+export const isName = (value?: PDFObject) =>
+  value instanceof PDFName ||
+  value instanceof PDFString ||
+  value instanceof PDFHexString;
+
+/** The entries of a name tree. */
+export const namesIn = (tree: Holder) => {
+  const entries: [string, PDFObject][] = [];
+  const nodes = new Set([tree]);
+  for (const node of nodes) {
+    const pairs = arrayAt(node, "Names");
+    for (let at = 0; at + 1 < pairs.length; at += 2) {
+      const name = node?.context.lookup(pairs[at]);
+      if (isName(name)) entries.push([name.decodeText(), pairs[at + 1]]);
+    }
+    for (const kid of dictsIn(node, "Kids")) nodes.add(kid);
+  }
+  return entries;
+};

@@ -9,15 +9,10 @@ export const pageSize = (page: PDFPageProxy): Size => {
   return { width, height };
 };
 
-/** Draws a page on white, at `scale` pixels a point. */
+/** Draws a page on white as a viewer shows it, at `scale` pixels a point. */
 export const renderPdfPage = async (page: PDFPageProxy, scale: number) => {
   const { canvas } = createPen(scaleSize(pageSize(page), scale));
-  await page.render({
-    canvas,
-    viewport: page.getViewport({ scale }),
-    // Drawing for display waits on animation frames, which never come here.
-    intent: "print",
-  }).promise;
+  await page.render({ canvas, viewport: page.getViewport({ scale }) }).promise;
   page.cleanup();
   return canvas;
 };

@@ -1,12 +1,10 @@
 import { PDFDocument } from "@cantoo/pdf-lib";
 
-import {
-  readAll,
-  type ReportProgress,
-  saveBytes,
-  type SaveOutput,
-} from "../bytes";
+import { readAll, type ReportProgress, type SaveOutput } from "../bytes";
+import type { AddNote } from "../errors";
 import { isPdfName } from "../fileKinds";
+import { assertWhole } from "../image/assertWhole";
+import { isAnimated } from "../image/isAnimated";
 import { sniffFormat } from "../image/sniffFormat";
 import { appendPages } from "../pdf/appendPages";
 import { loadPdf, savePdf } from "../pdf/loadPdf";
@@ -16,24 +14,33 @@ type Input = {
   /** PDFs and images, in the order of their pages. */
   sources: PdfSource[];
   save: SaveOutput;
+  note?: AddNote;
   onProgress?: ReportProgress;
 };
 
-const readAsPdf = async (source: PdfSource) => {
+const readAsPdf = async (source: PdfSource, note?: AddNote) => {
   const bytes = await readAll(source);
-
   const format =
     sniffFormat(bytes) ?? (isPdfName(source.name) ? "pdf" : undefined);
-  if (format === "pdf") return loadPdf(source, bytes);
+  if (format === "pdf") return loadPdf(source, bytes, note);
   const { imageAsPdf } = await import("../pdf/imageAsPdf");
-  return loadPdf(source, await imageAsPdf(source.name, bytes));
+  await assertWhole(source.name, bytes);
+  const pdf = await imageAsPdf(source.name, bytes);
+  if (isAnimated(bytes)) note?.("firstFrame", source.name);
+  return loadPdf(source, pdf, note);
 };
 
-export const mergePdf = async ({ sources, save, onProgress }: Input) => {
+/** The result is protected as the first source with a password is, or else as the first with restrictions. */
+export const mergePdf = async ({ sources, save, note, onProgress }: Input) => {
   const merged = await PDFDocument.create({ updateMetadata: false });
+  const protections = [];
   for (const [index, source] of sources.entries()) {
-    appendPages(merged, await readAsPdf(source));
+    const { document, cipher, password } = await readAsPdf(source, note);
+    appendPages(merged, document);
+    if (cipher) protections.push({ cipher, password, name: source.name });
     onProgress?.((index + 1) / (sources.length + 1));
   }
-  await saveBytes(save, ".pdf", await savePdf(merged));
+  const locked = protections.find(({ password }) => password);
+  if (locked) note?.("passwordOf", locked.name);
+  await savePdf(save, merged, (locked ?? protections.at(0))?.cipher);
 };
