@@ -75,6 +75,13 @@ const adapters = [
       const wasm = new WebAssembly.Instance(new WebAssembly.Module(bytes), imports).exports;`,
     ),
   ),
+  // To read Wingdings in a Word file it needs a set of fonts, which it seeks only on a page.
+  adapting(/ooxml.dist.document-pull-client-[\w-]+\.js$/, (code) =>
+    code.replace(
+      /typeof document>"u"\?null:document(?=;if\([^)]*\?\.fonts\)return\{lines)/,
+      "{fonts:globalThis.fonts}",
+    ),
+  ),
   adapting(/just-bash.dist.bundle.browser\.js$/, (code) => {
     const codec = JSON.stringify(path.join(root, "scripts/losslessText.ts"));
     return `import { LosslessDecoder as TextDecoder, LosslessEncoder as TextEncoder } from ${codec};${code}`;
@@ -105,7 +112,8 @@ const taskOptions = {
     ]),
   ),
   // Libraries resolve paths against their own URL, which a blob's cannot do.
-  define: { "import.meta.url": '"https://workbench.invalid/"' },
+  // No network has this scheme, so a library that tries to load one sends nothing.
+  define: { "import.meta.url": '"workbench:/"' },
   // Libraries reach for these only when they find themselves in Node.
   external: ["node:*", "fs", "path", "crypto"],
   alias: { "node:zlib": "./scripts/noZlib.ts" },

@@ -17,6 +17,8 @@ export type WorkbenchErrorCode =
   | "unreadableImage"
   | "unreadableOffice"
   | "unreadablePdf"
+  | "unreadablePicture"
+  | "unsolvedFormulas"
   | "wrongPassword";
 
 type Details = Record<string, string | number>;

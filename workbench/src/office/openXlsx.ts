@@ -1,10 +1,12 @@
-import { XlsxWorkbook } from "@silurus/ooxml/xlsx";
+import { type Worksheet, XlsxWorkbook } from "@silurus/ooxml/xlsx";
 import parser from "folder:@silurus/ooxml/dist?xlsx_parser_bg.wasm";
 
+import { WorkbenchError } from "../errors";
 import { loadOptions } from "./loadOptions";
 import { headerAndFooter } from "./sheets/headerFooter";
 import { readPrintSettings } from "./sheets/readPrintSettings";
 import { sheetPages } from "./sheets/sheetPages";
+import { collectTurnedTexts } from "./sheets/turnedText";
 import { installUnderOfficeNames } from "./standInFonts";
 import type { OpenOffice } from "./types";
 
@@ -15,14 +17,23 @@ const options = {
 
 const fontsInstalled = installUnderOfficeNames();
 
+/** Some programs save a formula without its result, and nothing here calculates. */
+const hasUnsolvedFormula = ({ rows }: Worksheet) =>
+  rows.some(({ cells }) =>
+    cells.some(({ formula, value }) => formula && value.type === "empty"),
+  );
+
 export const open: OpenOffice = async (file, { name, password }) => {
   const workbook = await XlsxWorkbook.load(file, { ...options, password });
-  const { hasBorder, pageSetupOf } = await readPrintSettings(workbook);
+  const { hasBorder, isTurned, pageSetupOf } =
+    await readPrintSettings(workbook);
   await fontsInstalled;
   const printed = [];
   for (let index = 0; index < workbook.sheetCount; index++) {
     if (workbook.isHidden(index)) continue;
     const model = await workbook.getWorksheet(index);
+    if (hasUnsolvedFormula(model))
+      throw new WorkbenchError("unsolvedFormulas", { name, sheet: model.name });
     const setup = await pageSetupOf(index);
     const pages = await sheetPages({
       workbook,
@@ -30,6 +41,7 @@ export const open: OpenOffice = async (file, { name, password }) => {
       model,
       setup,
       hasBorder,
+      turnedTexts: collectTurnedTexts(model, isTurned),
     });
     printed.push(
       ...pages.map((page, index) => ({ ...page, index, setup, model })),

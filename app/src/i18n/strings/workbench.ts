@@ -48,6 +48,10 @@ export const workbench = defineStrings({
         "“{{name}}” is damaged, or is a kind of image that can’t be read.",
       unreadableOffice: "“{{name}}” is damaged or is not an Office file.",
       unreadablePdf: "“{{name}}” is damaged or is not a PDF.",
+      unreadablePicture:
+        "“{{name}}” holds a picture that is damaged or of a kind that can’t be drawn. Replace it with a PNG or JPEG.",
+      unsolvedFormulas:
+        "The sheet “{{sheet}}” of “{{name}}” was saved without its formulas’ results. Open and save it in a spreadsheet app first.",
       wrongPassword: "That is not the password of “{{name}}”.",
     } satisfies Record<WorkbenchErrorCode, string>,
   },
@@ -96,6 +100,10 @@ export const workbench = defineStrings({
         "«{{name}}» está dañado o es un tipo de imagen que no se puede leer.",
       unreadableOffice: "«{{name}}» está dañado o no es un archivo de Office.",
       unreadablePdf: "«{{name}}» está dañado o no es un PDF.",
+      unreadablePicture:
+        "«{{name}}» contiene una imagen dañada o de un tipo que no se puede dibujar. Cámbiala por un PNG o un JPEG.",
+      unsolvedFormulas:
+        "La hoja «{{sheet}}» de «{{name}}» se guardó sin los resultados de sus fórmulas. Ábrelo y guárdalo antes en una app de hojas de cálculo.",
       wrongPassword: "Esa no es la contraseña de «{{name}}».",
     },
   },

@@ -122,5 +122,5 @@ export const printPages = async (
     onPage(index + 1);
   }
   fonts.flush();
-  return document.save({ objectsPerTick: Infinity });
+  return document;
 };

@@ -1,14 +1,17 @@
 import type { Worksheet, XlsxWorkbook } from "@silurus/ooxml/xlsx";
 
+import { penOf } from "../../image/canvas";
 import type { Point } from "../../image/geometry";
 import type { Layer, Link } from "../types";
 import { POINTS_PER_PIXEL } from "./bands";
 import type { Span } from "./paginateSheet";
+import { wrapTurnedTexts } from "./turnedText";
 
 export type OpenSheet = {
   workbook: XlsxWorkbook;
   index: number;
   model: Worksheet;
+  turnedTexts: Set<string>;
 };
 
 /** In pixels: the borders of the outer cells reach this far past them. */
@@ -18,7 +21,7 @@ const GAP = 10;
 
 /** Draws a block of cells at a place, without the headings before `origin`. */
 export const cellsLayer = (
-  { workbook, index, model }: OpenSheet,
+  { workbook, index, model, turnedTexts }: OpenSheet,
   { rows, columns }: { rows: Span; columns: Span },
   { at, origin, zoom }: { at: Point; origin: Point; zoom: number },
 ): Layer => {
@@ -34,6 +37,7 @@ export const cellsLayer = (
   const render: Layer["render"] = async (canvas, scale) => {
     const dpr = scale * points;
     const links: Link[] = [];
+    if (turnedTexts.size > 0) wrapTurnedTexts(penOf(canvas), turnedTexts);
     await workbook.renderViewport(canvas, index, range, {
       width: cut.x + width,
       height: cut.y + height,

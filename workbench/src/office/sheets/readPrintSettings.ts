@@ -30,11 +30,17 @@ export const readPrintSettings = async (workbook: XlsxWorkbook) => {
     EDGES.some((edge) => (first(border, edge).$.style ?? "none") !== "none"),
   );
 
+  const cellStyles = all(first(styles, "cellXfs"), "xf");
+
   return {
+    /** By a cell's style, whether its text is at an angle. */
+    isTurned: cellStyles.map((style) => {
+      const degrees = Number(first(style, "alignment").$.textRotation);
+      return degrees > 0 && degrees <= 180;
+    }),
+
     /** By a cell's style, whether it has a border: such a cell prints if empty. */
-    hasBorder: all(first(styles, "cellXfs"), "xf").map(
-      ({ $ }) => isRuled[Number($.borderId)],
-    ),
+    hasBorder: cellStyles.map(({ $ }) => isRuled[Number($.borderId)]),
 
     pageSetupOf: async (index: number) => {
       const { id } = all(first(book, "sheets"), "sheet")[index].$;

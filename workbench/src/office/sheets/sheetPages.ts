@@ -1,5 +1,3 @@
-import type { Worksheet } from "@silurus/ooxml/xlsx";
-
 import type { Size } from "../../image/geometry";
 import type { Layer } from "../types";
 import {
@@ -75,15 +73,6 @@ const chartPage = (sheet: Sheet): SheetPage => {
   };
 };
 
-/** Some programs save a formula without its result. It must not go unseen. */
-const showUnsolvedFormulas = ({ rows }: Worksheet) => {
-  for (const cell of rows.flatMap(({ cells }) => cells)) {
-    if (cell.formula && cell.value.type === "empty") {
-      cell.value = { type: "text", text: `=${cell.formula}` };
-    }
-  }
-};
-
 /** The sheet's rows and columns, the areas with ink, and all that is in use. */
 const survey = async (
   { hasBorder, setup, ...sheet }: Sheet,
@@ -123,7 +112,6 @@ const areaOf = ({
 /** The pages that Excel would print of a sheet, less any that are blank. */
 export const sheetPages = async (sheet: Sheet): Promise<SheetPage[]> => {
   const { model, setup } = sheet;
-  showUnsolvedFormulas(model);
   const content = [
     ...filledAreasOf(model),
     ...drawingsOf(model).map(anchoredArea),
