@@ -1,6 +1,7 @@
 import { createHash } from "node:crypto";
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
+import { TextReader, Uint8ArrayWriter, ZipWriter } from "@zip.js/zip.js";
 import mapValues from "lodash/mapValues.js";
 import { outputOf } from "./support/media";
 import { sevenZip } from "./support/sevenZip";
@@ -139,6 +140,29 @@ test("reads the unmarked names of Windows and macOS", async ({ app }) => {
 
   await expect(app.row("in")).toBeVisible();
   expect(await app.list("in")).toEqual(["café.txt", "Ávila é.txt"]);
+});
+
+test("reads Cyrillic names from Windows, and says which links it left out", async ({
+  app,
+  page,
+}) => {
+  const zip = new ZipWriter(new Uint8ArrayWriter(), {
+    useUnicodeFileNames: false,
+  });
+  await zip.add("RUSSIAN-NAME.txt", new TextReader("text"));
+  await zip.add("latest", new TextReader("elsewhere"), { unixMode: 0o120777 });
+  const inCodePage866 = "\x8d\xae\xa2\xeb\xa9 \xe1\xaf\xa8\xe1\xae\xaa";
+  await app.start({
+    "in.zip": patch(
+      Buffer.from(await zip.close()),
+      "RUSSIAN-NAME",
+      inCodePage866,
+    ),
+  });
+  await app.run("in.zip", "Extract");
+
+  await expect(page.getByRole("alert")).toContainText(/Skipped 1 link.*latest/);
+  expect(await app.list("in")).toEqual(["Новый список.txt"]);
 });
 
 const littleEndian = (size: number) =>

@@ -6,13 +6,14 @@ import {
 } from "@zip.js/zip.js/lib/zip-core.js";
 
 import type { ByteSource, WriteBytes } from "../bytes";
-import { decodeWindowsName } from "../zip/windowsNames";
+import { namesOf } from "../zip/windowsNames";
 import { chunkedSink, SourceReader } from "../zip/zipStreams";
 
 export type ZipEntry = {
   /** As the archive has it, so not yet safe to write to. */
   path: string;
   isDir: boolean;
+  isLink: boolean;
   size: number;
   modifiedMs: number;
   isReadable: boolean;
@@ -21,9 +22,10 @@ export type ZipEntry = {
 /** Stored, Deflate and Deflate64. */
 const READABLE_METHODS = [0, 8, 9];
 
-const describe = (entry: Entry): ZipEntry => ({
-  path: entry.filename,
+const describe = (entry: Entry, path: string): ZipEntry => ({
+  path,
   isDir: entry.directory,
+  isLink: entry.symlink,
   size: entry.uncompressedSize,
   modifiedMs: entry.lastModDate.getTime(),
   isReadable: READABLE_METHODS.includes(entry.compressionMethod),
@@ -53,9 +55,9 @@ const opens = (entry: FileEntry, password: string) =>
 export const openZip = async ({ source }: { source: ByteSource }) => {
   const entries = await new ZipReader(new SourceReader(source), {
     checkCrc32: true,
-    decodeText: decodeWindowsName,
     filenameValidation: "tolerant",
   }).getEntries();
+  const names = await namesOf(entries);
   const [smallestSecret] = entries
     .filter((entry): entry is FileEntry => entry.encrypted && !entry.directory)
     .sort(
@@ -64,7 +66,7 @@ export const openZip = async ({ source }: { source: ByteSource }) => {
     );
 
   return {
-    entries: entries.map(describe),
+    entries: entries.map((entry, index) => describe(entry, names[index])),
     needsPassword: smallestSecret !== undefined,
     accepts: (password: string) => opens(smallestSecret, password),
     extract: async (index: number, password: string, write: WriteBytes) => {

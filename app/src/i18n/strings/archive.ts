@@ -17,6 +17,9 @@ export const archive = defineStrings({
       "“{{name}}” is damaged, is not a ZIP, or has files under another password.",
     escapes:
       "Nothing was extracted: “{{path}}” points outside the archive’s folder.",
+    linksLeft_one: "Skipped 1 link, as a folder here can’t hold one: {{names}}",
+    linksLeft_other:
+      "Skipped {{count}} links, as a folder here can’t hold them: {{names}}",
     tooLarge:
       "This archive unpacks to more than {{gigabytes}} GB or {{items, number}} items, which is the limit.",
     unknownMethod:
@@ -38,6 +41,10 @@ export const archive = defineStrings({
       "«{{name}}» está dañado, no es un ZIP o tiene archivos con otra contraseña.",
     escapes:
       "No se extrajo nada: «{{path}}» apunta fuera de la carpeta del archivo.",
+    linksLeft_one:
+      "Se omitió 1 enlace, porque aquí no se puede guardar: {{names}}",
+    linksLeft_other:
+      "Se omitieron {{count}} enlaces, porque aquí no se pueden guardar: {{names}}",
     tooLarge:
       "Este archivo ocupa al extraerse más de {{gigabytes}} GB o {{items, number}} elementos, que es el límite.",
     unknownMethod:

@@ -2,6 +2,7 @@ import type { ZipItem } from "@right-click/workbench/tasks/writeZip";
 import { t } from "i18next";
 import { describeSaved } from "@/common/format";
 import { showToast } from "@/common/toast/toast";
+import { mayHoldUnseen } from "@/files/leftBehind";
 import { claimName, splitName } from "@/files/names";
 import { saveFile } from "@/files/output";
 import { outermost, pathsOfEntries } from "@/files/paths";
@@ -49,13 +50,17 @@ export const compressItems = (selection: Selection, password?: string) => {
     { signal, onProgress }: Required<Task>,
   ) => {
     const items = await listItems(paths, signal);
-    return saveFile(
+    const path = await saveFile(
       folder,
       name,
       (write) =>
         runTask("writeZip", { items, password, write, onProgress }, signal),
       { signal },
     );
+    return {
+      saved: describeSaved([path]),
+      isSure: !(await mayHoldUnseen(paths)),
+    };
   };
 
   startJob({
@@ -64,6 +69,8 @@ export const compressItems = (selection: Selection, password?: string) => {
     inputs: [selection.folder, ...pathsOfEntries(selection.entries)],
     settings: [password],
     run: (task) => evenIfMoved(task.inputs, (paths) => run(paths, task)),
-    onDone: (path) => showToast(describeSaved([path])),
+    report: ({ saved, isSure }) =>
+      isSure ? undefined : `${saved}\n${t("fileActions.mayLackItems")}`,
+    onDone: ({ saved, isSure }) => isSure && showToast(saved),
   });
 };

@@ -1,5 +1,6 @@
 import { t } from "i18next";
 import sumBy from "lodash/sumBy";
+import truncate from "lodash/truncate";
 import { prompt } from "@/common/dialogs/prompt";
 import { describeSaved } from "@/common/format";
 import { showToast } from "@/common/toast/toast";
@@ -28,7 +29,7 @@ const askPassword = (name: string, zip: OpenZip) =>
     },
   });
 
-/** Gives the new folder's path, or null if the user gives no password. */
+/** Gives the new folder's path and the links left out, or null if the user gives no password. */
 const extractBeside = async (
   path: string,
   { signal, onProgress }: Required<Task>,
@@ -57,7 +58,7 @@ const extractBeside = async (
         })
         .catch(asDamage);
 
-  return saveFolder(
+  const saved = await saveFolder(
     parentOf(path),
     plan.name,
     async ({ addFolder, addFile }) => {
@@ -72,7 +73,17 @@ const extractBeside = async (
     },
     { signal },
   );
+  const links = zip.entries
+    .filter(({ isLink }) => isLink)
+    .map((link) => link.path);
+  return { saved: describeSaved([saved]), links };
 };
+
+const describeLinks = (links: string[]) =>
+  t("archive.linksLeft", {
+    count: links.length,
+    names: truncate(links.join(", "), { length: 300 }),
+  });
 
 /** Unpacks a ZIP into a new folder beside it, whole or not at all, as a job. */
 export const extractArchive = (archive: FileEntry) =>
@@ -87,7 +98,11 @@ export const extractArchive = (archive: FileEntry) =>
           extractBeside(path, { ...task, signal }),
         ),
       ),
-    onDone: (path) => {
-      if (path) showToast(describeSaved([path]));
+    report: (result) =>
+      result?.links.length
+        ? `${result.saved}\n${describeLinks(result.links)}`
+        : undefined,
+    onDone: (result) => {
+      if (result?.links.length === 0) showToast(result.saved);
     },
   });

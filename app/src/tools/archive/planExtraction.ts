@@ -38,18 +38,22 @@ const assertExtractable = (entries: ZipEntry[]) => {
 /**
  * The folder that an archive becomes, and each entry's place in it. An archive
  * of one folder becomes that folder. Files that a drive could not tell apart
- * are all kept.
+ * are all kept. No drive here can hold a link, so links are left out.
  */
 export const planExtraction = (archiveName: string, entries: ZipEntry[]) => {
   assertExtractable(entries);
   const kept = entries
-    .map(({ path, isDir, size }, index) => ({
+    .map(({ path, isDir, isLink, size }, index) => ({
+      isLink,
       index,
       size,
       isDir: isDir || path.endsWith("\\"),
       names: namesIn(path),
     }))
-    .filter(({ names }) => names.length > 0 && names[0] !== FINDER_FOLDER);
+    .filter(
+      ({ names, isLink }) =>
+        !isLink && names.length > 0 && names[0] !== FINDER_FOLDER,
+    );
 
   const top = kept.at(0)?.names[0];
   const isOneFolder = kept.every(
