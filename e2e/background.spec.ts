@@ -53,7 +53,7 @@ test("the server cuts the subject out, and the app fills in behind it", async ({
   expect(middleOf(solid)).toMatch(/^[78].[12].[12]./);
 
   const gradient = await save("a-background-3.png", "Gradient", async () => {
-    await page.getByRole("textbox", { name: "First colour" }).fill("#ff0000");
+    await page.getByRole("textbox", { name: "First colour" }).fill("#f00");
     await page.getByRole("textbox", { name: "Second colour" }).fill("0000ff");
     await page.getByRole("textbox", { name: "Angle" }).fill("90");
   });

@@ -32,4 +32,15 @@ test("the picker reads the true pixel at any zoom", async ({ app, page }) => {
   await expect
     .poll(() => page.evaluate(() => navigator.clipboard.readText()))
     .toBe("#336699");
+  const toast = await page.getByRole("status").boundingBox();
+  const firstValue = await app.button("Copy HEX").boundingBox();
+  expect(toast && firstValue && toast.y + toast.height <= firstValue.y).toBe(
+    true,
+  );
+});
+
+test("a damaged image is refused in words", async ({ app, page }) => {
+  await app.start({ "a.png": "not an image" });
+  await app.run("a.png", "Colour Picker");
+  await expect(page.getByText(/“a.png” is damaged/)).toBeVisible();
 });

@@ -47,3 +47,18 @@ test("a corner and the box are dragged freely", async ({ app, page }) => {
   expect(describeImage(cropped)).toBe(`PNG ${width}x40`);
   expect(quarterColours(cropped)).toBe("green green green green");
 });
+
+test("a box is cut exactly where it was typed", async ({ app, page }) => {
+  await app.start({ "photo.png": quarters(1400, 1000) });
+  await app.run("photo.png", "Crop");
+  const typed = { Left: "720", Top: "520", Width: "600", Height: "400" };
+  for (const [label, value] of Object.entries(typed)) {
+    await page.getByLabel(label).selectText();
+    await page.keyboard.type(value);
+  }
+  await app.button("Save a Copy").click();
+
+  const cropped = await outputOf(app, "photo-cropped.png");
+  expect(describeImage(cropped)).toBe("PNG 600x400");
+  expect(quarterColours(cropped)).toBe("white white white white");
+});

@@ -1,7 +1,11 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import ColorPicker, { HueSlider, Panel1 } from "reanimated-color-picker";
+import ColorPicker, {
+  colorKit,
+  HueSlider,
+  Panel1,
+} from "reanimated-color-picker";
 import { TextField } from "@/common/components/TextField";
 import { Touchable } from "@/common/components/Touchable";
 import { useImageToolStyles } from "@/features/Images/styles/useImageToolStyles";
@@ -12,7 +16,7 @@ interface ColourFieldProps {
   onChange: (hex: string) => void;
 }
 
-const HEX = /^#?([\da-f]{6})$/i;
+const HEX = /^#?((?:[\da-f]{3}){1,2})$/i;
 
 const pickerStyles = StyleSheet.create({
   picker: { gap: 12 },
@@ -46,7 +50,7 @@ export const ColourField = ({ label, value, onChange }: ColourFieldProps) => {
           onChangeText={(text) => {
             setTyped(text);
             const digits = HEX.exec(text)?.[1];
-            if (digits) onChange(`#${digits}`);
+            if (digits) onChange(colorKit.HEX(`#${digits}`));
           }}
           onBlur={() => setTyped(undefined)}
         />

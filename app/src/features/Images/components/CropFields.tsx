@@ -2,11 +2,7 @@ import type { Rect } from "@right-click/workbench/image/geometry";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { NumberField } from "@/features/Images/components/NumberField";
-import {
-  type CropLimits,
-  moveBox,
-  resizeBox,
-} from "@/features/Images/services/cropBox";
+import { type CropLimits, placeBox } from "@/features/Images/services/cropBox";
 import { useImageToolStyles } from "@/features/Images/styles/useImageToolStyles";
 
 interface CropFieldsProps {
@@ -15,18 +11,15 @@ interface CropFieldsProps {
   onChange: (box: Rect) => void;
 }
 
-const BOTTOM_RIGHT = { x: 1, y: 1 };
-
 /** The crop box in numbers, for exact work and for those who cannot drag. */
 export const CropFields = ({ box, limits, onChange }: CropFieldsProps) => {
   const { t } = useTranslation();
   const styles = useImageToolStyles();
   const { image, ratio } = limits;
 
-  const move = (to: Partial<Rect>) =>
-    onChange(moveBox(box, { ...box, ...to }, limits));
-  const resize = (width: number, height: number) =>
-    onChange(resizeBox(box, BOTTOM_RIGHT, { width, height }, limits));
+  const change = (to: Partial<Rect>) =>
+    onChange(placeBox({ ...box, ...to }, limits));
+  const resize = (width: number, height: number) => change({ width, height });
 
   return (
     <View style={styles.fields}>
@@ -34,15 +27,15 @@ export const CropFields = ({ box, limits, onChange }: CropFieldsProps) => {
         label={t("images.left")}
         value={box.x}
         min={0}
-        max={image.width}
-        onChange={(x) => move({ x })}
+        max={image.width - 1}
+        onChange={(x) => change({ x })}
       />
       <NumberField
         label={t("images.top")}
         value={box.y}
         min={0}
-        max={image.height}
-        onChange={(y) => move({ y })}
+        max={image.height - 1}
+        onChange={(y) => change({ y })}
       />
       <NumberField
         label={t("images.width")}

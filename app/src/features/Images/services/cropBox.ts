@@ -59,6 +59,10 @@ export const resizeBox = (
   };
 };
 
+/** A box as it was typed: its top left corner holds, and its size gives way to the image's edge. */
+export const placeBox = (box: Rect, limits: CropLimits) =>
+  resizeBox(box, { x: 1, y: 1 }, box, limits);
+
 /** The height follows the rounded width, so the ratio holds within a pixel. */
 export const toWholePixels = (box: Rect, limits: CropLimits): Rect => {
   const { image, ratio } = limits;
