@@ -31,6 +31,8 @@ const ALPHABETS: Alphabet[] = [
 const PAGE_SHARE = 0.04;
 /** Tesseract is this sure only of a clear word in its dictionary. */
 const CERTAIN = 0.93;
+/** Or it must be this much surer, to change letters as well as add accents. */
+const CLEAR_LEAD = 0.3;
 /** Below this, Tesseract's accents are a guess. */
 const PLAUSIBLE = 0.4;
 
@@ -61,12 +63,19 @@ const lacksAccentsOf = (accented: string, text: string) => {
   );
 };
 
+const accentCount = (text: string) => text.match(ACCENTED)?.length ?? 0;
+
 /** PP-OCRv6 reads worn letters better, and Tesseract their accents. */
 const isBetter = ({ text, confidence }: Word, word: Word) => {
   if (text === word.text) return confidence > word.confidence;
   if (lacksAccentsOf(text, word.text))
     return confidence >= Math.min(PLAUSIBLE, word.confidence);
-  return confidence >= CERTAIN && Math.abs(text.length - word.text.length) <= 1;
+  const addsAccents = accentCount(text) > accentCount(word.text);
+  const needed = Math.min(
+    CERTAIN,
+    addsAccents ? word.confidence + CLEAR_LEAD : 1,
+  );
+  return confidence >= needed && Math.abs(text.length - word.text.length) <= 2;
 };
 
 /** Names that give a language away, with the rest of each name. */
