@@ -46,7 +46,7 @@ const directoriesOf = (tiff: Uint8Array) => {
     const fields = new Map<number, number>();
     const end = start + 2 + short(start) * ENTRY_LENGTH;
     for (let at = start + 2; at < end; at += ENTRY_LENGTH)
-      if (long(at + 4) === 1)
+      if (long(at + 4) === 1 && Object.values(TAG).includes(short(at)))
         fields.set(short(at), valueAt(at + 8, short(at + 2)));
     directories.set(start, fields);
     start = long(end);

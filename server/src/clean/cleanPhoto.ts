@@ -27,7 +27,11 @@ export type Photo = { raster: Raster; dpi?: number };
 const AMPLE_TEXT = 30;
 const MOST_ENLARGEMENT = 1.5;
 /** A camera's pixels past this many show only the paper's grain. */
-const AMPLE_PIXELS = 6_000_000;
+const AMPLE_PIXELS = 4_000_000;
+
+/** A fax has no greys for enlarging to bring out. */
+const isTwoTone = ({ data }: Raster) =>
+  data.every((value) => value === 0 || value === 255);
 
 const scaled = ({ width, height }: Size, factor: number) => ({
   width: width * factor,
@@ -87,7 +91,7 @@ const cleanArea = async (
     : placeOnPaper(size, paper, sheet.slack);
   const ample = Math.sqrt(AMPLE_PIXELS / (size.width * size.height));
   const enlargement = Math.min(
-    clamp(AMPLE_TEXT / textHeight, 1, MOST_ENLARGEMENT),
+    isTwoTone(raster) ? 1 : clamp(AMPLE_TEXT / textHeight, 1, MOST_ENLARGEMENT),
     Math.max(ample, isScan ? 1 : Math.min(1, AMPLE_TEXT / textHeight)),
   );
   const pixelsAPoint = (enlargement * size.width) / placing.sheet.width;

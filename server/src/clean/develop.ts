@@ -19,7 +19,10 @@ import type { Raster } from "@/pixels/raster";
 import { encodeBilevel, encodeFax } from "@/searchable/encodeBilevel";
 
 /** Dots per inch. Black and white needs more of them for smooth letters. */
-const DPI = { bilevel: 300, toned: 200 };
+const DPI = {
+  bilevel: 300,
+  toned: 200,
+};
 const SHARPENING = {
   bilevel: 5,
   toned: 2.5,
@@ -28,6 +31,14 @@ const SHARPENING = {
 const JPEG = { qualities: [65, 45, 30], bytesASquareInch: 2700 };
 /** A page with tones over more than this share has tinted print too, which black and white would mottle. */
 const MOSTLY_TONED = 0.2;
+
+/** Print of fewer pixels than this in the photo is told apart by its greys: in one bit, "e" turns to "o". */
+const LEAST_BILEVEL_TEXT = 23;
+
+const isCoarse = (flat: FlatPage, { small, textHeight, isScan }: Survey) =>
+  !isScan &&
+  (textHeight * flat.width) / small.width / flat.enlargement <
+    LEAST_BILEVEL_TEXT;
 
 const toJpeg = async (page: Raster, budget: number): Promise<Picture> => {
   let bytes = Buffer.alloc(0);
@@ -90,8 +101,9 @@ export const develop = async (
   const { isToned, hasColour } = findTones(survey, lighting, ink, softness);
   const tonedShare =
     isToned.data.reduce((sum, value) => sum + value) / isToned.data.length;
+  if (tonedShare > MOSTLY_TONED || isCoarse(flat, survey))
+    return inTones(hasColour);
   if (tonedShare === 0) return encodeBilevel(await asPrint(isToned, "blank"));
-  if (tonedShare > MOSTLY_TONED) return inTones(hasColour);
   const under = await inTones(hasColour, isToned);
   return { ...under, print: await encodeFax(await asPrint(isToned, "blank")) };
 };

@@ -37,6 +37,18 @@ export const rescale = async (
   return { width, height, channels: raster.channels, data };
 };
 
+const stretch = (
+  short: Float32Array,
+  lefts: Int32Array,
+  shares: Float32Array,
+  row: Float32Array,
+) => {
+  for (let x = 0; x < row.length; x++) {
+    const left = short[lefts[x]];
+    row[x] = left + (short[lefts[x] + 1] - left) * shares[x];
+  }
+};
+
 /** Makes the function that gives a row of the plane as if it had the raster's size. It reuses one array. */
 export const stretchedRows = (
   { width, height, data }: Plane,
@@ -50,18 +62,23 @@ export const stretchedRows = (
   const places = new Float32Array(to.width).map((_, x) =>
     placeOf(x, width, to.width),
   );
+  const [lefts, shares] = [
+    Int32Array.from(places),
+    places.map((place) => place % 1),
+  ];
   const [short, row] = [new Float32Array(width), new Float32Array(to.width)];
   return (y: number) => {
     const place = placeOf(y, height, to.height);
     const [first, share] = [Math.floor(place) * width, place % 1];
-    for (let x = 0; x < width; x++)
-      short[x] =
-        data[first + x] + (data[first + width + x] - data[first + x]) * share;
-    for (let x = 0; x < row.length; x++) {
-      const left = places[x] | 0;
-      row[x] =
-        short[left] + (short[left + 1] - short[left]) * (places[x] - left);
+    let isSame = true;
+    for (let x = 0; x < width; x++) {
+      const value = Math.fround(
+        data[first + x] + (data[first + width + x] - data[first + x]) * share,
+      );
+      isSame &&= value === short[x];
+      short[x] = value;
     }
+    if (!isSame) stretch(short, lefts, shares, row);
     return row;
   };
 };

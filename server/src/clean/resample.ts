@@ -6,68 +6,86 @@ import type { Raster } from "@/pixels/raster";
 /** The mapping is worked out once in this many pixels, and taken as straight between. */
 const MESH = 16;
 
+/** Places are whole numbers of this many parts of a pixel, which is much the quicker. */
+const PARTS = 1024;
+const PART_BITS = 10;
+
+/** Fills `data` from `at` with the photo's pixels along a straight line, each blended from the four around it. */
+const drawStretch = (
+  { width, height, channels, data: source }: Raster,
+  data: Uint8Array,
+  at: number,
+  count: number,
+  line: Int32Array,
+) => {
+  const [lastX, lastY, stride] = [
+    (width - 1) * PARTS - 1,
+    (height - 1) * PARTS - 1,
+    width * channels,
+  ];
+  for (let channel = 0; channel < channels; channel++)
+    for (let step = 0; step < count; step++) {
+      const x = Math.min(Math.max(line[0] + step * line[2], 0), lastX);
+      const y = Math.min(Math.max(line[1] + step * line[3], 0), lastY);
+      const across = x & (PARTS - 1);
+      const above =
+        (y >> PART_BITS) * stride + (x >> PART_BITS) * channels + channel;
+      const below = above + stride;
+      const upper =
+        source[above] * PARTS +
+        (source[above + channels] - source[above]) * across;
+      const lower =
+        source[below] * PARTS +
+        (source[below + channels] - source[below]) * across;
+      data[(at + step) * channels + channel] =
+        (upper * PARTS +
+          (lower - upper) * (y & (PARTS - 1)) +
+          (PARTS * PARTS) / 2) >>
+        (2 * PART_BITS);
+    }
+};
+
 /** Draws a picture whose every pixel comes from where `toPhoto` says. Past the photo, its border repeats. */
 export const resample = (
   photo: Raster,
   { width, height }: Size,
   toPhoto: Mapping,
 ): Raster => {
-  const { channels, data: source } = photo;
-  const data = new Uint8Array(width * height * channels);
-  const [lastX, lastY] = [photo.width - 1.001, photo.height - 1.001];
-  const stride = photo.width * channels;
+  const data = new Uint8Array(width * height * photo.channels);
   const meshRow = (y: number) =>
-    Array.from({ length: Math.ceil(width / MESH) + 1 }, (_, column) =>
-      toPhoto([column * MESH + 0.5, y + 0.5]),
+    Float64Array.from(
+      Array.from({ length: Math.ceil(width / MESH) + 1 }, (_, column) =>
+        toPhoto([column * MESH + 0.5, y + 0.5]),
+      ).flat(),
+      (place) => (place - 0.5) * PARTS,
     );
-
-  const drawStretch = (
-    to: number,
-    count: number,
-    x: number,
-    y: number,
-    stepX: number,
-    stepY: number,
-  ) => {
-    for (let step = 0; step < count; step++, x += stepX, y += stepY) {
-      const left = (x > 0 ? (x < lastX ? x : lastX) : 0) * 256;
-      const top = (y > 0 ? (y < lastY ? y : lastY) : 0) * 256;
-      const across = left & 255;
-      const down = top & 255;
-      let at = (top >> 8) * stride + (left >> 8) * channels;
-      for (let channel = 0; channel < channels; channel++, at++) {
-        const upper =
-          source[at] * (256 - across) + source[at + channels] * across;
-        const lower =
-          source[at + stride] * (256 - across) +
-          source[at + stride + channels] * across;
-        data[to++] = (upper * (256 - down) + lower * down + 32_768) >> 16;
-      }
-    }
-  };
-
+  const line = new Int32Array(4);
   let below = meshRow(0);
+  const row = below.slice();
   for (let top = 0; top < height; top += MESH) {
     const above = below;
     below = meshRow(top + MESH);
     for (let y = top; y < Math.min(height, top + MESH); y++) {
-      const share = (y - top) / MESH;
-      const at = (column: number, axis: number) =>
-        above[column][axis] +
-        (below[column][axis] - above[column][axis]) * share -
-        0.5;
-      for (let x = 0, column = 0; x < width; x += MESH, column++)
+      for (let at = 0; at < row.length; at++)
+        row[at] = above[at] + ((below[at] - above[at]) * (y - top)) / MESH;
+      for (let x = 0, at = 0; x < width; x += MESH, at += 2) {
+        for (let axis = 0; axis < 2; axis++) {
+          line[axis] = Math.round(row[at + axis]);
+          line[2 + axis] = Math.round(
+            (row[at + axis + 2] - row[at + axis]) / MESH,
+          );
+        }
         drawStretch(
-          (y * width + x) * channels,
+          photo,
+          data,
+          y * width + x,
           Math.min(MESH, width - x),
-          at(column, 0),
-          at(column, 1),
-          (at(column + 1, 0) - at(column, 0)) / MESH,
-          (at(column + 1, 1) - at(column, 1)) / MESH,
+          line,
         );
+      }
     }
   }
-  return { width, height, channels, data };
+  return { width, height, channels: photo.channels, data };
 };
 
 export type FlatPage = ReturnType<typeof flatPage>;

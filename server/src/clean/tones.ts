@@ -5,6 +5,7 @@ import {
   type Plane,
   planeOf,
 } from "@right-click/common/scan/plane";
+import clamp from "lodash/clamp.js";
 import type { Lighting } from "@/clean/lighting";
 import { greyOf, stretchedRows, toImage } from "@/clean/pixels";
 import type { Survey } from "@/clean/survey";
@@ -18,8 +19,12 @@ const PRINT_BLACKNESS = 0.85;
 const HIGHEST_BLACK_POINT = 0.45;
 /** Pictures are darkened by less, or their shadows would close. */
 const ARTWORK_BLACKENING = 0.3;
-/** In black and white, a mark's edge lies this far from the paper towards its darkest ink. */
-const EDGE_SHARE = 0.35;
+/**
+ * In black and white, a mark's edge lies this far from the paper towards its
+ * darkest ink. A bold stroke's lies halfway. A thin one never gets as dark, and
+ * would lose its hairlines there.
+ */
+const edgeShareOf = (ink: number) => clamp(0.7 - 0.9 * ink, 0.3, 0.7);
 /** As a share of the paper's light: pencil is darker than this, and a crease is not. */
 export const FAINTEST_MARK = 0.82;
 /** As a share of the paper's light: what is lighter is only noise. */
@@ -49,7 +54,7 @@ export const evenOut = (page: Raster, { paper, isBlanked }: Lighting) => {
     for (let y = 0, at = channel; y < height; y++) {
       const gains = gainRow(y);
       for (let x = 0; x < width; x++, at += channels)
-        data[at] = (data[at] + 1) * gains[x];
+        data[at] = ((data[at] + 1) * gains[x] + 0.5) | 0;
     }
   }
 };
@@ -131,7 +136,8 @@ export const sharpen = async (page: Raster, amount: number) => {
     .toBuffer();
   const data = clamped(page);
   for (let at = 0; at < data.length; at++)
-    if (data[at] < 255 * GRAIN) data[at] += amount * (data[at] - blurred[at]);
+    if (data[at] < 255 * GRAIN)
+      data[at] += (amount * (data[at] - blurred[at])) | 0;
 };
 
 /** For each pixel of the survey, the grey that parts ink from paper. */
@@ -139,7 +145,7 @@ export const inkEdges = (ink: Plane) =>
   planeOf(ink, (at) =>
     ink.data[at] > FAINTEST_MARK
       ? 128
-      : 255 * (1 - EDGE_SHARE * (1 - ink.data[at])),
+      : 255 * (1 - edgeShareOf(ink.data[at]) * (1 - ink.data[at])),
   );
 
 /** Steps that spread a halftone's dots evenly (Roberts, 2018). */
@@ -163,7 +169,7 @@ export const centreOnEdges = (
   for (let y = 0, at = 0; y < height; y++) {
     const [edge, toned] = [edgeRow(y), tonedRow(y)];
     for (let x = 0; x < width; x++, at++) {
-      if (toned[x] < 0.5) shifted[at] = data[at] - edge[x] + 128;
+      if (toned[x] < 0.5) shifted[at] = data[at] - (edge[x] | 0) + 128;
       else if (tones === "blank") data[at] = 255;
       else
         data[at] =

@@ -66,7 +66,7 @@ for (const [scene, photo] of Object.entries({
   "on its side and running out of the photo": async () =>
     turn(
       await sharp(photograph(letter))
-        .extract({ left: 0, top: 0, width: 1000, height: 1300 })
+        .extract({ left: 0, top: 0, width: 1300, height: 1690 })
         .toBuffer(),
       90,
     ),
@@ -138,9 +138,14 @@ for (const [look, codings] of Object.entries({
     assert.equal(red.mean - green.mean > 5, look === "colour");
   });
 
+test("print that is too coarse for one bit stays grey", async () => {
+  const { pdf } = await clean(photograph(letter, { size: 70 }));
+  assert.deepEqual(codingsIn(pdf), ["jpeg"]);
+});
+
 test("a clean scan keeps its size and every pixel", async () => {
   const tiff = produce(
-    "convert IN -resize 200% -threshold 50% -density 200 -units PixelsPerInch -compress Group4 OUT.tiff",
+    "convert IN -threshold 50% -density 100 -units PixelsPerInch -compress Group4 OUT.tiff",
     letter,
   );
   const { pdf, layout } = await clean(tiff);
@@ -156,7 +161,7 @@ test("an open book is split at its gutter, and a wide sheet is not", async () =>
     "convert IN ( -size 1680x1188 xc:white -fill gray45 -draw rectangle\t830,0,850,1188 -blur 0x14 ) -compose Multiply -composite OUT.png",
     wide,
   );
-  const opened = await clean(photograph(book, { bend: 0 }), {
+  const opened = await clean(photograph(book, { bend: 0, size: 80 }), {
     paper: "letter",
   });
   assert.deepEqual(opened.layout.map(sizeOf), [
@@ -164,7 +169,7 @@ test("an open book is split at its gutter, and a wide sheet is not", async () =>
     [612, 792],
   ]);
   assert.equal(textIn(opened.pdf), `${TEXT} ${TEXT}`);
-  assert.equal((await clean(photograph(wide, { bend: 0 }))).pages, 1);
+  assert.equal((await clean(photograph(wide, { bend: 0, size: 80 }))).pages, 1);
 });
 
 test("`corners` choose the page, and a receipt keeps its shape", async () => {

@@ -6,6 +6,7 @@ import { useRef, useState } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Svg from "react-native-svg";
+import { attempt } from "@/common/toast/toast";
 import { useScanStyles } from "@/features/Scan/styles/useScanStyles";
 import { Boxes, Veil } from "@/text/result/components/page/Boxes";
 import { inks } from "@/text/result/styles/inks";
@@ -13,7 +14,7 @@ import { inks } from "@/text/result/styles/inks";
 interface CornerFrameProps extends Size {
   corners: Quad;
   /** Called when a corner is let go. */
-  onChange: (corners: Quad) => void;
+  onChange: (corners: Quad) => unknown;
 }
 
 const Handle = ({
@@ -64,6 +65,12 @@ export const CornerFrame = (props: CornerFrameProps) => {
   const { width, height } = props;
   const [dragged, setDragged] = useState<Quad>();
   const corners = dragged ?? props.corners;
+  const release = () =>
+    attempt(async () => {
+      if (dragged) await props.onChange(dragged);
+      // Another corner may be on the move by now.
+      setDragged((now) => (now === dragged ? undefined : now));
+    });
   const page = scaleCorners(corners, width, height);
   return (
     <View style={styles.overlay}>
@@ -84,7 +91,7 @@ export const CornerFrame = (props: CornerFrameProps) => {
           {...props}
           corners={corners}
           onChange={setDragged}
-          onRelease={() => dragged && props.onChange(dragged)}
+          onRelease={release}
         />
       ))}
     </View>

@@ -2,7 +2,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ErrorState } from "@/common/components/ErrorState";
 import { Spinner } from "@/common/components/Spinner";
-import { attempt } from "@/common/toast/toast";
 import { CornerFrame } from "@/features/Scan/components/CornerFrame";
 import type { ShownPage } from "@/features/Scan/hooks/useScanPages";
 import { replacePage } from "@/features/Scan/services/draft";
@@ -48,12 +47,11 @@ export const PageStage = ({
           overlay={(scale) =>
             isCropping && (
               <CornerFrame
-                key={String(page.corners)}
                 corners={corners}
                 width={photo.preview.width * scale}
                 height={photo.preview.height * scale}
                 onChange={(moved) =>
-                  attempt(() => replacePage(page, { ...page, corners: moved }))
+                  replacePage(page, { ...page, corners: moved })
                 }
               />
             )

@@ -84,7 +84,7 @@ export const useScanStyles = makeStyles(({ colors, layout }) => ({
   looks: {
     flexGrow: 1,
     justifyContent: "center",
-    gap: 6,
+    gap: 4,
     padding: layout.padding,
     paddingBottom: 0,
   },
