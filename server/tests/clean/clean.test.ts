@@ -4,6 +4,7 @@ import { join } from "node:path";
 import { test } from "node:test";
 import { PDFDocument } from "@cantoo/pdf-lib";
 import { linesOf } from "@right-click/common/page/contents";
+import { centreOf, distance } from "@right-click/common/page/geometry";
 import sharp from "sharp";
 import { temporaryFolder } from "../harness/folders";
 import { assertRefused } from "../harness/replies";
@@ -87,13 +88,13 @@ for (const [scene, photo] of Object.entries({
       spreadOf(seen.map(({ box }) => box[0][0])) < 10,
       "upright margin",
     );
-    seen.forEach(({ words, box }, row) => {
+    seen.forEach(({ words }, row) => {
       assert.ok(spreadOf(words.map(({ box }) => box[3][1])) < 6, "level line");
-      const [x, y] = laid[row].box[0].map(
+      const [x, y] = centreOf(laid[row].words[0].box).map(
         (points) => (points * SHEET.height) / 842,
       );
       assert.ok(
-        Math.hypot(x - box[0][0], y - box[0][1]) < 10,
+        distance([x, y], centreOf(words[0].box)) < 10,
         "text on its print",
       );
     });

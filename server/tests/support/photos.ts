@@ -25,6 +25,6 @@ export const photograph = (
   produce(
     `convert IN +level 8%,80% -background ${ground} -bordercolor ${ground} -border 10% -wave ${bend}x2200 ` +
       `-virtual-pixel background -distort Perspective 0,0,50,20,1000,0,940,50,1000,1400,1000,1400,0,1400,0,1370 ${over}` +
-      "( +clone -sparse-color Barycentric 0,0,white,1000,1400,gray55 ) -compose Multiply -composite -resize ${size}% -blur 0x0.7 -quality 85 OUT.jpg",
+      `( +clone -sparse-color Barycentric 0,0,white,1000,1400,gray55 ) -compose Multiply -composite -resize ${size}% -blur 0x0.7 -quality 85 OUT.jpg`,
     sheet,
   );
