@@ -1,4 +1,6 @@
+import type { Page } from "@playwright/test";
 import { buildPdf, scannedPage, typedPage } from "../server/tests/support/pdfs";
+import type { App } from "./support/driver";
 import { magick, pdfPages, pdfText, runOn } from "./support/media";
 import { drawText } from "./support/ocr";
 import { expect, test } from "./support/test";
@@ -11,7 +13,11 @@ const photoOf = async (text: string) =>
     await drawText(text, { size: 44 }),
   );
 
-const take = async ({ app, page }, button: string, text: string) => {
+const take = async (
+  { app, page }: { app: App; page: Page },
+  button: string,
+  text: string,
+) => {
   const buffer = await photoOf(text);
   const chooser = page.waitForEvent("filechooser");
   await app.button(button).click();
@@ -20,7 +26,7 @@ const take = async ({ app, page }, button: string, text: string) => {
   ).setFiles({ name: "photo.jpg", mimeType: "image/jpeg", buffer });
 };
 
-const cleanedPage = (page, number: number) =>
+const cleanedPage = (page: Page, number: number) =>
   page.getByRole("img", { name: `Cleaned page ${number}` }).first();
 
 /** The grey of most of a PDF's first page, from 0 to 255. */

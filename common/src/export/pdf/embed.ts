@@ -25,14 +25,11 @@ export const colourSpace = (
 };
 
 /** The JPEG's pixels and colours, without where and with what it was taken. */
-export const embedJpeg = async (
-  document: PDFDocument,
-  file: Uint8Array,
-  profile: Uint8Array = profileOfJpeg(file),
-) => {
+export const embedJpeg = async (document: PDFDocument, file: Uint8Array) => {
   const { context } = document;
   const jpeg = await JpegEmbedder.for(stripJpeg(file));
   const ref = await jpeg.embedIntoContext(context);
+  const profile = profileOfJpeg(file);
   if (profile.length && jpeg.colorSpace === "DeviceRGB") {
     const deflated = context.flateStream(profile).getContents();
     context

@@ -20,8 +20,6 @@ export type Picture = (
 ) & {
   /** Dots per inch across the layout's width, where the source states it. */
   dpi?: number;
-  /** An ICC profile, for a JPEG that holds none. */
-  profile?: Uint8Array;
   /** Black print to lay over it, at a sharpness of its own. */
   print?: FaxPicture;
 };
@@ -54,7 +52,7 @@ const pointsPerPixel = ({ width, height }: Size, dpi = SCREEN_DPI) =>
 const embed = (document: PDFDocument, picture: Picture) => {
   if (picture.format === "fax") return embedFax(document, picture);
   if (picture.format === "png") return embedPng(document, picture.bytes);
-  return embedJpeg(document, picture.bytes, picture.profile);
+  return embedJpeg(document, picture.bytes);
 };
 
 /** Sizes a blank page for the picture, which fills it; `size` is the picture's as it is shown. */
