@@ -43,7 +43,7 @@ const joinCode = (items: FlowItem[]) => {
     const last = joined.at(-1);
     if (item.type === "code" && last?.type === "code") {
       last.text += `\n\n${item.text}`;
-      last.lines = [...last.lines, ...item.lines];
+      last.lines.push(...item.lines);
     } else joined.push(item);
   }
   return joined;
@@ -89,7 +89,7 @@ export const toFlow = (pages: PageLayout[]): FlowItem[] => {
     const { lines, role } = block;
     const text = blockText(block);
     if (role === "runningHead" || !text.trim()) return [];
-    if (role === "code") return [{ type: "code", text, lines }];
+    if (role === "code") return [{ type: "code", text, lines: [...lines] }];
     const [rank, depth] = [ranks.get(placed), depths.get(placed)];
     if (rank) return [{ type: "heading", rank, text, lines }];
     if (depth !== undefined)

@@ -10,7 +10,7 @@ const NUMBERED = /^(\d{1,9})([.)])(?=\s|$)/;
 const BLOCK_MARKUP = /^(?:[#>]|[-+](?=[-\s]|$))/;
 
 const escapeInline = (text: string) =>
-  text.replace(/\s+/g, " ").replace(INLINE_MARKUP, "\\$&");
+  text.replace(/\s{2,}|[^\S ]/g, " ").replace(INLINE_MARKUP, "\\$&");
 
 const escapeBlock = (text: string) =>
   escapeInline(text).replace(BLOCK_MARKUP, "\\$&").replace(NUMBERED, "$1\\$2");

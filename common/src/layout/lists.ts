@@ -1,5 +1,5 @@
-export const sum = <Item>(items: Item[], valueOf: (item: Item) => number) =>
-  items.reduce((total, item) => total + valueOf(item), 0);
+export { default as sum } from "lodash/sumBy.js";
+export { default as takeWhile } from "lodash/takeWhile.js";
 
 export const lowest = <Item>(items: Item[], valueOf: (item: Item) => number) =>
   items.reduce((least, item) => Math.min(least, valueOf(item)), Infinity);
@@ -7,7 +7,7 @@ export const lowest = <Item>(items: Item[], valueOf: (item: Item) => number) =>
 export const highest = <Item>(items: Item[], valueOf: (item: Item) => number) =>
   items.reduce((most, item) => Math.max(most, valueOf(item)), -Infinity);
 
-/** The first item with the greatest value. */
+/** The first item with the greatest value; none if all have -Infinity. */
 export const best = <Item>(
   items: Item[],
   valueOf: (item: Item) => number,
@@ -94,13 +94,4 @@ export const groupBy = <Item, Key>(
     else groups.set(key, [item]);
   }
   return groups;
-};
-
-/** The items before the first that fails. */
-export const takeWhile = <Item>(
-  items: Item[],
-  passes: (item: Item, index: number) => boolean,
-): Item[] => {
-  const end = items.findIndex((item, index) => !passes(item, index));
-  return end < 0 ? items : items.slice(0, end);
 };

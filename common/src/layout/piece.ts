@@ -26,6 +26,8 @@ export type Piece = Extent & {
 
 export const lengthOf = ({ left, right }: Extent): number => right - left;
 
+export const middleOf = ({ left, right }: Extent): number => (left + right) / 2;
+
 /** Negative when the two lie apart. */
 export const overlapOf = (a: Extent, b: Extent): number =>
   Math.min(a.right, b.right) - Math.max(a.left, b.left);
@@ -82,9 +84,11 @@ export const joinPieces = (pieces: Piece[]): Piece =>
 export const byY = (a: Piece, b: Piece): number => a.y - b.y || a.left - b.left;
 export const byLeft = (a: Extent, b: Extent): number => a.left - b.left;
 
+export const ratioOf = (a: number, b: number): number => Math.max(a / b, b / a);
+
 /** How many times larger the larger one's letters are. */
 export const sizeRatio = (a: { size: number }, b: { size: number }): number =>
-  Math.max(a.size / b.size, b.size / a.size);
+  ratioOf(a.size, b.size);
 
 export const areLevel = (a: Piece, b: Piece, tolerance = 0.5): boolean =>
   Math.abs(a.y - b.y) < tolerance * Math.min(a.size, b.size);

@@ -1,12 +1,12 @@
 import type { PageWords } from "../page/pageWords";
-import type { Point } from "../page/words";
 import { followArticles } from "./blocks/articles";
 import { toDrafts, type Draft } from "./blocks/drafts";
 import { markHeadings } from "./blocks/headings";
 import { markNotes } from "./blocks/roles";
 import { splitIntoColumns } from "./columns/columns";
+import { cornersOf } from "./document/placed";
 import type { Direction } from "./level/directions";
-import { boxAround, levelInk, type Box } from "./level/levelInk";
+import { boxOfPoints, levelInk, type Box } from "./level/levelInk";
 import { straighten } from "./level/straighten";
 import { findLineNumbers } from "./lineNumbers";
 import { median } from "./lists";
@@ -69,17 +69,7 @@ export const readInOrder = (direction: Direction, page: PageWords): Draft[] => {
   const type = { ...measureType([...phrases, ...cells]), ink };
   const pieces = joinTitles(phrases, type);
   const setting = { ...type, prose: findProse(pieces) };
-  const corners: Point[] = [
-    [0, 0],
-    [page.width, 0],
-    [0, page.height],
-    [page.width, page.height],
-  ];
-  const sheet = boxAround(
-    corners
-      .map(direction.place)
-      .map(([x, y]) => ({ left: x, right: x, top: y, bottom: y })),
-  );
+  const sheet = boxOfPoints(cornersOf(page).map(direction.place));
   const fold = findFold(pieces, tables, sheet, setting) ?? Infinity;
   const sides = [true, false].map((isLeft) => {
     const isOnSide = ({ left }: Extent) => left < fold === isLeft;

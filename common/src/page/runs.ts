@@ -1,19 +1,9 @@
+import sortedIndex from "lodash/sortedIndex.js";
 import { highest } from "../layout/lists";
 import { angleOf, centreOf, heightOf, turnBy, widthOf } from "./geometry";
 import type { Rotation, TextRun, Word } from "./words";
 
 export const wordsIn = (runs: TextRun[]) => runs.flatMap(({ words }) => words);
-
-/** The index of the first of some rising numbers that reaches `least`. */
-const firstFrom = (numbers: number[], least: number) => {
-  let [low, high] = [0, numbers.length];
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (numbers[middle] < least) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-};
 
 /** Makes a search for the words of `runs` that lie where a given word does, or within `reach` along its line. */
 export const searchByPlace = (runs: TextRun[]) => {
@@ -34,7 +24,7 @@ export const searchByPlace = (runs: TextRun[]) => {
     const level = turnBy(-angleOf(box));
     const radius = (width + height + largest) / 2;
     return placed
-      .slice(firstFrom(depths, y - radius), firstFrom(depths, y + radius))
+      .slice(sortedIndex(depths, y - radius), sortedIndex(depths, y + radius))
       .filter((other) => {
         const [along, across] = level([
           other.centre[0] - x,

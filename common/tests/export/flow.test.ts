@@ -90,3 +90,16 @@ test("a picture stands before the block that follows it", () => {
     "paragraph",
   ]);
 });
+
+test("invoice numbers that count up are no page numbers, and an account is kept once", () => {
+  const bill = (number) => [
+    run(`Invoice no. ${number}`, 20, 20),
+    ...typed(BODY, 20, 300),
+    run("Pay to account 40917722", 20, 770),
+  ];
+  expect(toMarkdown(documentOf(bill(17), bill(18))).match(/\d+/g)).toEqual([
+    "17",
+    "40917722",
+    "18",
+  ]);
+});

@@ -33,3 +33,7 @@ test.each([
 ])("a table with %s is another", (_, top, second) => {
   expect(labelsOf(top, HEADER + FIRST, second)).toHaveLength(2);
 });
+
+test("a row that returns overleaf is kept if it is no header", () => {
+  expect(labelsOf(650, FIRST, FIRST)).toEqual(["Anvil Barrel Anvil Barrel"]);
+});

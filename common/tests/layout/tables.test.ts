@@ -160,3 +160,16 @@ test("the two axes of a chart are no table", () => {
     ),
   ).toEqual([]);
 });
+
+test.each(["-", "—", "--", "---"])(
+  "a row with %s in each cell is kept, and a typed rule is not",
+  (dash) => {
+    const rowOf = (cell) => Array(12).fill(cell);
+    const [days, hours, gaps] = ["Mon", "7.5", dash].map((cell) =>
+      rowOf(cell.padStart(8)).join(""),
+    );
+    expect(
+      tablesIn([days, "-".repeat(96), hours, gaps, hours].join("\n")),
+    ).toEqual([["Mon", "7.5", dash, "7.5"].map(rowOf)]);
+  },
+);

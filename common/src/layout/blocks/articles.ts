@@ -4,6 +4,7 @@ import {
   extentOf,
   lengthOf,
   overlapOf,
+  ratioOf,
   sizeRatio,
   toPiece,
   type Piece,
@@ -48,9 +49,9 @@ const isFull = (lines: Piece[], share: number) =>
   lengthOf(lastOf(lines)) > share * lengthOf(lines[lines.length - 2]);
 
 const widthRatio = (before: Piece[], after: Piece[]) =>
-  sizeRatio(
-    { size: highest(before.slice(-3), lengthOf) },
-    { size: highest(after.slice(0, 3), lengthOf) },
+  ratioOf(
+    highest(before.slice(-3), lengthOf),
+    highest(after.slice(0, 3), lengthOf),
   );
 
 const areLikeColumns = (before: Piece[], after: Piece[]) =>

@@ -1,6 +1,6 @@
 import { boxAround, depthOf, type Box } from "../level/levelInk";
 import { best, countBelow, groupBy, lastOf, splitBefore, sum } from "../lists";
-import { byLeft, byY, overlapOf, widen, type Extent } from "../piece";
+import { byLeft, byY, middleOf, overlapOf, widen, type Extent } from "../piece";
 import { LONGEST_CELL } from "../prose";
 import { SUBHEAD_SCALE, type Setting } from "../setting";
 import { wordCount } from "../wording";
@@ -146,8 +146,6 @@ const toGutter = (
     return undefined;
   return { ...channel, first: kept[0].first, last: lastOf(kept).last };
 };
-
-const middleOf = ({ left, right }: Extent) => (left + right) / 2;
 
 const toColumns = (units: Unit[], gutters: Extent[]) => {
   const sorted = [...gutters].sort(byLeft);

@@ -7,7 +7,6 @@ import {
   quantile,
   shareOf,
 } from "../lists";
-
 import {
   areLevel,
   lengthOf,
@@ -16,7 +15,6 @@ import {
   type Piece,
 } from "../piece";
 import { LONGEST_CELL, type Prose } from "../prose";
-
 import type { Setting } from "../setting";
 import { isFigure, startsInLowerCase } from "../wording";
 import type { Channel } from "./channels";

@@ -1,14 +1,19 @@
 import { linesOf } from "../../page/contents";
 import { widthOf } from "../../page/geometry";
 import type { Line, PageLayout, TextBlock } from "../../page/layout";
-import { createBreakTest, type BreakTest } from "../blocks/hyphens";
+import { createBreakTest } from "../blocks/hyphens";
 import { lastOf } from "../lists";
+import { ratioOf } from "../piece";
 import { endsSentence, startsInLowerCase } from "../wording";
 import { isText, typeSizeOf, wordingOf, type Placed } from "./placed";
 import { findRepeatedHeads } from "./repeatedHeads";
 
 /** Fewer words than this are a label or a field, and no sentence. */
 const SHORTEST_SENTENCE = 5;
+/** How many times larger the type of a paragraph's rest may measure. */
+const SAME_TYPE = 1.25;
+/** Against the line before it. */
+const FULL_LINE = 0.95;
 
 const isProse = (placed: Placed): placed is Placed<TextBlock> =>
   isText(placed) && !placed.block.role;
@@ -19,24 +24,25 @@ const goesOn = (before: Placed<TextBlock>, after: Placed<TextBlock>) => {
   const [last, previous] = before.block.lines.slice(-2).reverse();
   const [ending, opening] = [[last], after.block.lines].map(wordingOf);
   if (!ending || !opening || endsSentence(ending)) return false;
-  const ratio = typeSizeOf(before) / typeSizeOf(after);
-  if (Math.max(ratio, 1 / ratio) > 1.25) return false;
+  if (ratioOf(typeSizeOf(before), typeSizeOf(after)) > SAME_TYPE) return false;
   if (last.words.length < SHORTEST_SENTENCE && !previous) return false;
   if (startsInLowerCase(opening)) return true;
   return (
     previous !== undefined &&
-    widthOf(last.box) > 0.95 * widthOf(previous.box) &&
+    widthOf(last.box) > FULL_LINE * widthOf(previous.box) &&
     (after.block.lines.length > 1 || endsSentence(opening))
   );
 };
 
-const joinLinesOver = (before: Line[], after: Line[], isBroken: BreakTest) => {
-  const last = lastOf(before);
+/** Adds the lines from overleaf. How the two pages spell a word says if a hyphen breaks it. */
+const carryOver = (lines: Line[], more: Line[], pages: PageLayout[]) => {
+  const last = lastOf(lines);
+  const isBroken = createBreakTest(pages.flatMap(linesOf));
   const endsInBrokenWord = isBroken(
     lastOf(last.words).text,
-    after[0].words[0].text,
+    more[0].words[0].text,
   );
-  return [...before.slice(0, -1), { ...last, endsInBrokenWord }, ...after];
+  return lines.slice(0, -1).concat({ ...last, endsInBrokenWord }, more);
 };
 
 /**
@@ -45,7 +51,7 @@ const joinLinesOver = (before: Line[], after: Line[], isBroken: BreakTest) => {
  */
 export const joinPages = (pages: PageLayout[]): Placed[] => {
   const heads = findRepeatedHeads(pages);
-  const isBroken = createBreakTest(pages.flatMap(linesOf));
+
   let open: { start: Placed<TextBlock>; end: Placed<TextBlock> } | undefined;
   return pages.flatMap((page) => {
     const placed = page.blocks.map((block, index): Placed => ({
@@ -65,7 +71,10 @@ export const joinPages = (pages: PageLayout[]): Placed[] => {
     const { start } = earlier;
     start.block = {
       ...start.block,
-      lines: joinLinesOver(start.block.lines, first.block.lines, isBroken),
+      lines: carryOver(start.block.lines, first.block.lines, [
+        earlier.end.page,
+        page,
+      ]),
     };
     if (first === last) open = { start, end: last };
     return placed.filter((each) => each !== first);

@@ -51,8 +51,12 @@ const rowsAdded = (
     rows[0].length !== later.rows[0].length
   )
     return undefined;
-  const header = rows.slice(0, headerRows || 1);
-  if (spell(header) === spell(later.rows.slice(0, header.length)))
+  // Pages kept by release 1.0.0 do not count their header rows.
+  const header = rows.slice(0, headerRows ?? 1);
+  if (
+    header.length &&
+    spell(header) === spell(later.rows.slice(0, header.length))
+  )
     return later.rows.slice(header.length);
   if (later.headerRows || !reachesFoot(end)) return undefined;
   const columns = columnsOf(end);
@@ -79,7 +83,7 @@ export const joinTables = (blocks: Placed[]): Placed[] => {
   let open: { whole: Table; end: Placed<Table> } | undefined;
   return blocks.flatMap((placed) => {
     if (!isTable(placed)) {
-      if (!isAside(placed.block, placed.page !== open?.end.page))
+      if (open && !isAside(placed.block, placed.page !== open.end.page))
         open = undefined;
       return placed;
     }

@@ -2,7 +2,8 @@ import { heightOf, turnBy } from "../../page/geometry";
 import type { Block, Line, PageLayout, TextBlock } from "../../page/layout";
 import { isRightToLeft } from "../../page/scripts";
 import type { Quad } from "../../page/words";
-import { highest, lowest, median } from "../lists";
+import { boxOfPoints } from "../level/levelInk";
+import { median } from "../lists";
 
 /** A block of a document, with the page that it starts on. */
 export type Placed<Kind extends Block = Block> = {
@@ -17,7 +18,7 @@ export const isText = (placed: Placed): placed is Placed<TextBlock> =>
 
 export const wordingOf = (lines: Line[]): string =>
   lines
-    .flatMap(({ words }) => words.map((word) => word.text))
+    .map(({ words }) => words.map((word) => word.text).join(" "))
     .join(" ")
     .trim();
 
@@ -28,26 +29,21 @@ export const typeSizeOf = ({ block, page }: Placed<TextBlock>): number =>
   ) / Math.min(page.width, page.height);
 
 /** Where a box lies once its page stands upright. */
-export const uprightBounds = (box: Quad, { rotation }: PageLayout) => {
-  const corners = box.map(turnBy((rotation * Math.PI) / 180));
-  return {
-    left: lowest(corners, ([x]) => x),
-    right: highest(corners, ([x]) => x),
-    top: lowest(corners, ([, y]) => y),
-    bottom: highest(corners, ([, y]) => y),
-  };
-};
+export const uprightBounds = (box: Quad, { rotation }: PageLayout) =>
+  boxOfPoints(box.map(turnBy((rotation * Math.PI) / 180)));
+
+export const cornersOf = ({
+  width,
+  height,
+}: Pick<PageLayout, "width" | "height">): Quad => [
+  [0, 0],
+  [width, 0],
+  [width, height],
+  [0, height],
+];
 
 export const sheetBounds = (page: PageLayout) =>
-  uprightBounds(
-    [
-      [0, 0],
-      [page.width, 0],
-      [page.width, page.height],
-      [0, page.height],
-    ],
-    page,
-  );
+  uprightBounds(cornersOf(page), page);
 
 /** The same for a line, mirrored if it reads leftwards, so that `left` is its start. */
 export const lineBounds = (line: Line, page: PageLayout) => {

@@ -7,8 +7,18 @@ const MARGIN = 0.13;
 /** Left and right pages have heads of their own, so one returns after two pages. */
 const FARTHEST_REPEAT = 2;
 const LONGEST_HEAD = 3;
+/** The number of an invoice or an account, which no page has. */
+const REFERENCE =
+  /(?:[:#º°]|\bN[or]\.?|\bnumber) ?\p{L}*-?\d|\d{5}|\b0\d\d|\p{L}-\d/iu;
 
-type Candidate = { block: TextBlock; text: string; isAtTop: boolean };
+type Candidate = {
+  block: TextBlock;
+  /** Its words and its numbers, in turn. */
+  parts: string[];
+  isAtTop: boolean;
+  /** A title or a reference, which says something even if it returns. */
+  isContent: boolean;
+};
 
 /** The short blocks in a page's margins that have no other text beyond them. */
 const candidatesOf = (page: PageLayout): Candidate[] => {
@@ -28,28 +38,31 @@ const candidatesOf = (page: PageLayout): Candidate[] => {
   return placed.flatMap(({ block, top, bottom }) => {
     if (block.type === "table" || block.lines.length > LONGEST_HEAD) return [];
     if (bottom > bodyTop && top < bodyBottom) return [];
-    return { block, text: wordingOf(block.lines), isAtTop: top < bodyTop };
+    const text = wordingOf(block.lines);
+    return {
+      block,
+      parts: text.replaceAll(" ", "").split(/(\d+)/),
+      isAtTop: top < bodyTop,
+      isContent: block.type === "heading" || REFERENCE.test(text),
+    };
   });
 };
 
 /** The same words, with any number that differs counting the pages between. */
 const repeats = (head: Candidate, later: Candidate, distance: number) => {
   if (head.isAtTop !== later.isAtTop) return false;
-  const [before, after] = [head, later].map(({ text }) =>
-    text.replaceAll(" ", "").split(/(\d+)/),
-  );
-  const mayCount = head.block.type !== "heading";
+  const [before, after] = [head.parts, later.parts];
   return (
     before.length === after.length &&
     before.every(
       (part, at) =>
         part === after[at] ||
-        (mayCount && Number(after[at]) - Number(part) === distance),
+        (!head.isContent && Number(after[at]) - Number(part) === distance),
     )
   );
 };
 
-/** The blocks that return in the margin of page after page. A title stays the first time. */
+/** The blocks that return in the margin of page after page. A title or a reference stays the first time. */
 export const findRepeatedHeads = (pages: PageLayout[]): Set<Block> => {
   const heads = new Set<Block>();
   const candidates = pages.map(candidatesOf);
@@ -61,7 +74,7 @@ export const findRepeatedHeads = (pages: PageLayout[]): Set<Block> => {
         );
         if (!again) continue;
         heads.add(again.block);
-        if (head.block.type !== "heading") heads.add(head.block);
+        if (!head.isContent) heads.add(head.block);
       }
     });
   });

@@ -1,8 +1,8 @@
 import type { Box } from "../level/levelInk";
 import { best, highest, lastOf, lowest, median, pairsOf } from "../lists";
-import { extentOf, lengthOf, overlapOf, type Extent } from "../piece";
+import { extentOf, lengthOf, middleOf, overlapOf, type Extent } from "../piece";
 import type { GridCell } from "./grid";
-import { middleOf, rulesAcross } from "./ruling";
+import { rulesAcross } from "./ruling";
 import { labelOf, valuesOf, type Entry, type TableLine } from "./tableLines";
 import { HALF_LINE, leadsInto } from "./tableRows";
 import { isAmount, isField, isValue } from "./values";

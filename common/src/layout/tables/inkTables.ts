@@ -5,17 +5,22 @@ import {
   type Box,
   type LevelInk,
 } from "../level/levelInk";
-
 import { indexBy, median } from "../lists";
 import { toPhrases } from "../phrases/phrases";
-import { byY, lengthOf, overlapOf, toPiece, type Span } from "../piece";
-
+import {
+  byY,
+  lengthOf,
+  middleOf,
+  overlapOf,
+  toPiece,
+  type Span,
+} from "../piece";
 import { findBarCharts } from "./charts";
 import { findFrames, splitFrame, type Frame } from "./frames";
 import { boxOf, piecesIn, type InkTable } from "./grid";
 import { edgesOf, findLadders, tablesOnLadder } from "./ladders";
 import { holdsArticles, isRuledTable } from "./lookalikes";
-import { cutAtRules, middleOf } from "./ruling";
+import { cutAtRules } from "./ruling";
 import {
   cutsThroughText,
   findOuterHeadings,

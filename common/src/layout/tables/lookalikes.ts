@@ -9,14 +9,14 @@ import {
   splitBefore,
   sum,
 } from "../lists";
-import { overlapOf, type Extent, type Piece } from "../piece";
+import { middleOf, overlapOf, type Extent, type Piece } from "../piece";
 import { findLineNumbers } from "../lineNumbers";
 import { findProse } from "../prose";
 import type { Row } from "../rows";
 import { wordCount } from "../wording";
 import { densityOf, isChart } from "./charts";
 import { LONGEST_HEADING, type Frame } from "./frames";
-import { isDrawnAt, middleOf, stripOf, toBorders } from "./ruling";
+import { isDrawnAt, stripOf, toBorders } from "./ruling";
 import { columnsOf, piecesIn, rowsOf, type Grid, type GridCell } from "./grid";
 import { toEntry } from "./tableLines";
 import { isField, isValue } from "./values";

@@ -1,8 +1,8 @@
 import { transpose } from "../level/levelInk";
 import { groupBy, lastOf, splitBefore } from "../lists";
-import { byY, type Extent } from "../piece";
+import { byY, middleOf, type Extent } from "../piece";
 import { boxOf, rowsOf, type GridCell } from "./grid";
-import { coverOf, middleOf, type Border } from "./ruling";
+import { coverOf, type Border } from "./ruling";
 import { isAmount, isValue } from "./values";
 import { carriesOn } from "./tableRows";
 

@@ -3,6 +3,7 @@ import { countBelow, indexBy, lastOf, splitBefore, sum } from "../lists";
 import {
   extentOf,
   lengthOf,
+  middleOf,
   overlapOf,
   toPiece,
   type Extent,
@@ -16,8 +17,6 @@ export type Border = { at: number; rules: Box[] };
 
 /** In sizes: no text fits between rules as close as this, so they are one border. */
 const NARROWEST_CELL = 0.55;
-
-export const middleOf = ({ left, right }: Extent): number => (left + right) / 2;
 
 export const toBorders = (rules: Box[], size: number): Border[] =>
   splitBefore(

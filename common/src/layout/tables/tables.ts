@@ -179,8 +179,10 @@ const toStretches = (rows: Row[], ink: LevelInk): Stretch[] => {
   return isOpenTable(grid, ink.pictures) ? [{ grid }] : [];
 };
 
+/** A dash in each cell is no rule: it says that the cell has no value. */
 const isTypedRule = ({ pieces }: Row) =>
-  TYPED_RULE.test(pieces.map(({ text }) => text).join(""));
+  TYPED_RULE.test(pieces.map(({ text }) => text).join("")) &&
+  shareOf(pieces, isValue) < 0.5;
 
 const toRule = ({ pieces, y }: Row): Box => ({
   ...extentOf(pieces),

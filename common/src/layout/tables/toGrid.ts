@@ -3,6 +3,7 @@ import { groupBy, highest, lastOf, median, pairsOf, shareOf } from "../lists";
 import {
   extentOf,
   lengthOf,
+  middleOf,
   overlapOf,
   type Extent,
   type Piece,
@@ -11,14 +12,7 @@ import { toRows, type Row } from "../rows";
 import type { Grid, GridCell } from "./grid";
 import { countHeaderLines, isRecord, toHeaderCells } from "./header";
 import { mergeCells, type Track } from "./mergedCells";
-import {
-  coverOf,
-  middleOf,
-  stripOf,
-  toBorders,
-  type Border,
-  type Rules,
-} from "./ruling";
+import { coverOf, stripOf, toBorders, type Border, type Rules } from "./ruling";
 import { columnsUnder, cutAtColumns, findColumns } from "./tableColumns";
 import { toTableLine, type TableLine } from "./tableLines";
 import { isAmount, isField, isValue } from "./values";
