@@ -1,8 +1,9 @@
 import type { PageWords } from "../page/pageWords";
 import { followArticles } from "./blocks/articles";
-import { toDrafts, type Draft } from "./blocks/drafts";
+import type { Draft } from "./blocks/drafts";
 import { markHeadings } from "./blocks/headings";
 import { markNotes } from "./blocks/roles";
+import { toDrafts } from "./blocks/toDrafts";
 import { splitIntoColumns } from "./columns/columns";
 import { cornersOf } from "./document/placed";
 import type { Direction } from "./level/directions";

@@ -1,3 +1,4 @@
+import partition from "lodash/partition.js";
 import { heightOf } from "./geometry";
 import { keepWords, searchByPlace, wordsIn } from "./runs";
 import type { TextRun, Word } from "./words";
@@ -16,6 +17,8 @@ type Pair = { word: Word; claims: Word[] };
 const SURE = 0.9;
 const MIN_AGREEMENT = 0.93;
 const MIN_SHARE_SEEN = 0.5;
+/** Against its own words: a hidden layer with more holes in its lines is not worth mending. */
+const MOST_HOLES = 0.1;
 /** Text this many times taller than a word, such as a watermark, only lies over it. */
 const FAR_TALLER = 2.5;
 /** Another tool's words may lie this many of their heights beside the ink. */
@@ -64,10 +67,16 @@ const believedWords = (doubted: TextRun[], read: TextRun[]) => {
   const spelt = keepWords(doubted, isSpelt);
   const layer = wordsIn(spelt);
   const claimsAt = searchByPlace(spelt);
-  const pairs = wordsIn(read)
-    .map((word) => ({ word, claims: claimsAt(word) }))
-    .filter(({ claims }) => claims.length > 0);
-  if (!isBorneOut(layer, pairs))
+  const [pairs, unclaimed] = partition(
+    wordsIn(read).map((word) => ({ word, claims: claimsAt(word) })),
+    ({ claims }) => claims.length > 0,
+  );
+  const claimsNear = (word: Word) => claimsAt(word, DRIFT * heightOf(word.box));
+  const isPatchy =
+    layer.every(({ isInvisible }) => isInvisible) &&
+    unclaimed.filter(({ word }) => claimsNear(word).length > 0).length >
+      MOST_HOLES * layer.length;
+  if (isPatchy || !isBorneOut(layer, pairs))
     return new Set(
       pairs
         .filter(({ word, claims }) => gistOf(claims) === gistOf([word]))
@@ -77,8 +86,7 @@ const believedWords = (doubted: TextRun[], read: TextRun[]) => {
     );
   const believed = new Set(layer);
   for (const pair of pairs.filter(isSure)) {
-    const near = claimsAt(pair.word, DRIFT * heightOf(pair.word.box));
-    if (agrees({ ...pair, claims: near })) continue;
+    if (agrees({ ...pair, claims: claimsNear(pair.word) })) continue;
     for (const claim of pair.claims) believed.delete(claim);
   }
   return believed;

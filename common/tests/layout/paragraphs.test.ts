@@ -163,3 +163,9 @@ test.each([
   expect(toText([page])).toContain(code);
   expect(toMarkdown([page])).toContain(`\`\`\`\n${code}\n\`\`\``);
 });
+
+test("a sign that OCR set apart in code is closed up, if no letter fits before it", () => {
+  const code = "def count(rows)\n    total = sum_of(rows)\n    return total ;";
+  const page = pageOf([...typed(code), run(":", 96, 20)]);
+  expect(toText([page])).toBe(code.replace(")", "):"));
+});

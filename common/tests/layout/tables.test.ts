@@ -173,3 +173,30 @@ test.each(["-", "—", "--", "---"])(
     ).toEqual([["Mon", "7.5", dash, "7.5"].map(rowOf)]);
   },
 );
+
+test("a receipt's fields stand apart from its items, and each price has a row", () => {
+  expect(
+    tablesIn(`
+Bill no         A-20417
+Date            03/05/2024
+Item            Qty        Amount
+--------------------------------------
+Oat milk          2       RM7.50 z
+Rye bread         1       RM5.90 z
+--------------------------------------
+Total                    RM13.40 z
+Cash                     RM20.00 z`),
+  ).toEqual([
+    [
+      ["Bill no", "A-20417"],
+      ["Date", "03/05/2024"],
+    ],
+    [
+      ["Item", "Qty", "Amount"],
+      ["Oat milk", "2", "RM7.50 z"],
+      ["Rye bread", "1", "RM5.90 z"],
+      ["Total", "", "RM13.40 z"],
+      ["Cash", "", "RM20.00 z"],
+    ],
+  ]);
+});

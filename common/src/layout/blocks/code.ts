@@ -12,6 +12,8 @@ const WIDEST_STEP = 4.5;
 const FEWEST_LINES = 3;
 /** How far the width of a letter may differ between lines that OCR measured. */
 const SAME_PITCH = 0.07;
+/** In widths of a letter. */
+const NARROWEST_SPACE = 0.5;
 
 const pitchOf = (line: Piece) => lengthOf(line) / line.text.length;
 
@@ -47,6 +49,23 @@ const isListing = (rows: Row[], { prose, isAllTyped }: Setting) => {
   );
 };
 
+/** OCR takes the white around a narrow sign for a space, though no letter would fit there. */
+const closeUpSigns = (line: Piece, pitch: number): Piece => ({
+  ...line,
+  spans: line.spans.map((span, at) => {
+    const before = line.spans[at - 1];
+    const isClosedUp =
+      before &&
+      !span.word.isFromTextLayer &&
+      span.left - before.right < NARROWEST_SPACE * pitch &&
+      (/[([{.]$/.test(before.word.text) ||
+        /^[()[\]{}.,:;]/.test(span.word.text));
+    return isClosedUp
+      ? { ...span, word: { ...span.word, isJoinedToPrevious: true } }
+      : span;
+  }),
+});
+
 const toListing = (rows: Row[]): TextDraft[] => {
   const lines = rows.map((row) => joinPieces(row.pieces));
   const firsts = rows.map((row) => row.pieces[0]);
@@ -57,7 +76,7 @@ const toListing = (rows: Row[]): TextDraft[] => {
     lines,
     (line, part) => line.y - lastOf(part).y > 1.5 * step,
   ).map((part) => ({
-    lines: part,
+    lines: part.map((line) => closeUpSigns(line, pitch)),
     role: "code",
     indents: part.map(({ left }) => Math.round((left - margin) / (pitch || 1))),
   }));

@@ -1,5 +1,5 @@
 import type { Box } from "../level/levelInk";
-import { lastOf, lowest, takeWhile } from "../lists";
+import { lastOf, lowest, shareOf, takeWhile } from "../lists";
 import { extentOf, sizeRatio, type Extent, type Piece } from "../piece";
 import { LONGEST_CELL } from "../prose";
 import type { Row } from "../rows";
@@ -8,18 +8,33 @@ import { CAPTION, LONGEST_HEADING } from "./frames";
 import { rulesAcross } from "./ruling";
 import { columnsUnder, findColumns } from "./tableColumns";
 import { toTableLine } from "./tableLines";
-import { isAmount } from "./values";
+import { endsInPrice, isAmount } from "./values";
 import { gatherRows } from "./tableRows";
 
 /** In sizes: from a line's middle to the rule that closes its cell. */
 const FARTHEST_RULE = 2;
 const FARTHEST_HEADING = 2.6;
+/** How many rows over a header are looked at, to see if they are fields. */
+export const FIELDS_SEEN = 3;
 
 export const isCaption = ({ pieces }: Row): boolean =>
   CAPTION.test(pieces[0].text);
 
 export const hasCells = (row: Row): boolean =>
   row.pieces.length > 2 || (row.pieces.length === 2 && !isCaption(row));
+
+/** A date or a serial number, as against a year in a heading. */
+const REFERENCE = /\d{5}|\d[/.-]\d\d?[/.-]\d/;
+
+/** Whether rows are fields over a bill's items, such as its number and date, rather than their headings. */
+export const areFields = (rows: Row[], header: Row): boolean =>
+  rows.length > 1 &&
+  rows.every(({ pieces }) => pieces[0].left < header.pieces[0].right) &&
+  shareOf(rows, ({ pieces }) => pieces.length < header.pieces.length) > 0.5 &&
+  rows.some(({ pieces }) => pieces.some(({ text }) => REFERENCE.test(text))) &&
+  !rows.some(({ pieces }) => endsInPrice(lastOf(pieces))) &&
+  header.pieces.length > 2 &&
+  !header.pieces.some(({ text }) => /\d|:$/.test(text));
 
 const isLong = (piece: Piece) => wordCount(piece) > LONGEST_HEADING;
 
@@ -64,6 +79,7 @@ export const countHead = (
   lines: Row[],
   across: Box[],
 ): number => {
+  if (areFields(lines.slice(-FIELDS_SEEN), table[0])) return 0;
   const columns = findColumns(table);
   const rules = rulesAcross(columns, across);
   const above = lines.slice(-2 * LONGEST_CELL).reverse();

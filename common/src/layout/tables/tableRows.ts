@@ -11,7 +11,7 @@ import {
 import type { Piece } from "../piece";
 import { startsInLowerCase, wordCount } from "../wording";
 import { labelOf, valuesOf, type TableLine } from "./tableLines";
-import { isValue } from "./values";
+import { endsInPrice, isValue } from "./values";
 
 /** In sizes: baselines nearer than this belong to cells centred beside each other. */
 export const HALF_LINE = 0.72;
@@ -37,6 +37,14 @@ const isPhrase = ([top, below]: Piece[]) =>
 const isSpanning = ({ entries }: TableLine) =>
   entries.some(({ column, lastColumn }) => column > 0 && lastColumn > column);
 
+/** Lines that end in a price, at one margin, are items of a bill however the rest is set. */
+const holdsPrices = (lines: TableLine[]) => {
+  const prices = lines
+    .map(({ entries }) => lastOf(entries))
+    .filter(({ piece, lastColumn }) => lastColumn > 0 && endsInPrice(piece));
+  return pairsOf(prices).some(([a, b]) => a.lastColumn === b.lastColumn);
+};
+
 /** Each of a line's pieces that has one above it in its column, after that one. */
 const stacksOf = ({ entries }: TableLine, tops: Map<number, Piece>) =>
   entries.flatMap(({ column, piece }) => {
@@ -59,7 +67,11 @@ const isWrapped = (
     ),
   );
   const stacks = stacksOf(line, tops);
-  if (stacks.some((stack) => stack.every(isValue))) return false;
+  if (
+    stacks.some((stack) => stack.every(isValue)) ||
+    holdsPrices([...above, line])
+  )
+    return false;
   if (line.y - lastOf(above).y < HALF_LINE * line.size) return true;
   if (isSpanning(line) || isSpanning(lastOf(above))) return false;
   const [filled, filledAbove] = [line.entries.length, tops.size];
@@ -116,20 +128,23 @@ const measureRowPitch = (lines: TableLine[]) => {
 /** Whether lines can be one row: no figure under another, and no second line of cells that all start afresh. */
 const mayBeOneRow = (lines: TableLine[]) => {
   const tops = new Map<number, Piece>();
-  return lines.every((line) => {
-    const stacks = stacksOf(line, tops);
-    if (
-      labelOf(line) &&
-      tops.has(0) &&
-      startsAfresh(stacks[0][0], stacks[0][1])
-    )
-      return false;
-    for (const { column, piece } of line.entries) tops.set(column, piece);
-    return (
-      !stacks.some((stack) => stack.every(isValue)) &&
-      (stacks.length < 2 || stacks.some(isPhrase))
-    );
-  });
+  return (
+    !holdsPrices(lines) &&
+    lines.every((line) => {
+      const stacks = stacksOf(line, tops);
+      if (
+        labelOf(line) &&
+        tops.has(0) &&
+        startsAfresh(stacks[0][0], stacks[0][1])
+      )
+        return false;
+      for (const { column, piece } of line.entries) tops.set(column, piece);
+      return (
+        !stacks.some((stack) => stack.every(isValue)) &&
+        (stacks.length < 2 || stacks.some(isPhrase))
+      );
+    })
+  );
 };
 
 /** The rows of a table whose cells are padded, so that more white lies between rows than within them. */
@@ -178,10 +193,13 @@ const holdsRecords = (band: TableLine[]) => {
   const startsLikeFirst = ({ entries }: TableLine) =>
     startsInLowerCase(entries[0].piece.text) ===
     startsInLowerCase(first.entries[0].piece.text);
-  return others.some(
-    (line) =>
-      startsLikeFirst(line) &&
-      !valuesOf(line).every(({ piece }) => piece.text.startsWith("(")),
+  return (
+    holdsPrices(band) ||
+    others.some(
+      (line) =>
+        startsLikeFirst(line) &&
+        !valuesOf(line).every(({ piece }) => piece.text.startsWith("(")),
+    )
   );
 };
 

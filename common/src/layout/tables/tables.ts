@@ -5,9 +5,17 @@ import { LONGEST_CELL, type Prose } from "../prose";
 import { toRows, type Row } from "../rows";
 import type { Grid } from "./grid";
 import { findSeparateLists, isOpenTable } from "./lookalikes";
-import { countHead, countTail, hasCells, isCaption, isNote } from "./tableEnds";
+import {
+  areFields,
+  countHead,
+  countTail,
+  FIELDS_SEEN,
+  hasCells,
+  isCaption,
+  isNote,
+} from "./tableEnds";
 import { columnsUnder, findColumns } from "./tableColumns";
-import { isAmount, isValue } from "./values";
+import { endsInPrice, isAmount, isValue } from "./values";
 import { toOpenGrid } from "./toGrid";
 
 /** A stretch of a column: a table's cells, or rows that are not one. */
@@ -89,6 +97,9 @@ const isNewHeader = (rows: Row[], index: number) => {
       )
   )
     return false;
+  const below = rows.slice(index + 1, index + 1 + DEEPEST_HEADER);
+  if (areFields(rows.slice(Math.max(0, index - FIELDS_SEEN), index), row))
+    return below.some(({ pieces }) => pieces.some(endsInPrice));
   const [before, last] = rows
     .slice(Math.max(0, index - 5), index)
     .filter(hasCells)
@@ -105,9 +116,7 @@ const isNewHeader = (rows: Row[], index: number) => {
     [before, last].every(
       (record) => shareOf(amountsOf(record), isHeaded) > 0.6,
     ) &&
-    rows
-      .slice(index + 1, index + 1 + DEEPEST_HEADER)
-      .some((next) => amountsOf(next).some(isHeaded))
+    below.some((next) => amountsOf(next).some(isHeaded))
   );
 };
 

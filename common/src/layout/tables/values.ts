@@ -12,6 +12,11 @@ export const isValue = ({ text }: Piece): boolean =>
 export const isAmount = (piece: Piece): boolean =>
   isValue(piece) && !YEAR.test(piece.text);
 
+/** With a tax code after it, perhaps. */
+const PRICE = /\d[.,]\d\d-?(?: ?[\p{L}*€£$]{1,3})?$/u;
+
+export const endsInPrice = ({ text }: Piece): boolean => PRICE.test(text);
+
 const LABEL_END = /[:：]$/;
 
 /** A form's label, such as "Date:", with what is filled in after it. */
