@@ -1,4 +1,8 @@
-import { prevailingRotation } from "@right-click/common/page/runs";
+import {
+  keepWords,
+  prevailingRotation,
+  searchByPlace,
+} from "@right-click/common/page/runs";
 import type { PageInk, Rule } from "@right-click/common/page/ink";
 import type { PageWords } from "@right-click/common/page/pageWords";
 import type { Quad, Rotation, TextRun } from "@right-click/common/page/words";
@@ -66,11 +70,18 @@ export const toPageWords = (
   rotation?: Rotation,
 ): PageWords => {
   const runs = layer ? mergeText(layer, read) : read;
+  // The page's own text may hold what its picture does not give away.
+  const ownAt = searchByPlace(
+    keepWords(runs, (word) => word.isFromTextLayer === true),
+  );
   return {
     width,
     height,
     runs,
-    ink,
+    ink: ink && {
+      ...ink,
+      unread: ink.unread.filter((box) => ownAt({ box }).length === 0),
+    },
     rotation: rotation ?? prevailingRotation(runs),
   };
 };

@@ -15,6 +15,13 @@ export type Entry = Box & {
   isStruck?: boolean;
 };
 
+/** A confidence that is low enough for the app to ask for a check. */
+const DOUBTFUL = 0.5;
+
+export const markForChecking = (word: Word) => {
+  word.confidence = Math.min(word.confidence, DOUBTFUL);
+};
+
 /** In units: how far outside its word's box a mark's centre may lie. */
 const SLACK = 0.2;
 

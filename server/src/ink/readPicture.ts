@@ -1,5 +1,5 @@
 import type { PageInk } from "@right-click/common/page/ink";
-import { takeSecondLook } from "@/ink/secondLook";
+import { takeSecondLook } from "@/ink/doubts/secondLook";
 import type { Engine, Reading } from "@/ocr/engine";
 
 export type InkedReading = Reading & { ink: PageInk };

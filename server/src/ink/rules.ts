@@ -25,6 +25,7 @@ const RULE = 2;
 
 /** The mask, seen along one of its axes. */
 type View = {
+  axis: keyof typeof LEAST_LENGTH;
   data: Uint8Array;
   length: number;
   breadth: number;
@@ -41,12 +42,9 @@ type Section = {
   isClear: boolean;
 };
 
-const viewsOf = ({
-  data,
-  width,
-  height,
-}: Plane): Record<keyof typeof LEAST_LENGTH, View> => ({
-  level: {
+const viewsOf = ({ data, width, height }: Plane): View[] => [
+  {
+    axis: "level",
     data,
     length: width,
     breadth: height,
@@ -54,7 +52,8 @@ const viewsOf = ({
     acrossStep: width,
     pointAt: (x, y) => [x, y],
   },
-  upright: {
+  {
+    axis: "upright",
     data,
     length: height,
     breadth: width,
@@ -62,11 +61,15 @@ const viewsOf = ({
     acrossStep: 1,
     pointAt: (y, x) => [x, y],
   },
-});
+];
+
+const isInk = (view: View, along: number, across: number) =>
+  across >= 0 &&
+  across < view.breadth &&
+  view.data[along * view.alongStep + across * view.acrossStep] > 0;
 
 /** Follows thin ink one way from a section, across small breaks and what crosses it. */
 const follow = (view: View, start: Section, step: 1 | -1, unit: number) => {
-  const { data, length, breadth, alongStep, acrossStep } = view;
   const widest =
     Math.min(GREATEST_THICKNESS * unit, 1.5 * start.thickness + 1) + 1;
   const sections: Section[] = [];
@@ -74,18 +77,16 @@ const follow = (view: View, start: Section, step: 1 | -1, unit: number) => {
   let [kept, sinceInk, sinceClear] = [0, 0, 0];
   for (
     let along = start.along + step;
-    along >= 0 && along < length;
+    along >= 0 && along < view.length;
     along += step
   ) {
-    const isInk = (across: number) =>
-      across >= 0 &&
-      across < breadth &&
-      data[along * alongStep + across * acrossStep] > 0;
     let first = Math.floor(middle);
-    if (!isInk(first)) first += isInk(first - 1) ? -1 : 1;
+    if (!isInk(view, along, first))
+      first += isInk(view, along, first - 1) ? -1 : 1;
     let end = first;
-    while (end - first <= widest && isInk(end)) end++;
-    if (end > first) while (end - first <= widest && isInk(first - 1)) first--;
+    while (end - first <= widest && isInk(view, along, end)) end++;
+    if (end > first)
+      while (end - first <= widest && isInk(view, along, first - 1)) first--;
     const thickness = end - first;
     const isClear = thickness > 0 && thickness <= widest;
     sinceInk = thickness > 0 ? 0 : sinceInk + 1;
@@ -136,15 +137,17 @@ const erase = (
   }
 };
 
-/** A short line is a rule only where it ends on one, as the side of a cell does. */
-const meetsRule = (
+/** How many of a line's two ends lie on rules. */
+const endsOnRules = (
   { data, alongStep, acrossStep }: View,
   sections: Section[],
 ) =>
-  [...sections.slice(0, 3), ...sections.slice(-3)].some(
-    ({ along, middle }) =>
-      data[along * alongStep + Math.floor(middle) * acrossStep] === RULE,
-  );
+  [sections.slice(0, 3), sections.slice(-3)].filter((end) =>
+    end.some(
+      ({ along, middle }) =>
+        data[along * alongStep + Math.floor(middle) * acrossStep] === RULE,
+    ),
+  ).length;
 
 /** Each place where thin ink, not yet known as a rule, crosses the view at `along`. */
 const seedsAt = (
@@ -202,56 +205,62 @@ const isLettering = (
   );
 };
 
+/** The rules that a line makes, if it is long, clear and straight enough, and no part of the text. */
+const rulesAlong = (
+  sections: Section[],
+  view: View,
+  ledger: Ledger,
+): Rule[] => {
+  const { unit } = ledger;
+  const pointOf = ({ along, middle }: Section) =>
+    view.pointAt(along + 0.5, middle);
+  const clear = sections.filter(({ isClear }) => isClear);
+  const rise = sections[sections.length - 1].middle - sections[0].middle;
+  if (
+    clear.length < LEAST_CLEAR_SHARE * sections.length ||
+    Math.abs(rise) > GREATEST_SLOPE * sections.length
+  )
+    return [];
+  const pieces = straightPieces(sections, GREATEST_SAG * unit);
+  if (sections.length < pieces.length * LEAST_LENGTH[view.axis] * unit)
+    return [];
+  // A short line must end on a rule. One that joins two is the side of a cell, even within a word.
+  const anchors = endsOnRules(view, sections);
+  if (anchors === 0 && sections.length < LEAST_LENGTH.level * unit) return [];
+  const probes = sections.filter((_, i) => i % 8 === 0).map(pointOf);
+  const isWhole = shareOf(sections, ({ thickness }) => thickness) > WHOLE_SHARE;
+  if (
+    !(anchors === 2 && isWhole) &&
+    isLettering(probes, view.axis === "level", isWhole, ledger)
+  )
+    return [];
+  const thickness = median(clear.map((section) => section.thickness));
+  return pieces.map(([from, to]) => ({
+    from: pointOf(from),
+    to: pointOf(to),
+    thickness,
+  }));
+};
+
 /** Finds the sheet's rules, and takes them out of its mask, so that letters come free of them. */
-export const liftRules = (words: Ledger): Rule[] => {
-  const { mask, unit } = words;
+export const liftRules = (ledger: Ledger): Rule[] => {
+  const { mask, unit } = ledger;
   const rules: Rule[] = [];
-  const views = viewsOf(mask);
-  for (const axis of ["level", "upright"] as const) {
-    const view = views[axis];
-    const leastLength = LEAST_LENGTH[axis] * unit;
-    const pointOf = ({ along, middle }: Section) =>
-      view.pointAt(along + 0.5, middle);
+  for (const view of viewsOf(mask)) {
+    const leastLength = LEAST_LENGTH[view.axis] * unit;
     for (
       let along = 0;
       along < view.length;
-      along += Math.ceil(leastLength / 2)
+      along += Math.ceil(0.8 * leastLength)
     )
       for (const seed of seedsAt(view, along, unit)) {
-        const [back, ahead] = [
-          follow(view, seed, -1, unit),
-          follow(view, seed, 1, unit),
-        ];
+        const back = follow(view, seed, -1, unit);
+        const ahead = follow(view, seed, 1, unit);
         if (back.length + ahead.length < leastLength) continue;
         const sections = [...back.reverse(), seed, ...ahead];
-        const clear = sections.filter(({ isClear }) => isClear);
-        const rise = sections[sections.length - 1].middle - sections[0].middle;
-        if (
-          clear.length < LEAST_CLEAR_SHARE * sections.length ||
-          Math.abs(rise) > GREATEST_SLOPE * sections.length
-        )
-          continue;
-        const pieces = straightPieces(sections, GREATEST_SAG * unit);
-        const probes = sections.filter((_, i) => i % 8 === 0).map(pointOf);
-        if (
-          sections.length < pieces.length * leastLength ||
-          isLettering(
-            probes,
-            axis === "level",
-            shareOf(sections, ({ thickness }) => thickness) > WHOLE_SHARE,
-            words,
-          )
-        )
-          continue;
-        if (
-          sections.length < LEAST_LENGTH.level * unit &&
-          !meetsRule(view, sections)
-        )
-          continue;
-        const thickness = median(clear.map((section) => section.thickness));
-        erase(view, sections, thickness);
-        for (const [from, to] of pieces)
-          rules.push({ from: pointOf(from), to: pointOf(to), thickness });
+        const found = rulesAlong(sections, view, ledger);
+        if (found.length > 0) erase(view, sections, found[0].thickness);
+        rules.push(...found);
       }
   }
   return rules;

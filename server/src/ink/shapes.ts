@@ -1,3 +1,4 @@
+import range from "lodash/range.js";
 import { around } from "@/ink/boxes";
 import type { Plane } from "@/ink/inkMask";
 import { type Box, heightOf, type Mark, widthOf } from "@/ink/marks";
@@ -124,4 +125,14 @@ export const glyphsOf = (marks: Mark[]): Mark[] => {
     else glyphs.push(mark);
   }
   return glyphs;
+};
+
+/** How many upright strokes a box has. Serifs may touch, but stems do not. */
+export const stemsIn = (box: Box, mask: Plane) => {
+  const band = partOf(box, [0, 1], [0.45, 0.85]);
+  const isStem = (x: number) =>
+    inkShare(mask, { ...band, left: x, right: x + 1 }) > 0.8;
+  return range(Math.round(box.left), box.right).filter(
+    (x) => isStem(x) && (x < box.left + 0.5 || !isStem(x - 1)),
+  ).length;
 };

@@ -1,6 +1,17 @@
 import { best, quantile, sum } from "@right-click/common/layout/lists";
-import { angleOf, heightOf, widthOf } from "@right-click/common/page/geometry";
-import type { Point, Quad, TextRun } from "@right-click/common/page/words";
+import {
+  angleOf,
+  centreOf,
+  turnBy,
+  heightOf,
+  widthOf,
+} from "@right-click/common/page/geometry";
+import type {
+  Point,
+  Quad,
+  TextRun,
+  Word,
+} from "@right-click/common/page/words";
 import clamp from "lodash/clamp.js";
 import {
   applyToPoint,
@@ -34,7 +45,7 @@ export type Sheet = {
 /** In pixels: a full stop is still a few across. */
 const HANDY_UNIT = { least: 21, most: 26 };
 const GREATEST_SCALE = 2.2;
-const MOST_PIXELS = 6_000_000;
+const MOST_PIXELS = 12_000_000;
 /** A page without words is measured as if it could hold this many lines. */
 const USUAL_LINE_COUNT = 60;
 /** In radians: a tilt that is not worth blurring the page for. */
@@ -42,7 +53,30 @@ const NEGLIGIBLE_TILT = 0.006;
 /** Paper is judged over this many units and cells: less than a shaded row. */
 const PAPER = { units: 1.75, cells: 7 };
 
+const ROW_SAMPLES = 40;
 const QUARTER_TURN = Math.PI / 2;
+
+/** Short words seem level however their page is tilted, but the rows that they stand in do not. */
+const slopeOfRows = (words: Word[], angle: number) => {
+  const level = turnBy(-angle);
+  const places = words.map(({ box }) => ({
+    centre: level(centreOf(box)),
+    height: heightOf(box),
+  }));
+  const step = Math.ceil(places.length / ROW_SAMPLES);
+  const slopes = places
+    .filter((_, i) => i % step === 0)
+    .flatMap(({ centre: [x, y], height }) => {
+      const next = best(places, ({ centre }) =>
+        centre[0] - x > 2 * height &&
+        Math.abs(centre[1] - y) < Math.min(0.8 * height, 0.1 * (centre[0] - x))
+          ? -centre[0]
+          : -Infinity,
+      );
+      return next ? [(next.centre[1] - y) / (next.centre[0] - x)] : [];
+    });
+  return slopes.length > 2 ? quantile(slopes, 0.5) : 0;
+};
 
 /** The direction that most of the text runs in. */
 const angleOfText = (runs: TextRun[]) => {
@@ -64,9 +98,9 @@ const angleOfText = (runs: TextRun[]) => {
         length * Math.cos(angle - tilt - turn * QUARTER_TURN) ** 3,
     ),
   );
-  return (
-    (turns ?? 0) * QUARTER_TURN + (Math.abs(tilt) < NEGLIGIBLE_TILT ? 0 : tilt)
-  );
+  const quarters = (turns ?? 0) * QUARTER_TURN;
+  const exact = tilt + slopeOfRows(wordsIn(runs), quarters + tilt);
+  return quarters + (Math.abs(exact) < NEGLIGIBLE_TILT ? 0 : exact);
 };
 
 /** What fills the corners that turning a page leaves. */

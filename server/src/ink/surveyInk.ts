@@ -1,23 +1,28 @@
-import { median, shareOf } from "@right-click/common/layout/lists";
+import { median } from "@right-click/common/layout/lists";
 import type { PageInk } from "@right-click/common/page/ink";
-import { wordsIn } from "@right-click/common/page/runs";
-import { isUnspaced } from "@right-click/common/page/scripts";
 import type { TextRun } from "@right-click/common/page/words";
-import { checkAmounts } from "@/ink/amounts";
+import { checkAmounts } from "@/ink/proof/amounts";
 import { findAreas } from "@/ink/areas";
-import { markBold } from "@/ink/bold";
+import { markBold } from "@/ink/proof/bold";
 import { centreOf, holds } from "@/ink/boxes";
-import { findCombs } from "@/ink/combs";
-import { type Doubt, strayDoubts, turnedDoubts } from "@/ink/doubts";
+import { findCombs } from "@/ink/doubts/combs";
+import type { Doubt } from "@/ink/doubts/doubt";
+import { strayDoubts } from "@/ink/doubts/strays";
+import { turnedDoubts } from "@/ink/doubts/turned";
+import {
+  hasFewIdeographs,
+  removeStrayIdeographs,
+} from "@/ink/proof/ideographs";
 import { type Ledger, openLedger } from "@/ink/ledger";
 import { type Mark, marksOf, shapesOf, widthOf } from "@/ink/marks";
-import { proofread } from "@/ink/proofread";
+import { proofread } from "@/ink/proof/proofread";
 import { liftRules } from "@/ink/rules";
 import { contrastOf } from "@/ink/shapes";
 import { sheetOf } from "@/ink/sheet";
 import { readCheckBoxes } from "@/ink/signs/checkBoxes";
 import { liftLeaders } from "@/ink/signs/leaders";
-import { readLoneSigns, signOf } from "@/ink/signs/loneSigns";
+import { readLoneSigns } from "@/ink/signs/loneSigns";
+import { mendTravelCodes } from "@/ink/proof/travelCodes";
 import type { Raster } from "@/pixels/raster";
 
 /** In the page's pixels. `runs` are those that were read, put right by their ink. */
@@ -28,33 +33,10 @@ export type Survey = {
   isLatin: boolean;
 };
 
-/** Of the words on a page that is not in Chinese or Japanese, fewer are ideographs. */
-const STRAY_IDEOGRAPHS = 0.2;
-const SURE_IDEOGRAPH = 0.98;
 /** Of the contrast of the page's letters: a fainter mark is a crease, or shows through from the back. */
 const LEAST_CONTRAST = { mark: 0.45, blurredWord: 0.2 };
 /** In pixels of the sheet. */
 const LEAST_AREA = 3;
-
-/** Readers take a sign, a star or a stain for an ideograph. A true one has company, or is beyond doubt. */
-const strikeStrayIdeographs = (ledger: Ledger) => {
-  for (const line of ledger.lines()) {
-    const ideographs = line.filter(({ word }) => isUnspaced(word.text[0]));
-    const texts = new Set(
-      ideographs
-        .filter(({ word }) => word.confidence > 0.9 && /\p{L}/u.test(word.text))
-        .map(({ word }) => word.text),
-    );
-    if (texts.size >= 2) continue;
-    for (const entry of ideographs)
-      if (
-        entry.word.confidence < SURE_IDEOGRAPH ||
-        !/^[^\P{L}一二三十丨]/u.test(entry.word.text) ||
-        signOf(entry.marks, ledger)
-      )
-        ledger.strike(entry);
-  }
-};
 
 const forgetFaintMarks = (ledger: Ledger) => {
   const letters = ledger.lines().flatMap((line) => line[0]?.marks[0] ?? []);
@@ -76,8 +58,7 @@ export const surveyInk = ({
 }): Survey => {
   const ledger = openLedger(runs, sheetOf(page, runs));
   const { toPage, quadOnPage, pixel, loose } = ledger;
-  const isLatin =
-    shareOf(wordsIn(runs), ({ text }) => isUnspaced(text)) < STRAY_IDEOGRAPHS;
+  const isLatin = hasFewIdeographs(runs);
   const rules = liftRules(ledger);
   const allMarks = marksOf(shapesOf(ledger.mask)).filter(
     ({ area }) => area >= LEAST_AREA,
@@ -91,12 +72,13 @@ export const surveyInk = ({
 
   readCheckBoxes(ledger, marks, isLatin);
   const shaken = liftLeaders(ledger, marks);
-  if (isLatin) strikeStrayIdeographs(ledger);
+  if (isLatin) removeStrayIdeographs(ledger);
   for (const mark of loose) if (!isFree(mark)) loose.delete(mark);
   forgetFaintMarks(ledger);
   const turned = isLatin ? turnedDoubts(ledger) : [];
   readLoneSigns(ledger);
   const miscounted = proofread(ledger);
+  mendTravelCodes(ledger);
   markBold(ledger);
   const doubts = [
     ...combs.doubts,

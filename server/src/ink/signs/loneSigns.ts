@@ -19,7 +19,7 @@ const TOUCHING = 0.22;
 const EN_DASH = 0.4;
 const EM_DASH = 0.75;
 /** Of a line's height: where the middle of a sign lies. A speck seldom does. */
-const MID_LINE = { top: 0.3, bottom: 0.75 };
+const MID_LINE = { top: 0.22, bottom: 0.78 };
 /** The slope that a line may still have on the sheet. */
 const DRIFT = 0.015;
 /** A page with more stray blots than this could have one that looks like a sign. */
@@ -68,6 +68,19 @@ export const signOf = (marks: Mark[], ledger: Ledger) => {
     : bulletOf(mark, ledger);
 };
 
+/** A word's box may miss the dash that the word holds. */
+export const isDashRead = (dash: Box, { within, unit }: Ledger) =>
+  within({
+    ...dash,
+    left: dash.left - CLEARANCE * unit,
+    right: dash.right + CLEARANCE * unit,
+  }).some(
+    ({ word, marks, left }) =>
+      (left > dash.left ? /^[-–—−]/ : /[-–—−]$/).test(word.text) &&
+      marks.filter((mark) => isDash(mark, unit)).length <
+        word.text.replace(/[^-–—−]/g, "").length,
+  );
+
 /** Signs come in rows and columns of their like, and specks do not. */
 const areTwins = (a: Box, b: Box, unit: number) =>
   a !== b &&
@@ -82,7 +95,9 @@ export const readLoneSigns = (ledger: Ledger) => {
     const box = around(marks);
     const text = signOf(marks, ledger);
     const word = text && ledger.beside(box);
-    return word && isMidLine(box, word) ? [{ text, marks, box, word }] : [];
+    return word && isMidLine(box, word) && !isDashRead(box, ledger)
+      ? [{ text, marks, box, word }]
+      : [];
   });
   const isSpeckled = groups.length - signs.length > SPECKLED;
   for (const { text, marks, box, word } of signs) {
@@ -95,7 +110,12 @@ export const readLoneSigns = (ledger: Ledger) => {
     if (isSpeckled && !isBorneOut) continue;
     for (const mark of marks) loose.delete(mark);
     // The sign of a number is a part of it, and is proofread with it.
-    if (gap < TOUCHING && /^[-–+]$/.test(text)) word.marks.push(...marks);
+    if (
+      gap < TOUCHING &&
+      /^[-–+]$/.test(text) &&
+      (box.left < ink.left ? /^\p{Sc}?\d/u : /[\d%]$/).test(word.word.text)
+    )
+      word.marks.push(...marks);
     else ledger.add(text, box, CONFIDENCE);
   }
 };

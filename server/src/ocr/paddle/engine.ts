@@ -11,6 +11,7 @@ import { createReader } from "@/ocr/paddle/read/reader";
 import { spellLine, spellLines } from "@/ocr/paddle/spell/spellLines";
 import { toRuns } from "@/ocr/paddle/toRuns";
 import { isAlong } from "@/ocr/ribbon";
+import type { Raster } from "@/pixels/raster";
 
 /** The folder of each model. */
 export type PaddleModels = Record<
@@ -33,24 +34,30 @@ const isText = (glyphs: Glyph[], pageHasIdeographs: boolean) => {
 export const createPaddleEngine =
   (models: PaddleModels): Engine =>
   async (page, hints, workers) => {
+    const carefulOn = (picture: Raster, isJapanese?: boolean) =>
+      createReader(
+        {
+          folder: models.small_rec,
+          ...CAREFUL_PIXELS,
+          ...(isJapanese && { isJapanese }),
+        },
+        picture,
+        workers,
+      );
     const tools: PageTools = {
       quick: createReader(
         { folder: models.tiny_rec, ...QUICK_PIXELS },
         page,
         workers,
       ),
-      careful: createReader(
-        { folder: models.small_rec, ...CAREFUL_PIXELS },
-        page,
-        workers,
-      ),
+      careful: carefulOn(page),
       cutIntoRows: (stacks) => workers.run("cutIntoRows", { page, stacks }),
     };
     const found = await findLines(models.tiny_det, page, workers);
     const direction = await findDirection(found, tools, hints.rotation);
     const lines = await faceLines(found, direction, tools);
     const { spelled, oddness } = await (direction.isJapanese
-      ? spellLines(lines, tools.careful)
+      ? spellLines(lines, carefulOn(page, true))
       : spellLines(lines, tools.quick, tools.careful));
     const glyphsByLine = spelled.map((words) =>
       words.flatMap(({ glyphs }) => glyphs),
@@ -66,11 +73,7 @@ export const createPaddleEngine =
       );
     });
     const readMore: Reading["readMore"] = async (picture, more) => {
-      const careful = createReader(
-        { folder: models.small_rec, ...CAREFUL_PIXELS },
-        picture,
-        workers,
-      );
+      const careful = carefulOn(picture, direction.isJapanese);
       const read = more.map(async (line) =>
         toRuns(
           line,

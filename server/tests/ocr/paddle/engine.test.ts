@@ -9,12 +9,14 @@ import { produce } from "../../support/programs";
 import { startReading } from "../../support/reading";
 import { LETTER, squeeze } from "../../support/texts";
 import { testAnyEngine } from "../anyEngine";
+import { testInkCases } from "../inkCases";
 
 const reading = await startReading();
 const { read, textOf } = reading;
 const letter = squeeze(LETTER);
 
 testAnyEngine(reading);
+testInkCases(textOf);
 
 /** Each text at its own place, as `[text, left, top]`. */
 const drawAt = async (width, height, texts, lettering) =>

@@ -56,9 +56,11 @@ const samplesAlong = (lines: Ribbon[], angle: number, count: number) =>
     .filter((line) => isAlong(line, angle))
     .sort((a, b) => aspectOf(b) - aspectOf(a))
     .slice(0, count)
-    .map((line) => {
-      const half = Math.min(1, SAMPLE_LENGTH / aspectOf(line)) / 2;
-      return partOf(pointedAt(line, angle), 0.5 - half, 0.5 + half);
+    .map((line, i) => {
+      const share = Math.min(1, SAMPLE_LENGTH / aspectOf(line));
+      // The longest lines may be dots in the middle, with words only at an end.
+      const start = (1 - share) * [0, 0.5, 1][i % 3];
+      return partOf(pointedAt(line, angle), start, start + share);
     });
 
 /** The better way to read the samples, then the worse. A near tie, as "808" gives, leaves them be. */
@@ -68,7 +70,9 @@ const readBothWays = async (read: Reader, samples: Ribbon[]) => {
     turn: i * Math.PI,
     samples: sets[i],
     glyphs,
-    evidence: evidenceOf(glyphs),
+    evidence: evidenceOf(
+      glyphs.filter(({ text }) => /[\p{L}\p{N}]/u.test(text)),
+    ),
   }));
   const doubt = 0.15 * Math.abs(ahead.evidence) + 0.5;
   return back.evidence > ahead.evidence + doubt ? [back, ahead] : [ahead, back];

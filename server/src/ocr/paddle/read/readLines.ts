@@ -1,13 +1,18 @@
-import { sum } from "@right-click/common/layout/lists";
 import { OPTIONS_PER_STEP } from "@/ocr/paddle/network/adaptReader";
 import type { Lattice, Option } from "@/ocr/paddle/read/lattice";
 import { loadReader } from "@/ocr/paddle/read/loadReader";
+import { withPriors } from "@/ocr/paddle/read/priors";
 import { aspectOf, type Ribbon } from "@/ocr/ribbon";
 import { sampleRibbon } from "@/ocr/sampleRibbon";
 import type { Raster } from "@/pixels/raster";
 
 /** A model's folder, and the pixels that it is shown of each square of a line. */
-export type ReaderModel = { folder: string; rows: number; columns: number };
+export type ReaderModel = {
+  folder: string;
+  rows: number;
+  columns: number;
+  isJapanese?: boolean;
+};
 
 export type Excerpt = Ribbon & {
   /** How many times wider than usual to show it. */
@@ -21,19 +26,6 @@ const STEP_COLUMNS = 8;
 /** No word list could make an option less likely than this the winner. */
 const LEAST_CHANCE = 0.002;
 
-/** The readers met these so seldom in training that they rate them far too low. */
-const RARE_SIGNS = new Set("₹₺₽₩₪₫₱₴¼¾");
-const RARE_SIGN_FAVOUR = 40;
-
-const favourRareSigns = (options: Option[]) => {
-  const weightOf = ({ text, chance }: Option) =>
-    chance * (RARE_SIGNS.has(text) ? RARE_SIGN_FAVOUR : 1);
-  const scale = sum(options, ({ chance }) => chance) / sum(options, weightOf);
-  return options
-    .map((option) => ({ ...option, chance: weightOf(option) * scale }))
-    .sort((a, b) => b.chance - a.chance);
-};
-
 const optionsAt = (output: Float32Array, step: number, alphabet: string[]) => {
   const options: Option[] = [];
   for (let rank = 0; rank < OPTIONS_PER_STEP; rank++) {
@@ -44,13 +36,11 @@ const optionsAt = (output: Float32Array, step: number, alphabet: string[]) => {
       chance: output[at],
     });
   }
-  return options.some(({ text }) => RARE_SIGNS.has(text))
-    ? favourRareSigns(options)
-    : options;
+  return options;
 };
 
 const readLine = async (
-  { folder, rows, columns }: ReaderModel,
+  { folder, rows, columns, isJapanese }: ReaderModel,
   page: Raster,
   { widening = 1, hasNoIdeographs = false, ...ribbon }: Excerpt,
 ): Promise<Lattice> => {
@@ -65,7 +55,7 @@ const readLine = async (
   const output = await read(crop, [page.channels, rows, width]);
   return Array.from({ length: steps }, (_, step) => ({
     at: ((step + 0.5) / steps) * aspect,
-    options: optionsAt(output, step, alphabet),
+    options: withPriors(optionsAt(output, step, alphabet), isJapanese),
   }));
 };
 

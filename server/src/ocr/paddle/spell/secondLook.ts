@@ -24,7 +24,7 @@ const CONTEXT = 0.5;
 /** In line heights: how far apart two readers may place the same space. */
 const SLACK = 0.4;
 
-const QUICK_READER_WEIGHT = 0.25;
+const QUICK_READER_WEIGHT = 0.15;
 
 /** Joins stretches so near that reading them apart would cost more. */
 export const joinNear = (stretches: Stretch[]) => {

@@ -1,4 +1,5 @@
 import { best, sum } from "@right-click/common/layout/lists";
+import { angleOf } from "@right-click/common/page/geometry";
 import {
   keepWords,
   searchByPlace,
@@ -6,10 +7,10 @@ import {
 } from "@right-click/common/page/runs";
 import { isUnspaced } from "@right-click/common/page/scripts";
 import type { Quad, TextRun, Word } from "@right-click/common/page/words";
-import type { Doubt } from "@/ink/doubts";
+import type { Doubt } from "@/ink/doubts/doubt";
 import type { Survey } from "@/ink/surveyInk";
 import type { Reading } from "@/ocr/engine";
-import { reversed } from "@/ocr/ribbon";
+import { angleOf as angleOfLine, reversed } from "@/ocr/ribbon";
 import type { Raster } from "@/pixels/raster";
 
 /** A page with more doubts than this is mostly noise, and the rest are not worth the time. */
@@ -76,17 +77,29 @@ export const takeSecondLook = async (
           isTurned ||
           word.text.length > 1 ||
           wordsAt(word).every((other) => words.includes(other));
+        // They may show the first dots of a leader too.
+        const last = wordsIn(read).at(-1);
+        if (last && lengthOf(wordsIn(read)) > glyphCount)
+          last.text = last.text.replace(/(?<=[^.…])[.…]+$/, "");
         return strip ? asOneWord(read, box) : keepWords(read, isOwn);
       }),
     );
   const readings = await Promise.all(doubts.map(readWays));
-  // "61" reads as well the other way up, so the page's turned text has a say.
-  const leads = [0, 1].map((way) =>
-    sum(readings, (ways) =>
-      ways.length > 1 ? evidenceOf(wordsIn(ways[way])) : 0,
-    ),
-  );
-  const usualWay = leads[1] > leads[0] ? 1 : 0;
+  // "61" reads as well the other way up, so all the page's turned text has a say.
+  const turnedWords = wordsIn([
+    ...runs,
+    ...readings.filter((ways) => ways.length > 1).flat(2),
+  ]);
+  const down = doubts.find(({ isTurned }) => isTurned)?.line;
+  const downwardLead = down
+    ? sum(
+        turnedWords,
+        (word) =>
+          evidenceOf([word]) *
+          Math.round(Math.cos(angleOf(word.box) - angleOfLine(down))),
+      )
+    : 0;
+  const usualWay = downwardLead < 0 ? 1 : 0;
 
   const replaced = new Set<Word>();
   const added: TextRun[] = [];
@@ -104,17 +117,16 @@ export const takeSecondLook = async (
       : isBelievable(words, doubt, isLatin) &&
         evidenceOf(words) >
           evidenceOf(doubt.words) - (doubt.isTurned ? 0.2 : 0);
+    const isSame =
+      !doubt.strip && !doubt.isTurned && textOf(words) === textOf(doubt.words);
     if (
-      textOf(words) === textOf(doubt.words) &&
-      !doubt.strip &&
-      words.length > 0
-    )
-      return;
-    if (isBetter && !doubt.words.some((word) => replaced.has(word))) {
+      isBetter &&
+      !isSame &&
+      !doubt.words.some((word) => replaced.has(word))
+    ) {
       for (const word of doubt.words) replaced.add(word);
       added.push(...reading);
-    } else if (doubt.isPrint && doubt.words.length === 0)
-      unread.push(doubt.box);
+    } else if (doubt.uncovered) unread.push(doubt.uncovered);
   });
   return {
     runs: [...keepWords(runs, (word) => !replaced.has(word)), ...added],

@@ -1,11 +1,9 @@
 import { around } from "@/ink/boxes";
-import { type Doubt, doubtAbout } from "@/ink/doubts";
-import type { Entry, Ledger } from "@/ink/ledger";
+import { type Doubt, doubtAbout } from "@/ink/doubts/doubt";
+import { markForChecking, type Entry, type Ledger } from "@/ink/ledger";
 import { heightOf, middleOf } from "@/ink/marks";
 import { mendMalformed } from "@/ocr/numberHabits";
 
-/** Low enough for the app to ask for a check. */
-const ODD_CONFIDENCE = 0.5;
 /** In units: how far up and down a column is followed, and how far apart an amount's pieces lie. */
 const COLUMN_REACH = 8;
 const WIDEST_SPLIT = 0.8;
@@ -64,15 +62,13 @@ const joinCents = (entry: Entry, ledger: Ledger) => {
       (sign === "." && /^\p{Sc}/u.test(whole) && pieces.length > 2);
     if (ending?.length !== 3 && !isPlain) return;
     const text = `${whole}${ending?.[0] ?? sign}${cents}`;
-    const confidence = Math.min(
-      text.includes(sign) ? 1 : ODD_CONFIDENCE,
-      ...pieces.map(({ word }) => word.confidence),
-    );
+    const confidence = Math.min(...pieces.map(({ word }) => word.confidence));
     Object.assign(entry.word, {
       text,
       confidence,
       box: ledger.quadOnPage(box),
     });
+    if (!text.includes(sign)) markForChecking(entry.word);
     for (const piece of pieces.slice(1)) {
       entry.marks.push(...piece.marks.splice(0));
       ledger.strike(piece);
@@ -112,6 +108,6 @@ export const checkAmounts = (ledger: Ledger): Doubt[] =>
           : word.text;
       if (!isOdd && mended === word.text) return [];
       word.text = mended;
-      word.confidence = Math.min(word.confidence, ODD_CONFIDENCE);
+      markForChecking(word);
       return isOdd ? [doubtAbout(entry.marks, [entry], ledger)] : [];
     });

@@ -7,15 +7,15 @@ import {
 import type { Rule } from "@right-click/common/page/ink";
 import { grow, rectAround } from "@/documents/rect";
 import { around, centreOf, cluster, holds, searchByBox } from "@/ink/boxes";
-import type { Doubt } from "@/ink/doubts";
+import type { Doubt } from "@/ink/doubts/doubt";
 import type { Ledger } from "@/ink/ledger";
 import { type Box, heightOf, type Mark, widthOf } from "@/ink/marks";
-import { isSquarish, sizeOf } from "@/ink/shapes";
+import { glyphsOf, isSquarish, sizeOf } from "@/ink/shapes";
 import { frameOf } from "@/ink/signs/checkBoxes";
 import { createRaster } from "@/pixels/raster";
 
 /** In units: a larger cell is a table's. */
-const LARGEST_CELL = 2.6;
+const LARGEST_CELL = 3.2;
 const FEWEST_CELLS = 4;
 
 /** Rows of like cells between short upright rules. */
@@ -99,6 +99,7 @@ export const findCombs = (ledger: Ledger, rules: Rule[], marks: Mark[]) => {
     ...ruledCells(rules, unit),
     ...cluster(frames, unit / 2, 0),
   ].filter((cells) => cells.length >= FEWEST_CELLS && areAlike(cells));
+  const boxes: Box[] = [];
   const doubts = combs.flatMap((cells) => {
     const filled = cells
       .toSorted((a, b) => a.left - b.left)
@@ -111,6 +112,9 @@ export const findCombs = (ledger: Ledger, rules: Rule[], marks: Mark[]) => {
             holds(grow(cell, -unit / 5), centreOf(mark)),
         ),
       }));
+    if (filled.filter(({ ink }) => glyphsOf(ink).length > 1).length > 1)
+      return [];
+    boxes.push(around(cells));
     const words = splitBefore(
       filled,
       (_, word) => word[word.length - 1].ink.length === 0,
@@ -145,8 +149,9 @@ export const findCombs = (ledger: Ledger, rules: Rule[], marks: Mark[]) => {
           .map(({ word }) => word),
         glyphCount: word.length,
         isPrint: true,
+        uncovered: ledger.quadOnPage(box),
       };
     });
   });
-  return { doubts, boxes: combs.map(around) };
+  return { doubts, boxes };
 };

@@ -1,0 +1,91 @@
+import { grow } from "@/documents/rect";
+import { around, cluster, searchByBox } from "@/ink/boxes";
+import {
+  type Doubt,
+  doubtAbout,
+  isLetterLike,
+  LETTER,
+  LONE_LETTER,
+} from "@/ink/doubts/doubt";
+import type { Entry, Ledger } from "@/ink/ledger";
+import { heightOf, widthOf } from "@/ink/marks";
+import { isScrapOfRule } from "@/ink/rules";
+import { partOf, sizeOf } from "@/ink/shapes";
+
+/** In units: the gaps between words, and between letters. */
+const SPACE = 0.7;
+const TOUCHING = 0.3;
+
+/**
+ * Chains the loose marks into lines, together with those of the `shaken`
+ * words, and of any word that they touch, which must have lost a letter.
+ */
+export const strayDoubts = (ledger: Ledger, shaken: Entry[]): Doubt[] => {
+  const { unit, loose } = ledger;
+  const hasWords = ledger.lines().length > 0;
+  const strays = [...loose].filter(
+    (mark) => isLetterLike(mark, unit) && !isScrapOfRule(mark, ledger.mask),
+  );
+  const touched = strays.flatMap((mark) =>
+    ledger
+      .within({
+        ...partOf(mark, [0, 1], [0.5, 0.5]),
+        left: mark.left - TOUCHING * unit,
+        right: mark.right + TOUCHING * unit,
+      })
+      .filter(
+        (entry) => entry.isLevel && heightOf(mark) < 1.1 * heightOf(entry),
+      ),
+  );
+  const owners = new Map(
+    [...shaken, ...touched].flatMap((entry) =>
+      entry.marks.map((mark) => [mark, entry]),
+    ),
+  );
+  // Only the middles of letters are chained, or one line's tails would catch the next.
+  const middles = [
+    ...strays,
+    ...[...owners.keys()].filter((mark) => isLetterLike(mark, unit)),
+  ].map((mark) => ({
+    ...mark,
+    top: mark.top + heightOf(mark) / 4,
+    bottom: mark.bottom - heightOf(mark) / 4,
+    mark,
+  }));
+  const specksNear = searchByBox(
+    [...loose].filter((mark) => sizeOf(mark) < LETTER.least * unit),
+    2 * unit,
+  );
+  return cluster(middles, SPACE * unit, 0).flatMap((chain) => {
+    const letters = chain.map(({ mark }) => mark);
+    const entries = [
+      ...new Set(letters.flatMap((mark) => owners.get(mark) ?? [])),
+    ];
+    const marks = new Set([
+      ...letters,
+      ...specksNear(around(letters)),
+      ...entries.flatMap((entry) => entry.marks),
+    ]);
+    const doubt = doubtAbout([...marks], entries, ledger);
+    const stray = doubtAbout(
+      [...marks].filter((mark) => loose.has(mark)),
+      [],
+      ledger,
+    );
+    if (stray.isPrint && (entries.length === 0 || stray.glyphCount > 1))
+      doubt.uncovered = stray.box;
+    const box = around(letters);
+    const height = heightOf(box) / unit;
+    const isAmongSpecks =
+      specksNear(grow(box, unit)).length > 3 + 2 * letters.length;
+    const mayBeLetter =
+      hasWords &&
+      height >= LONE_LETTER.least &&
+      height < LONE_LETTER.most &&
+      widthOf(box) < 1.3 * letters.length * heightOf(box);
+    return entries.length > 0 ||
+      (!isAmongSpecks && (doubt.isPrint || mayBeLetter))
+      ? [doubt]
+      : [];
+  });
+};
