@@ -6,6 +6,7 @@ import { grow } from "@/documents/rect";
 import { centreOf, searchByBox } from "@/ink/boxes";
 import { type Box, heightOf, type Mark, middleOf } from "@/ink/marks";
 import type { Sheet } from "@/ink/sheet";
+import { DOUBTFUL } from "@/ocr/wellRead";
 
 /** A word that was read, where it lies on the sheet, and the marks that it stands for. */
 export type Entry = Box & {
@@ -14,9 +15,6 @@ export type Entry = Box & {
   isLevel: boolean;
   isStruck?: boolean;
 };
-
-/** A confidence that is low enough for the app to ask for a check. */
-const DOUBTFUL = 0.5;
 
 export const markForChecking = (word: Word) => {
   word.confidence = Math.min(word.confidence, DOUBTFUL);

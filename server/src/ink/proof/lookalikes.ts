@@ -42,18 +42,18 @@ export const mendRomanNumeral = (
     /^(\(?)([VX]*|[vx]*)([Il1]*[Il][Il1]*|i+)([.,;:)]*)$/u.exec(
       letters.join(""),
     ) ?? [];
-  // These are words, and a litre.
-  if (!ones || /^(Ill?|1+l)$/.test(tens + ones)) return;
+  if (!ones) return;
+  const previous =
+    at([entry.left - unit / 2, middleOf(entry)], unit / 4)?.word.text ?? "";
+  const isLitres = /(\d|\/)l$/.test(previous + ones);
+  // "Il" and "Ill" are words, but seldom after a name such as "Part".
+  const mayBeWord = /^Ill?$/.test(tens + ones);
+  if (isLitres || (mayBeWord && !/^\p{Lu}\p{L}+$/u.test(previous))) return;
   const strokes = glyphs.slice(
     before.length + tens.length,
     glyphs.length - after.length,
   );
-  const isLitres =
-    ones === "l" &&
-    /[\d/]$/.test(
-      at([entry.left - unit / 2, middleOf(entry)], unit / 4)?.word.text ?? "",
-    );
-  if (strokes.length === 0 || isLitres) return;
+  if (strokes.length === 0) return;
   const box = around(strokes);
   const count = stemsIn(box, mask);
   if (
@@ -62,6 +62,7 @@ export const mendRomanNumeral = (
     widthOf(box) > 0.8 * count * heightOf(box)
   )
     return;
+  if (mayBeWord) markForChecking(entry.word);
   const stroke = /[ivx]/.test(tens + ones) ? "i" : "I";
   letters.splice(
     0,

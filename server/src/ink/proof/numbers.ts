@@ -10,24 +10,23 @@ const RAISED_DIGITS = "⁰¹²³⁴⁵⁶⁷⁸⁹";
 /** In heights of the glyph beside it: how far a raised digit is off the line, and a comma hangs below it. */
 const RAISE = 0.36;
 const COMMA_TAIL = 0.1;
+/** In heights of a digit. */
+const WIDEST_DIGIT = 0.8;
+const ATTACHED_DASH = { least: 0.18, most: 0.6 };
 
 const isDigit = (letter = "") => /\d/.test(letter);
 
-/** Whether the first digit is wider than the next by a thin bar, which sticks out at half its height. */
-const hasDashAttached = ([first, ...rest]: Mark[], { mask, unit }: Ledger) => {
-  const next = rest.find((glyph) => heightOf(glyph) > 0.8 * heightOf(first));
-  const excess = next
-    ? widthOf(first) - Math.max(widthOf(next), 0.62 * heightOf(first))
-    : 0;
-  if (excess < 0.14 * unit || excess > 0.5 * unit) return false;
-  const bar = { ...first, right: first.left + excess - 0.5 };
-  const inkAt = (depths: number[]) =>
-    inkShare(mask, partOf(bar, [0, 1], depths));
-  return (
-    inkAt([0, 0.4]) + inkAt([0.82, 1]) === 0 &&
-    inkAt([0.4, 0.82]) > 0.15 &&
-    inkAt([0.4, 0.82]) < 0.6
-  );
+/** Whether the first digit is wider than any digit by a thin bar, which sticks out at half its height. */
+const hasDashAttached = ([first]: Mark[], { mask }: Ledger) => {
+  const excess = widthOf(first) / heightOf(first) - WIDEST_DIGIT;
+  if (excess < ATTACHED_DASH.least || excess > ATTACHED_DASH.most) return false;
+  const bar = { ...first, right: first.left + excess * heightOf(first) };
+  const [above, across, below] = [
+    [0, 0.4],
+    [0.4, 0.82],
+    [0.82, 1],
+  ].map((depths) => inkShare(mask, partOf(bar, [0, 1], depths)));
+  return above + below === 0 && across > 0.15 && across < 0.5;
 };
 
 /** Puts back a number's sign, which readers pass over as a speck. */

@@ -16,6 +16,7 @@ import {
 
 /** In units. */
 const SIDE = { least: 0.48, most: 2.2 };
+const CLEARANCE = 0.16;
 const LABEL_REACH = 8;
 /** Shares of a box's inside: more ink is a tick, and more still a square bullet. */
 const TICK_INK = 0.06;
@@ -178,8 +179,19 @@ export const readCheckBoxes = (
     written.push(box);
     ledger.add(insideOf(box, ledger) > TICK_INK ? "☒" : "☐", box, CONFIDENCE);
   };
+  const standsClear = (mark: Mark) =>
+    near({
+      ...partOf(mark, [0, 1], [0.5, 0.5]),
+      left: mark.left - CLEARANCE * unit,
+      right: mark.right + CLEARANCE * unit,
+    }).every(
+      (other) => holds(mark, centreOf(other)) || heightOf(other) < unit / 3,
+    );
   const candidates = marks.filter(
-    (mark) => hasBoxSize(mark, unit) && !isLetter(mark, ledger, isLatin),
+    (mark) =>
+      hasBoxSize(mark, unit) &&
+      !isLetter(mark, ledger, isLatin) &&
+      standsClear(mark),
   );
   for (const mark of candidates) {
     const frame = frameOf(mask, mark);
