@@ -97,7 +97,15 @@ test("ocr: searchable copies are found once their originals are in the Trash", a
   page,
 }) => {
   await app.start(await receipts());
+  let letGo = () => {};
+  const held = new Promise<void>((resolve) => (letGo = resolve));
+  await page.route("**/ocr", (route) => held.then(() => route.continue()));
   await app.run("Receipts", "Make Searchable PDF");
+  await app.button("Cancel").waitFor();
+  await app.button("Back").click();
+  // The job's card leads back to its list.
+  await app.button("Show").click();
+  letGo();
   await app.button("Move 2 Originals to the Trash").click();
   await expect(page.getByText("In the Trash", { exact: true })).toHaveCount(2);
   await app.button("Back").click();

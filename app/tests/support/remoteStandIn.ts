@@ -7,7 +7,8 @@ import { pageOf } from "./pageLayouts";
 const defaults = () => ({
   /** A "#" in it becomes the page's number. */
   text: "Total due 12.50",
-  unreadRegions: undefined,
+  /** Laid over each page of a reply. */
+  layout: {},
   engine: "pp-ocrv6",
   failure: undefined as "offline" | "http500" | undefined,
   /** Awaited before each answer; what it throws is the call's error. */
@@ -47,7 +48,7 @@ export const remoteTools: RemoteTools = {
     const pages = await answer(file, task, fields);
     const layout = pages.map((number) => ({
       ...pageOf(standIn.text.replace("#", String(number)), number),
-      unreadRegions: standIn.unreadRegions,
+      ...standIn.layout,
     }));
     return { text: toText(layout), pages: pages.length, layout };
   },

@@ -113,7 +113,7 @@ test("Cancel throws away what was typed, and Undo takes back what was saved", as
 });
 
 test("print that could not be read is counted, and can be typed in", async () => {
-  standIn.unreadRegions = [lineOf("-", 0, 3).words[0].box];
+  standIn.layout = { unreadRegions: [lineOf("-", 0, 3).words[0].box] };
   await openTab();
   await press("1 word to check");
   fireEvent.changeText(await screen.findByDisplayValue(""), "CR");

@@ -13,6 +13,7 @@ import { readablePaths } from "@/text/reading/selection";
 import { askPdfPassword } from "@/workbench/pdfSource";
 import { readFiles, seedFiles } from "../support/files";
 import { storedRows } from "../support/keyValueFakes";
+import { tablePageOf } from "../support/pageLayouts";
 import { standIn } from "../support/remoteStandIn";
 import { ended, pdfOf, read, start, textsOf } from "./support";
 
@@ -182,6 +183,16 @@ test("Table to CSV says when there is no table, and saves nothing", async () => 
   await read("a.png", "csv");
   expect(lastToast()).toMatch(/No table/);
   expect(await outputs(".csv")).toEqual([]);
+});
+
+test("Table to CSV says when figures need checking, and leads to them", async () => {
+  standIn.layout = tablePageOf([
+    ["Tea", "2.50?"],
+    ["Milk?", "1.10"],
+  ]);
+  await read("a.png", "csv");
+  expect(lastToast()).toBe("Saved “a.csv”. 1 figure needs checking");
+  expect(toasts.mock.lastCall[0].props.button.label).toBe("Check");
 });
 
 test("a page that met a passing fault is sent again by the next job", async () => {

@@ -8,7 +8,12 @@ import { TextWriter, ZipReader } from "@zip.js/zip.js";
 import sharp from "sharp";
 import { assertRefused } from "../harness/replies";
 import { startServer } from "../harness/startServer";
-import { buildPdf, scannedPage, typedPage } from "../support/pdfs";
+import {
+  buildPdf,
+  placePicture,
+  scannedPage,
+  typedPage,
+} from "../support/pdfs";
 import { drawText, turn } from "../support/pictures";
 import { LETTER, squeeze } from "../support/texts";
 
@@ -96,6 +101,30 @@ for (const format of ["docx", "xlsx"]) {
     assert.ok(xml.includes(LETTER[0]));
   });
 }
+
+test("format=docx holds the page's picture, in its colours", async () => {
+  const create = {
+    width: 500,
+    height: 300,
+    channels: 3,
+    background: "red",
+  } as const;
+  const pdf = await buildPdf(async (page) => {
+    await typedPage(LETTER)(page);
+    await placePicture(page, await sharp({ create }).png().toBuffer(), {
+      left: 60,
+      top: 300,
+    });
+  });
+  const reply = await server.post("/ocr", pdf, { format: "docx" });
+  const jpeg = await (
+    await new ZipReader(reply.body).getEntries()
+  )
+    .find(({ filename }) => filename.endsWith(".jpg"))
+    .arrayBuffer();
+  const { r, g } = (await sharp(jpeg).stats()).dominant;
+  assert.ok(r > 240 && g < 16);
+});
 
 const sources = {
   "a scanned PDF": buildPdf(scannedPage(letter)),

@@ -161,8 +161,13 @@ export const keepPages = async (document: KeptDocument, pages: KeptPage[]) => {
   const now = catalogue.get(id);
   if (!now) return drop(document);
   const { path, modifiedAt } = now;
-  const revision = pages.length > 0 ? uuid() : now.revision;
-  await keepDocument({ ...now, ...document, path, modifiedAt, revision });
+  await keepDocument({
+    ...now,
+    ...document,
+    path,
+    modifiedAt,
+    revision: uuid(),
+  });
 };
 
 /** A move that copies gives the file a new date, though it is the same file. */

@@ -66,6 +66,7 @@ export const saveAll = (batch: Batch, format: JointFormat) => {
     kind: "export",
     title: t("ocr.exporting", { count: paths.length, name: nameOf(paths[0]) }),
     inputs: paths,
+    settings: [format],
     run: (task) => saveTogether(files, place, format, task),
     onDone: (saved) =>
       showToast(

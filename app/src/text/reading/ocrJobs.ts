@@ -154,6 +154,7 @@ export const saveText = (
         kind: "export",
         title: t("ocr.exporting", { count: 1, name }),
         inputs: [path],
+        settings: [format],
         run: (task) =>
           withReading(path, task.signal, (reading, signal) =>
             reachGoal(reading, format, signal),

@@ -130,9 +130,11 @@ export const openReading = async (path: string, lifetime: AbortSignal) => {
       const { size, modifiedAt } = file;
       const isPartial = pageCount === 0 || !all.every(isRead);
       const document = { id, path, size, modifiedAt, pageCount, isPartial };
-      if (!isKept) await keepDocument(document);
+      // The document goes first, so that no page is stored without it.
+      if (!isKept || pages.length === 0)
+        await keepDocument({ ...documentById(id), ...document, ...facts });
       isKept = true;
-      await keepPages({ ...document, ...facts }, pages);
+      if (pages.length > 0) await keepPages({ ...document, ...facts }, pages);
     }
     for (const { number, layout } of pages) {
       if (!layout) continue;
