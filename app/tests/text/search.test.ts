@@ -26,11 +26,6 @@ jest.mock("@/workbench/runTask", () =>
   jest.requireActual("../support/workbenchStandIn"),
 );
 
-// Its library needs a browser's TextDecoder.
-jest.mock("@right-click/workbench/decodeText", () => ({
-  decodeText: (bytes) => Buffer.from(bytes).toString(),
-}));
-
 const FILE = "/workspace/X/bill.pdf";
 
 const found = async (query = "cafe", folder = "/workspace") =>

@@ -14,6 +14,11 @@ import { batchFor, startBatch } from "@/text/reading/ocrJobs";
 import { openTask, runTask } from "@/workbench/runTask";
 import { pageOf } from "../support/pageLayouts";
 
+// Its library needs a browser.
+jest.mock("@right-click/workbench/decodeText", () => ({
+  decodeText: (bytes) => Buffer.from(bytes).toString(),
+}));
+
 /** What the stand-in for the workbench takes for a PDF. `own` is the text that its pages hold. */
 export const pdfOf = (pageCount: number, password?: string, own = []) =>
   `%PDF-${JSON.stringify({ pageCount, password, own })}`;
