@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 import { buildPdf, scannedPage, typedPage } from "../server/tests/support/pdfs";
 import type { App } from "./support/driver";
 import { magick, pdfPages, pdfText, runOn } from "./support/media";
-import { drawText } from "./support/ocr";
+import { drawText, holdCallsAfter } from "./support/ocr";
 import { expect, test } from "./support/test";
 import { centreOf, touch } from "./support/touch";
 
@@ -111,9 +111,14 @@ test("Original keeps the photo's tones, and a scan goes only when it is discarde
 
   await app.run(null, "Scan");
   await take({ app, page }, "Take Photo", "Wanted");
+  const letGo = await holdCallsAfter(page, 0);
   await page.getByRole("radio", { name: "Original" }).click();
   await page.getByRole("textbox", { name: "Name" }).fill("Plain");
   await app.button("Save PDF").click();
+  // The save goes on after its screen has closed.
+  await expect(page.getByText("Saving the scan")).toBeVisible();
+  letGo();
+  await app.button("Back").click();
   await expect(app.row("Plain.pdf")).toBeVisible();
   const pdf = await app.readBytes("Plain.pdf");
   expect(pdfText(pdf)).toBe("Wanted");

@@ -7,6 +7,7 @@ import { discardPhotos, loadPhoto } from "@/files/camera";
 import { holdPhoto, releaseAllPhotos } from "@/files/heldPhotos";
 import { navigate } from "@/navigation/navigate";
 import { scanDraft, type ScanPage } from "@/storage/scanDraft";
+import { useUnreadableKeys } from "@/storage/storedValue";
 import { runTask } from "@/workbench/runTask";
 
 const changePages = (change: (pages: ScanPage[]) => ScanPage[]) =>
@@ -77,9 +78,11 @@ export const dropPages = async (pages: ScanPage[]) => {
   await releaseAllPhotos();
 };
 
-export const offerUnsavedScan = () => {
+/** At the start: offers a scan that was left, or else clears away the photos of pages that were removed. */
+export const offerUnsavedScan = async () => {
   const { pages, folder } = scanDraft.get();
-  if (pages.length === 0) return;
+  if (useUnreadableKeys.getState().length > 0) return;
+  if (pages.length === 0) return releaseAllPhotos();
   showToast(t("scan.waiting"), {
     label: t("scan.open"),
     run: () => navigate("Scan", { folder }),

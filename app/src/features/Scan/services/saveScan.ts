@@ -1,3 +1,4 @@
+import { CancelledError } from "@tanstack/react-query";
 import { t } from "i18next";
 import { describeSaved } from "@/common/format";
 import { queryClient } from "@/common/queryClient";
@@ -14,7 +15,7 @@ import { inTurn } from "@/files/task";
 import type { Task } from "@/files/types";
 import { dismissJob, isOpen, startJob, useJobs } from "@/jobs/jobs";
 import { remoteTools } from "@/remote/remoteTools";
-import { scanDraft } from "@/storage/scanDraft";
+import { scanDraft, type ScanLook, type ScanPage } from "@/storage/scanDraft";
 import { withReading } from "@/text/reading/holdReading";
 import { runTask } from "@/workbench/runTask";
 
@@ -38,15 +39,23 @@ const keepText = async (path: string, prepared: Prepared[]) => {
   );
 };
 
+/** Leaving the screen cancels the work that it began, so that is begun again. */
+const finishPage = (page: ScanPage, look: ScanLook): Promise<Prepared> =>
+  queryClient
+    .fetchQuery(pageQuery(page, look))
+    .catch((error: unknown) =>
+      error instanceof CancelledError
+        ? finishPage(page, look)
+        : Promise.reject(error),
+    );
+
 const save = async (
   folder: string,
   name: string | undefined,
   task: Required<Task>,
 ) => {
   const { pages, look } = scanDraft.get();
-  const prepared = await inTurn(pages, task, (page) =>
-    queryClient.fetchQuery(pageQuery(page, look)),
-  );
+  const prepared = await inTurn(pages, task, (page) => finishPage(page, look));
   const stem =
     name?.trim().replace(/\.pdf$/i, "") || suggestName(prepared[0].layouts[0]);
   const path = await saveFile(
