@@ -2,15 +2,22 @@ import type { Point } from "@right-click/common/page/words";
 import { cornersOf, rectAround } from "@/documents/rect";
 import type { Box } from "@/ink/marks";
 
-export const centreOf = ({ left, right, top, bottom }: Box): Point => [(left + right) / 2, (top + bottom) / 2];
+export const centreOf = ({ left, right, top, bottom }: Box): Point => [
+  (left + right) / 2,
+  (top + bottom) / 2,
+];
 
 export const meet = (a: Box, b: Box) =>
-  a.left <= b.right && b.left <= a.right && a.top <= b.bottom && b.top <= a.bottom;
+  a.left <= b.right &&
+  b.left <= a.right &&
+  a.top <= b.bottom &&
+  b.top <= a.bottom;
 
 export const holds = ({ left, right, top, bottom }: Box, [x, y]: Point) =>
   x >= left && x <= right && y >= top && y <= bottom;
 
-export const around = (boxes: Box[]): Box => rectAround(boxes.flatMap(cornersOf));
+export const around = (boxes: Box[]): Box =>
+  rectAround(boxes.flatMap(cornersOf));
 
 /** Makes a quick search for the items that meet a box. `step` is about an item's size. */
 export const searchByBox = <Item extends Box>(items: Item[], step: number) => {
@@ -27,14 +34,19 @@ export const searchByBox = <Item extends Box>(items: Item[], step: number) => {
   return (box: Box) => {
     const found = new Set<Item>();
     eachSquare(box, (key) => {
-      for (const item of squares.get(key) ?? []) if (meet(item, box)) found.add(item);
+      for (const item of squares.get(key) ?? [])
+        if (meet(item, box)) found.add(item);
     });
     return [...found];
   };
 };
 
 /** Groups items that are linked by gaps of at most `along` to the side and `across` up or down. */
-export const cluster = <Item extends Box>(items: Item[], along: number, across = along): Item[][] => {
+export const cluster = <Item extends Box>(
+  items: Item[],
+  along: number,
+  across = along,
+): Item[][] => {
   const near = searchByBox(items, 2 * Math.max(along, across, 8));
   const open = new Set(items);
   const groups: Item[][] = [];
@@ -42,7 +54,12 @@ export const cluster = <Item extends Box>(items: Item[], along: number, across =
     const group = [first];
     open.delete(first);
     for (const { left, right, top, bottom } of group)
-      for (const other of near({ left: left - along, right: right + along, top: top - across, bottom: bottom + across }))
+      for (const other of near({
+        left: left - along,
+        right: right + along,
+        top: top - across,
+        bottom: bottom + across,
+      }))
         if (open.delete(other)) group.push(other);
     groups.push(group);
   }

@@ -88,6 +88,21 @@ const extremesOf = (
   return { darkest, lightest };
 };
 
+const markCell = (
+  grey: Uint8Array,
+  mask: Uint8Array,
+  start: number,
+  end: number,
+  width: number,
+  span: number,
+  below: number,
+  above: number,
+) => {
+  for (let first = start; first < end; first += width)
+    for (let pixel = first; pixel < first + span; pixel++)
+      mask[pixel] = ((grey[pixel] - below) | (above - grey[pixel])) >>> 31;
+};
+
 /**
  * Marks ink with 1: dark on light paper and light on dark, side by side if the
  * page has both. `reach`, in pixels, must be well over the thickest stroke.
@@ -98,8 +113,9 @@ export const inkMask = (
   paperCells = PAPER_CELLS,
 ): InkMask => {
   const { data, width, height } = grey;
-  const cell = Math.max(2, Math.round(reach / paperCells));
-  const [columns, rows] = [Math.ceil(width / cell), Math.ceil(height / cell)];
+  const cell = Math.max(2, Math.round(reach / paperCells)) | 0;
+  const columns = Math.ceil(width / cell) | 0;
+  const rows = Math.ceil(height / cell) | 0;
   const paper = paperOf(grey, cell, columns, rows, paperCells);
   const { darkest, lightest } = extremesOf(grey, cell, columns, rows);
 
@@ -122,12 +138,18 @@ export const inkMask = (
       if (Math.max(dark, light) < MIN_CONTRAST) continue;
       const below = dark >= light ? (tone - dark * INK_SHARE) | 0 : 0;
       const above = dark >= light ? 255 : (tone + light * INK_SHARE) | 0;
-      const span = Math.min(cell, width - column * cell);
-      for (let y = row * cell; y < Math.min(height, (row + 1) * cell); y++) {
-        const first = y * width + column * cell;
-        for (let pixel = first; pixel < first + span; pixel++)
-          mask[pixel] = ((data[pixel] - below) | (above - data[pixel])) >>> 31;
-      }
+      const span = Math.min(cell, width - column * cell) | 0;
+      const end = Math.min(height, (row + 1) * cell) * width;
+      markCell(
+        data,
+        mask,
+        (row * cell * width + column * cell) | 0,
+        end | 0,
+        width | 0,
+        span,
+        below,
+        above,
+      );
     }
   return {
     data: mask,

@@ -16,7 +16,6 @@ import clamp from "lodash/clamp.js";
 import {
   applyToPoint,
   applyToPoints,
-  type Matrix,
   compose,
   inverse,
   rotate,
@@ -26,6 +25,7 @@ import {
 import { cornersOf, rectAround } from "@/documents/rect";
 import { inkMask, type InkMask, type Plane } from "@/ink/inkMask";
 import type { Box } from "@/ink/marks";
+import { redraw } from "@/ink/redraw";
 import { wordsIn } from "@right-click/common/page/runs";
 import type { Raster } from "@/pixels/raster";
 
@@ -101,69 +101,6 @@ const angleOfText = (runs: TextRun[]) => {
   const quarters = (turns ?? 0) * QUARTER_TURN;
   const exact = tilt + slopeOfRows(wordsIn(runs), quarters + tilt);
   return quarters + (Math.abs(exact) < NEGLIGIBLE_TILT ? 0 : exact);
-};
-
-/** What fills the corners that turning a page leaves. */
-const usualToneOf = ({ data }: Raster, count = 499) =>
-  quantile(
-    Array.from(
-      { length: count },
-      (_, i) => data[Math.floor((i * data.length) / count)],
-    ),
-    0.5,
-  );
-
-/** Places are in fractions of a pixel, since integers are faster here. */
-const BITS = 14;
-
-/**
- * Draws the page's green, which is most of its brightness, as the sheet shows
- * it. Scaling and turning in one pass takes a fifth of the time that sharp does.
- */
-const redraw = (
-  page: Raster,
-  onPage: Matrix,
-  width: number,
-  height: number,
-): Plane => {
-  const { data, channels } = page;
-  const grey = new Uint8Array(width * height).fill(usualToneOf(page));
-  const [stepX, stepY] = [onPage.a, onPage.b].map((step) =>
-    Math.round(step * 2 ** BITS),
-  );
-  // When shrinking, the four samples are spread out, or thin strokes would fall between them.
-  const spread = Math.max(1, Math.round(Math.hypot(onPage.a, onPage.b) / 2));
-  const isShrunk = Math.hypot(onPage.a, onPage.b) > 1.6;
-  const [right, below] = [spread * channels, spread * channels * page.width];
-  const [lastX, lastY] = [page.width - spread, page.height - spread];
-  const green = channels >> 1;
-  const rowLength = page.width * channels;
-  for (let row = 0, at = 0; row < height; row++) {
-    const start = applyToPoint(onPage, [0.5, row + 0.5]).map((place) =>
-      Math.round((place - spread / 2) * 2 ** BITS),
-    );
-    let x = start[0] | 0;
-    let y = start[1] | 0;
-    for (
-      const end = at + width;
-      at < end;
-      at++, x = (x + stepX) | 0, y = (y + stepY) | 0
-    ) {
-      const left = x >> BITS;
-      const top = y >> BITS;
-      if ((left | top) < 0 || left >= lastX || top >= lastY) continue;
-      const from = top * rowLength + left * channels + green;
-      const across = isShrunk ? 128 : (x >> (BITS - 8)) & 255;
-      const down = isShrunk ? 128 : (y >> (BITS - 8)) & 255;
-      const upper =
-        (data[from] << 8) + Math.imul(data[from + right] - data[from], across);
-      const lower =
-        (data[from + below] << 8) +
-        Math.imul(data[from + below + right] - data[from + below], across);
-      grey[at] = ((upper << 8) + Math.imul(lower - upper, down)) >> 16;
-    }
-  }
-  return { data: grey, width, height };
 };
 
 export const sheetOf = (page: Raster, runs: TextRun[]): Sheet => {

@@ -10,11 +10,12 @@ import {
 import type { Entry, Ledger } from "@/ink/ledger";
 import { heightOf, widthOf } from "@/ink/marks";
 import { isScrapOfRule } from "@/ink/rules";
-import { partOf, sizeOf } from "@/ink/shapes";
+import { isDash, partOf, sizeOf } from "@/ink/shapes";
 
 /** In units: the gaps between words, and between letters. */
 const SPACE = 0.7;
 const TOUCHING = 0.3;
+const FEW_SPECKS = 6;
 
 /**
  * Chains the loose marks into lines, together with those of the `shaken`
@@ -56,7 +57,14 @@ export const strayDoubts = (ledger: Ledger, shaken: Entry[]): Doubt[] => {
     [...loose].filter((mark) => sizeOf(mark) < LETTER.least * unit),
     2 * unit,
   );
-  return cluster(middles, SPACE * unit, 0).flatMap((chain) => {
+  const dashesNear = searchByBox(
+    [...loose].filter((mark) => isDash(mark, unit)),
+    2 * unit,
+  );
+  const chains = cluster(middles, SPACE * unit, 0);
+  // On a clean page even one letter is worth reporting.
+  const isClean = hasWords && loose.size - strays.length < FEW_SPECKS;
+  return chains.flatMap((chain) => {
     const letters = chain.map(({ mark }) => mark);
     const entries = [
       ...new Set(letters.flatMap((mark) => owners.get(mark) ?? [])),
@@ -64,6 +72,13 @@ export const strayDoubts = (ledger: Ledger, shaken: Entry[]): Doubt[] => {
     const marks = new Set([
       ...letters,
       ...specksNear(around(letters)),
+      ...chain.flatMap((middle) =>
+        dashesNear({
+          ...middle,
+          left: middle.left - TOUCHING * unit,
+          right: middle.right + TOUCHING * unit,
+        }),
+      ),
       ...entries.flatMap((entry) => entry.marks),
     ]);
     const doubt = doubtAbout([...marks], entries, ledger);
@@ -72,8 +87,6 @@ export const strayDoubts = (ledger: Ledger, shaken: Entry[]): Doubt[] => {
       [],
       ledger,
     );
-    if (stray.isPrint && (entries.length === 0 || stray.glyphCount > 1))
-      doubt.uncovered = stray.box;
     const box = around(letters);
     const height = heightOf(box) / unit;
     const isAmongSpecks =
@@ -83,8 +96,14 @@ export const strayDoubts = (ledger: Ledger, shaken: Entry[]): Doubt[] => {
       height >= LONE_LETTER.least &&
       height < LONE_LETTER.most &&
       widthOf(box) < 1.3 * letters.length * heightOf(box);
-    return entries.length > 0 ||
-      (!isAmongSpecks && (doubt.isPrint || mayBeLetter))
+    const isAlone = entries.length === 0;
+    if (
+      stray.isPrint
+        ? isAlone || stray.glyphCount > 1
+        : isAlone && isClean && mayBeLetter
+    )
+      doubt.uncovered = stray.box;
+    return !isAlone || (!isAmongSpecks && (doubt.isPrint || mayBeLetter))
       ? [doubt]
       : [];
   });

@@ -99,7 +99,7 @@ export const checkAmounts = (ledger: Ledger): Doubt[] =>
         ending &&
         own !== ending &&
         (own
-          ? own[0] !== ending[0]
+          ? own[0] !== ending[0] || own.length === ending.length - 1
           : /\d{3}/.test(word.text) && !/^(19|20)\d\d$/.test(word.text));
       // Without a currency or a column, it could be a telephone's number or a version.
       const mended =
