@@ -10,6 +10,9 @@ import {
   type Piece,
 } from "./piece";
 
+/** How many times larger the next line of a text may measure. */
+const LIKE_SIZE = 1.5;
+
 /** Double-spaced lines are a little over two sizes apart. */
 export const FARTHEST_NEXT_LINE = 2.8;
 
@@ -95,7 +98,7 @@ export const findNeighbours = (pieces: Piece[]) => {
         below.filter((other) => areLevel(other, below[0])),
         (other) => overlapOf(piece, other),
       );
-      return next && sizeRatio(piece, next) < 1.5 ? next : undefined;
+      return next && sizeRatio(piece, next) < LIKE_SIZE ? next : undefined;
     },
   };
 };

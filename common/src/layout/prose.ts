@@ -17,6 +17,18 @@ import {
   wordCount,
 } from "./wording";
 
+/** Against a passage's width: a line that a sentence may go on from, and a full one. */
+const RAGGED_LINE = 0.7;
+const FULL_LINE = 0.92;
+/** Running text has this many words, and this share of its lines run on. */
+const FEWEST_WORDS = 7;
+const FEWEST_WORDS_A_LINE = 2.3;
+const LEAST_RUNNING_ON = 0.3;
+/** Against the steps before and after it. */
+const PASSAGE_STEP = 1.4;
+/** In sizes. */
+const FARTHEST_INDENT = 5;
+
 /** Lines of running text. A callout is centred, as in a speech balloon. */
 export type Passage = { lineCount: number; isCallout: boolean };
 
@@ -28,13 +40,13 @@ export const LONGEST_CELL = 6;
 
 /** Whether the sentence on one line seems to go on in the next. */
 const runsOn = (line: Piece, next: Piece, width: number) => {
-  if (isFigure(line.text) || lengthOf(line) < 0.7 * width) return false;
+  if (isFigure(line.text) || lengthOf(line) < RAGGED_LINE * width) return false;
   if (startsInLowerCase(next.text)) return true;
   // A capital may be a name's or a noun's, so the sign is a full, wordy line.
   const leastWords = hasLowerCase(next.text) ? 7 : 3;
   return (
     !endsSentence(line.text) &&
-    lengthOf(line) > 0.92 * width &&
+    lengthOf(line) > FULL_LINE * width &&
     wordCount(line) >= leastWords
   );
 };
@@ -45,8 +57,10 @@ const isRunningText = (lines: Piece[]) => {
       ? quantile(lines.map(lengthOf), 0.7)
       : highest(lines, lengthOf);
   return (
-    sum(lines, wordCount) >= Math.max(7, 2.3 * lines.length) &&
-    shareOf(pairsOf(lines), ([line, next]) => runsOn(line, next, width)) >= 0.3
+    sum(lines, wordCount) >=
+      Math.max(FEWEST_WORDS, FEWEST_WORDS_A_LINE * lines.length) &&
+    shareOf(pairsOf(lines), ([line, next]) => runsOn(line, next, width)) >=
+      LEAST_RUNNING_ON
   );
 };
 
@@ -65,8 +79,9 @@ const startsPassage = (stack: Piece[], index: number) => {
     at > 0 && at < stack.length ? stack[at].y - stack[at - 1].y : Infinity;
   const [previous, line] = [stack[index - 1], stack[index]];
   return (
-    stepTo(index) > 1.4 * Math.min(stepTo(index - 1), stepTo(index + 1)) ||
-    (Math.abs(line.left - previous.left) > 5 * line.size &&
+    stepTo(index) >
+      PASSAGE_STEP * Math.min(stepTo(index - 1), stepTo(index + 1)) ||
+    (Math.abs(line.left - previous.left) > FARTHEST_INDENT * line.size &&
       !areCentred(line, previous) &&
       !startsInLowerCase(line.text))
   );

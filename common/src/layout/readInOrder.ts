@@ -1,7 +1,7 @@
 import type { PageWords } from "../page/pageWords";
 import { followArticles } from "./blocks/articles";
 import type { Draft } from "./blocks/drafts";
-import { markHeadings } from "./blocks/headings";
+import { attachKickers, markHeadings } from "./blocks/headings";
 import { markNotes } from "./blocks/roles";
 import { toDrafts } from "./blocks/toDrafts";
 import { splitIntoColumns } from "./columns/columns";
@@ -83,7 +83,7 @@ export const readInOrder = (direction: Direction, page: PageWords): Draft[] => {
   });
   return [
     ...followArticles(
-      sides.flatMap((side) => side.drafts),
+      attachKickers(sides.flatMap((side) => side.drafts)),
       new Map(sides.flatMap((side) => [...side.roofs])),
       setting,
     ),

@@ -1,6 +1,10 @@
 import { highest, lastOf, median, splitBefore, sum } from "./lists";
 import { byLeft, byY, lengthOf, overlapOf, type Piece } from "./piece";
 
+/** In sizes, from the highest piece to the lowest. */
+const SURELY_ONE_ROW = 0.3;
+const DEEPEST_ROW = 0.8;
+
 /** Pieces on one baseline, in reading order. */
 export type Row = { pieces: Piece[]; y: number; size: number };
 
@@ -15,8 +19,8 @@ const separate = (pieces: Piece[]): Piece[][] => {
   const size = median(pieces.map((piece) => piece.size));
   const depth = lastOf(pieces).y - pieces[0].y;
   const isRow =
-    depth <= 0.3 * size ||
-    (depth < 0.8 * size &&
+    depth <= SURELY_ONE_ROW * size ||
+    (depth < DEEPEST_ROW * size &&
       !pieces.some((a, at) =>
         pieces.slice(0, at).some((b) => isStacked(a, b)),
       ));

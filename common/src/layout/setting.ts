@@ -4,6 +4,11 @@ import { lengthOf, type Piece } from "./piece";
 import type { Prose } from "./prose";
 import { wordCount } from "./wording";
 
+/** How much narrower than the text a title may be set. */
+const CONDENSED = 1.15;
+/** The area of its letters, against the usual. */
+const SMALL_PRINT = 0.83;
+
 /** Against the page's usual type. */
 export const HEADLINE_SCALE = 1.3;
 export const SUBHEAD_SCALE = 1.15;
@@ -33,12 +38,12 @@ export const measureType = (page: Piece[]) => {
     /** Boxes are loose, so larger letters must be wider as well as taller. */
     scaleOf: (lines: Piece[]) =>
       lowest(lines, (line) =>
-        Math.min(line.size / size, (1.15 * letterWidth(line)) / width),
+        Math.min(line.size / size, (CONDENSED * letterWidth(line)) / width),
       ),
     isSmaller: (lines: Piece[]) =>
       (median(lines.map((line) => line.size)) / size) *
         (median(lines.map(letterWidth)) / width) <
-      0.83,
+      SMALL_PRINT,
     isBolder: (lines: Piece[]) => !isAllBold && lines.every(isBold),
   };
 };

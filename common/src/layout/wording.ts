@@ -29,6 +29,18 @@ export const isFigure = (text: string): boolean =>
 export const startsWithLabel = (text: string): boolean =>
   /^[A-Z][^:,]{0,20}[:：] ?\S/.test(text);
 
+const CAPTION_LABEL =
+  /^(?:(?:Fig|FIG|Tab|TAB|Abb|Chart|Plate|Photo|Foto|Cuadro|CUADRO|Gráfico|Exhibit|EXHIBIT|Рис)\p{L}*\.?|[图圖図表]) ?(?:[A-Z]{1,3}[-–.]?(?=\d))?[\dIVX]+(?:[.-]\d+)*[a-z]?(?:[.:]? ?$|[.:]? [^a-z]|[.:]\D)|^(?:Photo|PHOTO|Foto)\p{L}*:/u;
+const SOURCE_LABEL = /^(?:sources?|notes?|fuente|quelle) ?:/i;
+
+/** "Figure 2 shows" starts a sentence of the text, and "Figure 2. Yield" a caption. */
+export const startsCaption = (text: string): boolean =>
+  CAPTION_LABEL.test(text);
+
+/** What stands over or under a table, and is no part of it. */
+export const startsCaptionOrNote = (text: string): boolean =>
+  startsCaption(text) || SOURCE_LABEL.test(text);
+
 export const startsListItem = (text: string): boolean =>
   BULLET.test(text) || ORDINAL.test(text);
 

@@ -1,4 +1,3 @@
-import partition from "lodash/partition.js";
 import { heightOf } from "./geometry";
 import { keepWords, searchByPlace, wordsIn } from "./runs";
 import type { TextRun, Word } from "./words";
@@ -17,7 +16,7 @@ type Pair = { word: Word; claims: Word[] };
 const SURE = 0.9;
 const MIN_AGREEMENT = 0.93;
 const MIN_SHARE_SEEN = 0.5;
-/** Against its own words: a hidden layer with more holes in its lines is not worth mending. */
+/** Against its own words: a layer with more holes in its lines is not worth mending. */
 const MOST_HOLES = 0.1;
 /** Text this many times taller than a word, such as a watermark, only lies over it. */
 const FAR_TALLER = 2.5;
@@ -59,6 +58,18 @@ const isBorneOut = (layer: Word[], pairs: Pair[]) => {
   );
 };
 
+/** Whether an earlier OCR run missed so many words that its mended lines would be in fragments. */
+const isPatchy = ({ trusted, doubted }: TextLayer, read: TextRun[]) => {
+  const heldAt = searchByPlace([...trusted, ...doubted]);
+  const doubtedAt = searchByPlace(doubted);
+  const holes = wordsIn(read).filter(
+    (word) =>
+      !heldAt(word).length &&
+      doubtedAt(word, DRIFT * heightOf(word.box)).length,
+  );
+  return holes.length > MOST_HOLES * wordsIn(doubted).length;
+};
+
 /**
  * A sound layer loses only the words that OCR is sure are wrong. Of an unsound
  * one, only drawn words that OCR read the same are kept.
@@ -67,16 +78,10 @@ const believedWords = (doubted: TextRun[], read: TextRun[]) => {
   const spelt = keepWords(doubted, isSpelt);
   const layer = wordsIn(spelt);
   const claimsAt = searchByPlace(spelt);
-  const [pairs, unclaimed] = partition(
-    wordsIn(read).map((word) => ({ word, claims: claimsAt(word) })),
-    ({ claims }) => claims.length > 0,
-  );
-  const claimsNear = (word: Word) => claimsAt(word, DRIFT * heightOf(word.box));
-  const isPatchy =
-    layer.every(({ isInvisible }) => isInvisible) &&
-    unclaimed.filter(({ word }) => claimsNear(word).length > 0).length >
-      MOST_HOLES * layer.length;
-  if (isPatchy || !isBorneOut(layer, pairs))
+  const pairs = wordsIn(read)
+    .map((word) => ({ word, claims: claimsAt(word) }))
+    .filter(({ claims }) => claims.length > 0);
+  if (!isBorneOut(layer, pairs))
     return new Set(
       pairs
         .filter(({ word, claims }) => gistOf(claims) === gistOf([word]))
@@ -86,7 +91,8 @@ const believedWords = (doubted: TextRun[], read: TextRun[]) => {
     );
   const believed = new Set(layer);
   for (const pair of pairs.filter(isSure)) {
-    if (agrees({ ...pair, claims: claimsNear(pair.word) })) continue;
+    const near = claimsAt(pair.word, DRIFT * heightOf(pair.word.box));
+    if (agrees({ ...pair, claims: near })) continue;
     for (const claim of pair.claims) believed.delete(claim);
   }
   return believed;
@@ -101,7 +107,9 @@ export const mergeText = (
   read: TextRun[],
 ): TextRun[] => {
   if (read.length === 0) return trusted;
-  const believed = believedWords(doubted, read);
+  const believed = isPatchy({ trusted, doubted }, read)
+    ? new Set<Word>()
+    : believedWords(doubted, read);
   const known = [
     ...trusted,
     ...keepWords(doubted, (word) => believed.has(word)),

@@ -145,3 +145,38 @@ test("a title over an article's later columns comes before its first", () => {
   ]);
   expect(toText([page])).toMatch(/^Floods Close\n\nA left .* on next line 10/);
 });
+
+test("a line over a title stays with it, though it stands at a column's foot", () => {
+  const page = layOut([
+    ...typed(`A ${filler(12, "left")}.`, 20, 20),
+    ...typed(`A ${filler(14, "next")}.`, 190, 20),
+    run("River news", 20, 195, 16),
+    run("Floods Close The Old Bridge", 20, 225, 24),
+  ]);
+  expect(toText([page])).toMatch(/on\.\s+River news\s+Floods Close/);
+});
+
+test("a long rule parts a column of notices from the headline that all but touches them", () => {
+  const notices = Array.from({ length: 30 }, (_, at) => `Notice ${10 + at}`);
+  const page = layOut(
+    [
+      ...notices.map((text, at) =>
+        run(text, 107 + 10 * (at % 2), 20 + 13 * at),
+      ),
+      ...typed(`A ${filler(8, "left")}.`, 20, 420),
+      run("Floods Close", 160, 24, 22),
+      ...typed(`A ${filler(36, "next")}.`, 160, 52),
+    ],
+    { rules: [{ from: [158, 15], to: [158, 530], thickness: 1 }] },
+  );
+  expect(toText([page])).toMatch(/Notice 39\s+A left[^]*Floods Close\s+A next/);
+});
+
+test("a masthead and its dateline are no table", () => {
+  const page = layOut([
+    run("Morning", 100, 20, 36),
+    run("Courier", 300, 20, 36),
+    ...typed("Leeds, Friday                    Price   twopence", 110, 66),
+  ]);
+  expect(page.blocks.map(({ type }) => type)).not.toContain("table");
+});

@@ -46,7 +46,7 @@ test("of garbled drawn text, the right words stay and the rest are replaced", ()
   ]);
 });
 
-test("a hidden layer with holes all along its lines gives way to OCR", () => {
+test("an old layer with holes all along its lines gives way to OCR", () => {
   const [{ words }] = own(FILLER, { isInvisible: true });
   const patchy = [{ words: words.filter((_, at) => at % 4 !== 1) }];
   expect(merge(patchy, read(FILLER))).toEqual(wordsIn(read(FILLER)));

@@ -18,6 +18,13 @@ import {
 } from "../wording";
 import { linesIn, type Draft, type TextDraft } from "./drafts";
 
+/** How many times wider a like column may measure, and how many times larger like type. */
+const SAME_WIDTH = 1.15;
+const SAME_TYPE = 1.3;
+/** Against the line before it. */
+const RAGGED_LINE = 0.7;
+const FULL_LINE = 0.95;
+
 /** What is read without a break: a headline with its text, or a panel. */
 type Article = { drafts: Draft[]; roof?: Box; panel?: Box };
 
@@ -55,7 +62,7 @@ const widthRatio = (before: Piece[], after: Piece[]) =>
   );
 
 const areLikeColumns = (before: Piece[], after: Piece[]) =>
-  after.length > 1 && widthRatio(before, after) < 1.15;
+  after.length > 1 && widthRatio(before, after) < SAME_WIDTH;
 
 /** `isNext` says that no other running text came between the two. */
 const carriesOn = (
@@ -65,7 +72,8 @@ const carriesOn = (
   { prose }: Setting,
 ) => {
   const [last, first] = [lastOf(before), after[0]];
-  if (sizeRatio(last, first) > 1.3 || startsListItem(first.text)) return false;
+  if (sizeRatio(last, first) > SAME_TYPE || startsListItem(first.text))
+    return false;
   const isNewColumn = first.left > last.right - last.size;
   const isPastAside = first.y - last.y > (isNext ? 4 : 2) * last.size;
 
@@ -75,7 +83,7 @@ const carriesOn = (
     if (isNewColumn && isNext) return true;
     return (
       prose.has(last) &&
-      isFull(before, 0.7) &&
+      isFull(before, RAGGED_LINE) &&
       isAlike &&
       (isNewColumn || isPastAside)
     );
@@ -83,7 +91,9 @@ const carriesOn = (
   // A capital may be a name's, so the line before must plainly stop short of its sentence's end.
   if (!isNext || !isAlike) return false;
   const stopsShort =
-    / \p{Ll}{1,4}$/u.test(last.text) && isFull(before, 0.7) && prose.has(last);
+    / \p{Ll}{1,4}$/u.test(last.text) &&
+    isFull(before, RAGGED_LINE) &&
+    prose.has(last);
   if (stopsShort && (after.length > 1 || endsSentence(first.text)))
     return (
       isNewColumn ||
@@ -92,7 +102,7 @@ const carriesOn = (
   return (
     isNewColumn &&
     wordCount(last) > 3 &&
-    isFull(before, 0.95) &&
+    isFull(before, FULL_LINE) &&
     after.length > 1
   );
 };

@@ -4,6 +4,9 @@ import type { Row } from "../rows";
 import { isFixedWidth, type Setting } from "../setting";
 import type { TextDraft } from "./drafts";
 
+/** In sizes. */
+const BLANK_LINE = 1.9;
+
 /** Calls, assignments, braces, tags and comments, which prose and receipts do not have. */
 const SYNTAX =
   /^[})\]]+[;,]?$|[{}];?$|\) ?[;:]$|[a-z_]\w\((?!s\))|[a-z\]] [-+*/:=!<>]?= |[a-z]_[a-z]|=>|^(?:\/\/|#include|#!|<\/?[a-z]+[ >]|(?:else|try) ?:$|import [a-z{*]|return\b)/;
@@ -91,7 +94,7 @@ export const splitOffCode = (
     rows,
     (row, block) =>
       isTyped(row) !== isTyped(block[0]) ||
-      row.y - lastOf(block).y > 1.9 * row.size,
+      row.y - lastOf(block).y > BLANK_LINE * row.size,
   );
   const parts: { rows: Row[]; isCode: boolean }[] = [];
   for (const block of blocks) {

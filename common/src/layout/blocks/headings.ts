@@ -12,7 +12,13 @@ import {
 } from "../wording";
 import { linesIn, type Draft } from "./drafts";
 
+const MOST_LINES = 4;
+const MOST_WORDS = 24;
+const MOST_WORDS_IN_PLAIN_TYPE = 8;
+
 const TITLE_SCALE = 1.7;
+/** In sizes of the title, from the line over it. */
+const FARTHEST_KICKER = 2;
 
 /** A heading's level on its page, by its type and what follows it; none for a paragraph. */
 const levelOf = (
@@ -21,7 +27,8 @@ const levelOf = (
   { scaleOf, isBolder }: Setting,
 ) => {
   const { text } = lastOf(lines);
-  if (lines.length > 4 || sum(lines, wordCount) > 24) return undefined;
+  if (lines.length > MOST_LINES || sum(lines, wordCount) > MOST_WORDS)
+    return undefined;
   if (isFigure(text) || /[.,;。]$|@/.test(text)) return undefined;
   const scale = scaleOf(lines);
   const commas = sum(lines, (line) => line.text.split(",").length - 1);
@@ -45,7 +52,10 @@ const levelOf = (
   }
   const standsOut =
     scale > SUBHEAD_SCALE || sectionDepth(text) || isInCapitals(text);
-  return standsOut && headsText && lines.length === 1 && wordCount(first) <= 8
+  return standsOut &&
+    headsText &&
+    lines.length === 1 &&
+    wordCount(first) <= MOST_WORDS_IN_PLAIN_TYPE
     ? 3
     : undefined;
 };
@@ -78,4 +88,37 @@ export const markHeadings = (drafts: Draft[], setting: Setting): Draft[] => {
           level: levelOf(draft.lines, linesIn(joined[index + 1]), setting),
         },
   );
+};
+
+const isHeading = (draft: Draft) => "level" in draft && Boolean(draft.level);
+
+/** A line over a title can pass for the foot of a column. It heads nothing there, so it rejoins the title. */
+export const attachKickers = (drafts: Draft[]): Draft[] => {
+  const headings = drafts.filter(isHeading);
+  const titleUnder = (draft: Draft, index: number) => {
+    const [last, next] = [
+      linesIn(draft).at(-1),
+      linesIn(drafts[index + 1]).at(0),
+    ];
+    if (!isHeading(draft) || !last || !next || next.y > last.y)
+      return undefined;
+    return headings.find((title) => {
+      const [first] = linesIn(title);
+      return (
+        first.size > last.size &&
+        first.y > last.y &&
+        first.y - last.y < FARTHEST_KICKER * first.size &&
+        overlapOf(first, last) > 0
+      );
+    });
+  };
+  const titles = drafts.map(titleUnder);
+  const withKickers = (title: Draft): Draft[] => [
+    ...drafts.filter((_, at) => titles[at] === title).flatMap(withKickers),
+    title,
+  ];
+  return drafts.flatMap((draft, at) => {
+    if (titles[at]) return [];
+    return isHeading(draft) ? withKickers(draft) : draft;
+  });
 };

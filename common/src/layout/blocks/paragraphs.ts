@@ -23,6 +23,14 @@ import {
   wordCount,
 } from "../wording";
 
+/** How many times the usual step, or size, a line may have and still go on. */
+const LEEWAY_IN_SENTENCE = 1.7;
+const LEEWAY = 1.3;
+const LEEWAY_AFTER_TITLE = 1.15;
+/** In sizes. */
+const LEAST_INDENT = 0.6;
+const FARTHEST_INDENT = 6;
+
 /** Parts lines at extra white, at a change of size, and around far-off cells. */
 const toPassages = (rows: Row[]): Piece[][] => {
   const lines = rows.map((row) => joinPieces(row.pieces));
@@ -39,9 +47,10 @@ const toPassages = (rows: Row[]): Piece[][] => {
     const isTitle = isInCapitals(previous.text) && hasLowerCase(line.text);
     const isMidSentence =
       startsInLowerCase(line.text) && !endsSentence(previous.text) && !isTitle;
-    const leeway = isMidSentence ? 1.7 : 1.3;
+    const leeway = isMidSentence ? LEEWAY_IN_SENTENCE : LEEWAY;
     return (
-      step > Math.min((isTitle ? 1.15 : leeway) * usual, 3 * size) ||
+      step >
+        Math.min((isTitle ? LEEWAY_AFTER_TITLE : leeway) * usual, 3 * size) ||
       sizeRatio(line, previous) > leeway ||
       (isBold(line) !== isBold(previous) &&
         !isMidSentence &&
@@ -105,12 +114,12 @@ const startsParagraph = (
     (prose.has(previous) && !isCentred) ||
     (!hasEnded &&
       wordCount(previous) >= (/ \p{Ll}{1,4}$/u.test(previous.text) ? 5 : 8));
-  if (wouldFit || !isRunning || shift > 6) return true;
+  if (wouldFit || !isRunning || shift > FARTHEST_INDENT) return true;
   if (!hasEnded || isCentred) return false;
   // A first line may be indented, or may hang out as a list item's does.
   return paragraph.length > 1
-    ? Math.abs(shift) > 0.6
-    : shift > 0.6 && !startsListItem(previous.text);
+    ? Math.abs(shift) > LEAST_INDENT
+    : shift > LEAST_INDENT && !startsListItem(previous.text);
 };
 
 /** Groups the rows of a column into paragraphs of lines. */

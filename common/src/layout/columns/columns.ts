@@ -4,6 +4,7 @@ import { lengthOf, widen, type Piece } from "../piece";
 import type { Setting } from "../setting";
 import type { InkTable } from "../tables/grid";
 import { liftInsets, liftInterruptions } from "./asides";
+import { cutAtColumnRule } from "./columnRules";
 import { cutAtGutter } from "./cuts";
 import { findRoofs } from "./headlines";
 import { gatherPanels } from "./panels";
@@ -21,7 +22,9 @@ export type Column = {
 
 const read = (units: Unit[], setting: Setting): Column[] => {
   if (!units.length) return [];
-  const parts = cutAtGutter(units, setting)?.filter((part) => part.length);
+  const parts = (
+    cutAtColumnRule(units, setting) ?? cutAtGutter(units, setting)
+  )?.filter((part) => part.length);
   if (parts && parts.length > 1)
     return parts.flatMap((part) => read(part, setting));
   const standsAlone = (unit: Unit) => Boolean(unit.table ?? unit.contents);

@@ -1,7 +1,6 @@
 import { boxAround, depthOf, type Box } from "../level/levelInk";
 import { best, countBelow, groupBy, lastOf, splitBefore, sum } from "../lists";
-import { byLeft, byY, middleOf, overlapOf, widen, type Extent } from "../piece";
-import { LONGEST_CELL } from "../prose";
+import { byLeft, byY, middleOf, type Extent } from "../piece";
 import { SUBHEAD_SCALE, type Setting } from "../setting";
 import { wordCount } from "../wording";
 import {
@@ -11,6 +10,7 @@ import {
   type Channel,
   type Cluster,
 } from "./channels";
+import { hasColumnRule } from "./columnRules";
 import {
   banksOf,
   cutsTable,
@@ -36,27 +36,6 @@ type Band = Box & { units: Unit[]; clusters: Cluster[] };
 type Section = { first: number; last: number; units: Unit[]; strength: number };
 
 const linesOf = (units: Unit[]) => piecesOf(units).sort(byY);
-
-/** In sizes. Tables have been taken out, so a rule this long beside prose parts columns. */
-const SHORTEST_COLUMN_RULE = 25;
-
-const hasColumnRule = (
-  units: Unit[],
-  channel: Channel,
-  { ink, size }: Setting,
-) => {
-  const articles = units.filter(
-    ({ isProse, pieces }) => isProse && pieces.length > LONGEST_CELL,
-  );
-  return articles.some((article) =>
-    ink.down.some(
-      (rule) =>
-        overlapOf(rule, widen(channel, size / 2)) >= 0 &&
-        depthOf(rule) > SHORTEST_COLUMN_RULE * size &&
-        sharedDepth(rule, article) > 0,
-    ),
-  );
-};
 
 const strengthOf = (units: Unit[], channel: Channel, setting: Setting) => {
   const isLeft = isLeftOf(channel);

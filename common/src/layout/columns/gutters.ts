@@ -20,6 +20,14 @@ import { isFigure, startsInLowerCase } from "../wording";
 import type { Channel } from "./channels";
 import { toBands } from "./units";
 
+/** In sizes. */
+const SAME_BASELINE = 0.28;
+const BLANK_LINE = 1.8;
+/** Against its column's width. */
+const FULL_LINE = 0.85;
+/** The share of openings, or of bands, that must line up to make rows. */
+const MOST_ROWS = 0.7;
+
 /** The pieces that border on a channel, from the top down. */
 type Banks = [left: Piece[], right: Piece[]];
 
@@ -66,7 +74,7 @@ const alignment = ([left, right]: Banks) => {
     left.length < right.length ? [left, right] : [right, left];
 
   return shareOf(few, (piece) =>
-    near(many, piece, 1).some((other) => areLevel(piece, other, 0.28)),
+    near(many, piece, 1).some((other) => areLevel(piece, other, SAME_BASELINE)),
   );
 };
 
@@ -82,8 +90,8 @@ const openingsOf = (bank: Piece[]) => {
     if (startsInLowerCase(line.text)) return false;
     return (
       !previous ||
-      line.y - previous.y > 1.8 * line.size ||
-      lengthOf(previous) < 0.85 * width
+      line.y - previous.y > BLANK_LINE * line.size ||
+      lengthOf(previous) < FULL_LINE * width
     );
   });
 };
@@ -93,13 +101,15 @@ const openTogether = (banks: Banks, prose: Prose) => {
   const [left, right] = banks.map(openingsOf);
   const isShared = (line: Piece) =>
     [left, right].every((openings) =>
-      near(openings, line, 1).some((other) => areLevel(line, other, 0.28)),
+      near(openings, line, 1).some((other) =>
+        areLevel(line, other, SAME_BASELINE),
+      ),
     );
   const ofProse = [...left, ...right].filter((line) => prose.has(line));
   return (
     left.filter(isShared).length >=
       Math.max(3, banks[0].length / LONGEST_CELL) &&
-    shareOf(ofProse, isShared) >= 0.7
+    shareOf(ofProse, isShared) >= MOST_ROWS
   );
 };
 
@@ -143,7 +153,7 @@ export const formsRows = (
       Math.abs(middles[0] - middles[1]) < left[0].size
     );
   };
-  return bands.length >= 3 && shareOf(bands, isRow) > 0.7;
+  return bands.length >= 3 && shareOf(bands, isRow) > MOST_ROWS;
 };
 
 /**

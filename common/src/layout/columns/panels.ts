@@ -11,6 +11,9 @@ import {
   type Unit,
 } from "./units";
 
+/** The share of a passage that its panel must cover. */
+const WITHIN = 0.9;
+
 /** In sizes: anything shallower is a highlight, or a row of a table. */
 const SHALLOWEST_PANEL = 3;
 /** A frame around more of the page's lines than this is its border. */
@@ -46,7 +49,7 @@ export const gatherPanels = (units: Unit[], { ink, size }: Setting): Unit[] => {
   const passages = units.filter((unit) => unit.isProse);
   const boxes = [...findFrames(ink, size), ...ink.fills]
     .filter((box) => depthOf(box) > SHALLOWEST_PANEL * size)
-    .filter((box) => passages.some((unit) => coverOf(unit, box) > 0.9));
+    .filter((box) => passages.some((unit) => coverOf(unit, box) > WITHIN));
   // Shaded cells and rows touch others of their kind, or all but.
   const isCell = (box: Box) =>
     ink.fills.some(

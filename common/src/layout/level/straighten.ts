@@ -11,6 +11,9 @@ import {
 } from "../piece";
 import { fitDrift, type Bounds, type Stroke } from "./driftField";
 
+/** Across for each unit down. */
+const STEEPEST_MARGIN = 0.35;
+
 /**
  * The widest gap, in sizes, that each pass trusts a row to cross. Each pass
  * leaves the page flatter, so that the next can look further for the right row.
@@ -68,7 +71,8 @@ const strokesDownMargins = (pieces: Piece[]): Stroke[] => {
         const isOnEdge = (line: Piece) =>
           Math.abs(edge(top) + slope * (line.y - top.y) - edge(line)) <
           line.size / 6;
-        if (Math.abs(slope) > 0.35 || !lines.every(isOnEdge)) return [];
+        if (Math.abs(slope) > STEEPEST_MARGIN || !lines.every(isOnEdge))
+          return [];
         return [
           {
             from: [top.y, edge(top)],

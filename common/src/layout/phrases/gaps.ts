@@ -116,7 +116,7 @@ export const isInGutter = (
 };
 
 /** In sizes: a shorter rule may be the stem of a letter, or a box to tick. */
-const SHORTEST_COLUMN_RULE = 3;
+const SHORTEST_DIVIDER = 3;
 
 /** Makes a test of whether one of the rules runs down through a gap in a piece's line. */
 export const createRuleTest = (rules: Box[]) => {
@@ -126,7 +126,7 @@ export const createRuleTest = (rules: Box[]) => {
       (rule) =>
         rule.top < y &&
         rule.bottom > y &&
-        depthOf(rule) > SHORTEST_COLUMN_RULE * size,
+        depthOf(rule) > SHORTEST_DIVIDER * size,
     );
 };
 

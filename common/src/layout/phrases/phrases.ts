@@ -19,6 +19,11 @@ import {
   type Survey,
 } from "./gaps";
 
+/** How many times larger than its neighbour a word of another line is. */
+const OTHER_TYPE = 1.8;
+/** Against its line's other spaces. */
+const STANDS_OUT = 1.3;
+
 /** Gaps, in sizes: nothing but a space is narrower than the first. */
 const NARROWEST_GUTTER = 0.4;
 const PLAIN_SPACE = 0.8;
@@ -76,7 +81,7 @@ const cutBridges = (pieces: Piece[], rules: Box[]): Piece[] => {
         return width > JUSTIFIED_SPACE;
       const survey = surveyGap({ left, right }, piece, neighbours);
       // In a justified line every space is wide, so it takes both margins to tell.
-      const standsOut = spans.length < 5 || width > 1.3 * spaceOf(piece);
+      const standsOut = spans.length < 5 || width > STANDS_OUT * spaceOf(piece);
       return standsOut
         ? isAtMargin(survey, before, width)
         : Math.min(survey.starts, survey.ends) >= 2;
@@ -106,7 +111,7 @@ const belongTogether = (piece: Piece, next: Piece, neighbours: Neighbours) => {
   )
     return true;
   if (width > JUSTIFIED_SPACE) return false;
-  if (sizeRatio(piece, next) > 1.8) {
+  if (sizeRatio(piece, next) > OTHER_TYPE) {
     // A raised sign is small, and so is a word without tall letters.
     const smaller = piece.size < next.size ? piece : next;
     return width < NARROWEST_GUTTER && smaller.spans.length === 1;

@@ -4,6 +4,10 @@ import { lengthOf } from "../piece";
 import { columnsOf, rowsOf, type Grid, type GridCell } from "./grid";
 import { isValue } from "./values";
 
+/** The share of a grid's places that hold text. */
+const DENSEST_CHART = 0.6;
+const SPARSEST_LABELLED_TABLE = 0.4;
+
 const FEWEST_TICKS = 4;
 const FEWEST_BARS = 3;
 
@@ -37,7 +41,7 @@ export const densityOf = (cells: GridCell[], rowCount: number) =>
 export const isChart = (grid: Grid) => {
   const [rows, columns] = [rowsOf(grid), columnsOf(grid)];
   const plotted = columns.filter((column) => !isAxis(column));
-  if (densityOf(plotted.flat(), rows.length) > 0.6) return false;
+  if (densityOf(plotted.flat(), rows.length) > DENSEST_CHART) return false;
   const hasHeadings = rows
     .slice(0, grid.headerRows + 1)
     .some((row) => row.length > 0.6 * columns.length);
@@ -45,7 +49,11 @@ export const isChart = (grid: Grid) => {
     highest(columns.slice(0, 2), ({ length }) => length) > 0.5 * rows.length;
   return (
     plotted.length < columns.length ||
-    !(hasHeadings || (hasLabels && densityOf(grid.cells, rows.length) > 0.4))
+    !(
+      hasHeadings ||
+      (hasLabels &&
+        densityOf(grid.cells, rows.length) > SPARSEST_LABELLED_TABLE)
+    )
   );
 };
 

@@ -1,8 +1,17 @@
 import { boxAround, depthOf, transpose, type Box } from "../level/levelInk";
 import { groupBy, indexBy, lastOf, pairsOf, splitBefore, sum } from "../lists";
 import { lengthOf, type Piece } from "../piece";
-import { wordCount } from "../wording";
-import { coverOf, isDrawnAt, stripOf, toBorders, type Rules } from "./ruling";
+import { startsCaptionOrNote, wordCount } from "../wording";
+import {
+  drawnShareOf,
+  isDrawnAt,
+  toBorders,
+  toStrips,
+  type Rules,
+} from "./ruling";
+
+/** The share of a frame's width that its top or its foot must be drawn along. */
+const SHORTEST_LID = 0.35;
 
 /** Rules that meet, and the box around them. */
 export type Frame = Box & Rules;
@@ -12,9 +21,6 @@ const REACH = 0.75;
 /** A longer text over all the columns is a title or a note. */
 export const LONGEST_HEADING = 7;
 
-export const CAPTION =
-  /^(?:(?:tab(?:le|elle|la|leau|\.)|exhibit|fig(?:ure|ura|\.)|cuadro) ?[A-Z]{0,3}[-–.]?\d|(?:sources?|notes?|fuente|quelle) ?:)/i;
-
 /** A table has a rule between its columns. Boxes joined by lines, as in a diagram, have no top or foot. */
 const mayHoldTable = (frame: Frame, size: number) => {
   const borders = toBorders(frame.across, size);
@@ -23,7 +29,7 @@ const mayHoldTable = (frame: Frame, size: number) => {
       ({ left }) => left > frame.left + size && left < frame.right - size,
     ) &&
     [borders[0], lastOf(borders)].some(
-      (border) => coverOf(border, frame) > 0.35,
+      (border) => drawnShareOf(border, frame) > SHORTEST_LID,
     )
   );
 };
@@ -68,35 +74,33 @@ export const splitFrame = (frame: Frame, pieces: Piece[], size: number) => {
   const uprights = toBorders(frame.down.map(transpose), size).filter(
     ({ at }) => at > frame.left + size && at < frame.right - size,
   );
-  const bands = [...groupBy(pieces, ({ y }) => stripOf(borders, y))]
-    .sort(([a], [b]) => a - b)
-    .map(([strip, pieces]) => {
-      const top = borders[strip - 1]?.at ?? frame.top;
-      const bottom = borders[strip]?.at ?? frame.bottom;
-      const dividers = uprights.filter((border) =>
-        isDrawnAt(border, (top + bottom) / 2),
-      );
-      const isOneText =
-        pairsOf(pieces).filter(([a, b]) => b.y - a.y < size / 2).length <
-        pieces.length / 4;
-      const isProse =
-        sum(pieces, wordCount) > LONGEST_HEADING ||
-        CAPTION.test(pieces[0].text);
-      return {
-        top,
-        bottom,
-        pieces,
-        dividers,
-        isText: !dividers.length && isOneText,
-        isProse,
-      };
-    });
+  const bands = toStrips(pieces, borders).map(([strip, pieces]) => {
+    const top = borders[strip - 1]?.at ?? frame.top;
+    const bottom = borders[strip]?.at ?? frame.bottom;
+    const dividers = uprights.filter((border) =>
+      isDrawnAt(border, (top + bottom) / 2),
+    );
+    const isOneText =
+      pairsOf(pieces).filter(([a, b]) => b.y - a.y < size / 2).length <
+      pieces.length / 4;
+    const isProse =
+      sum(pieces, wordCount) > LONGEST_HEADING ||
+      startsCaptionOrNote(pieces[0].text);
+    return {
+      top,
+      bottom,
+      pieces,
+      dividers,
+      isText: !dividers.length && isOneText,
+      isProse,
+    };
+  });
   type Band = (typeof bands)[number];
   const first = bands.findIndex((band) => !band.isText || !band.isProse);
   const last = bands.findLastIndex((band) => !band.isText);
   const isAside = (band: Band) =>
     band.isText &&
-    (band.pieces.length > 3 || CAPTION.test(band.pieces[0].text));
+    (band.pieces.length > 3 || startsCaptionOrNote(band.pieces[0].text));
   const lacks = (a: Band, b: Band) =>
     a.dividers.filter((border) => !b.dividers.includes(border)).length;
   const kept = bands.slice(first, last + 1);

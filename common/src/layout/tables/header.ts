@@ -109,7 +109,7 @@ const ruleUnder = ({ piece }: Entry, floor: number, across: Box[]) =>
   );
 
 /** Widens the headings of a line that stand over several columns, as a rule beneath or their centring shows. */
-const widen = (
+const spanHeadings = (
   line: TableLine,
   below: TableLine[],
   columns: Extent[],
@@ -172,7 +172,7 @@ export const toHeaderCells = (
   const deepest: (GridCell | undefined)[] = columns.map(() => undefined);
   const rules = [...across].sort((a, b) => a.top - b.top);
   lines.forEach((line, index) => {
-    for (const { piece, column, lastColumn } of widen(
+    for (const { piece, column, lastColumn } of spanHeadings(
       line,
       lines.slice(index + 1),
       columns,

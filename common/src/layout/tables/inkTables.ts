@@ -1,6 +1,9 @@
 import type { Quad } from "../../page/words";
+import { SHORTEST_COLUMN_RULE } from "../columns/columnRules";
+import { sharedDepth } from "../columns/units";
 import {
   boxAround,
+  depthOf,
   joinRules,
   type Box,
   type LevelInk,
@@ -13,6 +16,7 @@ import {
   middleOf,
   overlapOf,
   toPiece,
+  widen,
   type Span,
 } from "../piece";
 import { findBarCharts } from "./charts";
@@ -90,6 +94,16 @@ export const takeInkTables = (runs: Span[][], ink: LevelInk) => {
       if (spans.length === run.spans.length) return run;
       return spans.length ? toPiece(spans) : [];
     });
+  const runsPast = (rule: Box, table: Box) =>
+    depthOf(rule) - depthOf(table) > SHORTEST_COLUMN_RULE * size;
+  // Dividers in neighbouring columns may line up, and pass for one rung.
+  const isInOneColumn = (table: Box) =>
+    !ink.down.some(
+      (rule) =>
+        runsPast(rule, table) &&
+        sharedDepth(rule, table) > 0 &&
+        overlapOf(rule, widen(table, -size)) >= 0,
+    );
   const take = (table: InkTable) => {
     const spans = piecesIn(table.grid).flatMap((piece) => piece.spans);
     tables.push(table);
@@ -98,6 +112,7 @@ export const takeInkTables = (runs: Span[][], ink: LevelInk) => {
   const isOutside = (box: Box) =>
     !tables.some(
       (table) =>
+        !runsPast(box, table) &&
         box.top < table.bottom + size / 2 &&
         box.bottom > table.top - size / 2 &&
         overlapOf(table, box) > Math.max(-size / 2, lengthOf(box) - size),
@@ -114,7 +129,9 @@ export const takeInkTables = (runs: Span[][], ink: LevelInk) => {
     pictures: [...ink.pictures, ...findBarCharts(ink.fills, size)],
   };
   for (const ladder of findLadders(rest.across, size))
-    tablesOnLadder(ladder, runsBetween, rest, size).forEach(take);
+    tablesOnLadder(ladder, runsBetween, rest, size)
+      .filter(isInOneColumn)
+      .forEach(take);
   return {
     tables,
     runs: runs.map((run) => run.filter(isFree)).filter(({ length }) => length),

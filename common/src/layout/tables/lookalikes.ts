@@ -9,7 +9,13 @@ import {
   splitBefore,
   sum,
 } from "../lists";
-import { middleOf, overlapOf, type Extent, type Piece } from "../piece";
+import {
+  middleOf,
+  overlapOf,
+  ratioOf,
+  type Extent,
+  type Piece,
+} from "../piece";
 import { findLineNumbers } from "../lineNumbers";
 import { findProse } from "../prose";
 import type { Row } from "../rows";
@@ -21,9 +27,17 @@ import { columnsOf, piecesIn, rowsOf, type Grid, type GridCell } from "./grid";
 import { toEntry } from "./tableLines";
 import { isField, isValue } from "./values";
 
+const FEWEST_CELLS_A_COLUMN = 1.6;
+/** The share of a table's words that may stand in sentences across its columns. */
+const MOST_PROSE = 0.4;
+
 /** A text with more lines than this is an article, and no cell. */
 export const LONGEST_TEXT = 14;
+/** The share of a ruled table's words that may stand in such texts. */
+const MOST_IN_ARTICLES = 0.3;
 const MANY_CELLS = 40;
+/** How many times larger than another the type of one row may be. */
+const LIKE_ROWS = 2.5;
 
 const INDEX_ENTRY = /\p{L}.*[\s,]\d{1,4}(?:\s?[,–-]\s?\d{1,4})*$/u;
 const ADDRESS_LINE =
@@ -58,7 +72,8 @@ export const holdsArticles = (
     )
     .filter((lines) => lines.length > longest);
   return (
-    (sum(articles.flat(), wordCount) > 0.5 * sum(pieces, wordCount) &&
+    (sum(articles.flat(), wordCount) >
+      MOST_IN_ARTICLES * sum(pieces, wordCount) &&
       shareOf(rows, isLabelled) < 0.8) ||
     findLineNumbers(pieces, prose).length > 0
   );
@@ -101,7 +116,7 @@ const isMostlyProse = ({ cells }: Grid) => {
       cell.lastColumn > cell.column &&
       wordCount(cell.lines[0]) > LONGEST_HEADING,
   );
-  return sum(sentences, wordsIn) > 0.4 * sum(cells, wordsIn);
+  return sum(sentences, wordsIn) > MOST_PROSE * sum(cells, wordsIn);
 };
 
 export const isOpenTable = (grid: Grid, pictures: Box[]): boolean => {
@@ -121,6 +136,10 @@ export const isOpenTable = (grid: Grid, pictures: Box[]): boolean => {
         (grid.cells.length > MANY_CELLS ? 0.5 : 0.75))
   )
     return false;
+  // A masthead and its dateline, or a title beside small print.
+  const sizes = rows.map((row) => highest(row, ({ lines }) => lines[0].size));
+  if (rows.length === 2 && ratioOf(sizes[0], sizes[1]) > LIKE_ROWS)
+    return false;
   // Two pairs of words are a page's head or foot, unless they are labels with their values.
   if (
     rows.length === 2 &&
@@ -135,7 +154,7 @@ export const isOpenTable = (grid: Grid, pictures: Box[]): boolean => {
   return (
     rows.length > 1 &&
     // Cells that line up with nothing are a form's scattered fields.
-    rows.flat().length >= 1.6 * columns.length &&
+    rows.flat().length >= FEWEST_CELLS_A_COLUMN * columns.length &&
     !isList(rows) &&
     !isMostlyProse(grid) &&
     !isChart(grid)

@@ -2,9 +2,12 @@ import { transpose } from "../level/levelInk";
 import { groupBy, lastOf, splitBefore } from "../lists";
 import { byY, middleOf, type Extent } from "../piece";
 import { boxOf, rowsOf, type GridCell } from "./grid";
-import { coverOf, type Border } from "./ruling";
+import { drawnShareOf, type Border } from "./ruling";
 import { isAmount, isValue } from "./values";
 import { carriesOn } from "./tableRows";
+
+/** In sizes. */
+const WIDEST_LEADING = 1.7;
 
 /** A row or a column, with the border before it, if that is ruled anywhere. */
 export type Track = Extent & { border?: Border };
@@ -13,7 +16,7 @@ export type Track = Extent & { border?: Border };
 const LEAST_COVER = 0.25;
 
 const isOpen = ({ border }: Track, crossing: Track) =>
-  border !== undefined && coverOf(border, crossing) < LEAST_COVER;
+  border !== undefined && drawnShareOf(border, crossing) < LEAST_COVER;
 
 /** The stretches of tracks that a missing rule leaves open to each other: the first of each, by track. */
 const stretchesOf = (tracks: Track[], crossing: Track) => {
@@ -56,7 +59,7 @@ const readsOn = (above: GridCell, below: GridCell, rows: Track[]) => {
   )
     return false;
   return (
-    step < 1.7 * first.size &&
+    step < WIDEST_LEADING * first.size &&
     (carriesOn(last, first) ||
       step < 0.9 * rowStep ||
       above.lines.length + below.lines.length > 2)

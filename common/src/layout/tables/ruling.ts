@@ -1,5 +1,12 @@
 import { transpose, type Box, type LevelInk } from "../level/levelInk";
-import { countBelow, indexBy, lastOf, splitBefore, sum } from "../lists";
+import {
+  countBelow,
+  groupBy,
+  indexBy,
+  lastOf,
+  splitBefore,
+  sum,
+} from "../lists";
 import {
   extentOf,
   lengthOf,
@@ -9,6 +16,9 @@ import {
   type Extent,
   type Piece,
 } from "../piece";
+
+/** The share of a table's width. */
+const NEARLY_ACROSS = 0.85;
 
 export type Rules = Pick<LevelInk, "across" | "down">;
 
@@ -31,12 +41,19 @@ export const isDrawnAt = ({ rules }: Border, place: number): boolean =>
   rules.some(({ left, right }) => left <= place && place <= right);
 
 /** How much of an extent, from 0 to 1, a border's rules run along. */
-export const coverOf = ({ rules }: Border, extent: Extent): number =>
+export const drawnShareOf = ({ rules }: Border, extent: Extent): number =>
   sum(rules, (rule) => Math.max(0, overlapOf(rule, extent))) / lengthOf(extent);
 
 /** The number of the strip between borders that a place lies in. */
 export const stripOf = (borders: Border[], place: number): number =>
   countBelow(borders, place, ({ at }) => at);
+
+/** The items in each strip that has any, after its number, from the top down. */
+export const toStrips = <Item extends { y: number }>(
+  items: Item[],
+  borders: Border[],
+) =>
+  [...groupBy(items, ({ y }) => stripOf(borders, y))].sort(([a], [b]) => a - b);
 
 /** Cuts each piece where a rule runs down between its words. */
 export const cutAtRules = (pieces: Piece[], down: Box[]): Piece[] => {
@@ -56,6 +73,6 @@ export const cutAtRules = (pieces: Piece[], down: Box[]): Piece[] => {
 export const rulesAcross = (columns: Extent[], across: Box[]): Box[] => {
   const table = extentOf(columns);
   return across.filter(
-    (rule) => overlapOf(rule, table) > 0.85 * lengthOf(table),
+    (rule) => overlapOf(rule, table) > NEARLY_ACROSS * lengthOf(table),
   );
 };

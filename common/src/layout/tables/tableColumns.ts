@@ -51,7 +51,7 @@ const areOneColumn = (a: Column, b: Column, rows: Row[]) => {
   );
 };
 
-const widen = (column: Column, by: Column) => {
+const absorb = (column: Column, by: Column) => {
   Object.assign(column, extentOf([column, by]));
   by.cells.forEach((piece, row) => column.cells.set(row, piece));
 };
@@ -72,13 +72,13 @@ export const findColumns = (rows: Row[]): Extent[] => {
     };
     if (under.length === 0) columns.push(own);
     else if (under.length === 1 && !under[0].cells.has(row))
-      widen(under[0], own);
+      absorb(under[0], own);
   }
   const merged: Column[] = [];
   for (const column of columns.sort(byLeft)) {
     const previous = merged.at(-1);
     if (previous && areOneColumn(previous, column, rows))
-      widen(previous, column);
+      absorb(previous, column);
     else merged.push(column);
   }
   return merged;

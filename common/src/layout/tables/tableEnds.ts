@@ -3,13 +3,16 @@ import { lastOf, lowest, shareOf, takeWhile } from "../lists";
 import { extentOf, sizeRatio, type Extent, type Piece } from "../piece";
 import { LONGEST_CELL } from "../prose";
 import type { Row } from "../rows";
-import { wordCount } from "../wording";
-import { CAPTION, LONGEST_HEADING } from "./frames";
+import { startsCaptionOrNote, wordCount } from "../wording";
+import { LONGEST_HEADING } from "./frames";
 import { rulesAcross } from "./ruling";
 import { columnsUnder, findColumns } from "./tableColumns";
 import { toTableLine } from "./tableLines";
 import { endsInPrice, isAmount } from "./values";
 import { gatherRows } from "./tableRows";
+
+/** Against the table's type. */
+const LARGEST_HEADING = 1.4;
 
 /** In sizes: from a line's middle to the rule that closes its cell. */
 const FARTHEST_RULE = 2;
@@ -18,7 +21,7 @@ const FARTHEST_HEADING = 2.6;
 export const FIELDS_SEEN = 3;
 
 export const isCaption = ({ pieces }: Row): boolean =>
-  CAPTION.test(pieces[0].text);
+  startsCaptionOrNote(pieces[0].text);
 
 export const hasCells = (row: Row): boolean =>
   row.pieces.length > 2 || (row.pieces.length === 2 && !isCaption(row));
@@ -115,7 +118,7 @@ export const countHead = (
     hasHeader ||= hasCells(row);
     return (
       below.y - row.y < FARTHEST_HEADING * row.size &&
-      sizeRatio(row, table[0]) < 1.4 &&
+      sizeRatio(row, table[0]) < LARGEST_HEADING &&
       lastOf(row.pieces).right < extentOf(columns).right + 3 * row.size &&
       !(isTitle(row) || endsTitle || isBeyondTop)
     );

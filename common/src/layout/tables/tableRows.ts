@@ -13,6 +13,13 @@ import { startsInLowerCase, wordCount } from "../wording";
 import { labelOf, valuesOf, type TableLine } from "./tableLines";
 import { endsInPrice, isValue } from "./values";
 
+/** Against the usual step between rows: a step within a cell, one within a label, and one that surely ends a row. */
+const TIGHT = 0.85;
+const TIGHT_LABEL = 0.78;
+const LOOSE = 1.2;
+/** In sizes. */
+const WIDEST_LEADING = 2.2;
+
 /** In sizes: baselines nearer than this belong to cells centred beside each other. */
 export const HALF_LINE = 0.72;
 const BLANK_LINE = 1.8;
@@ -79,12 +86,14 @@ const isWrapped = (
     stacks.length > 0 && stacks.every(([top, below]) => carriesOn(top, below));
   const oneGoesOn = stacks.some(([top, below]) => carriesOn(top, below));
   const isNewLabel =
-    labelOf(line) && tops.has(0) && (stacks.length > 1 || tightness > 0.78);
+    labelOf(line) &&
+    tops.has(0) &&
+    (stacks.length > 1 || tightness > TIGHT_LABEL);
   const [label, labelAbove] = [labelOf(line), tops.get(0)];
   if (label && labelAbove && startsAfresh(labelAbove, label)) return false;
 
   if (isNewLabel && stacks.length > 1 && !stacks.some(isPhrase)) return false;
-  if (tightness < 0.85)
+  if (tightness < TIGHT)
     return (
       oneGoesOn ||
       (!isNewLabel && stacks.length < Math.max(filled, filledAbove))
@@ -175,7 +184,8 @@ export const gatherRows = (lines: TableLine[]): TableLine[][] => {
   const rowPitch = measureRowPitch(lines) || Infinity;
   return splitBefore(lines, (line, above, index) => {
     const pitch = line.y - lastOf(above).y;
-    if (pitch > Math.min(1.2 * rowPitch, 2.2 * line.size)) return true;
+    if (pitch > Math.min(LOOSE * rowPitch, WIDEST_LEADING * line.size))
+      return true;
     const next = lines.at(index + 1);
     if (next && leadsInto(line, next, pitch)) return true;
     return !isWrapped(line, above, pitch / rowPitch);

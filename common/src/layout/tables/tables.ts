@@ -18,6 +18,16 @@ import { columnsUnder, findColumns } from "./tableColumns";
 import { endsInPrice, isAmount, isValue } from "./values";
 import { toOpenGrid } from "./toGrid";
 
+/** In sizes. */
+const FARTHEST_ROW = 3.8;
+/** In steps between rows: the white before a new header, and after a table. */
+const HEADER_STEP = 1.3;
+const ENDING_STEP = 1.6;
+/** The share of a cell's width, or its column's, that the two must have in common. */
+const IN_COLUMN = 0.7;
+/** Against its table: a wider line is text between two tables. */
+const WIDEST_LABEL = 0.8;
+
 /** A stretch of a column: a table's cells, or rows that are not one. */
 export type Stretch = { grid: Grid } | { rows: Row[] };
 
@@ -42,7 +52,7 @@ const shareColumns = (above: Row[], below: Row[]) => {
       column &&
       !others.length &&
       overlapOf(piece, column) >
-        0.7 * Math.min(lengthOf(piece), lengthOf(column))
+        IN_COLUMN * Math.min(lengthOf(piece), lengthOf(column))
     );
   };
   const pieces = few.flatMap((row) => row.pieces);
@@ -64,7 +74,7 @@ const areInside = (lines: Row[], around: Row[]) => {
     !lines.some(isCaption) &&
     spanning.length <= 1 &&
     spanning.every(
-      ({ pieces: [piece] }) => lengthOf(piece) < 0.8 * lengthOf(table),
+      ({ pieces: [piece] }) => lengthOf(piece) < WIDEST_LABEL * lengthOf(table),
     )
   );
 };
@@ -79,7 +89,7 @@ const continuesTable = (rows: Row[], table: Range, next: Range) => {
   return (
     sizeRatio(lastOf(above), below[0]) < 2 &&
     pairsOf([lastOf(above), ...between, below[0]]).every(
-      ([a, b]) => b.y - a.y < 3.8 * b.size,
+      ([a, b]) => b.y - a.y < FARTHEST_ROW * b.size,
     ) &&
     areInside(between, [...above, ...below]) &&
     shareColumns(above, below)
@@ -109,7 +119,7 @@ const isNewHeader = (rows: Row[], index: number) => {
   const isHeaded = (amount: Piece) =>
     row.pieces.some((piece) => overlapOf(piece, amount) > 0);
   const isSetOff =
-    row.y - last.y > 1.3 * (last.y - before.y) ||
+    row.y - last.y > HEADER_STEP * (last.y - before.y) ||
     row.pieces.every(({ spans }) => spans[0].word.isBold);
   return (
     isSetOff &&
@@ -131,7 +141,7 @@ const findBodies = (rows: Row[]): Range[] => {
     [...rows.keys()].filter((index) => hasCells(rows[index])),
     (index, run) =>
       index > lastOf(run) + 1 ||
-      rows[index].y - rows[index - 1].y > 1.6 * pitch ||
+      rows[index].y - rows[index - 1].y > ENDING_STEP * pitch ||
       isNewHeader(rows, index),
   );
   const bodies: Range[] = [];

@@ -12,7 +12,14 @@ import { toRows, type Row } from "../rows";
 import type { Grid, GridCell } from "./grid";
 import { countHeaderLines, isRecord, toHeaderCells } from "./header";
 import { mergeCells, type Track } from "./mergedCells";
-import { coverOf, stripOf, toBorders, type Border, type Rules } from "./ruling";
+import {
+  drawnShareOf,
+  stripOf,
+  toBorders,
+  toStrips,
+  type Border,
+  type Rules,
+} from "./ruling";
 import { columnsUnder, cutAtColumns, findColumns } from "./tableColumns";
 import { toTableLine, type TableLine } from "./tableLines";
 import { isAmount, isField, isValue } from "./values";
@@ -68,12 +75,6 @@ const countHeaderRows = (cells: GridCell[]) => {
   return count < rows.size ? count : 1;
 };
 
-const toBands = <Item extends { y: number }>(
-  items: Item[],
-  borders: Border[],
-) =>
-  [...groupBy(items, ({ y }) => stripOf(borders, y))].sort(([a], [b]) => a - b);
-
 /** The grid of rows whose columns are parted by white, with or without rules across. */
 export const toOpenGrid = (
   rows: Row[],
@@ -94,7 +95,7 @@ export const toOpenGrid = (
     across.filter((rule) => overlapOf(rule, table) > 0.6 * lengthOf(table)),
     rows[0].size,
   );
-  const bands = toBands(lines.slice(headerLines), borders).map(
+  const bands = toStrips(lines.slice(headerLines), borders).map(
     ([, band]) => band,
   );
   const body = toCells(findRows(bands), headerRows).map((cell) =>
@@ -176,13 +177,13 @@ export const toRuledGrid = (
   // An underline may touch the side of its cell, but does not cross it.
   const borders = inside(across, box).filter(
     (border) =>
-      coverOf(border, box) > LEAST_BORDER.table ||
+      drawnShareOf(border, box) > LEAST_BORDER.table ||
       pairsOf(edges).some(
         ([left, right]) =>
-          coverOf(border, { left, right }) > LEAST_BORDER.column,
+          drawnShareOf(border, { left, right }) > LEAST_BORDER.column,
       ),
   );
-  const bands = toBands(pieces, borders).map(([, band]) =>
+  const bands = toStrips(pieces, borders).map(([, band]) =>
     toRows(band).map((_, index, rows) =>
       toTableLine(
         isAllRuled ? rows[index] : cutAtColumns(rows, index, columns),
