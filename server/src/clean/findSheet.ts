@@ -16,6 +16,7 @@ import {
 import { wordsIn } from "@right-click/common/page/runs";
 import type { PageWords } from "@right-click/common/page/pageWords";
 import type { Point, Quad } from "@right-click/common/page/words";
+import { scaleCorners, WHOLE_PHOTO } from "@right-click/common/scan/corners";
 import {
   type BorderPoint,
   findOutline,
@@ -34,7 +35,13 @@ import {
   textGuides,
 } from "@/clean/guides";
 import { rescale } from "@/clean/pixels";
-import { cornersOf, grow, type Rect, rectAround } from "@/documents/rect";
+import {
+  cornersOf,
+  grow,
+  type Rect,
+  rectAround,
+  shareWithin,
+} from "@/documents/rect";
 import type { Size } from "@/documents/source";
 import type { Raster } from "@/pixels/raster";
 
@@ -62,6 +69,9 @@ const GIVEN_CLARITY = 0.35;
 
 /** A photo shows even a flat sheet's shape no more exactly than the least of these. */
 const SLACK = { least: 1.06, perBow: 4, most: 1.4 };
+
+/** What a page holds at the least: of the text, or where there is none, of the photo. */
+const LEAST_SHARE = { ofText: 0.8, ofPhoto: 0.1 };
 
 const isMostlySeen = (side: BorderPoint[]) => shareOf(side, isSeen) > 0.5;
 
@@ -110,6 +120,14 @@ const searchOutline = (
       side.map(({ point, clarity }) => ({ point: toPhoto(point), clarity })),
     ),
   };
+};
+
+/** In a picture that shows no sheet, the search ends on some scrap of it. */
+const couldBePage = ({ sides }: Outline, text: Quad[], frame: Quad) => {
+  const bounds = rectAround(sides.flat().map(({ point }) => point));
+  if (text.length > 0)
+    return shareWithin(rectAround(text.flat()), bounds) > LEAST_SHARE.ofText;
+  return shareWithin(rectAround(frame), bounds) > LEAST_SHARE.ofPhoto;
 };
 
 const isStraight = (phrases: Phrase[], flatten: Mapping, height: number) => {
@@ -176,9 +194,14 @@ export const findSheet = async (
   );
 
   const small = await rescale(photo, SEARCH_SIDE / longerSide);
-  const outline = corners
+  const frame = scaleCorners(WHOLE_PHOTO, photo.width, photo.height);
+  const found = corners
     ? outlineThrough(corners, angle, GIVEN_CLARITY)
     : searchOutline(small, photo, text, angle);
+  const outline =
+    corners || couldBePage(found, text, frame)
+      ? found
+      : outlineThrough(frame, angle, 0);
   const seenSides = outline.sides.filter(isMostlySeen).length;
   const isWhite = quantile(small.data, 0.6) > SCANNED_WHITE;
   const [roll] = findPose(photo, ofText, angle, 1);
@@ -193,12 +216,6 @@ export const findSheet = async (
     seenSides < (isWhite ? 4 : 1) &&
     isStraight(phrases, level.flatten, textHeight)
   ) {
-    const frame = cornersOf({
-      left: 0,
-      top: 0,
-      right: photo.width,
-      bottom: photo.height,
-    }) as Quad;
     const turned = viewFromAbove(photo, [upright, 0, 0]);
     return {
       ...level,

@@ -201,6 +201,15 @@ test("a PDF keeps its typed pages and its password, and loses its old pictures",
   assert.ok(pdf.length < photo.length / 2);
 });
 
+test("a picture with words on it and no sheet stays whole", async () => {
+  const picture = produce(
+    "convert -seed 1 -size 600x400 plasma:navy-sienna -fill white -font DejaVu-Sans -pointsize 40 -gravity North -annotate 0 North -gravity South -annotate 0 South -gravity West -annotate 0 West -gravity East -annotate 0 East OUT.png",
+  );
+  const { pdf } = await clean(picture);
+  const [, green] = (await sharp(render(pdf)).stats()).channels;
+  assert.ok(green.mean < 150);
+});
+
 test("a blank page and a single pixel are cleaned like any other", async () => {
   for (const size of ["600x800", "1x1"])
     assert.equal(
