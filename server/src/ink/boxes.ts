@@ -1,5 +1,5 @@
+import { highest, lowest } from "@right-click/common/layout/lists";
 import type { Point } from "@right-click/common/page/words";
-import { cornersOf, rectAround } from "@/documents/rect";
 import type { Box } from "@/ink/marks";
 
 export const centreOf = ({ left, right, top, bottom }: Box): Point => [
@@ -7,7 +7,7 @@ export const centreOf = ({ left, right, top, bottom }: Box): Point => [
   (top + bottom) / 2,
 ];
 
-export const meet = (a: Box, b: Box) =>
+const meet = (a: Box, b: Box) =>
   a.left <= b.right &&
   b.left <= a.right &&
   a.top <= b.bottom &&
@@ -16,8 +16,12 @@ export const meet = (a: Box, b: Box) =>
 export const holds = ({ left, right, top, bottom }: Box, [x, y]: Point) =>
   x >= left && x <= right && y >= top && y <= bottom;
 
-export const around = (boxes: Box[]): Box =>
-  rectAround(boxes.flatMap(cornersOf));
+export const around = (boxes: Box[]): Box => ({
+  left: lowest(boxes, ({ left }) => left),
+  top: lowest(boxes, ({ top }) => top),
+  right: highest(boxes, ({ right }) => right),
+  bottom: highest(boxes, ({ bottom }) => bottom),
+});
 
 /** Makes a quick search for the items that meet a box. `step` is about an item's size. */
 export const searchByBox = <Item extends Box>(items: Item[], step: number) => {

@@ -88,7 +88,7 @@ const comb = (value: string, y: number, gap: number) =>
   ]);
 
 /** Print that detectors and readers pass over, and the lines that it must give. */
-export const INK_CASES = {
+const INK_CASES = {
   "lone signs in cells": {
     parts: table(SIGNS),
     expected: SIGNS.map((row) => row.join(" ")),

@@ -29,6 +29,12 @@ export const flatten = (rgba: Uint8Array, { width, height }: Size): Raster => {
   const rgb = raster.data;
   for (let from = 0, to = 0; from < rgba.length; from += 4) {
     const opacity = rgba[from + 3];
+    if (opacity === 255) {
+      rgb[to++] = rgba[from];
+      rgb[to++] = rgba[from + 1];
+      rgb[to++] = rgba[from + 2];
+      continue;
+    }
     const behind = ground * (255 - opacity) + HALF;
     for (let channel = 0; channel < 3; channel++)
       rgb[to++] = (rgba[from + channel] * opacity + behind) / 255;

@@ -18,6 +18,9 @@ const MOST_DOUBTS = 150;
 /** What a new reading needs: a speck reads as some letter more easily than as a word. */
 const LEAST_CONFIDENCE = { word: 0.75, letter: 0.9 };
 
+/** Evidence that is granted to the way that the page's turned text runs, and to a turned word over its letters read upright. */
+const FAVOUR = { usualWay: 0.5, turned: 0.2 };
+
 const lengthOf = (words: Word[]) => sum(words, ({ text }) => [...text].length);
 
 const textOf = (words: Word[]) => words.map(({ text }) => text).join(" ");
@@ -109,14 +112,16 @@ export const takeSecondLook = async (
     const reading =
       best(
         ways,
-        (way) => evidenceOf(wordsIn(way)) + (way === ways[usualWay] ? 0.5 : 0),
+        (way) =>
+          evidenceOf(wordsIn(way)) +
+          (way === ways[usualWay] ? FAVOUR.usualWay : 0),
       ) ?? [];
     const words = wordsIn(reading);
     const isBetter = doubt.strip
       ? evidenceOf(words) > 0
       : isBelievable(words, doubt, isLatin) &&
         evidenceOf(words) >
-          evidenceOf(doubt.words) - (doubt.isTurned ? 0.2 : 0);
+          evidenceOf(doubt.words) - (doubt.isTurned ? FAVOUR.turned : 0);
     const isSame =
       !doubt.strip && !doubt.isTurned && textOf(words) === textOf(doubt.words);
     if (

@@ -1,4 +1,4 @@
-import { median, sum } from "@right-click/common/layout/lists";
+import { highest, median, sum } from "@right-click/common/layout/lists";
 import { grow } from "@/documents/rect";
 import { around, cluster, searchByBox } from "@/ink/boxes";
 import { type Doubt, LETTER, lineThrough, ROOM } from "@/ink/doubts/doubt";
@@ -10,6 +10,24 @@ import { partOf, sizeOf } from "@/ink/shapes";
 const TURNED_GAP = 0.8;
 /** A word that is this sure, and this long, is not questioned. */
 const SURE = { confidence: 0.9, length: 4 };
+
+/** Width over height of a letter on its side. A dash has more. */
+const ASPECT = { least: 1.05, most: 3.5 };
+
+const looksTurned = (stack: Mark[], unit: number) => {
+  if (stack.length < 2) return false;
+  const box = around(stack);
+  const aspect = median(stack.map((mark) => widthOf(mark) / heightOf(mark)));
+  const isInLine = widthOf(box) < 1.5 * highest(stack, widthOf);
+  const isClose = sum(stack, heightOf) > heightOf(box) / 2;
+  return (
+    aspect > ASPECT.least &&
+    aspect < ASPECT.most &&
+    isInLine &&
+    isClose &&
+    heightOf(box) > 2 * LETTER.least * unit
+  );
+};
 
 /** Letters on their sides are wider than tall, and nearer to those above than to any beside them. */
 export const turnedDoubts = (ledger: Ledger): Doubt[] => {
@@ -43,20 +61,11 @@ export const turnedDoubts = (ledger: Ledger): Doubt[] => {
   }));
   return cluster(reaches, 0).flatMap((chain) => {
     const stack = chain.map(({ mark }) => mark);
+    if (!looksTurned(stack, unit)) return [];
     const box = around(stack);
-    const aspect = median(stack.map((mark) => widthOf(mark) / heightOf(mark)));
-    const inked = sum(stack, heightOf) / heightOf(box);
-    const widest = Math.max(...stack.map(widthOf));
     const entries = [
       ...new Set(stack.flatMap((mark) => owners.get(mark) ?? [])),
     ];
-    const isTurned =
-      stack.length >= 2 &&
-      aspect > 1.05 &&
-      aspect < 3.5 &&
-      inked > 0.5 &&
-      heightOf(box) > 0.6 * unit &&
-      widthOf(box) < 1.5 * widest;
     const isReadWhole =
       stack.length >= SURE.length &&
       entries.length === 1 &&
@@ -71,7 +80,7 @@ export const turnedDoubts = (ledger: Ledger): Doubt[] => {
       entries.length === 1 &&
       /^\p{S}$/u.test(entries[0].word.text) &&
       stack.every((mark) => owners.has(mark));
-    if (!isTurned || isSign || isReadWhole || isInLine) return [];
+    if (isSign || isReadWhole || isInLine) return [];
     for (const mark of stack) loose.delete(mark);
     const whole = around([
       box,
@@ -82,12 +91,12 @@ export const turnedDoubts = (ledger: Ledger): Doubt[] => {
     return {
       box: ledger.quadOnPage(grow(whole, unit / 8)),
       line: lineThrough(whole, ROOM * widthOf(box), true, ledger),
-      isTurned,
+      isTurned: true,
       words: entries.map(({ word }) => word),
       glyphCount: stack.length,
-      isPrint: stack.length >= 4,
+      isPrint: stack.length >= SURE.length,
       uncovered:
-        stack.length >= 4 && entries.length === 0
+        stack.length >= SURE.length && entries.length === 0
           ? ledger.quadOnPage(box)
           : undefined,
     };

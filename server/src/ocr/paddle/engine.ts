@@ -23,11 +23,17 @@ export type PaddleModels = Record<
 const QUICK_PIXELS = { rows: 40, columns: 40 };
 const CAREFUL_PIXELS = { rows: 48, columns: 40 };
 
-/** Specks, rules and ornaments read as a glyph or two, and often as an ideograph. */
+/** Specks, rules and ornaments read as a glyph or two, so those must be surer than a line. */
+const LEAST_CHANCE = { line: 0.6, scrap: 0.7, strayIdeograph: 0.99 };
+/** Of its glyphs, on a page that has Chinese or Japanese. */
+const LEAST_IDEOGRAPH_SHARE = 0.05;
+
 const isText = (glyphs: Glyph[], pageHasIdeographs: boolean) => {
-  if (glyphs.length > 2) return meanChance(glyphs) > 0.6;
+  if (glyphs.length > 2) return meanChance(glyphs) > LEAST_CHANCE.line;
   const isOutOfPlace = !pageHasIdeographs && glyphs.some(isIdeograph);
-  return meanChance(glyphs) > (isOutOfPlace ? 0.99 : 0.7);
+  return (
+    meanChance(glyphs) > LEAST_CHANCE[isOutOfPlace ? "strayIdeograph" : "scrap"]
+  );
 };
 
 /** PP-OCRv6: find the lines, turn them the right way, and spell them. */
@@ -62,7 +68,8 @@ export const createPaddleEngine =
     const glyphsByLine = spelled.map((words) =>
       words.flatMap(({ glyphs }) => glyphs),
     );
-    const hasIdeographs = shareOf(glyphsByLine.flat(), isIdeograph) > 0.05;
+    const hasIdeographs =
+      shareOf(glyphsByLine.flat(), isIdeograph) > LEAST_IDEOGRAPH_SHARE;
     const runs = lines.flatMap((line, i) => {
       if (!isText(glyphsByLine[i], hasIdeographs)) return [];
       const isVertical =

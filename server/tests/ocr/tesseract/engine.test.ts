@@ -18,6 +18,7 @@ import { drawSheet, drawText } from "../../support/pictures";
 import { startReading } from "../../support/reading";
 import { drawNotice, notices } from "../../support/scripts";
 import { testAnyEngine } from "../anyEngine";
+import { testInkCases } from "../inkCases";
 
 const folder = temporaryFolder();
 writeFileSync(
@@ -28,6 +29,12 @@ const reading = await startReading({ MODELS_DIR: folder });
 const { post, textOf } = reading;
 
 testAnyEngine(reading);
+testInkCases(reading.textOf, [
+  "entries with dot leaders",
+  "one letter a box",
+  "check boxes",
+  "a table turned under upright text",
+]);
 
 test("reads every cell of a ruled table in small type on a large page", async () => {
   const cells = range(120).map((index) =>

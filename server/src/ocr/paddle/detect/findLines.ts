@@ -19,6 +19,10 @@ const MOST = 4_500_000;
 const GREATEST_SCALE = 2.5;
 const LEAST_SCALE = 0.27;
 
+/** The share of the text that may be smaller than the search is scaled for. */
+const SMALLER_LINES = 0.25;
+const WORTH_ANOTHER_SEARCH = 1.4;
+
 const findAtScale = async (
   model: string,
   page: Raster,
@@ -55,7 +59,7 @@ export const findLines = async (
     Math.min(GREATEST_SCALE, Math.sqrt(pixels / pagePixels));
   const least = Math.max(LEAST_SCALE, scaleFor(LEAST));
   const scaleToSuit = (lines: Ribbon[], foundAt: number) => {
-    const marked = heightAtShare(lines, 0.25);
+    const marked = heightAtShare(lines, SMALLER_LINES);
     if (!marked) return Math.max(least, scaleFor(2 * LEAST));
     const height = Math.max(marked / 2, marked - BLUR / foundAt);
     const wanted = Math.max(
@@ -73,7 +77,7 @@ export const findLines = async (
   const lines = await findAtScale(model, page, scale, workers);
   // Text too small for the glance to measure shows its true size only now.
   const closer = lines.length ? scaleToSuit(lines, scale) : scale;
-  return closer > 1.4 * scale
+  return closer > WORTH_ANOTHER_SEARCH * scale
     ? findAtScale(model, page, closer, workers)
     : lines;
 };

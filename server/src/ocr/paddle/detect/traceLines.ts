@@ -15,9 +15,14 @@ const BRIDGE = 0.65;
 const LONG = 6;
 const OBLONG = 3;
 
-/** Pieces that are together much longer than their blob lie side by side. */
+const CROSSING_SINE = 0.3;
+
+/** Pieces that are together this much longer than their blob lie side by side. */
+const SIDE_BY_SIDE = 1.25;
+
 const unbridged = (blob: Blob, pieces: Blob[]) =>
-  pieces.length > 1 && sum(pieces, ({ length }) => length) > 1.25 * blob.length
+  pieces.length > 1 &&
+  sum(pieces, ({ length }) => length) > SIDE_BY_SIDE * blob.length
     ? pieces
     : [blob];
 
@@ -31,7 +36,7 @@ const directionOf = (blob: Blob, longBlobs: Blob[]) => {
     sin += weight * Math.sin(2 * angle);
   }
   const local = Math.atan2(sin, cos) / 2;
-  const isCrossing = Math.abs(Math.sin(local - blob.angle)) > 0.3;
+  const isCrossing = Math.abs(Math.sin(local - blob.angle)) > CROSSING_SINE;
   return isCrossing && blob.elongation >= OBLONG ? blob.angle : local;
 };
 

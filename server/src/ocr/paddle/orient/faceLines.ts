@@ -27,6 +27,9 @@ import {
 /** A place that may hold level `rows`, or else one of the lines in `wholes`. */
 type Puzzle = { rows: Ribbon[]; wholes: Ribbon[] };
 
+/** A line this much taller than usual, and this short, may be several. */
+const BLOCK = { height: 1.4, aspect: 3 };
+
 /** The same patch of the page, as a ribbon from its top to its bottom. */
 const downwards = (line: Ribbon): Ribbon => ({
   spine: crossSectionAt(line, 0.5),
@@ -68,7 +71,8 @@ export const faceLines = async (
   const usualHeight = heightAtShare(level, 0.5) ?? 0;
   const [blocks, plain] = partition(
     level,
-    (line) => line.height > 1.4 * usualHeight && aspectOf(line) < 3,
+    (line) =>
+      line.height > BLOCK.height * usualHeight && aspectOf(line) < BLOCK.aspect,
   );
   const rows = await tools.cutIntoRows([...steep, ...blocks.map(downwards)]);
   const solved = await Promise.all(

@@ -37,6 +37,15 @@ export const QUARTER_TURN = Math.PI / 2;
 /** In line heights: a few words tell which way is up. */
 const SAMPLE_LENGTH = 6;
 
+/** How much more evidence the other way up needs to win, and one way to end the search. */
+const NEAR_TIE = { share: 0.15, margin: 0.5 };
+const CLEAR_LEAD = { factor: 1.5, margin: 3 };
+/** For each glyph. */
+const JUNK_EVIDENCE = 0.2;
+/** Of a sample's evidence: with this much in its rows, it is a column. */
+const STACKED_EVIDENCE = 0.4;
+const LEAST_KANA_SHARE = 0.15;
+
 /** The axis that most of the text lies along. */
 const mainAxis = (lines: Ribbon[]) => {
   // At four times the angle, lines and the columns that cross them agree.
@@ -74,7 +83,7 @@ const readBothWays = async (read: Reader, samples: Ribbon[]) => {
       glyphs.filter(({ text }) => /[\p{L}\p{N}]/u.test(text)),
     ),
   }));
-  const doubt = 0.15 * Math.abs(ahead.evidence) + 0.5;
+  const doubt = NEAR_TIE.share * Math.abs(ahead.evidence) + NEAR_TIE.margin;
   return back.evidence > ahead.evidence + doubt ? [back, ahead] : [ahead, back];
 };
 
@@ -110,7 +119,8 @@ export const findDirection = async (
   );
   const isPlain =
     isProse(better.glyphs) &&
-    better.evidence > 1.5 * Math.max(0, worse.evidence) + 3;
+    better.evidence >
+      CLEAR_LEAD.factor * Math.max(0, worse.evidence) + CLEAR_LEAD.margin;
   if (isPlain)
     return {
       angle: told === undefined ? expected + better.turn : level,
@@ -122,7 +132,8 @@ export const findDirection = async (
     samplesAlong(lines, expected, 4),
   );
   const hasIdeographs = shareOf(whole.glyphs, isIdeograph) > 0.5;
-  const isJapanese = hasIdeographs && shareOf(whole.glyphs, isKana) > 0.15;
+  const isJapanese =
+    hasIdeographs && shareOf(whole.glyphs, isKana) > LEAST_KANA_SHARE;
   if (told !== undefined)
     return {
       angle: level,
@@ -130,7 +141,7 @@ export const findDirection = async (
       isJapanese,
     };
   // Junk both ways up, as a script that the readers lack gives, is no reason to turn.
-  if (whole.evidence < 0.2 * whole.glyphs.length)
+  if (whole.evidence < JUNK_EVIDENCE * whole.glyphs.length)
     return { angle: expected, isVertical: false };
   const angle = expected + whole.turn;
   if (isMostlyLevel && !whole.turn)
@@ -142,7 +153,8 @@ export const findDirection = async (
     (await tools.cutIntoRows(whole.samples)).flat(),
   );
   const isStacked =
-    !rows.turn && (hasIdeographs || rows.evidence > 0.4 * whole.evidence);
+    !rows.turn &&
+    (hasIdeographs || rows.evidence > STACKED_EVIDENCE * whole.evidence);
   return isStacked
     ? { angle: angle - QUARTER_TURN, isVertical: hasIdeographs, isJapanese }
     : { angle, isVertical: false, isJapanese };

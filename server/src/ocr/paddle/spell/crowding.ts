@@ -8,6 +8,8 @@ import type { Spelling } from "@/ocr/paddle/spell/spellings";
 const ROOMY_PITCH = 0.33;
 export const ROOMY_DIGIT_PITCH = 0.52;
 
+const RISKY_CROWDING = 1.25;
+
 const hasTwinDigits = (glyphs: Glyph[]) =>
   glyphs.some(({ text }, i) => /\d/.test(text) && text === glyphs[i - 1]?.text);
 
@@ -20,4 +22,4 @@ export const crowdingOf = (glyphs: Glyph[]) => {
 };
 
 export const mayHaveLostDigit = ({ glyphs }: Spelling) =>
-  hasTwinDigits(glyphs) && crowdingOf(glyphs) > 1.25;
+  hasTwinDigits(glyphs) && crowdingOf(glyphs) > RISKY_CROWDING;

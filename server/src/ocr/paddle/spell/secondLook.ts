@@ -24,6 +24,8 @@ const CONTEXT = 0.5;
 /** In line heights: how far apart two readers may place the same space. */
 const SLACK = 0.4;
 
+const GREATEST_WIDENING = 1.6;
+
 const QUICK_READER_WEIGHT = 0.15;
 
 /** Joins stretches so near that reading them apart would cost more. */
@@ -50,7 +52,7 @@ export const excerptOf = (
   const glyphs = likeliestGlyphs(within(quick, stretch));
   return {
     ...partOf(line, startOf(stretch) / length, end / length),
-    widening: clamp(crowdingOf(glyphs), 1, 1.6),
+    widening: clamp(crowdingOf(glyphs), 1, GREATEST_WIDENING),
     hasNoIdeographs: !quick.some(({ options }) => options.some(isIdeograph)),
   };
 };

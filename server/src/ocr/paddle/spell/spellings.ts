@@ -21,6 +21,14 @@ const chanceOf = ({ inBlank, inGlyph }: Prefix) => inBlank + inGlyph;
 export const spellingsOf = (lattice: Lattice): Spelling[] => {
   let beam: Prefix[] = [{ text: "", glyphs: [], inBlank: 1, inGlyph: 0 }];
   for (const { at, options } of lattice) {
+    // Half of all steps are plainly blank, and change no spelling's rank.
+    if (options.length === 1 && !options[0].text) {
+      for (const prefix of beam) {
+        prefix.inBlank = chanceOf(prefix) * options[0].chance;
+        prefix.inGlyph = 0;
+      }
+      continue;
+    }
     const next = new Map<string, Prefix>();
     const reach = (text: string, glyphs: Glyph[]) => {
       const prefix = next.get(text) ?? { text, glyphs, inBlank: 0, inGlyph: 0 };
