@@ -87,6 +87,38 @@ test("a merge keeps attached files, and an extract says that it does not", async
   expect(notes).toEqual(["attachmentsLeft"]);
 });
 
+test("a merge keeps each file's accessibility tags and page labels", async ({
+  run,
+  page,
+}) => {
+  const tab = await page.context().newPage();
+  const tagged = async (title: string) => {
+    await tab.setContent(`<h1>${title}</h1>`);
+    return tab.pdf({ tagged: true });
+  };
+  const preface = await makePdf(["Preface"], ({ catalog, context }) =>
+    catalog.set(
+      PDFName.of("PageLabels"),
+      context.obj({ Nums: [0, { S: "r" }] }),
+    ),
+  );
+  const files = {
+    "a.pdf": await tagged("Alpha"),
+    "b.pdf": preface,
+    "c.pdf": await tagged("Gamma"),
+  };
+  const [merged] = (await run("mergePdf", files)).saved;
+  expect(String(runOn(merged, "pdfinfo -struct-text in"))).toMatch(
+    /H1.*"Alpha".*H1.*"Gamma"/s,
+  );
+  const { pages } = JSON.parse(String(runOn(merged, "qpdf --json in")));
+  expect(pages).toMatchObject(
+    [{ "/S": "/D", "/St": 1 }, { "/S": "/r" }, { "/S": "/D", "/St": 3 }].map(
+      (label) => ({ label }),
+    ),
+  );
+});
+
 test("a copy of a signed PDF holds no broken signature, and says so", async ({
   run,
 }) => {

@@ -10,6 +10,8 @@ import { addBookmarks, readBookmarks } from "./bookmarks";
 import { copyForm, keepFieldsOn } from "./copyForm";
 import { destinationsIn, resolveLinks } from "./destinations";
 import { appendTo, arrayAt, dictAt, ensureDict } from "./objects";
+import { copyPageLabels } from "./pageLabels";
+import { prepareTags } from "./tags";
 
 /** Without their settings, layers that were hidden would show. */
 const copyLayers = (
@@ -29,8 +31,8 @@ const copyLayers = (
 
 /**
  * Moves pages to the end of `target` with their forms, links, bookmarks and
- * layers, and with its attached files if every page goes. Leaves `source` unusable.
- * pdf-lib's `copyPages` drops them all, and brings along, unseen, every page that
+ * layers, and, if every page goes, its attached files, tags and page labels. Leaves
+ * `source` unusable. pdf-lib's `copyPages` drops them all, and brings along, unseen, every page that
  * a link points to.
  */
 export const appendPages = (
@@ -43,6 +45,10 @@ export const appendPages = (
   const bookmarks = readBookmarks(source, destinationOf, isWhole);
   for (const page of pages) resolveLinks(page, destinationOf);
   keepFieldsOn(source, pages);
+  const isInOrder =
+    isWhole && pages.every((page, index) => page === source.getPage(index));
+  const copyTags = isInOrder ? prepareTags(source, target) : undefined;
+  const first = target.getPageCount();
   // With the pages out of reach, the copier cannot follow a link into one.
   for (const { ref } of source.getPages()) source.context.delete(ref);
 
@@ -55,6 +61,8 @@ export const appendPages = (
   addBookmarks(target, bookmarks, copier.copy);
   copyForm(source, target, copier);
   copyLayers(source, target, copier.copy);
+  copyTags?.(copier.copy);
+  if (isInOrder) copyPageLabels(source, target, first, copier.copy);
   for (const [key, file] of isWhole ? attachmentsOf(source) : [])
     attach(target, key, copier.copy(file));
 };

@@ -3,6 +3,7 @@ import {
   PDFDict,
   PDFHexString,
   PDFName,
+  PDFNumber,
   type PDFObject,
   PDFString,
 } from "@cantoo/pdf-lib";
@@ -43,17 +44,26 @@ export const isName = (value?: PDFObject) =>
   value instanceof PDFString ||
   value instanceof PDFHexString;
 
-/** The entries of a name tree. */
-export const namesIn = (tree: Holder) => {
-  const entries: [string, PDFObject][] = [];
+const entriesIn = (tree: Holder, key: "Names" | "Nums") => {
+  const entries: [PDFObject | undefined, PDFObject][] = [];
   const nodes = new Set([tree]);
   for (const node of nodes) {
-    const pairs = arrayAt(node, "Names");
-    for (let at = 0; at + 1 < pairs.length; at += 2) {
-      const name = node?.context.lookup(pairs[at]);
-      if (isName(name)) entries.push([name.decodeText(), pairs[at + 1]]);
-    }
+    const pairs = arrayAt(node, key);
+    for (let at = 0; at + 1 < pairs.length; at += 2)
+      entries.push([node?.context.lookup(pairs[at]), pairs[at + 1]]);
     for (const kid of dictsIn(node, "Kids")) nodes.add(kid);
   }
   return entries;
 };
+
+/** The entries of a name tree. */
+export const namesIn = (tree: Holder) =>
+  entriesIn(tree, "Names").flatMap(([name, value]) =>
+    isName(name) ? [[name.decodeText(), value] as const] : [],
+  );
+
+/** The entries of a number tree. */
+export const numbersIn = (tree: Holder) =>
+  entriesIn(tree, "Nums").flatMap(([number, value]) =>
+    number instanceof PDFNumber ? [[number.asNumber(), value] as const] : [],
+  );
