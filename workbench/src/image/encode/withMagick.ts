@@ -37,7 +37,7 @@ const fitsPalette = ({ data }: ImageData) => {
 /** Colours that fit the palette stay exactly as they are. */
 const withPalette = (pixels: ImageData, dither: DitherMethod) => {
   const image = toImage(pixels);
-  image.hasAlpha = hasTransparency(pixels);
+  if (!hasTransparency(pixels)) image.hasAlpha = false;
   const method = fitsPalette(pixels)
     ? { ditherMethod: DitherMethod.No, treeDepth: 8 }
     : { ditherMethod: dither };
