@@ -22,7 +22,9 @@ export const sourceOf = (name: string, bytes: Uint8Array) => ({
 
 /** As Android's WebView shows a page. */
 const showInChromium = async (page: Page, body: string, receive: Receive) => {
+  // An idle worker is ended by a timer, which can outlast its test and fail the next.
   const post = (data: string) =>
+    page.isClosed() ||
     page.evaluate(
       (data) => document.dispatchEvent(new MessageEvent("message", { data })),
       data,
@@ -47,7 +49,7 @@ const connectAsPhone = async (page: Page, webView: WebView) => {
     write: false,
   });
   const { createPageLink, createWorkerPool } = await import(
-    `data:text/javascript,${encodeURIComponent(outputFiles[0].text)}`
+    `data:text/javascript,${encodeURIComponent(`${outputFiles[0].text}//# sourceURL=pool.js`)}`
   );
   const { startWorker, receive } = createPageLink(base64);
   const html = `<script type="module">${await readChunk("page.txt")}</script>`;
