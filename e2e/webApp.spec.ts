@@ -96,6 +96,23 @@ test("an update waits for the user, and then works offline", async ({
   await expect(app.row("half typed.pdf")).toBeVisible();
 });
 
+test("an update that comes before the first touch is taken unasked", async ({
+  page,
+  context,
+}) => {
+  const site = await serveBuild();
+  await page.goto(site.url);
+  await untilControlled(page);
+  await page.close();
+  site.release();
+  // Playwright's look at a page counts as a touch, so only its loads are watched.
+  const untouched = await context.newPage();
+  await untouched.goto(site.url);
+  await untouched.waitForEvent("load");
+  await expect(untouched).toHaveTitle(/^New /);
+  site.stop();
+});
+
 test("files that are shared to the app land in its workspace, once", async ({
   app,
   page,

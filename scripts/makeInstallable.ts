@@ -1,5 +1,5 @@
 import { createHash } from "node:crypto";
-import { readdirSync, readFileSync, writeFileSync } from "node:fs";
+import { readdirSync, readFileSync } from "node:fs";
 import { buildSync } from "esbuild";
 import { inProject } from "./paths";
 
@@ -27,18 +27,6 @@ const bundleWorker = (name: string, values: Record<string, unknown> = {}) =>
     ),
   });
 
-/** The first screen waits for its fonts, so they load while the code starts. */
-const preloadFonts = () => {
-  const links = listBuild()
-    .filter((path) => path.endsWith(".ttf"))
-    .map((path) => `<link rel="preload" as="font" crossorigin href="${path}">`);
-  const page = readFileSync(inBuild("index.html"), "utf8");
-  writeFileSync(
-    inBuild("index.html"),
-    page.replace("</head>", `${links.join("")}</head>`),
-  );
-};
-
 /** A name that holds no hash needs a revision, and is fetched past the browser's cache. */
 const toShellEntry = (url: string) => ({
   url,
@@ -51,7 +39,6 @@ const toShellEntry = (url: string) => ({
 
 /** Adds to Expo's export what lets it start without its server. */
 export const makeInstallable = () => {
-  preloadFonts();
   bundleWorker("fileWriter");
   const paths = listBuild();
   bundleWorker("serviceWorker", {

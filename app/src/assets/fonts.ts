@@ -1,7 +1,7 @@
 import regular from "@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf";
 import medium from "@expo-google-fonts/inter/500Medium/Inter_500Medium.ttf";
 import semiBold from "@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf";
-import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+import icons from "@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialCommunityIcons.ttf";
 import { Platform } from "react-native";
 
 /** Each weight is a family of its own: set `fontFamily`, never `fontWeight`. */
@@ -16,5 +16,5 @@ export const fontFiles = {
   [fontFamilies.regular]: regular,
   [fontFamilies.medium]: medium,
   [fontFamilies.semiBold]: semiBold,
-  ...(MaterialCommunityIcons.font as Record<string, number>),
+  "material-community": icons,
 };

@@ -8,7 +8,10 @@ const tlsHandshake = 0x16;
 export const alsoSpeakTls = (server: Server, options: TlsOptions) => {
   const [httpListener] = server.listeners("connection");
   const speakHttp = (socket: Socket) => void httpListener.call(server, socket);
-  const tls = createServer(options, speakHttp);
+  const tls = createServer(options, speakHttp).on(
+    "tlsClientError",
+    (_, socket) => socket.destroy(),
+  );
 
   server.removeAllListeners("connection").on("connection", (socket: Socket) => {
     const drop = () => socket.destroy();
