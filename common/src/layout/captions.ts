@@ -10,12 +10,14 @@ const FARTHEST_CAPTION = 2.2;
 /** Lines that are labelled as a caption, or stand under a picture and are not its article. */
 export const isCaption = (
   lines: Piece[],
-  { ink, isSmaller, scaleOf }: Setting,
+  { ink, isSmaller, prose, scaleOf }: Setting,
 ): boolean => {
   const [first] = lines;
   if (!first || lines.length > LONGEST_CAPTION) return false;
   if (startsCaption(first.text)) return true;
   if (startsInLowerCase(first.text) || scaleOf(lines) > SUBHEAD_SCALE)
+    return false;
+  if ((prose.get(first)?.lineCount ?? 0) > LONGEST_CAPTION && !isSmaller(lines))
     return false;
   const extent = extentOf(lines);
   const drop = lowest(

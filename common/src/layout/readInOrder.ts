@@ -56,7 +56,11 @@ const draftPage = (
 
 /** Arranges the text of a page that reads in one direction. */
 export const readInOrder = (direction: Direction, page: PageWords): Draft[] => {
-  const flatten = straighten(direction.runs);
+  const flatten = straighten(
+    direction.runs,
+    page.ink?.rules.map(({ from, to }) => [from, to].map(direction.place)) ??
+      [],
+  );
   const { tables, runs, ink } = takeInkTables(
     direction.runs,
     levelInk(

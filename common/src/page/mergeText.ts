@@ -16,8 +16,6 @@ type Pair = { word: Word; claims: Word[] };
 const SURE = 0.9;
 const MIN_AGREEMENT = 0.93;
 const MIN_SHARE_SEEN = 0.5;
-/** Against its own words: a layer with more holes in its lines is not worth mending. */
-const MOST_HOLES = 0.1;
 /** Text this many times taller than a word, such as a watermark, only lies over it. */
 const FAR_TALLER = 2.5;
 /** Another tool's words may lie this many of their heights beside the ink. */
@@ -58,22 +56,7 @@ const isBorneOut = (layer: Word[], pairs: Pair[]) => {
   );
 };
 
-/** Whether an earlier OCR run missed so many words that its mended lines would be in fragments. */
-const isPatchy = ({ trusted, doubted }: TextLayer, read: TextRun[]) => {
-  const heldAt = searchByPlace([...trusted, ...doubted]);
-  const doubtedAt = searchByPlace(doubted);
-  const holes = wordsIn(read).filter(
-    (word) =>
-      !heldAt(word).length &&
-      doubtedAt(word, DRIFT * heightOf(word.box)).length,
-  );
-  return holes.length > MOST_HOLES * wordsIn(doubted).length;
-};
-
-/**
- * A sound layer loses only the words that OCR is sure are wrong. Of an unsound
- * one, only drawn words that OCR read the same are kept.
- */
+/** A sound layer loses only the words that OCR is sure are wrong. An unsound one loses all. */
 const believedWords = (doubted: TextRun[], read: TextRun[]) => {
   const spelt = keepWords(doubted, isSpelt);
   const layer = wordsIn(spelt);
@@ -81,14 +64,7 @@ const believedWords = (doubted: TextRun[], read: TextRun[]) => {
   const pairs = wordsIn(read)
     .map((word) => ({ word, claims: claimsAt(word) }))
     .filter(({ claims }) => claims.length > 0);
-  if (!isBorneOut(layer, pairs))
-    return new Set(
-      pairs
-        .filter(({ word, claims }) => gistOf(claims) === gistOf([word]))
-        .filter(({ word }) => gistOf([word]))
-        .flatMap(({ claims }) => claims)
-        .filter(({ isInvisible }) => !isInvisible),
-    );
+  if (!isBorneOut(layer, pairs)) return new Set<Word>();
   const believed = new Set(layer);
   for (const pair of pairs.filter(isSure)) {
     const near = claimsAt(pair.word, DRIFT * heightOf(pair.word.box));
@@ -107,9 +83,7 @@ export const mergeText = (
   read: TextRun[],
 ): TextRun[] => {
   if (read.length === 0) return trusted;
-  const believed = isPatchy({ trusted, doubted }, read)
-    ? new Set<Word>()
-    : believedWords(doubted, read);
+  const believed = believedWords(doubted, read);
   const known = [
     ...trusted,
     ...keepWords(doubted, (word) => believed.has(word)),
@@ -126,16 +100,28 @@ export const mergeText = (
     knownAt(word, DRIFT * heightOf(word.box)).some(
       (near) => gistOf([near]) === gistOf([word]),
     );
-  const markReplacing = (word: Word): Word =>
-    wrongAt(word).some(({ isInvisible }) => !isInvisible)
-      ? { ...word, replacesDrawnText: true }
-      : word;
+  // A drawn word that OCR read the same stays, but in OCR's line: two tools' boxes do not mix.
+  const reconcile = (word: Word): Word => {
+    const drawn = wrongAt(word).filter(({ isInvisible }) => !isInvisible);
+    if (!drawn.length) return word;
+    const gist = gistOf([word]);
+    return drawn.length === 1 &&
+      isSpelt(drawn[0]) &&
+      gist &&
+      gistOf(drawn) === gist
+      ? {
+          ...drawn[0],
+          box: word.box,
+          isJoinedToPrevious: word.isJoinedToPrevious,
+        }
+      : { ...word, replacesDrawnText: true };
+  };
   const fresh = keepWords(
     read,
     (word) => !isCovered(word) && !isRepeated(word),
   );
   return [
     ...known,
-    ...fresh.map((run) => ({ ...run, words: run.words.map(markReplacing) })),
+    ...fresh.map((run) => ({ ...run, words: run.words.map(reconcile) })),
   ];
 };

@@ -17,12 +17,17 @@ export const searchByPlace = (runs: TextRun[]) => {
     }))
     .sort((a, b) => a.centre[1] - b.centre[1]);
   const depths = placed.map(({ centre }) => centre[1]);
-  const largest = highest(placed, ({ width, height }) => width + height);
+  const widest = highest(placed, ({ width }) => width);
+  const tallest = highest(placed, ({ height }) => height);
   return ({ box }: Pick<Word, "box">, reach = 0): Word[] => {
     const [x, y] = centreOf(box);
     const [width, height] = [widthOf(box) + 2 * reach, heightOf(box)];
-    const level = turnBy(-angleOf(box));
-    const radius = (width + height + largest) / 2;
+    const angle = angleOf(box);
+    const level = turnBy(-angle);
+    const radius =
+      (Math.abs(Math.sin(angle)) * (width + widest) +
+        Math.max(height, tallest)) /
+      2;
     return placed
       .slice(sortedIndex(depths, y - radius), sortedIndex(depths, y + radius))
       .filter((other) => {

@@ -180,3 +180,21 @@ test("a masthead and its dateline are no table", () => {
   ]);
   expect(page.blocks.map(({ type }) => type)).not.toContain("table");
 });
+
+test("a smudge in a narrow gutter does not join its columns", () => {
+  const [left, right] = ["left", "next"].map((name) =>
+    filler(14, name).split("\n"),
+  );
+  const page = layOut(
+    left.flatMap((line, at) =>
+      at % 5 === 2
+        ? run(`${line} | ${right[at]}`, 20, 20 + 13 * at)
+        : [run(line, 20, 20 + 13 * at), run(right[at], 168, 20 + 13 * at)],
+    ),
+  );
+  expect(
+    toText([page])
+      .match(/left|next/g)
+      .join(" "),
+  ).toMatch(/^(left ){14}next/);
+});

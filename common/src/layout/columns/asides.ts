@@ -26,15 +26,12 @@ const isSplitOff = (line: Piece, piece: Piece) =>
 const isPartOf = (host: Unit, { pieces, isProse }: Unit) => {
   const isOnLine = (piece: Piece) => {
     const level = host.pieces.filter((line) => areLevel(line, piece, 0.7));
-    return (
-      (!level.length && !isProse && pieces[0].spans.length < 4) ||
-      level.some(
-        (line) =>
-          overlapOf(line, piece) > -line.size / 2 ||
-          (isProse
-            ? isSplitOff(line, piece)
-            : sizeRatio(line, piece) < HEADLINE_SCALE),
-      )
+    return level.some(
+      (line) =>
+        overlapOf(line, piece) > -line.size / 2 ||
+        (isProse
+          ? isSplitOff(line, piece)
+          : sizeRatio(line, piece) < HEADLINE_SCALE),
     );
   };
   return (

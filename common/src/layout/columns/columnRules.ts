@@ -1,10 +1,4 @@
-import {
-  boxAround,
-  depthOf,
-  joinRules,
-  transpose,
-  type Box,
-} from "../level/levelInk";
+import { boxAround, depthOf, transpose, type Box } from "../level/levelInk";
 import { best } from "../lists";
 import { middleOf, overlapOf, widen, type Extent } from "../piece";
 import { LONGEST_CELL } from "../prose";
@@ -13,8 +7,7 @@ import { isRule, sharedDepth, type Unit } from "./units";
 
 /** In sizes. Tables have been taken out, so a rule this long beside prose parts columns. */
 export const SHORTEST_COLUMN_RULE = 25;
-/** A rule down a whole page bends, so its parts are joined as if the type were this much larger. */
-const BEND = 5;
+
 /** The share of its part of the page that a rule must run down, to be cut at before any gutter. */
 const NEARLY_ALL = 0.8;
 
@@ -54,15 +47,13 @@ export const cutAtColumnRule = (
     }
     return sides;
   };
-  const rules = joinRules(ink.down.map(transpose), BEND * size)
-    .map(transpose)
-    .filter(
-      (rule) =>
-        sharedDepth(rule, whole) > NEARLY_ALL * depthOf(whole) &&
-        sidesOf(rule, texts)
-          .slice(1, 3)
-          .every((side) => partsColumns(rule, side, size)),
-    );
+  const rules = ink.down.filter(
+    (rule) =>
+      sharedDepth(rule, whole) > NEARLY_ALL * depthOf(whole) &&
+      sidesOf(rule, texts)
+        .slice(1, 3)
+        .every((side) => partsColumns(rule, side, size)),
+  );
   const longest = best(rules, depthOf);
   return longest && sidesOf(longest, units);
 };

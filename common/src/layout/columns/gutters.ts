@@ -175,7 +175,7 @@ export const gutterStrength = (
     shareOf(bank, (piece) => prose.has(piece)),
   );
   const [least, most] = [Math.min(...shares), Math.max(...shares)];
-  if (least > 0.4 || lines * least > LONGEST_CELL) return 2 * lines;
+  if (least > 0.4) return 2 * lines;
   const isCallout = (bank: Piece[]) =>
     bank.every((piece) => prose.get(piece)?.isCallout);
   if (isBulleted(right) || banks.some(isCallout)) return lines;

@@ -21,7 +21,7 @@ const roofOf = (
   passages: Unit[],
   setting: Setting,
 ): Box => {
-  const { size, ink } = setting;
+  const { size } = setting;
   const slack = SAME_HEIGHT * size;
   const lower = passages.filter(({ bottom }) => bottom > headline.top);
   const first = topmost(lower.filter((unit) => overlapOf(unit, headline) > 0));
@@ -56,19 +56,12 @@ const roofOf = (
     const hasEnded =
       !previous?.isProse || endsSentence(lastOf(previous.pieces).text);
     if (hasEnded && startsInLowerCase(leg.pieces[0].text)) return true;
-    const isPastPicture = ink.pictures.some(
-      (box) =>
-        overlapOf(box, leg) > 0 &&
-        box.top < headline.top - slack &&
-        box.bottom > headline.top,
-    );
     const gap =
       lowest([leg, ...between], ({ top }) => top) -
       (previous?.bottom ?? -Infinity);
     const isWide = lengthOf(headline) > 1.2 * lengthOf(start);
     return (
       gap > WIDEST_PARAGRAPH_GAP * size &&
-      !isPastPicture &&
       (hasEnded || isWide || leg.top < start.top + slack)
     );
   };

@@ -1,5 +1,5 @@
 import type { Point } from "../../page/words";
-import { highest, lastOf, lowest, median } from "../lists";
+import { highest, lastOf, lowest, median, pairsOf } from "../lists";
 import { chainsOf, findNeighbours } from "../neighbours";
 import {
   extentOf,
@@ -85,12 +85,37 @@ const strokesDownMargins = (pieces: Piece[]): Stroke[] => {
   );
 };
 
+/** In sizes: about as long as a stroke down a margin. */
+const RULE_STROKE = 4;
+/** In sizes: a shorter line may be part of a drawing, or a poor measure of its slope. */
+const SHORTEST_UPRIGHT = 30;
+
+/** A long rule down the page is surer to be upright than any margin. */
+const strokesDownRules = (rules: Point[][], size: number): Stroke[] =>
+  rules.flatMap(([[x, y], [endX, endY]]) => {
+    const [across, down] = [endX - x, endY - y];
+    if (
+      Math.abs(down) < SHORTEST_UPRIGHT * size ||
+      Math.abs(across / down) > STEEPEST_MARGIN
+    )
+      return [];
+    const count = Math.ceil(Math.abs(down) / size / RULE_STROKE);
+    const stops = Array.from({ length: count + 1 }, (_, at): Point => [
+      y + (down * at) / count,
+      x + (across * at) / count,
+    ]);
+    return pairsOf(stops).map(([from, to]) => ({ from, to, trust: 1 }));
+  });
+
 /**
  * Moves the words of a photographed page to where they would lie if it were
  * flat. Only their places in the layout move, not their boxes. The result
  * moves any other point in the same way.
  */
-export const straighten = (runs: Span[][]): ((point: Point) => Point) => {
+export const straighten = (
+  runs: Span[][],
+  rules: Point[][],
+): ((point: Point) => Point) => {
   const moves: ((point: Point) => Point)[] = [];
   const flatten = (point: Point) => moves.reduce((at, move) => move(at), point);
   if (runs.every(([{ word }]) => word.isFromTextLayer && !word.isInvisible))
@@ -119,7 +144,13 @@ export const straighten = (runs: Span[][]): ((point: Point) => Point) => {
   // Ends of lines are rough evidence, so margins are fitted more coarsely.
   for (let pass = 0; pass < 2; pass++) {
     const lean = fitDrift(
-      strokesDownMargins(runs.map(toPiece)),
+      [
+        ...strokesDownMargins(runs.map(toPiece)),
+        ...strokesDownRules(
+          rules.map((ends) => ends.map(flatten)),
+          size,
+        ),
+      ],
       ys,
       xs,
       3 * size,

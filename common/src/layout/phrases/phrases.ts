@@ -18,6 +18,7 @@ import {
   surveyGap,
   type Survey,
 } from "./gaps";
+import { cutAtSmudges } from "./smudges";
 
 /** How many times larger than its neighbour a word of another line is. */
 const OTHER_TYPE = 1.8;
@@ -145,4 +146,4 @@ const joinSplits = (pieces: Piece[], rules: Box[]): Piece[] => {
 
 /** Recuts runs, so that each piece is one line of one column or cell. `rules` run down. */
 export const toPhrases = (runs: Span[][], rules: Box[] = []): Piece[] =>
-  joinSplits(cutBridges(runs.map(toPiece), rules), rules);
+  cutAtSmudges(joinSplits(cutBridges(runs.map(toPiece), rules), rules));

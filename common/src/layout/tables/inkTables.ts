@@ -24,7 +24,7 @@ import { findFrames, splitFrame, type Frame } from "./frames";
 import { boxOf, piecesIn, type InkTable } from "./grid";
 import { edgesOf, findLadders, tablesOnLadder } from "./ladders";
 import { holdsArticles, isRuledTable } from "./lookalikes";
-import { cutAtRules } from "./ruling";
+import { cutAtRules, withoutStems } from "./ruling";
 import {
   cutsThroughText,
   findOuterHeadings,
@@ -118,7 +118,10 @@ export const takeInkTables = (runs: Span[][], ink: LevelInk) => {
         overlapOf(table, box) > Math.max(-size / 2, lengthOf(box) - size),
     );
 
-  for (const frame of findFrames(ink, size))
+  for (const frame of findFrames(
+    { ...ink, down: withoutStems(ink.down, runs, size) },
+    size,
+  ))
     tablesInFrame(frame, runsBetween, size).forEach(take);
   const rest = {
     ...ink,

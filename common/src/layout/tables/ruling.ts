@@ -1,4 +1,4 @@
-import { transpose, type Box, type LevelInk } from "../level/levelInk";
+import { depthOf, transpose, type Box, type LevelInk } from "../level/levelInk";
 import {
   countBelow,
   groupBy,
@@ -13,8 +13,10 @@ import {
   middleOf,
   overlapOf,
   toPiece,
+  widen,
   type Extent,
   type Piece,
+  type Span,
 } from "../piece";
 
 /** The share of a table's width. */
@@ -54,6 +56,25 @@ export const toStrips = <Item extends { y: number }>(
   borders: Border[],
 ) =>
   [...groupBy(items, ({ y }) => stripOf(borders, y))].sort(([a], [b]) => a - b);
+
+/** In sizes. */
+const TALLEST_LETTER = 1.3;
+
+/** A letter that touches a rule leaves its stem as a short rule within its word. */
+export const withoutStems = (
+  down: Box[],
+  runs: Span[][],
+  size: number,
+): Box[] => {
+  const wordsBetween = indexBy(runs.flat(), ({ leftY }) => leftY);
+  return down.filter(
+    (rule) =>
+      depthOf(rule) > TALLEST_LETTER * size ||
+      !wordsBetween(rule.top, rule.bottom).some(
+        (word) => overlapOf(rule, widen(word, -size / 2)) >= 0,
+      ),
+  );
+};
 
 /** Cuts each piece where a rule runs down between its words. */
 export const cutAtRules = (pieces: Piece[], down: Box[]): Piece[] => {
