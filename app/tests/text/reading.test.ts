@@ -11,6 +11,7 @@ import { createBatch } from "@/text/reading/batch";
 import { resumeOcrJobs, startBatch } from "@/text/reading/ocrJobs";
 import { readablePaths } from "@/text/reading/selection";
 import { askPdfPassword } from "@/workbench/pdfSource";
+import { openTask } from "@/workbench/runTask";
 import { readFiles, seedFiles } from "../support/files";
 import { storedRows } from "../support/keyValueFakes";
 import { tablePageOf } from "../support/pageLayouts";
@@ -216,6 +217,21 @@ test("a file that is renamed while it is read is finished under its new name", a
   expect((await readFiles())["novel.txt"]).toBe(
     `${pageTexts(12).join("\n\n")}\n`,
   );
+});
+
+test("a rename while the PDF is being opened does not hang the job", async () => {
+  // As pdf.js does, it never answers once a read has failed.
+  jest
+    .mocked(openTask)
+    .mockImplementationOnce(async (_name, { source }, signal) => {
+      await renameAll([{ path: "/workspace/book.pdf", name: "novel.pdf" }]);
+      return new Promise((_resolve, reject) => {
+        signal.addEventListener("abort", reject);
+        source.read(0, 1).catch(() => {});
+      });
+    });
+  await read("book.pdf", "txt");
+  expect(await outputs(".txt")).toEqual(["novel.txt"]);
 });
 
 test("work that is started twice is done once", async () => {

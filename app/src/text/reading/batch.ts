@@ -110,9 +110,11 @@ export const createBatch = ({
     try {
       return await workOn(path, task, isOffline);
     } catch (error) {
-      if (files()[at].path === path && !(await exists(path).catch(() => true)))
+      const isGone = !(await exists(path).catch(() => true));
+      if (isGone)
         await new Promise((resolve) => setTimeout(resolve, ANNOUNCEMENT_MS));
-      if (files()[at].path === path) throw error;
+      if (files()[at].path === path)
+        throw isGone ? new FileError("notFound", nameOf(path)) : error;
       return follow(at, task, isOffline);
     }
   };

@@ -82,7 +82,7 @@ export const openReading = async (path: string, lifetime: AbortSignal) => {
     engine: kept?.engine,
     isSearchable: kept?.isSearchable,
   }));
-  const { source, open } = openSource(file, lifetime, (password) =>
+  const { source, open, signal } = openSource(file, lifetime, (password) =>
     state.setState({ password }),
   );
   const secretPages = new Map<number, PageLayout>();
@@ -96,7 +96,9 @@ export const openReading = async (path: string, lifetime: AbortSignal) => {
 
   /** False once the file has moved or changed, or its text was cleared. */
   const isCurrent = () =>
-    !hasLeft && (!isKept || documentById(id)?.path === path);
+    !hasLeft &&
+    (lifetime.aborted || !signal.aborted) &&
+    (!isKept || documentById(id)?.path === path);
 
   lifetime.addEventListener(
     "abort",
@@ -197,7 +199,7 @@ export const openReading = async (path: string, lifetime: AbortSignal) => {
         return store(fresh, { pageCount });
       });
     try {
-      await runTask("readOwnText", { source: await source(), keep }, lifetime);
+      await runTask("readOwnText", { source: await source(), keep }, signal);
     } catch (error) {
       // That a file has no text to give is kept too, so that it is not tried at every start.
       if (!hasErrorCode(error, "passwordNeeded", "unreadablePdf", "notText"))

@@ -9,21 +9,36 @@ export const openSource = (
   lifetime: AbortSignal,
   onUnlock: (password: string) => void,
 ) => {
+  const life = new AbortController();
+  lifetime.addEventListener("abort", () => life.abort());
   let password: string | null = null;
   let opening: Promise<TaskResult<"openPagedFile">> | undefined;
+
+  /** pdf.js would wait for ever on a read that fails, as after a move, so that ends its tasks. */
+  const bytes = async () => {
+    const source = await sourceOf(file);
+    const read: typeof source.read = (...range) =>
+      source.read(...range).catch((error: unknown) => {
+        life.abort();
+        throw error;
+      });
+    return { ...source, read };
+  };
 
   const openPages = async () => {
     let typed: string | null = null;
     const askPassword = async (wasWrong: boolean) =>
       (typed = await askPdfPassword(file.name, wasWrong));
-    const source = { ...(await sourceOf(file)), askPassword };
-    const pages = await openTask("openPagedFile", { source }, lifetime);
+    const source = { ...(await bytes()), askPassword };
+    const pages = await openTask("openPagedFile", { source }, life.signal);
     password = typed;
     if (password !== null) onUnlock(password);
     return pages;
   };
 
   return {
+    /** Aborts once the file is closed, or cannot be read. */
+    signal: life.signal,
     /** Opens it once for drawing and cutting, asking for the password if it has one. */
     open: () =>
       (opening ??= openPages().catch((error: unknown) => {
@@ -32,7 +47,7 @@ export const openSource = (
       })),
     /** For other tasks. It knows the password once `open` has succeeded. */
     source: async () => ({
-      ...(await sourceOf(file)),
+      ...(await bytes()),
       askPassword: async (wasWrong: boolean) => (wasWrong ? null : password),
     }),
   };
