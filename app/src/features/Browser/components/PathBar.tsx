@@ -68,7 +68,6 @@ export const PathBar = ({
       </ScrollView>
       {hasViewOptions && (
         <>
-          {" "}
           <IconButton
             icon="sort-variant"
             label={t("browser.viewOptions")}
