@@ -16,8 +16,6 @@ const COSTS = {
   inSecondLanguage: 1.5,
   loneLetter: 2,
   number: 1,
-  noWord: 2,
-  letterBesideDigit: 1,
   slipOfCase: 2,
   /** Pays back part of the second word's cost, or words would run together. */
   space: -2.5,
@@ -57,14 +55,13 @@ export const createOddness = (sureTexts: string[]): Oddness => {
     const parts = token.match(/\d+|\D+/g) ?? [];
     return (
       Math.min(UNKNOWN, sum(parts, ofPart)) +
-      COSTS.letterBesideDigit * (parts.length - 1) +
       COSTS.slipOfCase * count(token, /\p{Ll}\p{Lu}|\p{Lu}{2}\p{Ll}/gu)
     );
   };
 
   return (text) => {
     const tokens = tokensOf(text);
-    if (tokens.length === 0) return COSTS.noWord;
+    if (tokens.length === 0) return COSTS.number;
     return (
       sum(tokens, ofToken) + COSTS.space * count(text, / /g) + ofNumbers(text)
     );
