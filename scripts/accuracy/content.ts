@@ -24,6 +24,8 @@ export const sentences: Record<string, string[]> = {
 
 export type Content = {
   truth: string;
+  /** Set if it can be drawn in this font only. */
+  font?: string;
   draw: (font: string) => Promise<Buffer>;
 };
 

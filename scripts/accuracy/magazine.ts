@@ -29,6 +29,7 @@ export const magazine = (seed: number): Content => {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${page.width}" height="${page.height}" font-family="${FONT}">${shapes.join("")}</svg>`;
   return {
     truth: words.map(({ text }) => text).join(" "),
+    font: FONT,
     draw: () =>
       sharp(Buffer.from(svg), { density: 72 * SCALE })
         .flatten({ background: "white" })

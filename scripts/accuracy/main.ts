@@ -1,6 +1,7 @@
 import { mkdirSync } from "node:fs";
 import path from "node:path";
 import { parseArgs } from "node:util";
+import attempt from "lodash/attempt.js";
 import { z } from "zod";
 import { toText } from "../../common/src/export/text";
 import { sum } from "../../common/src/layout/lists";
@@ -63,11 +64,22 @@ if (error || values.help) {
 const fromCaller = (folder: string) =>
   path.resolve(process.env.INIT_CWD ?? "", folder);
 
-const samples = (
-  positionals[0]
-    ? folderPages(fromCaller(positionals[0]))
-    : seededPages(options.pages, options.seed, values.languages?.split(","))
-).filter(({ name }) => name.includes(values.match ?? ""));
+const chooseSamples = () => {
+  const samples = (
+    positionals[0]
+      ? folderPages(fromCaller(positionals[0]))
+      : seededPages(options.pages, options.seed, values.languages?.split(","))
+  ).filter(({ name }) => name.includes(values.match ?? ""));
+  if (samples.length === 0)
+    throw new Error(`No page's name holds "${values.match}".`);
+  return samples;
+};
+
+const samples = attempt(chooseSamples);
+if (samples instanceof Error) {
+  console.error(samples.message);
+  process.exit(2);
+}
 const drawings = values.draw && fromCaller(values.draw);
 if (drawings) mkdirSync(drawings, { recursive: true });
 
@@ -86,6 +98,7 @@ for (const { name, kinds, truth, load } of samples) {
   const before = process.cpuUsage();
   const traces = await traceReading(bytes, engine, workers);
   const { user, system } = process.cpuUsage(before);
+  if (traces.length === 0) console.log(`${name}: refused`);
   const tally = compare(truth, toText(traces.map(({ layout }) => layout)));
   scored.push({
     kinds: [...kinds, "total"],

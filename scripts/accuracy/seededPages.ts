@@ -77,7 +77,13 @@ export const seededPages = (
       unbiased: true,
     });
     return {
-      name: [index, language, layout, wear, ...font.split(" ")].join("-"),
+      name: [
+        index,
+        language,
+        layout,
+        wear,
+        ...(content.font ?? font).split(" "),
+      ].join("-"),
       kinds: [`language: ${language}`, `layout: ${layout}`, `wear: ${wear}`],
       truth: content.truth,
       load: async () => wearOut(await content.draw(font), wear, pageSeed),
