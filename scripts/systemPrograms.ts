@@ -41,6 +41,9 @@ const programsByPackage = {
   ...(process.platform === "linux" && onLinux),
   chromium: browsers,
   "firefox-esr": firefox,
+  "fonts-dancingscript": font(
+    "opentype/dancingscript/DancingScript-Regular.otf",
+  ),
   "fonts-dejavu-core": font("truetype/dejavu/DejaVuSans.ttf"),
   "fonts-dejavu-extra": font("truetype/dejavu/DejaVuSansCondensed.ttf"),
   "fonts-liberation": font("truetype/liberation/LiberationSans-Regular.ttf"),

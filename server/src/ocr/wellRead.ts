@@ -12,7 +12,7 @@ export const LOOK_ALIKE = /\p{Ll}\p{Lu}|\p{L}[036]\p{Ll}/u;
 const GREEK_WORD = /\p{Script=Greek}\p{L}\p{L}|\p{L}\p{Script=Greek}/u;
 
 /** No reader is sure of a passport's padded lines, yet they are in no other script. */
-export const isPadded = (text: string) => /<<.*</.test(text);
+export const isPadded = (text: string) => /^([^<>]*<){3}[^>]*$/.test(text);
 
 export const isWellRead = ({ text, confidence }: Word) =>
   isPadded(text) ||

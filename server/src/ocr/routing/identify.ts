@@ -2,6 +2,7 @@ import { best, sum } from "@right-click/common/layout/lists";
 import { wordsIn } from "@right-click/common/page/runs";
 import partition from "lodash/partition.js";
 import type { Reading } from "@/ocr/engine";
+import { spellsLatinText } from "@/ocr/latinText";
 import { aspectOf, type Ribbon } from "@/ocr/ribbon";
 import { shareCovered, shareRead, splitByLines } from "@/ocr/routing/suspects";
 import { type Guess, probesOf, type TriedGuess } from "@/ocr/tesseract/guess";
@@ -105,6 +106,13 @@ export const identify = async (
   const isLargelyRead = pageShareRead >= LARGELY_READ;
   if (isLargelyRead && (name === "Latin" || !isWriting)) return {};
 
+  // The detector takes handwriting and passport lines for all sorts of scripts.
+  const { on } = splitByLines(first.runs, suspects);
+  const cover = shareCovered(suspects, wordsIn(on));
+  const spellsWords = spellsLatinText(wordsIn(on).map(({ text }) => text));
+  const asLatin = { isBarelyLegible: !isLargelyRead };
+  if (spellsWords && cover >= LATIN_COVER && !isSure) return asLatin;
+
   const [likely, unlikely] = partition(
     languages,
     ({ script }) => !script || scriptsLike(name).includes(script),
@@ -125,13 +133,12 @@ export const identify = async (
   if (guess) return { guess };
 
   if (!isWriting || hasReadCjk) return {};
-  // The detector takes handwriting and passport lines for all sorts of scripts.
-  const { on } = splitByLines(first.runs, suspects);
   if (
-    shareCovered(suspects, wordsIn(on)) >= LATIN_COVER ||
+    spellsWords ||
+    cover >= LATIN_COVER ||
     hasRead({ ...first, runs: on }, LATIN_WORD)
   )
-    return { isBarelyLegible: isJunk };
+    return asLatin;
   // A few odd lines on a page that is mostly read must not cost it any words.
   const isMajor = suspectLength > sum(first.lines, aspectOf) / 2;
   const isNamed =

@@ -8,8 +8,9 @@ import { LETTERS_SHARE_OF_HEIGHT } from "@/ocr/tesseract/toRuns";
 
 /** A language's data is rarely this sure of a Latin word that it misreads. */
 const SETTLED = 0.9;
-/** A lower confidence in the Latin reading is a guess. */
-const LEAST_CONFIDENCE = 0.5;
+/** What the English reading needs to displace junk, a word, and a word with one so short that Arabic may spell it by chance. */
+const LEAST_CONFIDENCE = { overJunk: 0.35, overWord: 0.5, ifShort: 0.85 };
+const SHORT_LENGTH = 4;
 /** How much surer the English reading must be, by what it is. */
 const LEADS = { known: -0.1, unknown: 0.15, lookAlike: 0.3 };
 /** In heights of a line: shown on each side, and less than a space. */
@@ -37,10 +38,23 @@ const ribbonAround = ({ box }: Word) =>
     MARGIN,
   );
 
+const neededFor = (text: string, word: Word) => {
+  if (!PLAIN_WORD.test(word.text)) return LEAST_CONFIDENCE.overJunk;
+  return LEAST_CONFIDENCE[text.length <= SHORT_LENGTH ? "ifShort" : "overWord"];
+};
+
+/** Some letters differ from their capitals only in size, which an unsure reading gets wrong. */
+const inLikelyCase = ({ text, confidence }: LineWord) =>
+  confidence < LEAST_CONFIDENCE.overWord &&
+  /^[A-Z][cosuvwxz]+[A-Z]+$/.test(text)
+    ? text.toUpperCase()
+    : text;
+
 const likelierOf = (word: Word, latin: LineWord[]): Word => {
-  const text = latin.map((part) => part.text).join(" ");
+  const text = latin.map(inLikelyCase).join(" ");
   const confidence = sum(latin, (part) => part.confidence) / latin.length;
-  if (!(confidence >= LEAST_CONFIDENCE) || !/[a-z]/i.test(text)) return word;
+  if (!(confidence >= neededFor(text, word)) || !/[a-z]/i.test(text))
+    return word;
   const isKnown =
     latin.every((part) => part.isInDictionary) || ADDRESS.test(text);
   const kind = isKnown ? "known" : "unknown";

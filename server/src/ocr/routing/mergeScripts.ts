@@ -5,6 +5,8 @@ import { isMostlyWellRead, isWellRead, sizeOf } from "@/ocr/wellRead";
 
 /** Cyrillic, Greek and Vietnamese pass for plain Latin, so a reading must be this much surer to displace them. */
 const LEAD = 0.25;
+/** A line with this share of its words outdone is all Latin. */
+const LATIN_LINE_SHARE = 0.5;
 const PASSES_FOR_LATIN = /[\p{Script=Cyrillic}\p{Script=Greek}à-ưẠ-ỹ]/u;
 const PLAIN_LATIN = /^[!-~]*[a-z\d][!-~]*$/i;
 
@@ -30,7 +32,7 @@ export const mergeScripts = (other: TextRun[], first: TextRun[]): TextRun[] => {
     );
   };
   const merged = other
-    .filter(({ words }) => shareOf(words, isOutdone) < 0.5)
+    .filter(({ words }) => shareOf(words, isOutdone) < LATIN_LINE_SHARE)
     .map(({ words, ...run }) => ({
       ...run,
       words: [

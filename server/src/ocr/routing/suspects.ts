@@ -15,6 +15,9 @@ import { isMostlyWellRead, isWellRead, LOOK_ALIKE } from "@/ocr/wellRead";
 const MIN_LENGTH = 3.5;
 /** The same for a picture that holds only a word or two. */
 const MIN_LONE_LENGTH = 2;
+const MAX_LONE_LINES = 3;
+/** In heights: a bent line is straight enough over this length. */
+const STRAIGHT_LENGTH = 8;
 const MIN_SHARE_READ = 0.3;
 /** Any page has a few lines of handwriting or damage. */
 const FEW_SHARE = 0.15;
@@ -38,7 +41,7 @@ export const shareRead = (lines: Ribbon[], words: Word[]) =>
 export const searchByLine = (runs: TextRun[]) => {
   const wordsAt = searchByPlace(runs);
   return (line: Ribbon) => {
-    const pieces = Math.ceil(aspectOf(line) / 8);
+    const pieces = Math.ceil(aspectOf(line) / STRAIGHT_LENGTH);
     const boxes = Array.from({ length: pieces }, (_, piece) =>
       boxBetween(line, piece / pieces, (piece + 1) / pieces),
     );
@@ -51,7 +54,8 @@ export type Suspects = { lines: Ribbon[]; areFew: boolean };
 
 /** The lines that a first reading made little of, if they are enough to matter. */
 export const findSuspects = ({ lines, runs }: Reading): Suspects => {
-  const minLength = lines.length <= 3 ? MIN_LONE_LENGTH : MIN_LENGTH;
+  const minLength =
+    lines.length <= MAX_LONE_LINES ? MIN_LONE_LENGTH : MIN_LENGTH;
   const long = lines.filter((line) => aspectOf(line) >= minLength);
   const isDisguised = (word: Word) =>
     LOOK_ALIKE.test(word.text) && !isWellRead(word);

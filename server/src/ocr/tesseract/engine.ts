@@ -2,6 +2,7 @@ import { sum } from "@right-click/common/layout/lists";
 import type { Rotation, TextRun } from "@right-click/common/page/words";
 import partition from "lodash/partition.js";
 import type { Engine } from "@/ocr/engine";
+import { spellsLatinText } from "@/ocr/latinText";
 import { angleOf, aspectOf, partOf, reversed, type Ribbon } from "@/ocr/ribbon";
 import { facing, guessReading } from "@/ocr/tesseract/guess";
 import {
@@ -26,11 +27,14 @@ const POOR_FIT = 0.6;
 /** The lines that cross them must then fit this much better. */
 const CROSSWISE_LEAD = 0.15;
 
-/** A page that reads worse than this is mostly something other than text. */
+/** A page that reads worse than this is mostly something other than text, unless it spells words. */
 const TEXTLESS_FIT = 0.4;
 
+/** Texture reads as a sure letter or two. */
+const CONVINCING_LENGTH = 3;
+
 const isConvincing = (run: TextRun) =>
-  isMostlyWellRead(run) && sizeOf(run.words) >= 3;
+  isMostlyWellRead(run) && sizeOf(run.words) >= CONVINCING_LENGTH;
 
 /** In heights: enough of a line to show whether it is worth reading. */
 const GLIMPSE = 5;
@@ -107,9 +111,10 @@ export const createTesseractEngine =
       lines,
       language: guessed,
       fit,
+      text,
     } = await guessLines(sets, candidates, read, hints.rotation);
     const { language, runs } =
-      fit < TEXTLESS_FIT
+      fit < TEXTLESS_FIT && !spellsLatinText(text.split(" "))
         ? {
             language: guessed,
             runs: await readConvincing(lines, guessed, read),

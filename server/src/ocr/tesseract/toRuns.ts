@@ -9,6 +9,9 @@ const RUN_GAP = 1;
 export const LETTERS_SHARE_OF_HEIGHT = 0.8;
 const LEAST_CONFIDENCE = 0.3;
 const LONE_LETTER_DOUBT = 0.55;
+const MAX_STRAY_LETTERS = 2;
+/** Cyrillic and Greek data spell a Latin word mostly in signs. It is kept, to be read again as English. */
+const MISREAD_LATIN = /^(?=.{4}).*[\p{Script=Cyrillic}\p{Script=Greek}]/u;
 
 export const letterCount = ({ text }: LineWord) =>
   text.match(/[\p{L}\p{M}\p{N}]/gu)?.length ?? 0;
@@ -27,8 +30,9 @@ const isText = (words: LineWord[]) =>
 const isStray = (word: LineWord) =>
   /^[|_]+$/.test(word.text) ||
   (word.confidence < LEAST_CONFIDENCE &&
-    letterCount(word) < 3 &&
-    !isUnspaced(word.text));
+    letterCount(word) <= MAX_STRAY_LETTERS &&
+    !isUnspaced(word.text) &&
+    !MISREAD_LATIN.test(word.text));
 
 export const toRuns = (ribbon: Ribbon, words: LineWord[]): TextRun[] => {
   const tight = { ...ribbon, height: ribbon.height * LETTERS_SHARE_OF_HEIGHT };

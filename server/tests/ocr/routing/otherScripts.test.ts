@@ -1,5 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import sharp from "sharp";
+import { spellsLatinText } from "@/ocr/latinText";
 import { withAccents } from "@/ocr/routing/accents";
 import { withOtherScripts } from "@/ocr/routing/otherScripts";
 import { findLanguages } from "@/ocr/tesseract/languages";
@@ -96,7 +98,20 @@ for (const [engine, { post, textOf }] of Object.entries(servers)) {
     const text = await textOf(
       await drawText(PASSPORT, { font: "DejaVu Sans Mono" }),
     );
-    assert.match(text, /EXAMPLE<+JANE.* .*7408122F/);
+    assert.match(text, /EXAMPLE<+JANE<{20,} .*7408122F3204159<{10}/);
+  });
+
+  test(`${engine}: returns what it can of joined handwriting`, async () => {
+    const written = await drawText(LETTER, {
+      font: "Dancing Script",
+      size: 40,
+    });
+    const text = await textOf(
+      await sharp(await turn(written, -2))
+        .blur(1.5)
+        .toBuffer(),
+    );
+    assert.ok(shareFound(LETTER, text) >= 0.25, text);
   });
 
   test(`${engine}: reports Tamil as unreadable`, async () => {
@@ -107,6 +122,13 @@ for (const [engine, { post, textOf }] of Object.entries(servers)) {
     );
   });
 }
+
+test("tells misread handwriting and passport lines from another script's junk", () => {
+  const spells = (text) => spellsLatinText(text.split(" "));
+  assert.ok(spells("Deor tenamt, tine boiler wi)l be sewiced on Monday"));
+  assert.ok(spells("P<UTOEXAMPLE <JANE<K<KLK<KLL"));
+  assert.ok(!spells("hobmdgds baby Lodydomgds. gob d3060bm mGdsamb"));
+});
 
 test("reads Russian in italics, which pass for Latin", async () => {
   const picture = await drawText(notices.rus, {

@@ -10,6 +10,7 @@ import {
   readLanguageData,
 } from "@/ocr/tesseract/languages";
 import { mendWords } from "@/ocr/tesseract/mendWords";
+import { joinSplitNumbers } from "@/ocr/tesseract/read/splitNumbers";
 import { DOUBTFUL } from "@/ocr/wellRead";
 import { compare, errorsOf } from "../../../../scripts/accuracy/score";
 import { temporaryFolder } from "../../harness/folders";
@@ -51,6 +52,30 @@ test("reads every cell of a ruled table in small type on a large page", async ()
     .toBuffer();
   assert.deepEqual((await textOf(page)).split(" "), cells);
 });
+
+for (const [printed, pieces, expected] of [
+  ["6724.10", ["6724", "10"], ["6724.10"]],
+  ["6724,50", ["6724", "50"], ["6724,50"]],
+  ["6724.50", ["6724.", "50"], ["6724.50"]],
+  ["6724. 50", ["6724.", "50"], ["6724.", "50"]],
+  ["672.4 50", ["672.4", "50"], ["672.4", "50"]],
+  ["6724 50", ["6724", "50"], ["6724", "50"]],
+])
+  test(`"${printed}" read in two pieces gives ${expected.length}`, async () => {
+    const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="240" height="48" font-family="Liberation Sans" font-size="38"><text x="200" y="38" text-anchor="end">${printed}</text></svg>`;
+    const data = await sharp(Buffer.from(svg))
+      .flatten({ background: "white" })
+      .greyscale()
+      .raw()
+      .toBuffer();
+    const words = pieces.map((text, index) => ({ text, from: 0.66 * index }));
+    assert.deepEqual(
+      joinSplitNumbers(words, { data, width: 240, height: 48 }).map(
+        ({ text }) => text,
+      ),
+      expected,
+    );
+  });
 
 test("reads Japanese in columns, from the right", async () => {
   const columns = notices.jpn.map((line) =>

@@ -15,6 +15,8 @@ const LETTER = { height: 4, area: 6, aspect: 20, fill: 0.08 };
 const MEMORY = 6;
 /** Letters of unequal height suggest a slope of about this much on a level line. */
 const SLOPE_NOISE = 0.08;
+/** Which of those marks' tops and bottoms, as quantiles, are the line's. */
+const EDGES = { top: 0.3, bottom: 0.6 };
 
 const centreOf = ({ left, right }: Box) => (left + right) / 2;
 
@@ -60,11 +62,11 @@ const append = (chain: Chain, mark: Mark) => {
   const dropOf = (mark: Mark) => chain.slope * (chain.right - centreOf(mark));
   chain.top = quantile(
     recent.map((mark) => mark.top + dropOf(mark)),
-    0.3,
+    EDGES.top,
   );
   chain.bottom = quantile(
     recent.map((mark) => mark.bottom + dropOf(mark)),
-    0.6,
+    EDGES.bottom,
   );
 };
 

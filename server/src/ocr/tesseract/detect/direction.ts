@@ -3,6 +3,9 @@ import { type Mark, middleOf } from "@/ink/marks";
 /** Letters this many heights apart still vote. */
 const REACH = 7;
 const MAX_VOTERS = 1500;
+/** In degrees: how far a vote spreads, and the slope that one letter alone can suggest. */
+const VOTE_SPREAD = 4;
+const LONE_LETTER_DOUBT = 40;
 
 /**
  * The angle along which letters line up with their neighbours, in radians from
@@ -29,13 +32,15 @@ export const tiltOf = (letters: Mark[], letterHeight: number) => {
   }
   const smoothed = votes.map((_, degrees) => {
     let sum = 0;
-    for (let offset = -4; offset <= 4; offset++)
-      sum += votes[(degrees + offset + 180) % 180] * (5 - Math.abs(offset));
+    for (let offset = -VOTE_SPREAD; offset <= VOTE_SPREAD; offset++)
+      sum +=
+        votes[(degrees + offset + 180) % 180] *
+        (VOTE_SPREAD + 1 - Math.abs(offset));
     return sum;
   });
   const degrees = smoothed.indexOf(Math.max(...smoothed));
   const tilt = ((degrees + 45) % 90) - 45;
   // A few letters of unequal height suggest a slope that is not there.
-  const doubt = 1 + 40 / Math.max(1, letters.length);
+  const doubt = 1 + LONE_LETTER_DOUBT / Math.max(1, letters.length);
   return Math.abs(tilt) <= doubt ? 0 : (tilt * Math.PI) / 180;
 };

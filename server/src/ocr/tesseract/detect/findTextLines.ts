@@ -19,6 +19,10 @@ import type { Raster } from "@/pixels/raster";
 
 /** Small print still has separate letters when a page is this many pixels across. */
 const AMPLE_SIDE = 2200;
+/** Ink is judged against the paper within this share of the page, in these bounds of pixels. */
+const PAPER_REACH = { share: 1 / 20, least: 60, most: 120 };
+/** A mark below this share of the larger letters is a dot or a speck. */
+const SPECK_SHARE = 1 / 3;
 /** Smaller letters run together, so such a page is searched at twice the size. */
 const LEAST_LETTER_PIXELS = 11;
 const MOST_PIXELS = 8_000_000;
@@ -71,7 +75,7 @@ const letterSizeOf = (letters: Mark[]) => {
   );
   const ample = quantile(sizes, 0.9);
   return quantile(
-    sizes.filter((size) => size > ample / 3),
+    sizes.filter((size) => size > ample * SPECK_SHARE),
     0.5,
   );
 };
@@ -109,7 +113,11 @@ const tightnessOf = (chains: Mark[][], size: number) =>
 
 const inkAt = async (page: Raster, factor: number) => {
   const grey = await greyOf(page, factor);
-  const reach = clamp(Math.sqrt(grey.width * grey.height) / 20, 60, 120);
+  const reach = clamp(
+    Math.sqrt(grey.width * grey.height) * PAPER_REACH.share,
+    PAPER_REACH.least,
+    PAPER_REACH.most,
+  );
   const mask = inkMask(grey, reach);
   const letters = marksOf(shapesOf(mask), 0).filter(isLetterLike);
   return { mask, letters, size: letterSizeOf(letters), factor };

@@ -10,6 +10,8 @@ const STRETCH = 2 * LINE_HEIGHT;
 
 /** The share of a stretch's pixels that are darker than its ink, and than its paper. */
 const SHARE_DARKER = { ink: 0.01, paper: 0.65 };
+/** Grain on blank paper has less contrast than this, and is not stretched to black. */
+const LEAST_CONTRAST = 8;
 const FAINT_INK = 215;
 /** In pixels, on each side. */
 const RULE_BLUR = 2;
@@ -81,7 +83,7 @@ export const lineImage = (page: Raster, ribbon: Ribbon): Plane => {
         paper,
         ink: Math.min(
           level(SHARE_DARKER.ink),
-          paper - Math.max(8, contrast / 2),
+          paper - Math.max(LEAST_CONTRAST, contrast / 2),
         ),
       };
     },

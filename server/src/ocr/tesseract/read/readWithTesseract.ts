@@ -7,6 +7,7 @@ import {
   withSession,
 } from "@/ocr/tesseract/read/core";
 import { lineImage } from "@/ocr/tesseract/read/lineImage";
+import { joinSplitNumbers } from "@/ocr/tesseract/read/splitNumbers";
 import { DOUBTFUL, isPadded } from "@/ocr/wellRead";
 import type { Raster } from "@/pixels/raster";
 
@@ -65,6 +66,10 @@ const wordsShown = (session: Session, imageWidth: number) => {
   return words;
 };
 
+/** The data has never seen rows of "<", and reads letters into them. */
+const withPlainPadding = (text: string) =>
+  text.replace(/<[<KL]{6,}/g, (padding) => "<".repeat(padding.length));
+
 const isInDictionary = (session: Session, text: string) => {
   const letters = text.replace(/^\P{L}+|[^\p{L}\p{M}]+$/gu, "");
   return letters !== "" && session.IsValidWord(letters) > 0;
@@ -87,14 +92,14 @@ export const readWithTesseract = ({ page, ribbons, language }: Job) =>
       const readAs = (mode: string) => {
         session.SetVariable("tessedit_pageseg_mode", mode);
         show(image);
-        return wordsShown(session, image.width);
+        return joinSplitNumbers(wordsShown(session, image.width), image);
       };
       const words = readAs(SINGLE_LINE_MODE);
       return (words.length > 0 ? words : readAs(RAW_LINE_MODE)).map((word) => ({
         ...word,
         text: Object.entries(language.respellings ?? {}).reduce(
           (text, [written, meant]) => text.replaceAll(written, meant),
-          word.text,
+          withPlainPadding(word.text),
         ),
         confidence: isPadded(word.text) ? DOUBTFUL : word.confidence,
         isInDictionary: isInDictionary(session, word.text),
