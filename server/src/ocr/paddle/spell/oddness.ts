@@ -16,6 +16,7 @@ const COSTS = {
   inSecondLanguage: 1.5,
   loneLetter: 2,
   number: 1,
+  noWord: 2,
   slipOfCase: 2,
   /** Pays back part of the second word's cost, or words would run together. */
   space: -2.5,
@@ -61,7 +62,7 @@ export const createOddness = (sureTexts: string[]): Oddness => {
 
   return (text) => {
     const tokens = tokensOf(text);
-    if (tokens.length === 0) return COSTS.number;
+    if (tokens.length === 0) return COSTS.noWord;
     return (
       sum(tokens, ofToken) + COSTS.space * count(text, / /g) + ofNumbers(text)
     );
