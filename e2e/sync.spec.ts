@@ -45,6 +45,8 @@ test("an edited script reaches a second device, which asks before its first run"
   await other.button("Close").click();
   await other.run(null, "Count Lines and Words");
   await expect(otherPage.getByTestId("code")).toHaveText("from afar");
-  await expect(otherPage.getByText("Exit code 0")).toBeVisible();
+  await expect(
+    otherPage.getByRole("main").getByText("Exit code 0"),
+  ).toBeVisible();
   await otherPage.context().close();
 });
