@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useLayoutEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/common/components/Button";
 import { CodeBlock } from "@/common/components/CodeBlock";
@@ -24,8 +24,8 @@ export const ScriptLogScreen = ({ route }: ScreenProps<"ScriptLog">) => {
   const { log = "", exitCode } = useScriptRuns((runs) => runs[jobId]) ?? {};
   const hasEnded = exitCode !== undefined;
 
-  // An end that was seen here needs no report in the tray.
-  useEffect(() => {
+  // An end that was seen here needs no report in the tray, not even for a frame.
+  useLayoutEffect(() => {
     if (hasEnded) dismissJob(jobId);
   }, [hasEnded, jobId]);
 
