@@ -32,11 +32,13 @@ test("the picker reads the true pixel at any zoom", async ({ app, page }) => {
   await expect
     .poll(() => page.evaluate(() => navigator.clipboard.readText()))
     .toBe("#336699");
-  const toast = await page.getByRole("status").boundingBox();
-  const firstValue = await app.button("Copy HEX").boundingBox();
-  expect(toast && firstValue && toast.y + toast.height <= firstValue.y).toBe(
-    true,
-  );
+  // The toast slides up to its place.
+  const isToastAboveValues = async () => {
+    const toast = await page.getByRole("status").boundingBox();
+    const firstValue = await app.button("Copy HEX").boundingBox();
+    return toast && firstValue && toast.y + toast.height <= firstValue.y;
+  };
+  await expect.poll(isToastAboveValues).toBe(true);
 });
 
 test("a damaged image is refused in words", async ({ app, page }) => {
