@@ -37,8 +37,14 @@ test("cuts out the subject, upright and at the source's size", async () => {
 });
 
 test("keeps the colours of a Display P3 HEIC", async () => {
-  const jpeg = await sharp(ballOnGrass).withIccProfile("p3").jpeg({ quality: 98 }).toBuffer();
-  const reply = await server.post("/background-removal", produce("heif-enc -q 95 IN -o OUT.heic", jpeg));
+  const jpeg = await sharp(ballOnGrass)
+    .withIccProfile("p3")
+    .jpeg({ quality: 98 })
+    .toBuffer();
+  const reply = await server.post(
+    "/background-removal",
+    produce("heif-enc -q 95 IN -o OUT.heic", jpeg),
+  );
   const [red, green, blue] = await sharp(await reply.arrayBuffer())
     .extract({ left: 300, top: 250, width: 1, height: 1 })
     .raw()
