@@ -6,7 +6,12 @@ import {
   QUARTER_TURN,
 } from "@/ocr/paddle/orient/findDirection";
 import { joinOverlapping } from "@/ocr/paddle/orient/joinOverlapping";
-import { evidenceOf, type Glyph, isIdeograph } from "@/ocr/paddle/read/lattice";
+import {
+  evidenceOf,
+  type Glyph,
+  isIdeograph,
+  meanChance,
+} from "@/ocr/paddle/read/lattice";
 import { glanceAtSets, type Reader } from "@/ocr/paddle/read/reader";
 import {
   aspectOf,
@@ -40,6 +45,8 @@ const solve = async ({ rows, wholes }: Puzzle, read: Reader) => {
   const readings = await glanceAtSets(read, ways);
   if (wholes.length > 1 && isColumn(readings[1])) return ways[1];
   const scores = readings.map(evidenceOf);
+  // The readers make a fair guess at a stack of digits too, so sure rows are favoured.
+  scores[0] = scores[0] * (meanChance(readings[0]) < 0.8 ? 1 : 1.3) + 0.1;
   return ways[scores.indexOf(Math.max(...scores))];
 };
 

@@ -17,6 +17,7 @@ const COSTS = {
   loneLetter: 2,
   number: 1,
   noWord: 2,
+  letterBesideDigit: 1,
   slipOfCase: 2,
   /** Pays back part of the second word's cost, or words would run together. */
   space: -2.5,
@@ -56,6 +57,7 @@ export const createOddness = (sureTexts: string[]): Oddness => {
     const parts = token.match(/\d+|\D+/g) ?? [];
     return (
       Math.min(UNKNOWN, sum(parts, ofPart)) +
+      COSTS.letterBesideDigit * (parts.length - 1) +
       COSTS.slipOfCase * count(token, /\p{Ll}\p{Lu}|\p{Lu}{2}\p{Ll}/gu)
     );
   };
