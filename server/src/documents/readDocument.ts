@@ -5,6 +5,7 @@ import type { PageWords } from "@right-click/common/page/pageWords";
 import pLimit from "p-limit";
 import { ApiError } from "@/apiError";
 import type { Format } from "@/documents/format";
+import { packBoxes } from "@/documents/packBoxes";
 import { createPageReader } from "@/documents/readPage";
 import type { Engine } from "@/ocr/engine";
 import type { Workers } from "@/workers/pool";
@@ -67,9 +68,9 @@ export const readDocument = async (
     choosePages(pageCount, ranges),
     (number) =>
       withRoom(async () => {
-        const { words, ...page } = await readPage(number);
+        const { words, layout, failure } = await readPage(number);
         await afterPage?.({ format, number, words });
-        return page;
+        return { layout: packBoxes(layout), failure };
       }),
   );
 

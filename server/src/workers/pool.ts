@@ -1,4 +1,5 @@
 import { createFairQueue } from "@/workers/fairQueue";
+import type { TaskMessage } from "@/workers/protocol";
 import type { TaskInput, TaskName, TaskOutput } from "@/workers/tasks";
 import { startThreads, type ThreadOptions } from "@/workers/threads";
 
@@ -26,6 +27,8 @@ export type Pool = {
 
 /** Threads that hold more than this each are keeping what large pages took. */
 const leanBytesPerThread = 350 * 2 ** 20;
+/** Between requests more is let be, since new threads must load the models again. */
+const idleBytes = { server: 200 * 2 ** 20, perThread: 500 * 2 ** 20 };
 
 export const createPool = (options: ThreadOptions): Pool => {
   const { size } = options;
@@ -33,25 +36,38 @@ export const createPool = (options: ThreadOptions): Pool => {
   const threadQueue = createFairQueue(size);
   const memoryQueue = createFairQueue(pagesInMemory);
   let threads = startThreads(options);
+  let runningTasks = 0;
 
   /** Models and WebAssembly give their memory back only when a thread ends. */
-  const replaceSwollenThreads = async () => {
-    if (process.memoryUsage.rss() <= size * leanBytesPerThread) return;
+  const replaceSwollenThreads = async (allowedBytes: number) => {
+    if (process.memoryUsage.rss() <= allowedBytes) return;
     const swollen = threads;
     threads = startThreads(options);
     await swollen.close();
   };
 
+  const runTask = (message: TaskMessage) => {
+    runningTasks += 1;
+    return threads.run(message).finally(() => (runningTasks -= 1));
+  };
+
   const share = (signal: AbortSignal): Workers => {
+    signal.addEventListener("abort", () => {
+      if (runningTasks > 0) return;
+      void replaceSwollenThreads(idleBytes.server + size * idleBytes.perThread);
+    });
     const inTurn = threadQueue.openLane(signal);
     const withRoom = memoryQueue.openLane(signal);
     return {
       size,
       run: <Name extends TaskName>(name: Name, input: TaskInput<Name>) =>
-        inTurn(() => threads.run({ name, input })) as Promise<TaskOutput<Name>>,
+        inTurn(() => runTask({ name, input })) as Promise<TaskOutput<Name>>,
       withPageRoom: (job) => withRoom(job),
       withAllRoom: (job) =>
-        withRoom(() => replaceSwollenThreads().then(job), pagesInMemory),
+        withRoom(
+          () => replaceSwollenThreads(size * leanBytesPerThread).then(job),
+          pagesInMemory,
+        ),
     };
   };
 
