@@ -1,3 +1,4 @@
+import range from "lodash/range.js";
 import { crossSectionAt, type Ribbon } from "@/ocr/ribbon";
 import type { Raster } from "@/pixels/raster";
 
@@ -5,15 +6,27 @@ import type { Raster } from "@/pixels/raster";
 const BITS = 8;
 const PIXEL = 1 << BITS;
 
-/** Four numbers a column: its top, from the first pixel's centre, and the way to its bottom. */
+/** A ribbon is as good as straight over so many columns. */
+const STRAIGHT_COLUMNS = 16;
+
+/** A column's top, from the first pixel's centre, and the way to its bottom. */
+const sectionAt = (ribbon: Ribbon, share: number) => {
+  const [[x, y], bottom] = crossSectionAt(ribbon, share);
+  return Float64Array.of(x - 0.5, y - 0.5, bottom[0] - x, bottom[1] - y);
+};
+
+/** The four numbers of each column's section. */
 const sectionsOf = (ribbon: Ribbon, columns: number) => {
+  const stops = range(0, columns + STRAIGHT_COLUMNS, STRAIGHT_COLUMNS).map(
+    (column) => sectionAt(ribbon, (column + 0.5) / columns),
+  );
   const sections = new Float64Array(4 * columns);
-  for (let column = 0; column < columns; column++) {
-    const [top, bottom] = crossSectionAt(ribbon, (column + 0.5) / columns);
-    sections[4 * column] = (top[0] - 0.5) * PIXEL;
-    sections[4 * column + 1] = (top[1] - 0.5) * PIXEL;
-    sections[4 * column + 2] = (bottom[0] - top[0]) * PIXEL;
-    sections[4 * column + 3] = (bottom[1] - top[1]) * PIXEL;
+  for (let at = 0; at < sections.length; at++) {
+    const place = (at >> 2) / STRAIGHT_COLUMNS;
+    const stop = place | 0;
+    const before = stops[stop][at & 3];
+    const after = stops[stop + 1][at & 3];
+    sections[at] = (before + (after - before) * (place - stop)) * PIXEL;
   }
   return sections;
 };

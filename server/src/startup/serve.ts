@@ -6,6 +6,7 @@ import { createApp } from "@/http/app";
 import { listen } from "@/http/listen";
 import { preparePhones } from "@/phone/preparePhones";
 import { chooseToken } from "@/startup/token";
+import { tuneV8 } from "@/startup/tuneV8";
 import { log } from "@/log";
 import { createPool } from "@/workers/pool";
 import { keepFreeingSharedMemory } from "@/workers/sharedMemory";
@@ -29,6 +30,7 @@ export const serve = async (config: Config) => {
   process.on("unhandledRejection", (err) =>
     log.error({ err }, "stray failure"),
   );
+  tuneV8();
   keepFreeingSharedMemory();
   const token = await chooseToken(config);
   const phones = config.isForPhones ? await preparePhones(config) : undefined;

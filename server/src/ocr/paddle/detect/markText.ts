@@ -9,7 +9,7 @@ import type { Raster } from "@/pixels/raster";
 const OVERLAP = 32;
 
 const detectorIn = memoize((folder: string) =>
-  openNetwork<Uint8Array>(folder, adaptDetector),
+  openNetwork<Uint8Array>(folder, adaptDetector, { hasArena: true }),
 );
 
 const toStride = (side: number) =>

@@ -6,6 +6,8 @@ import { ANSWER, PIXELS } from "@/ocr/paddle/network/graph";
 export const openNetwork = async <Answer extends Float32Array | Uint8Array>(
   folder: string,
   adapt: (published: Uint8Array) => Uint8Array,
+  // An arena saves mapping large tensors anew, but never gives its memory back.
+  { hasArena = false } = {},
 ) => {
   // Imported late, so that a machine it does not run on can use Tesseract.
   const { InferenceSession, Tensor } = await import("onnxruntime-node");
@@ -15,6 +17,7 @@ export const openNetwork = async <Answer extends Float32Array | Uint8Array>(
     intraOpNumThreads: 1,
     // Patterns are kept for each size of input, and sizes seldom repeat.
     enableMemPattern: false,
+    enableCpuMemArena: hasArena,
     logSeverityLevel: 3,
   });
   return async (pixels: Uint8Array, shape: number[]) => {
