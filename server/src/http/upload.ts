@@ -1,4 +1,5 @@
 import type { IncomingMessage } from "node:http";
+import type { Socket } from "node:net";
 import type { Readable } from "node:stream";
 import { setTimeout } from "node:timers/promises";
 import { limits } from "@right-click/common/api/limits";
@@ -80,11 +81,15 @@ const parseForm = (request: IncomingMessage, room: number, hold: HoldBytes) =>
   });
 
 /** Rejects once the upload crawls, as it would hold its memory for ever. */
-const watchPace = async ({ socket }: IncomingMessage, signal: AbortSignal) => {
+export const watchPace = async (
+  socket: Pick<Socket, "bytesRead">,
+  signal: AbortSignal,
+  { bytes, ms } = leastPace,
+) => {
   for (;;) {
     const before = socket.bytesRead;
-    await setTimeout(leastPace.ms, undefined, { signal });
-    if (socket.bytesRead - before < leastPace.bytes)
+    await setTimeout(ms, undefined, { signal });
+    if (socket.bytesRead - before < bytes)
       throw new ApiError("upload_stalled", "The upload stopped arriving.");
   }
 };
@@ -101,7 +106,7 @@ export const receiveUpload = async (
   try {
     return await Promise.race([
       parseForm(request, Math.min(declared, limits.fileBytes), hold),
-      watchPace(request, received.signal),
+      watchPace(request.socket, received.signal),
     ]);
   } finally {
     received.abort();

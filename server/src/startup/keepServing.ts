@@ -4,6 +4,12 @@ import { fileURLToPath } from "node:url";
 
 const processFile = fileURLToPath(new URL("serverProcess.js", import.meta.url));
 
+/** Left to itself, Linux's allocator keeps ever larger freed blocks for reuse. */
+const allocatorLimits = {
+  MALLOC_MMAP_THRESHOLD_: String(4 * 2 ** 20),
+  MALLOC_TRIM_THRESHOLD_: String(16 * 2 ** 20),
+};
+
 /**
  * Runs the server in a process of its own, and again on the same port whenever
  * that dies, as a crash in native code makes it do. Resolves to the exit code
@@ -22,7 +28,7 @@ export const keepServing = async (args: string[]) => {
 
   for (let env = process.env; ;) {
     let port: number | undefined;
-    server = fork(processFile, args, { env });
+    server = fork(processFile, args, { env: { ...allocatorLimits, ...env } });
     server.once("message", (ready: { port: number }) => (port = ready.port));
     await once(server, "close");
     const { exitCode, signalCode } = server;

@@ -1,5 +1,5 @@
 import { createFairQueue } from "@/workers/fairQueue";
-import type { TaskMessage } from "@/workers/protocol";
+import { collectGarbage } from "@/workers/sharedMemory";
 import type { TaskInput, TaskName, TaskOutput } from "@/workers/tasks";
 import { startThreads, type ThreadOptions } from "@/workers/threads";
 
@@ -25,10 +25,10 @@ export type Pool = {
   close: () => Promise<void>;
 };
 
-/** Threads that hold more than this each are keeping what large pages took. */
-const leanBytesPerThread = 350 * 2 ** 20;
-/** Between requests more is let be, since new threads must load the models again. */
-const idleBytes = { server: 200 * 2 ** 20, perThread: 500 * 2 ** 20 };
+const MB = 2 ** 20;
+/** What the process may hold when a page starts, and when a huge one does. */
+const usualBytes = { server: 250 * MB, perThread: 500 * MB };
+const leanBytes = { server: 250 * MB, perThread: 125 * MB };
 
 export const createPool = (options: ThreadOptions): Pool => {
   const { size } = options;
@@ -36,38 +36,35 @@ export const createPool = (options: ThreadOptions): Pool => {
   const threadQueue = createFairQueue(size);
   const memoryQueue = createFairQueue(pagesInMemory);
   let threads = startThreads(options);
-  let runningTasks = 0;
-
-  /** Models and WebAssembly give their memory back only when a thread ends. */
-  const replaceSwollenThreads = async (allowedBytes: number) => {
-    if (process.memoryUsage.rss() <= allowedBytes) return;
-    const swollen = threads;
-    threads = startThreads(options);
-    await swollen.close();
-  };
-
-  const runTask = (message: TaskMessage) => {
-    runningTasks += 1;
-    return threads.run(message).finally(() => (runningTasks -= 1));
-  };
 
   const share = (signal: AbortSignal): Workers => {
-    signal.addEventListener("abort", () => {
-      if (runningTasks > 0) return;
-      void replaceSwollenThreads(idleBytes.server + size * idleBytes.perThread);
-    });
     const inTurn = threadQueue.openLane(signal);
     const withRoom = memoryQueue.openLane(signal);
+    /** What was left when the threads last ended, and so is not theirs. */
+    let ownBytes = 0;
+
+    /** Models and WebAssembly give their memory back only when a thread ends. */
+    const shrinkTo = async ({ server, perThread }: typeof usualBytes) => {
+      const isSwollen = () =>
+        process.memoryUsage.rss() >
+        Math.max(server, ownBytes) + size * perThread;
+      if (!isSwollen()) return;
+      await inTurn(async () => {
+        collectGarbage();
+        if (!isSwollen()) return;
+        await threads.close();
+        ownBytes = process.memoryUsage.rss();
+        threads = startThreads(options);
+      }, size);
+    };
+
     return {
       size,
       run: <Name extends TaskName>(name: Name, input: TaskInput<Name>) =>
-        inTurn(() => runTask({ name, input })) as Promise<TaskOutput<Name>>,
-      withPageRoom: (job) => withRoom(job),
+        inTurn(() => threads.run({ name, input })) as Promise<TaskOutput<Name>>,
+      withPageRoom: (job) => withRoom(() => shrinkTo(usualBytes).then(job)),
       withAllRoom: (job) =>
-        withRoom(
-          () => replaceSwollenThreads(size * leanBytesPerThread).then(job),
-          pagesInMemory,
-        ),
+        withRoom(() => shrinkTo(leanBytes).then(job), pagesInMemory),
     };
   };
 

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { limits } from "@right-click/common/api/limits";
+import { watchPace } from "@/http/upload";
 import { holdUpload, openRequest } from "../harness/openRequest";
 import { assertRefused } from "../harness/replies";
 import { startServer, toForm } from "../harness/startServer";
@@ -60,6 +61,21 @@ test("refuses an unstated size as it passes the limit", async () => {
     new Uint8Array(limits.fileBytes + 1),
   );
   await assertRefused(upload.finish(), 413, "file_too_large");
+});
+
+test("waits for a slow upload, until it only trickles", async () => {
+  // What had arrived at the start and the end of each period.
+  const counts = [0, 100, 100, 200, 200, 299];
+  const socket = {
+    get bytesRead() {
+      return counts.shift();
+    },
+  };
+  await assert.rejects(
+    watchPace(socket, AbortSignal.timeout(10_000), { bytes: 100, ms: 1 }),
+    { code: "upload_stalled" },
+  );
+  assert.deepEqual(counts, []);
 });
 
 test("names the field that is wrong, and passes over blank ones", async () => {

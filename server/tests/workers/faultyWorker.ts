@@ -2,7 +2,10 @@ import { threadId } from "node:worker_threads";
 import { ApiError } from "@/apiError";
 import { serveTasks } from "@/workers/protocol";
 
+const hoard = [];
+
 export default serveTasks({
+  swell: () => hoard.push(Buffer.alloc(400 * 2 ** 20, 1)),
   identify: () => threadId,
   refuse: () => {
     throw new ApiError("wrong_password", "That is not the password.");

@@ -75,3 +75,12 @@ test("a hang-up drops queued tasks and keeps the worker", async () => {
   latch.open();
   assert.equal(await running, await share().run("identify"));
 });
+
+test("a swollen thread serves usual pages, and makes way for a huge one", async () => {
+  const workers = startPool()();
+  const identify = () => workers.run("identify");
+  const first = await identify();
+  await workers.run("swell");
+  assert.equal(await workers.withPageRoom(identify), first);
+  assert.notEqual(await workers.withAllRoom(identify), first);
+});
