@@ -1,7 +1,8 @@
 import type { PageLayout } from "../../common/src/page/layout";
 import type { PageWords } from "../../common/src/page/pageWords";
 import { ApiError } from "@/apiError";
-import { readDocument } from "@/documents/readDocument";
+import { unpackPage } from "@/documents/packedPage";
+import { readDocument, type ReadOptions } from "@/documents/readDocument";
 import type { Picture, SourcePage } from "@/documents/source";
 import type { Engine } from "@/ocr/engine";
 import type { Ribbon } from "@/ocr/ribbon";
@@ -28,12 +29,8 @@ export const traceReading = async (
   const run: Workers["run"] = (name, input) =>
     workers.run(name, input).then((output) => {
       if (name === "loadPage") {
-        const { index } = input as TaskInput<"loadPage">;
-        pictures.set(index + 1, (output as SourcePage).picture);
-      }
-      if (name === "layOut") {
-        const page = input as TaskInput<"layOut">;
-        words.set(page.number, page.words);
+        const { number } = input as TaskInput<"loadPage">;
+        pictures.set(number, (output as SourcePage).picture);
       }
       return output;
     });
@@ -42,12 +39,15 @@ export const traceReading = async (
     lines.set(raster, reading.lines);
     return reading;
   };
+  const afterPage: ReadOptions["afterPage"] = async (page) => {
+    words.set(page.number, page.words);
+  };
   try {
-    const { pages } = await readDocument(bytes, {}, watched, {
+    const { pages } = await readDocument(bytes, { afterPage }, watched, {
       ...workers,
       run,
     });
-    return pages.map((layout) => ({
+    return pages.map(unpackPage).map((layout) => ({
       picture: pictures.get(layout.number),
       lines: lines.get(pictures.get(layout.number)?.raster),
       words: words.get(layout.number),

@@ -1,5 +1,13 @@
-export { default as sum } from "lodash/sumBy.js";
 export { default as takeWhile } from "lodash/takeWhile.js";
+
+export const sum = <Item>(
+  items: readonly Item[],
+  valueOf: (item: Item) => number,
+) => {
+  let total = 0;
+  for (let at = 0; at < items.length; at++) total += valueOf(items[at]);
+  return total;
+};
 
 export const lowest = <Item>(items: Item[], valueOf: (item: Item) => number) =>
   items.reduce((least, item) => Math.min(least, valueOf(item)), Infinity);
@@ -28,9 +36,8 @@ export const shareOf = <Item>(
 
 /** The value that `fraction` of the values lie below; 0 of none. */
 export const quantile = (values: ArrayLike<number>, fraction: number): number =>
-  Float64Array.from(values).sort()[
-    Math.floor((values.length - 1) * fraction)
-  ] ?? 0;
+  new Float64Array(values).sort()[Math.floor((values.length - 1) * fraction)] ??
+  0;
 
 export const median = (values: number[]): number => quantile(values, 0.5);
 

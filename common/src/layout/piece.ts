@@ -1,6 +1,6 @@
 import { isUnspaced } from "../page/scripts";
 import type { Word } from "../page/words";
-import { highest, lowest, sum } from "./lists";
+import { highest, lowest } from "./lists";
 
 /** A word on the levelled page, where text reads towards greater x. */
 export type Span = {
@@ -43,19 +43,27 @@ export const extentOf = (parts: Extent[]): Extent => ({
 });
 
 export const toPiece = (spans: Span[]): Piece => {
-  const weight = (span: Span) => span.word.text.length;
-  const total = sum(spans, weight);
-  const { left, right } = extentOf(spans);
+  let [left, right] = [Infinity, -Infinity];
+  let text = "";
+  let letters = 0;
+  let ys = 0;
+  let sizes = 0;
+  for (const span of spans) {
+    const { length } = span.word.text;
+    left = Math.min(left, span.left);
+    right = Math.max(right, span.right);
+    text += letters ? ` ${span.word.text}` : span.word.text;
+    letters += length;
+    ys += length * (span.leftY + span.rightY);
+    sizes += length * span.size;
+  }
   return {
     left,
     right,
     spans,
-    text: spans.map((span) => span.word.text).join(" "),
-    y:
-      sum(spans, (span) => weight(span) * (span.leftY + span.rightY)) /
-      total /
-      2,
-    size: sum(spans, (span) => weight(span) * span.size) / total,
+    text,
+    y: ys / letters / 2,
+    size: sizes / letters,
   };
 };
 

@@ -28,13 +28,16 @@ export const angleOf = (box: Quad): number =>
 /** Turns a point clockwise about the origin. */
 export const turnBy = (angle: number): ((point: Point) => Point) => {
   const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
-  return ([x, y]) => [x * cos - y * sin, x * sin + y * cos];
+  return ({ 0: x, 1: y }) => [x * cos - y * sin, x * sin + y * cos];
 };
 
 /** The smallest rectangle at `angle` that holds all the boxes. */
 export const enclose = (boxes: Quad[], angle: number): Quad => {
   const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
-  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
+  let left = Infinity;
+  let top = Infinity;
+  let right = -Infinity;
+  let bottom = -Infinity;
   for (const box of boxes) {
     for (const corner of box) {
       const along = corner[0] * cos + corner[1] * sin;

@@ -2,6 +2,7 @@ import type { OcrFields } from "@right-click/common/api/ocr";
 import type { CleanedPages } from "@right-click/common/export/cleanedPdf";
 import type { Quad } from "@right-click/common/page/words";
 import { ApiError } from "@/apiError";
+import { packPage } from "@/documents/packedPage";
 import { type ReadOptions, readDocument } from "@/documents/readDocument";
 import type { Engine } from "@/ocr/engine";
 import type { Workers } from "@/workers/pool";
@@ -59,7 +60,9 @@ export const cleanIfAsked = async (
       (page) =>
         cleaned
           .get(page.number)
-          ?.map(({ layout }) => ({ ...layout, failure: page.failure })) ?? page,
+          ?.map(({ layout }) =>
+            packPage({ ...layout, failure: page.failure }),
+          ) ?? page,
     ),
   };
 };

@@ -4,9 +4,9 @@ import {
 } from "@right-click/common/export/cleanedPdf";
 import { toSearchablePdf } from "@right-click/common/export/searchablePdf";
 import { layOutPage } from "@right-click/common/layout/layOutPage";
-import type { PageLayout } from "@right-click/common/page/layout";
 import { type CleanOptions, cleanPhoto } from "@/clean/cleanPhoto";
 import { loadPhoto, type ReadPage } from "@/clean/loadPhoto";
+import { type PackedPage, unpackPage } from "@/documents/packedPage";
 
 const cleanPage = async (page: ReadPage & CleanOptions) => {
   const photo = await loadPhoto(page);
@@ -28,11 +28,11 @@ const writeCleanedPdf = async ({
   source,
 }: {
   cleaned: CleanedPages;
-  others: PageLayout[];
+  others: PackedPage[];
   source?: { pdf: Uint8Array; password?: string };
 }) => {
   if (!source) return toCleanedPdf(cleaned);
-  const pdf = await toSearchablePdf(others, source);
+  const pdf = await toSearchablePdf(others.map(unpackPage), source);
   return cleaned.size > 0 ? toCleanedPdf(cleaned, { ...source, pdf }) : pdf;
 };
 

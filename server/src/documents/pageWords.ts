@@ -72,7 +72,9 @@ export const toPageWords = (
   const runs = layer ? mergeText(layer, read) : read;
   // The page's own text may hold what its picture does not give away.
   const ownAt = searchByPlace(
-    keepWords(runs, (word) => word.isFromTextLayer === true),
+    ink?.unread.length
+      ? keepWords(runs, (word) => word.isFromTextLayer === true)
+      : [],
   );
   return {
     width,

@@ -1,11 +1,11 @@
+import { randomUUID } from "node:crypto";
 import type { OcrFields } from "@right-click/common/api/ocr";
 import type { PageRange } from "@right-click/common/api/pageRanges";
-import type { PageLayout } from "@right-click/common/page/layout";
 import type { PageWords } from "@right-click/common/page/pageWords";
 import pLimit from "p-limit";
 import { ApiError } from "@/apiError";
 import type { Format } from "@/documents/format";
-import { packBoxes } from "@/documents/packBoxes";
+import type { PackedPage } from "@/documents/packedPage";
 import { createPageReader } from "@/documents/readPage";
 import type { Engine } from "@/ocr/engine";
 import type { Workers } from "@/workers/pool";
@@ -22,7 +22,7 @@ export type ReadOptions = Pick<
   }) => Promise<void>;
 };
 
-export type ReadDocument = { format: Format; pages: PageLayout[] };
+export type ReadDocument = { format: Format; pages: PackedPage[] };
 
 /** The chosen pages' numbers, each once, in the document's order. */
 const choosePages = (pageCount: number, ranges?: PageRange[]) => {
@@ -57,7 +57,7 @@ export const readDocument = async (
     },
   );
   const readPage = createPageReader(
-    { bytes, password, format, hasMasks },
+    { id: randomUUID(), bytes, password, format, hasMasks },
     { language, rotation },
     engine,
     workers,
@@ -68,24 +68,19 @@ export const readDocument = async (
     choosePages(pageCount, ranges),
     (number) =>
       withRoom(async () => {
-        const { words, layout, failure } = await readPage(number);
-        await afterPage?.({ format, number, words });
-        return { layout: packBoxes(layout), failure };
+        const { words, ...page } = await readPage(number, Boolean(afterPage));
+        if (words) await afterPage?.({ format, number, words });
+        return page;
       }),
   );
 
   const failure = pages.find((page) => page.failure)?.failure;
-  if (failure && pages.every(({ layout }) => layout.blocks.length === 0))
-    throw failure;
+  if (failure && !pages.some(({ packed }) => packed.hasText)) throw failure;
   return {
     format,
-    pages: pages.map(({ layout, failure }) =>
-      failure
-        ? {
-            ...layout,
-            failure: { code: failure.code, message: failure.message },
-          }
-        : layout,
-    ),
+    pages: pages.map(({ packed, failure }) => ({
+      ...packed,
+      failure: failure && { code: failure.code, message: failure.message },
+    })),
   };
 };

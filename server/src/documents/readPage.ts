@@ -1,9 +1,8 @@
 import { createHash } from "node:crypto";
-import type { PageLayout } from "@right-click/common/page/layout";
-import type { PageWords } from "@right-click/common/page/pageWords";
 import type { TextRun } from "@right-click/common/page/words";
 import { ApiError } from "@/apiError";
-import { toPageWords, transformRuns, withInk } from "@/documents/pageWords";
+import type { FinishedPage } from "@/documents/finishPage";
+import { transformRuns, withInk } from "@/documents/pageWords";
 import { unreadableScript } from "@/documents/refusals";
 import type { InspectedSource, SourcePage } from "@/documents/source";
 import { type InkedReading, readPicture } from "@/ink/readPicture";
@@ -11,7 +10,7 @@ import type { Engine, ReadingHints } from "@/ocr/engine";
 import type { Raster } from "@/pixels/raster";
 import type { Workers } from "@/workers/pool";
 
-type PageResult = { layout: PageLayout; words: PageWords; failure?: ApiError };
+type PageResult = FinishedPage & { failure?: ApiError };
 
 type Outcome = { page: SourcePage; read: TextRun[]; failure?: ApiError };
 
@@ -71,12 +70,18 @@ export const createPageReader = (
     return { page: { ...page, layer: { trusted, doubted: [] } }, read };
   };
 
-  return async (number: number): Promise<PageResult> => {
-    const { page, read, failure } = await workers
-      .run("loadPage", { ...source, index: number - 1 })
-      .then(readPage, asUnloadedPage);
-    const words = toPageWords(page, read, hints.rotation);
-    const layout = await workers.run("layOut", { words, number });
-    return { layout, words, failure };
+  return async (number: number, withWords: boolean): Promise<PageResult> => {
+    const order = { number, rotation: hints.rotation, withWords };
+    const outcome = await workers
+      .run("loadPage", { ...source, ...order })
+      .then<FinishedPage | Outcome, Outcome>(
+        (loaded) => ("packed" in loaded ? loaded : readPage(loaded)),
+        asUnloadedPage,
+      );
+    if ("packed" in outcome) return outcome;
+    const { read, failure } = outcome;
+    const page = { ...outcome.page, picture: undefined };
+    const finished = await workers.run("finishPage", { ...order, page, read });
+    return { ...finished, failure };
   };
 };

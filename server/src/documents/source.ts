@@ -10,7 +10,12 @@ export type Size = { width: number; height: number };
 export type Source = { bytes: Uint8Array; password?: string };
 
 /** With what is learnt once from the whole file. `hasMasks` errs towards true. */
-export type InspectedSource = Source & { format: Format; hasMasks: boolean };
+export type InspectedSource = Source & {
+  /** Of one reading, which loads each page once. */
+  id: string;
+  format: Format;
+  hasMasks: boolean;
+};
 
 /** The part of a page that only OCR can read. */
 export type Picture = {

@@ -1,6 +1,8 @@
-import { layOutPage } from "@right-click/common/layout/layOutPage";
-import type { PageWords } from "@right-click/common/page/pageWords";
-import { createCompoundTest } from "@/documents/compounds";
+import {
+  type FinishedPage,
+  finishPage,
+  type PageOrder,
+} from "@/documents/finishPage";
 import { asBuffer, type Format, formatOf } from "@/documents/format";
 import { isHugeImage } from "@/documents/image/decodingRoom";
 import { loadImagePage } from "@/documents/image/imagePage";
@@ -25,16 +27,16 @@ const inspectDocument = async (source: Source) => {
   return { format, pageCount, hasMasks, isHuge };
 };
 
-const loadPage = (
-  page: InspectedSource & { index: number },
-): Promise<SourcePage> => {
-  const { bytes, format, index } = page;
-  return format === "PDF"
-    ? loadPdfPage(page, index)
-    : loadImagePage({ bytes, format, index });
+/** A page that needs no OCR comes back finished. */
+const loadPage = async (
+  order: InspectedSource & PageOrder,
+): Promise<SourcePage | FinishedPage> => {
+  const { bytes, format } = order;
+  const index = order.number - 1;
+  const page = await (format === "PDF"
+    ? loadPdfPage(order, index)
+    : loadImagePage({ bytes, format, index }));
+  return page.picture ? page : finishPage({ ...order, page, read: [] });
 };
 
-const layOut = ({ words, number }: { words: PageWords; number: number }) =>
-  layOutPage(words, number, createCompoundTest(words.runs));
-
-export const documentTasks = { inspectDocument, loadPage, layOut };
+export const documentTasks = { inspectDocument, loadPage, finishPage };

@@ -1,9 +1,13 @@
 import type { Area } from "@right-click/common/export/docx";
+import { toMarkdown } from "@right-click/common/export/markdown";
+import { toCsv } from "@right-click/common/export/spreadsheet";
+import { toText } from "@right-click/common/export/text";
 import type { PageLayout } from "@right-click/common/page/layout";
 import sharp from "sharp";
 import { ApiError } from "@/apiError";
 import { toRaster } from "@/documents/image/imagePage";
 import { withImage } from "@/documents/image/openImage";
+import { type PackedPage, unpackPage } from "@/documents/packedPage";
 import { withPage } from "@/documents/pdf/openPage";
 import { withPdf } from "@/documents/pdf/openPdf";
 import { render } from "@/documents/pdf/render";
@@ -61,7 +65,8 @@ const cutPictures = async (input: Input, page: PageLayout, areas: Area[]) => {
 
 // Few requests need the two libraries, so a thread loads them only then.
 const writeDocx = async (input: Input) => {
-  const parts = input.pages
+  const pages = input.pages.map(unpackPage);
+  const parts = pages
     .flatMap(({ blocks }) => blocks)
     .flatMap((block): unknown[] =>
       block.type === "table" ? block.rows.flat() : [block],
@@ -73,13 +78,20 @@ const writeDocx = async (input: Input) => {
     );
   const { toDocx } = await import("@right-click/common/export/docx");
   return toDocx([
-    { pages: input.pages, cutPictures: (...cut) => cutPictures(input, ...cut) },
+    { pages, cutPictures: (...cut) => cutPictures(input, ...cut) },
   ]);
 };
 
-const writeXlsx = async (pages: PageLayout[]) => {
+const writeXlsx = async (pages: PackedPage[]) => {
   const { toXlsx } = await import("@right-click/common/export/xlsx");
-  return toXlsx([{ pages }]);
+  return toXlsx([{ pages: pages.map(unpackPage) }]);
 };
 
-export const officeTasks = { writeDocx, writeXlsx };
+const textWriters = { text: toText, markdown: toMarkdown, csv: toCsv };
+
+const writeText = (input: {
+  pages: PackedPage[];
+  format: keyof typeof textWriters;
+}) => textWriters[input.format](input.pages.map(unpackPage));
+
+export const officeTasks = { writeText, writeDocx, writeXlsx };

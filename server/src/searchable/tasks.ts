@@ -3,10 +3,10 @@ import {
   type SearchableSource,
   toSearchablePdf,
 } from "@right-click/common/export/searchablePdf";
-import type { PageLayout } from "@right-click/common/page/layout";
 import { storedPictures } from "@right-click/common/pictures/stored";
 import type { ImageFormat } from "@/documents/format";
 import { type ImagePage, withImage } from "@/documents/image/openImage";
+import { type PackedPage, unpackPage } from "@/documents/packedPage";
 import { encodeBilevel } from "@/searchable/encodeBilevel";
 
 /** As PNG these would grow tenfold, to keep detail that they never held. */
@@ -33,8 +33,8 @@ const writeSearchablePdf = ({
   pages,
   source,
 }: {
-  pages: PageLayout[];
+  pages: PackedPage[];
   source: SearchableSource;
-}) => toSearchablePdf(pages, source);
+}) => toSearchablePdf(pages.map(unpackPage), source);
 
 export const searchableTasks = { encodePicture, writeSearchablePdf };

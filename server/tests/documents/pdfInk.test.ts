@@ -3,12 +3,11 @@ import { test } from "node:test";
 import { degrees, grayscale } from "@cantoo/pdf-lib";
 import { identity } from "transformation-matrix";
 import { withInk } from "@/documents/pageWords";
-import { loadPdfPage } from "@/documents/pdf/pdfPage";
-import { buildPdf, placePicture, scannedPage } from "../support/pdfs";
+import { loadDrawnPage } from "../support/loadDrawnPage";
+import { placePicture, scannedPage } from "../support/pdfs";
 import { drawText } from "../support/pictures";
 
-const inkOf = async (draw) =>
-  (await loadPdfPage({ bytes: await buildPdf(draw) }, 0)).ink;
+const inkOf = async (draw) => (await loadDrawnPage(draw)).ink;
 const rounded = (points) => points.flat().map(Math.round);
 const endsOf = ({ rules }) =>
   rules

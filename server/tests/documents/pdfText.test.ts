@@ -1,13 +1,11 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { PDFName } from "@cantoo/pdf-lib";
-import { loadPdfPage } from "@/documents/pdf/pdfPage";
-import { buildPdf } from "../support/pdfs";
+import { loadDrawnPage } from "../support/loadDrawnPage";
 import { textOfRuns } from "../support/texts";
 
-const load = async (draw) => loadPdfPage({ bytes: await buildPdf(draw) }, 0);
 const ownWords = async (draw) =>
-  (await load(draw)).layer.trusted.flatMap(({ words }) => words);
+  (await loadDrawnPage(draw)).layer.trusted.flatMap(({ words }) => words);
 
 test("tells bold and typewriter words by their fonts", async () => {
   const fonts = ["Times-Roman", "Times-Bold", "Courier", "Courier-Bold"];
@@ -31,7 +29,8 @@ test("tells bold and typewriter words by their fonts", async () => {
   );
 });
 
-const ownText = async (draw) => textOfRuns((await load(draw)).layer.trusted);
+const ownText = async (draw) =>
+  textOfRuns((await loadDrawnPage(draw)).layer.trusted);
 
 /** Draws `[text, size, rise]` pieces one after another; a number moves the pen. */
 const typeset =
@@ -96,7 +95,7 @@ test("closes up letter-spaced words, but not a row of separate letters", async (
 });
 
 test("doubts only the words whose ligatures are misnamed", async () => {
-  const { layer, picture } = await load(
+  const { layer, picture } = await loadDrawnPage(
     typeset("We con%rm the oQer of an iPhone to McDonald on 1-Mar"),
   );
   assert.equal(textOfRuns(layer.doubted), "con%rm\noQer");

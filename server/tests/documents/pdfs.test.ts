@@ -9,7 +9,7 @@ import {
   TextRenderingMode,
 } from "@cantoo/pdf-lib";
 import sharp from "sharp";
-import { loadPdfPage } from "@/documents/pdf/pdfPage";
+import { loadDrawnPage } from "../support/loadDrawnPage";
 import {
   buildPdf,
   placePicture,
@@ -27,7 +27,6 @@ const picture = await drawText(LETTER);
 const jpeg = await sharp(picture).jpeg({ quality: 90 }).toBuffer();
 const letter = squeeze(LETTER);
 
-const load = async (draw) => loadPdfPage({ bytes: await buildPdf(draw) }, 0);
 const firstPage = async (file) => (await read(file)).layout[0];
 const assertNear = ([x, y], [wantedX, wantedY]) =>
   assert.ok(Math.hypot(x - wantedX, y - wantedY) < 6, `${x}, ${y}`);
@@ -76,7 +75,7 @@ test("takes real text as it is, and renders nothing", async () => {
     ...LETTER,
     "SKU-4471-XQ $12.50 8% $3.10 9% HTML CSS PDF USD GBP CHF",
   ];
-  const { layer, picture } = await load((page) => {
+  const { layer, picture } = await loadDrawnPage((page) => {
     typedPage(lines)(page);
     for (const y of [100, 120, 140]) page.drawCircle({ x: 50, y, size: 2 });
     page.drawRectangle({ x: 40, y: 40, width: 500, height: 20 });
@@ -93,7 +92,7 @@ for (const [kind, scan] of Object.entries({ JPEG: jpeg, PNG: picture }))
   test(`reads a ${kind} scan at its own resolution, with boxes in points`, async () => {
     const draw = (page) => placePicture(page, scan, { left: 100, top: 300 });
     assert.equal(
-      (await load(draw)).picture.raster.width,
+      (await loadDrawnPage(draw)).picture.raster.width,
       (await sharp(scan).metadata()).width,
     );
     const page = await firstPage(await buildPdf(draw));
@@ -291,7 +290,7 @@ test("reads only what the crop box shows", async () => {
 });
 
 test("keeps a poster's picture within bounds", async () => {
-  const { picture } = await load((page) => {
+  const { picture } = await loadDrawnPage((page) => {
     page.setSize(14_000, 10_000);
     page.drawCircle({ x: 7000, y: 5000, size: 900 });
   });
@@ -299,9 +298,24 @@ test("keeps a poster's picture within bounds", async () => {
 });
 
 test("a tiny, very sharp logo does not raise the page's resolution", async () => {
-  const { picture: rendered } = await load(async (page) => {
+  const { picture: rendered } = await loadDrawnPage(async (page) => {
     await placePicture(page, await drawSheet(1653, 2339));
     await placePicture(page, picture, { left: 500, top: 20, dpi: 4800 });
   });
   assert.ok(rendered.raster.width < 2100);
+});
+
+test("PDFs that are read at the same time each give their own pages", async () => {
+  const names = ["Amber", "Birch", "Cedar"];
+  const linesOf = (name) => [..."ABCDEF"].map((part) => `${name} part ${part}`);
+  const files = await Promise.all(
+    names.map((name) =>
+      buildPdf(...linesOf(name).map((line) => typedPage(line))),
+    ),
+  );
+  const replies = await Promise.all(files.map((file) => read(file)));
+  assert.deepEqual(
+    replies.map(({ text }) => squeeze(text)),
+    names.map((name) => linesOf(name).join(" ")),
+  );
 });

@@ -31,12 +31,10 @@ const KERNELS = [kernelOf(REACH.along), kernelOf(REACH.across)];
 const blurRows = (grid: Float64Array, kernel: Float64Array) => {
   const blurred = new Float64Array(grid.length);
   for (let row = 0; row < NODES; row++) {
-    for (let to = 0; to < NODES; to++) {
-      let total = 0;
-      for (let from = 0; from < NODES; from++) {
-        total += grid[row * NODES + from] * kernel[NODES + from - to];
-      }
-      blurred[to * NODES + row] = total;
+    for (let from = 0; from < NODES; from++) {
+      const value = grid[row * NODES + from];
+      for (let to = 0; value && to < NODES; to++)
+        blurred[to * NODES + row] += value * kernel[NODES + from - to];
     }
   }
   return blurred;

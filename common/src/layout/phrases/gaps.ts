@@ -64,55 +64,55 @@ export const surveyGap = (
 
 /** No river in justified text runs past this many lines. */
 const LONGEST_RIVER = 8;
-/** How far a gutter is followed, and in what steps, in sizes. */
-const GUTTER_LOOK = { farthest: 30, step: 3 };
+/** A gutter is followed in this many steps, each of this many sizes. */
+const GUTTER_STEPS = 10;
+const GUTTER_STEP = 3;
+
+const hasWordOver = ({ spans }: Piece, left: number, right: number) =>
+  spans.some((span) => span.left < left && span.right > right);
 
 /**
- * Whether a gap is part of a gutter as narrow as a space: white that runs past
- * many lines, some of which start at it while others end at it.
+ * Makes a test of whether a gap in a piece is part of a gutter as narrow as a
+ * space: white that runs past many lines, of which some start at it and some end.
  */
-export const isInGutter = (
-  gap: Extent,
-  piece: Piece,
-  { within }: Neighbours,
-): boolean => {
-  const slack = piece.size / 2;
-  const middle = (gap.left + gap.right) / 2;
-  const closes = ({ left, right }: Extent) =>
-    left < middle - slack / 2 && right > middle + slack / 2;
-  let [lines, starts, ends, nearest] = [0, 0, 0, Infinity];
-  const follow = (way: number) => {
-    for (
-      let from = 0.5;
-      from < GUTTER_LOOK.farthest;
-      from += GUTTER_LOOK.step
-    ) {
-      const [near, far] = [way * from, way * (from + GUTTER_LOOK.step)];
-      const found = within(
-        piece,
-        Math.min(near, far),
-        Math.max(near, far),
-        widen(gap, slack),
-      );
-      if (!found.length) return;
-      for (const line of way < 0 ? found.reverse() : found) {
-        if (line.spans.some(closes)) return;
-        if (line.size < piece.size / 1.4) continue;
-        nearest = Math.min(nearest, Math.abs(line.y - piece.y));
-        lines += Number(line.right > gap.right + slack);
-        starts += Number(Math.abs(line.left - gap.right) < slack);
-        ends += Number(Math.abs(line.right - gap.left) < slack);
+export const createGutterTest = ({ sorted, within }: Neighbours) => {
+  const startingIn = indexBy(sorted, ({ left }) => left);
+  const endingIn = indexBy(sorted, ({ right }) => right);
+  return (gap: Extent, piece: Piece): boolean => {
+    const { left, right } = gap;
+    const slack = piece.size / 2;
+    const starts = startingIn(right - slack, right + slack);
+    if (starts.length < 2) return false;
+    const ends = endingIn(left - slack, left + slack);
+    if (ends.length < 2) return false;
+    const middle = (left + right) / 2;
+    const beside: Piece[] = [];
+    for (const way of [-1, 1])
+      for (let at = 0, isOpen = true; isOpen && at < GUTTER_STEPS; at++) {
+        const depth = way * (0.5 + (at + 0.5) * GUTTER_STEP);
+        const found = within(
+          piece,
+          depth - GUTTER_STEP / 2,
+          depth + GUTTER_STEP / 2,
+          widen(gap, slack),
+        );
+        isOpen = false;
+        for (const line of way < 0 ? found.reverse() : found) {
+          isOpen = !hasWordOver(line, middle - slack / 2, middle + slack / 2);
+          if (!isOpen) break;
+          if (line.size >= piece.size / 1.4) beside.push(line);
+        }
       }
-    }
+    const count = (passes: (line: Piece) => boolean) =>
+      beside.filter(passes).length;
+    return (
+      // A caption or a title stands off from the columns that it lies over.
+      beside.some(({ y }) => Math.abs(y - piece.y) < 1.8 * piece.size) &&
+      count((line) => line.right > right + slack) >= LONGEST_RIVER &&
+      count((line) => starts.includes(line)) >= 2 &&
+      count((line) => ends.includes(line)) >= 2
+    );
   };
-  follow(-1);
-  follow(1);
-  // A caption or a title stands off from the columns that it lies over.
-  return (
-    nearest < 1.8 * piece.size &&
-    lines >= LONGEST_RIVER &&
-    Math.min(starts, ends) >= 2
-  );
 };
 
 /** In sizes: a shorter rule may be the stem of a letter, or a box to tick. */

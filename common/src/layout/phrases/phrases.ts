@@ -12,8 +12,8 @@ import {
 } from "../piece";
 import { isFigure, startsListItem } from "../wording";
 import {
+  createGutterTest,
   createRuleTest,
-  isInGutter,
   isStretchedSpace,
   surveyGap,
   type Survey,
@@ -53,6 +53,7 @@ const isAtMargin = ({ starts, ends }: Survey, before: Span, width: number) =>
 const cutBridges = (pieces: Piece[], rules: Box[]): Piece[] => {
   const neighbours = findNeighbours(pieces);
   const isRuled = createRuleTest(rules);
+  const isInGutter = createGutterTest(neighbours);
   const usualSpace = median(
     pieces.filter(({ spans }) => spans.length > 1).map(spaceOf),
   );
@@ -72,7 +73,7 @@ const cutBridges = (pieces: Piece[], rules: Box[]): Piece[] => {
       const space = { left: before.right, right: span.left };
       if (isRuled(piece, space)) return true;
       const isSpaced = !span.word.isJoinedToPrevious && lengthOf(space) > 0;
-      if (isSpaced && isInGutter(space, piece, neighbours)) return true;
+      if (isSpaced && isInGutter(space, piece)) return true;
       if (lengthOf(space) < leastWidth * size) return false;
       // Text of the other direction is out of order, so compare whole parts.
       const left = highest(part, (each) => each.right);

@@ -79,12 +79,13 @@ const tablesInFrame = (
 
 /** Takes the tables that rules and shading reveal out of a page, and leaves the other runs and ink. */
 export const takeInkTables = (runs: Span[][], ink: LevelInk) => {
+  const tables: InkTable[] = [];
+  if (!ink.across.length && !ink.fills.length) return { tables, runs, ink };
   const size = median(runs.map(([span]) => span.size));
   const allBetween = indexBy(
     cutAtRules(runs.map(toPiece), ink.down),
     ({ y }) => y,
   );
-  const tables: InkTable[] = [];
   // Words are copied as they are joined, but keep their boxes.
   const taken = new Set<Quad>();
   const isFree = ({ word }: Span) => !taken.has(word.box);

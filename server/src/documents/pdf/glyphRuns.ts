@@ -20,16 +20,20 @@ const WORD_GAP = { written: -Infinity, inferred: 0.1, none: 0.3 };
 const RUN_GAP = 0.9;
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 
-const dot = ([ax, ay]: Point, [bx, by]: Point) => ax * bx + ay * by;
+const dot = (a: Point, b: Point) => a[0] * b[0] + a[1] * b[1];
 const turnClockwise = ([x, y]: Point): Point => [-y, x];
 
 /** Vertical writing sets upright Chinese or Japanese glyphs one below another. */
 const isStacked = (upper?: Glyph, lower?: Glyph) => {
-  if (!upper || !lower || !meetWithoutSpace(upper.text, lower.text))
-    return false;
+  if (!upper || !lower) return false;
   const { em } = upper.style;
   const [along, drop] = stepBetween(upper, lower);
-  return Math.abs(along) < 0.4 * em && drop > 0.4 * em && drop < 1.15 * em;
+  return (
+    Math.abs(along) < 0.4 * em &&
+    drop > 0.4 * em &&
+    drop < 1.15 * em &&
+    meetWithoutSpace(upper.text, lower.text)
+  );
 };
 
 const toPiece = (glyph: Glyph, isVertical: boolean): Piece => {
@@ -76,7 +80,7 @@ const extend = (word: Piece, piece: Piece) => {
   if (word.style !== piece.style && !LETTER_OR_DIGIT.test(word.text))
     word.style = piece.style;
   word.text += piece.text;
-  word.glyphs.push(...piece.glyphs);
+  word.glyphs.push(piece.glyphs[0]);
   word.start = Math.min(word.start, piece.start);
   word.end = Math.max(word.end, piece.end);
   word.top = Math.min(word.top, piece.top);

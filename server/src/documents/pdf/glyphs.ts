@@ -97,8 +97,11 @@ const measure = (
   box: number[],
   { direction, em }: TextStyle,
 ) => {
-  const [left, top] = applyToPoint(page.toShown, [box[0], box[1]]);
-  const [right, bottom] = applyToPoint(page.toShown, [box[2], box[3]]);
+  const { a, b, c, d, e, f } = page.toShown;
+  const left = a * box[0] + c * box[1] + e;
+  const top = b * box[0] + d * box[1] + f;
+  const right = a * box[2] + c * box[3] + e;
+  const bottom = b * box[2] + d * box[3] + f;
   const wide = Math.abs(right - left);
   const tall = Math.abs(bottom - top);
   const cos = Math.abs(direction[0]);
@@ -191,7 +194,8 @@ export const glyphsOf = (page: OpenPage): Glyph[] => {
   const count = pdfium.FPDFText_CountChars(textPage);
   for (let index = 0; index < count; index++) {
     const code = pdfium.FPDFText_GetUnicode(textPage, index);
-    const isBlank = !characterOf(code).trim();
+    const character = characterOf(code);
+    const isBlank = !character.trim();
     if (isBlank && pdfium.FPDFText_IsGenerated(textPage, index)) {
       spaceBefore ??= "inferred";
       continue;
@@ -211,9 +215,7 @@ export const glyphsOf = (page: OpenPage): Glyph[] => {
     );
     const { centre, length, height } = measure(page, box, style);
     const glyph = {
-      text: isBlank
-        ? NAMELESS
-        : (symbolIn(style.font.name, code) ?? characterOf(code)),
+      text: isBlank ? NAMELESS : (symbolIn(style.font.name, code) ?? character),
       style,
       centre,
       length,

@@ -1,8 +1,9 @@
+import attempt from "lodash/attempt.js";
 import { ApiError } from "@/apiError";
 import { asBuffer } from "@/documents/format";
 import { type Pdfium, withPdfium } from "@/documents/pdf/pdfium";
 import { damagedFile } from "@/documents/refusals";
-import type { Source } from "@/documents/source";
+import type { InspectedSource, Source } from "@/documents/source";
 
 export type OpenPdf = { pdfium: Pdfium; document: number };
 
@@ -22,12 +23,8 @@ const refusal = (pdfium: Pdfium, password?: string) => {
     : new ApiError("password_required", "This PDF needs a password.");
 };
 
-/** Lends an FPDF_FILEACCESS, through which PDFium copies only what it needs. */
-const withFileAccess = <Result>(
-  pdfium: Pdfium,
-  bytes: Uint8Array,
-  use: (access: number) => Result,
-) => {
+/** PDFium reads through an FPDF_FILEACCESS, and so copies only what it needs. */
+const open = (pdfium: Pdfium, { bytes, password }: Source) => {
   const runtime = pdfium.pdfium;
   const readBlock = runtime.addFunction(
     (_: number, position: number, target: number, size: number) => {
@@ -36,34 +33,56 @@ const withFileAccess = <Result>(
     },
     "iiiii",
   );
-  try {
-    return pdfium.borrow(12, (access) => {
-      runtime.HEAPU32.set([bytes.length, readBlock, 0], access / 4);
-      return use(access);
-    });
-  } finally {
+  const access = runtime.wasmExports.malloc(12);
+  runtime.HEAPU32.set([bytes.length, readBlock, 0], access / 4);
+  const document =
+    pdfium.FPDF_LoadCustomDocument(access, password ?? "") ||
+    pdfium.FPDF_LoadCustomDocument(access, "");
+  const close = () => {
+    pdfium.FPDF_CloseDocument(document);
+    runtime.wasmExports.free(access);
     runtime.removeFunction(readBlock);
-  }
+  };
+  if (document) return { pdfium, document, close };
+  const error = refusal(pdfium, password);
+  close();
+  throw error;
 };
 
-/** Opens a PDF for the length of one call, so that no thread keeps an upload. */
+/** Opens a PDF for the length of one call. */
 export const withPdf = <Result>(
-  { bytes, password }: Source,
+  source: Source,
   use: (pdf: OpenPdf) => Result,
 ) =>
-  withPdfium((pdfium) =>
-    withFileAccess(pdfium, bytes, (access) => {
-      const document =
-        pdfium.FPDF_LoadCustomDocument(access, password ?? "") ||
-        pdfium.FPDF_LoadCustomDocument(access, "");
-      if (!document) throw refusal(pdfium, password);
-      try {
-        return use({ pdfium, document });
-      } finally {
-        pdfium.FPDF_CloseDocument(document);
-      }
-    }),
-  );
+  withPdfium((pdfium) => {
+    const pdf = open(pdfium, source);
+    try {
+      return use(pdf);
+    } finally {
+      pdf.close();
+    }
+  });
+
+/** Short, so that no thread keeps an upload, or piles up what it has parsed. */
+const HOLD_MS = 250;
+
+let held: (ReturnType<typeof open> & { id: string }) | undefined;
+
+/** The same, but the PDF stays open for a moment, so that its next pages find their fonts parsed. */
+export const withHeldPdf = <Result>(
+  source: InspectedSource,
+  use: (pdf: OpenPdf) => Result,
+) =>
+  withPdfium((pdfium) => {
+    if (held?.id === source.id && held.pdfium === pdfium) return use(held);
+    const pdf = (held = { ...open(pdfium, source), id: source.id });
+    setTimeout(() => {
+      if (held === pdf) held = undefined;
+      // A PDFium that has crashed since may fail again, and is gone anyway.
+      attempt(pdf.close);
+    }, HOLD_MS).unref();
+    return use(pdf);
+  });
 
 /** PDFium salvages the start of a cut file, which would pass for the whole. */
 const isCutShort = ({ pdfium, document }: OpenPdf, file: Buffer) =>

@@ -5,7 +5,7 @@ import {
   type JpegScan,
 } from "@/documents/pdf/jpegScan";
 import { type OpenPage, withPage } from "@/documents/pdf/openPage";
-import { withPdf } from "@/documents/pdf/openPdf";
+import { withHeldPdf } from "@/documents/pdf/openPdf";
 import { objectsOf } from "@/documents/pdf/pageObjects";
 import { inkOf } from "@/documents/pdf/pdfInk";
 import { render, resolutionFor } from "@/documents/pdf/render";
@@ -72,7 +72,7 @@ export const loadPdfPage = async (
   source: InspectedSource,
   index: number,
 ): Promise<SourcePage> => {
-  const { scan, ...page } = await withPdf(source, (pdf) =>
+  const { scan, ...page } = await withHeldPdf(source, (pdf) =>
     withPage(pdf, index, (opened) => survey(opened, source.hasMasks)),
   );
   return scan ? { ...page, picture: await decodeJpegScan(scan) } : page;

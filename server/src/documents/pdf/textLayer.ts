@@ -50,18 +50,22 @@ const mendedGlyphs = (page: OpenPage) => {
 
 /** Signs that have no name, such as the parts of a tall bracket, spell nothing. */
 const withoutNameless = (run: Piece[]) =>
-  run.flatMap((word) => {
-    if (!NO_CHARACTER.test(word.text)) return word;
-    const named = word.glyphs.filter((glyph) => !isNoCharacter(glyph));
-    const text = named.map((glyph) => glyph.text).join("");
-    return text ? { ...word, text } : [];
-  });
+  run
+    .map((word) => {
+      if (!NO_CHARACTER.test(word.text)) return word;
+      const named = word.glyphs.filter((glyph) => !isNoCharacter(glyph));
+      const text = named.map((glyph) => glyph.text).join("");
+      return { ...word, text };
+    })
+    .filter(({ text }) => text);
 
 const objectsIn = (runs: Piece[][]) => {
   const objects = new Set<number>();
+  let last: Glyph["style"] | undefined;
   for (const run of runs)
     for (const word of run)
-      for (const { style } of word.glyphs) objects.add(style.object);
+      for (const { style } of word.glyphs)
+        if (style !== last) objects.add((last = style).object);
   return objects;
 };
 
@@ -73,17 +77,16 @@ export const readTextLayer = (
 ) => {
   const glyphs = mendedGlyphs(page);
   const runs = groupGlyphs(glyphs);
+  const words = runs.flat();
   const hidden = hiddenObjects(page, objects, images);
   const fonts = suspectFonts(glyphs);
-  const ligatures = suspectLigatures(runs.flat());
+  const ligatures = suspectLigatures(words);
   const isSuspect = (glyph: Glyph) =>
     glyph.style.isInvisible ||
     hidden.has(glyph.style.object) ||
     fonts.has(glyph.style.font) ||
     ligatures.has(glyph);
-  const doubted = new Set(
-    runs.flat().filter((word) => word.glyphs.some(isSuspect)),
-  );
+  const doubted = new Set(words.filter((word) => word.glyphs.some(isSuspect)));
   const stretches = runs.flatMap((run) =>
     splitBefore(
       run,

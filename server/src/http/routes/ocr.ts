@@ -5,12 +5,9 @@ import {
   type OcrFormat,
   type OcrReply,
 } from "@right-click/common/api/ocr";
-import { toMarkdown } from "@right-click/common/export/markdown";
-import { toCsv } from "@right-click/common/export/spreadsheet";
-import { toText } from "@right-click/common/export/text";
-import type { PageLayout } from "@right-click/common/page/layout";
 import { cleanIfAsked } from "@/clean/cleanDocument";
 import { asBuffer } from "@/documents/format";
+import { type PackedPage, unpackPage } from "@/documents/packedPage";
 import { readDocument } from "@/documents/readDocument";
 import type { UploadRoute } from "@/http/uploadRoute";
 import type { Engine } from "@/ocr/engine";
@@ -21,25 +18,25 @@ const extensions: Partial<Record<OcrFormat, string>> = {
   markdown: "md",
 };
 
-const unreadAmong = (pages: PageLayout[]) =>
+const unreadAmong = (pages: PackedPage[]) =>
   pages.flatMap(({ number, failure }) =>
     failure ? { number, ...failure } : [],
   );
 
-const toReply = (pages: PageLayout[]): OcrReply => {
+const toReply = (text: string, pages: PackedPage[]): OcrReply => {
   const unreadPages = unreadAmong(pages);
   return {
-    text: toText(pages),
+    text,
     pages: pages.length,
     ...(unreadPages.length > 0 && { unreadPages }),
   };
 };
 
 /** A page at a time: a long document's layout would not fit in memory as one text. */
-const replyWithLayout = function* (reply: OcrReply, pages: PageLayout[]) {
+const replyWithLayout = function* (reply: OcrReply, pages: PackedPage[]) {
   yield `${JSON.stringify(reply).slice(0, -1)},"layout":[`;
   for (const [index, page] of pages.entries())
-    yield (index > 0 ? "," : "") + JSON.stringify(page);
+    yield (index > 0 ? "," : "") + JSON.stringify(unpackPage(page));
   yield "]}";
 };
 
@@ -51,9 +48,11 @@ export const ocrRoute = (engine: Engine): UploadRoute<OcrFields> => ({
     const document =
       cleaned ?? (await readDocument(bytes, fields, engine, workers));
     const { pages } = document;
+    const write = (format: "text" | "markdown" | "csv") =>
+      workers.run("writeText", { pages, format });
     if (!format) {
       const reply = {
-        ...toReply(pages),
+        ...toReply(await write("text"), pages),
         cleaned: cleaned && {
           pdf: asBuffer(cleaned.pdf).toString("base64"),
           corners: cleaned.corners,
@@ -67,9 +66,9 @@ export const ocrRoute = (engine: Engine): UploadRoute<OcrFields> => ({
 
     const source = { bytes, password };
     const file = await {
-      text: () => toText(pages),
-      markdown: () => toMarkdown(pages),
-      csv: () => toCsv(pages),
+      text: () => write("text"),
+      markdown: () => write("markdown"),
+      csv: () => write("csv"),
       docx: () =>
         workers.withPageRoom(() =>
           workers.run("writeDocx", { ...source, ...document }),
