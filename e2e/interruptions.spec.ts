@@ -3,7 +3,7 @@ import { expect, test } from "./support/test";
 
 const FINISHED = "was interrupted, and has now been finished";
 
-test("a move that the browser's death cuts short is finished at the next start", async ({
+test("a move that the browser's death cuts short is finished at the next start, and a new lock holds", async ({
   playwright,
 }, testInfo) => {
   const profile = testInfo.outputPath("profile");
@@ -17,7 +17,7 @@ test("a move that the browser's death cuts short is finished at the next start",
   const first = await launch();
   await first.app.start({
     ...Object.fromEntries(names.map((name) => [`X/${name}`, name])),
-    "Y/": "",
+    "Y/kept": "",
   });
   await first.page.evaluate(() => {
     type Move = (this: FileSystemHandle, ...to: unknown[]) => Promise<void>;
@@ -29,6 +29,7 @@ test("a move that the browser's death cuts short is finished at the next start",
   });
   await first.app.run("X", "Cut");
   await first.app.open("Y");
+  await first.app.run("kept", "Lock");
   await first.app.button("Paste").click();
   await expect.poll(() => first.app.list("X")).toEqual(["c", "d"]);
   const session = await first.context.browser()?.newBrowserCDPSession();
@@ -42,6 +43,8 @@ test("a move that the browser's death cuts short is finished at the next start",
   await app.start();
   await expect(page.getByText(FINISHED)).toBeVisible();
   expect([await app.list(), await app.list("Y/X")]).toEqual([["Y"], names]);
+  await app.open("Y");
+  await expect(app.row("kept")).toHaveAccessibleName(/locked/i);
   await context.close();
 });
 

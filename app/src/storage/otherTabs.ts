@@ -1,8 +1,5 @@
 /* A phone runs one copy of the app, so there is nobody to hear or tell. */
 
-export const onSavedElsewhere: (key: string, hear: () => void) => void = () =>
-  undefined;
-
 /** Gives the function that tells the other tabs. */
 export const talkToOtherTabs: <Message>(
   topic: string,

@@ -1,8 +1,3 @@
-import type * as Native from "./otherTabs";
-
-export const onSavedElsewhere: typeof Native.onSavedElsewhere = (key, hear) =>
-  addEventListener("storage", (event) => event.key === key && hear());
-
 export const talkToOtherTabs = <Message>(
   topic: string,
   hear: (message: Message) => void,

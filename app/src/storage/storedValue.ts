@@ -1,9 +1,9 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { t } from "i18next";
 import { z } from "zod";
 import { create, useStore } from "zustand";
 import { createStore } from "zustand/vanilla";
-import { onSavedElsewhere } from "@/storage/otherTabs";
+import { keyValues } from "@/storage/keyValues";
+import { talkToOtherTabs } from "@/storage/otherTabs";
 
 export interface StoredValueOptions<Value> {
   name: string;
@@ -33,7 +33,12 @@ const envelopeSchema = z.object({
   lastEventId: z.string().optional(),
 });
 
-const loaders: (() => Promise<unknown>)[] = [];
+const loaders = new Map<string, () => Promise<unknown>>();
+
+// Data that can no longer be read gets its notice in the Browser.
+const tellOtherTabs = talkToOtherTabs("storedValues", (key: string) =>
+  Promise.allSettled([loaders.get(key)?.()]),
+);
 
 /** The keys whose data could not be read. They refuse every write. */
 export const useUnreadableKeys = create<string[]>(() => []);
@@ -48,20 +53,21 @@ const markUnreadable = (key: string, isUnreadable: boolean) =>
 
 /** Reads every stored value. The app waits for this before its first screen. */
 export const loadStoredValues = () =>
-  Promise.allSettled(loaders.map((load) => load()));
+  Promise.allSettled([...loaders.values()].map((load) => load()));
 
 /** Moves unreadable data to keys of its own, so that saving works again. */
 export const setAsideUnreadable = async () => {
   for (const key of useUnreadableKeys.getState()) {
-    const text = await AsyncStorage.getItem(key);
+    const text = await keyValues.getItem(key);
     if (text !== null)
-      await AsyncStorage.setItem(`${key}.unreadable.${Date.now()}`, text);
-    await AsyncStorage.removeItem(key);
+      await keyValues.multiSet([[`${key}.unreadable.${Date.now()}`, text]]);
+    await keyValues.multiRemove([key]);
+    tellOtherTabs(key);
   }
   await loadStoredValues();
 };
 
-/** One value in async-storage, kept as `{ version, data }`. */
+/** One stored value, kept as `{ version, data }`. */
 export const defineValue = <Value>({
   name,
   schema,
@@ -95,7 +101,7 @@ export const defineValue = <Value>({
 
   const read = async () => {
     try {
-      const text = await AsyncStorage.getItem(key);
+      const text = await keyValues.getItem(key);
       if (text !== knownText)
         adopt(text === null ? { value: fallback } : parse(text), text);
       markUnreadable(key, false);
@@ -111,10 +117,7 @@ export const defineValue = <Value>({
     return turn;
   };
 
-  const reload = () => inTurn(read);
-  loaders.push(reload);
-  // Data that can no longer be read gets its notice in the Browser.
-  onSavedElsewhere(key, () => void Promise.allSettled([reload()]));
+  loaders.set(key, () => inTurn(read));
 
   const useValue = <Part>(select: (value: Value) => Part) =>
     useStore(store, select);
@@ -131,7 +134,8 @@ export const defineValue = <Value>({
         const lastEventId = eventId ?? knownEventId;
         const value = schema.parse(change(store.getState()));
         const text = JSON.stringify({ version, data: value, lastEventId });
-        await AsyncStorage.setItem(key, text);
+        await keyValues.multiSet([[key, text]]);
+        tellOtherTabs(key);
         adopt({ value, lastEventId }, text);
       }),
   };

@@ -2,7 +2,7 @@ import range from "lodash/range";
 import { Platform } from "react-native";
 import { z } from "zod";
 import { fileChangeSchema } from "@/files/changes";
-import { journalStore } from "@/files/moves/journalStore";
+import { keyValues } from "@/storage/keyValues";
 
 const VERSION = 1;
 const PLAN_PREFIX = "journal.plan.";
@@ -34,13 +34,13 @@ const pieceKey = (id: string, at: number) =>
 /** A short piece is the last. Android writes them all in one transaction. */
 const writePlan = (id: string, json: string) => {
   if (Platform.OS !== "android")
-    return journalStore.multiSet([[pieceKey(id, 0), json]]);
+    return keyValues.multiSet([[pieceKey(id, 0), json]]);
   // Half of an emoji at a piece's end would not survive.
   const text = json.replace(
     /[\ud800-\udfff]/g,
     (half) => `\\u${half.charCodeAt(0).toString(16)}`,
   );
-  return journalStore.multiSet(
+  return keyValues.multiSet(
     range(0, text.length + 1, PIECE_LENGTH).map((start, at) => [
       pieceKey(id, at),
       text.slice(start, start + PIECE_LENGTH),
@@ -49,14 +49,14 @@ const writePlan = (id: string, json: string) => {
 };
 
 const readPlan = async (id: string, at = 0): Promise<string> => {
-  const piece = (await journalStore.getItem(pieceKey(id, at))) ?? "";
+  const piece = (await keyValues.getItem(pieceKey(id, at))) ?? "";
   return piece.length === PIECE_LENGTH
     ? piece + (await readPlan(id, at + 1))
     : piece;
 };
 
 const keysUnder = async (prefix: string) =>
-  (await journalStore.getAllKeys()).filter((key) => key.startsWith(prefix));
+  (await keyValues.getAllKeys()).filter((key) => key.startsWith(prefix));
 
 /** The batch last begun is kept apart, so that advancing never rewrites a long plan. */
 export const journal = {
@@ -64,13 +64,13 @@ export const journal = {
     writePlan(id, JSON.stringify({ version: VERSION, ...entry })),
 
   markBegun: (id: string, batch: number) =>
-    journalStore.multiSet([[BATCH_PREFIX + id, String(batch)]]),
+    keyValues.multiSet([[BATCH_PREFIX + id, String(batch)]]),
 
   /** `lastBegun` is -1 before the first batch. */
   read: async (id: string) => {
     const plan = await readPlan(id);
     if (!plan) return null;
-    const batch = (await journalStore.getItem(BATCH_PREFIX + id)) ?? -1;
+    const batch = (await keyValues.getItem(BATCH_PREFIX + id)) ?? -1;
     return {
       entry: entrySchema.parse(JSON.parse(plan)),
       lastBegun: Number(batch),
@@ -78,7 +78,7 @@ export const journal = {
   },
 
   erase: async (id: string) =>
-    journalStore.multiRemove([
+    keyValues.multiRemove([
       PLAN_PREFIX + id,
       BATCH_PREFIX + id,
       ...(await keysUnder(PIECE_PREFIX + id)),

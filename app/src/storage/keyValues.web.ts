@@ -1,19 +1,22 @@
 import { createStore, delMany, get, keys, setMany } from "idb-keyval";
-import type { JournalStore } from "./journalStore";
+import type { KeyValues } from "./keyValues";
 
-const store = createStore("journal", "entries");
+const store = createStore("key-values", "entries");
 
 /**
  * IndexedDB, since localStorage reaches the disk only seconds after a write.
- * Release 1.0.0 kept its journal there, so it is still read.
+ * Release 1.0.0 kept everything there, so it is read until a key is next written.
  */
-export const journalStore: JournalStore = {
+export const keyValues: KeyValues = {
   getItem: async (key) =>
     (await get<string>(key, store)) ?? localStorage.getItem(key),
   getAllKeys: async () => [
     ...new Set([...(await keys<string>(store)), ...Object.keys(localStorage)]),
   ],
-  multiSet: (pairs) => setMany(pairs, store),
+  multiSet: async (pairs) => {
+    await setMany(pairs, store);
+    pairs.forEach(([key]) => localStorage.removeItem(key));
+  },
   multiRemove: (spent) => {
     spent.forEach((key) => localStorage.removeItem(key));
     return delMany(spent, store);
