@@ -27,7 +27,7 @@ test("acceptance 3: numbering shows in the preview, and Apply renames all three"
   await expect.poll(app.list).toEqual(Object.keys(FILES));
 });
 
-test("acceptance 4: two equal names are both red, and Apply is disabled", async ({
+test("acceptance 4: two equal names are both red, and Apply is disabled; a name that hides only warns", async ({
   app,
   page,
 }) => {
@@ -48,6 +48,9 @@ test("acceptance 4: two equal names are both red, and Apply is disabled", async 
   await expect(app.button("Apply")).toBeDisabled();
   await app.expectAccessible();
 
-  await app.field("Replace with").fill("z");
+  await app.field("Replace with").fill(".z");
+  await expect(
+    page.getByTestId("rename-row").filter({ hasText: "will hide it" }),
+  ).toHaveText([/\.z\.txt/]);
   await expect(app.button("Apply")).toBeEnabled();
 });

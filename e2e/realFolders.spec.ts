@@ -131,15 +131,16 @@ test("what the browser hides stays in its folder, and the app says so", async ({
   expect(await app.readText("X/Y/.b")).toBe("b");
 });
 
-test("a copy of a real folder does not pass as complete", async ({
-  app,
-  page,
-  drive,
-}) => {
-  await symlink(join(drive, "notes.txt"), join(drive, "X/link"));
-  await app.run("X", "Duplicate");
-  await expect(page.getByText("The copy may be incomplete")).toBeVisible();
-});
+for (const action of ["Duplicate", "Compress"])
+  test(`${action} of a real folder does not pass as complete`, async ({
+    app,
+    page,
+    drive,
+  }) => {
+    await symlink(join(drive, "notes.txt"), join(drive, "X/link"));
+    await app.run("X", action);
+    await expect(page.getByText("The copy may be incomplete")).toBeVisible();
+  });
 
 test("the Trash lists the other sources while a drive is away", async ({
   app,

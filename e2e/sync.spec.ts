@@ -50,3 +50,13 @@ test("an edited script reaches a second device, which asks before its first run"
   ).toBeVisible();
   await otherPage.context().close();
 });
+
+test("a failed sync shows in the Browser", async ({ app, page }) => {
+  await app.start({ "Cloud/": "" });
+  await turnSyncOn(page);
+  await app.start({ [SETTINGS_FILE]: "{" });
+  const notice = page.getByText(/Nothing was synced.*is damaged/);
+  await expect(notice).toBeVisible();
+  await app.button("Dismiss").click();
+  await expect(notice).toBeHidden();
+});
