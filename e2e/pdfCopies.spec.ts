@@ -119,6 +119,28 @@ test("a merge keeps each file's accessibility tags and page labels", async ({
   );
 });
 
+test("an extracted page keeps its own tags, and none of the others'", async ({
+  run,
+  page,
+}) => {
+  const tab = await page.context().newPage();
+  await tab.setContent(
+    ["Alpha", "Gamma"]
+      .map(
+        (word) =>
+          `<h1 style="break-before: page">${word}</h1><svg role="img" aria-label="${word} chart"><circle r="9"/></svg>`,
+      )
+      .join(""),
+  );
+  const files = { "a.pdf": await tab.pdf({ tagged: true }) };
+  const [pdf] = (await run("extractPages", files, PAGE_TOOLS.extractPages))
+    .saved;
+  expect(String(runOn(pdf, "pdfinfo -struct-text in"))).toMatch(/H1.*"Alpha"/s);
+  expect(String(runOn(pdf, "qpdf --json in")).match(/\w+ chart/g)).toEqual([
+    "Alpha chart",
+  ]);
+});
+
 test("a copy of a signed PDF holds no broken signature, and says so", async ({
   run,
 }) => {

@@ -30,8 +30,8 @@ const copyLayers = (
 };
 
 /**
- * Moves pages to the end of `target` with their forms, links, bookmarks and
- * layers, and, if every page goes, its attached files, tags and page labels. Leaves
+ * Moves pages to the end of `target` with their forms, links, bookmarks,
+ * layers and tags, and, if every page goes, its attached files and page labels. Leaves
  * `source` unusable. pdf-lib's `copyPages` drops them all, and brings along, unseen, every page that
  * a link points to.
  */
@@ -47,7 +47,7 @@ export const appendPages = (
   keepFieldsOn(source, pages);
   const isInOrder =
     isWhole && pages.every((page, index) => page === source.getPage(index));
-  const copyTags = isInOrder ? prepareTags(source, target) : undefined;
+  const copyTags = prepareTags(source, target, pages);
   const first = target.getPageCount();
   // With the pages out of reach, the copier cannot follow a link into one.
   for (const { ref } of source.getPages()) source.context.delete(ref);
