@@ -3,6 +3,7 @@ import { z } from "zod";
 import { create, useStore } from "zustand";
 import { createStore } from "zustand/vanilla";
 import { keyValues } from "@/storage/keyValues";
+import { exclusively } from "@/storage/mutex";
 import { talkToOtherTabs } from "@/storage/otherTabs";
 
 export interface StoredValueOptions<Value> {
@@ -79,7 +80,6 @@ export const defineValue = <Value>({
   const store = createStore(() => fallback);
   let knownText: string | null = null;
   let knownEventId: string | undefined;
-  let lastTurn: Promise<unknown> = Promise.resolve();
 
   const parse = (text: string) => {
     const saved = envelopeSchema.parse(JSON.parse(text));
@@ -111,13 +111,7 @@ export const defineValue = <Value>({
     }
   };
 
-  const inTurn = (work: () => Promise<void>) => {
-    const turn = lastTurn.then(work, work);
-    lastTurn = turn;
-    return turn;
-  };
-
-  loaders.set(key, () => inTurn(read));
+  loaders.set(key, () => exclusively(key, read));
 
   const useValue = <Part>(select: (value: Value) => Part) =>
     useStore(store, select);
@@ -127,7 +121,7 @@ export const defineValue = <Value>({
     use: useValue,
     subscribe: store.subscribe,
     update: (change, eventId) =>
-      inTurn(async () => {
+      exclusively(key, async () => {
         // Another browser tab may have saved since this one last looked.
         await read();
         if (eventId && eventId === knownEventId) return;

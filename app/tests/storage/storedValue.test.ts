@@ -36,7 +36,7 @@ test("what another tab has saved is not overwritten", async () => {
 });
 
 test("a failed save changes nothing, and the next one works", async () => {
-  AsyncStorage.setItem.mockRejectedValueOnce(new Error("Storage is full"));
+  AsyncStorage.multiSet.mockRejectedValueOnce(new Error("Storage is full"));
   await expect(add("lost")).rejects.toThrow("Storage is full");
   expect(names.get()).toEqual([]);
   await add("kept");

@@ -17,7 +17,7 @@ import {
 import { CALLS_AT_ONCE, exists } from "@/files/read";
 import { inParallel, inTurn } from "@/files/task";
 import type { Move, Task } from "@/files/types";
-import { exclusively } from "@/files/volumes/mutex";
+import { exclusively } from "@/storage/mutex";
 
 export type Plan = { steps: Move[]; changes: FileChange[]; originals?: Move[] };
 

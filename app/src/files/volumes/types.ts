@@ -52,9 +52,6 @@ export type Grants = {
 /** The token of the app's own folder, which needs no grant. */
 export const WORKSPACE_TOKEN = "workspace";
 
-/** Runs work after all earlier work that holds the same name has ended. */
-export type Mutex = <T>(name: string, work: () => Promise<T>) => Promise<T>;
-
 /** What the app does with a file in the platform's own form. */
 export type PlatformFiles = {
   stream(file: PlatformFile, task: Task): ByteStream;

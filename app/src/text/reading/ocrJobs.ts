@@ -3,7 +3,7 @@ import isEqual from "lodash/isEqual";
 import { attempt, showToast } from "@/common/toast/toast";
 import { nameOf } from "@/files/paths";
 import type { Task } from "@/files/types";
-import { exclusively } from "@/files/volumes/mutex";
+import { exclusively } from "@/storage/mutex";
 import {
   dismissJob,
   isActive,

@@ -1,7 +1,7 @@
 import { startImport } from "@/commands/importing";
 import { importFiles } from "@/files/importFiles";
 import { WORKSPACE } from "@/files/paths";
-import { exclusively } from "@/files/volumes/mutex";
+import { exclusively } from "@/storage/mutex";
 import { INBOX_CACHE } from "../../../../workers/cacheNames";
 
 const nameOf = ({ url }: Request) =>

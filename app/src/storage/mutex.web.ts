@@ -1,4 +1,4 @@
-import type { Mutex } from "@/files/volumes/types";
+import type { Mutex } from "./mutex";
 
 /** Web Locks hold across tabs, which share one workspace. */
 export const exclusively: Mutex = async (name, work) =>

@@ -1,4 +1,5 @@
-import type { Mutex } from "@/files/volumes/types";
+/** Runs work after all earlier work that holds the same name has ended. */
+export type Mutex = <T>(name: string, work: () => Promise<T>) => Promise<T>;
 
 const lastInLine = new Map<string, Promise<unknown>>();
 
