@@ -7,7 +7,7 @@ import {
   quarters,
   runOn,
 } from "./support/media";
-import { test } from "./support/workbench";
+import { sourceOf, test } from "./support/workbench";
 
 const RED = [224, 32, 32];
 const HALF_TURN = { edit: { type: "orient", exifOrientation: 3 } };
@@ -86,6 +86,31 @@ test("a gradient stays smooth as a GIF", async ({ run }) => {
     const errors = rows(gif).map((value, at) => Math.abs(value - wanted[at]));
     expect(Math.max(...errors), colours).toBeLessThanOrEqual(tolerance);
   }
+});
+
+test("a large photo stays close to its colours as a GIF", async ({ run }) => {
+  const photo = magick("-seed 1 -size 100x100 plasma: -scale 1500x1500 JPEG:-");
+  const [gif] = (await run("editImage", { "a.jpg": photo }, { format: "gif" }))
+    .saved;
+  const [wanted, got] = [photo, gif].map((image) =>
+    magick("in -scale 4x4 -depth 8 rgb:-", image),
+  );
+  const errors = got.map((value, at) => Math.abs(value - wanted[at]));
+  expect(Math.max(...errors)).toBeLessThan(6);
+});
+
+test("Icon Set and Remove Background say that they took the first frame", async ({
+  run,
+}) => {
+  const files = { "a.gif": magick("-size 1024x1024 xc:red xc:blue GIF:-") };
+  for (const [task, input] of Object.entries({
+    makeIconSet: { platforms: ["windows"] },
+    fillBackground: {
+      cutout: sourceOf("a", quarters()),
+      fill: { type: "none" },
+    },
+  }))
+    expect((await run(task, files, input)).notes, task).toEqual(["firstFrame"]);
 });
 
 test("an animation keeps moving, or the tool says that it cannot", async ({

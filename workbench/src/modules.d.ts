@@ -15,3 +15,19 @@ declare module "gzip:*" {
   const bytes: Uint8Array<ArrayBuffer>;
   export default bytes;
 }
+
+declare module "gifenc" {
+  type Palette = number[][];
+  export const quantize: (rgba: Uint8ClampedArray, size: number) => Palette;
+  export const applyPalette: (
+    rgba: Uint8ClampedArray,
+    to: Palette,
+  ) => Uint8Array;
+  export const GIFEncoder: () => {
+    writeFrame: (
+      ...frame: [Uint8Array, number, number, { palette: Palette }]
+    ) => void;
+    finish: () => void;
+    bytes: () => Uint8Array<ArrayBuffer>;
+  };
+}

@@ -3,7 +3,8 @@ import { isHeifCutShort } from "@right-click/common/pictures/heifBoxes";
 import { isJpegUnended, stripJpeg } from "@right-click/common/pictures/jpeg";
 
 import { type Bytes, type ByteSource, readAll } from "../bytes";
-import { WorkbenchError } from "../errors";
+import { type AddNote, WorkbenchError } from "../errors";
+import { isAnimated } from "./isAnimated";
 import { stripPng } from "./metadata/png";
 import { sniffFormat } from "./sniffFormat";
 
@@ -27,5 +28,12 @@ export const assertWhole = async (name: string, bytes: Bytes) => {
 export const readWhole = async (source: ByteSource) => {
   const bytes = await readAll(source);
   await assertWhole(source.name, bytes);
+  return bytes;
+};
+
+/** The same for a tool whose copy cannot move. */
+export const readStill = async (source: ByteSource, note: AddNote) => {
+  const bytes = await readWhole(source);
+  if (isAnimated(bytes)) note("firstFrame", source.name);
   return bytes;
 };

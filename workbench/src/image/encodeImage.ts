@@ -1,6 +1,9 @@
+import { encode as toBmp } from "fast-bmp";
+
 import { type Bytes, saveBytes, type SaveOutput } from "../bytes";
 import { encodeCanvas, fillBehind, hasTransparency, pixelsOf } from "./canvas";
-import { encodeBmp } from "./encode/encodeBmp";
+import { firstChannels } from "./encode/channels";
+import { encodeGif } from "./encode/encodeGif";
 import { encodeTiff } from "./encode/encodeTiff";
 import { EXTENSIONS, type ImageFormat } from "./formats";
 import { sniffFormat } from "./sniffFormat";
@@ -10,6 +13,9 @@ type Encode = (canvas: OffscreenCanvas, quality: number) => Promise<Bytes>;
 /** High enough that saving an edited photo again does not show. */
 const DEFAULT_QUALITY = 92;
 
+/** The kind of BMP that every reader knows. */
+const PLAIN_RGB = { channels: 3, components: 3, bitsPerPixel: 24 };
+
 const ENCODERS: Record<ImageFormat, Encode> = {
   png: (canvas) => encodeCanvas(canvas, { type: "image/png" }),
   jpeg: (canvas, quality) =>
@@ -17,10 +23,13 @@ const ENCODERS: Record<ImageFormat, Encode> = {
       type: "image/jpeg",
       quality: quality / 100,
     }),
-  bmp: async (canvas) => encodeBmp(pixelsOf(fillBehind(canvas))),
+  bmp: async (canvas) => {
+    const { width, height } = canvas;
+    const data = firstChannels(pixelsOf(fillBehind(canvas)), 3);
+    return toBmp({ data, width, height, ...PLAIN_RGB }) as Bytes;
+  },
   tiff: async (canvas) => encodeTiff(pixelsOf(canvas)),
-  gif: async (canvas) =>
-    (await import("./encode/withMagick")).encodeGif(canvas),
+  gif: encodeGif,
 };
 
 /** Where the format has no transparency, this paints the canvas's white. */

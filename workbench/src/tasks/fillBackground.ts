@@ -1,4 +1,6 @@
 import type { ByteSource, SaveOutput } from "../bytes";
+import type { AddNote } from "../errors";
+import { readStill } from "../image/assertWhole";
 import {
   drawCovering,
   fillBehind,
@@ -16,7 +18,14 @@ export type Fill<Image> =
   | { type: "gradient"; from: string; to: string; angle: number }
   | { type: "image"; image: Image };
 
-type Input = { cutout: ByteSource; fill: Fill<ByteSource>; save: SaveOutput };
+type Input = {
+  /** The image that `cutout` was made of. */
+  source: ByteSource;
+  cutout: ByteSource;
+  fill: Fill<ByteSource>;
+  save: SaveOutput;
+  note: AddNote;
+};
 
 const compose = async (cutout: Picture, fill: Input["fill"]) => {
   if (fill.type === "image") {
@@ -34,7 +43,9 @@ const compose = async (cutout: Picture, fill: Input["fill"]) => {
   return fillBehind(canvas, gradient);
 };
 
-export const fillBackground = async ({ cutout, fill, save }: Input) => {
+export const fillBackground = async (input: Input) => {
+  const { source, cutout, fill, save, note } = input;
+  await readStill(source, note);
   const canvas = await compose(await decodeImage(cutout), fill);
   await saveImage(save, "", canvas, "png");
 };

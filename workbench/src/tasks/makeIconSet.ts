@@ -4,7 +4,7 @@ import {
   saveBytes,
   type SaveOutput,
 } from "../bytes";
-import { WorkbenchError } from "../errors";
+import { type AddNote, WorkbenchError } from "../errors";
 import { androidIcons } from "../icons/androidIcons";
 import { iosIcons, macIcons } from "../icons/appleIcons";
 import { encodeIco } from "../icons/encodeIco";
@@ -19,7 +19,7 @@ import {
   type IconPlatform,
   isIconSource,
 } from "../icons/platforms";
-import { readWhole } from "../image/assertWhole";
+import { readStill } from "../image/assertWhole";
 import { redraw } from "../image/canvas";
 import { decodeFirstPage } from "../image/decodeImage";
 import { fitWithin } from "../image/geometry";
@@ -28,6 +28,7 @@ type Input = {
   source: ByteSource;
   platforms: IconPlatform[];
   save: SaveOutput;
+  note: AddNote;
   onProgress?: ReportProgress;
 };
 
@@ -57,8 +58,11 @@ const toBytes = (file: IconFiles[string]) =>
   typeof file === "string" ? new TextEncoder().encode(file) : file;
 
 export const makeIconSet = async (input: Input) => {
-  const { source, platforms, save, onProgress } = input;
-  const picture = await decodeFirstPage(source.name, await readWhole(source));
+  const { source, platforms, save, note, onProgress } = input;
+  const picture = await decodeFirstPage(
+    source.name,
+    await readStill(source, note),
+  );
   const { width, height } = picture;
   if (!isIconSource(picture)) {
     throw new WorkbenchError("notIconSource", { width, height });

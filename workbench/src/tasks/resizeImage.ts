@@ -4,11 +4,10 @@ import {
   type SaveOutput,
 } from "../bytes";
 import type { AddNote } from "../errors";
-import { readWhole } from "../image/assertWhole";
+import { readStill } from "../image/assertWhole";
 import { drawCovering } from "../image/canvas";
 import { decodePages } from "../image/decodeImage";
 import { formatLike, saveImage } from "../image/encodeImage";
-import { isAnimated } from "../image/isAnimated";
 
 type Input = {
   source: ByteSource;
@@ -20,8 +19,7 @@ type Input = {
 
 export const resizeImage = async (input: Input) => {
   const { source, sizes, save, note, onProgress } = input;
-  const bytes = await readWhole(source);
-  if (isAnimated(bytes)) note("firstFrame", source.name);
+  const bytes = await readStill(source, note);
   for await (const picture of decodePages(source.name, bytes)) {
     for (const [index, { w, h, suffix }] of sizes.entries()) {
       const canvas = drawCovering(picture, { width: w, height: h });

@@ -77,7 +77,7 @@ export const palettePng = async (canvas: OffscreenCanvas) => {
   );
 };
 
-export const encodeGif = async (canvas: OffscreenCanvas) => {
+export const ditheredGif = async (canvas: OffscreenCanvas) => {
   await magickLoaded;
   return writeAll([toGifFrame(canvas)], MagickFormat.Gif);
 };

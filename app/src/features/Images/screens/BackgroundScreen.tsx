@@ -29,14 +29,14 @@ const saveFilled = (
     title: TITLE,
     suffix: "-background",
     settings: chosen,
-    run: async ({ save }, signal) => {
+    run: async (input, signal) => {
       const fill =
         chosen.type === "image"
           ? { ...chosen, image: await fileSource(chosen.image) }
           : chosen;
       await runTask(
         "fillBackground",
-        { cutout: cutout.source, fill, save },
+        { ...input, cutout: cutout.source, fill },
         signal,
       );
     },
