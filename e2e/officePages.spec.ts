@@ -4,7 +4,13 @@ import { join } from "node:path";
 import { expect } from "@playwright/test";
 import { findBrowser } from "../scripts/systemPrograms";
 import { makeDocx, makePptx, makeXlsx } from "./support/documents";
-import { pdfPicture, runOn } from "./support/media";
+import {
+  magick,
+  pdfPicture,
+  pdfText,
+  quarterColours,
+  runOn,
+} from "./support/media";
 import { test } from "./support/workbench";
 
 /** Like a phone, the browser has no font of symbols. */
@@ -55,22 +61,48 @@ test("a turned heading wraps inside its cell", async ({ run }) => {
   expect(Math.max(...edges) - Math.min(...edges)).toBeLessThan(90);
 });
 
-test("a file that would lose a picture or a formula's result is refused", async ({
-  run,
-}) => {
+test("a file that would lose a picture is refused", async ({ run }) => {
   const slides = await makePptx("Title", "not a picture");
   await expect(run("officeToPdf", { "a.pptx": slides })).rejects.toThrow(
     "unreadablePicture",
   );
+});
 
-  const sheetWith = (cell: string) =>
-    makeXlsx([["Total"], `<row r="2">${cell}</row>`]);
-  const unsolved = await sheetWith(`<c r="A2"><f>1+1</f><v/></c>`);
-  await expect(run("officeToPdf", { "a.xlsx": unsolved })).rejects.toThrow(
-    "unsolvedFormulas",
+test("formulas saved without results are worked out, or named if they cannot be", async ({
+  run,
+}) => {
+  const print = async (...formulas: string[]) => {
+    const rows = formulas.map(
+      (formula, at) =>
+        `<row r="${at + 2}"><c r="A${at + 2}"><f>${formula}</f><v/></c></row>`,
+    );
+    const { saved } = await run("officeToPdf", {
+      "a.xlsx": await makeXlsx([["007"], ...rows]),
+    });
+    return pdfText(saved[0]);
+  };
+  expect(
+    await print(
+      "SUM(A3:A4)",
+      "1/8",
+      "LEN(One!A1)",
+      'CONCATENATE(A1,"x")',
+      "A3=1",
+      'IF(A3=1,"one","")',
+      'HYPERLINK("https://example.com","site")',
+    ),
+  ).toBe("007 3.125 0.125 3 007x FALSE site");
+  await expect(print("IFERROR(MYMACRO(1),0)")).rejects.toThrow(
+    /unsolvedFormulas.*MYMACRO/,
   );
-  const blank = await sheetWith(`<c r="A2" t="str"><f>""</f><v/></c>`);
-  expect((await run("officeToPdf", { "a.xlsx": blank })).saved).toHaveLength(1);
+});
+
+test("a sheet's header keeps its picture", async ({ run }) => {
+  const setup = `<headerFooter><oddHeader>&amp;L&amp;G&amp;RDraft</oddHeader></headerFooter><legacyDrawingHF r:id="rId1"/>`;
+  const xlsx = await makeXlsx([["Total"]], setup, "", magick("xc:red PNG24:-"));
+  const [pdf] = (await run("officeToPdf", { "a.xlsx": xlsx })).saved;
+  expect(quarterColours(pdfPicture(pdf))).toBe("red white white white");
+  expect(pdfText(pdf)).toBe("Draft Total");
 });
 
 test("converting slides asks nothing of the network", async ({ run, page }) => {

@@ -1,4 +1,4 @@
-import { TextReader, Uint8ArrayWriter, ZipWriter } from "@zip.js/zip.js";
+import { Uint8ArrayReader, Uint8ArrayWriter, ZipWriter } from "@zip.js/zip.js";
 import { PDFDocument } from "@cantoo/pdf-lib";
 
 const SCHEMAS = "http://schemas.openxmlformats.org";
@@ -28,15 +28,21 @@ const relations = (targets: Record<string, string>) => {
 };
 
 /** The first of the parts is the main one, of the given content type. */
-const makePackage = async (type: string, parts: Record<string, string>) => {
+const makePackage = async (
+  type: string,
+  parts: Record<string, string | Uint8Array>,
+) => {
   const [main] = Object.keys(parts);
   const zip = new ZipWriter(new Uint8ArrayWriter());
-  for (const [name, xml] of Object.entries({
+  for (const [name, part] of Object.entries({
     "[Content_Types].xml": `<Types xmlns="${SCHEMAS}/package/2006/content-types"><Default Extension="rels" ContentType="application/vnd.openxmlformats-package.relationships+xml"/><Default Extension="xml" ContentType="application/xml"/><Override PartName="/${main}" ContentType="${TYPES}.${type}.main+xml"/></Types>`,
     "_rels/.rels": relations({ officeDocument: main }),
     ...parts,
   })) {
-    await zip.add(name, new TextReader(xml));
+    await zip.add(
+      name,
+      new Uint8ArrayReader(new Uint8Array(Buffer.from(part))),
+    );
   }
   return zip.close();
 };
@@ -76,6 +82,7 @@ export const makeXlsx = (
   rows: (string[] | string)[],
   setup = "",
   names = "",
+  headerPicture?: Uint8Array,
 ) => {
   const space = `xmlns="${SCHEMAS}/spreadsheetml/2006/main"`;
   const cell = (text: string, column: number, row: number) =>
@@ -92,6 +99,14 @@ export const makeXlsx = (
       styles: "styles.xml",
     }),
     "xl/styles.xml": `<styleSheet ${space}><fonts><font><sz val="11"/><name val="Calibri"/></font></fonts><cellXfs><xf/><xf applyAlignment="1"><alignment textRotation="90" wrapText="1"/></xf></cellXfs></styleSheet>`,
-    "xl/worksheets/sheet1.xml": `<worksheet ${space}><sheetData>${data.join("")}</sheetData>${setup}</worksheet>`,
+    ...(headerPicture && {
+      "xl/worksheets/_rels/sheet1.xml.rels": relations({
+        vmlDrawing: "../header.vml",
+      }),
+      "xl/header.vml": `<xml><v:shape id="LH" style="width:200pt;height:4in"><v:imagedata o:relid="rId1"/></v:shape></xml>`,
+      "xl/_rels/header.vml.rels": relations({ image: "logo.png" }),
+      "xl/logo.png": headerPicture,
+    }),
+    "xl/worksheets/sheet1.xml": `<worksheet ${space} xmlns:r="${RELATIONS}"><sheetData>${data.join("")}</sheetData>${setup}</worksheet>`,
   });
 };

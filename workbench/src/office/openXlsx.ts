@@ -17,23 +17,39 @@ const options = {
 
 const fontsInstalled = installUnderOfficeNames();
 
-/** Some programs save a formula without its result, and nothing here calculates. */
-const hasUnsolvedFormula = ({ rows }: Worksheet) =>
-  rows.some(({ cells }) =>
-    cells.some(({ formula, value }) => formula && value.type === "empty"),
+/** Programs such as openpyxl save formulas without results. Others save zeros, and ask for a calculation. */
+const unsolvedCells = (sheets: Worksheet[], asksToCalculate: boolean) => {
+  const formulas = sheets
+    .flatMap(({ rows }) => rows)
+    .flatMap(({ cells }) => cells.filter(({ formula }) => formula));
+  const areZeros = formulas.every(
+    ({ value }) => value.type === "number" && !value.number,
   );
+  return new Set(
+    asksToCalculate && areZeros
+      ? formulas
+      : formulas.filter(({ value }) => value.type === "empty"),
+  );
+};
 
 export const open: OpenOffice = async (file, { name, password }) => {
   const workbook = await XlsxWorkbook.load(file, { ...options, password });
-  const { hasBorder, isTurned, pageSetupOf } =
+  const { asksToCalculate, hasBorder, isTurned, pageSetupOf } =
     await readPrintSettings(workbook);
   await fontsInstalled;
+  const models = [];
+  for (const index of workbook.sheetNames.keys())
+    models.push(await workbook.getWorksheet(index));
+  const unsolved = unsolvedCells(models, asksToCalculate);
+  if (unsolved.size > 0) {
+    const { calculate } = await import("./sheets/calculate");
+    const formula = calculate(models, unsolved);
+    if (formula)
+      throw new WorkbenchError("unsolvedFormulas", { name, formula });
+  }
   const printed = [];
-  for (let index = 0; index < workbook.sheetCount; index++) {
+  for (const [index, model] of models.entries()) {
     if (workbook.isHidden(index)) continue;
-    const model = await workbook.getWorksheet(index);
-    if (hasUnsolvedFormula(model))
-      throw new WorkbenchError("unsolvedFormulas", { name, sheet: model.name });
     const setup = await pageSetupOf(index);
     const pages = await sheetPages({
       workbook,

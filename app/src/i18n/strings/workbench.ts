@@ -51,7 +51,7 @@ export const workbench = defineStrings({
       unreadablePicture:
         "“{{name}}” holds a picture that is damaged or of a kind that can’t be drawn. Replace it with a PNG or JPEG.",
       unsolvedFormulas:
-        "The sheet “{{sheet}}” of “{{name}}” was saved without its formulas’ results. Open and save it in a spreadsheet app first.",
+        "“{{name}}” was saved without the result of ={{formula}}, which can’t be worked out here. Open and save it in a spreadsheet app first.",
       wrongPassword: "That is not the password of “{{name}}”.",
     } satisfies Record<WorkbenchErrorCode, string>,
   },
@@ -103,7 +103,7 @@ export const workbench = defineStrings({
       unreadablePicture:
         "«{{name}}» contiene una imagen dañada o de un tipo que no se puede dibujar. Cámbiala por un PNG o un JPEG.",
       unsolvedFormulas:
-        "La hoja «{{sheet}}» de «{{name}}» se guardó sin los resultados de sus fórmulas. Ábrelo y guárdalo antes en una app de hojas de cálculo.",
+        "«{{name}}» se guardó sin el resultado de ={{formula}}, que aquí no se puede calcular. Ábrelo y guárdalo antes en una app de hojas de cálculo.",
       wrongPassword: "Esa no es la contraseña de «{{name}}».",
     },
   },

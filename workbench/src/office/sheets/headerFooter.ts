@@ -1,3 +1,5 @@
+import sumBy from "lodash/sumBy";
+
 import { penOf } from "../../image/canvas";
 import type { Size } from "../../image/geometry";
 import type { Layer } from "../types";
@@ -16,6 +18,8 @@ const STYLES = {
   italic: /^&(I|".*,.*Italic.*")$/,
 };
 const LINE_HEIGHT = 1.2;
+/** Holds the place of a section's picture in its text. */
+const PICTURE = "\ufffc";
 
 /** Excel's codes, as in `&LReport&RPage &P`. Each section takes one style. */
 export const parseSections = (codes: string, fields: Fields) => {
@@ -24,6 +28,7 @@ export const parseSections = (codes: string, fields: Fields) => {
     ...fields,
     D: now.toLocaleDateString(),
     T: now.toLocaleTimeString([], { timeStyle: "short" }),
+    G: PICTURE,
     "&": "&",
   };
   const sections = new Map<CanvasTextAlign, Section>();
@@ -64,10 +69,19 @@ export const headerAndFooter = (
   const toLayer = (codes: string, isHeader: boolean): Layer => {
     const sections = [...parseSections(codes, fields)].map(
       ([align, { text, size, styles }]) => {
-        const lines = text.split(/\r?\n/);
+        const id = `${align[0]}${isHeader ? "H" : "F"}${kind === "odd" ? "" : kind}`;
+        const picture = setup.pictures.find(
+          (each) => each.id === id.toUpperCase(),
+        );
         const step = size * zoom * LINE_HEIGHT;
+        const lines = text.split(/\r?\n/).map((line) => {
+          const [before, ...after] = line.split(PICTURE);
+          const shown = after.length > 0 ? picture : undefined;
+          const height = Math.max(step, (shown?.height ?? 0) * zoom);
+          return { before, picture: shown, after: after.join(""), height };
+        });
         const font = `${[...styles].join(" ")} ${size * zoom}px Calibri, Carlito, sans-serif`;
-        return { align, lines, step, font, height: lines.length * step };
+        return { align, lines, step, font, height: sumBy(lines, "height") };
       },
     );
     const width = paper.width - left - right;
@@ -81,11 +95,29 @@ export const headerAndFooter = (
       pen.scale(scale, scale);
       pen.textBaseline = "middle";
       for (const { align, lines, step, font, ...section } of sections) {
-        Object.assign(pen, { font, textAlign: align });
-        const x = align === "left" ? 0 : align === "right" ? width : width / 2;
-        const top = isHeader ? 0 : height - section.height;
-        for (const [row, line] of lines.entries()) {
-          pen.fillText(line, x, top + (row + 0.5) * step, width);
+        pen.font = font;
+        let bottom = isHeader ? 0 : height - section.height;
+        for (const { before, picture, after, ...line } of lines) {
+          bottom += line.height;
+          const [lead, tail] = [before, after].map(
+            (text) => pen.measureText(text).width,
+          );
+          const gap = (picture?.width ?? 0) * zoom;
+          const spare = Math.max(0, width - lead - gap - tail);
+          const x =
+            align === "left" ? 0 : align === "right" ? spare : spare / 2;
+          pen.fillText(before, x, bottom - step / 2, width);
+          if (after)
+            pen.fillText(after, x + lead + gap, bottom - step / 2, width);
+          if (!picture) continue;
+          const tall = picture.height * zoom;
+          pen.drawImage(
+            await createImageBitmap(picture.file),
+            x + lead,
+            bottom - tall,
+            gap,
+            tall,
+          );
         }
       }
       return [];

@@ -43,13 +43,19 @@ export type AxisSetup = {
 
 export type PageSetup = ReturnType<typeof readPageSetup>;
 
-type Names = { printArea?: string; printTitles?: string };
+/** What other parts of the file hold for a sheet. */
+type Related = {
+  printArea?: string;
+  printTitles?: string;
+  /** Those of headers and footers. An id such as "LH" or "CFFIRST" gives the place. */
+  pictures?: (Size & { id: string; file: Blob })[];
+};
 
 const isWholeRows = ({ right }: Area) => right === LAST_COLUMN;
 const isWholeColumns = ({ bottom }: Area) => bottom === LAST_ROW;
 
 /** How a sheet is to be printed, with Excel's defaults for what it leaves out. */
-export const readPageSetup = (sheet: XmlElement, names: Names) => {
+export const readPageSetup = (sheet: XmlElement, related: Related) => {
   const setup = first(sheet, "pageSetup").$;
   const options = first(sheet, "printOptions").$;
   const isFitted = isOn(first(sheet, "sheetPr", "pageSetUpPr").$.fitToPage);
@@ -58,7 +64,7 @@ export const readPageSetup = (sheet: XmlElement, names: Names) => {
   const fit = (pages = "1") => (isFitted && Number(pages)) || Infinity;
   const breaksIn = (list: string) =>
     all(first(sheet, list), "brk").map(({ $ }) => Number($.id));
-  const titles = parseAreas(names.printTitles);
+  const titles = parseAreas(related.printTitles);
   const titleRows = titles.find(isWholeRows);
   const titleColumns = titles.find(isWholeColumns);
 
@@ -89,9 +95,10 @@ export const readPageSetup = (sheet: XmlElement, names: Names) => {
     zoom: (!isFitted && Number(setup.scale) / 100) || 1,
     isAcrossFirst: setup.pageOrder === "overThenDown",
     hasGrid: isOn(options.gridLines),
-    areas: parseAreas(names.printArea),
+    areas: parseAreas(related.printArea),
     headerMargin: margin("header", 0.3),
     footerMargin: margin("footer", 0.3),
     headerFooter: first(sheet, "headerFooter"),
+    pictures: related.pictures ?? [],
   };
 };
