@@ -1,6 +1,6 @@
 import { defineConfig } from "@playwright/test";
 import { testModelsDir } from "./scripts/paths";
-import { findBrowser } from "./scripts/systemPrograms";
+import { findLightBrowser } from "./scripts/systemPrograms";
 
 const port = process.env.E2E_PORT ?? "4400";
 const baseURL = `http://127.0.0.1:${port}`;
@@ -21,7 +21,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     permissions: ["clipboard-read", "clipboard-write"],
     screenshot: "only-on-failure",
-    launchOptions: { executablePath: findBrowser() },
+    launchOptions: { executablePath: findLightBrowser() },
   },
   webServer: {
     command: "npm run serve",

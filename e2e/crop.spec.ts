@@ -54,6 +54,8 @@ test("a box is cut exactly where it was typed", async ({ app, page }) => {
   const typed = { Left: "720", Top: "520", Width: "600", Height: "400" };
   for (const [label, value] of Object.entries(typed)) {
     await page.getByLabel(label).selectText();
+    // On focus the field selects its text too, from a timer.
+    await page.evaluate(() => new Promise((done) => setTimeout(done)));
     await page.keyboard.type(value);
   }
   await app.button("Save a Copy").click();

@@ -2,7 +2,7 @@ import { mkdtempSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { expect } from "@playwright/test";
-import { findBrowser } from "../scripts/systemPrograms";
+import { findLightBrowser } from "../scripts/systemPrograms";
 import { makeDocx, makePptx, makeXlsx } from "./support/documents";
 import {
   magick,
@@ -24,7 +24,7 @@ writeFileSync(
 );
 test.use({
   launchOptions: {
-    executablePath: findBrowser(),
+    executablePath: findLightBrowser(),
     env: { ...process.env, FONTCONFIG_FILE },
   },
 });

@@ -7,6 +7,7 @@ import {
   writeFile,
 } from "node:fs/promises";
 import { dirname, join } from "node:path";
+import { findBrowser } from "../scripts/systemPrograms";
 import { dropOn } from "./support/touch";
 import { test as base, expect } from "./support/test";
 
@@ -28,7 +29,9 @@ const test = base.extend<{ drive: string }>({
       join(profile, "Default/Preferences"),
       JSON.stringify({ profile: { content_settings: { exceptions } } }),
     );
-    const context = await playwright.chromium.launchPersistentContext(profile);
+    const context = await playwright.chromium.launchPersistentContext(profile, {
+      executablePath: findBrowser(),
+    });
     await use(context);
     await context.close();
   },

@@ -10,6 +10,8 @@ const browsers = [
   "/Applications/Google Chrome.app/Contents/MacOS/Google Chrome",
 ];
 
+const headlessShell = [process.env.CHROMIUM_PATH ?? "chromium-headless-shell"];
+
 const firefox = [
   "firefox-esr",
   "firefox",
@@ -22,6 +24,7 @@ const webKit = ["x86_64", "aarch64"].map(
 
 /** For the tests that run on Linux alone. */
 const onLinux = {
+  "chromium-headless-shell": headlessShell,
   "libnss3-tools": ["certutil"],
   "libwebkit2gtk-4.1-0": webKit,
   xauth: ["xauth"],
@@ -70,6 +73,10 @@ const findProgram = (...names: string[]) => {
 };
 
 export const findBrowser = () => findProgram(...browsers);
+
+/** Chromium without its windows and profiles opens a page in half the time. */
+export const findLightBrowser = () =>
+  findProgram(...headlessShell, ...browsers);
 
 export const findFirefox = () => findProgram(...firefox);
 

@@ -1,8 +1,8 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import { expect, type Page } from "@playwright/test";
 
-const findViolations = async (page: Page) => {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+const findViolations = async (axe: AxeBuilder) => {
+  const { violations } = await axe.analyze();
   return violations.flatMap(({ id, nodes }) =>
     nodes.map(
       ({ html, failureSummary }) => `${id}: ${html}\n${failureSummary}`,
@@ -15,8 +15,13 @@ export const expectAccessible = async (page: Page) => {
   for (const colorScheme of ["dark", "light"] as const) {
     await page.emulateMedia({ colorScheme });
     await expect(page.locator("html")).toHaveCSS("color-scheme", colorScheme);
+    // The other mode is for frames, and opens a second page for each run.
+    const axe = new AxeBuilder({ page }).setLegacyMode();
+    // The themes differ only in colour.
+    if (colorScheme === "dark")
+      axe.withRules(["color-contrast", "link-in-text-block"]);
     await expect
-      .poll(() => findViolations(page), {
+      .poll(() => findViolations(axe), {
         message: `axe, ${colorScheme}`,
         timeout: 60_000,
       })

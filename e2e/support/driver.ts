@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 import { expectAccessible } from "./accessibility";
 import { diskOf, type Files } from "./disk";
 import { centreOf, touch } from "./touch";
@@ -22,10 +22,35 @@ export const drive = (page: Page) => {
   const row = (name: string) =>
     list.getByLabel(new RegExp(`^${escapeRegExp(name)}, `));
 
-  const emptySpace = async () => {
-    const { x, y } = await centreOf(list);
-    const box = await list.boundingBox();
-    return { x: x / 2, y: y + (box?.height ?? 0) / 2 - 8 };
+  /** Waits until nothing, such as a closing dialog or a toast, covers the place. */
+  const freeSpot = async (name: string | null) => {
+    if (name !== null) {
+      await row(name).click({ trial: true });
+      return centreOf(row(name));
+    }
+    await list.click({ trial: true });
+    const box = await list.evaluate((node) => node.getBoundingClientRect());
+    const position = { x: box.width / 4, y: box.height - 8 };
+    await list.click({ trial: true, position });
+    return { x: box.x + position.x, y: box.y + position.y };
+  };
+
+  /** Presses again only if something slid under the finger, or the list was drawn anew. */
+  const holdUntilMenu = async (name: string | null) => {
+    const finger = await freeSpot(name);
+    const miss = await list.evaluateHandle((node) => {
+      let touched: Node = node;
+      const note = ({ target }: Event) => (touched = target as Node);
+      addEventListener("pointerdown", note, { once: true, capture: true });
+      return () => !node.contains(touched);
+    });
+    const isOver = async () =>
+      (await menu.isVisible()) || miss.evaluate((hasMissed) => hasMissed());
+    await touch(page, [finger], () =>
+      expect.poll(isOver, { intervals: [400, 50], timeout: 30_000 }).toBe(true),
+    );
+    if (!(await menu.isVisible()) && (await isOver()))
+      await holdUntilMenu(name);
   };
 
   const select = async (names: string[]) => {
@@ -35,12 +60,7 @@ export const drive = (page: Page) => {
 
   const longPress = async (target: Target) => {
     if (Array.isArray(target)) await select(target);
-    const [name] = [target].flat();
-    // Waits until nothing, such as a closing dialog, is in the way.
-    await (name === null ? list : row(name)).click({ trial: true });
-    const finger =
-      name === null ? await emptySpace() : await centreOf(row(name));
-    await touch(page, [finger], () => menu.waitFor());
+    await holdUntilMenu([target].flat()[0]);
   };
 
   return {
