@@ -72,11 +72,6 @@ const config: ExpoConfig = {
       "WAKE_LOCK",
     ].map(permission),
   },
-  web: {
-    name: "Mac Right Click Utility",
-    output: "single",
-    favicon: icon("favicon"),
-  },
   plugins: [
     "./plugins/withSharedTextFiles",
     "./plugins/withUserAuthorities",

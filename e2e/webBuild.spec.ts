@@ -4,7 +4,7 @@ test("the app's code comes packed ahead, or plain to a client that cannot unpack
   request,
 }) => {
   const html = await (await request.get("/")).text();
-  const script = String(/\/_expo\/[^"]+\.js/.exec(html));
+  const script = String(/\/assets\/[^"]+\.js/.exec(html));
   const [packed, plain] = await Promise.all(
     ["gzip", "identity"].map((encoding) =>
       request.get(script, { headers: { "Accept-Encoding": encoding } }),

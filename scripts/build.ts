@@ -1,5 +1,5 @@
 import { buildServer } from "./buildServer";
-import { buildWebApp } from "./buildWebApp";
+import { buildWebApp } from "./web/buildWebApp";
 
 await buildServer();
-if (!process.argv.includes("--server-only")) buildWebApp();
+if (!process.argv.includes("--server-only")) await buildWebApp();

@@ -32,7 +32,7 @@ const icons = [
   // Android crops an adaptive icon to its middle 61 %.
   { path: inApp("adaptive"), side: 1024, drawing: mark(0.62) },
   { path: inApp("splash"), side: 512, drawing: tile(230) },
-  { path: inApp("favicon"), side: 96, drawing: tile(230) },
+  { path: inApp("logo"), side: 96, drawing: tile(230) },
   { path: onWeb("apple"), side: 180, drawing: tile(0) },
   { path: onWeb("192"), side: 192, drawing: tile(230) },
   { path: onWeb("512"), side: 512, drawing: tile(230) },

@@ -1,7 +1,7 @@
-import { buildWebApp } from "./buildWebApp";
+import { buildWebApp } from "./web/buildWebApp";
 import { prepareTests } from "./prepareTests";
 import { run } from "./run";
 
 await prepareTests();
-buildWebApp();
+await buildWebApp();
 run("playwright", "test", ...process.argv.slice(2));

@@ -8,9 +8,10 @@
     />
     <meta name="theme-color" content="#f8fafc" />
     <meta name="apple-mobile-web-app-title" content="Right Click" />
+    <link rel="icon" href="/icons/192.png" />
     <link rel="apple-touch-icon" href="/icons/apple.png" />
     <link rel="manifest" href="/manifest.webmanifest" />
-    <title>%WEB_TITLE%</title>
+    <title>Mac Right Click Utility</title>
     <style>
       html,
       body,

@@ -1,5 +1,5 @@
 import memoize from "lodash/memoize";
-import { z } from "zod";
+import * as z from "zod";
 import { followPath, onFileChanges } from "@/files/changes";
 import { FileError } from "@/files/errors";
 import { nameKey } from "@/files/names";

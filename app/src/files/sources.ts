@@ -1,7 +1,7 @@
 import { t } from "i18next";
 import { useMemo } from "react";
 import { v4 as uuid } from "uuid";
-import { z } from "zod";
+import * as z from "zod";
 import { create } from "zustand";
 import { announce } from "@/files/changes";
 import { mount, volumeOf } from "@/files/disk";

@@ -1,5 +1,5 @@
 import { t } from "i18next";
-import { z } from "zod";
+import * as z from "zod";
 import { device } from "@/remote/device";
 import type { Server } from "@/remote/types";
 import { defineValue } from "@/storage/storedValue";

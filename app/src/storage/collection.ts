@@ -1,6 +1,6 @@
 import keyBy from "lodash/keyBy";
 import { v4 as uuid } from "uuid";
-import { z } from "zod";
+import * as z from "zod";
 import { defineValue, type StoredValueOptions } from "@/storage/storedValue";
 
 const stampSchema = z.object({ id: z.string(), updatedAt: z.iso.datetime() });

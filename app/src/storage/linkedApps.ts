@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 import { defineCollection, type Stored } from "@/storage/collection";
 
 /** An app's size is not among its fields: it is measured when it is shown. */

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 import { defineCollection } from "@/storage/collection";
 
 export const menuGroups = [

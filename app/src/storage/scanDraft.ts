@@ -1,6 +1,6 @@
 import { cleaningSchema } from "@right-click/common/api/ocr";
 import { quadSchema } from "@right-click/common/page/words";
-import { z } from "zod";
+import * as z from "zod";
 import { defineValue } from "@/storage/storedValue";
 
 export const LOOKS = [...cleaningSchema.options, "original"] as const;

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 import { defineCollection, type Stored } from "@/storage/collection";
 import { exampleScripts } from "@/storage/exampleScripts";
 import { defineValue } from "@/storage/storedValue";

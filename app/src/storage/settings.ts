@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 import { defineValue } from "@/storage/storedValue";
 
 /** Every field has a default, so a release can add one without a migration. */

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 import { defineCollection, type Stored } from "@/storage/collection";
 
 export const SIZE_LIMITS = { min: 16, max: 4096, count: 40 };

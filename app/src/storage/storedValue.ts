@@ -1,5 +1,5 @@
 import { t } from "i18next";
-import { z } from "zod";
+import * as z from "zod";
 import { create, useStore } from "zustand";
 import { createStore } from "zustand/vanilla";
 import { keyValues } from "@/storage/keyValues";

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 import { defineValue } from "@/storage/storedValue";
 
 export const FORMAT_NAMES = [

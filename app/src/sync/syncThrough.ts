@@ -1,6 +1,6 @@
 import { t } from "i18next";
 import isEqual from "lodash/isEqual";
-import { z } from "zod";
+import * as z from "zod";
 import { type Collection, mergeSnapshots } from "@/storage/collection";
 import { favourites } from "@/storage/favourites";
 import { menuItems } from "@/storage/menuItems";

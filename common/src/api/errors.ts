@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 /** Every way that a call can fail, with its HTTP status. Codes never change. */
 export const statusByErrorCode = {

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 export const healthReplySchema = z.object({
   status: z.literal("ok"),

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 import { pageLayoutSchema } from "../page/layout";
 import { quadSchema, rotationSchema } from "../page/words";
 import { isConvex } from "../scan/corners";

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 /** Pages count from 1, and both ends are included. */
 export type PageRange = { first: number; last: number };

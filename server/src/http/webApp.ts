@@ -6,7 +6,7 @@ import helmet from "helmet";
 const webBuild = fileURLToPath(new URL("../../app/dist", import.meta.url));
 
 /** A file named after its contents' hash never changes. */
-const hashedName = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
+const hashedName = /-[A-Z2-7]{8}\.\w+$/;
 
 const local = ["'self'", "blob:", "data:"];
 

@@ -1,6 +1,6 @@
 import range from "lodash/range";
 import { Platform } from "react-native";
-import { z } from "zod";
+import * as z from "zod";
 import { fileChangeSchema } from "@/files/changes";
 import { keyValues } from "@/storage/keyValues";
 

@@ -1,6 +1,6 @@
 import groupBy from "lodash/groupBy";
 import { v4 as uuid } from "uuid";
-import { z } from "zod";
+import * as z from "zod";
 import type { FileChange } from "@/files/changes";
 import { toStream } from "@/files/content";
 import { disk } from "@/files/disk";

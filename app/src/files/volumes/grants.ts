@@ -1,6 +1,6 @@
 import { Directory, Paths } from "expo-file-system";
 import omit from "lodash/omit";
-import { z } from "zod";
+import * as z from "zod";
 import { isWithin, segmentsOf } from "@/files/paths";
 import { createDocumentTree } from "@/files/volumes/documentTree";
 import { folderGrants } from "@/files/volumes/folderGrants";

@@ -1,7 +1,7 @@
 import dayjs from "dayjs";
 import { t } from "i18next";
 import toArray from "lodash/toArray";
-import { z } from "zod";
+import * as z from "zod";
 
 /** The part of an item that a mode may change, and what it may draw on. */
 export interface NameParts {

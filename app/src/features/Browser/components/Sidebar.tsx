@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { Image, View } from "react-native";
 import { Text } from "react-native-paper";
 import { SafeAreaView } from "react-native-safe-area-context";
-import logo from "@/assets/icons/favicon.png";
+import logo from "@/assets/icons/logo.png";
 import { Places } from "@/features/Browser/components/Places";
 import { useBrowserStyles } from "@/features/Browser/styles/useBrowserStyles";
 

@@ -1,5 +1,5 @@
 import { t } from "i18next";
-import { z } from "zod";
+import * as z from "zod";
 import { defaultSuffix } from "@/features/Images/services/builtInSizes";
 import { nameProblem } from "@/files/names";
 import { SIZE_LIMITS, type SizeTemplate } from "@/storage/sizeTemplates";

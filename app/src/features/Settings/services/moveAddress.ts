@@ -3,7 +3,7 @@ import { getDocumentAsync } from "expo-document-picker";
 import { t } from "i18next";
 import groupBy from "lodash/groupBy";
 import omit from "lodash/omit";
-import { z } from "zod";
+import * as z from "zod";
 import { showToast } from "@/common/toast/toast";
 import { setFolderIcon, setLocked } from "@/files/marks";
 import { saveFile, saveFolder } from "@/files/output";

@@ -1,5 +1,5 @@
 import { t } from "i18next";
-import { z } from "zod";
+import * as z from "zod";
 import { nameProblem } from "@/files/names";
 import type { Template } from "@/storage/templates";
 

@@ -3,7 +3,7 @@ import { pageRangesSchema } from "@right-click/common/api/pageRanges";
 import { t } from "i18next";
 import range from "lodash/range";
 import { Controller, useForm } from "react-hook-form";
-import { z } from "zod";
+import * as z from "zod";
 import { Choices } from "@/common/components/Choices";
 import { FormField } from "@/common/components/FormField";
 import { Dialog } from "@/common/dialogs/Dialog";

@@ -1,7 +1,7 @@
 import { createHash } from "node:crypto";
 import { readdirSync, readFileSync } from "node:fs";
 import { buildSync } from "esbuild";
-import { inProject } from "./paths";
+import { inProject } from "../paths";
 
 const inBuild = (path: string) => inProject("app/dist", path);
 
@@ -30,14 +30,14 @@ const bundleWorker = (name: string, values: Record<string, unknown> = {}) =>
 /** A name that holds no hash needs a revision, and is fetched past the browser's cache. */
 const toShellEntry = (url: string) => ({
   url,
-  revision: /[0-9a-f]{32}/.test(url)
+  revision: url.startsWith("/assets/")
     ? null
     : createHash("sha256")
         .update(readFileSync(inBuild(url)))
         .digest("hex"),
 });
 
-/** Adds to Expo's export what lets it start without its server. */
+/** Adds to the build what lets it start without its server. */
 export const makeInstallable = () => {
   bundleWorker("fileWriter");
   const paths = listBuild();

@@ -1,0 +1,5 @@
+export const buildWorkbench: (options: {
+  outdir: string;
+  page: string;
+  shouldWatch: boolean;
+}) => Promise<void>;
