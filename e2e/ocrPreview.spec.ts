@@ -1,8 +1,15 @@
 import { encode } from "uqr";
+import { drawSheet } from "../server/tests/support/pictures";
 import { magick } from "./support/media";
 import { clipboardOf, drawText } from "./support/ocr";
 import { expect, test } from "./support/test";
 import { centreOf, touch } from "./support/touch";
+
+const drawCode = (text: string) => {
+  const { data, size } = encode(text, { border: 4 });
+  const bits = `P1 ${size} ${size}\n${data.flat().map(Number).join(" ")}\n`;
+  return magick("pbm:in -scale 800% png:-", Buffer.from(bits));
+};
 
 test("ocr: a line is copied from a photo in two taps from the list", async ({
   app,
@@ -46,15 +53,33 @@ test("ocr: a QR code is listed, and shows its address before it opens", async ({
   app,
   page,
 }) => {
-  const { data, size } = encode("https://example.com/menu", { border: 4 });
-  const bits = Buffer.from(
-    `P1 ${size} ${size}\n${data.flat().map(Number).join(" ")}\n`,
-  );
-  await app.start({ "code.png": magick("pbm:in -scale 800% png:-", bits) });
+  await app.start({ "code.png": drawCode("https://example.com/menu") });
   await app.run("code.png", "Extract Text");
   await app.button("Open Link").click();
   await expect(page.getByRole("dialog")).toContainText(
     "https://example.com/menu",
+  );
+});
+
+test("ocr: a code is found by a search and saved with the text, though its page was never shown", async ({
+  app,
+  page,
+}) => {
+  const ticket = await drawSheet(700, 500, [
+    { input: await drawText("Admit one"), left: 0, top: 0 },
+    { input: drawCode("booking zanzibar"), left: 40, top: 220 },
+  ]);
+  await app.start({ "ticket.png": ticket });
+  await app.run("ticket.png", "Copy Text");
+  await expect.poll(() => clipboardOf(page)).toBe("Admit one");
+  await app.button("Search").click();
+  await page.getByRole("searchbox").fill("zanzibar");
+  await page.getByText("booking zanzibar").click();
+  await app.button("Save or Share").click();
+  await page.getByRole("menuitem").first().click();
+  await expect.poll(app.list).toContain("ticket.txt");
+  expect(await app.readText("ticket.txt")).toBe(
+    "Admit one\n\nbooking zanzibar\n",
   );
 });
 

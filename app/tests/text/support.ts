@@ -36,6 +36,7 @@ const openPagedFile = async ({ source }) => {
     pageCount: file.pageCount,
     own: file.own,
     ownText: async (number) => pageOf(file.own[number - 1], number),
+    findCodes: async () => [],
     cut: async () => null,
     show: async () => ({ uri: "data:,", width: 1000, height: 1400 }),
   };

@@ -14,7 +14,12 @@ export interface PageSummary {
   isOwnText?: boolean;
   /** The page may show more than that own text. */
   needsReading?: boolean;
+  /** What its QR codes and barcodes hold. */
+  codes?: string[];
 }
+
+export const textAndCodes = (summary?: PageSummary) =>
+  [summary?.text, ...(summary?.codes ?? [])].join("\n");
 
 /** Words of one page by their places in `wordsOf`, both ends included. */
 export interface WordRange {

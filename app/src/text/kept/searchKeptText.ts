@@ -1,3 +1,4 @@
+import { textAndCodes } from "@right-click/common/search/pageText";
 import { termsOf } from "@right-click/workbench/search/terms";
 import debounce from "lodash/debounce";
 import { onFileChanges } from "@/files/changes";
@@ -75,7 +76,7 @@ export const searchKeptText = async (
     Promise.all(best.map(({ document }) => currentFileOf(document))),
   ]);
   return best.flatMap(({ document: { pageCount }, number }, at) => {
-    const [entry, pageText] = [entries[at], pages[at]?.text];
+    const [entry, pageText] = [entries[at], textAndCodes(pages[at])];
     if (!entry || !pageText) return [];
     return {
       entry,

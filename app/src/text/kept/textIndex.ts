@@ -1,3 +1,4 @@
+import { textAndCodes } from "@right-click/common/search/pageText";
 import { WorkbenchError } from "@right-click/workbench/errors";
 import { Mutex } from "async-mutex";
 import chunk from "lodash/chunk";
@@ -41,7 +42,10 @@ const openIndex = async (signal: AbortSignal) => {
     for (const pages of chunk(missing, PAGES_AT_ONCE)) {
       const summaries = await summariesOf(pages);
       await add(
-        pages.map((page, at) => ({ ...page, text: summaries[at]?.text ?? "" })),
+        pages.map((page, at) => ({
+          ...page,
+          text: textAndCodes(summaries[at]),
+        })),
       );
     }
     indexed = current;

@@ -15,6 +15,8 @@ export interface KeptDocument {
   isPartial?: boolean;
   /** Its own text covers every page. Unknown until that has been looked at. */
   isSearchable?: boolean;
+  /** Its first pages have been searched for QR codes and barcodes. */
+  areCodesKept?: boolean;
   /** The document of which this is a whole searchable copy. */
   originalId?: string;
   /** New with each change to its text. */

@@ -11,6 +11,7 @@ import { inTurn } from "@/files/task";
 import type { Content, Task } from "@/files/types";
 import { settings } from "@/storage/settings";
 import type { FormatName } from "@/storage/unfinishedJobs";
+import { withCodes } from "@/text/reading/codes";
 import { withReading } from "@/text/reading/holdReading";
 import { hasText, isRead, type Reading } from "@/text/reading/reading";
 import { runTask } from "@/workbench/runTask";
@@ -69,14 +70,22 @@ const formats: Record<FormatName, Format> = {
   uprightPdf: searchablePdf(true),
 };
 
+const isPdf = (format: FormatName) => formats[format].ending.endsWith(".pdf");
+
+/** A PDF shows its codes, and a CSV holds only tables. */
 const inputOf = async (
-  { file, state, source }: Reading,
+  reading: Reading,
   pages: PageLayout[],
+  format: FormatName,
+  signal: AbortSignal,
 ): Promise<Input> => ({
-  name: file.name,
-  source: await source(),
-  password: state.getState().password,
-  pages,
+  name: reading.file.name,
+  source: await reading.source(),
+  password: reading.state.getState().password,
+  pages:
+    isPdf(format) || format === "csv"
+      ? pages
+      : await withCodes(reading, pages, signal),
 });
 
 /** Notes what a copy was made from, so that a later run does not make it again. */
@@ -99,7 +108,10 @@ export const saveAs = async (
   if (!hasText(reading.state.getState()))
     throw new Error(t("ocr.noTextIn", { name }));
   const { ending, write } = formats[format];
-  const content = write([await inputOf(reading, pages)], signal);
+  const content = write(
+    [await inputOf(reading, pages, format, signal)],
+    signal,
+  );
   const saved = await saveFile(
     parentOf(path),
     splitName(name).stem + ending,
@@ -107,7 +119,7 @@ export const saveAs = async (
     { signal },
   );
   reading.state.setState({ hasUnsavedEdits: false });
-  if (ending.endsWith(".pdf")) await noteCopy(saved, reading);
+  if (isPdf(format)) await noteCopy(saved, reading);
   return saved;
 };
 
@@ -124,7 +136,7 @@ export const saveTogether = async (
   const { signal } = task;
   const inputs = await inTurn(files, task, async ({ path, name }) => ({
     ...(await withReading(path, signal, async (reading) =>
-      inputOf(reading, await reading.loadPages()),
+      inputOf(reading, await reading.loadPages(), format, signal),
     )),
     name,
   }));

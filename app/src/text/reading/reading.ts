@@ -36,6 +36,7 @@ export interface ReadingState {
   engine?: KeptDocument["engine"];
   /** A PDF whose own text covers every page. Unknown until that has been looked at. */
   isSearchable?: boolean;
+  areCodesKept?: boolean;
   /** Held only while the file is in use. With one, no text is stored either. */
   password?: string;
   /** A protected file has corrections that no saved file holds. */
@@ -81,6 +82,7 @@ export const openReading = async (path: string, lifetime: AbortSignal) => {
     summaries: keptSoFar,
     engine: kept?.engine,
     isSearchable: kept?.isSearchable,
+    areCodesKept: kept?.areCodesKept,
   }));
   const { source, open, signal } = openSource(file, lifetime, (password) =>
     state.setState({ password }),
@@ -143,8 +145,11 @@ export const openReading = async (path: string, lifetime: AbortSignal) => {
       if (isSecret()) secretPages.set(number, layout);
       queryClient.setQueryData(pageQuery(number).queryKey, layout);
     }
-    const { engine, isSearchable } = { ...state.getState(), ...facts };
-    state.setState({ summaries: all, engine, isSearchable });
+    const { engine, isSearchable, areCodesKept } = {
+      ...state.getState(),
+      ...facts,
+    };
+    state.setState({ summaries: all, engine, isSearchable, areCodesKept });
   };
 
   const storeLayouts = (layouts: PageLayout[], facts?: Partial<KeptDocument>) =>
@@ -152,13 +157,23 @@ export const openReading = async (path: string, lifetime: AbortSignal) => {
       layouts.map(withUnreadAsWords).map((layout) => ({
         number: layout.number,
         layout,
-        summary: summarise(layout),
+        summary: {
+          ...summarise(layout),
+          codes: summaries()[layout.number - 1]?.codes,
+        },
       })),
       facts,
     );
 
   const save: typeof storeLayouts = (...change) =>
     writes.runExclusive(() => storeLayouts(...change));
+
+  const noteCodes = (number: number, codes: string[]) =>
+    writes.runExclusive(async () => {
+      const summary = summaries()[number - 1];
+      if (summary && !summary.codes)
+        await store([{ number, summary: { ...summary, codes } }]);
+    });
 
   const noteEdit = () => state.setState({ hasUnsavedEdits: isSecret() });
 
@@ -228,6 +243,7 @@ export const openReading = async (path: string, lifetime: AbortSignal) => {
     isCurrent,
     pageQuery,
     save,
+    noteCodes,
     noteEdit,
     editPage,
     loadPages,

@@ -108,15 +108,15 @@ export const createResultView = (reading: Reading, side?: Side) => {
     return focusHit(query ?? "", () => hitIndex + step);
   };
 
-  /** The Browser finds words in any order, so the page may not hold them as a phrase. */
+  /** The Browser finds words in any order and in codes, so the page may not print them as a phrase. */
   const startAt = (start: Start) => {
     if (start === "doubt") return focusNextDoubt();
     const { pageNumber, query } = start;
     goTo(pageNumber);
-    const isPhrase = hitCounts(query)[pageNumber - 1] > 0;
-    return find(
-      isPhrase ? query : (maxBy(query.split(/\s+/), "length") ?? query),
+    const printed = [query, maxBy(query.split(/\s+/), "length") ?? ""].find(
+      (words) => hitCounts(words)[pageNumber - 1] > 0,
     );
+    return printed ? find(printed) : undefined;
   };
 
   return {

@@ -1,13 +1,13 @@
 import { useQuery } from "@tanstack/react-query";
 import { openURL } from "expo-linking";
 import { t } from "i18next";
-import uniqBy from "lodash/uniqBy";
 import { View } from "react-native";
 import { IconButton } from "@/common/components/IconButton";
 import { Row } from "@/common/components/Row";
 import { confirm } from "@/common/dialogs/confirm";
 import { attempt } from "@/common/toast/toast";
 import { copyAndQuote } from "@/text/reading/clipboard";
+import { findCodes } from "@/text/reading/codes";
 import type { Reading } from "@/text/reading/reading";
 import { drawInTurn } from "@/text/result/hooks/usePagePicture";
 import { SAFE_LINK } from "@/text/result/services/links";
@@ -38,9 +38,9 @@ export const PageCodes = ({
   const { data: codes = [] } = useQuery({
     queryKey: ["ocrCodes", reading.id, number],
     queryFn: async ({ signal }) => {
-      const { findCodes } = await reading.open();
+      await reading.open();
       await new Promise((resolve) => setTimeout(resolve, HEAD_START_MS));
-      return drawInTurn(signal, () => findCodes(number), -1);
+      return drawInTurn(signal, () => findCodes(reading, number), -1);
     },
     staleTime: Infinity,
     gcTime: reading.state.getState().password === undefined ? undefined : 0,
@@ -49,7 +49,7 @@ export const PageCodes = ({
 
   return (
     <View style={styles.table}>
-      {uniqBy(codes, "text").map(({ text, format }) => (
+      {codes.map(({ text, format }) => (
         <Row
           key={text}
           icon={format.includes("QR") ? "qrcode" : "barcode"}

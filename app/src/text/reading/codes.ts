@@ -1,0 +1,59 @@
+import type { Block, PageLayout } from "@right-click/common/page/layout";
+import type { Quad } from "@right-click/common/page/words";
+import range from "lodash/range";
+import uniqBy from "lodash/uniqBy";
+import { stopIfCancelled } from "@/files/task";
+import { isFinished, type Reading } from "@/text/reading/reading";
+
+/** Each must be drawn, so later pages are looked at only when they are shown. */
+const PAGES_LOOKED_AT = 10;
+
+/** A page's QR codes and barcodes. They are kept with its text, for searches and exports. */
+export const findCodes = async (reading: Reading, number: number) => {
+  const pages = await reading.open();
+  const found = uniqBy(await pages.findCodes(number), "text");
+  if (found.length > 0)
+    await reading.noteCodes(
+      number,
+      found.map(({ text }) => text),
+    );
+  return found;
+};
+
+export const keepCodes = async (reading: Reading, signal: AbortSignal) => {
+  const state = reading.state.getState();
+  if (state.areCodesKept) return;
+  for (const at of range(Math.min(state.summaries.length, PAGES_LOOKED_AT))) {
+    // The server may have read a page that the device cannot draw.
+    await findCodes(reading, at + 1).catch(() => undefined);
+    stopIfCancelled(signal);
+  }
+  if (isFinished(state)) await reading.save([], { areCodesKept: true });
+};
+
+const blockAtFoot = (text: string, { height }: PageLayout): Block => {
+  const box = range(4).map(() => [0, height]) as Quad;
+  const lines = text.split(/\r?\n/).map((line) => ({
+    box,
+    confidence: 1,
+    words: [{ text: line, box, confidence: 1 }],
+  }));
+  return { type: "paragraph", role: "code", box, lines };
+};
+
+/** The pages, each followed by those of its codes that it does not also print. */
+export const withCodes = async (
+  reading: Reading,
+  pages: PageLayout[],
+  signal: AbortSignal,
+) => {
+  await keepCodes(reading, signal);
+  const { summaries } = reading.state.getState();
+  return pages.map((page) => {
+    const { text = "", codes = [] } = summaries[page.number - 1] ?? {};
+    const added = codes
+      .filter((code) => !text.includes(code))
+      .map((code) => blockAtFoot(code, page));
+    return { ...page, blocks: [...page.blocks, ...added] };
+  });
+};
