@@ -39,6 +39,20 @@ export const quantile = (values: ArrayLike<number>, fraction: number): number =>
   new Float64Array(values).sort()[Math.floor((values.length - 1) * fraction)] ??
   0;
 
+/** The value that a `fraction` of the items' weight lies below. */
+export const weightedQuantile = <Item>(
+  items: Item[],
+  valueOf: (item: Item) => number,
+  weightOf: (item: Item) => number,
+  fraction: number,
+) => {
+  let left = fraction * sum(items, weightOf);
+  const item = [...items]
+    .sort((a, b) => valueOf(a) - valueOf(b))
+    .find((each) => (left -= weightOf(each)) <= 0);
+  return item === undefined ? undefined : valueOf(item);
+};
+
 export const median = (values: number[]): number => quantile(values, 0.5);
 
 /** Each item but the first, with the one before it. */

@@ -1,5 +1,6 @@
 import type { PageInk } from "@right-click/common/page/ink";
 import { takeSecondLook } from "@/ink/doubts/secondLook";
+import { readUnderStamps } from "@/ink/stamps/readUnderStamps";
 import type { Engine, Reading } from "@/ocr/engine";
 
 export type InkedReading = Reading & { ink: PageInk };
@@ -7,9 +8,14 @@ export type InkedReading = Reading & { ink: PageInk };
 /** Has an engine read a picture, and accounts for the ink that its words leave over. */
 export const readPicture = async (
   engine: Engine,
-  ...[page, hints, workers]: Parameters<Engine>
+  ...[picture, hints, workers]: Parameters<Engine>
 ): Promise<InkedReading> => {
-  const reading = await engine(page, hints, workers);
+  const { page, reading, stamps } = await readUnderStamps(
+    engine,
+    picture,
+    hints,
+    workers,
+  );
   const survey = await workers.run("surveyInk", { page, runs: reading.runs });
   // A page in a script that cannot be read is reported as a whole.
   const doubts = reading.unreadScript ? [] : survey.doubts;
@@ -18,5 +24,9 @@ export const readPicture = async (
     { ...survey, doubts },
     reading.readMore,
   );
-  return { ...reading, runs, ink: { ...survey.ink, unread } };
+  return {
+    ...reading,
+    runs,
+    ink: { ...survey.ink, unread: [...unread, ...stamps] },
+  };
 };

@@ -1,4 +1,9 @@
-import { best, quantile, sum } from "@right-click/common/layout/lists";
+import {
+  best,
+  quantile,
+  sum,
+  weightedQuantile,
+} from "@right-click/common/layout/lists";
 import {
   angleOf,
   centreOf,
@@ -64,7 +69,7 @@ const slopeOfRows = (words: Word[], angle: number) => {
     height: heightOf(box),
   }));
   const step = Math.ceil(places.length / ROW_SAMPLES);
-  const slopes = places
+  const strides = places
     .filter((_, i) => i % step === 0)
     .flatMap(({ centre: [x, y], height }) => {
       const next = best(places, ({ centre }) =>
@@ -73,9 +78,17 @@ const slopeOfRows = (words: Word[], angle: number) => {
           ? -centre[0]
           : -Infinity,
       );
-      return next ? [(next.centre[1] - y) / (next.centre[0] - x)] : [];
+      return next ? [[next.centre[0] - x, next.centre[1] - y]] : [];
     });
-  return slopes.length > 2 ? quantile(slopes, 0.5) : 0;
+  if (strides.length <= 2) return 0;
+  return (
+    weightedQuantile(
+      strides,
+      ([run, rise]) => rise / run,
+      ([run]) => run,
+      0.5,
+    ) ?? 0
+  );
 };
 
 /** The direction that most of the text runs in. */

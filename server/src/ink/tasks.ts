@@ -1,3 +1,4 @@
+import { liftStamps } from "@/ink/stamps/liftStamps";
 import { surveyInk } from "@/ink/surveyInk";
 
-export const inkTasks = { surveyInk };
+export const inkTasks = { liftStamps, surveyInk };

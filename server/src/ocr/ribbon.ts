@@ -1,4 +1,4 @@
-import { sum } from "@right-click/common/layout/lists";
+import { weightedQuantile } from "@right-click/common/layout/lists";
 import { distance } from "@right-click/common/page/geometry";
 import type { Point, Quad } from "@right-click/common/page/words";
 
@@ -89,9 +89,11 @@ export const pointedAt = (ribbon: Ribbon, angle: number) =>
   Math.cos(angleOf(ribbon) - angle) < 0 ? reversed(ribbon) : ribbon;
 
 /** The height that `share` (0 to 1) of all the text is no taller than. */
-export const heightAtShare = (ribbons: Ribbon[], share: number) => {
-  let left = share * sum(ribbons, aspectOf);
-  return ribbons
-    .toSorted((a, b) => a.height - b.height)
-    .find((ribbon) => (left -= aspectOf(ribbon)) <= 0)?.height;
-};
+export const heightAtShare = (ribbons: Ribbon[], share: number) =>
+  weightedQuantile(ribbons, ({ height }) => height, aspectOf, share);
+
+/** The same patch of the page, as a ribbon from its top to its bottom. */
+export const crosswise = (line: Ribbon): Ribbon => ({
+  spine: crossSectionAt(line, 0.5),
+  height: lengthOf(line),
+});

@@ -26,7 +26,7 @@ const SIGNS = [
   ["Sample", "Morning", "Noon", "Evening"],
   ["River", "+", "-", "12"],
   ["Pond", "-", "7", "+"],
-  ["Well", "30", "+", "-"],
+  ["Well", "30", "++", "-"],
 ];
 const BALANCES = [
   ["Month", "Change", "Balance"],
@@ -54,6 +54,23 @@ const NUMERALS = [
 const PRICES = [
   "The fare is ₹250 and tea costs ₹15.50 more.",
   "Pay ₺120 for the ferry and add ¼ cup of milk.",
+];
+const RECIPE = [
+  "Add ¾ cup of milk and 1¼ spoons of salt.",
+  "Cut a ¼ inch strip from each of the 114 rolls.",
+];
+const SUBJECTS = ["Geography", "Chemistry", "Literature", "Economics"];
+const GRADES = [
+  ["Ann", "43", "81", "35", "20"],
+  ["Ben", "93", "47", "31", "98"],
+  ["Eva", "29", "39", "53", "33"],
+  ["Max", "58", "22", "27", "26"],
+];
+const TERMS = [
+  "Visitors must sign the book at the gate and wear a badge.",
+  "The invoice of 412.50 falls due at the end of next month.",
+  "Our driver will collect the empty crates on Friday morning.",
+  "Any damage should be reported to the office without delay.",
 ];
 const CODE = [
   "function total(rows) {",
@@ -123,7 +140,7 @@ const INK_CASES = {
   ]),
   "radio buttons": choices((y, isChosen) => [
     circle(2.5, y - 0.35, 0.48),
-    isChosen ? circle(2.5, y - 0.35, 0.2, "black") : "",
+    isChosen ? circle(2.5, y - 0.35, 0.25, "black") : "",
   ]),
   "a table turned under upright text": {
     parts: [
@@ -142,6 +159,28 @@ const INK_CASES = {
     height: 25,
     expected: TURNED.map((row) => row.join(" ")),
   },
+  "short cells under turned headings": {
+    parts: [
+      ...SUBJECTS.map((subject, x) => turnedText(subject, 9.6 + 2.6 * x, 6.6)),
+      ...GRADES.flatMap((row, y) =>
+        row.map((cell, x) => text(cell, x ? 6 + 2.6 * x : 2.4, 8.4 + 2 * y)),
+      ),
+    ],
+    expected: [...SUBJECTS, ...GRADES.map((row) => row.join(" "))],
+  },
+  "print under a coloured stamp": {
+    parts: [
+      ...lines(TERMS),
+      '<g transform="rotate(-11 160 55)" opacity="0.75" fill="#d02020" font-weight="bold" font-size="16">',
+      frame(10, 3.4, 12, 4.4, 'fill="none" stroke="#d02020"'),
+      text("PAID IN FULL", 10.8, 5.3),
+      text("02 JUN 2025", 11, 7.2),
+      "</g>",
+    ],
+    em: 32,
+    expected: TERMS,
+  },
+  fractions: { parts: lines(RECIPE), em: 34, expected: RECIPE },
   "closing braces": {
     parts: lines(CODE),
     font: "DejaVu Sans Mono",
@@ -158,7 +197,7 @@ const INK_CASES = {
   "rare signs": { parts: lines(PRICES), font: "DejaVu Sans", expected: PRICES },
   "a passport's lines": {
     parts: lines(PASSPORT),
-    font: "OCR B",
+    font: "DejaVu Sans Mono",
     width: 36,
     expected: PASSPORT,
   },

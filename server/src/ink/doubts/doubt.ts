@@ -16,6 +16,8 @@ export type Doubt = {
   isTurned?: boolean;
   /** What was read there at first. */
   words: Word[];
+  /** A leader threw that reading off, so its boxes and confidence are worthless. */
+  isShaken?: boolean;
   glyphCount: number;
   /** Whether its ink is plainly print. */
   isPrint: boolean;
@@ -73,6 +75,12 @@ const looksLikePrint = (
   );
 };
 
+/** No one digit or capital is this wide. */
+const isTouchingPair = (glyph: Mark, unit: number) =>
+  heightOf(glyph) > 0.6 * unit &&
+  widthOf(glyph) > 1.35 * heightOf(glyph) &&
+  widthOf(glyph) < 2 * heightOf(glyph);
+
 /** Marks in a row, with the words that some of them were read as. */
 export const doubtAbout = (
   marks: Mark[],
@@ -92,7 +100,10 @@ export const doubtAbout = (
     box: ledger.quadOnPage(grow(box, unit / 8)),
     line: lineThrough(box, height, false, ledger),
     words: entries.map(({ word }) => word),
-    glyphCount: glyphs.length,
+    glyphCount:
+      glyphs.length === 1 && isTouchingPair(glyphs[0], unit)
+        ? 2
+        : glyphs.length,
     isPrint: looksLikePrint(box, marks, letters, ledger),
   };
 };

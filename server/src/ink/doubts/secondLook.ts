@@ -16,7 +16,7 @@ import type { Raster } from "@/pixels/raster";
 /** A page with more doubts than this is mostly noise, and the rest are not worth the time. */
 const MOST_DOUBTS = 150;
 /** What a new reading needs: a speck reads as some letter more easily than as a word. */
-const LEAST_CONFIDENCE = { word: 0.75, letter: 0.9 };
+const LEAST_CONFIDENCE = { counted: 0.6, word: 0.75, letter: 0.9 };
 
 /** Evidence that is granted to the way that the page's turned text runs, and to a turned word over its letters read upright. */
 const FAVOUR = { usualWay: 0.5, turned: 0.2 };
@@ -38,9 +38,10 @@ const isBelievable = (
   const confidence = evidenceOf(words) / length + 0.5;
   if (isLatin && words.some(({ text }) => isUnspaced(text))) return false;
   if (!isPrint && length !== glyphCount) return false;
+  const kind = isPrint && length === glyphCount ? "counted" : "word";
   return (
     length > glyphCount / 2 &&
-    confidence >= LEAST_CONFIDENCE[length > 2 ? "word" : "letter"]
+    confidence >= LEAST_CONFIDENCE[length > 2 ? kind : "letter"]
   );
 };
 
@@ -123,7 +124,12 @@ export const takeSecondLook = async (
         evidenceOf(words) >
           evidenceOf(doubt.words) - (doubt.isTurned ? FAVOUR.turned : 0);
     const isSame =
-      !doubt.strip && !doubt.isTurned && textOf(words) === textOf(doubt.words);
+      !doubt.strip &&
+      !doubt.isShaken &&
+      textOf(words) === textOf(doubt.words) &&
+      words.every(
+        ({ box }) => Math.cos(angleOf(box) - angleOf(doubt.words[0].box)) > 0.5,
+      );
     if (
       isBetter &&
       !isSame &&

@@ -82,6 +82,7 @@ export const strayDoubts = (ledger: Ledger, shaken: Entry[]): Doubt[] => {
       ...entries.flatMap((entry) => entry.marks),
     ]);
     const doubt = doubtAbout([...marks], entries, ledger);
+    doubt.isShaken = entries.some((entry) => shaken.includes(entry));
     const stray = doubtAbout(
       [...marks].filter((mark) => loose.has(mark)),
       [],
@@ -95,7 +96,10 @@ export const strayDoubts = (ledger: Ledger, shaken: Entry[]): Doubt[] => {
       hasWords &&
       height >= LONE_LETTER.least &&
       height < LONE_LETTER.most &&
-      widthOf(box) < 1.3 * letters.length * heightOf(box);
+      widthOf(box) <
+        1.35 *
+          Math.max(letters.length, Math.min(2, doubt.glyphCount)) *
+          heightOf(box);
     const isAlone = entries.length === 0;
     if (
       stray.isPrint

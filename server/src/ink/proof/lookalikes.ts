@@ -1,10 +1,9 @@
-import { highest, median } from "@right-click/common/layout/lists";
-import range from "lodash/range.js";
+import { median } from "@right-click/common/layout/lists";
 import { around } from "@/ink/boxes";
 import { markForChecking, type Ledger } from "@/ink/ledger";
 import { heightOf, type Mark, middleOf, widthOf } from "@/ink/marks";
 import type { Proof } from "@/ink/proof/proof";
-import { inkShare, partOf, stemsIn } from "@/ink/shapes";
+import { isLira, stemsIn } from "@/ink/shapes";
 
 /** A capital O is this much wider than the digits of its font. */
 const WIDE_O = 1.25;
@@ -71,42 +70,19 @@ export const mendRomanNumeral = (
   );
 };
 
-/** Readers give ½ for a quarter, or ½4. Its 4 stands on a stem, where a 2 has a foot. */
-export const mendQuarter = ({ letters, glyphs }: Proof, { mask }: Ledger) => {
-  const at = letters.indexOf("½");
-  if (at < 0 || !/^(\/?4)?$/.test(letters.slice(at + 1).join(""))) return;
-  const fraction = around(glyphs.slice(Math.min(at, glyphs.length - 1)));
-  const lower = {
-    ...fraction,
-    left: fraction.right - 0.4 * heightOf(fraction),
-  };
-  const widestAt = (depths: number[]) =>
-    highest(range(depths[0], depths[1], 0.03), (depth) =>
-      inkShare(mask, partOf(lower, [0, 1], [depth, depth])),
-    );
-  if (letters[at + 1] || widestAt([0.74, 0.88]) > widestAt([0.89, 0.98]) + 0.15)
-    letters.splice(at, 3, "¼");
-};
-
-/** No reader knows ₺. Before an amount, it is a tall stem with bars, a hook to the right, and nothing above that. */
+/** Beside an amount, readers pass over ₺ or take it for a sign that they know. */
 export const mendLira = (
   { entry: { word }, letters, glyphs }: Proof,
-  { mask }: Ledger,
+  ledger: Ledger,
 ) => {
-  const [, misread, amount] =
-    /^([t€£]?)(\d[\d.,]*)$/.exec(letters.join("")) ?? [];
-  if (word.confidence > UNSURE && misread !== "t") return;
-  if (!amount || glyphs.length !== amount.length + 1) return;
-  const [sign, digit] = glyphs;
-  const inkAt = (across: number[], down: number[]) =>
-    inkShare(mask, partOf(sign, across, down));
-  const isLira =
-    heightOf(sign) > 0.92 * heightOf(digit) &&
-    stemsIn(partOf(sign, [0.1, 0.5], [0, 1]), mask) === 1 &&
-    inkAt([0.65, 1], [0, 0.1]) + inkAt([0, 0.1], [0.85, 1]) === 0 &&
-    Math.min(inkAt([0.75, 1], [0.58, 0.8]), inkAt([0, 0.15], [0.3, 0.65])) >
-      0.15;
-  if (!isLira) return;
-  letters.splice(0, misread.length, "₺");
+  const [, before, amount, after] =
+    /^([bt€£]?)(\d[\d.,]*)([bt€£]?)$/.exec(letters.join("")) ?? [];
+  if (!amount || (word.confidence > UNSURE && /[€£]/.test(word.text))) return;
+  if (glyphs.length <= amount.length && word.confidence > UNSURE) return;
+  if (!after && isLira(glyphs[0], ledger))
+    letters.splice(0, before.length, "₺");
+  else if (!before && isLira(glyphs[glyphs.length - 1], ledger))
+    letters.splice(amount.length, 1, "₺");
+  else return;
   markForChecking(word);
 };

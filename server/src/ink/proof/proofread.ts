@@ -3,14 +3,11 @@ import { isUnspaced } from "@right-click/common/page/scripts";
 import { type Doubt, doubtAbout } from "@/ink/doubts/doubt";
 import { markForChecking, type Ledger } from "@/ink/ledger";
 import { heightOf } from "@/ink/marks";
-import {
-  mendCode,
-  mendLira,
-  mendQuarter,
-  mendRomanNumeral,
-} from "@/ink/proof/lookalikes";
+import { mendFraction, mendQuarter } from "@/ink/proof/fractions";
+import { mendCode, mendLira, mendRomanNumeral } from "@/ink/proof/lookalikes";
 import { mendSeparators, raiseDigits, restoreSigns } from "@/ink/proof/numbers";
 import type { Proof } from "@/ink/proof/proof";
+import { mendInitial, restoreFullStop } from "@/ink/proof/wordEnds";
 import { glyphsOf } from "@/ink/shapes";
 
 /** Print is sharp if this share of its words have one glyph for each letter. */
@@ -63,14 +60,17 @@ export const proofread = (ledger: Ledger): Doubt[] => {
   return proofs.flatMap((proof) => {
     const { entry, letters, glyphs } = proof;
     const { word } = entry;
-    if (isSharp) mendLira(proof, ledger);
+    if (isSharp || isUnbroken) mendLira(proof, ledger);
     restoreSigns(proof, ledger);
     mendRomanNumeral(proof, ledger);
     mendQuarter(proof, ledger);
+    if (isSharp || isUnbroken) mendFraction(proof);
     if (letters.length === glyphs.length) {
       mendSeparators(proof);
       mendCode(proof);
+      if (isSharp) mendInitial(proof);
     }
+    if (isSharp && isUnbroken) restoreFullStop(proof, unit);
     if (isSharp) raiseDigits(proof, unit);
     word.text = letters.join("");
     if (!isUnbroken || !hasLostGlyph(proof, unit)) return [];

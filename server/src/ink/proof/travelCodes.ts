@@ -1,5 +1,6 @@
 import { parse } from "mrz";
-import { markForChecking, type Ledger } from "@/ink/ledger";
+import { markForChecking, type Entry, type Ledger } from "@/ink/ledger";
+import { glyphsOf, isChevron } from "@/ink/shapes";
 
 /** How many lines a passport's or a card's code has, by their length. */
 const LINE_COUNTS = new Map([
@@ -7,6 +8,19 @@ const LINE_COUNTS = new Map([
   [36, 2],
   [44, 2],
 ]);
+
+/** Readers take the padding for letters and lose count of it, but its shape is plain. */
+const withTruePadding = ({ word, marks }: Entry, { mask }: Ledger) => {
+  const isPadding = glyphsOf(marks).map((glyph) => isChevron(glyph, mask));
+  const text = word.text.replace(/[^A-Z\d]/g, "<");
+  if (!LINE_COUNTS.has(isPadding.length)) return text;
+  if (text.length === isPadding.length)
+    return isPadding.map((is, at) => (is ? "<" : text[at])).join("");
+  const letters = [...text.replaceAll("<", "")];
+  return letters.length === isPadding.filter((is) => !is).length
+    ? isPadding.map((is) => (is ? "<" : letters.shift())).join("")
+    : text;
+};
 
 /**
  * In the machine-readable lines of a passport, each place takes either letters
@@ -16,13 +30,9 @@ export const mendTravelCodes = (ledger: Ledger) => {
   const lines = ledger
     .lines()
     .flat()
-    .filter(
-      ({ word }) =>
-        LINE_COUNTS.has(word.text.length) && /^[A-Z\d<^]+$/.test(word.text),
-    )
-    .sort((a, b) => a.top - b.top)
-    .map(({ word }) => word);
-  const texts = lines.map(({ text }) => text.replaceAll("^", "<"));
+    .filter(({ word }) => /^[\p{Lu}\d<^∧«]{26,}$/u.test(word.text))
+    .sort((a, b) => a.top - b.top);
+  const texts = lines.map((entry) => withTruePadding(entry, ledger));
   const length = texts[0]?.length;
   if (
     !texts.join().includes("<<") ||
@@ -36,7 +46,7 @@ export const mendTravelCodes = (ledger: Ledger) => {
     ({ autocorrect }) => autocorrect,
   ))
     letters[line][column] = corrected;
-  lines.forEach((word, line) => {
+  lines.forEach(({ word }, line) => {
     word.text = letters[line].join("");
     if (details.some((field) => field.line === line && !field.valid))
       markForChecking(word);

@@ -116,7 +116,7 @@ const radioButtons = (rings: Found[]) => {
     );
   const chosen = rings.filter(isChosen);
   return rings.filter(({ box }) =>
-    chosen.some((other) => Math.abs(sizeOf(other.box) - sizeOf(box)) <= 1),
+    chosen.some((other) => Math.abs(sizeOf(other.box) - sizeOf(box)) <= 2),
   );
 };
 
@@ -167,7 +167,8 @@ export const readCheckBoxes = (
   });
   const written: Box[] = [];
   const write = ({ marks: parts, box }: Found) => {
-    if (insideOf(box, ledger) > BULLET_INK) return;
+    if (written.some((other) => holds(other, centreOf(box)))) return;
+    if (parts.length === 1 && insideOf(box, ledger) > BULLET_INK) return;
     if (ledger.within(grow(box, LABEL_REACH * unit)).length === 0) return;
     for (const entry of ledger.within(box)) {
       if (!entry.marks.some((own) => parts.includes(own))) continue;

@@ -54,16 +54,14 @@ export const liftLeaders = (ledger: Ledger, marks: Mark[]): Entry[] => {
     else entry.word.text = entry.word.text.replace(/^[.…·]+|[.…·]+$/g, "");
     if (!entry.word.text) ledger.strike(entry);
   }
-  for (const dot of dots) ledger.loose.delete(dot);
-  const ends = new Set(
-    leaders.flatMap((row) =>
-      ledger.within({
-        ...around(row),
-        left: around(row).left - unit,
-        right: around(row).right + unit,
-      }),
-    ),
-  );
+  const reaches = leaders.map((row) => {
+    const box = around(row);
+    return { ...box, left: box.left - unit, right: box.right + unit };
+  });
+  // A dot that is smeared or cut would pass for a dash.
+  for (const mark of reaches.flatMap(near))
+    if (sizeOf(mark) < unit / 3) ledger.loose.delete(mark);
+  const ends = new Set(reaches.flatMap(ledger.within));
   return ledger
     .lines()
     .filter((line) => line.some((entry) => ends.has(entry)))

@@ -5,6 +5,7 @@ import {
   inkShare,
   partOf,
   isDash,
+  isLira,
   isPlus,
   isRing,
   isSquarish,
@@ -57,12 +58,17 @@ const bulletOf = (mark: Mark, ledger: Ledger) => {
     return "•";
 };
 
-/** The dash, plus signs or bullet that the marks are, if they are nothing else. */
+/** The dash, plus signs, lira sign or bullet that the marks are, if they are nothing else. */
 export const signOf = (marks: Mark[], ledger: Ledger) => {
   if (marks.every((mark) => isPlus(mark, ledger)))
     return "+".repeat(marks.length);
   if (marks.length > 1) return;
   const [mark] = marks;
+  if (
+    isLira(mark, ledger) &&
+    /\d/.test(ledger.beside(mark, ledger.unit)?.word.text ?? "")
+  )
+    return "₺";
   return isDash(mark, ledger.unit)
     ? dashFor(widthOf(mark) / ledger.unit)
     : bulletOf(mark, ledger);
@@ -90,6 +96,14 @@ const areTwins = (a: Box, b: Box, unit: number) =>
 /** Reads the signs that are too slight for a detector of text, by their shapes. */
 export const readLoneSigns = (ledger: Ledger) => {
   const { unit, loose } = ledger;
+  // Readers lose count of plus signs, and part them at random.
+  for (const entry of ledger.lines().flat())
+    if (
+      /^\++$/.test(entry.word.text) &&
+      entry.marks.length > 0 &&
+      entry.marks.every((mark) => isPlus(mark, ledger))
+    )
+      ledger.strike(entry);
   const groups = cluster([...loose], CLEARANCE * unit, unit / 4);
   const signs = groups.flatMap((marks) => {
     const box = around(marks);
@@ -105,14 +119,14 @@ export const readLoneSigns = (ledger: Ledger) => {
     const gap = Math.max(ink.left - box.right, box.left - ink.right) / unit;
     const isBorneOut =
       signs.some((other) => areTwins(box, other.box, unit)) ||
-      text[0] === "+" ||
+      /[+₺]/.test(text) ||
       (gap < 1 && widthOf(box) > 2.5 * heightOf(box));
     if (isSpeckled && !isBorneOut) continue;
     for (const mark of marks) loose.delete(mark);
     // The sign of a number is a part of it, and is proofread with it.
     if (
       gap < TOUCHING &&
-      /^[-–+]$/.test(text) &&
+      /^[-–+₺]$/.test(text) &&
       (box.left < ink.left ? /^\p{Sc}?\d/u : /[\d%]$/).test(word.word.text)
     )
       word.marks.push(...marks);

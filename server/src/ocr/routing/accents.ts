@@ -1,6 +1,7 @@
 import { best, shareOf } from "@right-click/common/layout/lists";
 import {
   changeWords,
+  keepWords,
   searchByPlace,
   wordsIn,
 } from "@right-click/common/page/runs";
@@ -8,8 +9,13 @@ import type { TextRun, Word } from "@right-click/common/page/words";
 import type { Engine } from "@/ocr/engine";
 import { lengthened } from "@/ocr/ribbon";
 import { searchByLine } from "@/ocr/routing/suspects";
-import { type Language, languageNamed } from "@/ocr/tesseract/languages";
+import {
+  type Language,
+  languageNamed,
+  respelled,
+} from "@/ocr/tesseract/languages";
 import { lineReader, readRuns } from "@/ocr/tesseract/lineReader";
+import { DOUBTFUL } from "@/ocr/wellRead";
 
 type Alphabet = {
   code: string;
@@ -83,7 +89,7 @@ const namesIn = (runs: TextRun[], alphabet: Alphabet) =>
   runs.flatMap(({ words }) =>
     words.filter(
       (word, at) =>
-        isName(word) &&
+        (isName(word) || word.confidence < DOUBTFUL) &&
         words
           .slice(Math.max(0, at - 1), at + 2)
           .some((near) => isName(near) && givesAway(alphabet, near)),
@@ -109,6 +115,7 @@ export const withAccents =
           shareIn,
         );
     const changes = new Map<Word, Word>();
+    const scraps = new Set<Word>();
     for (const alphabet of main ? [main] : ALPHABETS) {
       const doubted = new Set(
         (main ? words : namesIn(first.runs, alphabet)).filter((word) =>
@@ -116,27 +123,40 @@ export const withAccents =
         ),
       );
       if (doubted.size === 0) continue;
+      const language = languageNamed(alphabet.code, languages);
+      const wordsAt = searchByPlace(first.runs);
       const wordsOn = searchByLine(first.runs);
       const rivalsOf = searchByPlace(
         await readRuns(
           first.lines
             .filter((line) => wordsOn(line).some((word) => doubted.has(word)))
             .map((line) => lengthened(line, END_MARGIN)),
-          languageNamed(alphabet.code, languages),
+          language,
           lineReader(page, workers),
         ),
       );
       for (const word of doubted) {
         const [rival, ...more] = rivalsOf(word);
+        if (main)
+          changes.set(word, { ...word, text: respelled(word.text, language) });
         if (!rival || more.length > 0 || !isBetter(rival, word)) continue;
         const { text, confidence } = rival;
-        if (confidence > (changes.get(word)?.confidence ?? 0))
-          changes.set(word, { ...word, text, confidence });
+        if (!main && confidence <= (changes.get(word)?.confidence ?? 0))
+          continue;
+        // A lost letter lies outside the word's box, and may have been read as a word of its own.
+        const lost = text.length - word.text.length;
+        const { box } = lost > 0 ? rival : word;
+        changes.set(word, { ...word, text, confidence, box });
+        for (const other of wordsAt(rival))
+          if (other !== word && other.text.length <= lost) scraps.add(other);
       }
     }
     if (changes.size === 0) return first;
     return {
       ...first,
-      runs: changeWords(first.runs, (word) => changes.get(word) ?? word),
+      runs: changeWords(
+        keepWords(first.runs, (word) => !scraps.has(word)),
+        (word) => changes.get(word) ?? word,
+      ),
     };
   };

@@ -44,6 +44,7 @@ const MIN_SHARE_READ = 0.12;
 const MIN_UNKNOWN_LENGTH = 12;
 /** Of Latin letters, however they are written, a reading makes words along most of each line. */
 const LATIN_COVER = 0.7;
+const SCANT_COVER = 0.3;
 /** So many well-read words of a script do not come by chance. */
 const TELLING_WORD_COUNT = 4;
 
@@ -120,7 +121,8 @@ export const identify = async (
   const fits = ({ fit, language: { script = "" } }: TriedGuess) => {
     // The detector often misses Chinese and Japanese, but little else fits their data.
     const isBacked =
-      CJK_SCRIPTS.includes(script) || (script === name && confidence >= 1);
+      CJK_SCRIPTS.includes(script) ||
+      (script === name && (confidence >= 1 || cover < SCANT_COVER));
     return fit >= (isBacked && !isLargelyRead ? FAIR_FIT : GOOD_FIT);
   };
   const guesses: TriedGuess[] = [];

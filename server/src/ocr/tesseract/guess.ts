@@ -10,7 +10,11 @@ import { letterCount } from "@/ocr/tesseract/toRuns";
 export type Guess = { language: Language; isReversed: boolean };
 
 /** `fit` runs from 0 for junk to 1 for sure words of the language. */
-export type TriedGuess = Guess & { fit: number; text: string };
+export type TriedGuess = Guess & {
+  fit: number;
+  text: string;
+  isUnlikely: boolean;
+};
 
 /** In heights of a line. */
 const PROBE_LENGTH = 12;
@@ -103,8 +107,16 @@ const fitOf = (ribbons: Ribbon[], lines: LineWord[][]) => {
   return explained / inked;
 };
 
-const standingOf = ({ fit, language, isReversed }: TriedGuess) =>
-  fit +
+/** Ukrainian's data reads most Russian words well too, but seldom finds its own letters in them. */
+const lacksOwnLetters = ({ code }: Language, words: LineWord[]) =>
+  code === "ukr" &&
+  !words.some(
+    (word) => word.confidence > CONVINCING && /^[^ь]+[іїє]/.test(word.text),
+  );
+
+const standingOf = ({ fit, language, isReversed, isUnlikely }: TriedGuess) =>
+  fit -
+  (isUnlikely ? CLEAR_LEAD : 0) +
   (1 - fit) *
     ((BENEFIT_OF_DOUBT[language.code] ?? 0) +
       (isReversed ? 0 : UPRIGHT_BENEFIT));
@@ -150,6 +162,7 @@ export const guessReading = async (
         .map(({ text }) => text)
         .join(" "),
       fit,
+      isUnlikely: lacksOwnLetters(guess.language, lines.flat()),
     };
   };
   const race = async (guesses: Guess[], probes: Ribbon[]) =>

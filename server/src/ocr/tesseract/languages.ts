@@ -59,6 +59,12 @@ const QUIRKS: Partial<Record<string, Partial<Language>>> = {
   tha: { headroom: 1.4, respellings: { "\u0e4d\u0e32": "\u0e33" } },
 };
 
+export const respelled = (text: string, { respellings = {} }: Language) =>
+  Object.entries(respellings).reduce(
+    (done, [written, meant]) => done.replaceAll(written, meant),
+    text,
+  );
+
 const packaged = (code: string, data = code): Language => ({
   code,
   script: scriptOf(code),

@@ -10,8 +10,8 @@ export const LETTERS_SHARE_OF_HEIGHT = 0.8;
 const LEAST_CONFIDENCE = 0.3;
 const LONE_LETTER_DOUBT = 0.55;
 const MAX_STRAY_LETTERS = 2;
-/** Cyrillic and Greek data spell a Latin word mostly in signs. It is kept, to be read again as English. */
-const MISREAD_LATIN = /^(?=.{4}).*[\p{Script=Cyrillic}\p{Script=Greek}]/u;
+/** Their data spells a Latin word mostly in signs. It is kept, to be read again as English. */
+const CYRILLIC_OR_GREEK = /[\p{Script=Cyrillic}\p{Script=Greek}]{3}/u;
 
 export const letterCount = ({ text }: LineWord) =>
   text.match(/[\p{L}\p{M}\p{N}]/gu)?.length ?? 0;
@@ -27,18 +27,19 @@ const isText = (words: LineWord[]) =>
   LEAST_CONFIDENCE + LONE_LETTER_DOUBT / sum(words, letterCount);
 
 /** What table rules and specks are read as. */
-const isStray = (word: LineWord) =>
+const isStray = (word: LineWord, line: LineWord[]) =>
   /^[|_]+$/.test(word.text) ||
   (word.confidence < LEAST_CONFIDENCE &&
     letterCount(word) <= MAX_STRAY_LETTERS &&
     !isUnspaced(word.text) &&
-    !MISREAD_LATIN.test(word.text));
+    (word.text.length < 2 ||
+      !line.some(({ text }) => CYRILLIC_OR_GREEK.test(text))));
 
 export const toRuns = (ribbon: Ribbon, words: LineWord[]): TextRun[] => {
   const tight = { ...ribbon, height: ribbon.height * LETTERS_SHARE_OF_HEIGHT };
   const groups: LineWord[][] = [];
   words
-    .filter((word) => !isStray(word))
+    .filter((word) => !isStray(word, words))
     .forEach((word, index, kept) => {
       const previous = kept[index - 1];
       const gap = previous

@@ -15,10 +15,9 @@ import {
 import { glanceAtSets, type Reader } from "@/ocr/paddle/read/reader";
 import {
   aspectOf,
-  crossSectionAt,
+  crosswise,
   heightAtShare,
   isAlong,
-  lengthOf,
   pointedAt,
   reversed,
   type Ribbon,
@@ -29,12 +28,6 @@ type Puzzle = { rows: Ribbon[]; wholes: Ribbon[] };
 
 /** A line this much taller than usual, and this short, may be several. */
 const BLOCK = { height: 1.4, aspect: 3 };
-
-/** The same patch of the page, as a ribbon from its top to its bottom. */
-const downwards = (line: Ribbon): Ribbon => ({
-  spine: crossSectionAt(line, 0.5),
-  height: lengthOf(line),
-});
 
 const isColumn = (glyphs: Glyph[]) =>
   glyphs.length > 1 && shareOf(glyphs, isIdeograph) > 0.5;
@@ -74,7 +67,7 @@ export const faceLines = async (
     (line) =>
       line.height > BLOCK.height * usualHeight && aspectOf(line) < BLOCK.aspect,
   );
-  const rows = await tools.cutIntoRows([...steep, ...blocks.map(downwards)]);
+  const rows = await tools.cutIntoRows([...steep, ...blocks.map(crosswise)]);
   const solved = await Promise.all(
     [
       ...steep.map((line) => [line, reversed(line)]),

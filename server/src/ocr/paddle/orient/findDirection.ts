@@ -14,6 +14,7 @@ import {
 import {
   angleOf,
   aspectOf,
+  crosswise,
   isAlong,
   partOf,
   pointedAt,
@@ -36,6 +37,8 @@ export const QUARTER_TURN = Math.PI / 2;
 
 /** In line heights: a few words tell which way is up. */
 const SAMPLE_LENGTH = 6;
+/** A shorter line's shape does not show which way it runs. */
+const STUB_LENGTH = 1.3;
 
 /** How much more evidence the other way up needs to win, and one way to end the search. */
 const NEAR_TIE = { share: 0.15, margin: 0.5 };
@@ -87,12 +90,42 @@ const readBothWays = async (read: Reader, samples: Ribbon[]) => {
   return back.evidence > ahead.evidence + doubt ? [back, ahead] : [ahead, back];
 };
 
+type Trial = { glyphs: Glyph[]; evidence: number };
+
+const isJunk = ({ glyphs, evidence }: Trial) =>
+  evidence < JUNK_EVIDENCE * glyphs.length;
+
+const clearlyLeads = (trial: Trial, other: Trial) =>
+  trial.evidence >
+  CLEAR_LEAD.factor * Math.max(0, other.evidence) + CLEAR_LEAD.margin;
+
 /** A table's column of "A" and "B" has letters too, but few different ones. */
 const isProse = (glyphs: Glyph[]) => {
   const letters = glyphs
     .map(({ text }) => text)
     .filter((text) => /\p{Script=Latin}/u.test(text));
   return letters.length > 0.6 * glyphs.length && new Set(letters).size >= 10;
+};
+
+/** A table's only long lines may be its turned headings. Then its short cells tell which way is up. */
+const areStubsUpright = async (
+  lines: Ribbon[],
+  sideways: number,
+  level: number,
+  read: Reader,
+) => {
+  const stubs = lines.filter(
+    (line) => isAlong(line, sideways) && aspectOf(line) < STUB_LENGTH,
+  );
+  if (stubs.length < lines.length / 3) return false;
+  const samples = samplesAlong(stubs, sideways, 8);
+  const [turned, upright] = (
+    await glanceAtSets(read, [
+      samples,
+      samples.map((stub) => pointedAt(crosswise(stub), level)),
+    ])
+  ).map((glyphs) => ({ glyphs, evidence: evidenceOf(glyphs) }));
+  return clearlyLeads(upright, turned);
 };
 
 /**
@@ -117,15 +150,14 @@ export const findDirection = async (
     tools.quick,
     samplesAlong(lines, expected, 3),
   );
-  const isPlain =
-    isProse(better.glyphs) &&
-    better.evidence >
-      CLEAR_LEAD.factor * Math.max(0, worse.evidence) + CLEAR_LEAD.margin;
-  if (isPlain)
-    return {
-      angle: told === undefined ? expected + better.turn : level,
-      isVertical: false,
-    };
+  if (isProse(better.glyphs) && clearlyLeads(better, worse)) {
+    const angle = expected + better.turn;
+    const isUpright =
+      told !== undefined ||
+      (!isMostlyLevel &&
+        (await areStubsUpright(lines, angle, level, tools.quick)));
+    return { angle: isUpright ? level : angle, isVertical: false };
+  }
 
   const [whole] = await readBothWays(
     tools.careful,
@@ -140,11 +172,8 @@ export const findDirection = async (
       isVertical: hasIdeographs && !isMostlyLevel,
       isJapanese,
     };
-  // Junk both ways up, as a script that the readers lack gives, is no reason to turn.
-  if (whole.evidence < JUNK_EVIDENCE * whole.glyphs.length)
-    return { angle: expected, isVertical: false };
   const angle = expected + whole.turn;
-  if (isMostlyLevel && !whole.turn)
+  if (isMostlyLevel && !whole.turn && !isJunk(whole))
     return { angle, isVertical: false, isJapanese };
 
   // If the samples are true lines, their rows hold glyphs on their sides, which read best backwards.
@@ -152,6 +181,15 @@ export const findDirection = async (
     tools.careful,
     (await tools.cutIntoRows(whole.samples)).flat(),
   );
+  // Junk every way up, as a script that the readers lack gives, is no reason to turn.
+  if (isJunk(whole))
+    return {
+      angle:
+        !isJunk(rows) && clearlyLeads(rows, whole)
+          ? angle - QUARTER_TURN + rows.turn
+          : expected,
+      isVertical: false,
+    };
   const isStacked =
     !rows.turn &&
     (hasIdeographs || rows.evidence > STACKED_EVIDENCE * whole.evidence);

@@ -26,12 +26,12 @@ const weightOf = (text: string, isJapanese: boolean) => {
     : 1;
 };
 
-/** Corrects a step's chances for what the readers' training made them expect. */
-export const withPriors = (options: Option[], isJapanese = false) => {
+/** Shares the options' chance out anew, by their weights. */
+export const reweigh = (options: Option[], weigh: (text: string) => number) => {
   if (options.length === 1) return options;
   const weighed = options.map(({ text, chance }) => ({
     text,
-    chance: chance * weightOf(text, isJapanese),
+    chance: chance * weigh(text),
   }));
   const [before, after] = [options, weighed].map((list) =>
     sum(list, ({ chance }) => chance),
@@ -40,3 +40,7 @@ export const withPriors = (options: Option[], isJapanese = false) => {
     .map(({ text, chance }) => ({ text, chance: (chance * before) / after }))
     .sort((a, b) => b.chance - a.chance);
 };
+
+/** Corrects a step's chances for what the readers' training made them expect. */
+export const withPriors = (options: Option[], isJapanese = false) =>
+  reweigh(options, (text) => weightOf(text, isJapanese));

@@ -7,6 +7,7 @@ import {
   mayHaveLostDigit,
   ROOMY_DIGIT_PITCH,
 } from "@/ocr/paddle/spell/crowding";
+import { favourKnownPairs } from "@/ocr/paddle/spell/ideographPairs";
 import { createOddness, type Oddness } from "@/ocr/paddle/spell/oddness";
 import { joinNear, excerptOf, reconsider } from "@/ocr/paddle/spell/secondLook";
 import {
@@ -51,9 +52,8 @@ export const spellLines = async (
   first: Reader,
   second?: Reader,
 ) => {
-  const drafts = await Promise.all(
-    first(lines).map(async (lattice) => draftOf(await lattice)),
-  );
+  const lattices = await Promise.all(first(lines));
+  const drafts = favourKnownPairs(lattices).map(draftOf);
   const oddness = createOddness(
     drafts
       .flatMap(({ words }) => words)

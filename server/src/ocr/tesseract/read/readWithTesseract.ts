@@ -1,6 +1,6 @@
 import { isRightToLeft, isUnspaced } from "@right-click/common/page/scripts";
 import type { Ribbon } from "@/ocr/ribbon";
-import type { Language } from "@/ocr/tesseract/languages";
+import { type Language, respelled } from "@/ocr/tesseract/languages";
 import {
   ENGINE_MODE,
   type Session,
@@ -97,10 +97,7 @@ export const readWithTesseract = ({ page, ribbons, language }: Job) =>
       const words = readAs(SINGLE_LINE_MODE);
       return (words.length > 0 ? words : readAs(RAW_LINE_MODE)).map((word) => ({
         ...word,
-        text: Object.entries(language.respellings ?? {}).reduce(
-          (text, [written, meant]) => text.replaceAll(written, meant),
-          withPlainPadding(word.text),
-        ),
+        text: respelled(withPlainPadding(word.text), language),
         confidence: isPadded(word.text) ? DOUBTFUL : word.confidence,
         isInDictionary: isInDictionary(session, word.text),
       }));

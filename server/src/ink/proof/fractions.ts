@@ -1,0 +1,60 @@
+import { highest } from "@right-click/common/layout/lists";
+import range from "lodash/range.js";
+import { around } from "@/ink/boxes";
+import type { Ledger } from "@/ink/ledger";
+import { heightOf, type Mark, widthOf } from "@/ink/marks";
+import type { Proof } from "@/ink/proof/proof";
+import { inkShare, partOf, solidityOf } from "@/ink/shapes";
+
+/** By their two digits. */
+const FRACTIONS = new Map(
+  [..."½¼¾⅓⅔⅛⅜⅝⅞"].map((sign) => [
+    sign.normalize("NFKC").replace("⁄", ""),
+    sign,
+  ]),
+);
+
+/** A small digit that lies over or under a tall, slanting stroke. */
+const hasSlashedDigit = (marks: Mark[]) =>
+  marks.some(
+    (stroke) =>
+      solidityOf(stroke) < 0.35 &&
+      marks.some(
+        (digit) =>
+          heightOf(digit) > 0.45 * heightOf(stroke) &&
+          heightOf(digit) < 0.75 * heightOf(stroke) &&
+          digit.left < stroke.right &&
+          digit.right > stroke.left &&
+          widthOf(around([digit, stroke])) > 0.7 * heightOf(stroke),
+      ),
+  );
+
+/** Readers spell a fraction by its digits, so that 1¼ becomes 114 or 11/4, or add them to it. */
+export const mendFraction = ({ entry, letters }: Proof) => {
+  const echo = /(?<=½)\/?2$|(?<=[¼¾])\/?4$|(?<=[½¼¾])\/$/.exec(
+    letters.join(""),
+  );
+  if (echo) letters.splice(-echo[0].length);
+  const [, before, above, below, after] =
+    /^(.*)(\d)\/?(\d)(\D?)$/u.exec(letters.join("")) ?? [];
+  const sign = FRACTIONS.get(above + below);
+  if (sign && !/[%/]/.test(before + after) && hasSlashedDigit(entry.marks))
+    letters.splice(0, Infinity, ...(before + sign + after));
+};
+
+/** Readers give ½ for a quarter, or ½4. Its 4 stands on a stem, where a 2 has a foot. */
+export const mendQuarter = ({ letters, glyphs }: Proof, { mask }: Ledger) => {
+  const at = letters.indexOf("½");
+  if (at < 0 || !/^(\/?4)?$/.test(letters.slice(at + 1).join(""))) return;
+  const fraction = around(glyphs.slice(Math.min(at, glyphs.length - 1)));
+  const lower = {
+    ...fraction,
+    left: fraction.right - 0.4 * heightOf(fraction),
+  };
+  const widestAt = (depths: number[]) =>
+    highest(range(depths[0], depths[1], 0.03), (depth) =>
+      inkShare(mask, partOf(lower, [0, 1], [depth, depth])),
+    );
+  if (letters[at + 1] || widestAt([0.74, 0.88]) > widestAt([0.89, 0.98]) + 0.15)
+    letters.splice(at, 3, "¼");
+};
