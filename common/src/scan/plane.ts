@@ -1,3 +1,4 @@
+import { quantile } from "../layout/lists";
 import type { Point } from "../page/words";
 
 /** One number for each pixel of a small picture, row after row. */
@@ -24,53 +25,73 @@ export const coloursOf = ({ data, channels, ...size }: Pixels) =>
     return planeOf(size, (at) => data[at * channels + offset]);
   });
 
+const AMPLE_SAMPLES = 20_000;
+
+/** The quantile of an even sample of the values, at the places that pass. */
+export const quantileWhere = (
+  values: ArrayLike<number>,
+  fraction: number,
+  passes: (at: number) => unknown = () => true,
+) => {
+  const step = Math.max(1, values.length / AMPLE_SAMPLES);
+  const sample: number[] = [];
+  for (let at = 0; at < values.length; at += step)
+    if (passes(Math.floor(at))) sample.push(values[Math.floor(at)]);
+  return quantile(sample, fraction);
+};
+
 /** The index of the pixel that holds the point, or -1 outside. */
 export const indexAt = ({ width, height }: Size, [x, y]: Point) =>
   x >= 0 && y >= 0 && x < width && y < height
     ? Math.floor(y) * width + Math.floor(x)
     : -1;
 
-/** Gives each pixel the highest of itself and its two neighbours at `step`, in each stretch of `length`. */
+/** Masks for `pick`. */
+const [HIGHER, LOWER] = [0, -1];
+
+/** Without a branch, which noise would make a guess each time. */
+const pick = (a: number, b: number, which: number) =>
+  a - ((a - b) & (((a - b) >> 31) ^ which));
+
+/** Picks among each pixel and its two neighbours at `step`, in each stretch of `length`. */
 const widen = (
-  from: Float32Array,
-  to: Float32Array,
+  from: Int32Array,
+  to: Int32Array,
   step: number,
   length: number,
+  which: number,
 ) => {
   for (let start = 0; start < from.length; start += length) {
     const end = start + length;
     for (let at = start; at < end; at++) {
-      const before = at - step < start ? at : at - step;
-      const after = at + step < end ? at + step : at;
-      const higher = from[before] > from[after] ? from[before] : from[after];
-      to[at] = higher > from[at] ? higher : from[at];
+      const before = from[at - step < start ? at : at - step];
+      const after = from[at + step < end ? at + step : at];
+      to[at] = pick(pick(before, after, which), from[at], which);
     }
   }
 };
 
-/** Gives each pixel the highest value in the square around it. Each pass doubles the reach. */
-export const dilate = (
-  { width, height, data }: Plane,
-  reach: number,
-): Plane => {
-  const [widest, spare] = [data.slice(), new Float32Array(data.length)];
-  for (let reached = 0; reached < reach;) {
-    const step = Math.min(reach - reached, reached + 1);
-    widen(widest, spare, step, width);
-    widen(spare, widest, step * width, data.length);
-    reached += step;
-  }
-  return { width, height, data: widest };
-};
+/** Each pass doubles the reach. No value may be negative: only then do floats sort as their bits do. */
+const spread =
+  (which: number) =>
+  ({ width, height, data }: Plane, reach: number): Plane => {
+    const result = data.slice();
+    const [bits, spare] = [
+      new Int32Array(result.buffer),
+      new Int32Array(data.length),
+    ];
+    for (let reached = 0; reached < reach;) {
+      const step = Math.min(reach - reached, reached + 1);
+      widen(bits, spare, step, width, which);
+      widen(spare, bits, step * width, data.length, which);
+      reached += step;
+    }
+    return { width, height, data: result };
+  };
 
-const negate = ({ width, height, data }: Plane): Plane => {
-  const negated = new Float32Array(data.length);
-  for (let at = 0; at < data.length; at++) negated[at] = -data[at];
-  return { width, height, data: negated };
-};
-
-export const erode = (plane: Plane, reach: number) =>
-  negate(dilate(negate(plane), reach));
+/** Gives each pixel the highest value in the square around it. */
+export const dilate = spread(HIGHER);
+export const erode = spread(LOWER);
 
 /** Wipes off dark marks up to twice `reach` across, and leaves larger shapes as they are. */
 export const wipe = (plane: Plane, reach: number) =>

@@ -7,6 +7,7 @@ import {
   patchesOf,
   type Plane,
   planeOf,
+  quantileWhere,
   steepnessOf,
 } from "@right-click/common/scan/plane";
 import range from "lodash/range.js";
@@ -34,9 +35,11 @@ const EVEN_DEPTH = 0.04;
 /** In square text heights. */
 const [LEAST_FILL_AREA, LEAST_BOX_AREA] = [6, 4];
 /** A fill covers this much of the rectangle around it. A crease's shadow is ragged. */
-const FILL_COVER = 0.45;
+const FILL_COVER = { bare: 0.45, underText: 0.7 };
 /** A rectangle this dark along its rim is printed, whatever it holds. */
 const BOX_DEPTH = 0.25;
+/** A small shape of any outline is printed if it is this dark, with these shares of it sharp and off the border. */
+const SOLID = { depth: 0.45, sharpRim: 0.7, offBorder: 0.9 };
 /** In pixels: the width of a shape's steep edge. */
 const BORDER_REACH = 5;
 /** Unlike a shadow, a picture has fine detail of this contrast in this share of it. */
@@ -164,7 +167,9 @@ export const findArtwork = (wiped: Plane[], survey: Survey) => {
     const isFill =
       least > LEAST_DEPTH &&
       most - least < EVEN_DEPTH * (1 + 2 * least) &&
-      patch.length > FILL_COVER * areaOf(boundsOf(patch, width)) &&
+      patch.length >
+        (textShare(patch) > 0.1 ? FILL_COVER.underText : FILL_COVER.bare) *
+          areaOf(boundsOf(patch, width)) &&
       depthOf(rimOf(patch, BORDER_REACH), 0.4) < least / 2;
     if (isFill) for (const at of patch) fills.data[at] = 1;
   }
@@ -175,7 +180,7 @@ export const findArtwork = (wiped: Plane[], survey: Survey) => {
   };
 
   // A scanner lights a page evenly but for its borders, so any other shade on white paper is printed.
-  if (survey.isScan && quantile(wiped[1].data, 0.6) > SCANNED_WHITE) {
+  if (survey.isScan && quantileWhere(wiped[1].data, 0.6) > SCANNED_WHITE) {
     const frame = new Set(edgeOf(page, width));
     for (const patch of patchesOf(
       small,
@@ -195,6 +200,23 @@ export const findArtwork = (wiped: Plane[], survey: Survey) => {
       depthOf(rimOf(patch, 2), 0.6) < BOX_DEPTH / 2
     )
       keep(boundsOf(patch, width));
+  }
+
+  const darkness = planeOf(small, (at) => Math.max(0, depth[at]));
+  const [beside, nearby] = [1, 3].map((reach) => erode(darkness, reach).data);
+  for (const patch of patchesOf(
+    small,
+    (at) => isOnPaper.data[at] && depth[at] > SOLID.depth,
+  )) {
+    if (!isLarge(patch, 1)) continue;
+    const rim = patch.filter((at) => beside[at] <= SOLID.depth);
+    const light = depthOf(patch, 0.5) / 3;
+    if (
+      shareOf(rim, (at) => nearby[at] < light) > SOLID.sharpRim &&
+      shareOf(patch, (at) => isInner[at]) > SOLID.offBorder &&
+      patch.length < THUMB_AREA * width * height
+    )
+      for (const at of patch) isArtwork.data[at] = 1;
   }
 
   const thumbs = planeOf(small, () => 0);

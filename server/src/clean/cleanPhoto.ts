@@ -9,7 +9,7 @@ import { develop } from "@/clean/develop";
 import { findSheet, type Sheet } from "@/clean/findSheet";
 import type { Mapping } from "@/clean/guides";
 import { splitAtGutter } from "@/clean/gutter";
-import { mapWords } from "@/clean/mapWords";
+import { mapWords, setLevel } from "@/clean/mapWords";
 import { placeOnPaper, type Placing } from "@/clean/paperSize";
 import { flatPage } from "@/clean/resample";
 import { surveyPage } from "@/clean/survey";
@@ -113,7 +113,7 @@ const cleanArea = async (
   ];
   return {
     picture: await develop(flat, survey, clean, 72 * pixelsAPoint),
-    words: mapWords(words, toPoints, placing.page),
+    words: setLevel(mapWords(words, toPoints, placing.page)),
   };
 };
 

@@ -24,6 +24,7 @@ import {
   type Outline,
   SEARCH_SIDE,
 } from "@right-click/common/scan/outline";
+import { quantileWhere } from "@right-click/common/scan/plane";
 import { findPhrases, meanAngle, type Phrase } from "@/clean/baselines";
 import { CELLS, unbend } from "@/clean/bends";
 import { findPose, viewFromAbove, type Warp } from "@/clean/camera";
@@ -203,7 +204,7 @@ export const findSheet = async (
       ? found
       : outlineThrough(frame, angle, 0);
   const seenSides = outline.sides.filter(isMostlySeen).length;
-  const isWhite = quantile(small.data, 0.6) > SCANNED_WHITE;
+  const isWhite = quantileWhere(small.data, 0.6) > SCANNED_WHITE;
   const [roll] = findPose(photo, ofText, angle, 1);
   const level = viewFromAbove(photo, [
     Math.abs(roll - upright) < UNSEEN_SKEW ? upright : roll,

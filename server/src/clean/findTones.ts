@@ -2,9 +2,11 @@ import { quantile, shareOf } from "@right-click/common/layout/lists";
 import {
   coloursOf,
   dilate,
+  erode,
   patchesOf,
   type Plane,
   planeOf,
+  quantileWhere,
 } from "@right-click/common/scan/plane";
 import type { Lighting } from "@/clean/lighting";
 import type { Survey } from "@/clean/survey";
@@ -14,6 +16,8 @@ import { FAINTEST_MARK } from "@/clean/tones";
 const [FAINT_COLOUR, CLEAR_COLOUR] = [0.07, 0.14];
 /** Under a coloured light, black print is tinted too, so it takes more to call a word coloured. */
 const TEXT_COLOUR_DISCOUNT = 0.6;
+/** Within this many text heights, one light's ratio of red to blue changes by less than this factor. */
+const [LIGHT_REACH, ONE_LIGHT] = [4, 1.15];
 /** In square text heights: a smaller spot of colour or of grey is a blemish. */
 const LEAST_AREA = 0.5;
 const LEAST_FAINT_AREA = 3;
@@ -29,17 +33,28 @@ export const findTones = (
   ink: Plane,
   softness: Plane,
 ) => {
-  const [red, green, blue] = coloursOf(small).map(({ data }, channel) =>
-    data.map((value, at) =>
-      Math.min(1, value / Math.max(1, paper[channel].data[at])),
-    ),
+  const [red, green, blue] = coloursOf(small).map(
+    ({ data }, channel) =>
+      planeOf(small, (at) =>
+        Math.min(1, data[at] / Math.max(1, paper[channel].data[at])),
+      ).data,
   );
-  const colour = red.map(
-    (_, at) =>
+  // Where two lights meet, the paper's own tint is known only so well.
+  const warmth = planeOf(
+    small,
+    (at) => (1 + paper[0].data[at]) / (1 + paper[2].data[at]),
+  );
+  const [warmest, coolest] = [dilate, erode].map(
+    (spread) => spread(warmth, Math.round(LIGHT_REACH * textHeight)).data,
+  );
+  const colour = planeOf(
+    small,
+    (at) =>
       (Math.max(red[at], green[at], blue[at]) -
         Math.min(red[at], green[at], blue[at])) *
-      (isText.data[at] ? TEXT_COLOUR_DISCOUNT : 1),
-  );
+        (isText.data[at] ? TEXT_COLOUR_DISCOUNT : 1) -
+      Math.max(0, warmest[at] / coolest[at] - ONE_LIGHT),
+  ).data;
   const patchesOver = (area: number, passes: (at: number) => unknown) =>
     patchesOf(small, (at) => !isBlanked.data[at] && passes(at)).filter(
       ({ length }) => length > area * textHeight ** 2,
@@ -60,10 +75,7 @@ export const findTones = (
   ).filter(
     (patch) => shareOf(patch, (at) => ink.data[at] > DARKEST_FAINT) > 0.7,
   );
-  const crisp = quantile(
-    softness.data.filter((_, at) => isText.data[at]),
-    0.5,
-  );
+  const crisp = quantileWhere(softness.data, 0.5, (at) => isText.data[at]);
   const soft = patchesOver(
     LEAST_AREA * 2,
     (at) => ink.data[at] < FAINTEST_MARK && softness.data[at] > SOFT * crisp,

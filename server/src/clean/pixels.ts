@@ -82,3 +82,13 @@ export const stretchedRows = (
     return row;
   };
 };
+
+export const stretchPlane = (
+  plane: Plane,
+  { width, height }: Omit<Plane, "data">,
+): Plane => {
+  const rowAt = stretchedRows(plane, { width, height });
+  const data = new Float32Array(width * height);
+  for (let y = 0; y < height; y++) data.set(rowAt(y), y * width);
+  return { width, height, data };
+};

@@ -1,3 +1,4 @@
+import { dilate, type Plane } from "@right-click/common/scan/plane";
 import type { Mapping } from "@/clean/guides";
 import { rescale, toGrey } from "@/clean/pixels";
 import type { Size } from "@/documents/source";
@@ -18,11 +19,9 @@ const drawStretch = (
   count: number,
   line: Int32Array,
 ) => {
-  const [lastX, lastY, stride] = [
-    (width - 1) * PARTS - 1,
-    (height - 1) * PARTS - 1,
-    width * channels,
-  ];
+  const lastX = (width - 1) * PARTS - 1;
+  const lastY = (height - 1) * PARTS - 1;
+  const stride = width * channels;
   for (let channel = 0; channel < channels; channel++)
     for (let step = 0; step < count; step++) {
       const x = Math.min(Math.max(line[0] + step * line[2], 0), lastX);
@@ -45,12 +44,16 @@ const drawStretch = (
     }
 };
 
-/** Draws a picture whose every pixel comes from where `toPhoto` says. Past the photo, its border repeats. */
+/** Draws a picture whose every pixel comes from where `toPhoto` says. Past the photo, its border repeats. What is far from `isWanted` stays black. */
 export const resample = (
   photo: Raster,
   { width, height }: Size,
   toPhoto: Mapping,
+  isWanted?: Plane,
 ): Raster => {
+  const near =
+    isWanted &&
+    dilate(isWanted, Math.ceil((MESH * isWanted.width) / width) + 1);
   const data = new Uint8Array(width * height * photo.channels);
   const meshRow = (y: number) =>
     Float64Array.from(
@@ -69,6 +72,14 @@ export const resample = (
       for (let at = 0; at < row.length; at++)
         row[at] = above[at] + ((below[at] - above[at]) * (y - top)) / MESH;
       for (let x = 0, at = 0; x < width; x += MESH, at += 2) {
+        if (
+          near &&
+          !near.data[
+            Math.floor((y * near.height) / height) * near.width +
+              Math.floor((x * near.width) / width)
+          ]
+        )
+          continue;
         for (let axis = 0; axis < 2; axis++) {
           line[axis] = Math.round(row[at + axis]);
           line[2 + axis] = Math.round(
@@ -99,7 +110,7 @@ export const flatPage = (
 ) => ({
   ...size,
   enlargement,
-  draw: async (scale: number, kind: "colour" | "grey") => {
+  draw: async (scale: number, kind: "colour" | "grey", isWanted?: Plane) => {
     const [width, height] = [size.width, size.height].map((side) =>
       Math.max(2, Math.round(side * scale)),
     );
@@ -110,15 +121,20 @@ export const flatPage = (
       zoom < 2 / 3 || (zoom > 1.2 && kind === "grey")
         ? await rescale(whole, zoom)
         : whole;
-    return resample(source, { width, height }, ([x, y]) => {
-      const [across, down] = toPhoto([
-        (x * size.width) / width,
-        (y * size.height) / height,
-      ]);
-      return [
-        (across * source.width) / photo.width,
-        (down * source.height) / photo.height,
-      ];
-    });
+    return resample(
+      source,
+      { width, height },
+      ([x, y]) => {
+        const [across, down] = toPhoto([
+          (x * size.width) / width,
+          (y * size.height) / height,
+        ]);
+        return [
+          (across * source.width) / photo.width,
+          (down * source.height) / photo.height,
+        ];
+      },
+      isWanted,
+    );
   },
 });

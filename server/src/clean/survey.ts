@@ -1,4 +1,5 @@
 import { pairsOf } from "@right-click/common/layout/lists";
+import { heightOf } from "@right-click/common/page/geometry";
 import type { Point, Quad } from "@right-click/common/page/words";
 import {
   dilate,
@@ -14,6 +15,7 @@ import type { Raster } from "@/pixels/raster";
 export type Survey = {
   small: Raster;
   isText: Plane;
+  isLargeText: Plane;
   isOnPaper: Plane;
   /** In these pixels. */
   textHeight: number;
@@ -25,6 +27,8 @@ const TEXT_PIXELS = 5;
 const [LEAST_PIXELS, MOST_PIXELS] = [120_000, 400_000];
 /** In those pixels: taken off a photographed sheet all round, so that no sliver of the ground is left. */
 const TRIM = 4;
+/** In text heights. */
+const LARGE_TEXT = 1.4;
 
 const fillPolygon = ({ width, height, data }: Plane, points: Point[]) => {
   const crossings = new Map<number, number[]>();
@@ -93,5 +97,15 @@ export const surveyPage = async (
     (at) =>
       isNearText[at] || Number(inner.data[at] && (isScan || !isTrimmed(at))),
   );
-  return { small, isText, isOnPaper, textHeight: textHeight * scale, isScan };
+  const isLargeText = maskOf(
+    words.filter((box) => heightOf(box) > LARGE_TEXT * textHeight),
+  );
+  return {
+    small,
+    isText,
+    isLargeText,
+    isOnPaper,
+    textHeight: textHeight * scale,
+    isScan,
+  };
 };

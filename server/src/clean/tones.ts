@@ -4,19 +4,23 @@ import {
   erode,
   type Plane,
   planeOf,
+  quantileWhere,
 } from "@right-click/common/scan/plane";
 import clamp from "lodash/clamp.js";
+import memoize from "lodash/memoize.js";
 import type { Lighting } from "@/clean/lighting";
-import { greyOf, stretchedRows, toImage } from "@/clean/pixels";
+import { stretchedRows, stretchPlane, toImage } from "@/clean/pixels";
 import type { Survey } from "@/clean/survey";
 import type { Raster } from "@/pixels/raster";
 
 /** As shares of the paper's light: what is lighter is its grain, or print on its other side. */
-const WHITE_POINT = 0.93;
+const WHITE_POINT = 0.9;
 const ARTWORK_WHITE_POINT = 0.98;
+/** Among print, greys up to this are kept, if the grain allows. */
+const LIGHTEST_HAIRLINE = 0.98;
 /** Print is darkened until most of it is this near to black. */
-const PRINT_BLACKNESS = 0.85;
-const HIGHEST_BLACK_POINT = 0.45;
+const PRINT_BLACKNESS = 0.9;
+const HIGHEST_BLACK_POINT = 0.55;
 /** Pictures are darkened by less, or their shadows would close. */
 const ARTWORK_BLACKENING = 0.3;
 /**
@@ -31,30 +35,35 @@ export const FAINTEST_MARK = 0.82;
 const GRAIN = 0.9;
 /** In pixels of the flat page, which are a little finer than the photo's. */
 const BLUR_RADIUS = 1.3;
+const SHARPENING = 5;
 
 const clamped = ({ data }: Raster) =>
   new Uint8ClampedArray(data.buffer, data.byteOffset, data.length);
 
 /** Divides out the light, in place, so that paper is 255 all over. Blanked places become paper. */
-export const evenOut = (page: Raster, { paper, isBlanked }: Lighting) => {
-  const { width, height, channels } = page;
-  const data = clamped(page);
-  const [red, green, blue] = paper.map(({ data }) => data);
-  for (let channel = 0; channel < channels; channel++) {
-    const lightAt = (at: number) =>
-      channels === 1
-        ? greyOf(red[at], green[at], blue[at])
-        : paper[channel].data[at];
-    const gainRow = stretchedRows(
-      planeOf(isBlanked, (at) =>
-        isBlanked.data[at] ? 255 : 255 / (1 + lightAt(at)),
-      ),
-      page,
+export const evenOut = (
+  page: Raster,
+  { paper, grey, isBlanked }: Lighting,
+  creases?: Plane,
+) => {
+  const { width, height, channels, data } = page;
+  for (const [channel, light] of (channels === 1 ? [grey] : paper).entries()) {
+    let gain = planeOf(light, (at) =>
+      isBlanked.data[at] ? 512 : 255 / (1 + light.data[at]),
     );
+    if (creases) {
+      gain = stretchPlane(gain, creases);
+      for (let at = 0; at < gain.data.length; at++)
+        gain.data[at] /= creases.data[at];
+    }
+    const gainRow = stretchedRows(gain, page);
     for (let y = 0, at = channel; y < height; y++) {
       const gains = gainRow(y);
-      for (let x = 0; x < width; x++, at += channels)
-        data[at] = ((data[at] + 1) * gains[x] + 0.5) | 0;
+      for (let x = 0; x < width; x++, at += channels) {
+        const value = ((data[at] + 1) * gains[x] + 0.5) | 0;
+        // Holds it to 255 without a branch, which grain would make a guess each time.
+        data[at] = value | ((255 - value) >> 31);
+      }
     }
   }
 };
@@ -96,40 +105,73 @@ export const measureInk = (
   };
 };
 
-/** Makes the paper of an evened page white and its print dark, in place. */
-export const deepen = (
-  page: Raster,
+/** As a share of white: how far a pixel of blank paper usually lies from one nearby. */
+export const measureGrain = ({ data }: Raster) => {
+  const changes: number[] = [];
+  for (let at = 3; at < data.length; at += 101)
+    changes.push(Math.abs(data[at] - data[at - 3]));
+  return quantile(changes, 0.6) / 255;
+};
+
+/** A table of what each grey becomes. */
+const toneCurve = (black: number, white: number) =>
+  new Uint8ClampedArray(256).map(
+    (_, grey) => (grey - 255 * black) / (white - black),
+  );
+
+const ALL_WHITE = new Uint8ClampedArray(256).fill(255);
+
+/** For each pixel of the survey, the curve that makes its paper white and its print dark. */
+export const findCurves = (
   ink: Plane,
-  { isText }: Survey,
+  grain: number,
+  { isText, textHeight }: Survey,
   { isArtwork }: Lighting,
 ) => {
-  const { width, height, channels, data } = page;
-  const print = quantile(
-    ink.data.filter((_, at) => isText.data[at]),
-    0.5,
+  const blackOf = (print: number) =>
+    Math.min(HIGHEST_BLACK_POINT, print * PRINT_BLACKNESS);
+  const usual = blackOf(quantileWhere(ink.data, 0.5, (at) => isText.data[at]));
+  const ofArtwork = toneCurve(usual * ARTWORK_BLACKENING, ARTWORK_WHITE_POINT);
+  const ofMarks = toneCurve(usual, WHITE_POINT);
+  const white = Math.max(WHITE_POINT, LIGHTEST_HAIRLINE - 2 * grain);
+  const ofPrint = memoize((percent: number) =>
+    toneCurve(blackOf(percent / 100), white),
   );
-  const black = Math.min(HIGHEST_BLACK_POINT, print * PRINT_BLACKNESS);
-  const curve = (low: number, high: number) =>
-    new Uint8ClampedArray(256).map(
-      (_, value) => (value - 255 * low) / (high - low),
-    );
-  const [ofPrint, ofArtwork] = [
-    curve(black, WHITE_POINT),
-    curve(black * ARTWORK_BLACKENING, ARTWORK_WHITE_POINT),
-  ];
-  const artworkRow = stretchedRows(isArtwork, page);
-  for (let y = 0, at = 0; y < height; y++) {
-    const artwork = artworkRow(y);
-    for (let x = 0; x < width; x++)
-      for (let channel = 0; channel < channels; channel++, at++) {
-        const value = ofPrint[data[at]];
-        data[at] = value + (ofArtwork[data[at]] - value) * artwork[x];
-      }
+  // Glare pales print, so its black is judged place by place.
+  const darkest = erode(ink, Math.round(textHeight / 2)).data;
+  const isNearText = dilate(isText, 1).data;
+  return (at: number) => {
+    if (isArtwork.data[at]) return ofArtwork;
+    return isNearText[at] ? ofPrint(Math.round(100 * darkest[at])) : ofMarks;
+  };
+};
+
+/** Puts an evened page through its curves, in place. What is not kept becomes white. */
+export const deepen = (
+  { width, height, channels, data }: Raster,
+  curveAt: ReturnType<typeof findCurves>,
+  isKept: Plane,
+) => {
+  const stride = width * channels;
+  const xOf = (column: number) =>
+    channels * Math.round((column * width) / isKept.width);
+  const yOf = (row: number) =>
+    stride * Math.round((row * height) / isKept.height);
+  for (let row = 0, cell = 0; row < isKept.height; row++) {
+    const [top, bottom] = [yOf(row), yOf(row + 1)];
+    for (let column = 0; column < isKept.width; column++, cell++) {
+      const curve = isKept.data[cell] ? curveAt(cell) : ALL_WHITE;
+      const left = xOf(column);
+      const right = xOf(column + 1);
+      for (let line = top; line < bottom; line += stride)
+        for (let at = line + left; at < line + right; at++)
+          data[at] = curve[data[at]];
+    }
   }
 };
 
 /** Undoes, in place, the blur that fades hairlines and clogs small letters. Blank paper keeps its calm. */
-export const sharpen = async (page: Raster, amount: number) => {
+export const sharpen = async (page: Raster) => {
   const blurred = await toImage(page)
     .blur({ sigma: BLUR_RADIUS, minAmplitude: 0.1 })
     .raw()
@@ -137,7 +179,20 @@ export const sharpen = async (page: Raster, amount: number) => {
   const data = clamped(page);
   for (let at = 0; at < data.length; at++)
     if (data[at] < 255 * GRAIN)
-      data[at] += (amount * (data[at] - blurred[at])) | 0;
+      data[at] += (SHARPENING * (data[at] - blurred[at])) | 0;
+};
+
+/** Three across and five down. It sharpens mostly downwards, since the thinnest strokes of type are level. */
+const HAIRLINE_KERNEL = [
+  0, -0.09, 0, 0, -0.16, 0, -0.2, 1.9, -0.2, 0, -0.16, 0, 0, -0.09, 0,
+];
+
+export const stressHairlines = async (page: Raster): Promise<Raster> => {
+  const data = await toImage(page)
+    .convolve({ width: 3, height: 5, kernel: HAIRLINE_KERNEL, scale: 1 })
+    .raw()
+    .toBuffer();
+  return { ...page, data };
 };
 
 /** For each pixel of the survey, the grey that parts ink from paper. */
@@ -177,17 +232,5 @@ export const centreOnEdges = (
             ? 255
             : 0;
     }
-  }
-};
-
-/** Whitens, in place, all that is not `isKept`. */
-export const keepOnly = (page: Raster, isKept: Plane) => {
-  const { width, height, channels, data } = page;
-  const keptRow = stretchedRows(isKept, page);
-  for (let y = 0, at = 0; y < height; y++) {
-    const kept = keptRow(y);
-    for (let x = 0; x < width; x++)
-      for (let channel = 0; channel < channels; channel++, at++)
-        if (kept[x] < 0.25) data[at] = 255;
   }
 };

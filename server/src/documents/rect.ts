@@ -1,4 +1,4 @@
-import type { Point } from "@right-click/common/page/words";
+import type { Point, Quad } from "@right-click/common/page/words";
 
 export type Rect = { left: number; top: number; right: number; bottom: number };
 
@@ -18,7 +18,7 @@ export const rectAround = (points: Point[]): Rect => {
   return rect;
 };
 
-export const cornersOf = ({ left, top, right, bottom }: Rect): Point[] => [
+export const cornersOf = ({ left, top, right, bottom }: Rect): Quad => [
   [left, top],
   [right, top],
   [right, bottom],

@@ -40,7 +40,9 @@ const render = (pdf) =>
 const textIn = (pdf, password = "") =>
   squeeze(String(poppler("pdftotext", pdf, "-upw", password, "-", "-")));
 const codingsIn = (pdf) =>
-  String(poppler("pdfimages", pdf, "-list", "-")).match(/ccitt|jpeg/g);
+  String(poppler("pdfimages", pdf, "-list", "-")).match(
+    /ccitt|jpeg|(?<= 2 +)image/g,
+  );
 const pictureIn = (pdf) => {
   const prefix = join(temporaryFolder(), "picture");
   poppler("pdfimages", pdf, "-png", "-", prefix);
@@ -139,9 +141,34 @@ for (const [look, codings] of Object.entries({
     assert.equal(red.mean - green.mean > 5, look === "colour");
   });
 
-test("print that is too coarse for one bit stays grey", async () => {
-  const { pdf } = await clean(photograph(letter, { size: 70 }));
-  assert.deepEqual(codingsIn(pdf), ["jpeg"]);
+test("print that is too coarse for one bit gets two, and hides no picture", async () => {
+  const plain = await clean(photograph(letter, { size: 70 }));
+  assert.deepEqual(codingsIn(plain.pdf), ["image"]);
+  assert.ok(plain.pdf.length < 30_000);
+  assert.equal(squeeze((await read(render(plain.pdf))).text), TEXT);
+
+  const sheet = await drawLetter(
+    `<rect x="300" y="750" width="240" height="200" fill="#c22"/>`,
+  );
+  const { pdf } = await clean(photograph(sheet, { size: 70 }));
+  assert.deepEqual(codingsIn(pdf), ["jpeg", "image"]);
+  const [red, green] = await statsOf(render(pdf), [380, 820, 80, 60]);
+  assert.ok(red.mean - green.mean > 100);
+  assert.equal(squeeze((await read(pdf)).text), TEXT);
+});
+
+test("a crease's shadow over the print is removed", async () => {
+  const creased = produce(
+    "convert IN ( -size 840x1188 xc:white -stroke gray72 -strokewidth 14 -draw line\t200,150,260,580 -blur 0x4 ) -compose Multiply -composite OUT.png",
+    letter,
+  );
+  const [plain, ironed] = await Promise.all(
+    [letter, creased].map(async (sheet) => {
+      const { pdf } = await clean(photograph(sheet), { clean: "grey" });
+      return (await statsOf(render(pdf), [190, 150, 80, 430]))[0].mean;
+    }),
+  );
+  assert.ok(plain - ironed < 3, `${plain}, ${ironed}`);
 });
 
 test("a clean scan keeps its size and every pixel", async () => {

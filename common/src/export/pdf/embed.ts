@@ -1,8 +1,10 @@
 import {
   JpegEmbedder,
   PDFName,
+  PDFRawStream,
   PDFStream,
   type PDFDocument,
+  type PDFRef,
 } from "@cantoo/pdf-lib";
 
 import type { FaxPicture } from "../../pictures/fax";
@@ -37,6 +39,15 @@ export const embedJpeg = async (document: PDFDocument, file: Uint8Array) => {
       .dict.set(PDFName.of("ColorSpace"), colourSpace(document, 3, deflated));
   }
   return ref;
+};
+
+/** Adds lossless compression over a picture's own. */
+export const deflateImage = ({ context }: PDFDocument, ref: PDFRef) => {
+  const image = context.lookup(ref, PDFStream);
+  const filter = PDFName.of("Filter");
+  image.dict.set(filter, context.obj(["FlateDecode", image.dict.get(filter)]));
+  const deflated = context.flateStream(image.getContents()).getContents();
+  context.assign(ref, PDFRawStream.of(image.dict, deflated));
 };
 
 /** A stencil paints only its black pixels. */

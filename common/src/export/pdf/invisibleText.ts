@@ -97,7 +97,7 @@ const writeLine = (
     const characters = charactersAsSeen(words[index].text);
     const stretch = (100 * width) / (characters.length * GLYPH.width * size);
     const operators = [
-      `${fontName} ${format([size], 2)} Tf ${format([stretch], 2)} Tz`,
+      `${fontName} ${format([size], 2)} Tf ${format([stretch], stretch < 50 ? 2 : 0)} Tz`,
       `${format([cos, sin, -sin, cos], 5)} ${format(start, 2)} Tm`,
       `${font.encode(characters)} Tj`,
     ].join(" ");

@@ -4,24 +4,25 @@ import {
   PageSizes,
   popGraphicsState,
   pushGraphicsState,
+  setGraphicsState,
   type PDFDocument,
   type PDFPage,
 } from "@cantoo/pdf-lib";
 import { imageMeta } from "image-meta";
 
 import type { FaxPicture } from "../../pictures/fax";
-import { embedFax, embedJpeg } from "./embed";
+import { deflateImage, embedFax, embedJpeg } from "./embed";
 import type { Size } from "./pageSpace";
 import { embedPng } from "./png";
 
+type Coded = { format: "jpeg" | "png"; bytes: Uint8Array } | FaxPicture;
+
 /** One page's picture. A JPEG's EXIF orientation is honoured. */
-export type Picture = (
-  { format: "jpeg" | "png"; bytes: Uint8Array } | FaxPicture
-) & {
+export type Picture = Coded & {
   /** Dots per inch across the layout's width, where the source states it. */
   dpi?: number;
-  /** Black print to lay over it, at a sharpness of its own. */
-  print?: FaxPicture;
+  /** Print to lay over it, at a sharpness of its own. */
+  print?: Coded;
 };
 
 type Matrix = Parameters<typeof concatTransformationMatrix>;
@@ -55,6 +56,18 @@ const embed = (document: PDFDocument, picture: Picture) => {
   return embedJpeg(document, picture.bytes);
 };
 
+/** Draws print so that its paper hides nothing. */
+const overprint = async ({ doc, node }: PDFPage, print: Coded) => {
+  if (print.format === "fax")
+    return [drawObject(node.newXObject("Print", embedFax(doc, print, true)))];
+  return [
+    setGraphicsState(
+      node.newExtGState("Ink", doc.context.obj({ BM: "Darken" })),
+    ),
+    drawObject(node.newXObject("Print", await embed(doc, print))),
+  ];
+};
+
 /** Sizes a blank page for the picture, which fills it; `size` is the picture's as it is shown. */
 export const fillWithPicture = async (
   page: PDFPage,
@@ -63,6 +76,8 @@ export const fillWithPicture = async (
   scale = pointsPerPixel(size, picture.dpi),
 ) => {
   const image = await embed(page.doc, picture);
+  // What lies under print is mostly blank, on which JPEG spends many bytes.
+  if (picture.print) deflateImage(page.doc, image);
   const orientation =
     (picture.format === "jpeg" && imageMeta(picture.bytes).orientation) || 1;
   const [width, height] = [size.width * scale, size.height * scale];
@@ -74,16 +89,7 @@ export const fillWithPicture = async (
       ...(ORIENTATIONS[orientation - 1] ?? ORIENTATIONS[0]),
     ),
     drawObject(page.node.newXObject("Picture", image)),
-    ...(picture.print
-      ? [
-          drawObject(
-            page.node.newXObject(
-              "Print",
-              embedFax(page.doc, picture.print, true),
-            ),
-          ),
-        ]
-      : []),
+    ...(picture.print ? await overprint(page, picture.print) : []),
     popGraphicsState(),
   );
   return page;
