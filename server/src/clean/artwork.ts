@@ -56,7 +56,12 @@ const compareWithPaper = (
   { small, isText, isOnPaper }: Survey,
 ) => {
   const logs = wiped.map(logOf);
-  const steepness = dilate(steepnessOf([logs[1]]), 1).data;
+  // Yellow highlighting shows only in blue, which is the noisiest.
+  const yellow = planeOf(
+    small,
+    (at) => (logs[1].data[at] - logs[2].data[at]) / 3,
+  );
+  const steepness = dilate(steepnessOf([logs[1], yellow]), 1).data;
   const smooth = patchesOf(
     small,
     (at) => isOnPaper.data[at] && steepness[at] < GENTLE_CHANGE,
@@ -201,6 +206,10 @@ export const findArtwork = (wiped: Plane[], survey: Survey) => {
     )
       keep(boundsOf(patch, width));
   }
+
+  for (const patch of patchesOf(small, (at) => survey.isPicture.data[at]))
+    if (!isAtBorder(patch) && textShare(patch) < 0.05)
+      keep(boundsOf(patch, width));
 
   const darkness = planeOf(small, (at) => Math.max(0, depth[at]));
   const [beside, nearby] = [1, 3].map((reach) => erode(darkness, reach).data);

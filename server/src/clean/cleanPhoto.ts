@@ -101,6 +101,7 @@ const cleanArea = async (
   const words = mapWords({ ...found, rotation: 0 }, frame.toPixels, frame.size);
   const survey = await surveyPage(flat, {
     words: wordsIn(words.runs).map(({ box }) => box),
+    pictures: words.ink?.pictures ?? [],
     border: outline.sides
       .flat()
       .map(({ point }) => frame.withinSheet(frame.toPixels(point))),

@@ -33,6 +33,8 @@ const MOSTLY_TONED = 0.2;
 
 /** Print of fewer pixels than this in the photo is told apart by its greys: in one bit, "e" turns to "o". */
 const LEAST_BILEVEL_TEXT = 23;
+/** As a share of the paper's light: paler print would fall to pieces in one bit. */
+const FADED = { scan: 0.25, photo: 0.5 };
 
 /**
  * Turns a flat page into its picture: white paper and dark print, in the look
@@ -52,22 +54,24 @@ export const develop = async (
     ? undefined
     : await findCreases(grey, survey, lighting);
   evenOut(grey, lighting, creases);
-  const { ink, softness } = measureInk(grey, survey);
+  const measured = measureInk(grey, survey);
+  const { ink, softness, usualInk } = measured;
   const isBlurred = !survey.isScan || flat.enlargement > 1;
   const textHeight = (survey.textHeight * flat.width) / survey.small.width;
   const squareInches = (flat.width * flat.height) / dpi ** 2;
 
-  const curves = findCurves(ink, grain, survey, lighting);
+  const curves = findCurves(measured, grain, survey, lighting);
 
   const inTones = async (
     hasColour: boolean,
     isKept = planeOf(ink, () => 1),
   ) => {
     const scale = Math.min(1, DPI.toned / dpi);
-    const page = await (hasColour
+    const drawn = await (hasColour
       ? flat.draw(scale, "colour", isKept)
       : rescale(grey, scale));
-    if (hasColour) evenOut(page, lighting);
+    if (hasColour) evenOut(drawn, lighting);
+    const page = isBlurred ? await stressHairlines(drawn) : drawn;
     deepen(page, curves, isKept);
     return encodeJpeg(page, BUDGET.toned * squareInches);
   };
@@ -90,7 +94,9 @@ export const develop = async (
   if (tonedShare > MOSTLY_TONED) return inTones(hasColour);
   const under =
     tonedShare > 0 && (await inTones(hasColour, dilate(isToned, 1)));
-  if (isBlurred && textHeight / flat.enlargement < LEAST_BILEVEL_TEXT) {
+  const isCoarse =
+    isBlurred && textHeight / flat.enlargement < LEAST_BILEVEL_TEXT;
+  if (isCoarse || usualInk > (survey.isScan ? FADED.scan : FADED.photo)) {
     const page = await stressHairlines(grey);
     deepen(
       page,

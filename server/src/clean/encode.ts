@@ -1,4 +1,5 @@
 import type { Picture } from "@right-click/common/export/pdf/picturePage";
+import clamp from "lodash/clamp.js";
 import { toImage } from "@/clean/pixels";
 import type { Raster } from "@/pixels/raster";
 
@@ -27,6 +28,8 @@ const SHADES = Uint8Array.from(
 );
 /** Print in four shades needs this height in pixels, and gains little past that. */
 const TEXT_PIXELS = { least: 18, ample: 24 };
+/** The page may have small print too, so only the budget shrinks it further. */
+const LEAST_FREE_SCALE = 2 / 3;
 /** Its bytes grow as this power of its resolution. */
 const GROWTH = 1.35;
 
@@ -47,7 +50,7 @@ export const encodeGreyPrint = async (
   textHeight: number,
   budget: number,
 ) => {
-  const scale = Math.min(1, TEXT_PIXELS.ample / textHeight);
+  const scale = clamp(TEXT_PIXELS.ample / textHeight, LEAST_FREE_SCALE, 1);
   const ample = await inFourShades(page, scale);
   const fitting = Math.max(
     TEXT_PIXELS.least / textHeight,

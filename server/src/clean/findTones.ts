@@ -14,8 +14,8 @@ import { FAINTEST_MARK } from "@/clean/tones";
 
 /** How far apart a coloured mark's channels are, as a share of the paper's light, at its edge and at its heart. */
 const [FAINT_COLOUR, CLEAR_COLOUR] = [0.07, 0.14];
-/** Under a coloured light, black print is tinted too, so it takes more to call a word coloured. */
-const TEXT_COLOUR_DISCOUNT = 0.6;
+/** Under a coloured light, black print is tinted too, so up to this share of a word's colour is ignored. */
+const TEXT_COLOUR_DISCOUNT = 0.4;
 /** Within this many text heights, one light's ratio of red to blue changes by less than this factor. */
 const [LIGHT_REACH, ONE_LIGHT] = [4, 1.15];
 /** In square text heights: a smaller spot of colour or of grey is a blemish. */
@@ -47,12 +47,18 @@ export const findTones = (
   const [warmest, coolest] = [dilate, erode].map(
     (spread) => spread(warmth, Math.round(LIGHT_REACH * textHeight)).data,
   );
+  const spreads = planeOf(
+    small,
+    (at) =>
+      Math.max(red[at], green[at], blue[at]) -
+      Math.min(red[at], green[at], blue[at]),
+  ).data;
+  const ofPrint = quantileWhere(spreads, 0.75, (at) => isText.data[at]);
   const colour = planeOf(
     small,
     (at) =>
-      (Math.max(red[at], green[at], blue[at]) -
-        Math.min(red[at], green[at], blue[at])) *
-        (isText.data[at] ? TEXT_COLOUR_DISCOUNT : 1) -
+      spreads[at] -
+      isText.data[at] * Math.min(ofPrint, TEXT_COLOUR_DISCOUNT * spreads[at]) -
       Math.max(0, warmest[at] / coolest[at] - ONE_LIGHT),
   ).data;
   const patchesOver = (area: number, passes: (at: number) => unknown) =>

@@ -16,6 +16,8 @@ export type Survey = {
   small: Raster;
   isText: Plane;
   isLargeText: Plane;
+  /** What was taken for a picture when the page was read. */
+  isPicture: Plane;
   isOnPaper: Plane;
   /** In these pixels. */
   textHeight: number;
@@ -51,15 +53,22 @@ const fillPolygon = ({ width, height, data }: Plane, points: Point[]) => {
   }
 };
 
-/** The words and the paper's border are in the page's pixels. */
+/** The words, the pictures and the paper's border are in the page's pixels. */
 export const surveyPage = async (
   page: FlatPage,
   {
     words,
+    pictures,
     border,
     textHeight,
     isScan,
-  }: { words: Quad[]; border: Point[]; textHeight: number; isScan: boolean },
+  }: {
+    words: Quad[];
+    pictures: Quad[];
+    border: Point[];
+    textHeight: number;
+    isScan: boolean;
+  },
 ): Promise<Survey> => {
   const scaleFor = (pixels: number) =>
     Math.sqrt(pixels / (page.width * page.height));
@@ -104,6 +113,7 @@ export const surveyPage = async (
     small,
     isText,
     isLargeText,
+    isPicture: maskOf(pictures),
     isOnPaper,
     textHeight: textHeight * scale,
     isScan,

@@ -74,7 +74,7 @@ export const evenOut = (
  */
 export const measureInk = (
   { width, height, data }: Raster,
-  { small, textHeight }: Survey,
+  { small, textHeight, isText }: Survey,
 ) => {
   const darkest = planeOf(small, () => 255);
   const steepest = planeOf(small, () => 1);
@@ -100,6 +100,7 @@ export const measureInk = (
     dilate(steepest, reach).data,
   ];
   return {
+    usualInk: quantileWhere(near, 0.5, (at) => isText.data[at]) / 255,
     ink: planeOf(small, (at) => near[at] / 255),
     softness: planeOf(small, (at) => (2 * (255 - near[at])) / steep[at]),
   };
@@ -123,14 +124,14 @@ const ALL_WHITE = new Uint8ClampedArray(256).fill(255);
 
 /** For each pixel of the survey, the curve that makes its paper white and its print dark. */
 export const findCurves = (
-  ink: Plane,
+  { ink, usualInk }: ReturnType<typeof measureInk>,
   grain: number,
   { isText, textHeight }: Survey,
   { isArtwork }: Lighting,
 ) => {
   const blackOf = (print: number) =>
     Math.min(HIGHEST_BLACK_POINT, print * PRINT_BLACKNESS);
-  const usual = blackOf(quantileWhere(ink.data, 0.5, (at) => isText.data[at]));
+  const usual = blackOf(usualInk);
   const ofArtwork = toneCurve(usual * ARTWORK_BLACKENING, ARTWORK_WHITE_POINT);
   const ofMarks = toneCurve(usual, WHITE_POINT);
   const white = Math.max(WHITE_POINT, LIGHTEST_HAIRLINE - 2 * grain);

@@ -104,7 +104,7 @@ for (const [scene, photo] of Object.entries({
 
 test("a picture, a signature, highlighting and pencil survive", async () => {
   const sheet = await drawLetter(`
-    <rect x="85" y="128" width="400" height="30" fill="#ff5"/>
+    <rect x="85" y="128" width="400" height="110" fill="#ff5"/>
     <linearGradient id="sky"><stop stop-color="#222"/><stop offset="1" stop-color="#bbb"/></linearGradient>
     <rect x="90" y="700" width="260" height="200" fill="url(#sky)"/>
     <path d="M480 760q40-90 60 0t60 0t60 0t60 0" fill="none" stroke="#23c" stroke-width="3"/>
