@@ -13,6 +13,7 @@ import { settings } from "@/storage/settings";
 import { loadStoredValues } from "@/storage/storedValue";
 import { startAutoSync } from "@/sync/autoSync";
 import { startKeptText } from "@/text/kept/searchKeptText";
+import { startKeepingCodes } from "@/text/reading/codes";
 import { startIndexing } from "@/text/reading/indexer";
 import { resumeOcrJobs } from "@/text/reading/ocrJobs";
 import { followFavourites } from "@/tools/favouriteItems";
@@ -40,6 +41,7 @@ export const startupTasks: readonly (() => unknown)[] = [
   startAutoSync,
   startKeptText,
   startIndexing,
+  startKeepingCodes,
   // After all that follow the change feed, so that they hear what it finishes.
   resumeInterrupted,
 ];

@@ -1,12 +1,19 @@
 import type { Block, PageLayout } from "@right-click/common/page/layout";
 import type { Quad } from "@right-click/common/page/words";
+import { Mutex } from "async-mutex";
+import debounce from "lodash/debounce";
 import range from "lodash/range";
 import uniqBy from "lodash/uniqBy";
 import { stopIfCancelled } from "@/files/task";
+import { isActive, useJobs } from "@/jobs/jobs";
+import { keptDocuments, loadCatalogue } from "@/text/kept/keptText";
+import type { KeptDocument } from "@/text/kept/types";
+import { withReading } from "@/text/reading/holdReading";
 import { isFinished, type Reading } from "@/text/reading/reading";
 
 /** Each must be drawn, so later pages are looked at only when they are shown. */
 const PAGES_LOOKED_AT = 10;
+const QUIET_MS = 5000;
 
 /** A page's QR codes and barcodes. They are kept with its text, for searches and exports. */
 export const findCodes = async (reading: Reading, number: number) => {
@@ -29,6 +36,28 @@ export const keepCodes = async (reading: Reading, signal: AbortSignal) => {
     stopIfCancelled(signal);
   }
   if (isFinished(state)) await reading.save([], { areCodesKept: true });
+};
+
+/** Drawing every PDF would drain a battery, so only what OCR has read is looked at. */
+const lacksCodes = (document: KeptDocument) =>
+  Boolean(document.engine ?? document.originalId) &&
+  !document.isPartial &&
+  !document.areCodesKept;
+
+/** Looks for codes in the background, whenever no job needs the device. */
+export const startKeepingCodes = () => {
+  const turn = new Mutex();
+  const catchUp = async () => {
+    await loadCatalogue();
+    for (const { path } of keptDocuments().filter(lacksCodes)) {
+      if (useJobs.getState().jobs.some(isActive)) return;
+      // A file that is out of reach now is met again after the next job.
+      await withReading(path, undefined, keepCodes).catch(() => undefined);
+    }
+  };
+  const whenQuiet = debounce(() => void turn.runExclusive(catchUp), QUIET_MS);
+  useJobs.subscribe(whenQuiet);
+  whenQuiet();
 };
 
 const blockAtFoot = (text: string, { height }: PageLayout): Block => {

@@ -3,9 +3,8 @@ import { kindOf } from "@/files/fileKinds";
 import { WORKSPACE } from "@/files/paths";
 import { listFolder, statEntry } from "@/files/read";
 import type { FileEntry } from "@/files/types";
-import { documentAt, keptDocumentAt } from "@/text/kept/keptText";
+import { keptDocumentAt } from "@/text/kept/keptText";
 import { isOnShow } from "@/text/kept/searchKeptText";
-import { keepCodes } from "@/text/reading/codes";
 import { withReading } from "@/text/reading/holdReading";
 
 /** Whatever the user has just started goes first. */
@@ -20,26 +19,17 @@ const pause = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
 export const mayHoldText = (entry: FileEntry) =>
   ["pdf", "text", "code"].includes(kindOf(entry)) || /\.csv$/i.test(entry.name);
 
-/** Drawing every PDF would drain a battery, so codes are sought only in what OCR has read. */
-const lacksCodes = (path: string) => {
-  const { engine, originalId, isPartial, areCodesKept } =
-    documentAt(path) ?? {};
-  return Boolean(engine ?? originalId) && !isPartial && !areCodesKept;
-};
-
 const lookAt = async (path: string) => {
   if (!isOnShow(path)) return;
   const entry = await statEntry(path);
   if (entry.isDir) {
     for (const child of await listFolder(path))
-      if (child.isDir || mayHoldText(child) || lacksCodes(child.path))
-        waiting.add(child.path);
-    return;
-  }
-  const document = await keptDocumentAt(path);
-  if (mayHoldText(entry) && document?.isSearchable === undefined)
+      if (child.isDir || mayHoldText(child)) waiting.add(child.path);
+  } else if (
+    mayHoldText(entry) &&
+    (await keptDocumentAt(path))?.isSearchable === undefined
+  )
     await withReading(path, undefined, ({ keepOwnText }) => keepOwnText());
-  if (lacksCodes(path)) await withReading(path, undefined, keepCodes);
 };
 
 const drain = async () => {
@@ -53,7 +43,7 @@ const drain = async () => {
   running = undefined;
 };
 
-/** Keeps the text and the codes that files hold, one at a time and with no server. */
+/** Keeps the text that PDFs and text files hold, one at a time and with no server. */
 export const indexInBackground = (paths: string[]) => {
   for (const path of paths) waiting.add(path);
   return (running ??= drain());

@@ -29,7 +29,6 @@ import {
 } from "@/text/reading/batch";
 import { reachGoal } from "@/text/reading/goals";
 import { withReading } from "@/text/reading/holdReading";
-import { indexInBackground } from "@/text/reading/indexer";
 import { needsServer } from "@/text/reading/readPages";
 import { isFinished, type Reading } from "@/text/reading/reading";
 import { openList, report } from "@/text/reading/report";
@@ -125,10 +124,7 @@ const queue = (batch: Batch, isOffline: boolean) => {
     inputs: paths,
     run,
     show: batch.isListed ? () => openList(batch) : undefined,
-    onDone: (texts) => {
-      attempt(() => announce(batch, texts));
-      void indexInBackground(batch.paths());
-    },
+    onDone: (texts) => attempt(() => announce(batch, texts)),
   });
 };
 
