@@ -130,6 +130,7 @@ export const ocr = defineStrings({
     batch: {
       progress_one: "{{done}} of {{count}} file done",
       progress_other: "{{done}} of {{count}} files done",
+      begun: "Reading…",
       reading: "Reading, {{percent}}%",
       andSkipped_one: "{{progress}}, {{count}} skipped",
       andSkipped_other: "{{progress}}, {{count}} skipped",
@@ -274,6 +275,7 @@ export const ocr = defineStrings({
     batch: {
       progress_one: "{{done}} de {{count}} archivo listo",
       progress_other: "{{done}} de {{count}} archivos listos",
+      begun: "Leyendo…",
       reading: "Leyendo, {{percent}} %",
       andSkipped_one: "{{progress}}, {{count}} omitido",
       andSkipped_other: "{{progress}}, {{count}} omitidos",

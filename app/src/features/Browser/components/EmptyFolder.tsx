@@ -16,11 +16,11 @@ export const EmptyFolder = ({ hiddenCount }: { hiddenCount: number }) => {
       }
     >
       <Button
-        mode="contained-tonal"
-        icon="file-plus-outline"
-        onPress={() => runByKey("newFile", background())}
+        mode="contained"
+        icon="camera-document"
+        onPress={() => runByKey("scan", background())}
       >
-        {t("newFile.title")}
+        {t("scan.title")}
       </Button>
       <Button
         mode="contained-tonal"
@@ -30,11 +30,10 @@ export const EmptyFolder = ({ hiddenCount }: { hiddenCount: number }) => {
         {t("browser.import")}
       </Button>
       <Button
-        mode="contained"
-        icon="camera-document"
-        onPress={() => runByKey("scan", background())}
+        icon="file-plus-outline"
+        onPress={() => runByKey("newFile", background())}
       >
-        {t("scan.title")}
+        {t("newFile.title")}
       </Button>
     </EmptyState>
   );

@@ -6,6 +6,8 @@ import { Text } from "react-native-paper";
 import { fontFamilies } from "@/assets/fonts";
 import { Notice } from "@/common/components/Notice";
 import { Touchable } from "@/common/components/Touchable";
+import { parentOf } from "@/files/paths";
+import { displayPath } from "@/files/sources";
 import { makeStyles } from "@/hooks/makeStyles";
 import { navigate } from "@/navigation/navigate";
 import { useKeptText } from "@/text/kept/keptText";
@@ -67,12 +69,13 @@ const MatchRow = memo(({ match }: { match: TextMatch }) => {
             ),
           )}
         </Text>
-      </View>
-      {hasPages && pageCount > 1 && (
-        <Text variant="bodySmall" style={styles.quiet}>
-          {t("workbench.page", { number: pageNumber })}
+        <Text variant="bodySmall" numberOfLines={1} style={styles.quiet}>
+          {hasPages &&
+            pageCount > 1 &&
+            `${t("workbench.page", { number: pageNumber })} · `}
+          {displayPath(parentOf(entry.path))}
         </Text>
-      )}
+      </View>
     </Touchable>
   );
 });

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/common/components/Button";
 import { Notice } from "@/common/components/Notice";
+import { compareNames } from "@/files/names";
 import { pathsOfEntries } from "@/files/paths";
 import { makeStyles } from "@/hooks/makeStyles";
 import { documentAt, loadCatalogue, useKeptText } from "@/text/kept/keptText";
@@ -47,7 +48,7 @@ export const UnreadFiles = ({ folder }: { folder: string }) => {
   const read = () =>
     openList(
       batchFor({
-        paths: paths.filter(isUnread),
+        paths: paths.filter(isUnread).sort(compareNames),
         goal: "read",
         isListed: true,
         trustsOwnText: true,

@@ -24,6 +24,8 @@ import { caveatsOf, openResult, reasonOf } from "@/text/reading/report";
 import { EntryIcon } from "@/viewing/EntryIcon";
 
 const ICON_SIZE = 52;
+/** A stamp or a number above the heading says little of a page. */
+const WORD = /\p{L}{3}/u;
 
 const useStyles = makeStyles(({ colors, layout }) => ({
   row: {
@@ -47,8 +49,9 @@ const useGist = (path: string) => {
       const pages = compact(
         document ? await summariesOf(pagesOf(document)) : [],
       );
+      const lines = pages.find(({ text }) => text)?.text.split("\n");
       return {
-        firstLine: pages.find(({ text }) => text)?.text.split("\n", 1)[0],
+        firstLine: lines?.find((line) => WORD.test(line)) ?? lines?.[0],
         doubtCount: sumBy(pages, "doubtCount"),
       };
     },
@@ -59,9 +62,9 @@ const useGist = (path: string) => {
 const describe = (file: BatchFile, firstLine?: string) => {
   if (file.status === "waiting") return t("jobs.queued");
   if (file.status === "reading")
-    return t("ocr.batch.reading", {
-      percent: Math.round((file.progress ?? 0) * 100),
-    });
+    return file.progress
+      ? t("ocr.batch.reading", { percent: Math.round(file.progress * 100) })
+      : t("ocr.batch.begun");
   if (file.saved) return describeSaved([file.saved]);
   return (
     reasonOf(file) ??

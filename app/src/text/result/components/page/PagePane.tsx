@@ -116,7 +116,8 @@ export const PagePane = ({ view, tapCopies, isBusy }: PagePaneProps) => {
                   style={StyleSheet.absoluteFill}
                 />
               ))}
-              {page && (
+              {!picture && <Spinner />}
+              {page && picture && (
                 <PageMarks
                   {...{ page, focus, region }}
                   query={query ?? ""}
