@@ -38,11 +38,10 @@ const PURGE = "INSERT INTO pages (pages) VALUES ('optimize'); VACUUM";
 const KNOWN_TERMS = `
   SELECT term FROM (SELECT DISTINCT value FROM json_each(?))
   CROSS JOIN vocabulary ON term = value`;
-const COUNT = "SELECT count(*) FROM pages(?)";
 const searchBy = (order: "rank" | "rowid") => `
-  SELECT json_group_array(json_array(id, number) ORDER BY place) FROM (
+  SELECT json_group_array(json_array(id, number) ORDER BY place), sum(found) FROM (
     SELECT rowid >> ${NUMBER_BITS} AS slot, rowid % ${2 ** NUMBER_BITS} AS number,
-      min(${order}) AS place
+      min(${order}) AS place, count(*) AS found
     FROM pages(?) GROUP BY slot
   ) JOIN documents USING (slot)`;
 
@@ -115,9 +114,10 @@ export const openTextIndex = async ({ saved }: { saved?: string }) => {
         .map((choice) => `(${choice})`)
         .join(" AND ");
       const select = (sql: string) =>
-        database.selectValue(sql, [match || '""']);
-      const isRanked = Number(select(COUNT)) <= MOST_RANKED;
-      return select(searchBy(isRanked ? "rank" : "rowid")) as string;
+        database.selectArray(sql, [match || '""']) as [string, number | null];
+      const [hits, pageCount] = select(searchBy("rowid"));
+      const isRanked = pageCount && pageCount <= MOST_RANKED;
+      return isRanked ? select(searchBy("rank"))[0] : hits;
     },
     save: async () => fromByteArray(capi.sqlite3_js_db_export(database)),
   };

@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Text } from "react-native-paper";
@@ -9,6 +10,7 @@ import { FileList } from "@/features/Browser/components/FileList";
 import { TextMatches } from "@/features/Browser/components/TextMatches";
 import { UnreadFiles } from "@/features/Browser/components/UnreadFiles";
 import type { Listing } from "@/features/Browser/hooks/useListing";
+import { searchAsTyped } from "@/features/Browser/services/textMatches";
 import { useBrowserStyles } from "@/features/Browser/styles/useBrowserStyles";
 import { useBrowser } from "@/navigation/browserStore";
 
@@ -36,6 +38,7 @@ export const FolderView = ({ listing }: { listing: Listing }) => {
   const isBrowsing = useBrowser(
     ({ selected, query }) => !selected && query === null,
   );
+  useEffect(() => searchAsTyped(), []);
 
   return (
     <View style={styles.fill}>

@@ -6,13 +6,14 @@ import { Text } from "react-native-paper";
 import { fontFamilies } from "@/assets/fonts";
 import { Notice } from "@/common/components/Notice";
 import { Touchable } from "@/common/components/Touchable";
+import { textMatchesQuery } from "@/features/Browser/services/textMatches";
 import { parentOf } from "@/files/paths";
 import { displayPath } from "@/files/sources";
 import { makeStyles } from "@/hooks/makeStyles";
 import { navigate } from "@/navigation/navigate";
 import { useKeptText } from "@/text/kept/keptText";
 import { matchingLine } from "@/text/kept/matchingLine";
-import { searchKeptText, type TextMatch } from "@/text/kept/searchKeptText";
+import type { TextMatch } from "@/text/kept/searchKeptText";
 import { openResult } from "@/text/reading/report";
 import { isReadable } from "@/text/reading/selection";
 import { EntryIcon } from "@/viewing/EntryIcon";
@@ -92,10 +93,8 @@ export const TextMatches = ({
   const styles = useStyles();
   const revision = useKeptText((state) => state.revision);
   const { data: matches, error } = useQuery({
-    queryKey: ["textMatches", query, folder, revision],
-    queryFn: () => searchKeptText(query, folder),
+    ...textMatchesQuery(query, folder, revision),
     placeholderData: keepPreviousData,
-    gcTime: 0,
   });
   const isNew = useDeferredValue(matches) !== matches;
   if (error) return <Notice tone="error" message={error.message} />;
