@@ -263,6 +263,19 @@ test("making a folder searchable skips what is, and never takes its own outputs"
   }
 });
 
+test("a copy that was saved just before the app closed is not saved again, but a namesake is no copy", async () => {
+  await seedFiles({
+    "a-searchable.pdf": pdfOf(1, undefined, ["page 1"]),
+    "b-searchable.pdf": pdfOf(1, undefined, ["page 7"]),
+  });
+  await read(["a.png", "b.png"], "pdf");
+  expect(await outputs("searchable")).toEqual([
+    "a-searchable.pdf",
+    "b-searchable-2.pdf",
+    "b-searchable.pdf",
+  ]);
+});
+
 test("a PDF's own text serves offline, and the server's reading then takes its place", async () => {
   await seedFiles({ "typed.pdf": pdfOf(1, undefined, ["Typed"]) });
   standIn.failure = "offline";

@@ -6,14 +6,15 @@ import type { ReadFile } from "@right-click/workbench/tasks/writeOfficeFile";
 import { t } from "i18next";
 import { splitName } from "@/files/names";
 import { saveFile } from "@/files/output";
-import { parentOf } from "@/files/paths";
+import { joinPath, parentOf } from "@/files/paths";
 import { inTurn } from "@/files/task";
 import type { Content, Task } from "@/files/types";
 import { settings } from "@/storage/settings";
 import type { FormatName } from "@/storage/unfinishedJobs";
 import { withCodes } from "@/text/reading/codes";
 import { withReading } from "@/text/reading/holdReading";
-import { hasText, isRead, type Reading } from "@/text/reading/reading";
+import { hasText, type Reading } from "@/text/reading/reading";
+import { noteCopy, saveCopyOnce } from "@/text/reading/searchableCopies";
 import { runTask } from "@/workbench/runTask";
 
 type Input = ReadFile & { password?: string };
@@ -88,15 +89,6 @@ const inputOf = async (
       : await withCodes(reading, pages, signal),
 });
 
-/** Notes what a copy was made from, so that a later run does not make it again. */
-const noteCopy = async (path: string, { id, state }: Reading) => {
-  const { summaries, password } = state.getState();
-  if (password !== undefined || !summaries.every(isRead)) return;
-  await withReading(path, undefined, ({ save }) =>
-    save([], { originalId: id }),
-  );
-};
-
 /** Saves a file's text beside it, corrections included. Gives the new path. */
 export const saveAs = async (
   reading: Reading,
@@ -112,14 +104,13 @@ export const saveAs = async (
     [await inputOf(reading, pages, format, signal)],
     signal,
   );
-  const saved = await saveFile(
-    parentOf(path),
-    splitName(name).stem + ending,
-    content,
-    { signal },
-  );
+  const [folder, newName] = [parentOf(path), splitName(name).stem + ending];
+  const save = () => saveFile(folder, newName, content, { signal });
+  const saved = await (format === "pdf"
+    ? saveCopyOnce(joinPath(folder, newName), reading, save, signal)
+    : save());
   reading.state.setState({ hasUnsavedEdits: false });
-  if (isPdf(format)) await noteCopy(saved, reading);
+  if (format === "uprightPdf") await noteCopy(saved, reading);
   return saved;
 };
 
