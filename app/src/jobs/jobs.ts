@@ -24,6 +24,8 @@ export type Job = {
   error: string | null;
   /** What was thrown, for a screen that can offer a remedy. */
   cause: unknown;
+  /** Its work has a scheduler of its own, so it does not queue here too. */
+  startsAtOnce?: boolean;
   /** Opens the screen that tells more about it. */
   show?: () => void;
   /** What a job that is done still has to tell. It shows until it is dismissed. */
@@ -34,7 +36,7 @@ export type JobTask = Required<Task> & { inputs: () => string[] };
 
 export type JobRequest<Result> = Pick<
   Job,
-  "kind" | "title" | "inputs" | "show"
+  "kind" | "title" | "inputs" | "show" | "startsAtOnce"
 > & {
   /** Given these, a job does not start beside an open one with the same settings and inputs. */
   settings?: unknown[];
@@ -118,7 +120,8 @@ const execute = async (id: string, { attempt, controller }: Work) => {
   outcome.announce();
 };
 
-const hasRoom = ({ kind }: Job) =>
+const hasRoom = ({ kind, startsAtOnce }: Job) =>
+  startsAtOnce ||
   allJobs().filter((job) => job.kind === kind && job.status === "running")
     .length < MAX_RUNNING_OF_A_KIND;
 

@@ -112,6 +112,17 @@ test("a job that waits behind another on the same file cancels at once", async (
   expect(standIn.calls).toHaveLength(1);
 });
 
+test("a short reading does not wait for long ones", async () => {
+  await seedFiles({ "1.pdf": pdfOf(9), "2.pdf": pdfOf(9), "a.png": "a" });
+  standIn.delay = never;
+  const long = [await start("1.pdf"), await start("2.pdf")];
+  await waitFor(() => expect(standIn.calls).toHaveLength(2));
+  standIn.delay = undefined;
+  expect((await read("a.png")).status).toBe("done");
+  long.forEach(cancelJob);
+  for (const id of long) await ended(id);
+});
+
 test.each(["damaged_file", "internal_error"] as const)(
   "a page refused as %s spares the others",
   async (code) => {

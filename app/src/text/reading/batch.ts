@@ -6,14 +6,13 @@ import { followPath, onFileChanges } from "@/files/changes";
 import { FileError } from "@/files/errors";
 import { isInTrash, nameOf } from "@/files/paths";
 import { exists } from "@/files/read";
-import { inParallel } from "@/files/task";
 import type { Task } from "@/files/types";
 import { isConnectionError } from "@/remote/errors";
 import type { OcrRequest } from "@/storage/unfinishedJobs";
 import { type Outcome, reachGoal, whySearchable } from "@/text/reading/goals";
 import { withReading } from "@/text/reading/holdReading";
 import { type ReadOptions, readPages } from "@/text/reading/readPages";
-import { LANES } from "@/text/reading/scheduler";
+import { inLanes } from "@/text/reading/scheduler";
 
 export interface BatchFile extends Omit<Outcome, "text"> {
   /** Follows the file through renames and moves. */
@@ -135,37 +134,32 @@ export const createBatch = ({
       onProgress(done / files().length);
     };
 
-    const texts = await inParallel(
-      [...files().keys()],
-      LANES,
-      { signal },
-      async (at) => {
-        if (files()[at].status === "done" && goal !== "copy") return undefined;
-        const showProgress = (progress: number) =>
-          show(at, { status: "reading", progress });
-        try {
-          showProgress(0);
-          const { text, ...outcome } = await follow(
-            at,
-            { signal, onProgress: showProgress },
-            isOffline,
-          );
-          show(at, { status: "done", ...outcome });
-          return text;
-        } catch (error) {
-          const stopsAll = signal.aborted || isConnectionError(error);
-          show(
-            at,
-            stopsAll
-              ? { status: "waiting" }
-              : { status: "failed", error, progress: 1 },
-          );
-          if (stopsAll) throw error;
-        } finally {
-          await onFileEnd();
-        }
-      },
-    );
+    const texts = await inLanes([...files().keys()], signal, async (at) => {
+      if (files()[at].status === "done" && goal !== "copy") return undefined;
+      const showProgress = (progress: number) =>
+        show(at, { status: "reading", progress });
+      try {
+        showProgress(0);
+        const { text, ...outcome } = await follow(
+          at,
+          { signal, onProgress: showProgress },
+          isOffline,
+        );
+        show(at, { status: "done", ...outcome });
+        return text;
+      } catch (error) {
+        const stopsAll = signal.aborted || isConnectionError(error);
+        show(
+          at,
+          stopsAll
+            ? { status: "waiting" }
+            : { status: "failed", error, progress: 1 },
+        );
+        if (stopsAll) throw error;
+      } finally {
+        await onFileEnd();
+      }
+    });
     if (files().every(({ status }) => status === "failed"))
       throw files()[0].error;
     return texts;

@@ -35,7 +35,7 @@ import { openList, report } from "@/text/reading/report";
 
 const KIND = "ocr";
 
-/** Held while a batch runs, so that another tab does not take it for abandoned. */
+/** Tells other tabs that a batch is not abandoned. The batch itself never waits for it. */
 const whileHolding = <Result>(id: string, work: () => Promise<Result>) =>
   exclusively(`ocr-${id}`, work);
 
@@ -102,7 +102,7 @@ const announce = (batch: Batch, texts: (string | undefined)[]) => {
   return isOnScreen ? undefined : report(files, { button });
 };
 
-const queue = (batch: Batch, isOffline: boolean) => {
+const launch = (batch: Batch, isOffline: boolean) => {
   const { id, goal, pathsLeft } = batch;
   const paths = batch.paths();
   const noteWhatIsLeft = () => noteUnfinished(id, { goal, paths: pathsLeft() });
@@ -122,6 +122,7 @@ const queue = (batch: Batch, isOffline: boolean) => {
       name: nameOf(paths[0]),
     }),
     inputs: paths,
+    startsAtOnce: true,
     run,
     show: batch.isListed ? () => openList(batch) : undefined,
     onDone: (texts) => attempt(() => announce(batch, texts)),
@@ -133,7 +134,7 @@ export const startBatch = async (batch: Batch) => {
   if (isUnderWay(batch)) return;
   batch.state.setState({ isStarting: true, problem: undefined });
   try {
-    const jobId = queue(batch, await mustWorkOffline(batch));
+    const jobId = launch(batch, await mustWorkOffline(batch));
     batch.state.setState({ isStarting: false, jobId });
   } catch (problem) {
     batch.state.setState({ isStarting: false, problem });

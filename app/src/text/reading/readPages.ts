@@ -1,13 +1,12 @@
 import type { OcrForm } from "@right-click/common/api/ocr";
 import { emptyPage } from "@right-click/common/page/contents";
 import type { PageLayout } from "@right-click/common/page/layout";
-import { inParallel, stopIfCancelled } from "@/files/task";
 import type { Task } from "@/files/types";
 import { isRemoteError, type RemoteError } from "@/remote/errors";
 import { remoteTools } from "@/remote/remoteTools";
 import { openParts } from "@/text/reading/parts";
 import { isFinished, isRead, type Reading } from "@/text/reading/reading";
-import { LANES, pagesInNextPart } from "@/text/reading/scheduler";
+import { inParts, withTurnOn } from "@/text/reading/scheduler";
 
 /** Pages to read again. Each leaves the set once it is done, so Retry goes on. */
 export interface Rereading {
@@ -98,19 +97,10 @@ const readInParts = async (
     else for (const number of numbers) await readOrSplit([number]);
   };
 
-  const queue = [...waiting];
-  report(queue.length);
-  // The first page has the server to itself, so that it shows soonest.
-  if (queue.length > 0) await readOrSplit(queue.splice(0, 1));
-  // A turn takes as many pages as the pace then allows, so the last turns find none.
-  await inParallel([...queue], LANES, { signal }, async () => {
-    if (queue.length > 0) await readOrSplit(queue.splice(0, pagesInNextPart()));
-  });
+  report(waiting.size);
+  await inParts([...waiting], signal, readOrSplit);
   if (firstRefusal && !isFinished(reading.state.getState())) throw firstRefusal;
 };
-
-const whenCancelled = (signal: AbortSignal) =>
-  new Promise((resolve) => signal.addEventListener("abort", resolve));
 
 /** Reads the pages that still need it. `signal` must abort once the work is over. */
 export const readPages = async (
@@ -118,19 +108,15 @@ export const readPages = async (
   { signal, onProgress }: Required<Task>,
   options: ReadOptions,
 ) => {
-  const { turn, state } = reading;
+  const { state } = reading;
   // A job that waits for its turn shows how far the one before it has come.
   const stopWatching = state.subscribe(
     ({ progress }) => progress && onProgress(progress.done / progress.total),
   );
-  const work = turn.runExclusive(async () => {
-    stopIfCancelled(signal);
+  await withTurnOn(reading, signal, async () => {
     if (!needsServer(reading, options)) return;
     await readInParts(reading, signal, options).finally(() =>
       state.setState({ progress: undefined }),
     );
-  });
-  // Cancel must not wait for another job's turn, nor for a password.
-  await Promise.race([work, whenCancelled(signal)]).finally(stopWatching);
-  stopIfCancelled(signal);
+  }).finally(stopWatching);
 };

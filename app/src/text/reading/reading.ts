@@ -236,8 +236,6 @@ export const openReading = async (path: string, lifetime: AbortSignal) => {
     id,
     file,
     state,
-    /** Taken by whichever job is sending the file's pages. */
-    turn: new Mutex(),
     source,
     open,
     isCurrent,
