@@ -16,7 +16,10 @@ export const SHEET_MARGIN = 12;
 const GLIDE = { duration: 220 };
 const WHEEL_PIXELS_A_DOUBLING = 200;
 
-/** Zooms and pans a sheet that starts in the middle of a room. Points are the room's. */
+/**
+ * Zooms and pans a sheet that starts in the middle of a room. Points are the room's.
+ * react-native-zoom-toolkit has no wheel, and hides the gestures that drag-to-copy must race.
+ */
 export const useZoom = (
   sheet: Size,
   room: Size,

@@ -1,5 +1,6 @@
 import { tagAt } from "@right-click/common/pictures/binary";
 
+// file-type answers only asynchronously, and magic-bytes.js misses BigTIFF and 10-bit HEIC.
 const SIGNATURES = {
   jpeg: /^\xff\xd8\xff/,
   png: /^\x89PNG/,
