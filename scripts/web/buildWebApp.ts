@@ -41,7 +41,9 @@ const assetsLike = (pattern: RegExp) =>
 const writePage = async () => {
   await cp(inProject("app/public"), inBuild(), { recursive: true });
   const tags = [
-    ...assetsLike(/\.js$/).map((url) => `<script src="${url}" defer></script>`),
+    ...assetsLike(/\.js$/).map(
+      (url) => `<script type="module" src="${url}"></script>`,
+    ),
     ...assetsLike(/\.woff2$/).map(
       (url) => `<link rel="preload" as="font" href="${url}" crossorigin />`,
     ),

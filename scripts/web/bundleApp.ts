@@ -82,11 +82,13 @@ export const bundleApp = async (outdir: string) => {
     entryNames: "assets/[name]-[hash]",
     assetNames: "assets/[name]-[hash]",
     bundle: true,
+    format: "esm",
     minify: true,
     charset: "utf8",
     target: ["chrome100", "safari16.4"],
     jsx: "automatic",
     alias: { "react-native": "react-native-web" },
+    mainFields: ["browser", "module", "main"],
     resolveExtensions: [".web", ""].flatMap((platform) =>
       [".tsx", ".ts", ".js"].map((type) => platform + type),
     ),

@@ -1,23 +1,16 @@
-import { startActivityAsync } from "expo-intent-launcher";
 import { t } from "i18next";
-import {
-  Linking,
-  type Permission,
-  PermissionsAndroid,
-  Platform,
-} from "react-native";
+import { Linking, Platform } from "react-native";
 import { copyText } from "@/common/copyText";
 import { choose } from "@/common/dialogs/choose";
 import { isWithin, rootOf, WORKSPACE } from "@/files/paths";
 import { displayPath, systemPathOf } from "@/files/sources";
 import { settings } from "@/storage/settings";
+import { runInAndroidTerminal } from "@/tools/terminal/androidTerminal";
 import {
   planHandOver,
   type TerminalId,
   terminals,
 } from "@/tools/terminal/handOver";
-
-const ANDROID_TERMINAL = "jackpal.androidterm";
 
 /** The terminals of this platform, as choices. */
 export const terminalOptions = () =>
@@ -28,18 +21,6 @@ export const terminalOptions = () =>
       label: t(`terminal.apps.${value}.name`),
       description: t(`terminal.apps.${value}.how`),
     }));
-
-/** Its "Term here" intent needs a `Uri` extra, and Expo can send only text. */
-const runInAndroidTerminal = async (command: string) => {
-  await PermissionsAndroid.request(
-    `${ANDROID_TERMINAL}.permission.RUN_SCRIPT` as Permission,
-  );
-  await startActivityAsync(`${ANDROID_TERMINAL}.RUN_SCRIPT`, {
-    packageName: ANDROID_TERMINAL,
-    className: `${ANDROID_TERMINAL}.RunScript`,
-    extra: { [`${ANDROID_TERMINAL}.iInitialCommand`]: command },
-  });
-};
 
 const handOver = async (id: TerminalId, folder: string) => {
   const app = t(`terminal.apps.${id}.name`);
