@@ -17,6 +17,7 @@ test("a folder is sorted, and hidden files wait to be asked for", async ({
   await app.button("View options").click();
   await page.getByRole("switch", { name: "Show Hidden" }).click();
   await page.getByRole("radio", { name: "Size" }).click();
+  await expect(page.getByRole("radio", { name: "Size" })).toBeChecked();
   await page.reload();
   await app.button("Show as grid").click();
   await expect(names).toHaveText([

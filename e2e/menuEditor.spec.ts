@@ -8,7 +8,9 @@ test.beforeEach(async ({ app }) => {
 
 test("acceptance 9: the menu follows its editor", async ({ app, page }) => {
   await page.getByRole("switch", { name: "Enable Copy Path" }).click();
-  await page.getByRole("checkbox", { name: "Pin Cut" }).click();
+  const pin = page.getByRole("checkbox", { name: "Pin Cut" });
+  await pin.click();
+  await expect(pin).toBeChecked();
   await page.reload();
 
   await app.longPress("scan.pdf");
