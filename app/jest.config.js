@@ -6,11 +6,9 @@ const untranspiled = [
   "@?expo",
   "birpc",
   "mime",
-  "p-limit",
   "pretty-bytes",
   "standard-navigation",
   "uuid",
-  "yocto-queue",
 ];
 
 const shared = {

@@ -1,6 +1,6 @@
 import { isImageName, isPdfName } from "@right-click/workbench/fileKinds";
 import { useQuery } from "@tanstack/react-query";
-import pLimit from "p-limit";
+import { Semaphore } from "async-mutex";
 import { stopIfCancelled } from "@/files/task";
 import type { FileEntry } from "@/files/types";
 import { thumbnailBySystem } from "@/viewing/thumbnailBySystem";
@@ -12,7 +12,7 @@ const MAX_IMAGE_BYTES = 64 * 1024 * 1024;
 /** A file that takes longer must not hold up the rest of its folder. */
 const TIME_LIMIT_MS = 15_000;
 
-const inTurn = pLimit(2);
+const turns = new Semaphore(2);
 
 const makeThumbnail = async (path: string) => {
   const made =
@@ -37,7 +37,7 @@ export const useThumbnail = (entry: FileEntry) =>
   useQuery({
     queryKey: ["thumbnail", entry.path, entry.size, entry.modifiedAt],
     queryFn: ({ signal }) =>
-      inTurn(() => {
+      turns.runExclusive(() => {
         // Its row scrolled away while it waited.
         stopIfCancelled(signal);
         return makeThumbnail(entry.path);

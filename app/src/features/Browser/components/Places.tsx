@@ -1,28 +1,21 @@
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { Text } from "react-native-paper";
-import type { IconName } from "@/common/components/Icon";
 import { IconButton } from "@/common/components/IconButton";
 import { MenuRow } from "@/common/components/MenuRow";
 import { closeSheetAnd } from "@/common/sheet/sheetStore";
+import { sourceIcons } from "@/common/sourceIcons";
 import { forgetSource } from "@/features/Browser/services/forgetSource";
 import { useBrowserStyles } from "@/features/Browser/styles/useBrowserStyles";
 import { rootOf } from "@/files/paths";
 import {
   addFolder,
   canGrantFolders,
-  type Source,
   sourceName,
   useSources,
 } from "@/files/sources";
 import { openFolder, useBrowser } from "@/navigation/browserStore";
 import { navigate } from "@/navigation/navigate";
-
-const sourceIcons: Record<Source["kind"], IconName> = {
-  workspace: "home-outline",
-  imported: "folder-outline",
-  external: "usb-flash-drive-outline",
-};
 
 const links = [
   { screen: "Trash", icon: "delete-outline", label: "trash.title" },

@@ -1,4 +1,4 @@
-import pLimit from "p-limit";
+import { Semaphore } from "async-mutex";
 import { useEffect, useState } from "react";
 import type { DescribedEntry } from "@/common/format";
 import { fillDetails } from "@/files/read";
@@ -8,7 +8,7 @@ import { useFolderRevision } from "@/files/useFolderRevision";
 import { settings } from "@/storage/settings";
 
 /** A screenful of large folders must not hold up the one that is opened. */
-const whenFree = pLimit(2);
+const turns = new Semaphore(2);
 
 /** A row's entry with its size, or a folder's count, ahead of the rows out of sight. */
 export const useDetails = (entry: FileEntry): DescribedEntry => {
@@ -21,7 +21,7 @@ export const useDetails = (entry: FileEntry): DescribedEntry => {
     let isWanted = true;
     const count = async () =>
       isWanted ? { ...entry, held: await listRecent(entry.path) } : entry;
-    void (entry.isDir ? whenFree(count) : fillDetails(entry))
+    void (entry.isDir ? turns.runExclusive(count) : fillDetails(entry))
       // The row does without, and opening it tells what is wrong.
       .catch(() => entry)
       .then((details) => isWanted && setFound(details));
