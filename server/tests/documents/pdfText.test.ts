@@ -158,3 +158,16 @@ test("a right-to-left ligature reads in order, however its font names it", async
     assert.equal(text, "سلام");
   }
 });
+
+test("a drawn bullet is text, but the dots of a drawn leader are not", async () => {
+  const words = await ownWords((page) => {
+    page.drawCircle({ x: 60, y: 704, size: 2 });
+    page.drawText("Rope", { x: 70, y: 700, size: 12 });
+    for (const x of [48, 54, 60, 66]) page.drawCircle({ x, y: 604, size: 1.5 });
+    page.drawText("Tar", { x: 70, y: 600, size: 12 });
+  });
+  assert.deepEqual(
+    words.map(({ text }) => text),
+    ["•", "Rope", "Tar"],
+  );
+});

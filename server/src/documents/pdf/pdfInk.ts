@@ -1,5 +1,4 @@
 import type { PageInk, Rule } from "@right-click/common/page/ink";
-import type { Quad } from "@right-click/common/page/words";
 import type { OpenPage } from "@/documents/pdf/openPage";
 import {
   boundsOf,
@@ -177,13 +176,11 @@ const toRule = (rect: Rect): Rule => {
     : { from: [x, top], to: [x, bottom], thickness };
 };
 
-const toQuad = (rect: Rect) => cornersOf(rect) as Quad;
-
-/** The rules, shading and pictures that a page draws, without rendering it. */
+/** The rules, shading and pictures that a page draws, and the place of each mark, without rendering it. */
 export const inkOf = (
   { pdfium, width, height }: OpenPage,
   objects: PageObject[],
-): PageInk => {
+) => {
   const page = { left: 0, top: 0, right: width, bottom: height };
   const isForeground = (rect: Rect) =>
     areaOf(rect) < BACKGROUND_SHARE * areaOf(page);
@@ -199,10 +196,14 @@ export const inkOf = (
   // A white rule shows only against shading.
   const shaded = grow(unite(fills), THICKEST_RULE);
   const whiteRules = rectsOf("rule", true).filter((rect) => meet(rect, shaded));
-  return {
+  const ink: PageInk = {
     rules: [...rectsOf("rule"), ...whiteRules].map(toRule),
-    fills: fills.map(toQuad),
-    pictures: gather(rectsOf("figure")).filter(isForeground).map(toQuad),
+    fills: fills.map(cornersOf),
+    pictures: gather(rectsOf("figure")).filter(isForeground).map(cornersOf),
     unread: [],
+  };
+  return {
+    ink,
+    marks: marks.filter(({ isWhite }) => !isWhite).map(({ rect }) => rect),
   };
 };

@@ -1,4 +1,5 @@
 import { imagesOf, outlinesOf } from "@/documents/pdf/artwork";
+import { withDrawnBullets } from "@/documents/pdf/drawnBullets";
 import {
   asJpegScan,
   decodeJpegScan,
@@ -35,7 +36,9 @@ const survey = (page: OpenPage, hasMasks: boolean): Survey => {
   const objects = objectsOf(page);
   const images = imagesOf(page, objects);
   const { layer, unneeded, drawnDoubts } = readTextLayer(page, objects, images);
-  const known = { width, height, layer, ink: inkOf(page, objects) };
+  const { ink, marks } = inkOf(page, objects);
+  const trusted = withDrawnBullets(layer.trusted, marks);
+  const known = { width, height, layer: { ...layer, trusted }, ink };
   const whole = { left: 0, top: 0, right: width, bottom: height };
 
   const isAllDrawing =
