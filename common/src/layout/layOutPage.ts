@@ -8,7 +8,7 @@ import { uprightBounds } from "./document/placed";
 import { splitByDirection } from "./level/directions";
 import { depthOf, type Box } from "./level/levelInk";
 import { groupBy, lowest } from "./lists";
-import { placePictures } from "./pictures";
+import { placePictures, withCharts } from "./pictures";
 import { lengthOf, overlapOf, widen } from "./piece";
 import { readInOrder } from "./readInOrder";
 import { adoptTurnedHeadings } from "./tables/turnedHeadings";
@@ -48,20 +48,30 @@ export const layOutPage = (
 ): PageLayout => {
   const { width, height, rotation, runs, ink } = page;
   const isBroken = createBreakTest(runs, isCompound);
-  const [main = [], ...others] = adoptTurnedHeadings(
-    splitByDirection(runs),
-  ).map((direction) =>
-    readInOrder(direction, page).map((draft) =>
-      toBlock(draft, { angle: direction.angle, isBroken }),
-    ),
+  const readings = adoptTurnedHeadings(splitByDirection(runs)).map(
+    (direction, _, all) => ({
+      angle: direction.angle,
+      ...readInOrder(
+        direction,
+        all.filter((other) => other !== direction),
+        page,
+      ),
+    }),
+  );
+  const [main = [], ...others] = readings.map(({ drafts, angle }) =>
+    drafts.map((draft) => toBlock(draft, { angle, isBroken })),
+  );
+  const pictures = withCharts(
+    ink?.pictures ?? [],
+    readings.flatMap(({ charts }) => charts),
   );
   const plain = { number, width, height, rotation, blocks: main };
   const layout = {
     ...plain,
-    blocks: arrange(plain, others.flat(), ink?.pictures ?? []),
+    blocks: arrange(plain, others.flat(), pictures),
     ...(ink?.unread.length && { unreadRegions: ink.unread }),
   };
-  return ink?.pictures.length
-    ? { ...layout, pictures: placePictures(ink.pictures, layout) }
+  return pictures.length
+    ? { ...layout, pictures: placePictures(pictures, layout) }
     : layout;
 };

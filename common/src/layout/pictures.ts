@@ -2,11 +2,22 @@ import type { PageLayout } from "../page/layout";
 import type { Quad } from "../page/words";
 import { coverOf } from "./columns/units";
 import { uprightBounds } from "./document/placed";
+import { boxOfPoints } from "./level/levelInk";
 import { best } from "./lists";
 import { overlapOf } from "./piece";
 
 /** What lies behind this many lines of text is their ground, and no picture. */
 const LONG_PARAGRAPH = 5;
+
+/** A chart takes the place of its curves and bars, unless it is a part of a larger picture. */
+export const withCharts = (pictures: Quad[], charts: Quad[]) => {
+  const isOutside = (others: Quad[]) => (box: Quad) =>
+    others.every(
+      (other) => coverOf(boxOfPoints(box), boxOfPoints(other)) < 0.85,
+    );
+  const whole = charts.filter(isOutside(pictures));
+  return [...pictures.filter(isOutside(whole)), ...whole];
+};
 
 /**
  * Gives each picture its place among a page's blocks: before its caption, or

@@ -1,4 +1,6 @@
+import { centreOf, enclose } from "../page/geometry";
 import type { PageWords } from "../page/pageWords";
+import type { Point, Quad } from "../page/words";
 import { followArticles } from "./blocks/articles";
 import type { Draft } from "./blocks/drafts";
 import { attachKickers, markHeadings } from "./blocks/headings";
@@ -18,6 +20,7 @@ import { joinTitles } from "./phrases/titles";
 import { joinPieces, type Extent, type Piece } from "./piece";
 import { findProse } from "./prose";
 import { measureType, type Setting } from "./setting";
+import { findPlots } from "./tables/charts";
 import { piecesIn, type InkTable } from "./tables/grid";
 import { takeInkTables } from "./tables/inkTables";
 
@@ -25,6 +28,7 @@ import { takeInkTables } from "./tables/inkTables";
 const draftPage = (
   pieces: Piece[],
   tables: InkTable[],
+  plots: Box[],
   sheet: Box,
   setting: Setting,
 ) => {
@@ -34,6 +38,7 @@ const draftPage = (
   const { columns, roofs } = splitIntoColumns(
     pieces.filter((piece) => !apart.has(piece)),
     tables,
+    plots,
     setting,
   );
   const [head, foot] = heads.map((row): Draft[] => {
@@ -54,26 +59,39 @@ const draftPage = (
   };
 };
 
-/** Arranges the text of a page that reads in one direction. */
-export const readInOrder = (direction: Direction, page: PageWords): Draft[] => {
+/** Arranges the text of a page that reads in one direction, and finds the charts that it labels. */
+export const readInOrder = (
+  direction: Direction,
+  others: Direction[],
+  page: PageWords,
+) => {
   const flatten = straighten(
     direction.runs,
     page.ink?.rules.map(({ from, to }) => [from, to].map(direction.place)) ??
       [],
   );
+  const level = (point: Point) => flatten(direction.place(point));
   const { tables, runs, ink } = takeInkTables(
     direction.runs,
     levelInk(
       page.ink,
-      (point) => flatten(direction.place(point)),
+      level,
       median(direction.runs.map(([span]) => span.size)),
     ),
+    others
+      .flatMap(({ runs }) => runs.flat())
+      .map(({ word }) => level(centreOf(word.box))),
   );
   const phrases = attachDropCapitals(toPhrases(runs, ink.down));
   const cells = tables.flatMap(({ grid }) => piecesIn(grid));
   const type = { ...measureType([...phrases, ...cells]), ink };
   const pieces = joinTitles(phrases, type);
-  const setting = { ...type, prose: findProse(pieces) };
+  const plots = findPlots(pieces, ink, type.size);
+  const setting = {
+    ...type,
+    ink: { ...ink, pictures: [...ink.pictures, ...plots] },
+    prose: findProse(pieces),
+  };
   const sheet = boxOfPoints(cornersOf(page).map(direction.place));
   const fold = findFold(pieces, tables, sheet, setting) ?? Infinity;
   const sides = [true, false].map((isLeft) => {
@@ -81,11 +99,12 @@ export const readInOrder = (direction: Direction, page: PageWords): Draft[] => {
     return draftPage(
       pieces.filter(isOnSide),
       tables.filter(isOnSide),
+      plots,
       sheet,
       setting,
     );
   });
-  return [
+  const drafts: Draft[] = [
     ...followArticles(
       attachKickers(sides.flatMap((side) => side.drafts)),
       new Map(sides.flatMap((side) => [...side.roofs])),
@@ -93,4 +112,20 @@ export const readInOrder = (direction: Direction, page: PageWords): Draft[] => {
     ),
     ...sides.flatMap((side) => side.lineNumbers).map((lines) => ({ lines })),
   ];
+  const charts = plots.map(({ left, top, right, bottom }) =>
+    enclose(
+      [
+        (
+          [
+            [left, top],
+            [right, top],
+            [right, bottom],
+            [left, bottom],
+          ] as Quad
+        ).map(direction.restore) as Quad,
+      ],
+      0,
+    ),
+  );
+  return { drafts, charts };
 };

@@ -149,6 +149,24 @@ test("vertical Japanese reads from right to left", () => {
   ]);
 });
 
+test("tiers of vertical Japanese that were read across are read in turn", () => {
+  const text =
+    "吾輩は猫である名前はまだ無いどこで生れたかとんと見当がつかぬ何でも薄暗いじめじめした所で泣いていた事だけは記憶している吾輩はここで始めて人間というものを見たしかもあとで聞くとそれは書生という人間中で一番獰悪な種族であったそうだこの書生という";
+  const lines = [0, 1, 2, 3, 4, 5].map((line) => ({
+    isVertical: true,
+    words: [0, 1].flatMap((tier) =>
+      [...text.substr(60 * tier + 10 * line, 10)].flatMap(
+        (sign, at) =>
+          run(sign, 52 * tier + 5 * at, 14 * line, 10, {
+            isJoinedToPrevious: tier + at > 0,
+          }).words,
+      ),
+    ),
+  }));
+  const downwards = moved(lines, ([x, y]) => [300 - y, 100 + 2 * x]);
+  expect(read(downwards).join("")).toBe(text);
+});
+
 test("Arabic columns read from right to left", () => {
   const line = (first) => `${first} ذهب الولد إلى المدرسة`;
   const firsts = [

@@ -169,6 +169,32 @@ test("turned headings stand over their columns", () => {
   ]);
 });
 
+test("a turned heading that was read in two parts is whole", () => {
+  const page = drawn("\n\n\n\nPupil\nGwen      61    74\nHugo      85    69");
+  const parts = [run("First", 0, 70), run("aid", 30, 70), run("Art", 0, 100)];
+  page.runs.push(...moved(parts, ([along, across]) => [across, 82 - along]));
+  expect(cellsOn(page)[0][0]).toEqual(["Pupil", "First aid", "Art"]);
+});
+
+test("a chart beside a table stays out of it, and is a picture", () => {
+  const page = drawn(`
+Depot   Vans  Trucks     30 |
+Alder      4      11     20 |
+Birch      2      16     10 |
+Cedar      7      19      0 +────────────────────
+Total     13      46          May    June   July`);
+  expect(cellsOn(page)).toEqual([
+    [
+      ["Depot", "Vans", "Trucks"],
+      ["Alder", "4", "11"],
+      ["Birch", "2", "16"],
+      ["Cedar", "7", "19"],
+      ["Total", "13", "46"],
+    ],
+  ]);
+  expect(layOutPage(page, 1).pictures).toHaveLength(1);
+});
+
 test("the labels of a bar chart are no table", () => {
   const page = drawn("\n\n31      45      28\nMay     June    July");
   expect(tablesOn(page)).toHaveLength(1);

@@ -7,7 +7,7 @@ import { liftInsets, liftInterruptions } from "./asides";
 import { cutAtColumnRule } from "./columnRules";
 import { cutAtGutter } from "./cuts";
 import { findRoofs } from "./headlines";
-import { gatherPanels } from "./panels";
+import { gatherPanels, gatherPlots } from "./panels";
 import { byTop, isRule, toUnits, type Unit } from "./units";
 
 /** A part of a page that reads from top to bottom, or a table that ink revealed. */
@@ -67,6 +67,7 @@ const SHORTEST_DIVIDER = 8;
 export const splitIntoColumns = (
   pieces: Piece[],
   tables: InkTable[],
+  plots: Box[],
   setting: Setting,
 ) => {
   const { prose, ink, size } = setting;
@@ -74,7 +75,7 @@ export const splitIntoColumns = (
     .filter((rule) => lengthOf(rule) > SHORTEST_DIVIDER * size)
     .map((rule) => ({ ...rule, ...widen(rule, -1.5 * size), pieces: [] }));
   const texts = liftInsets(
-    gatherPanels(toUnits(pieces, tables, prose), setting),
+    gatherPanels(gatherPlots(toUnits(pieces, tables, prose), plots), setting),
     setting,
   );
   const units = liftInterruptions([...texts, ...rules], setting);

@@ -1,3 +1,5 @@
+import partition from "lodash/partition.js";
+
 import { depthOf, type Box, type LevelInk } from "../level/levelInk";
 import { best, indexBy } from "../lists";
 import { overlapOf, widen } from "../piece";
@@ -43,6 +45,24 @@ const findFrames = ({ across, down }: LevelInk, size: number): Box[] => {
   });
 };
 
+const gatherIn = (box: Box, units: Unit[]) => {
+  const [contents, others] = partition(
+    units,
+    (unit) => coverOf(unit, box) > 0.5,
+  );
+  return {
+    contents,
+    units: [...others, { ...shrink(box), pieces: [], contents }],
+  };
+};
+
+/** Makes one unit of each chart's labels, so that they join no rows beside it. */
+export const gatherPlots = (all: Unit[], plots: Box[]): Unit[] =>
+  plots.reduce((rest, plot) => {
+    const { contents, units } = gatherIn(plot, rest);
+    return contents.length ? units : rest;
+  }, all);
+
 /** Makes one unit of the text in each frame or shaded panel, such as a sidebar. */
 export const gatherPanels = (units: Unit[], { ink, size }: Setting): Unit[] => {
   const lineCount = piecesOf(units).length;
@@ -61,17 +81,14 @@ export const gatherPanels = (units: Unit[], { ink, size }: Setting): Unit[] => {
     );
   let rest = units;
   for (const box of boxes.sort((a, b) => areaOf(b) - areaOf(a))) {
-    const contents = rest.filter((unit) => coverOf(unit, box) > 0.5);
+    const { contents, units: gathered } = gatherIn(box, rest);
     if (
       !contents.some((unit) => unit.isProse) ||
       piecesOf(contents).length > MOST_OF_PAGE * lineCount ||
       isCell(box)
     )
       continue;
-    rest = [
-      ...rest.filter((unit) => coverOf(unit, box) <= 0.5),
-      { ...shrink(box), pieces: [], contents },
-    ];
+    rest = gathered;
   }
   return rest;
 };

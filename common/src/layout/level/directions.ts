@@ -1,13 +1,14 @@
 import {
   angleOf,
   centreOf,
+  distance,
   heightOf,
   turnBy,
   widthOf,
 } from "../../page/geometry";
 import { isRightToLeft, isUnspaced } from "../../page/scripts";
 import type { Point, TextRun, Word } from "../../page/words";
-import { best, sum } from "../lists";
+import { best, lowest, sum } from "../lists";
 import type { Span } from "../piece";
 
 const QUARTER = Math.PI / 2;
@@ -27,6 +28,7 @@ export type Direction = {
   runs: Span[][];
   /** From the page to where the runs now lie. */
   place: (point: Point) => Point;
+  restore: (point: Point) => Point;
 };
 
 const toHeading = (words: Word[]): Heading => {
@@ -67,6 +69,13 @@ const mainAngle = (headings: Heading[]): number => {
   );
 };
 
+const nearestTo = (stub: Heading, lines: Heading[]) =>
+  best(
+    lines,
+    ({ words }) =>
+      -lowest(words, ({ box }) => distance(box[0], stub.words[0].box[0])),
+  ) ?? stub;
+
 const level = (headings: Heading[], angle: number): Direction => {
   const turn = turnBy(-angle);
   const rightToLeft = sum(headings, ({ words, length }) =>
@@ -94,7 +103,13 @@ const level = (headings: Heading[], angle: number): Direction => {
       size: Math.max(isAlong ? size : 2 * half, Number.EPSILON),
     };
   };
-  return { angle, place, runs: headings.map(({ words }) => words.map(toSpan)) };
+  const restore = ([x, y]: Point) => turnBy(angle)([mirror * x, y]);
+  return {
+    angle,
+    place,
+    restore,
+    runs: headings.map(({ words }) => words.map(toSpan)),
+  };
 };
 
 /**
@@ -106,6 +121,7 @@ export const splitByDirection = (runs: TextRun[]): Direction[] => {
     .map((run) => run.words.filter((word) => word.text.trim()))
     .filter((words) => words.length)
     .map(toHeading);
+  const hasVertical = runs.some(({ isVertical }) => isVertical);
   const directions: Direction[] = [];
   while (rest.length) {
     const main = mainAngle(rest);
@@ -115,11 +131,18 @@ export const splitByDirection = (runs: TextRun[]): Direction[] => {
     const others = rest.filter(
       (heading) => !heading.isStub && !follows(heading, angle),
     );
-    const belongs = (heading: Heading) =>
-      follows(heading, angle) ||
-      (heading.isStub &&
-        (isUnspaced(heading.words[0].text) ||
-          !others.some((other) => follows(heading, other.angle))));
+    const lines = rest.filter(({ isStub }) => !isStub);
+    const belongs = (heading: Heading): boolean => {
+      if (!heading.isStub) return follows(heading, angle);
+      // Among upright letters, only its neighbours tell which way a lone one reads.
+      if (hasVertical && others.length < lines.length)
+        return follows(nearestTo(heading, lines), angle);
+      return (
+        follows(heading, angle) ||
+        isUnspaced(heading.words[0].text) ||
+        !others.some((other) => follows(heading, other.angle))
+      );
+    };
     directions.push(level(rest.filter(belongs), angle));
     rest = rest.filter((heading) => !belongs(heading));
   }

@@ -1,5 +1,5 @@
 import { depthOf, type Box } from "../level/levelInk";
-import { indexBy } from "../lists";
+import { indexBy, sum, takeWhile } from "../lists";
 import { FARTHEST_NEXT_LINE, type Neighbours } from "../neighbours";
 import {
   byLeft,
@@ -113,6 +113,35 @@ export const createGutterTest = ({ sorted, within }: Neighbours) => {
       count((line) => ends.includes(line)) >= 2
     );
   };
+};
+
+/** In sizes: the boxes of unspaced letters lie closer than this. */
+const NARROWEST_BREAK = 0.2;
+const FEWEST_TIER_LINES = 4;
+
+/** Unspaced text has no rivers, so a break that runs on through the lines beside it parts two tiers. */
+export const partsTiers = (
+  gap: Extent,
+  piece: Piece,
+  { within }: Neighbours,
+): boolean => {
+  const { size } = piece;
+  const isSetSolid = (line: Piece) =>
+    sum(line.spans, lengthOf) > 0.85 * lengthOf(line);
+  if (lengthOf(gap) < NARROWEST_BREAK * size || !isSetSolid(piece))
+    return false;
+  const isBroken = ({ spans }: Piece) =>
+    lengthOf(gap) - sum(spans, (span) => Math.max(0, overlapOf(span, gap))) >
+    (NARROWEST_BREAK * size) / 2;
+  const near = widen(gap, size);
+  const lines = [
+    within(piece, -2 * LOOK, -0.5, near).reverse(),
+    within(piece, 0.5, 2 * LOOK, near),
+  ].flatMap((side) => takeWhile(side, isBroken));
+  return [
+    lines.filter(({ left }) => left < near.left),
+    lines.filter(({ right }) => right > near.right),
+  ].every(({ length }) => length >= FEWEST_TIER_LINES);
 };
 
 /** In sizes: a shorter rule may be the stem of a letter, or a box to tick. */

@@ -10,11 +10,12 @@ import {
   type Piece,
   type Span,
 } from "../piece";
-import { isFigure, startsListItem } from "../wording";
+import { isFigure, startsInLowerCase, startsListItem } from "../wording";
 import {
   createGutterTest,
   createRuleTest,
   isStretchedSpace,
+  partsTiers,
   surveyGap,
   type Survey,
 } from "./gaps";
@@ -63,9 +64,8 @@ const cutBridges = (pieces: Piece[], rules: Box[]): Piece[] => {
   );
   return pieces.flatMap((piece) => {
     const { spans, size } = piece;
-    const leastWidth = isUnspaced(piece.text)
-      ? NARROWEST_GUTTER / 2
-      : widestUsual;
+    const hasNoSpaces = isUnspaced(piece.text);
+    const leastWidth = hasNoSpaces ? NARROWEST_GUTTER / 2 : widestUsual;
     const parts = splitBefore(spans, (span, part, index) => {
       const before = spans[index - 1];
       const isInitial = index === 1 && before.size > 2 * span.size;
@@ -74,6 +74,7 @@ const cutBridges = (pieces: Piece[], rules: Box[]): Piece[] => {
       if (isRuled(piece, space)) return true;
       const isSpaced = !span.word.isJoinedToPrevious && lengthOf(space) > 0;
       if (isSpaced && isInGutter(space, piece)) return true;
+      if (hasNoSpaces && partsTiers(space, piece, neighbours)) return true;
       if (lengthOf(space) < leastWidth * size) return false;
       // Text of the other direction is out of order, so compare whole parts.
       const left = highest(part, (each) => each.right);
@@ -82,6 +83,9 @@ const cutBridges = (pieces: Piece[], rules: Box[]): Piece[] => {
       if (width < leastWidth || width > JUSTIFIED_SPACE)
         return width > JUSTIFIED_SPACE;
       const survey = surveyGap({ left, right }, piece, neighbours);
+      const isMidSentence =
+        startsInLowerCase(span.word.text) && width < PLAIN_SPACE;
+      if (isMidSentence && survey.crossings && !survey.ends) return false;
       // In a justified line every space is wide, so it takes both margins to tell.
       const standsOut = spans.length < 5 || width > STANDS_OUT * spaceOf(piece);
       return standsOut

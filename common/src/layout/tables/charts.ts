@@ -1,6 +1,21 @@
-import { boxAround, depthOf, type Box } from "../level/levelInk";
-import { groupBy, highest, pairsOf, shareOf, sum } from "../lists";
-import { lengthOf } from "../piece";
+import {
+  boxAround,
+  depthOf,
+  joinRules,
+  type Box,
+  type LevelInk,
+} from "../level/levelInk";
+import {
+  best,
+  groupBy,
+  highest,
+  lastOf,
+  pairsOf,
+  shareOf,
+  sum,
+} from "../lists";
+import { findNeighbours } from "../neighbours";
+import { extentOf, lengthOf, type Piece } from "../piece";
 import { columnsOf, rowsOf, type Grid, type GridCell } from "./grid";
 import { isValue } from "./values";
 
@@ -12,9 +27,8 @@ const FEWEST_TICKS = 4;
 const FEWEST_BARS = 3;
 
 /** Numbers that fall in equal steps, as up the side of a chart. Years do so in tables too. */
-const isAxis = (column: GridCell[]) => {
-  const ticks = column
-    .flatMap((cell) => cell.lines)
+const isAxis = (labels: Piece[]) => {
+  const ticks = labels
     .filter(isValue)
     .map(({ text }) => Number(text.replace(/[^\d.-]/g, "")));
   const steps = pairsOf(ticks).map(([a, b]) => a - b);
@@ -40,7 +54,9 @@ export const densityOf = (cells: GridCell[], rowCount: number) =>
 /** A chart has little beside its axes; a sparse table still has a row of headings and a column of labels. */
 export const isChart = (grid: Grid) => {
   const [rows, columns] = [rowsOf(grid), columnsOf(grid)];
-  const plotted = columns.filter((column) => !isAxis(column));
+  const plotted = columns.filter(
+    (column) => !isAxis(column.flatMap((cell) => cell.lines)),
+  );
   if (densityOf(plotted.flat(), rows.length) > DENSEST_CHART) return false;
   const hasHeadings = rows
     .slice(0, grid.headerRows + 1)
@@ -78,4 +94,64 @@ export const findBarCharts = (fills: Box[], size: number): Box[] => {
       top: box.top - 2 * size,
       bottom: box.bottom + 2 * size,
     }));
+};
+
+/** In sizes. */
+const AXIS = {
+  shortest: 8,
+  widestBar: 3,
+  farthestTick: 4.5,
+  widestStep: 9,
+  labelsDepth: 2.5,
+};
+
+/** The places of charts, known by a scale of numbers that stands at the start of a rule, beside little other text. */
+export const findPlots = (
+  pieces: Piece[],
+  { across }: LevelInk,
+  size: number,
+): Box[] => {
+  // In a scan, bars hide the axis where they stand on it.
+  const stretched = (by: number) => (rule: Box) => ({
+    ...rule,
+    right: rule.right + by * size,
+  });
+  const axes = joinRules(across.map(stretched(AXIS.widestBar)), size)
+    .map(stretched(-AXIS.widestBar))
+    .filter((rule) => lengthOf(rule) > AXIS.shortest * size);
+  if (!axes.length) return [];
+  const { between } = findNeighbours(pieces);
+  const used = new Set<Piece>();
+  return axes
+    .sort((a, b) => b.top - a.top)
+    .flatMap((axis) => {
+      const margin = {
+        left: axis.left - AXIS.farthestTick * size,
+        right: axis.left,
+      };
+      const ticks: Piece[] = [];
+      let tick = best(
+        between(axis.top - size, axis.top + size, margin).filter(isValue),
+        ({ right }) => right,
+      );
+      while (tick && isValue(tick) && !used.has(tick)) {
+        used.add(tick);
+        ticks.unshift(tick);
+        tick = between(
+          tick.y - AXIS.widestStep * size,
+          tick.y - size / 2,
+          tick,
+        ).at(-1);
+      }
+      if (!isAxis(ticks)) return [];
+      const top = ticks[0].y - size / 2;
+      const isRow = ({ y }: Piece) =>
+        between(y - size / 4, y + size / 4, axis).length > 1;
+      if (shareOf(ticks, isRow) > 0.5) return [];
+      return {
+        ...extentOf([axis, ...ticks]),
+        top,
+        bottom: axis.top + AXIS.labelsDepth * lastOf(ticks).size,
+      };
+    });
 };

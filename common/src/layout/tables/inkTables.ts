@@ -1,4 +1,4 @@
-import type { Quad } from "../../page/words";
+import type { Point, Quad } from "../../page/words";
 import { SHORTEST_COLUMN_RULE } from "../columns/columnRules";
 import { sharedDepth } from "../columns/units";
 import {
@@ -77,8 +77,12 @@ const tablesInFrame = (
   });
 };
 
-/** Takes the tables that rules and shading reveal out of a page, and leaves the other runs and ink. */
-export const takeInkTables = (runs: Span[][], ink: LevelInk) => {
+/** Takes the tables that rules and shading reveal out of a page, and leaves the other runs and ink. `crosswise` are the words that read another way. */
+export const takeInkTables = (
+  runs: Span[][],
+  ink: LevelInk,
+  crosswise: Point[],
+) => {
   const tables: InkTable[] = [];
   if (!ink.across.length && !ink.fills.length) return { tables, runs, ink };
   const size = median(runs.map(([span]) => span.size));
@@ -107,6 +111,11 @@ export const takeInkTables = (runs: Span[][], ink: LevelInk) => {
     );
   const take = (table: InkTable) => {
     const spans = piecesIn(table.grid).flatMap((piece) => piece.spans);
+    const strangers = crosswise.filter(
+      ([x, y]) =>
+        x > table.left && x < table.right && y > table.top && y < table.bottom,
+    );
+    if (strangers.length > spans.length / 2) return;
     tables.push(table);
     for (const { word } of spans) taken.add(word.box);
   };

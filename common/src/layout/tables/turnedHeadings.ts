@@ -2,7 +2,8 @@ import { heightOf } from "../../page/geometry";
 import type { Direction } from "../level/directions";
 import { boxOfPoints } from "../level/levelInk";
 import { highest, indexBy, lastOf, shareOf, splitBefore } from "../lists";
-import { extentOf, lengthOf, overlapOf, type Span } from "../piece";
+import { chainsOf, findNeighbours } from "../neighbours";
+import { extentOf, lengthOf, overlapOf, toPiece, type Span } from "../piece";
 
 /** In words. */
 const LONGEST_HEADING = 8;
@@ -10,13 +11,22 @@ const LONGEST_HEADING = 8;
 const FARTHEST_CELL = 8;
 const WIDEST_CELL = 10;
 
-/** Each run of `guest` that is one of a row of headings over columns of `host`, as if written level there. */
+/** Joins the runs that are one line. */
+const toLines = (runs: Span[][]) => {
+  const { sorted, after } = findNeighbours(runs.map(toPiece));
+  return chainsOf(sorted, (piece) => {
+    const next = after(piece);
+    return next && next.left - piece.right < piece.size ? next : undefined;
+  }).map((line) => line.flatMap(({ spans }) => spans));
+};
+
+/** Each line of `guest` that is one of a row of headings over columns of `host`, as if written level there. */
 const findTurnedHeadings = (
   host: Direction,
   guest: Direction,
 ): Map<Span[], Span[]> => {
   const runsBetween = indexBy(host.runs, ([span]) => span.leftY);
-  const candidates = guest.runs
+  const candidates = toLines(guest.runs)
     .filter((run) => run.length <= LONGEST_HEADING)
     .map((run) => ({
       run,
@@ -63,7 +73,8 @@ export const adoptTurnedHeadings = (directions: Direction[]): Direction[] => {
     for (const guest of all.filter((other) => other !== host)) {
       const headings = findTurnedHeadings(host, guest);
       host.runs = [...host.runs, ...headings.values()];
-      guest.runs = guest.runs.filter((run) => !headings.has(run));
+      const moved = new Set([...headings.keys()].flat());
+      guest.runs = guest.runs.filter(([span]) => !moved.has(span));
     }
   return all.filter(({ runs }) => runs.length);
 };

@@ -16,6 +16,10 @@ const INK_SHARE = 0.8;
 /** In line heights: wider than any space between words. */
 const WIDE_GAP = 1.5;
 
+/** Unspaced text has no space at a gutter either. */
+const standsOff = (glyph: Glyph, before: Glyph) =>
+  isIdeograph(before) && /[\p{L}\p{N}]/u.test(glyph.text);
+
 /** Each ideograph is a word of its own, so that it can be found and corrected. */
 const groupsOf = (choice: Choice) => {
   const { glyphs } = choice;
@@ -23,7 +27,7 @@ const groupsOf = (choice: Choice) => {
   glyphs.forEach((glyph, i) => {
     if (isSpace(glyph)) return;
     const isJoined = i > 0 && !isSpace(glyphs[i - 1]);
-    if (isJoined && !isIdeograph(glyph))
+    if (isJoined && !isIdeograph(glyph) && !standsOff(glyph, glyphs[i - 1]))
       groups[groups.length - 1].glyphs.push(glyph);
     else groups.push({ glyphs: [glyph], isJoined, choice });
   });
