@@ -40,8 +40,11 @@ export const drive = (page: Page) => {
     const finger = await freeSpot(name);
     const miss = await list.evaluateHandle((node) => {
       let touched: Node = node;
-      const note = ({ target }: Event) => (touched = target as Node);
-      addEventListener("pointerdown", note, { once: true, capture: true });
+      addEventListener(
+        "pointerdown",
+        ({ target }) => (touched = target as Node),
+        { once: true, capture: true },
+      );
       return () => !node.contains(touched);
     });
     const isOver = async () =>
