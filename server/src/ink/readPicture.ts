@@ -17,15 +17,18 @@ export const readPicture = async (
     workers,
   );
   const survey = await workers.run("surveyInk", { page, runs: reading.runs });
-  // A page in a script that cannot be read is reported as a whole.
-  const doubts = reading.unreadScript ? [] : survey.doubts;
-  const { runs, unread } = await takeSecondLook(
-    page,
-    { ...survey, doubts },
-    reading.readMore,
-  );
-  return {
+  // A page in a script that cannot be read is reported as a whole, but dot leaders can pass for one.
+  const { unreadScript, ...rest } = reading;
+  const asAWhole = {
     ...reading,
+    runs: survey.runs,
+    ink: { ...survey.ink, unread: [] },
+  };
+  if (unreadScript && !survey.hasLeaders) return asAWhole;
+  const { runs, unread } = await takeSecondLook(page, survey, reading.readMore);
+  if (unreadScript && unread.length > survey.doubts.length / 4) return asAWhole;
+  return {
+    ...rest,
     runs,
     ink: { ...survey.ink, unread: [...unread, ...stamps] },
   };

@@ -137,18 +137,6 @@ export const stemsIn = (box: Box, mask: Plane) => {
   ).length;
 };
 
-/** No reader knows ₺. It is a stem with bars, a hook to the right, and nothing above that. */
-export const isLira = (mark: Mark, { mask, unit }: Sheet) => {
-  const inkAt = (across: number[], down: number[]) =>
-    inkShare(mask, partOf(mark, across, down));
-  return (
-    heightOf(mark) > unit / 2 &&
-    stemsIn(partOf(mark, [0.1, 0.5], [0, 1]), mask) === 1 &&
-    inkAt([0.75, 1], [0, 0.08]) + inkAt([0, 0.1], [0.75, 0.85]) === 0 &&
-    Math.min(inkAt([0.75, 1], [0.58, 0.8]), inkAt([0, 0.15], [0.3, 0.7])) > 0.15
-  );
-};
-
 /** A "<": ink at its point and the ends of its arms, and none in its mouth or behind it. */
 export const isChevron = (mark: Mark, mask: Plane) => {
   const inkAt = (across: number[], down: number[]) =>

@@ -20,7 +20,7 @@ import { liftRules } from "@/ink/rules";
 import { contrastOf } from "@/ink/shapes";
 import { sheetOf } from "@/ink/sheet";
 import { readCheckBoxes } from "@/ink/signs/checkBoxes";
-import { liftLeaders } from "@/ink/signs/leaders";
+import { findLeaders, liftLeaders } from "@/ink/signs/leaders";
 import { readLoneSigns } from "@/ink/signs/loneSigns";
 import { mendTravelCodes } from "@/ink/proof/travelCodes";
 import type { Raster } from "@/pixels/raster";
@@ -31,6 +31,7 @@ export type Survey = {
   runs: TextRun[];
   doubts: Doubt[];
   isLatin: boolean;
+  hasLeaders: boolean;
 };
 
 /** Of the contrast of the page's letters: a fainter mark is a crease, or shows through from the back. */
@@ -71,7 +72,8 @@ export const surveyInk = ({
   const marks = allMarks.filter(isFree);
 
   readCheckBoxes(ledger, marks, isLatin);
-  const shaken = liftLeaders(ledger, marks);
+  const leaders = findLeaders(marks, ledger.unit);
+  const shaken = liftLeaders(ledger, leaders, marks);
   if (isLatin) removeStrayIdeographs(ledger);
   for (const mark of loose) if (!isFree(mark)) loose.delete(mark);
   forgetFaintMarks(ledger);
@@ -107,5 +109,6 @@ export const surveyInk = ({
     runs: ledger.runs(),
     doubts,
     isLatin,
+    hasLeaders: leaders.length > 0,
   };
 };

@@ -55,6 +55,11 @@ const PRICES = [
   "The fare is ₹250 and tea costs ₹15.50 more.",
   "Pay ₺120 for the ferry and add ¼ cup of milk.",
 ];
+const RUPEES = [
+  "Lentils and flour ₹318.50",
+  "Packing for 27 boxes ₹60",
+  "Paid in 730 coins",
+];
 const RECIPE = [
   "Add ¾ cup of milk and 1¼ spoons of salt.",
   "Cut a ¼ inch strip from each of the 114 rolls.",
@@ -193,6 +198,12 @@ const INK_CASES = {
       "by the same firm that laid all of the pipes.",
     ]),
     expected: ["10⁴ litres", "1931²"],
+  },
+  rupees: {
+    parts: lines(RUPEES),
+    font: "DejaVu Sans",
+    em: 32,
+    expected: RUPEES,
   },
   "rare signs": { parts: lines(PRICES), font: "DejaVu Sans", expected: PRICES },
   "a passport's lines": {

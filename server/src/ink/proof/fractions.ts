@@ -23,7 +23,7 @@ const hasSlashedDigit = (marks: Mark[]) =>
         (digit) =>
           heightOf(digit) > 0.45 * heightOf(stroke) &&
           heightOf(digit) < 0.75 * heightOf(stroke) &&
-          digit.left < stroke.right &&
+          digit.left <= stroke.right &&
           digit.right > stroke.left &&
           widthOf(around([digit, stroke])) > 0.7 * heightOf(stroke),
       ),

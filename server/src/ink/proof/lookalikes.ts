@@ -1,13 +1,14 @@
-import { median } from "@right-click/common/layout/lists";
+import { lastOf, median } from "@right-click/common/layout/lists";
 import { around } from "@/ink/boxes";
 import { markForChecking, type Ledger } from "@/ink/ledger";
 import { heightOf, type Mark, middleOf, widthOf } from "@/ink/marks";
 import type { Proof } from "@/ink/proof/proof";
-import { isLira, stemsIn } from "@/ink/shapes";
+import { stemsIn } from "@/ink/shapes";
+import { currencyOf } from "@/ink/signs/currencies";
 
 /** A capital O is this much wider than the digits of its font. */
 const WIDE_O = 1.25;
-/** A reader that is surer than this of an amount has seen a sign that it knows. */
+/** A reader that is surer than this of an amount has seen a true $, which has a stem and a hook too. */
 const UNSURE = 0.7;
 
 /** In a code no word list tells O from 0, or I from 1, but their widths do. */
@@ -70,19 +71,26 @@ export const mendRomanNumeral = (
   );
 };
 
-/** Beside an amount, readers pass over ₺ or take it for a sign that they know. */
-export const mendLira = (
+/** Beside an amount, readers pass over ₺ and ₹, or take them for a digit or a sign that they know. */
+export const mendCurrency = (
   { entry: { word }, letters, glyphs }: Proof,
   ledger: Ledger,
 ) => {
-  const [, before, amount, after] =
-    /^([bt€£]?)(\d[\d.,]*)([bt€£]?)$/.exec(letters.join("")) ?? [];
-  if (!amount || (word.confidence > UNSURE && /[€£]/.test(word.text))) return;
-  if (glyphs.length <= amount.length && word.confidence > UNSURE) return;
-  if (!after && isLira(glyphs[0], ledger))
-    letters.splice(0, before.length, "₺");
-  else if (!before && isLira(glyphs[glyphs.length - 1], ledger))
-    letters.splice(amount.length, 1, "₺");
-  else return;
-  markForChecking(word);
+  if (!/^(\D?\d[\d.,]*\D?|[¥£X%])$/u.test(word.text) || /[₺₹]/.test(word.text))
+    return;
+  if (word.confidence > UNSURE && word.text.includes("$")) return;
+  const [first, last] = [glyphs[0], lastOf(glyphs)].map((glyph) =>
+    currencyOf(glyph, ledger),
+  );
+  const isMisread = (letter: string) =>
+    /\D/.test(letter) ||
+    (first === "₹" && /[237]/.test(letter) && glyphs.length <= letters.length);
+  const isAccountedFor =
+    glyphs.length <= letters.length &&
+    !isMisread(first ? letters[0] : lastOf(letters));
+  if (isAccountedFor && word.confidence > UNSURE) return;
+  if (first) letters.splice(0, Number(isMisread(letters[0])), first);
+  else if (last)
+    letters.splice(isMisread(lastOf(letters)) ? -1 : letters.length, 1, last);
+  if (first ?? last) markForChecking(word);
 };

@@ -4,7 +4,11 @@ import { type Doubt, doubtAbout } from "@/ink/doubts/doubt";
 import { markForChecking, type Ledger } from "@/ink/ledger";
 import { heightOf } from "@/ink/marks";
 import { mendFraction, mendQuarter } from "@/ink/proof/fractions";
-import { mendCode, mendLira, mendRomanNumeral } from "@/ink/proof/lookalikes";
+import {
+  mendCode,
+  mendCurrency,
+  mendRomanNumeral,
+} from "@/ink/proof/lookalikes";
 import { mendSeparators, raiseDigits, restoreSigns } from "@/ink/proof/numbers";
 import type { Proof } from "@/ink/proof/proof";
 import { mendInitial, restoreFullStop } from "@/ink/proof/wordEnds";
@@ -60,7 +64,7 @@ export const proofread = (ledger: Ledger): Doubt[] => {
   return proofs.flatMap((proof) => {
     const { entry, letters, glyphs } = proof;
     const { word } = entry;
-    if (isSharp || isUnbroken) mendLira(proof, ledger);
+    if (isSharp || isUnbroken) mendCurrency(proof, ledger);
     restoreSigns(proof, ledger);
     mendRomanNumeral(proof, ledger);
     mendQuarter(proof, ledger);

@@ -22,18 +22,14 @@ const isEven = (dots: Mark[]) => {
   );
 };
 
-/**
- * Sets aside the rows of dots that lead to a page number or an amount. They
- * throw readers off, so the words of the lines that ran into them are returned.
- */
-export const liftLeaders = (ledger: Ledger, marks: Mark[]): Entry[] => {
-  const { unit } = ledger;
+/** The rows of dots that lead to a page number or an amount. */
+export const findLeaders = (marks: Mark[], unit: number) => {
   const near = searchByBox(marks, 2 * unit);
   // Shading is made of dots too, but it has more of them above and below.
   const isAlone = (dot: Mark) =>
     near({ ...dot, top: dot.top - unit / 4, bottom: dot.bottom + unit / 4 })
       .length === 1;
-  const leaders = cluster(
+  return cluster(
     marks.filter((mark) => isDot(mark, unit)),
     WIDEST_GAP * unit,
     0,
@@ -43,6 +39,16 @@ export const liftLeaders = (ledger: Ledger, marks: Mark[]): Entry[] => {
       isEven(dots) &&
       shareOf(dots, isAlone) > 0.8,
   );
+};
+
+/** Sets leaders aside. They throw readers off, so the words of the lines that ran into them are returned. */
+export const liftLeaders = (
+  ledger: Ledger,
+  leaders: Mark[][],
+  marks: Mark[],
+): Entry[] => {
+  if (leaders.length === 0) return [];
+  const { unit } = ledger;
   const dots = new Set(leaders.flat());
   const touched = new Set(leaders.flatMap((row) => ledger.within(around(row))));
   for (const entry of touched) {
@@ -59,7 +65,7 @@ export const liftLeaders = (ledger: Ledger, marks: Mark[]): Entry[] => {
     return { ...box, left: box.left - unit, right: box.right + unit };
   });
   // A dot that is smeared or cut would pass for a dash.
-  for (const mark of reaches.flatMap(near))
+  for (const mark of reaches.flatMap(searchByBox(marks, 2 * unit)))
     if (sizeOf(mark) < unit / 3) ledger.loose.delete(mark);
   const ends = new Set(reaches.flatMap(ledger.within));
   return ledger

@@ -5,13 +5,13 @@ import {
   inkShare,
   partOf,
   isDash,
-  isLira,
   isPlus,
   isRing,
   isSquarish,
   sizeOf,
   solidityOf,
 } from "@/ink/shapes";
+import { currencyOf } from "@/ink/signs/currencies";
 
 /** In units. */
 const BULLET = { least: 0.2, most: 0.7, reach: 3 };
@@ -58,17 +58,15 @@ const bulletOf = (mark: Mark, ledger: Ledger) => {
     return "•";
 };
 
-/** The dash, plus signs, lira sign or bullet that the marks are, if they are nothing else. */
+/** The dash, plus signs, currency sign or bullet that the marks are, if they are nothing else. */
 export const signOf = (marks: Mark[], ledger: Ledger) => {
   if (marks.every((mark) => isPlus(mark, ledger)))
     return "+".repeat(marks.length);
   if (marks.length > 1) return;
   const [mark] = marks;
-  if (
-    isLira(mark, ledger) &&
-    /\d/.test(ledger.beside(mark, ledger.unit)?.word.text ?? "")
-  )
-    return "₺";
+  const currency = currencyOf(mark, ledger);
+  if (currency && /\d/.test(ledger.beside(mark, ledger.unit)?.word.text ?? ""))
+    return currency;
   return isDash(mark, ledger.unit)
     ? dashFor(widthOf(mark) / ledger.unit)
     : bulletOf(mark, ledger);
@@ -119,14 +117,14 @@ export const readLoneSigns = (ledger: Ledger) => {
     const gap = Math.max(ink.left - box.right, box.left - ink.right) / unit;
     const isBorneOut =
       signs.some((other) => areTwins(box, other.box, unit)) ||
-      /[+₺]/.test(text) ||
+      /[+₺₹]/.test(text) ||
       (gap < 1 && widthOf(box) > 2.5 * heightOf(box));
     if (isSpeckled && !isBorneOut) continue;
     for (const mark of marks) loose.delete(mark);
     // The sign of a number is a part of it, and is proofread with it.
     if (
       gap < TOUCHING &&
-      /^[-–+₺]$/.test(text) &&
+      /^[-–+₺₹]$/.test(text) &&
       (box.left < ink.left ? /^\p{Sc}?\d/u : /[\d%]$/).test(word.word.text)
     )
       word.marks.push(...marks);

@@ -110,9 +110,7 @@ const fitOf = (ribbons: Ribbon[], lines: LineWord[][]) => {
 /** Ukrainian's data reads most Russian words well too, but seldom finds its own letters in them. */
 const lacksOwnLetters = ({ code }: Language, words: LineWord[]) =>
   code === "ukr" &&
-  !words.some(
-    (word) => word.confidence > CONVINCING && /^[^ь]+[іїє]/.test(word.text),
-  );
+  !words.some((word) => word.isInDictionary && /^[^ь]+[іїє]/.test(word.text));
 
 const standingOf = ({ fit, language, isReversed, isUnlikely }: TriedGuess) =>
   fit -

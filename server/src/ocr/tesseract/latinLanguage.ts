@@ -3,6 +3,7 @@ import { wordsIn } from "@right-click/common/page/runs";
 import type { TextRun } from "@right-click/common/page/words";
 import { francAll } from "franc-min";
 import sortBy from "lodash/sortBy.js";
+import without from "lodash/without.js";
 import type { Language } from "@/ocr/tesseract/languages";
 import { isWellRead } from "@/ocr/wellRead";
 
@@ -10,6 +11,8 @@ import { isWellRead } from "@/ocr/wellRead";
 const MAYBE_ENGLISH = 0.8;
 /** Fewer well-read words do not show a page's language. */
 const TELLING_WORD_COUNT = 25;
+/** Of a short page in its own language, more words than this are well read. */
+const WELL_READ_SHARE = 0.85;
 /** The share of words made of letters, on a page of figures and on one of prose. */
 const LETTERED_SHARE = { figures: 0.25, prose: 0.7 };
 /** On those two the words are believed, even if the reading that they call for is a little less sure. */
@@ -43,14 +46,25 @@ export const readInBestLanguage = async (
   const telling = lettered.filter(isWellRead).map(({ text }) => text);
   const share = lettered.length / words.length;
   const isFigures = share < LETTERED_SHARE.figures;
-  if (!isFigures && telling.length < TELLING_WORD_COUNT) return first;
+  const isShort = !isFigures && telling.length < TELLING_WORD_COUNT;
+  if (
+    isShort &&
+    (guessed === languages[0] ||
+      telling.length > WELL_READ_SHARE * lettered.length)
+  )
+    return first;
+  const sample = isShort ? lettered.map(({ text }) => text) : telling;
   // Figures and codes are safest in English, which adds no accents to them.
   const [language] = isFigures
     ? languages
-    : byLikeness(languages, telling.join(" "));
+    : byLikeness(
+        isShort ? without(languages, guessed) : languages,
+        sample.join(" "),
+      );
   if (language === guessed) return first;
   const runs = await readIn(language);
-  const allowance = isFigures || share > LETTERED_SHARE.prose ? ALLOWANCE : 1;
+  const allowance =
+    isFigures || (!isShort && share > LETTERED_SHARE.prose) ? ALLOWANCE : 1;
   return surenessOf(runs) > allowance * surenessOf(first.runs)
     ? { language, runs }
     : first;

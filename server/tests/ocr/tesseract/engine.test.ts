@@ -34,6 +34,7 @@ testInkCases(reading.textOf, [
   "entries with dot leaders",
   "one letter a box",
   "check boxes",
+  "rupees",
   "a table turned under upright text",
 ]);
 
