@@ -7,7 +7,7 @@ import {
   type PageTools,
 } from "@/ocr/paddle/orient/findDirection";
 import { type Glyph, isIdeograph, meanChance } from "@/ocr/paddle/read/lattice";
-import { createReader } from "@/ocr/paddle/read/reader";
+import { createReader, withColumns } from "@/ocr/paddle/read/reader";
 import { spellLine, spellLines } from "@/ocr/paddle/spell/spellLines";
 import { toRuns } from "@/ocr/paddle/toRuns";
 import { isAlong } from "@/ocr/ribbon";
@@ -62,8 +62,12 @@ export const createPaddleEngine =
     const found = await findLines(models.tiny_det, page, workers);
     const direction = await findDirection(found, tools, hints.rotation);
     const lines = await faceLines(found, direction, tools);
-    const { spelled, oddness } = await (direction.isJapanese
-      ? spellLines(lines, carefulOn(page, true))
+    const { spelled, oddness } = await (direction.isJapanese ||
+    direction.isVertical
+      ? spellLines(
+          lines,
+          withColumns(carefulOn(page, direction.isJapanese), direction.angle),
+        )
       : spellLines(lines, tools.quick, tools.careful));
     const glyphsByLine = spelled.map((words) =>
       words.flatMap(({ glyphs }) => glyphs),

@@ -5,6 +5,7 @@ import { centreOf } from "@right-click/common/page/geometry";
 import meanBy from "lodash/meanBy.js";
 import partition from "lodash/partition.js";
 import { drawSheet, drawText, turn } from "../../support/pictures";
+import { scanOf, text as textAt } from "../../support/printedPages";
 import { produce } from "../../support/programs";
 import { startReading } from "../../support/reading";
 import { LETTER, squeeze } from "../../support/texts";
@@ -175,6 +176,26 @@ for (const [language, lines] of Object.entries({ chinese, japanese }))
 test("reads kana and ideographs among English words", async () => {
   const lines = [...LETTER, "They said ありがとう and left for 北京"];
   assert.equal(await textOf(await drawText(lines, cjk)), squeeze(lines));
+});
+
+test("keeps the stops, brackets and small kana of vertical Japanese", async () => {
+  const columns = [
+    "母は﹁傘を持って行きなさい﹂と言ったが︑私は忘れた︒",
+    "帰りには本屋に寄って︑新しい雑誌を買うつもりだった︒",
+  ];
+  const glyphs = columns.flatMap((column, x) =>
+    [...column].map((glyph, y) => textAt(glyph, 4 - 1.7 * x, 2 + y)),
+  );
+  const page = await scanOf(glyphs, {
+    font: "Noto Sans CJK JP",
+    em: 32,
+    width: 8,
+    height: 30,
+  });
+  assert.deepEqual(unspaced(await read(page)), [
+    columns.join("").normalize("NFKC"),
+    0,
+  ]);
 });
 
 test("reads vertical Japanese from the right", async () => {

@@ -2,6 +2,7 @@ import { OPTIONS_PER_STEP } from "@/ocr/paddle/network/adaptReader";
 import type { Lattice, Option } from "@/ocr/paddle/read/lattice";
 import { loadReader } from "@/ocr/paddle/read/loadReader";
 import { withPriors } from "@/ocr/paddle/read/priors";
+import { setUpright } from "@/ocr/paddle/read/setUpright";
 import { aspectOf, type Ribbon } from "@/ocr/ribbon";
 import { sampleRibbon } from "@/ocr/sampleRibbon";
 import type { Raster } from "@/pixels/raster";
@@ -18,6 +19,8 @@ export type Excerpt = Ribbon & {
   /** How many times wider than usual to show it. */
   widening?: number;
   hasNoIdeographs?: boolean;
+  /** Its characters stand one above the other. */
+  isColumn?: boolean;
 };
 
 /** A reader answers once for every so many columns. */
@@ -42,7 +45,7 @@ const optionsAt = (output: Float32Array, step: number, alphabet: string[]) => {
 const readLine = async (
   { folder, rows, columns, isJapanese }: ReaderModel,
   page: Raster,
-  { widening = 1, hasNoIdeographs = false, ...ribbon }: Excerpt,
+  { widening = 1, hasNoIdeographs = false, isColumn, ...ribbon }: Excerpt,
 ): Promise<Lattice> => {
   const { read, alphabet } = await loadReader(folder, hasNoIdeographs);
   const aspect = aspectOf(ribbon);
@@ -52,7 +55,12 @@ const readLine = async (
   );
   const width = steps * STEP_COLUMNS;
   const crop = sampleRibbon(page, ribbon, rows, width);
-  const output = await read(crop, [page.channels, rows, width]);
+  const output = await read(
+    isColumn
+      ? setUpright({ data: crop, width, height: rows }, width / aspect / rows)
+      : crop,
+    [page.channels, rows, width],
+  );
   return Array.from({ length: steps }, (_, step) => ({
     at: ((step + 0.5) / steps) * aspect,
     options: withPriors(optionsAt(output, step, alphabet), isJapanese),
