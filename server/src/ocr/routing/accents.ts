@@ -28,6 +28,8 @@ type Alphabet = {
 const ALPHABETS: Alphabet[] = [
   { code: "tur", telltale: /[ığĞşŞİ]/, others: "çöüâîûșìíǧ" },
   { code: "ron", telltale: /[ăĂșȘțȚţŢşŞ]/, others: "âîãǎ" },
+  // Before Czech, so that it wins where no letter is Czech alone.
+  { code: "slk", telltale: /[ľĽťŤďĎňŇčČšŠžŽ]/, others: "áéíóúýäôĺŕ" },
   { code: "ces", telltale: /[ěĚřŘůŮťŤďĎňŇčČšŠžŽ]/, others: "áéíóúýĕü" },
   { code: "hun", telltale: /[őŐűŰ]/, others: "áéíóöúüõôûũōū" },
   { code: "pol", telltale: /[ąĄęĘłŁńŃśŚźŹżŻćĆ]/, others: "óž" },

@@ -56,6 +56,7 @@ const QUIRKS: Partial<Record<string, Partial<Language>>> = {
   ell: { unusedLetters: ANCIENT_GREEK_ACCENTS, respellings: { "\u00b5": "μ" } },
   ces: { headroom: 1.25 },
   ron: { headroom: 1.25, respellings: { ş: "ș", Ş: "Ș", ţ: "ț", Ţ: "Ț" } },
+  slk: { headroom: 1.25 },
   tha: { headroom: 1.4, respellings: { "\u0e4d\u0e32": "\u0e33" } },
 };
 
@@ -77,7 +78,7 @@ const packaged = (code: string, data = code): Language => ({
 export const scriptDetector = packaged("osd");
 
 const builtIn =
-  `eng deu fra spa por ces hun pol ron tur vie rus ukr ell kor ara heb
+  `eng deu fra spa por ces hun pol ron slk tur vie rus ukr ell kor ara heb
   hin tha chi_sim chi_tra jpn jpn_vert`
     .split(/\s+/)
     // The Kyrgyz alphabet holds all of the Russian one.

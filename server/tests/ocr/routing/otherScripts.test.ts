@@ -33,6 +33,10 @@ const accented = {
     "Stimați locatari, marți dimineață reparăm țevile.",
     "Vă rugăm să lăsați ușa pivniței deschisă până la prânz.",
   ],
+  slk: [
+    "Vážení obyvatelia, v nedeľu opravíme vodovodnú sieť.",
+    "Kľúče môžete nechať u správcu vedľa kotolne.",
+  ],
   hun: [
     "Tisztelt lakók, hétfő délelőtt szünetel a fűtés.",
     "A műszaki ellenőrzés idejére hagyják nyitva a pincét.",

@@ -31,6 +31,7 @@ const LANGUAGES = {
   ces: "Čeština",
   hun: "Magyar",
   ron: "Română",
+  slk: "Slovenčina",
   tur: "Türkçe",
   vie: "Tiếng Việt",
   rus: "Русский",

@@ -185,7 +185,10 @@ export const findDirection = async (
   if (isJunk(whole))
     return {
       angle:
-        !isJunk(rows) && clearlyLeads(rows, whole)
+        !isJunk(rows) &&
+        (isMostlyLevel
+          ? clearlyLeads(rows, whole)
+          : rows.evidence > Math.max(0, whole.evidence))
           ? angle - QUARTER_TURN + rows.turn
           : expected,
       isVertical: false,

@@ -6,6 +6,7 @@ import { aspectOf, lengthOf, type Ribbon } from "@/ocr/ribbon";
 /** In line heights. Beyond this, one piece's margin reaches the other's glyphs. */
 const LEAST_OVERLAP = 0.15;
 const GREATEST_OFFSET = 0.3;
+const SLIVER_OFFSET = 0.4;
 const GREATEST_HEIGHT_RATIO = 1.7;
 
 /** Pieces are of one height, but for a scrap of a glyph that was marked apart from its line. */
@@ -13,6 +14,24 @@ const canBeOneLine = (a: Ribbon, b: Ribbon) => {
   const [low, tall] = a.height < b.height ? [a, b] : [b, a];
   const isScrap = lengthOf(low) < tall.height && aspectOf(tall) > 2;
   return isScrap || tall.height < GREATEST_HEIGHT_RATIO * low.height;
+};
+
+/** A line, and its spine turned level. */
+type Piece = { line: Ribbon; path: Point[] };
+
+/** The tops or feet of a line's letters may be marked as a second, thin line. */
+const isSliverOf = ({ line, path }: Piece, whole: Piece) => {
+  const { height } = whole.line;
+  if (height < GREATEST_HEIGHT_RATIO * line.height) return false;
+  const isWithin = ([x, y]: Point) => {
+    const next = whole.path.find((point) => point[0] >= x);
+    return (
+      next &&
+      x >= whole.path[0][0] &&
+      Math.abs(next[1] - y) < SLIVER_OFFSET * height
+    );
+  };
+  return path.every(isWithin) && aspectOf(whole.line) > 3;
 };
 
 /** The point at `length` along a path whose points are unevenly spaced. */
@@ -43,8 +62,9 @@ export const joinOverlapping = (lines: Ribbon[], angle: number): Ribbon[] => {
   const pieces = lines
     .map((line) => ({ line, path: line.spine.map(level) }))
     .sort((a, b) => a.path[0][0] - b.path[0][0]);
-  const joined: typeof pieces = [];
+  const joined: Piece[] = [];
   for (const piece of pieces) {
+    if (pieces.some((whole) => isSliverOf(piece, whole))) continue;
     const [startX, startY] = piece.path[0];
     const earlier = joined.find(({ line, path }) => {
       const height = Math.min(line.height, piece.line.height);
