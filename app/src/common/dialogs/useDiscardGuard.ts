@@ -3,6 +3,7 @@ import { t } from "i18next";
 import { useRef } from "react";
 import { confirm } from "@/common/dialogs/confirm";
 import { attempt } from "@/common/toast/toast";
+import { useCloseWarning } from "@/hooks/useCloseWarning";
 
 /** Asks before a screen closes on unsaved changes. Returns the way to leave once they are saved. */
 export const useDiscardGuard = (
@@ -13,6 +14,7 @@ export const useDiscardGuard = (
   const navigation = useNavigation();
   const isSaved = useRef(false);
 
+  useCloseWarning(hasChanges);
   usePreventRemove(hasChanges, ({ data }) =>
     attempt(async () => {
       const mayLeave =
