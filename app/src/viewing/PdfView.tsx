@@ -21,7 +21,8 @@ const escapeForViewer = (uri: string) =>
     ? encodeURIComponent(uri)
     : uri.replaceAll("%", "%25");
 
-const Document = ({ uri, name }: { uri: string; name: string }) => {
+const Document = ({ uri, path }: { uri: string; path: string }) => {
+  const name = nameOf(path);
   const { t } = useTranslation();
   const styles = useStyles();
   const [{ count, password, failure }, setAttempt] = useState<Attempt>({
@@ -33,7 +34,7 @@ const Document = ({ uri, name }: { uri: string; name: string }) => {
       const failure = t("workbench.errors.unreadablePdf", { name });
       return setAttempt({ count, failure });
     }
-    const password = await askPdfPassword(name, count > 0);
+    const password = await askPdfPassword(path, count > 0);
     setAttempt(
       password === null
         ? { count, failure: t("workbench.errors.passwordNeeded", { name }) }
@@ -58,5 +59,5 @@ const Document = ({ uri, name }: { uri: string; name: string }) => {
 export const PdfView = ({ path }: { path: string }) => {
   const { uri, error } = useFileUri(path);
   if (!uri) return <Pending error={error} />;
-  return <Document key={uri} uri={uri} name={nameOf(path)} />;
+  return <Document key={uri} uri={uri} path={path} />;
 };

@@ -28,7 +28,7 @@ export const openSource = (
   const openPages = async () => {
     let typed: string | null = null;
     const askPassword = async (wasWrong: boolean) =>
-      (typed = await askPdfPassword(file.name, wasWrong));
+      (typed = await askPdfPassword(file.path, wasWrong));
     const source = { ...(await bytes()), askPassword };
     const pages = await openTask("openPagedFile", { source }, life.signal);
     password = typed;

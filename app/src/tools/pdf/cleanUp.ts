@@ -1,5 +1,4 @@
 import { saveBytes } from "@right-click/workbench/bytes";
-import type { PdfSource } from "@right-click/workbench/pdf/unlock";
 import { t } from "i18next";
 import { formatSize } from "@/common/format";
 import { FileError } from "@/files/errors";
@@ -14,7 +13,6 @@ const UPLOAD_SHARE = 0.3;
 
 const cleanWithPassword = async (
   path: string,
-  source: PdfSource,
   task: Task,
   password?: string,
 ): Promise<Bytes> => {
@@ -23,9 +21,9 @@ const cleanWithPassword = async (
   } catch (error) {
     if (!isRemoteError(error, "password_required", "wrong_password"))
       throw error;
-    const answer = await askPdfPassword(source.name, password !== undefined);
+    const answer = await askPdfPassword(path, password !== undefined);
     if (answer === null) throw new FileError("cancelled");
-    return cleanWithPassword(path, source, task, answer);
+    return cleanWithPassword(path, task, answer);
   }
 };
 
@@ -36,7 +34,7 @@ export const startCleanUp = (entries: FileEntry[]) => {
     title: "scan.cleanUp",
     suffix: "-clean",
     run: async ({ path, source, save, onProgress }, signal) => {
-      const pdf = await cleanWithPassword(path, source, {
+      const pdf = await cleanWithPassword(path, {
         signal,
         onProgress: (sent) => onProgress?.(sent * UPLOAD_SHARE),
       });

@@ -24,6 +24,7 @@ import { FileResult } from "@/text/result/components/FileResult";
 import { leaveResult } from "@/text/result/services/leaving";
 import { PagesView } from "@/viewing/PagesView";
 import { PdfView } from "@/viewing/PdfView";
+import { rememberPassword } from "@/workbench/pdfSource";
 
 /**
  * The last choice of Text holds for every file that has been read, and others
@@ -39,13 +40,14 @@ export const PreviewScreen = ({
     params.entry,
     params.siblings ?? [params.entry],
   );
+  const path = entry?.path ?? "";
   const [askedFor, setAskedFor] = useState<string>();
   const isRead = useHasBeenRead(entry);
   const wantsText = useWantsText() ?? (entry && kindOf(entry) === "image");
-  const isTextOn = wantsText && (isRead || askedFor === entry?.path);
+  const isTextOn = wantsText && (isRead || askedFor === path);
   const run = {
     ...files,
-    step: (by: number) => leaveResult(entry?.path ?? "", () => files.step(by)),
+    step: (by: number) => leaveResult(path, () => files.step(by)),
   };
   const shouldClose = useIsFocused() && !entry;
   useShortcuts(useIsInFront(), {
@@ -58,9 +60,9 @@ export const PreviewScreen = ({
     if (shouldClose) goBack();
   }, [shouldClose]);
 
-  if (!entry) return null;
+  useEffect(() => rememberPassword(path), [path]);
 
-  const { path } = entry;
+  if (!entry) return null;
 
   const toggleText = () =>
     leaveResult(path, () => {
