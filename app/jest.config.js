@@ -35,5 +35,7 @@ module.exports = {
       testMatch: ["<rootDir>/tests/app/*.test.tsx"],
     },
   ],
+  // By default, two cores would get a single worker.
+  maxWorkers: "100%",
   testTimeout: 180_000,
 };
