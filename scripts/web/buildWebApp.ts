@@ -40,18 +40,11 @@ const assetsLike = (pattern: RegExp) =>
 
 const writePage = async () => {
   await cp(inProject("app/public"), inBuild(), { recursive: true });
-  const tags = [
-    ...assetsLike(/\.js$/).map(
-      (url) => `<script type="module" src="${url}"></script>`,
-    ),
-    ...assetsLike(/\.woff2$/).map(
-      (url) => `<link rel="preload" as="font" href="${url}" crossorigin />`,
-    ),
-  ];
+  const [script] = assetsLike(/\.js$/);
   const page = await readFile(inBuild("index.html"), "utf8");
   await writeFile(
     inBuild("index.html"),
-    page.replace("</head>", `${tags.join("")}</head>`),
+    page.replace("</head>", `<script defer src="${script}"></script></head>`),
   );
 };
 
