@@ -51,7 +51,7 @@ const [HIGHER, LOWER] = [0, -1];
 
 /** Without a branch, which noise would make a guess each time. */
 const pick = (a: number, b: number, which: number) =>
-  a - ((a - b) & (((a - b) >> 31) ^ which));
+  (a - ((a - b) & (((a - b) >> 31) ^ which))) | 0;
 
 /** Picks among each pixel and its two neighbours at `step`, in each stretch of `length`. */
 const widen = (
@@ -63,11 +63,18 @@ const widen = (
 ) => {
   for (let start = 0; start < from.length; start += length) {
     const end = start + length;
-    for (let at = start; at < end; at++) {
-      const before = from[at - step < start ? at : at - step];
-      const after = from[at + step < end ? at + step : at];
-      to[at] = pick(pick(before, after, which), from[at], which);
-    }
+    const first = Math.min(end, start + step);
+    const last = Math.max(first, end - step);
+    for (let at = start; at < first; at++)
+      to[at] = pick(from[at], from[at + step < end ? at + step : at], which);
+    for (let at = first; at < last; at++)
+      to[at] = pick(
+        pick(from[at - step], from[at + step], which),
+        from[at],
+        which,
+      );
+    for (let at = last; at < end; at++)
+      to[at] = pick(from[at - step], from[at], which);
   }
 };
 
@@ -101,8 +108,21 @@ export const wipe = (plane: Plane, reach: number) =>
 const BLACK_FLOOR = 16;
 
 /** On this scale a shadow shifts all values alike, and a difference is a ratio. */
-export const logOf = (plane: Plane) =>
-  planeOf(plane, (at) => Math.log(plane.data[at] + BLACK_FLOOR));
+export const logOf = ({ width, height, data }: Plane): Plane => {
+  const logs = new Float32Array(data.length);
+  for (let at = 0; at < logs.length; at++)
+    logs[at] = Math.log(data[at] + BLACK_FLOOR);
+  return { width, height, data: logs };
+};
+
+export const subtract = (
+  { width, height, data }: Plane,
+  other: Plane,
+): Plane => {
+  const rest = data.slice();
+  for (let at = 0; at < rest.length; at++) rest[at] -= other.data[at];
+  return { width, height, data: rest };
+};
 
 /** For each pixel, the largest change across it in any of the planes. */
 export const steepnessOf = (planes: Plane[]) => {

@@ -9,6 +9,7 @@ import {
   planeOf,
   quantileWhere,
   steepnessOf,
+  subtract,
 } from "@right-click/common/scan/plane";
 import range from "lodash/range.js";
 import { fillIn } from "@/clean/fillIn";
@@ -71,8 +72,8 @@ const compareWithPaper = (
   );
   const isOpen = new Float32Array(steepness.length);
   for (const at of open ?? []) isOpen[at] = 1;
-  const [red, depth, blue] = logs.map((plane) =>
-    fillIn(plane, isOpen).data.map((paper, at) => paper - plane.data[at]),
+  const [red, depth, blue] = logs.map(
+    (plane) => subtract(fillIn(plane, isOpen), plane).data,
   );
   const tint = depth.map(
     (green, at) => Math.abs(red[at] - green) + Math.abs(blue[at] - green),

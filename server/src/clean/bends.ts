@@ -41,6 +41,8 @@ const STIFFNESS = [
 const USUAL_SLOPES = [0.12, 0.07];
 const ANCHORING = 1e-6;
 const INVERSION_STEPS = 6;
+/** In pixels. */
+const NEAR_ENOUGH = 0.05;
 
 const createGrid = (area: Rect, cells: number) => {
   const [width, height] = [widthOf(area), heightOf(area)];
@@ -185,8 +187,11 @@ export const unbend = (
     },
     toPhoto: (point) => {
       let seen = point;
-      for (let step = 0; step < INVERSION_STEPS; step++)
+      for (let step = 0; step < INVERSION_STEPS; step++) {
+        const before = seen;
         seen = shifted(point, seen, -1);
+        if (distance(before, seen) < NEAR_ENOUGH) break;
+      }
       return view.toPhoto(seen);
     },
   };

@@ -99,7 +99,7 @@ const cleanArea = async (
 
   const flat = flatPage(raster, frame.size, frame.toPhoto, enlargement);
   const words = mapWords({ ...found, rotation: 0 }, frame.toPixels, frame.size);
-  const survey = await surveyPage(flat, {
+  const surveying = surveyPage(flat, {
     words: wordsIn(words.runs).map(({ box }) => box),
     pictures: words.ink?.pictures ?? [],
     border: outline.sides
@@ -108,12 +108,13 @@ const cleanArea = async (
     textHeight: textHeight * enlargement,
     isScan,
   });
+  const [survey, grey] = await Promise.all([surveying, flat.draw(1, "grey")]);
   const toPoints = ([x, y]: Point): Point => [
     x / pixelsAPoint,
     y / pixelsAPoint,
   ];
   return {
-    picture: await develop(flat, survey, clean, 72 * pixelsAPoint),
+    picture: await develop(flat, grey, survey, clean, 72 * pixelsAPoint),
     words: setLevel(mapWords(words, toPoints, placing.page)),
   };
 };

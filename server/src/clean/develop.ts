@@ -19,6 +19,7 @@ import {
   stressHairlines,
   findCurves,
 } from "@/clean/tones";
+import type { Raster } from "@/pixels/raster";
 import { encodeBilevel, encodeFax } from "@/searchable/encodeBilevel";
 
 /** Dots per inch. Black and white needs more of them for smooth letters. */
@@ -43,12 +44,12 @@ const FADED = { scan: 0.25, photo: 0.5 };
  */
 export const develop = async (
   flat: FlatPage,
+  grey: Raster,
   survey: Survey,
   look: Cleaning,
   dpi: number,
 ): Promise<Picture> => {
   const lighting = findLighting(survey);
-  const grey = await flat.draw(1, "grey");
   const grain = measureGrain(grey);
   const creases = survey.isScan
     ? undefined

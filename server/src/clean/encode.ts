@@ -1,4 +1,5 @@
 import type { Picture } from "@right-click/common/export/pdf/picturePage";
+import { quantileWhere } from "@right-click/common/scan/plane";
 import clamp from "lodash/clamp.js";
 import { toImage } from "@/clean/pixels";
 import type { Raster } from "@/pixels/raster";
@@ -20,12 +21,13 @@ export const encodeJpeg = async (
   return { format: "jpeg", bytes };
 };
 
-/** The greys at which print steps from one of its four shades to the next. They lie high, to keep hairlines. */
-const STEPS = [125, 188, 231];
-const SHADES = Uint8Array.from(
-  { length: 256 },
-  (_, grey) => 85 * STEPS.filter((step) => grey > step).length,
-);
+/** Any darker grey is ink. It lies high, to keep hairlines. */
+const PALEST_INK = 232;
+/** Black and dark grey end at these shares of the ink, within limits. That keeps heavy type open and light type whole. */
+const STEPS = [
+  { share: 0.4, darkest: 60, lightest: 135 },
+  { share: 0.7, darkest: 145, lightest: 195 },
+];
 /** Print in four shades needs this height in pixels, and gains little past that. */
 const TEXT_PIXELS = { least: 18, ample: 24 };
 /** The page may have small print too, so only the budget shrinks it further. */
@@ -38,7 +40,18 @@ const inFourShades = async (page: Raster, scale: number) => {
     .resize(Math.ceil(page.width * Math.min(1, scale)))
     .raw()
     .toBuffer({ resolveWithObject: true });
-  for (let at = 0; at < data.length; at++) data[at] = SHADES[data[at]];
+  const steps = STEPS.map(({ share, darkest, lightest }) =>
+    clamp(
+      quantileWhere(data, share, (at) => data[at] <= PALEST_INK),
+      darkest,
+      lightest,
+    ),
+  );
+  const shades = new Uint8Array(256).map(
+    (_, grey) =>
+      85 * [...steps, PALEST_INK].filter((step) => grey > step).length,
+  );
+  for (let at = 0; at < data.length; at++) data[at] = shades[data[at]];
   return toImage({ ...info, channels: 1, data })
     .png({ colours: 4, palette: false, compressionLevel: 8 })
     .toBuffer();

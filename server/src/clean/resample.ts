@@ -55,13 +55,15 @@ export const resample = (
     isWanted &&
     dilate(isWanted, Math.ceil((MESH * isWanted.width) / width) + 1);
   const data = new Uint8Array(width * height * photo.channels);
-  const meshRow = (y: number) =>
-    Float64Array.from(
-      Array.from({ length: Math.ceil(width / MESH) + 1 }, (_, column) =>
-        toPhoto([column * MESH + 0.5, y + 0.5]),
-      ).flat(),
-      (place) => (place - 0.5) * PARTS,
-    );
+  const meshRow = (y: number) => {
+    const places = new Float64Array(2 * Math.ceil(width / MESH) + 2);
+    for (let at = 0; at < places.length; at += 2) {
+      const place = toPhoto([(at / 2) * MESH + 0.5, y + 0.5]);
+      places[at] = (place[0] - 0.5) * PARTS;
+      places[at + 1] = (place[1] - 0.5) * PARTS;
+    }
+    return places;
+  };
   const line = new Int32Array(4);
   let below = meshRow(0);
   const row = below.slice();

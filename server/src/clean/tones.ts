@@ -18,8 +18,7 @@ const WHITE_POINT = 0.9;
 const ARTWORK_WHITE_POINT = 0.98;
 /** Among print, greys up to this are kept, if the grain allows. */
 const LIGHTEST_HAIRLINE = 0.98;
-/** Print is darkened until most of it is this near to black. */
-const PRINT_BLACKNESS = 0.9;
+/** Print is darkened until its darkest is black, if that is no paler than this. */
 const HIGHEST_BLACK_POINT = 0.55;
 /** Pictures are darkened by less, or their shadows would close. */
 const ARTWORK_BLACKENING = 0.3;
@@ -129,8 +128,7 @@ export const findCurves = (
   { isText, textHeight }: Survey,
   { isArtwork }: Lighting,
 ) => {
-  const blackOf = (print: number) =>
-    Math.min(HIGHEST_BLACK_POINT, print * PRINT_BLACKNESS);
+  const blackOf = (print: number) => Math.min(HIGHEST_BLACK_POINT, print);
   const usual = blackOf(usualInk);
   const ofArtwork = toneCurve(usual * ARTWORK_BLACKENING, ARTWORK_WHITE_POINT);
   const ofMarks = toneCurve(usual, WHITE_POINT);
