@@ -193,3 +193,13 @@ test("a page without words has no blocks", () => {
     blocks: [],
   });
 });
+
+test("a question stays with its boxes to tick", () => {
+  const form = typed(`
+Do you smoke?     ☐ Yes     ☒ No
+Do you drive?     ☒ Yes     ☐ No
+Any pets?         ☐ Yes     ☒ No`);
+  expect(read(form)).toEqual([
+    "Do you smoke?\t☐ Yes\t☒ No\nDo you drive?\t☒ Yes\t☐ No\nAny pets?\t☐ Yes\t☒ No",
+  ]);
+});

@@ -195,6 +195,23 @@ Total     13      46          May    June   July`);
   expect(layOutPage(page, 1).pictures).toHaveLength(1);
 });
 
+test("so does a pie chart", () => {
+  const page = drawn(`
+Depot   Vans
+Alder      4       Vans 25%        Carts 15%
+Birch      2
+Cedar      7       Trucks 60%`);
+  page.ink.pictures = [rectangle(150, 30, 55, 55)];
+  expect(cellsOn(page)).toEqual([
+    [
+      ["Depot", "Vans"],
+      ["Alder", "4"],
+      ["Birch", "2"],
+      ["Cedar", "7"],
+    ],
+  ]);
+});
+
 test("the labels of a bar chart are no table", () => {
   const page = drawn("\n\n31      45      28\nMay     June    July");
   expect(tablesOn(page)).toHaveLength(1);

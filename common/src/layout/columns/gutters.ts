@@ -48,8 +48,9 @@ export const banksOf = (pieces: Piece[], channel: Channel): Banks => {
   return banks;
 };
 
+/** A box to tick is no such bullet: it answers the question beside it. */
 const isBulleted = (bank: Piece[]) =>
-  shareOf(bank, (piece) => BULLET.test(piece.text)) > 0.4;
+  shareOf(bank, ({ text }) => BULLET.test(text) && !text.startsWith("☐")) > 0.4;
 
 const holdsFigures = (bank: Piece[]): boolean =>
   shareOf(bank, (piece) => isFigure(piece.text)) > 0.4;

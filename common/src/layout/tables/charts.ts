@@ -14,9 +14,9 @@ import {
   shareOf,
   sum,
 } from "../lists";
-import { findNeighbours } from "../neighbours";
-import { extentOf, lengthOf, type Piece } from "../piece";
-import { columnsOf, rowsOf, type Grid, type GridCell } from "./grid";
+import { findNeighbours, type Neighbours } from "../neighbours";
+import { extentOf, lengthOf, widen, type Piece } from "../piece";
+import { boxOf, columnsOf, rowsOf, type Grid, type GridCell } from "./grid";
 import { isValue } from "./values";
 
 /** The share of a grid's places that hold text. */
@@ -106,8 +106,8 @@ const AXIS = {
 };
 
 /** The places of charts, known by a scale of numbers that stands at the start of a rule, beside little other text. */
-export const findPlots = (
-  pieces: Piece[],
+const findScaledCharts = (
+  { between }: Neighbours,
   { across }: LevelInk,
   size: number,
 ): Box[] => {
@@ -119,8 +119,6 @@ export const findPlots = (
   const axes = joinRules(across.map(stretched(AXIS.widestBar)), size)
     .map(stretched(-AXIS.widestBar))
     .filter((rule) => lengthOf(rule) > AXIS.shortest * size);
-  if (!axes.length) return [];
-  const { between } = findNeighbours(pieces);
   const used = new Set<Piece>();
   return axes
     .sort((a, b) => b.top - a.top)
@@ -154,4 +152,43 @@ export const findPlots = (
         bottom: axis.top + AXIS.labelsDepth * lastOf(ticks).size,
       };
     });
+};
+
+/** In sizes. */
+const FARTHEST_LABEL = 1.5;
+
+const percentIn = ({ text }: Piece) =>
+  Number(/(\d+(?:[.,]\d+)?) ?%/.exec(text)?.[1].replace(",", ".") ?? 0);
+
+/** The places of pictures whose labels add up to 100 %, give or take their rounding. */
+const findPies = (
+  { between }: Neighbours,
+  { pictures }: LevelInk,
+  size: number,
+): Box[] =>
+  pictures.flatMap((picture) => {
+    const reach = FARTHEST_LABEL * size;
+    const near = between(
+      picture.top - reach,
+      picture.bottom + reach,
+      widen(picture, reach),
+    );
+    const labels = near.filter(percentIn);
+    const isPie =
+      labels.length > 1 &&
+      near.length <= 3 * labels.length &&
+      Math.abs(sum(labels, percentIn) - 100) < 3;
+    return isPie ? boxAround([picture, boxOf(labels)]) : [];
+  });
+
+/** The places of a page's charts, with their labels. */
+export const findPlots = (
+  pieces: Piece[],
+  ink: LevelInk,
+  size: number,
+): Box[] => {
+  const neighbours = findNeighbours(pieces);
+  return [findScaledCharts, findPies].flatMap((find) =>
+    find(neighbours, ink, size),
+  );
 };
