@@ -5,6 +5,6 @@ installSystemPrograms();
 await runSideBySide({
   ...unitTests,
   eslint: "eslint --max-warnings 0 --cache --cache-location .cache/eslint .",
-  prettier: "prettier --check --cache .",
+  prettier: "prettier --check --cache --cache-location .cache/prettier .",
   ...staticChecks,
 });
