@@ -159,6 +159,45 @@ test("a right-to-left ligature reads in order, however its font names it", async
   }
 });
 
+test("a line that is gone over again has each letter once, in its place", async () => {
+  const text = await ownText(async (page) => {
+    const font = await page.doc.embedFont("Courier");
+    const draw = (letters, column, y) =>
+      page.drawText(letters, { x: 60 + 7.2 * column, y, size: 12, font });
+    for (const [letters, column] of [
+      ["Se", 0],
+      ["or Pe", 3],
+      ["a", 9],
+      ["ñ", 2],
+      ["ñ", 8],
+    ])
+      draw(letters, column, 700);
+    for (let pass = 0; pass < 2; pass++)
+      [..."Outlined"].forEach((letter, column) => draw(letter, column, 680));
+  });
+  assert.deepEqual(text.split(/\s/), ["Señor", "Peña", "Outlined"]);
+});
+
+test("a right-to-left line keeps its brackets and Latin words in order", async () => {
+  const text = await ownText(async (page) => {
+    const font = await page.doc.embedFont("Helvetica");
+    page.drawText("cbacba DOS 11 (bac) abcabc", {
+      x: 60,
+      y: 700,
+      size: 12,
+      font,
+    });
+    await font.embed();
+    const map = page.doc.context.stream(
+      "begincmap 3 beginbfchar <61> <05D0> <62> <05D1> <63> <05D2> endbfchar endcmap",
+    );
+    page.doc.context
+      .lookup(font.ref)
+      .set(PDFName.of("ToUnicode"), page.doc.context.register(map));
+  });
+  assert.equal(text, "גבאגבא (גאב) DOS 11 אבגאבג");
+});
+
 test("a drawn bullet is text, but the dots of a drawn leader are not", async () => {
   const words = await ownWords((page) => {
     page.drawCircle({ x: 60, y: 704, size: 2 });

@@ -68,7 +68,7 @@ const gapBetween = (a: Piece, b: Piece) => {
   return Math.max(b.start - a.end, a.start - b.end) / height;
 };
 
-const linkBetween = (word: Piece, piece: Piece): Glyph["continues"] => {
+export const linkBetween = (word: Piece, piece: Piece): Glyph["continues"] => {
   const gap = gapBetween(word, piece);
   // Hidden text over drawn text is another reading of it, not more of it.
   if (gap > RUN_GAP || word.style.isInvisible !== piece.style.isInvisible)

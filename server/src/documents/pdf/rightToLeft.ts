@@ -1,5 +1,6 @@
 import { lastOf, splitBefore } from "@right-click/common/layout/lists";
 import { isRightToLeft } from "@right-click/common/page/scripts";
+import { linkBetween, type Piece } from "@/documents/pdf/glyphRuns";
 import type { Glyph } from "@/documents/pdf/glyphs";
 import { gapInEms, stepBetween } from "@/documents/pdf/glyphSteps";
 
@@ -28,7 +29,11 @@ const inReadingOrder = (ligature: Glyph[]) => {
     letters.join("") === ALLAH ||
     (turned.join("") !== ALLAH && ENDS_A_LIGATURE.test(turned[0]));
   if (isInOrder) return ligature;
-  return ligature.map((glyph, index) => ({ ...glyph, text: turned[index] }));
+  return ligature.map((glyph, index) => ({
+    ...glyph,
+    text: turned[index],
+    centre: ligature[ligature.length - 1 - index].centre,
+  }));
 };
 
 /** Word breaks a join with a space of no width, which PDFium lists a letter early. */
@@ -50,3 +55,40 @@ export const withRightToLeftMended = (glyphs: Glyph[]) =>
         .flatMap(inReadingOrder)
         .map(withoutFalseSpace)
     : glyphs;
+
+const [OPENING, CLOSING] = ["([{", ")]}"];
+
+/** Files differ in whether they name a mirrored bracket by its look, so its place in the word decides. */
+const withBracketsFacingIn = (text: string) =>
+  text
+    .replace(/^[)\]}]/, (bracket) => OPENING[CLOSING.indexOf(bracket)])
+    .replace(
+      /[([{](?=\p{Po}*$)/u,
+      (bracket) => CLOSING[OPENING.indexOf(bracket)],
+    );
+
+const isLeftward = ({ text }: Piece) => isRightToLeft(text);
+
+/** A Latin word starts at its far end, which breaks a right-to-left run. Latin words in a row read rightwards. */
+export const joinMixedRuns = (runs: Piece[][]) => {
+  if (!runs.some((run) => run.some(isLeftward))) return runs;
+  const goesOn = (run: Piece[], earlier: Piece[][]) =>
+    [run, ...earlier].some((words) => words.some(isLeftward)) &&
+    lastOf(earlier).some((word) => run.some((next) => linkBetween(word, next)));
+  return splitBefore(runs, (run, earlier) => !goesOn(run, earlier)).map(
+    (line) =>
+      splitBefore(
+        line.flat(),
+        (word, [first]) => isLeftward(word) !== isLeftward(first),
+      ).flatMap((words) => {
+        if (isLeftward(words[0]))
+          return words.map((word) => ({
+            ...word,
+            text: withBracketsFacingIn(word.text),
+          }));
+        return words.some(({ text }) => /\p{L}/u.test(text))
+          ? words.toSorted((a, b) => a.start - b.start)
+          : words;
+      }),
+  );
+};

@@ -6,14 +6,19 @@ import {
 import { withAccentsOnLetters } from "@/documents/pdf/accents";
 import type { PlacedImage } from "@/documents/pdf/artwork";
 import { isNoCharacter, suspectFonts } from "@/documents/pdf/garbling";
+import { inLineOrder } from "@/documents/pdf/glyphOrder";
 import { groupGlyphs, type Piece, toRun } from "@/documents/pdf/glyphRuns";
 import { type Glyph, glyphsOf, isInvisibleText } from "@/documents/pdf/glyphs";
 import { markLetterSpacing } from "@/documents/pdf/letterSpacing";
 import { suspectLigatures } from "@/documents/pdf/ligatures";
 import type { OpenPage } from "@/documents/pdf/openPage";
 import { boundsOf, type PageObject } from "@/documents/pdf/pageObjects";
-import { withRightToLeftMended } from "@/documents/pdf/rightToLeft";
+import {
+  joinMixedRuns,
+  withRightToLeftMended,
+} from "@/documents/pdf/rightToLeft";
 import { markSuperscripts } from "@/documents/pdf/superscripts";
+import { closeUpSyllables } from "@/documents/pdf/syllables";
 import { withTickBoxes } from "@/documents/pdf/tickBoxes";
 import { shareWithin } from "@/documents/rect";
 
@@ -42,7 +47,10 @@ const hiddenObjects = (
 };
 
 const mendedGlyphs = (page: OpenPage) => {
-  const glyphs = withAccentsOnLetters(withRightToLeftMended(glyphsOf(page)));
+  const glyphs = inLineOrder(
+    withAccentsOnLetters(withRightToLeftMended(glyphsOf(page))),
+  );
+  closeUpSyllables(glyphs);
   markLetterSpacing(glyphs);
   markSuperscripts(glyphs);
   return withTickBoxes(page, glyphs);
@@ -76,7 +84,7 @@ export const readTextLayer = (
   images: PlacedImage[],
 ) => {
   const glyphs = mendedGlyphs(page);
-  const runs = groupGlyphs(glyphs);
+  const runs = joinMixedRuns(groupGlyphs(glyphs));
   const words = runs.flat();
   const hidden = hiddenObjects(page, objects, images);
   const fonts = suspectFonts(glyphs);
