@@ -109,7 +109,9 @@ export const openLedger = (runs: TextRun[], sheet: Sheet) => {
           entries.filter(({ isStruck }) => isStruck).map(({ word }) => word),
         ),
       );
-      return [...keepWords(runs, (word) => !struck.has(word)), ...added];
+      const kept = keepWords(runs, (word) => !struck.has(word));
+      for (const { words } of kept) delete words[0].isJoinedToPrevious;
+      return [...kept, ...added];
     },
   };
 };

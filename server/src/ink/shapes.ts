@@ -32,6 +32,11 @@ export const partOf = (box: Box, across: number[], down = across): Box => ({
   bottom: box.top + down[1] * heightOf(box),
 });
 
+/** Makes a gauge of the ink in parts of a box. */
+export const inkGauge =
+  (box: Box, mask: Plane) => (across: number[], down: number[]) =>
+    inkShare(mask, partOf(box, across, down));
+
 export const sizeOf = (box: Box) => Math.max(widthOf(box), heightOf(box));
 
 export const solidityOf = (mark: Mark) =>
@@ -78,8 +83,7 @@ const cornerInk = (mask: Plane, box: Box, ends = ENDS) =>
   );
 
 export const isPlus = (mark: Mark, { mask, unit }: Sheet) => {
-  const arm = (across: number[], down: number[]) =>
-    inkShare(mask, partOf(mark, across, down));
+  const arm = inkGauge(mark, mask);
   return (
     sizeOf(mark) > 0.3 * unit &&
     sizeOf(mark) < 0.8 * unit &&
@@ -139,11 +143,24 @@ export const stemsIn = (box: Box, mask: Plane) => {
 
 /** A "<": ink at its point and the ends of its arms, and none in its mouth or behind it. */
 export const isChevron = (mark: Mark, mask: Plane) => {
-  const inkAt = (across: number[], down: number[]) =>
-    inkShare(mask, partOf(mark, across, down));
+  const inkAt = inkGauge(mark, mask);
   return (
     ENDS.every(
       (down) => inkAt([0, 0.2], down) < 0.1 && inkAt([0.7, 1], down),
     ) && inkAt([0.7, 1], [0.42, 0.58]) === 0
+  );
+};
+
+/** A "}": tips to the left, a stem down the middle, and a point to the right. */
+export const isClosingBrace = (mark: Mark, { mask, unit }: Sheet) => {
+  const inkAt = inkGauge(mark, mask);
+  const isHalf = (from: (depths: number[]) => number[]) =>
+    inkAt([0, 0.3], from([0, 0.08])) > 0.3 &&
+    inkAt([0.35, 0.65], from([0.2, 0.35])) > 0.4 &&
+    inkAt([0.85, 1], from([0, 0.36])) + inkAt([0, 0.2], from([0.2, 0.5])) === 0;
+  return (
+    heightOf(mark) > Math.max(0.7 * unit, 1.5 * widthOf(mark)) &&
+    isHalf((depths) => depths) &&
+    isHalf(([near, far]) => [1 - far, 1 - near])
   );
 };

@@ -1,7 +1,7 @@
 import { highest } from "@right-click/common/layout/lists";
 import range from "lodash/range.js";
 import { around } from "@/ink/boxes";
-import type { Ledger } from "@/ink/ledger";
+import { type Ledger, markForChecking } from "@/ink/ledger";
 import { heightOf, type Mark, widthOf } from "@/ink/marks";
 import type { Proof } from "@/ink/proof/proof";
 import { inkShare, partOf, solidityOf } from "@/ink/shapes";
@@ -15,10 +15,16 @@ const FRACTIONS = new Map(
 );
 
 /** A small digit that lies over or under a tall, slanting stroke. */
-const hasSlashedDigit = (marks: Mark[]) =>
+const hasSlashedDigit = (marks: Mark[], { mask }: Ledger) =>
   marks.some(
     (stroke) =>
       solidityOf(stroke) < 0.35 &&
+      [0.15, 0.5, 0.85].every((depth) =>
+        inkShare(
+          mask,
+          partOf(stroke, [0.85 - depth, 1.15 - depth], [depth, depth]),
+        ),
+      ) &&
       marks.some(
         (digit) =>
           heightOf(digit) > 0.45 * heightOf(stroke) &&
@@ -30,16 +36,18 @@ const hasSlashedDigit = (marks: Mark[]) =>
   );
 
 /** Readers spell a fraction by its digits, so that 1¼ becomes 114 or 11/4, or add them to it. */
-export const mendFraction = ({ entry, letters }: Proof) => {
+export const mendFraction = ({ entry, letters }: Proof, ledger: Ledger) => {
   const echo = /(?<=½)\/?2$|(?<=[¼¾])\/?4$|(?<=[½¼¾])\/$/.exec(
     letters.join(""),
   );
   if (echo) letters.splice(-echo[0].length);
   const [, before, above, below, after] =
-    /^(.*)(\d)\/?(\d)(\D?)$/u.exec(letters.join("")) ?? [];
+    /^(\(?\d{0,2})(\d)\/?(\d)(\D?)$/u.exec(letters.join("")) ?? [];
   const sign = FRACTIONS.get(above + below);
-  if (sign && !/[%/]/.test(before + after) && hasSlashedDigit(entry.marks))
-    letters.splice(0, Infinity, ...(before + sign + after));
+  if (!sign || /[%/]/.test(after) || !hasSlashedDigit(entry.marks, ledger))
+    return;
+  letters.splice(0, Infinity, ...(before + sign + after));
+  markForChecking(entry.word);
 };
 
 /** Readers give ½ for a quarter, or ½4. Its 4 stands on a stem, where a 2 has a foot. */

@@ -1,4 +1,4 @@
-import { lastOf, median } from "@right-click/common/layout/lists";
+import { highest, lastOf, median } from "@right-click/common/layout/lists";
 import { around } from "@/ink/boxes";
 import { markForChecking, type Ledger } from "@/ink/ledger";
 import { heightOf, type Mark, middleOf, widthOf } from "@/ink/marks";
@@ -76,19 +76,28 @@ export const mendCurrency = (
   { entry: { word }, letters, glyphs }: Proof,
   ledger: Ledger,
 ) => {
-  if (!/^(\D?\d[\d.,]*\D?|[¥£X%])$/u.test(word.text) || /[₺₹]/.test(word.text))
+  if (
+    !/^([^\d(]?\d[\d.,]*[bt€£]?|[¥£X%])$/u.test(word.text) ||
+    /[₺₹]/.test(word.text)
+  )
     return;
   if (word.confidence > UNSURE && word.text.includes("$")) return;
   const [first, last] = [glyphs[0], lastOf(glyphs)].map((glyph) =>
-    currencyOf(glyph, ledger),
+    heightOf(glyph) > 0.9 * highest(glyphs, heightOf)
+      ? currencyOf(glyph, ledger)
+      : undefined,
   );
+  // A table's rule can stand after a bare number.
+  if (!first && !/[bt€£]$|[.,]\d\d$/.test(word.text)) return;
   const isMisread = (letter: string) =>
-    /\D/.test(letter) ||
+    /[^\d.,]/.test(letter) ||
     (first === "₹" && /[237]/.test(letter) && glyphs.length <= letters.length);
   const isAccountedFor =
     glyphs.length <= letters.length &&
     !isMisread(first ? letters[0] : lastOf(letters));
-  if (isAccountedFor && word.confidence > UNSURE) return;
+  // Digits that touch hide a lost sign from the count, but a 6 can have a lira's shape.
+  const mayBeHidden = first && letters[0] !== "6" && word.confidence < UNSURE;
+  if (isAccountedFor && !mayBeHidden) return;
   if (first) letters.splice(0, Number(isMisread(letters[0])), first);
   else if (last)
     letters.splice(isMisread(lastOf(letters)) ? -1 : letters.length, 1, last);

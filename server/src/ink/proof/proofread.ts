@@ -68,7 +68,7 @@ export const proofread = (ledger: Ledger): Doubt[] => {
     restoreSigns(proof, ledger);
     mendRomanNumeral(proof, ledger);
     mendQuarter(proof, ledger);
-    if (isSharp || isUnbroken) mendFraction(proof);
+    if (isSharp || isUnbroken) mendFraction(proof, ledger);
     if (letters.length === glyphs.length) {
       mendSeparators(proof);
       mendCode(proof);

@@ -1,12 +1,11 @@
 import { heightOf, type Mark, widthOf } from "@/ink/marks";
-import { inkShare, partOf, stemsIn } from "@/ink/shapes";
+import { inkGauge, partOf, stemsIn } from "@/ink/shapes";
 import type { Sheet } from "@/ink/sheet";
 
 /** Knows by their shapes the two signs that are too new for the readers. */
 export const currencyOf = (mark: Mark, { mask, unit }: Sheet) => {
   if (heightOf(mark) < unit / 2 || widthOf(mark) > heightOf(mark)) return;
-  const inkAt = (across: number[], down: number[]) =>
-    inkShare(mask, partOf(mark, across, down));
+  const inkAt = inkGauge(mark, mask);
   // A stem with bars, a hook to the right, and nothing above that.
   const isLira =
     stemsIn(partOf(mark, [0.1, 0.5], [0, 1]), mask) === 1 &&

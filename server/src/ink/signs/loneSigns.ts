@@ -4,6 +4,7 @@ import { type Box, heightOf, type Mark, middleOf, widthOf } from "@/ink/marks";
 import {
   inkShare,
   partOf,
+  isClosingBrace,
   isDash,
   isPlus,
   isRing,
@@ -103,6 +104,16 @@ export const readLoneSigns = (ledger: Ledger) => {
     )
       ledger.strike(entry);
   const groups = cluster([...loose], CLEARANCE * unit, unit / 4);
+  // Unlike the other signs, this one has a line to itself.
+  for (const [mark, ...others] of groups)
+    if (
+      others.length === 0 &&
+      heightOf(mark) < 1.5 * unit &&
+      isClosingBrace(mark, ledger)
+    ) {
+      loose.delete(mark);
+      ledger.add("}", mark, CONFIDENCE);
+    }
   const signs = groups.flatMap((marks) => {
     const box = around(marks);
     const text = signOf(marks, ledger);

@@ -1,4 +1,5 @@
 import type { TextRun, Word } from "@right-click/common/page/words";
+import { inLikelyCase } from "@/ocr/likelyCase";
 import {
   type Glyph,
   isIdeograph,
@@ -72,10 +73,11 @@ export const toRuns = (line: Ribbon, choices: Choice[]): TextRun[] => {
       start + 0.05,
       Math.min(length, halfwayToNext, last.at + halfWidthOf(last)),
     );
+    const confidence = confidenceOf(group);
     const word: Word = {
-      text: textOf(group),
+      text: inLikelyCase({ text: textOf(group), confidence }),
       box: boxBetween(ink, start / length, end / length),
-      confidence: confidenceOf(group),
+      confidence,
       ...(isJoined && { isJoinedToPrevious: true }),
     };
     runs[runs.length - 1].words.push(word);

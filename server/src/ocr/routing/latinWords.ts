@@ -2,6 +2,7 @@ import { sum } from "@right-click/common/layout/lists";
 import { between, heightOf } from "@right-click/common/page/geometry";
 import { changeWords, wordsIn } from "@right-click/common/page/runs";
 import type { TextRun, Word } from "@right-click/common/page/words";
+import { inLikelyCase } from "@/ocr/likelyCase";
 import { lengthened, type Ribbon } from "@/ocr/ribbon";
 import type { LineWord } from "@/ocr/tesseract/read/readWithTesseract";
 import { LETTERS_SHARE_OF_HEIGHT } from "@/ocr/tesseract/toRuns";
@@ -42,13 +43,6 @@ const neededFor = (text: string, word: Word) => {
   if (!PLAIN_WORD.test(word.text)) return LEAST_CONFIDENCE.overJunk;
   return LEAST_CONFIDENCE[text.length <= SHORT_LENGTH ? "ifShort" : "overWord"];
 };
-
-/** Some letters differ from their capitals only in size, which an unsure reading gets wrong. */
-const inLikelyCase = ({ text, confidence }: LineWord) =>
-  confidence < LEAST_CONFIDENCE.overWord &&
-  /^[A-Z][cosuvwxz]+[A-Z]+$/.test(text)
-    ? text.toUpperCase()
-    : text;
 
 const likelierOf = (word: Word, latin: LineWord[]): Word => {
   const text = latin.map(inLikelyCase).join(" ");
