@@ -42,6 +42,7 @@ test("an edited script reaches a second device, which asks before its first run"
     /changed by sync.*echo from afar/,
   );
   await other.button("Run").click();
+  await otherPage.getByRole("main").getByText("Exit code 0").waitFor();
   await other.button("Close").click();
   await other.run(null, "Count Lines and Words");
   await expect(otherPage.getByTestId("code")).toHaveText("from afar");

@@ -28,11 +28,15 @@ export const drive = (page: Page) => {
       await row(name).click({ trial: true });
       return centreOf(row(name));
     }
-    await list.click({ trial: true });
-    const box = await list.evaluate((node) => node.getBoundingClientRect());
-    const position = { x: box.width / 4, y: box.height - 8 };
-    await list.click({ trial: true, position });
-    return { x: box.x + position.x, y: box.y + position.y };
+    const spot = { x: 0, y: 0 };
+    // A job's card may shorten the list after it is measured.
+    await expect(async () => {
+      const box = await list.evaluate((node) => node.getBoundingClientRect());
+      const position = { x: box.width / 4, y: box.height - 8 };
+      await list.click({ trial: true, position, timeout: 3000 });
+      Object.assign(spot, { x: box.x + position.x, y: box.y + position.y });
+    }).toPass();
+    return spot;
   };
 
   /** Presses again only if something slid under the finger, or the list was drawn anew. */

@@ -4,6 +4,7 @@ import { areaOf, grow } from "@/documents/rect";
 import { around } from "@/ink/boxes";
 import type { Entry, Ledger } from "@/ink/ledger";
 import { type Box, heightOf, type Mark, widthOf } from "@/ink/marks";
+import { hasSlashedDigit } from "@/ink/proof/fractions";
 import { glyphsOf, solidityOf } from "@/ink/shapes";
 import type { Ribbon } from "@/ocr/ribbon";
 import type { Raster } from "@/pixels/raster";
@@ -19,6 +20,7 @@ export type Doubt = {
   /** A leader threw that reading off, so its boxes and confidence are worthless. */
   isShaken?: boolean;
   glyphCount: number;
+  isFraction?: boolean;
   /** Whether its ink is plainly print. */
   isPrint: boolean;
   /** The print in it that no word covers, to be reported if it cannot be read. */
@@ -104,6 +106,7 @@ export const doubtAbout = (
       glyphs.length === 1 && isTouchingPair(glyphs[0], unit)
         ? 2
         : glyphs.length,
+    isFraction: marks.length <= 5 && hasSlashedDigit(marks, ledger),
     isPrint: looksLikePrint(box, marks, letters, ledger),
   };
 };

@@ -8,6 +8,8 @@ import {
 import { isUnspaced } from "@right-click/common/page/scripts";
 import type { Quad, TextRun, Word } from "@right-click/common/page/words";
 import type { Doubt } from "@/ink/doubts/doubt";
+import { markForChecking } from "@/ink/ledger";
+import { asFraction } from "@/ink/proof/fractions";
 import type { Survey } from "@/ink/surveyInk";
 import type { Reading } from "@/ocr/engine";
 import { angleOf as angleOfLine, reversed } from "@/ocr/ribbon";
@@ -137,6 +139,9 @@ export const takeSecondLook = async (
     ) {
       for (const word of doubt.words) replaced.add(word);
       added.push(...reading);
+      const fraction = doubt.isFraction && asFraction(textOf(words));
+      if (fraction)
+        markForChecking(Object.assign(words[0], { text: fraction }));
     } else if (doubt.uncovered) unread.push(doubt.uncovered);
   });
   return {

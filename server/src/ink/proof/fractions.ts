@@ -15,7 +15,7 @@ const FRACTIONS = new Map(
 );
 
 /** A small digit that lies over or under a tall, slanting stroke. */
-const hasSlashedDigit = (marks: Mark[], { mask }: Ledger) =>
+export const hasSlashedDigit = (marks: Mark[], { mask }: Ledger) =>
   marks.some(
     (stroke) =>
       solidityOf(stroke) < 0.35 &&
@@ -35,18 +35,23 @@ const hasSlashedDigit = (marks: Mark[], { mask }: Ledger) =>
       ),
   );
 
+/** The same number, with its last two digits as the fraction that they may be. */
+export const asFraction = (text: string) => {
+  const [, before, above, below, after] =
+    /^(\(?\d{0,2})(\d)\/?(\d)([^\d%/]?)$/u.exec(text) ?? [];
+  const sign = FRACTIONS.get(above + below);
+  return sign && before + sign + after;
+};
+
 /** Readers spell a fraction by its digits, so that 1¼ becomes 114 or 11/4, or add them to it. */
 export const mendFraction = ({ entry, letters }: Proof, ledger: Ledger) => {
   const echo = /(?<=½)\/?2$|(?<=[¼¾])\/?4$|(?<=[½¼¾])\/$/.exec(
     letters.join(""),
   );
   if (echo) letters.splice(-echo[0].length);
-  const [, before, above, below, after] =
-    /^(\(?\d{0,2})(\d)\/?(\d)(\D?)$/u.exec(letters.join("")) ?? [];
-  const sign = FRACTIONS.get(above + below);
-  if (!sign || /[%/]/.test(after) || !hasSlashedDigit(entry.marks, ledger))
-    return;
-  letters.splice(0, Infinity, ...(before + sign + after));
+  const text = asFraction(letters.join(""));
+  if (!text || !hasSlashedDigit(entry.marks, ledger)) return;
+  letters.splice(0, Infinity, ...text);
   markForChecking(entry.word);
 };
 

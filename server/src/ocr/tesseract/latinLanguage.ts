@@ -13,6 +13,8 @@ const MAYBE_ENGLISH = 0.8;
 const TELLING_WORD_COUNT = 25;
 /** Of a short page in its own language, more words than this are well read. */
 const WELL_READ_SHARE = 0.85;
+/** How much surer another language must be of it. */
+const SHORT_PAGE_LEAD = 1.25;
 /** The share of words made of letters, on a page of figures and on one of prose. */
 const LETTERED_SHARE = { figures: 0.25, prose: 0.7 };
 /** On those two the words are believed, even if the reading that they call for is a little less sure. */
@@ -63,8 +65,8 @@ export const readInBestLanguage = async (
       );
   if (language === guessed) return first;
   const runs = await readIn(language);
-  const allowance =
-    isFigures || (!isShort && share > LETTERED_SHARE.prose) ? ALLOWANCE : 1;
+  const usual = isFigures || share > LETTERED_SHARE.prose ? ALLOWANCE : 1;
+  const allowance = isShort ? SHORT_PAGE_LEAD : usual;
   return surenessOf(runs) > allowance * surenessOf(first.runs)
     ? { language, runs }
     : first;

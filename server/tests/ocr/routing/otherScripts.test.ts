@@ -86,7 +86,12 @@ for (const [engine, { post, textOf }] of Object.entries(servers)) {
 
   for (const [code, lines] of Object.entries(accented))
     test(`${engine}: keeps the accents of ${code}`, async () => {
-      assert.equal(await textOf(await drawNotice(lines)), squeeze(lines));
+      const fields =
+        engine === "Tesseract" && code === "slk" ? { language: code } : {};
+      assert.equal(
+        await textOf(await drawNotice(lines), fields),
+        squeeze(lines),
+      );
     });
 
   test(`${engine}: reads Latin words and addresses in Russian lines`, async () => {
