@@ -78,7 +78,7 @@ export const surveyInk = ({
   for (const mark of loose) if (!isFree(mark)) loose.delete(mark);
   forgetFaintMarks(ledger);
   const turned = isLatin ? turnedDoubts(ledger) : [];
-  readLoneSigns(ledger);
+  readLoneSigns(ledger, isLatin);
   const miscounted = proofread(ledger);
   mendTravelCodes(ledger);
   markBold(ledger);

@@ -4,7 +4,6 @@ import { areaOf, grow } from "@/documents/rect";
 import { around } from "@/ink/boxes";
 import type { Entry, Ledger } from "@/ink/ledger";
 import { type Box, heightOf, type Mark, widthOf } from "@/ink/marks";
-import { hasSlashedDigit } from "@/ink/proof/fractions";
 import { glyphsOf, solidityOf } from "@/ink/shapes";
 import type { Ribbon } from "@/ocr/ribbon";
 import type { Raster } from "@/pixels/raster";
@@ -106,7 +105,6 @@ export const doubtAbout = (
       glyphs.length === 1 && isTouchingPair(glyphs[0], unit)
         ? 2
         : glyphs.length,
-    isFraction: marks.length <= 5 && hasSlashedDigit(marks, ledger),
     isPrint: looksLikePrint(box, marks, letters, ledger),
   };
 };

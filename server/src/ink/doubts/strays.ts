@@ -8,7 +8,8 @@ import {
   LONE_LETTER,
 } from "@/ink/doubts/doubt";
 import type { Entry, Ledger } from "@/ink/ledger";
-import { heightOf, widthOf } from "@/ink/marks";
+import { type Box, heightOf, widthOf } from "@/ink/marks";
+import { hasSlashedDigit } from "@/ink/proof/fractions";
 import { isScrapOfRule } from "@/ink/rules";
 import { isDash, partOf, sizeOf } from "@/ink/shapes";
 
@@ -53,14 +54,11 @@ export const strayDoubts = (ledger: Ledger, shaken: Entry[]): Doubt[] => {
     bottom: mark.bottom - heightOf(mark) / 4,
     mark,
   }));
-  const specksNear = searchByBox(
-    [...loose].filter((mark) => sizeOf(mark) < LETTER.least * unit),
-    2 * unit,
-  );
-  const dashesNear = searchByBox(
-    [...loose].filter((mark) => isDash(mark, unit)),
-    2 * unit,
-  );
+  const looseNear = searchByBox([...loose], 2 * unit);
+  const specksNear = (box: Box) =>
+    looseNear(box).filter((mark) => sizeOf(mark) < LETTER.least * unit);
+  const dashesNear = (box: Box) =>
+    looseNear(box).filter((mark) => isDash(mark, unit));
   const chains = cluster(middles, SPACE * unit, 0);
   // On a clean page even one letter is worth reporting.
   const isClean = hasWords && loose.size - strays.length < FEW_SPECKS;
@@ -89,6 +87,10 @@ export const strayDoubts = (ledger: Ledger, shaken: Entry[]): Doubt[] => {
       ledger,
     );
     const box = around(letters);
+    // A fraction's slash is too slight to be chained as a letter.
+    doubt.isFraction =
+      letters.length <= 5 &&
+      hasSlashedDigit([...marks, ...looseNear(box)], ledger);
     const height = heightOf(box) / unit;
     const isAmongSpecks =
       specksNear(grow(box, unit)).length > 3 + 2 * letters.length;

@@ -1,6 +1,7 @@
 import { highest } from "@right-click/common/layout/lists";
 import range from "lodash/range.js";
 import { around } from "@/ink/boxes";
+import type { Plane } from "@/ink/inkMask";
 import { type Ledger, markForChecking } from "@/ink/ledger";
 import { heightOf, type Mark, widthOf } from "@/ink/marks";
 import type { Proof } from "@/ink/proof/proof";
@@ -14,17 +15,20 @@ const FRACTIONS = new Map(
   ]),
 );
 
+/** Measured from its top, since the upper digit may touch it. */
+const isSlash = (stroke: Mark, mask: Plane) => {
+  const box = { ...stroke, left: stroke.right - 0.67 * heightOf(stroke) };
+  return [0.15, 0.5, 0.85].every((depth) =>
+    inkShare(mask, partOf(box, [0.85 - depth, 1.15 - depth], [depth, depth])),
+  );
+};
+
 /** A small digit that lies over or under a tall, slanting stroke. */
 export const hasSlashedDigit = (marks: Mark[], { mask }: Ledger) =>
   marks.some(
     (stroke) =>
       solidityOf(stroke) < 0.35 &&
-      [0.15, 0.5, 0.85].every((depth) =>
-        inkShare(
-          mask,
-          partOf(stroke, [0.85 - depth, 1.15 - depth], [depth, depth]),
-        ),
-      ) &&
+      isSlash(stroke, mask) &&
       marks.some(
         (digit) =>
           heightOf(digit) > 0.45 * heightOf(stroke) &&

@@ -3,7 +3,11 @@ import { isUnspaced } from "@right-click/common/page/scripts";
 import { type Doubt, doubtAbout } from "@/ink/doubts/doubt";
 import { markForChecking, type Ledger } from "@/ink/ledger";
 import { heightOf } from "@/ink/marks";
-import { mendFraction, mendQuarter } from "@/ink/proof/fractions";
+import {
+  hasSlashedDigit,
+  mendFraction,
+  mendQuarter,
+} from "@/ink/proof/fractions";
 import {
   mendCode,
   mendCurrency,
@@ -79,6 +83,11 @@ export const proofread = (ledger: Ledger): Doubt[] => {
     word.text = letters.join("");
     if (!isUnbroken || !hasLostGlyph(proof, unit)) return [];
     if (isSharp && /\d/.test(word.text)) markForChecking(word);
-    return [doubtAbout(entry.marks, [entry], ledger)];
+    return [
+      {
+        ...doubtAbout(entry.marks, [entry], ledger),
+        isFraction: hasSlashedDigit(entry.marks, ledger),
+      },
+    ];
   });
 };

@@ -93,7 +93,7 @@ const areTwins = (a: Box, b: Box, unit: number) =>
   Math.min(Math.abs(a.left - b.left), Math.abs(a.top - b.top)) < unit / 3;
 
 /** Reads the signs that are too slight for a detector of text, by their shapes. */
-export const readLoneSigns = (ledger: Ledger) => {
+export const readLoneSigns = (ledger: Ledger, isLatin: boolean) => {
   const { unit, loose } = ledger;
   // Readers lose count of plus signs, and part them at random.
   for (const entry of ledger.lines().flat())
@@ -107,6 +107,7 @@ export const readLoneSigns = (ledger: Ledger) => {
   // Unlike the other signs, this one has a line to itself.
   for (const [mark, ...others] of groups)
     if (
+      isLatin &&
       others.length === 0 &&
       heightOf(mark) < 1.5 * unit &&
       isClosingBrace(mark, ledger)
