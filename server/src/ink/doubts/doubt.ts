@@ -76,10 +76,12 @@ const looksLikePrint = (
   );
 };
 
-/** No one digit or capital is this wide. */
+/** In its own heights: no one digit or capital is wider. */
+export const WIDEST_LETTER = 1.35;
+
 const isTouchingPair = (glyph: Mark, unit: number) =>
   heightOf(glyph) > 0.6 * unit &&
-  widthOf(glyph) > 1.35 * heightOf(glyph) &&
+  widthOf(glyph) > WIDEST_LETTER * heightOf(glyph) &&
   widthOf(glyph) < 2 * heightOf(glyph);
 
 /** Marks in a row, with the words that some of them were read as. */

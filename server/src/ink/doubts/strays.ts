@@ -6,6 +6,7 @@ import {
   isLetterLike,
   LETTER,
   LONE_LETTER,
+  WIDEST_LETTER,
 } from "@/ink/doubts/doubt";
 import type { Entry, Ledger } from "@/ink/ledger";
 import { type Box, heightOf, widthOf } from "@/ink/marks";
@@ -99,7 +100,7 @@ export const strayDoubts = (ledger: Ledger, shaken: Entry[]): Doubt[] => {
       height >= LONE_LETTER.least &&
       height < LONE_LETTER.most &&
       widthOf(box) <
-        1.35 *
+        WIDEST_LETTER *
           Math.max(letters.length, Math.min(2, doubt.glyphCount)) *
           heightOf(box);
     const isAlone = entries.length === 0;

@@ -87,19 +87,19 @@ export const mendCurrency = (
       ? currencyOf(glyph, ledger)
       : undefined,
   );
+  const sign = first ?? last;
+  if (!sign) return;
   // A table's rule can stand after a bare number.
   if (!first && !/[bt€£]$|[.,]\d\d$/.test(word.text)) return;
-  const isMisread = (letter: string) =>
+  const letter = first ? letters[0] : lastOf(letters);
+  const hasSpareGlyph = glyphs.length > letters.length;
+  const isMisread =
     /[^\d.,]/.test(letter) ||
-    (first === "₹" && /[237]/.test(letter) && glyphs.length <= letters.length);
-  const isAccountedFor =
-    glyphs.length <= letters.length &&
-    !isMisread(first ? letters[0] : lastOf(letters));
+    (first === "₹" && /[237]/.test(letter) && !hasSpareGlyph);
   // Digits that touch hide a lost sign from the count, but a 6 can have a lira's shape.
-  const mayBeHidden = first && letters[0] !== "6" && word.confidence < UNSURE;
-  if (isAccountedFor && !mayBeHidden) return;
-  if (first) letters.splice(0, Number(isMisread(letters[0])), first);
-  else if (last)
-    letters.splice(isMisread(lastOf(letters)) ? -1 : letters.length, 1, last);
-  if (first ?? last) markForChecking(word);
+  const mayBeHidden = first && letter !== "6" && word.confidence < UNSURE;
+  if (!isMisread && !hasSpareGlyph && !mayBeHidden) return;
+  const replaced = Number(isMisread);
+  letters.splice(first ? 0 : letters.length - replaced, replaced, sign);
+  markForChecking(word);
 };

@@ -35,16 +35,12 @@ export const mendInitial = (proof: Proof) => {
   const { baseline, height } = bandOf(proof);
   const rise = (baseline - first.top) / height;
   const tail = (first.bottom - baseline) / height;
+  const isWhole = entry.marks.includes(first);
   const isTall = (mark: Mark) =>
     mark.right <= first.right && heightOf(mark) > CAPITAL.least * height;
-  if (
-    letters[0] === "i" &&
-    !entry.marks.includes(first) &&
-    entry.marks.some(isTall)
-  )
+  if (letters[0] === "i" && !isWhole && entry.marks.some(isTall))
     letters[0] = "İ";
   if (!(rise > CAPITAL.least && rise < CAPITAL.most)) return;
-  const isWhole = entry.marks.includes(first);
   if (isWhole && isTall(first) && SMALL_CAPITAL.test(letters[0]))
     letters[0] = letters[0].toUpperCase();
   if (!/[CST]/.test(letters[0]) || tail < TAIL.least || tail > TAIL.most)

@@ -6,6 +6,7 @@ import {
   wordsIn,
 } from "@right-click/common/page/runs";
 import type { TextRun, Word } from "@right-click/common/page/words";
+import once from "lodash/once.js";
 import type { Engine } from "@/ocr/engine";
 import { lengthened } from "@/ocr/ribbon";
 import { searchByLine } from "@/ocr/routing/suspects";
@@ -118,6 +119,10 @@ export const withAccents =
         );
     const changes = new Map<Word, Word>();
     const scraps = new Set<Word>();
+    const searches = once(() => ({
+      wordsAt: searchByPlace(first.runs),
+      wordsOn: searchByLine(first.runs),
+    }));
     for (const alphabet of main ? [main] : ALPHABETS) {
       const doubted = new Set(
         (main ? words : namesIn(first.runs, alphabet)).filter((word) =>
@@ -126,8 +131,7 @@ export const withAccents =
       );
       if (doubted.size === 0) continue;
       const language = languageNamed(alphabet.code, languages);
-      const wordsAt = searchByPlace(first.runs);
-      const wordsOn = searchByLine(first.runs);
+      const { wordsAt, wordsOn } = searches();
       const rivalsOf = searchByPlace(
         await readRuns(
           first.lines

@@ -1,4 +1,5 @@
 import { quantile } from "@right-click/common/layout/lists";
+import { tonesOf } from "@/ocr/paddle/tones";
 import { aspectOf, crossSectionAt, lengthOf, type Ribbon } from "@/ocr/ribbon";
 import { sampleRibbon } from "@/ocr/sampleRibbon";
 import type { Raster } from "@/pixels/raster";
@@ -14,10 +15,7 @@ const inkDown = (page: Raster, ribbon: Ribbon, steps: number) => {
     0,
     SAMPLES_ACROSS * steps,
   );
-  const [dark, middle, light] = [0.02, 0.5, 0.98].map((share) =>
-    quantile(samples, share),
-  );
-  const isDarkInk = middle - dark > light - middle;
+  const { isDarkInk } = tonesOf(samples);
   const ink = new Float32Array(steps);
   for (let across = 3; across < SAMPLES_ACROSS - 3; across++) {
     const lane = samples.subarray(across * steps, (across + 1) * steps);

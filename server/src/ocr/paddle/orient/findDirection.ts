@@ -182,17 +182,14 @@ export const findDirection = async (
     (await tools.cutIntoRows(whole.samples)).flat(),
   );
   // Junk every way up, as a script that the readers lack gives, is no reason to turn.
-  if (isJunk(whole))
-    return {
-      angle:
-        !isJunk(rows) &&
-        (isMostlyLevel
-          ? clearlyLeads(rows, whole)
-          : rows.evidence > Math.max(0, whole.evidence))
-          ? angle - QUARTER_TURN + rows.turn
-          : expected,
-      isVertical: false,
-    };
+  if (isJunk(whole)) {
+    const doRowsLead = isMostlyLevel
+      ? clearlyLeads(rows, whole)
+      : rows.evidence > Math.max(0, whole.evidence);
+    if (isJunk(rows) || !doRowsLead)
+      return { angle: expected, isVertical: false };
+    return { angle: angle - QUARTER_TURN + rows.turn, isVertical: false };
+  }
   const isStacked =
     !rows.turn &&
     (hasIdeographs || rows.evidence > STACKED_EVIDENCE * whole.evidence);

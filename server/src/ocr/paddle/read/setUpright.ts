@@ -1,6 +1,7 @@
 import { best, pairsOf, quantile } from "@right-click/common/layout/lists";
 import range from "lodash/range.js";
 import type { Plane } from "@/ink/inkMask";
+import { tonesOf } from "@/ocr/paddle/tones";
 
 type Span = [from: number, to: number];
 
@@ -15,12 +16,9 @@ const OFF_CENTRE = 0.17;
 
 /** From 0 for paper to 1 for ink, whichever is the darker. */
 const inkOf = (levels: Uint8Array) => {
-  const [dark, middle, light] = [0.02, 0.5, 0.98].map((share) =>
-    quantile(levels, share),
-  );
-  const ink = middle - dark > light - middle ? dark : light;
+  const { paper, ink } = tonesOf(levels);
   return Float32Array.from(levels).map((level) =>
-    Math.max(0, (level - middle) / (ink - middle || 1)),
+    Math.max(0, (level - paper) / (ink - paper || 1)),
   );
 };
 

@@ -21,12 +21,12 @@ const SURE = 0.8;
 const LEAST_CHANCE = 0.02;
 
 /** It parts Chinese and Japanese by a dictionary of both. */
-const segmenter = new Intl.Segmenter("zh", { granularity: "word" });
+const segmenter = once(() => new Intl.Segmenter("zh", { granularity: "word" }));
 
 /** Nearly any two kana pass for a word. */
 const isWord = (pair: string) =>
   /^\p{Script=Han}/u.test(pair) &&
-  segmenter.segment(pair).containing(0)?.segment === pair;
+  segmenter().segment(pair).containing(0)?.segment === pair;
 
 const isInked = ({ options }: Step) =>
   sum(options, ({ text, chance }) => (text.trim() ? 0 : chance)) < 0.5;

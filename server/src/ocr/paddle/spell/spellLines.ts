@@ -52,8 +52,14 @@ export const spellLines = async (
   first: Reader,
   second?: Reader,
 ) => {
-  const lattices = await Promise.all(first(lines));
-  const drafts = favourKnownPairs(lattices).map(draftOf);
+  const early = await Promise.all(
+    first(lines).map(async (lattice) => draftOf(await lattice)),
+  );
+  // Only lines of ideographs change once the whole page is known.
+  const drafts = favourKnownPairs(early.map(({ lattice }) => lattice)).map(
+    (lattice, i) =>
+      lattice === early[i].lattice ? early[i] : draftOf(lattice),
+  );
   const oddness = createOddness(
     drafts
       .flatMap(({ words }) => words)
